@@ -1,0 +1,3 @@
+export function createPhotoCache() {
+  return {start() {}, stop() {}};
+}

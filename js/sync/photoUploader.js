@@ -1,0 +1,3 @@
+export function createPhotoUploader() {
+  return {start() {}, stop() {}};
+}
