@@ -1,0 +1,13 @@
+export {useTheme} from 'react-native-paper';
+export {AVATAR_COLORS, GOOGLE_COLORS, SHADOWS} from './colors';
+export {
+  ANIMATION_DURATION_MS,
+  CONTENT_COLUMN_STYLE,
+  MAX_CONTENT_WIDTH,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SPACING,
+} from './metrics';
+export {ThemeProvider} from './ThemeProvider';
+export {DARK_THEME, LIGHT_THEME} from './themes';
+export {FONT_FAMILIES, TEXT_VARIANTS} from './typography';

@@ -1,0 +1,17 @@
+export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
+
+export const RADII = {input: 12, photo: 12, button: 16, card: 18, sheet: 24, pill: 999};
+
+export const MIN_TOUCH_SIZE = 44;
+
+export const MAX_CONTENT_WIDTH = 640;
+
+export const ANIMATION_DURATION_MS = 220;
+
+/** Style of a centered column with the screen margin, at most `MAX_CONTENT_WIDTH` wide. */
+export const CONTENT_COLUMN_STYLE = {
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  paddingHorizontal: SPACING.lg,
+};

@@ -1,0 +1,48 @@
+import {configureFonts, MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
+import {DARK_COLORS, FIXED_COLORS, LIGHT_COLORS} from './colors';
+import {FONT_FAMILIES, TEXT_VARIANTS} from './typography';
+
+const FONTS = {
+  ...configureFonts({config: {fontFamily: FONT_FAMILIES.regular, fontWeight: 'normal', letterSpacing: 0}}),
+  ...TEXT_VARIANTS,
+};
+
+/** Maps Material's remaining roles onto our tokens, so that none of Paper's default purple shows. */
+function deriveMaterialColors(colors) {
+  const {surface} = colors;
+  return {
+    secondary: colors.primary,
+    onSecondary: colors.onPrimary,
+    secondaryContainer: colors.primaryContainer,
+    onSecondaryContainer: colors.onPrimaryContainer,
+    tertiary: colors.primary,
+    onTertiary: colors.onPrimary,
+    tertiaryContainer: colors.primaryContainer,
+    onTertiaryContainer: colors.onPrimaryContainer,
+    onBackground: colors.onSurface,
+    onErrorContainer: colors.error,
+    inverseSurface: colors.onSurface,
+    inverseOnSurface: colors.background,
+    inversePrimary: colors.primaryContainer,
+    elevation: {
+      level0: 'transparent',
+      level1: surface,
+      level2: surface,
+      level3: surface,
+      level4: surface,
+      level5: surface,
+    },
+  };
+}
+
+function createTheme(baseTheme, colors) {
+  return {
+    ...baseTheme,
+    fonts: FONTS,
+    colors: {...baseTheme.colors, ...deriveMaterialColors(colors), ...FIXED_COLORS, ...colors},
+  };
+}
+
+export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS);
+
+export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
