@@ -1,0 +1,31 @@
+export const common = {
+  appName: 'Lashfolio',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  loading: 'Loading',
+  more: 'More',
+  retry: 'Retry',
+  privacyPolicy: 'Privacy policy',
+  terms: 'Terms',
+  linkFailed: 'This phone couldn’t open that link.',
+  saveFailed: 'Couldn’t save on this phone. Free up some storage and try again.',
+  recordDeleted: 'This was deleted on another device, so it can’t be saved.',
+  allergy: {
+    title: 'Allergy',
+    noDetails: 'No details recorded. Ask before you start.',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you changed here won’t be saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Everything you saved is still on this phone.',
+    action: 'Reopen Lashfolio',
+  },
+};
