@@ -1,0 +1,64 @@
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../theme';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {TONES} from './tones';
+import {Touchable} from './Touchable';
+
+const VARIANT_COLORS = {
+  primary: {background: 'primary', foreground: 'onPrimary'},
+  tonal: TONES.primary,
+  destructive: TONES.allergy,
+  text: {foreground: 'primary'},
+  destructiveText: {foreground: 'error'},
+};
+
+/**
+ * @param {object} props Also takes the props of `Pressable`.
+ * @param {string} props.label
+ * @param {keyof typeof VARIANT_COLORS} [props.variant]
+ * @param {string} [props.icon]
+ * @param {boolean} [props.isCompact] 44 pt high instead of 52.
+ * @param {boolean} [props.isLoading] Shows a spinner and ignores presses.
+ * @param {boolean} [props.isDisabled]
+ */
+export function Button({label, variant = 'primary', icon, isCompact, isLoading, isDisabled, style, ...pressableProps}) {
+  const {colors} = useTheme();
+  const {background, foreground} = VARIANT_COLORS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        isDisabled && styles.disabled,
+        {backgroundColor: colors[background]},
+        style,
+      ]}
+      {...pressableProps}>
+      {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {icon && !isLoading && <Icon name={icon} size={20} color={foreground} />}
+      <Text variant="button" color={foreground} isCentered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minHeight: 52,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.button,
+  },
+  compact: {minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.md},
+  disabled: {opacity: 0.45},
+  label: {flexShrink: 1},
+});

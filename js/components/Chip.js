@@ -1,0 +1,47 @@
+import {Pressable, StyleSheet, View} from 'react-native';
+import {RADII, SPACING, useTheme} from '../theme';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+/**
+ * A radio button when `isSelected` is given, and a plain button otherwise.
+ *
+ * @param {{label: string, icon?: string, isSelected?: boolean}} props Also takes the props of `Pressable`.
+ */
+export function Chip({label, icon, isSelected, ...pressableProps}) {
+  const {colors} = useTheme();
+  const foreground = isSelected ? 'onPrimary' : 'onSurface';
+  const colorStyle = isSelected
+    ? {backgroundColor: colors.primary, borderColor: colors.primary}
+    : {backgroundColor: colors.surface, borderColor: colors.outlineVariant};
+  return (
+    <Pressable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={label}
+      aria-checked={isSelected}
+      style={({pressed}) => [styles.touchTarget, pressed && styles.pressed]}
+      {...pressableProps}>
+      <View style={[styles.chip, colorStyle]}>
+        {icon && <Icon name={icon} size={16} color={foreground} />}
+        <Text variant="chip" color={foreground} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: {maxWidth: 280, paddingVertical: SPACING.xs},
+  pressed: {opacity: 0.6},
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: 36,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderRadius: RADII.pill,
+  },
+  label: {flexShrink: 1},
+});

@@ -1,0 +1,64 @@
+import {StyleSheet, View} from 'react-native';
+import {MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../theme';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {TONES} from './tones';
+import {Touchable} from './Touchable';
+
+/**
+ * An inline message. Screen readers announce the error and warning tones.
+ *
+ * @param {object} props
+ * @param {string} props.message
+ * @param {string} [props.title]
+ * @param {string} [props.icon]
+ * @param {import('./tones').Tone} [props.tone]
+ * @param {{label: string, onPress: () => void}} [props.action]
+ */
+export function Notice({message, title, icon = 'alert-circle-outline', tone = 'error', action, style}) {
+  const {colors} = useTheme();
+  const {background, foreground} = TONES[tone];
+  const isAlert = tone === 'error' || tone === 'warning';
+  return (
+    <View style={[styles.notice, {backgroundColor: colors[background]}, style]}>
+      <Icon name={icon} size={20} color={foreground} />
+      <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
+        {title && (
+          <Text variant="chip" color={foreground}>
+            {title}
+          </Text>
+        )}
+        <Text variant="caption" color={foreground}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="chip" color={tone === 'neutral' ? 'primary' : foreground} isCentered>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.input,
+  },
+  text: {flex: 1, paddingVertical: SPACING.sm},
+  action: {
+    justifyContent: 'center',
+    maxWidth: '60%',
+    minHeight: MIN_TOUCH_SIZE,
+    marginRight: -SPACING.md,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.input,
+  },
+});

@@ -1,0 +1,24 @@
+import {StyleSheet} from 'react-native';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {CONTENT_COLUMN_STYLE, SPACING} from '../theme';
+
+// The distance from the keyboard to the focused field: the Footer, plus the error or suggestions under the field.
+const FOCUSED_FIELD_OFFSET = 148;
+
+/** A screen's scrolling column, which keeps the focused field above the keyboard. Takes the props of `ScrollView`. */
+export function ScrollContent({contentContainerStyle, ...scrollViewProps}) {
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={FOCUSED_FIELD_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, {paddingBottom: bottom + SPACING.lg}, contentContainerStyle]}
+      {...scrollViewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {...CONTENT_COLUMN_STYLE, flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.sm},
+});

@@ -1,0 +1,46 @@
+import {Pressable, StyleSheet, View} from 'react-native';
+import {MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING, useTheme} from '../theme';
+import {Text} from './Text';
+
+const TRACK_PADDING = 3;
+
+/**
+ * @template Value
+ * @param {object} props
+ * @param {string} props.label The accessibility label of the group.
+ * @param {{value: Value, label: string}[]} props.options
+ * @param {Value | null} props.value
+ * @param {(value: Value) => void} props.onChange
+ */
+export function SegmentedControl({label, options, value, onChange, style}) {
+  const {colors} = useTheme();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, {backgroundColor: colors.surfaceVariant}, style]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={({pressed}) => [styles.touchTarget, pressed && styles.pressed]}>
+            <View
+              style={[styles.segment, isSelected && {backgroundColor: colors.surfaceSelected, boxShadow: SHADOWS.low}]}>
+              <Text variant="chip" color={isSelected ? 'onSurface' : 'onSurfaceVariant'} isCentered>
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {flexDirection: 'row', borderRadius: RADII.input + TRACK_PADDING},
+  touchTarget: {flex: 1, minHeight: MIN_TOUCH_SIZE, padding: TRACK_PADDING},
+  pressed: {opacity: 0.6},
+  segment: {flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.xs, borderRadius: RADII.input},
+});

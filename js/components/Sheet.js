@@ -1,0 +1,85 @@
+import {useEffect} from 'react';
+import {Keyboard, ScrollView, StyleSheet} from 'react-native';
+import {useReanimatedKeyboardAnimation} from 'react-native-keyboard-controller';
+import {Modal, Portal} from 'react-native-paper';
+import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {strings} from '../strings';
+import {ANIMATION_DURATION_MS, MAX_CONTENT_WIDTH, RADII, SPACING, useTheme} from '../theme';
+import {IconTile} from './IconTile';
+import {Text} from './Text';
+
+const SLIDE_DISTANCE = 120;
+
+function SheetPanel({isVisible, title, icon, tone, children}) {
+  const {colors} = useTheme();
+  const bottomInset = Math.max(useSafeAreaInsets().bottom - SPACING.xl, 0);
+  const keyboard = useReanimatedKeyboardAnimation();
+  const translateY = useSharedValue(SLIDE_DISTANCE);
+
+  useEffect(() => {
+    translateY.value = withTiming(isVisible ? 0 : SLIDE_DISTANCE, {duration: ANIMATION_DURATION_MS});
+  }, [isVisible, translateY]);
+
+  // keyboard.height is negative while the keyboard is open.
+  const animatedStyle = useAnimatedStyle(() => ({
+    paddingBottom: Math.max(bottomInset, -keyboard.height.value),
+    transform: [{translateY: translateY.value}],
+  }));
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-label={title}
+      style={[styles.panel, {backgroundColor: colors.surface}, animatedStyle]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        {icon && <IconTile icon={icon} tone={tone} />}
+        <Text role="heading" variant="headline">
+          {title}
+        </Text>
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+/**
+ * A modal bottom sheet. Its children render in a portal, outside the screen's navigation and form contexts.
+ *
+ * @param {object} props
+ * @param {boolean} props.isVisible
+ * @param {string} props.title
+ * @param {() => void} props.onDismiss Called for the backdrop and Android's back button.
+ * @param {string} [props.icon]
+ * @param {import('./tones').Tone} [props.tone]
+ */
+export function Sheet({isVisible, onDismiss, ...panelProps}) {
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
+  return (
+    <Portal>
+      <Modal
+        visible={isVisible}
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={strings.common.dismiss}
+        style={styles.modal}
+        contentContainerStyle={styles.container}>
+        <SheetPanel isVisible={isVisible} {...panelProps} />
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: {justifyContent: 'flex-end', marginBottom: 0},
+  container: {alignSelf: 'center', flexShrink: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, shadowOpacity: 0},
+  panel: {flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet},
+  content: {gap: SPACING.md, padding: SPACING.xl},
+});

@@ -1,0 +1,53 @@
+import {createContext, useCallback, useContext, useState} from 'react';
+import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {Portal, Snackbar} from 'react-native-paper';
+import {MAX_CONTENT_WIDTH, RADII, SPACING} from '../theme';
+
+const TOAST_DURATION_MS = 5000;
+const FOOTER_CLEARANCE = 72;
+
+const ToastContext = createContext(null);
+
+function Toast({message, onDismiss}) {
+  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  return (
+    <Portal>
+      <Snackbar
+        visible
+        duration={TOAST_DURATION_MS}
+        onDismiss={onDismiss}
+        pointerEvents="none"
+        style={styles.toast}
+        wrapperStyle={[styles.wrapper, {bottom: keyboardHeight + FOOTER_CLEARANCE}]}>
+        {message}
+      </Snackbar>
+    </Portal>
+  );
+}
+
+export function ToastProvider({children}) {
+  const [toast, setToast] = useState(null);
+
+  const showToast = useCallback(message => {
+    AccessibilityInfo.announceForAccessibility(message);
+    setToast(previousToast => ({message, key: (previousToast?.key ?? 0) + 1}));
+  }, []);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && <Toast key={toast.key} message={toast.message} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+/** @returns {(message: string) => void} Shows a message for a few seconds. */
+export function useToast() {
+  return useContext(ToastContext);
+}
+
+const styles = StyleSheet.create({
+  wrapper: {alignSelf: 'center', maxWidth: MAX_CONTENT_WIDTH},
+  toast: {marginHorizontal: SPACING.lg, borderRadius: RADII.input},
+});

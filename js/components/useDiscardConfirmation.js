@@ -1,0 +1,42 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useCallback, useRef} from 'react';
+import {strings} from '../strings';
+import {useConfirmation} from './ConfirmationProvider';
+
+/**
+ * Asks before a changed form is closed by its button, the back swipe or Android's back button.
+ *
+ * @param {object} options
+ * @param {boolean} options.isDirty
+ * @param {string} [options.message] Says what will be lost.
+ * @param {() => Promise<void> | void} [options.onDiscard] Runs before the screen closes.
+ * @returns {() => void} `skipDiscardConfirmation`, to call before navigating away after a save or a delete.
+ */
+export function useDiscardConfirmation({isDirty, message = strings.common.discard.message, onDiscard}) {
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const isSkippedRef = useRef(false);
+
+  usePreventRemove(isDirty, async ({data}) => {
+    if (isSkippedRef.current) {
+      navigation.dispatch(data.action);
+      return;
+    }
+    const isConfirmed = await requestConfirmation({
+      icon: 'pencil-off-outline',
+      title: strings.common.discard.title,
+      message,
+      confirmLabel: strings.common.discard.confirm,
+      cancelLabel: strings.common.discard.cancel,
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await onDiscard?.();
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return useCallback(() => {
+    isSkippedRef.current = true;
+  }, []);
+}
