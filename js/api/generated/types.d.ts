@@ -1,0 +1,984 @@
+// Generated from server/openapi.yaml by `npm run generate:api`. Do not edit.
+
+export interface paths {
+  '/auth/google': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Exchange a Google ID token for a session, creating the account on first use */
+    post: operations['signInWithGoogle'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/refresh': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Issue a new session token
+     * @description Fails with `unauthenticated` when the session has ended, and with `account_deleted` when its account has.
+     */
+    post: operations['refreshSession'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/logout': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** End the session and close its WebSockets */
+    post: operations['signOut'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/sync': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * Read the records that changed after a cursor
+     * @description A page is in revision order, so a child can arrive before its parent. It holds at most `syncPageItemCount`
+     *     records and ends with the record that reaches `syncPageBytes`.
+     */
+    get: operations['pullRecords'];
+    put?: never;
+    /**
+     * Apply changes in order, each with its own result
+     * @description The body holds at most `syncPageItemCount` changes and `pushBodyBytes` bytes.
+     */
+    post: operations['pushChanges'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/sync/events': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * Open a WebSocket that announces changes
+     * @description The first message is a `SubscribeMessage`. The server then sends one `Event` when the subscription is active
+     *     and one after each change. It closes with code 4401 when the token is invalid, expires or is revoked.
+     */
+    get: operations['subscribeToEvents'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clients/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Delete a client with her sets, patch tests and photos, as a `delete` change does */
+    delete: operations['deleteClient'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/photos': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Add a JPEG to a set
+     * @description A repeated upload returns the first result. Fails with `invalid_photo`, `payload_too_large`,
+     *     `photo_limit_exceeded`, `parent_not_found` (the set is not on the server) or `record_deleted` (the photo or its
+     *     set is deleted).
+     */
+    post: operations['uploadPhoto'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/photos/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Download a photo */
+    get: operations['getPhoto'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/billing/verify': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Verify a subscription with its store and update the account's Pro status
+     * @description Fails with `invalid_receipt`, `purchase_owned_by_another_account` or `service_unavailable`.
+     */
+    post: operations['verifyPurchase'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/account': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Delete the account with all its records, photos and sessions */
+    delete: operations['deleteAccount'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/account/exports': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Create a download URL for all of the account's data */
+    post: operations['createExport'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/exports/{token}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Download an export */
+    get: operations['downloadExport'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/healthz': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Check that the process responds */
+    get: operations['getLiveness'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    /** Check that the server is reachable from a device */
+    head: operations['headLiveness'];
+    patch?: never;
+    trace?: never;
+  };
+  '/readyz': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Check that the replica can serve requests */
+    get: operations['getReadiness'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+  schemas: {
+    /**
+     * @description | Status | Codes |
+     *     | --- | --- |
+     *     | 400 | `invalid_request`, `validation_failed`, `invalid_photo`, `invalid_receipt` |
+     *     | 401 | `unauthenticated`, `account_deleted` |
+     *     | 404 | `record_not_found`, `parent_not_found`, `route_not_found` |
+     *     | 409 | `free_limit_exceeded`, `photo_limit_exceeded`, `purchase_owned_by_another_account` |
+     *     | 410 | `record_deleted` |
+     *     | 413 | `payload_too_large` |
+     *     | 429 | `rate_limited` |
+     *     | 500 | `internal_error` |
+     *     | 503 | `service_unavailable` |
+     * @enum {string}
+     */
+    ErrorCode:
+      | 'invalid_request'
+      | 'validation_failed'
+      | 'invalid_photo'
+      | 'invalid_receipt'
+      | 'unauthenticated'
+      | 'account_deleted'
+      | 'record_not_found'
+      | 'parent_not_found'
+      | 'route_not_found'
+      | 'free_limit_exceeded'
+      | 'photo_limit_exceeded'
+      | 'purchase_owned_by_another_account'
+      | 'record_deleted'
+      | 'payload_too_large'
+      | 'rate_limited'
+      | 'internal_error'
+      | 'service_unavailable';
+    Error: {
+      code: components['schemas']['ErrorCode'];
+      /** @description Technical English that never quotes record content. */
+      message: string;
+    };
+    ErrorResponse: {
+      error: components['schemas']['Error'];
+    };
+    /**
+     * Format: date-time
+     * @description RFC 3339 in UTC with milliseconds.
+     * @example 2026-09-14T10:30:00.000Z
+     */
+    Timestamp: string;
+    User: {
+      /** @description The subject of the Google ID token. */
+      id: string;
+      /**
+       * Format: uuid
+       * @description Random. Signing up again after a deletion gives a new one.
+       */
+      accountId: string;
+      email: string;
+      createdAt: components['schemas']['Timestamp'];
+      isPro: boolean;
+      proCheckedAt: components['schemas']['Timestamp'];
+    };
+    SignInRequest: {
+      idToken: string;
+    };
+    SignInResponse: {
+      /** @description Valid for 15 minutes. */
+      sessionToken: string;
+      /** @description Valid for 90 days from its last use. */
+      refreshToken: string;
+      user: components['schemas']['User'];
+    };
+    RefreshRequest: {
+      /** Format: uuid */
+      accountId: string;
+      refreshToken: string;
+    };
+    RefreshResponse: {
+      sessionToken: string;
+    };
+    ClientFields: {
+      name?: string;
+      phone?: string | null;
+      email?: string | null;
+      /** @description Without the leading "@". */
+      handle?: string | null;
+      hasAllergy?: boolean;
+      allergyDetails?: string | null;
+      /** Format: date */
+      allergyCheckedDate?: string | null;
+      preferences?: string | null;
+      notes?: string | null;
+      /** @enum {string|null} */
+      eyeShape?:
+        | 'almond'
+        | 'round'
+        | 'hooded'
+        | 'monolid'
+        | 'upturned'
+        | 'downturned'
+        | 'deep_set'
+        | 'close_set'
+        | 'wide_set'
+        | null;
+      /** @enum {string|null} */
+      lashCondition?: 'fine' | 'average' | 'strong' | 'sparse' | 'damaged' | null;
+    };
+    LashSetFields: {
+      /**
+       * Format: date
+       * @description Not after today at UTC+14.
+       */
+      date?: string;
+      styleName?: string | null;
+      /** @enum {string} */
+      type?: 'classic' | 'hybrid' | 'volume' | 'mega' | 'lift' | 'other';
+      /** @enum {string|null} */
+      visitType?: 'full' | 'infill' | 'removal' | null;
+      products?: string | null;
+      glue?: string | null;
+      glueBatch?: string | null;
+      durationMin?: number | null;
+      retentionPercent?: number | null;
+      humidityPercent?: number | null;
+      notes?: string | null;
+      map?: components['schemas']['LashMap'] | null;
+    };
+    PatchTestFields: {
+      /** Format: date */
+      date?: string;
+      /** @enum {string} */
+      result?: 'pending' | 'passed' | 'reacted' | 'declined';
+      productName?: string | null;
+      notes?: string | null;
+    };
+    SavedMapFields: {
+      name?: string;
+      map?: components['schemas']['LashMap'];
+    };
+    /** @description Zones are unique by eye and index, and the strokes hold at most `mapPointCount` points in all. */
+    LashMap: {
+      /** @enum {string|null} */
+      presetKey?: 'natural' | 'doll' | 'cat' | 'squirrel' | 'open_eye' | null;
+      zones: components['schemas']['LashMapZone'][];
+      strokes: components['schemas']['LashMapStroke'][];
+    };
+    LashMapZone: {
+      /**
+       * @description The client's own left or right.
+       * @enum {string}
+       */
+      eye: 'L' | 'R';
+      /** @description 1 is the inner corner. */
+      index: number;
+      /** Format: double */
+      lengthMm: number;
+      /** @enum {string} */
+      curl: 'J' | 'B' | 'C' | 'CC' | 'D' | 'DD' | 'L' | 'M';
+      /** Format: double */
+      thicknessMm: number;
+    };
+    LashMapStroke: {
+      color: string;
+      /**
+       * Format: double
+       * @description In units of the 720 × 210 canvas.
+       */
+      width: number;
+      /** @description `[x, y]` pairs, normalized to the canvas and rounded to 4 decimals. */
+      points: number[][];
+    };
+    ClientReference: {
+      /**
+       * Format: uuid
+       * @description Set on create and never changed.
+       */
+      clientId: string;
+    };
+    UpdateTimestamps: {
+      updatedAt: components['schemas']['Timestamp'];
+    };
+    CreateTimestamps: {
+      createdAt: components['schemas']['Timestamp'];
+      updatedAt: components['schemas']['Timestamp'];
+    };
+    ClientCreate: components['schemas']['CreateTimestamps'] &
+      WithRequired<components['schemas']['ClientFields'], 'name'>;
+    ClientUpdate: components['schemas']['UpdateTimestamps'] & components['schemas']['ClientFields'];
+    LashSetCreate: components['schemas']['CreateTimestamps'] &
+      components['schemas']['ClientReference'] &
+      WithRequired<components['schemas']['LashSetFields'], 'date' | 'type'>;
+    LashSetUpdate: components['schemas']['UpdateTimestamps'] & components['schemas']['LashSetFields'];
+    PatchTestCreate: components['schemas']['CreateTimestamps'] &
+      components['schemas']['ClientReference'] &
+      WithRequired<components['schemas']['PatchTestFields'], 'date' | 'result'>;
+    PatchTestUpdate: components['schemas']['UpdateTimestamps'] & components['schemas']['PatchTestFields'];
+    SavedMapCreate: components['schemas']['CreateTimestamps'] &
+      WithRequired<components['schemas']['SavedMapFields'], 'name' | 'map'>;
+    SavedMapUpdate: components['schemas']['UpdateTimestamps'] & components['schemas']['SavedMapFields'];
+    Change: {
+      /**
+       * Format: uuid
+       * @description A change that repeats an applied id alters nothing.
+       */
+      id: string;
+      /** @enum {string} */
+      entity: 'client' | 'lashSet' | 'patchTest' | 'savedMap' | 'photo';
+      /**
+       * Format: uuid
+       * @description In lowercase.
+       */
+      entityId: string;
+      /**
+       * @description A photo takes `delete` only.
+       * @enum {string}
+       */
+      op: 'upsert' | 'delete';
+      /**
+       * @description An upsert with `createdAt` must match its entity's create schema, such as `ClientCreate`, and any other
+       *     upsert the update schema. A property that the schema does not list is rejected, and `null` clears a
+       *     field. The payload of a delete is ignored.
+       */
+      payload?: {
+        [key: string]: unknown;
+      } | null;
+    };
+    ChangeResult: {
+      id: string;
+      /** @enum {string} */
+      status: 'applied' | 'rejected';
+      error?: components['schemas']['Error'];
+    };
+    PushRequest: {
+      /** @description Each item is validated by itself, so an invalid one is rejected and the others are applied. */
+      changes: components['schemas']['Change'][];
+    };
+    PushResponse: {
+      results: components['schemas']['ChangeResult'][];
+    };
+    RecordMetadata: {
+      /** Format: uuid */
+      id: string;
+      createdAt: components['schemas']['Timestamp'];
+      updatedAt: components['schemas']['Timestamp'];
+      /**
+       * Format: date-time
+       * @description Null on a live record.
+       */
+      deletedAt: string | null;
+    };
+    Client: components['schemas']['RecordMetadata'] &
+      WithRequired<components['schemas']['ClientFields'], 'name' | 'hasAllergy'>;
+    LashSet: components['schemas']['RecordMetadata'] &
+      components['schemas']['ClientReference'] &
+      WithRequired<components['schemas']['LashSetFields'], 'date' | 'type'>;
+    PatchTest: components['schemas']['RecordMetadata'] &
+      components['schemas']['ClientReference'] &
+      WithRequired<components['schemas']['PatchTestFields'], 'date' | 'result'>;
+    SavedMap: components['schemas']['RecordMetadata'] &
+      WithRequired<components['schemas']['SavedMapFields'], 'name' | 'map'>;
+    Photo: components['schemas']['RecordMetadata'] & {
+      /** Format: uuid */
+      setId: string;
+      /** @description Two photos of a set can share a position. */
+      position: number;
+      width: number;
+      height: number;
+      storageKey: string;
+      /** @description A path on this server that needs the session token. */
+      url: string;
+      /**
+       * @description Always `uploaded` in a response.
+       * @enum {string}
+       */
+      uploadState: 'pending' | 'uploaded' | 'failed';
+    };
+    /** @description A deleted record. It names its parent when the server knows it. */
+    Tombstone: {
+      /** Format: uuid */
+      id: string;
+      /** Format: uuid */
+      clientId?: string;
+      /** Format: uuid */
+      setId?: string;
+      createdAt: components['schemas']['Timestamp'];
+      updatedAt: components['schemas']['Timestamp'];
+      deletedAt: components['schemas']['Timestamp'];
+    };
+    PullResponse: {
+      clients: (components['schemas']['Client'] | components['schemas']['Tombstone'])[];
+      lashSets: (components['schemas']['LashSet'] | components['schemas']['Tombstone'])[];
+      photos: (components['schemas']['Photo'] | components['schemas']['Tombstone'])[];
+      patchTests: (components['schemas']['PatchTest'] | components['schemas']['Tombstone'])[];
+      savedMaps: (components['schemas']['SavedMap'] | components['schemas']['Tombstone'])[];
+      user: components['schemas']['User'];
+      /** @description Opaque. */
+      cursor: string;
+      hasMore: boolean;
+    };
+    SubscribeMessage: {
+      sessionToken: string;
+    };
+    Event: {
+      /** @enum {string} */
+      type: 'records_changed';
+    };
+    UploadPhotoRequest: {
+      /** Format: uuid */
+      id: string;
+      /** Format: uuid */
+      setId: string;
+      /** Format: int32 */
+      position: number;
+      /**
+       * Format: binary
+       * @description A JPEG of at most `photoBytes` bytes and `photoSidePixels` pixels a side.
+       */
+      file: string;
+    };
+    UploadPhotoResponse: {
+      /** Format: uuid */
+      id: string;
+      storageKey: string;
+      url: string;
+    };
+    VerifyPurchaseRequest: {
+      /** @enum {string} */
+      billingProvider: 'app_store' | 'google_play';
+      /** @description The transaction's JWS from the App Store, or the purchase token from Google Play. */
+      receipt: string;
+    };
+    ProStatus: {
+      isPro: boolean;
+      checkedAt: components['schemas']['Timestamp'];
+    };
+    CreateExportResponse: {
+      /** @description The URL of `downloadExport`. It needs no session token. */
+      url: string;
+    };
+  };
+  responses: {
+    /** @description The request failed. `ErrorCode` lists the status of each code. */
+    Failure: {
+      headers: {
+        /** @description With status 429, the seconds until the next attempt. */
+        'Retry-After'?: number;
+        [name: string]: unknown;
+      };
+      content: {
+        'application/json': components['schemas']['ErrorResponse'];
+      };
+    };
+  };
+  parameters: {
+    RecordId: string;
+  };
+  requestBodies: never;
+  headers: never;
+  pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+  signInWithGoogle: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['SignInRequest'];
+      };
+    };
+    responses: {
+      /** @description The new session. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['SignInResponse'];
+        };
+      };
+      default: components['responses']['Failure'];
+    };
+  };
+  refreshSession: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['RefreshRequest'];
+      };
+    };
+    responses: {
+      /** @description The new session token. The refresh token stays valid for another 90 days. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['RefreshResponse'];
+        };
+      };
+      default: components['responses']['Failure'];
+    };
+  };
+  signOut: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Both tokens of the session are revoked. */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Failure'];
+    };
+  };
+  pullRecords: {
+    parameters: {
+      query?: {
+        /** @description The `cursor` of the previous page; absent on the first pull. */
+        since?: string;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description One page. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PullResponse'];
+        };
+      };
+      default: components['responses']['Failure'];
+    };
+  };
+  pushChanges: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['PushRequest'];
+      };
+    };
+    responses: {
+      /** @description One result for each change, in the order of the request. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PushResponse'];
+        };
+      };
+      default: components['responses']['Failure'];
+    };
+  };
+  subscribeToEvents: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description The WebSocket is open. */
+      101: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Failure'];
+    };
+  };
+  deleteClient: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['RecordId'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description The id is a tombstone, whether or not the client existed. */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Failure'];
+    };
+  };
+  uploadPhoto: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'multipart/form-data': components['schemas']['UploadPhotoRequest'];
+      };
+    };
+    responses: {
+      /** @description The stored photo. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['UploadPhotoResponse'];
+        };
+      };
+      default: components['responses']['Failure'];
+    };
+  };
+  getPhoto: {
+    parameters: {
+      query?: {
+        /** @description `thumbnail` has a long edge of 400 px. */
+        size?: 'thumbnail';
+      };
+      header?: never;
+      path: {
+        id: components['parameters']['RecordId'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description The JPEG. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'image/jpeg': string;
+        };
+      };
+      default: components['responses']['Failure'];
+    };
+  };
+  verifyPurchase: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['VerifyPurchaseRequest'];
+      };
+    };
+    responses: {
+      /** @description The account's Pro status. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ProStatus'];
+        };
+      };
+      default: components['responses']['Failure'];
+    };
+  };
+  deleteAccount: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Only the account id remains. */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Failure'];
+    };
+  };
+  createExport: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description A URL that is valid for 5 minutes. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['CreateExportResponse'];
+        };
+      };
+      default: components['responses']['Failure'];
+    };
+  };
+  downloadExport: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        token: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description A ZIP with `clients.csv`, `sets.csv`, `patch_tests.csv`, `records.json` and the photos. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/zip': string;
+        };
+      };
+      default: components['responses']['Failure'];
+    };
+  };
+  getLiveness: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description The process is running. */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+    };
+  };
+  headLiveness: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description The process is running. */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+    };
+  };
+  getReadiness: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description PostgreSQL responds. */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Failure'];
+    };
+  };
+}
+type WithRequired<T, K extends keyof T> = T & {
+  [P in K]-?: T[P];
+};

@@ -1,0 +1,725 @@
+openapi: 3.0.3
+info:
+  title: Lashfolio API
+  version: 1.0.0
+  description: |
+    The API between the Lashfolio app and its server. Every record belongs to one account, and a record of another
+    account is treated as one that does not exist. String lengths count Unicode code points, and no string may contain
+    U+0000. `npm run generate:api` generates the server's routes and the app's types and constants from this file.
+
+x-limits:
+  freeClientCount: 5
+  freeSetCountPerClient: 10
+  photoCountPerSet: 12
+  mapPointCount: 5000
+  syncPageItemCount: 500
+  syncPageBytes: 524288
+  pushBodyBytes: 2097152
+  photoBytes: 10485760
+  photoSidePixels: 4096
+
+security:
+  - sessionToken: []
+
+paths:
+  /auth/google:
+    post:
+      operationId: signInWithGoogle
+      summary: Exchange a Google ID token for a session, creating the account on first use
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SignInRequest'}
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SignInResponse'}
+        default: {$ref: '#/components/responses/Failure'}
+
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      summary: Issue a new session token
+      description: Fails with `unauthenticated` when the session has ended, and with `account_deleted` when its account has.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RefreshRequest'}
+      responses:
+        '200':
+          description: The new session token. The refresh token stays valid for another 90 days.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/RefreshResponse'}
+        default: {$ref: '#/components/responses/Failure'}
+
+  /auth/logout:
+    post:
+      operationId: signOut
+      summary: End the session and close its WebSockets
+      responses:
+        '204':
+          description: Both tokens of the session are revoked.
+        default: {$ref: '#/components/responses/Failure'}
+
+  /sync:
+    get:
+      operationId: pullRecords
+      summary: Read the records that changed after a cursor
+      description: |
+        A page is in revision order, so a child can arrive before its parent. It holds at most `syncPageItemCount`
+        records and ends with the record that reaches `syncPageBytes`.
+      parameters:
+        - name: since
+          in: query
+          description: The `cursor` of the previous page; absent on the first pull.
+          schema: {type: string}
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PullResponse'}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: pushChanges
+      summary: Apply changes in order, each with its own result
+      description: The body holds at most `syncPageItemCount` changes and `pushBodyBytes` bytes.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PushRequest'}
+      responses:
+        '200':
+          description: One result for each change, in the order of the request.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PushResponse'}
+        default: {$ref: '#/components/responses/Failure'}
+
+  /sync/events:
+    get:
+      operationId: subscribeToEvents
+      summary: Open a WebSocket that announces changes
+      description: |
+        The first message is a `SubscribeMessage`. The server then sends one `Event` when the subscription is active
+        and one after each change. It closes with code 4401 when the token is invalid, expires or is revoked.
+      security: []
+      responses:
+        '101':
+          description: The WebSocket is open.
+        default: {$ref: '#/components/responses/Failure'}
+
+  /clients/{id}:
+    delete:
+      operationId: deleteClient
+      summary: Delete a client with her sets, patch tests and photos, as a `delete` change does
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      responses:
+        '204':
+          description: The id is a tombstone, whether or not the client existed.
+        default: {$ref: '#/components/responses/Failure'}
+
+  /photos:
+    post:
+      operationId: uploadPhoto
+      summary: Add a JPEG to a set
+      description: |
+        A repeated upload returns the first result. Fails with `invalid_photo`, `payload_too_large`,
+        `photo_limit_exceeded`, `parent_not_found` (the set is not on the server) or `record_deleted` (the photo or its
+        set is deleted).
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: {$ref: '#/components/schemas/UploadPhotoRequest'}
+      responses:
+        '200':
+          description: The stored photo.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/UploadPhotoResponse'}
+        default: {$ref: '#/components/responses/Failure'}
+
+  /photos/{id}:
+    get:
+      operationId: getPhoto
+      summary: Download a photo
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+        - name: size
+          in: query
+          description: '`thumbnail` has a long edge of 400 px.'
+          schema: {type: string, enum: [thumbnail]}
+      responses:
+        '200':
+          description: The JPEG.
+          content:
+            image/jpeg:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/Failure'}
+
+  /billing/verify:
+    post:
+      operationId: verifyPurchase
+      summary: Verify a subscription with its store and update the account's Pro status
+      description: Fails with `invalid_receipt`, `purchase_owned_by_another_account` or `service_unavailable`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/VerifyPurchaseRequest'}
+      responses:
+        '200':
+          description: The account's Pro status.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ProStatus'}
+        default: {$ref: '#/components/responses/Failure'}
+
+  /account:
+    delete:
+      operationId: deleteAccount
+      summary: Delete the account with all its records, photos and sessions
+      responses:
+        '204':
+          description: Only the account id remains.
+        default: {$ref: '#/components/responses/Failure'}
+
+  /account/exports:
+    post:
+      operationId: createExport
+      summary: Create a download URL for all of the account's data
+      responses:
+        '200':
+          description: A URL that is valid for 5 minutes.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CreateExportResponse'}
+        default: {$ref: '#/components/responses/Failure'}
+
+  /exports/{token}:
+    get:
+      operationId: downloadExport
+      summary: Download an export
+      security: []
+      parameters:
+        - name: token
+          in: path
+          required: true
+          schema: {type: string}
+      responses:
+        '200':
+          description: A ZIP with `clients.csv`, `sets.csv`, `patch_tests.csv`, `records.json` and the photos.
+          content:
+            application/zip:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/Failure'}
+
+  /healthz:
+    get:
+      operationId: getLiveness
+      summary: Check that the process responds
+      security: []
+      responses:
+        '204':
+          description: The process is running.
+    head:
+      operationId: headLiveness
+      summary: Check that the server is reachable from a device
+      security: []
+      responses:
+        '204':
+          description: The process is running.
+
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Check that the replica can serve requests
+      security: []
+      responses:
+        '204':
+          description: PostgreSQL responds.
+        default: {$ref: '#/components/responses/Failure'}
+
+components:
+  securitySchemes:
+    sessionToken: {type: http, scheme: bearer, bearerFormat: JWT}
+
+  parameters:
+    RecordId:
+      name: id
+      in: path
+      required: true
+      schema: {type: string, format: uuid}
+
+  responses:
+    Failure:
+      description: The request failed. `ErrorCode` lists the status of each code.
+      headers:
+        Retry-After:
+          description: With status 429, the seconds until the next attempt.
+          schema: {type: integer}
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/ErrorResponse'}
+
+  schemas:
+    ErrorCode:
+      type: string
+      description: |
+        | Status | Codes |
+        | --- | --- |
+        | 400 | `invalid_request`, `validation_failed`, `invalid_photo`, `invalid_receipt` |
+        | 401 | `unauthenticated`, `account_deleted` |
+        | 404 | `record_not_found`, `parent_not_found`, `route_not_found` |
+        | 409 | `free_limit_exceeded`, `photo_limit_exceeded`, `purchase_owned_by_another_account` |
+        | 410 | `record_deleted` |
+        | 413 | `payload_too_large` |
+        | 429 | `rate_limited` |
+        | 500 | `internal_error` |
+        | 503 | `service_unavailable` |
+      enum:
+        - invalid_request
+        - validation_failed
+        - invalid_photo
+        - invalid_receipt
+        - unauthenticated
+        - account_deleted
+        - record_not_found
+        - parent_not_found
+        - route_not_found
+        - free_limit_exceeded
+        - photo_limit_exceeded
+        - purchase_owned_by_another_account
+        - record_deleted
+        - payload_too_large
+        - rate_limited
+        - internal_error
+        - service_unavailable
+
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code: {$ref: '#/components/schemas/ErrorCode'}
+        message: {type: string, description: Technical English that never quotes record content.}
+
+    ErrorResponse:
+      type: object
+      required: [error]
+      properties:
+        error: {$ref: '#/components/schemas/Error'}
+
+    Timestamp:
+      type: string
+      format: date-time
+      description: RFC 3339 in UTC with milliseconds.
+      example: '2026-09-14T10:30:00.000Z'
+      x-go-type: string
+
+    User:
+      type: object
+      required: [id, accountId, email, createdAt, isPro, proCheckedAt]
+      properties:
+        id: {type: string, description: The subject of the Google ID token.}
+        accountId: {type: string, format: uuid, description: Random. Signing up again after a deletion gives a new one.}
+        email: {type: string}
+        createdAt: {$ref: '#/components/schemas/Timestamp'}
+        isPro: {type: boolean}
+        proCheckedAt: {$ref: '#/components/schemas/Timestamp'}
+
+    SignInRequest:
+      type: object
+      additionalProperties: false
+      required: [idToken]
+      properties:
+        idToken: {type: string, minLength: 1, maxLength: 8192}
+
+    SignInResponse:
+      type: object
+      required: [sessionToken, refreshToken, user]
+      properties:
+        sessionToken: {type: string, description: Valid for 15 minutes.}
+        refreshToken: {type: string, description: Valid for 90 days from its last use.}
+        user: {$ref: '#/components/schemas/User'}
+
+    RefreshRequest:
+      type: object
+      additionalProperties: false
+      required: [accountId, refreshToken]
+      properties:
+        accountId: {type: string, format: uuid}
+        refreshToken: {type: string, minLength: 1, maxLength: 256}
+
+    RefreshResponse:
+      type: object
+      required: [sessionToken]
+      properties:
+        sessionToken: {type: string}
+
+    ClientFields:
+      type: object
+      properties:
+        name: {type: string, minLength: 1, maxLength: 80, pattern: '\S'}
+        phone: {type: string, nullable: true, minLength: 7, maxLength: 20, pattern: '^[0-9 +()-]{7,20}$'}
+        email: {type: string, nullable: true, maxLength: 254, pattern: '^[^\s@]+@[^\s@]+\.[^\s@]+$'}
+        handle: {type: string, nullable: true, maxLength: 64, description: Without the leading "@".}
+        hasAllergy: {type: boolean}
+        allergyDetails: {type: string, nullable: true, maxLength: 500}
+        allergyCheckedDate: {type: string, nullable: true, format: date}
+        preferences: {type: string, nullable: true, maxLength: 1000}
+        notes: {type: string, nullable: true, maxLength: 2000}
+        eyeShape:
+          type: string
+          nullable: true
+          enum: [almond, round, hooded, monolid, upturned, downturned, deep_set, close_set, wide_set]
+        lashCondition: {type: string, nullable: true, enum: [fine, average, strong, sparse, damaged]}
+
+    LashSetFields:
+      type: object
+      properties:
+        date: {type: string, format: date, description: Not after today at UTC+14.}
+        styleName: {type: string, nullable: true, maxLength: 80}
+        type: {type: string, enum: [classic, hybrid, volume, mega, lift, other]}
+        visitType: {type: string, nullable: true, enum: [full, infill, removal]}
+        products: {type: string, nullable: true, maxLength: 500}
+        glue: {type: string, nullable: true, maxLength: 120}
+        glueBatch: {type: string, nullable: true, maxLength: 40}
+        durationMin: {type: integer, nullable: true, minimum: 0, maximum: 600}
+        retentionPercent: {type: integer, nullable: true, minimum: 0, maximum: 100}
+        humidityPercent: {type: integer, nullable: true, minimum: 0, maximum: 100}
+        notes: {type: string, nullable: true, maxLength: 2000}
+        map:
+          nullable: true
+          allOf:
+            - $ref: '#/components/schemas/LashMap'
+
+    PatchTestFields:
+      type: object
+      properties:
+        date: {type: string, format: date}
+        result: {type: string, enum: [pending, passed, reacted, declined]}
+        productName: {type: string, nullable: true, maxLength: 120}
+        notes: {type: string, nullable: true, maxLength: 500}
+
+    SavedMapFields:
+      type: object
+      properties:
+        name: {type: string, minLength: 1, maxLength: 40, pattern: '\S'}
+        map: {$ref: '#/components/schemas/LashMap'}
+
+    LashMap:
+      type: object
+      description: Zones are unique by eye and index, and the strokes hold at most `mapPointCount` points in all.
+      additionalProperties: false
+      required: [zones, strokes]
+      properties:
+        presetKey: {type: string, nullable: true, enum: [natural, doll, cat, squirrel, open_eye]}
+        zones:
+          type: array
+          maxItems: 16
+          items: {$ref: '#/components/schemas/LashMapZone'}
+        strokes:
+          type: array
+          maxItems: 100
+          items: {$ref: '#/components/schemas/LashMapStroke'}
+
+    LashMapZone:
+      type: object
+      additionalProperties: false
+      required: [eye, index, lengthMm, curl, thicknessMm]
+      properties:
+        eye: {type: string, enum: [L, R], description: The client's own left or right.}
+        index: {type: integer, minimum: 1, maximum: 8, description: 1 is the inner corner.}
+        lengthMm: {type: number, format: double, minimum: 6, maximum: 18, multipleOf: 0.5}
+        curl: {type: string, enum: [J, B, C, CC, D, DD, L, M]}
+        thicknessMm: {type: number, format: double, minimum: 0.03, maximum: 0.25}
+
+    LashMapStroke:
+      type: object
+      additionalProperties: false
+      required: [color, width, points]
+      properties:
+        color: {type: string, pattern: '^#[0-9A-Fa-f]{6}$'}
+        width: {type: number, format: double, minimum: 1, maximum: 12, description: In units of the 720 × 210 canvas.}
+        points:
+          type: array
+          description: '`[x, y]` pairs, normalized to the canvas and rounded to 4 decimals.'
+          minItems: 1
+          items:
+            type: array
+            minItems: 2
+            maxItems: 2
+            items: {type: number, format: double, minimum: 0, maximum: 1}
+
+    ClientReference:
+      type: object
+      required: [clientId]
+      properties:
+        clientId: {type: string, format: uuid, description: Set on create and never changed.}
+
+    UpdateTimestamps:
+      type: object
+      required: [updatedAt]
+      properties:
+        updatedAt: {$ref: '#/components/schemas/Timestamp'}
+
+    CreateTimestamps:
+      type: object
+      required: [createdAt, updatedAt]
+      properties:
+        createdAt: {$ref: '#/components/schemas/Timestamp'}
+        updatedAt: {$ref: '#/components/schemas/Timestamp'}
+
+    ClientCreate:
+      required: [name]
+      allOf:
+        - $ref: '#/components/schemas/CreateTimestamps'
+        - $ref: '#/components/schemas/ClientFields'
+
+    ClientUpdate:
+      allOf:
+        - $ref: '#/components/schemas/UpdateTimestamps'
+        - $ref: '#/components/schemas/ClientFields'
+
+    LashSetCreate:
+      required: [date, type]
+      allOf:
+        - $ref: '#/components/schemas/CreateTimestamps'
+        - $ref: '#/components/schemas/ClientReference'
+        - $ref: '#/components/schemas/LashSetFields'
+
+    LashSetUpdate:
+      allOf:
+        - $ref: '#/components/schemas/UpdateTimestamps'
+        - $ref: '#/components/schemas/LashSetFields'
+
+    PatchTestCreate:
+      required: [date, result]
+      allOf:
+        - $ref: '#/components/schemas/CreateTimestamps'
+        - $ref: '#/components/schemas/ClientReference'
+        - $ref: '#/components/schemas/PatchTestFields'
+
+    PatchTestUpdate:
+      allOf:
+        - $ref: '#/components/schemas/UpdateTimestamps'
+        - $ref: '#/components/schemas/PatchTestFields'
+
+    SavedMapCreate:
+      required: [name, map]
+      allOf:
+        - $ref: '#/components/schemas/CreateTimestamps'
+        - $ref: '#/components/schemas/SavedMapFields'
+
+    SavedMapUpdate:
+      allOf:
+        - $ref: '#/components/schemas/UpdateTimestamps'
+        - $ref: '#/components/schemas/SavedMapFields'
+
+    Change:
+      type: object
+      required: [id, entity, entityId, op]
+      properties:
+        id: {type: string, format: uuid, description: A change that repeats an applied id alters nothing.}
+        entity: {type: string, enum: [client, lashSet, patchTest, savedMap, photo]}
+        entityId: {type: string, format: uuid, description: In lowercase.}
+        op: {type: string, enum: [upsert, delete], description: A photo takes `delete` only.}
+        payload:
+          type: object
+          nullable: true
+          additionalProperties: true
+          description: |
+            An upsert with `createdAt` must match its entity's create schema, such as `ClientCreate`, and any other
+            upsert the update schema. A property that the schema does not list is rejected, and `null` clears a
+            field. The payload of a delete is ignored.
+
+    ChangeResult:
+      type: object
+      required: [id, status]
+      properties:
+        id: {type: string}
+        status: {type: string, enum: [applied, rejected]}
+        error: {$ref: '#/components/schemas/Error'}
+
+    PushRequest:
+      type: object
+      required: [changes]
+      properties:
+        changes:
+          type: array
+          description: Each item is validated by itself, so an invalid one is rejected and the others are applied.
+          items: {$ref: '#/components/schemas/Change'}
+          x-go-type: '[]map[string]any'
+
+    PushResponse:
+      type: object
+      required: [results]
+      properties:
+        results:
+          type: array
+          items: {$ref: '#/components/schemas/ChangeResult'}
+
+    RecordMetadata:
+      type: object
+      required: [id, createdAt, updatedAt, deletedAt]
+      properties:
+        id: {type: string, format: uuid}
+        createdAt: {$ref: '#/components/schemas/Timestamp'}
+        updatedAt: {$ref: '#/components/schemas/Timestamp'}
+        deletedAt: {type: string, nullable: true, format: date-time, description: Null on a live record.}
+
+    Client:
+      required: [name, hasAllergy]
+      allOf:
+        - $ref: '#/components/schemas/RecordMetadata'
+        - $ref: '#/components/schemas/ClientFields'
+
+    LashSet:
+      required: [date, type]
+      allOf:
+        - $ref: '#/components/schemas/RecordMetadata'
+        - $ref: '#/components/schemas/ClientReference'
+        - $ref: '#/components/schemas/LashSetFields'
+
+    PatchTest:
+      required: [date, result]
+      allOf:
+        - $ref: '#/components/schemas/RecordMetadata'
+        - $ref: '#/components/schemas/ClientReference'
+        - $ref: '#/components/schemas/PatchTestFields'
+
+    SavedMap:
+      required: [name, map]
+      allOf:
+        - $ref: '#/components/schemas/RecordMetadata'
+        - $ref: '#/components/schemas/SavedMapFields'
+
+    Photo:
+      allOf:
+        - $ref: '#/components/schemas/RecordMetadata'
+        - type: object
+          required: [setId, position, width, height, storageKey, url, uploadState]
+          properties:
+            setId: {type: string, format: uuid}
+            position: {type: integer, description: Two photos of a set can share a position.}
+            width: {type: integer}
+            height: {type: integer}
+            storageKey: {type: string}
+            url: {type: string, description: A path on this server that needs the session token.}
+            uploadState:
+              type: string
+              enum: [pending, uploaded, failed]
+              description: Always `uploaded` in a response.
+
+    Tombstone:
+      type: object
+      description: A deleted record. It names its parent when the server knows it.
+      additionalProperties: false
+      required: [id, createdAt, updatedAt, deletedAt]
+      properties:
+        id: {type: string, format: uuid}
+        clientId: {type: string, format: uuid}
+        setId: {type: string, format: uuid}
+        createdAt: {$ref: '#/components/schemas/Timestamp'}
+        updatedAt: {$ref: '#/components/schemas/Timestamp'}
+        deletedAt: {$ref: '#/components/schemas/Timestamp'}
+
+    PullResponse:
+      type: object
+      required: [clients, lashSets, photos, patchTests, savedMaps, user, cursor, hasMore]
+      properties:
+        clients:
+          type: array
+          items:
+            anyOf: [{$ref: '#/components/schemas/Client'}, {$ref: '#/components/schemas/Tombstone'}]
+          x-go-type: '[]json.RawMessage'
+        lashSets:
+          type: array
+          items:
+            anyOf: [{$ref: '#/components/schemas/LashSet'}, {$ref: '#/components/schemas/Tombstone'}]
+          x-go-type: '[]json.RawMessage'
+        photos:
+          type: array
+          items:
+            anyOf: [{$ref: '#/components/schemas/Photo'}, {$ref: '#/components/schemas/Tombstone'}]
+          x-go-type: '[]json.RawMessage'
+        patchTests:
+          type: array
+          items:
+            anyOf: [{$ref: '#/components/schemas/PatchTest'}, {$ref: '#/components/schemas/Tombstone'}]
+          x-go-type: '[]json.RawMessage'
+        savedMaps:
+          type: array
+          items:
+            anyOf: [{$ref: '#/components/schemas/SavedMap'}, {$ref: '#/components/schemas/Tombstone'}]
+          x-go-type: '[]json.RawMessage'
+        user: {$ref: '#/components/schemas/User'}
+        cursor: {type: string, description: Opaque.}
+        hasMore: {type: boolean}
+
+    SubscribeMessage:
+      type: object
+      required: [sessionToken]
+      properties:
+        sessionToken: {type: string}
+
+    Event:
+      type: object
+      required: [type]
+      properties:
+        type: {type: string, enum: [records_changed]}
+
+    UploadPhotoRequest:
+      type: object
+      required: [id, setId, position, file]
+      properties:
+        id: {type: string, format: uuid}
+        setId: {type: string, format: uuid}
+        position: {type: integer, format: int32, minimum: 0}
+        file:
+          type: string
+          format: binary
+          description: A JPEG of at most `photoBytes` bytes and `photoSidePixels` pixels a side.
+
+    UploadPhotoResponse:
+      type: object
+      required: [id, storageKey, url]
+      properties:
+        id: {type: string, format: uuid}
+        storageKey: {type: string}
+        url: {type: string}
+
+    VerifyPurchaseRequest:
+      type: object
+      additionalProperties: false
+      required: [billingProvider, receipt]
+      properties:
+        billingProvider: {type: string, enum: [app_store, google_play]}
+        receipt:
+          type: string
+          minLength: 1
+          maxLength: 32768
+          description: The transaction's JWS from the App Store, or the purchase token from Google Play.
+
+    ProStatus:
+      type: object
+      required: [isPro, checkedAt]
+      properties:
+        isPro: {type: boolean}
+        checkedAt: {$ref: '#/components/schemas/Timestamp'}
+
+    CreateExportResponse:
+      type: object
+      required: [url]
+      properties:
+        url: {type: string, description: The URL of `downloadExport`. It needs no session token.}
