@@ -1,1 +1,8 @@
-export const clients = {};
+import {formatCount} from './formatCount';
+
+export const clients = {
+  errors: {
+    formatTooLong: (maxLength, excessLength) =>
+      `Keep this to ${formatCount(maxLength, 'character')}. It’s ${excessLength} over.`,
+  },
+};

@@ -1,0 +1,93 @@
+import {SCHEMAS} from '../api/generated/constants';
+import {countCodePoints, normalizeText} from './text';
+
+const CLIENT_PROPERTIES = SCHEMAS.ClientFields.properties;
+const PHONE_PATTERN = new RegExp(CLIENT_PROPERTIES.phone.pattern);
+const EMAIL_PATTERN = new RegExp(CLIENT_PROPERTIES.email.pattern);
+
+const MIN_NATIONAL_DIGIT_COUNT = 7;
+const MAX_COUNTRY_CODE_LENGTH = 3;
+
+const FORMAT_CHARACTER_PATTERN = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u206F\uFEFF]/g;
+const PHONE_SEPARATOR_PATTERN = /[./\u00B7\u2010-\u2015\u2212\uFF0D-\uFF0F]/g;
+const PROFILE_URL_PATTERN = /^(?:https?:\/\/[^/\s]+|(?:[\w-]+\.)+(?:com|net))\/(?:stories\/|_u\/)?([^/?#\s]+)/i;
+
+/**
+ * Removes invisible format characters from `phone`, and converts its separators to plain spaces and hyphens.
+ *
+ * @param {string | null | undefined} phone
+ * @returns {string | null}
+ */
+export function normalizePhone(phone) {
+  return normalizeText(
+    phone?.replace(FORMAT_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').replace(PHONE_SEPARATOR_PATTERN, '-'),
+  );
+}
+
+/**
+ * @param {string | null | undefined} handle With or without "@", or the URL of a profile.
+ * @returns {string | null} The handle without "@".
+ */
+export function normalizeHandle(handle) {
+  const text = normalizeText(handle?.replace(FORMAT_CHARACTER_PATTERN, '')) ?? '';
+  const [, handleInUrl] = text.match(PROFILE_URL_PATTERN) ?? [];
+  return normalizeText((handleInUrl ?? text).replace(/^@+/, ''));
+}
+
+function normalizeEmail(email) {
+  return normalizeText(email?.replace(FORMAT_CHARACTER_PATTERN, ''));
+}
+
+const FIELD_NORMALIZERS = {
+  name: normalizeText,
+  phone: normalizePhone,
+  email: normalizeEmail,
+  handle: normalizeHandle,
+  allergyDetails: normalizeText,
+  preferences: normalizeText,
+  notes: normalizeText,
+};
+
+/**
+ * @param {object} fields Any subset of a client's fields.
+ * @returns {object} The same keys, with each text field in its stored form.
+ */
+export function normalizeClientFields(fields) {
+  return Object.fromEntries(
+    Object.entries(fields).map(([fieldName, value]) => {
+      const normalizeValue = FIELD_NORMALIZERS[fieldName];
+      return [fieldName, normalizeValue ? normalizeValue(value) : value];
+    }),
+  );
+}
+
+/** @param {string} phone A result of `normalizePhone`. */
+export function isValidPhone(phone) {
+  return PHONE_PATTERN.test(phone) && /\d/.test(phone);
+}
+
+/** @param {string} email A normalized address. */
+export function isValidEmail(email) {
+  return countCodePoints(email) <= CLIENT_PROPERTIES.email.maxLength && EMAIL_PATTERN.test(email);
+}
+
+/**
+ * @param {string} phone
+ * @returns {string} The digits of `phone` without leading zeros or a bracketed national zero, as in "+44 (0)20".
+ */
+export function getSignificantDigits(phone) {
+  return phone.replace(/\(0\)|\D/g, '').replace(/^0+/, '');
+}
+
+/**
+ * @param {string} firstPhone
+ * @param {string} secondPhone
+ * @returns {boolean} Whether both are one number, ignoring spacing, a national zero and an omitted country code.
+ */
+export function isSamePhone(firstPhone, secondPhone) {
+  const [shorterDigits, longerDigits] = [firstPhone, secondPhone]
+    .map(getSignificantDigits)
+    .sort((first, second) => first.length - second.length);
+  const maxPrefixLength = shorterDigits.length >= MIN_NATIONAL_DIGIT_COUNT ? MAX_COUNTRY_CODE_LENGTH : 0;
+  return longerDigits.endsWith(shorterDigits) && longerDigits.length - shorterDigits.length <= maxPrefixLength;
+}
