@@ -1,0 +1,5 @@
+// Expo's own Babel preset would inline these. An entry point imports this file before any Expo module.
+import {Platform} from 'react-native';
+
+process.env.EXPO_OS = Platform.OS;
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
