@@ -1,0 +1,101 @@
+import {findMatchingAllergens, findMatchingReactions} from '../allergens';
+
+function createFlaggedClient(allergyDetails) {
+  return {hasAllergy: true, allergyDetails};
+}
+
+describe('findMatchingAllergens', () => {
+  test.each([
+    ['Cyanoacrylate', 'Acrylates copolymer', 'Cyanoacrylate'],
+    ['acrylates', 'Ethyl cyanoacrylate glue', 'Cyanoacrylate'],
+    ['Carbon black', 'Pigment CI 77266', 'Carbon black'],
+    ['CI77266', 'Carbon-black glue', 'Carbon black'],
+    ['Latex', 'Natural rubber bond', 'Latex'],
+    ['Gel pads sting.', 'Hydrogel patches', 'Gel pads'],
+    ['Tape', 'Micropore', 'Tape'],
+    ['Formaldehyde', 'Contains formalin', 'Formaldehyde'],
+  ])('matches the allergy "%s" with its other name in "%s"', (allergyDetails, productText, expectedAllergen) => {
+    expect(findMatchingAllergens(productText, createFlaggedClient(allergyDetails))).toEqual([expectedAllergen]);
+  });
+
+  test('ignores case and accents', () => {
+    expect(findMatchingAllergens('Cola de LÁTEX', createFlaggedClient('latex'))).toEqual(['Latex']);
+  });
+
+  test.each([
+    'Latex-free glue',
+    'latex free',
+    'Latex\u2011free',
+    'No latex',
+    'Non-latex glue',
+    'Made without natural rubber latex',
+    'Free from formaldehyde and latex',
+    'Latex & formaldehyde free',
+    'Latex- and formaldehyde-free',
+    'Doesn’t contain latex',
+  ])('does not match the negation "%s"', productText => {
+    expect(findMatchingAllergens(productText, createFlaggedClient('Latex'))).toEqual([]);
+  });
+
+  test.each([
+    ['Latex', 'Latex-free glue, latex tape'],
+    ['Latex', 'Formaldehyde-free latex glue'],
+    ['Tape', 'Tape and latex-free glue'],
+    ['Tape', 'Tape, free sample'],
+    ['Gel pads', 'Lint-free gel pads'],
+  ])('matches %s beside the negation in "%s"', (allergen, productText) => {
+    expect(findMatchingAllergens(productText, createFlaggedClient(allergen))).toEqual([allergen]);
+  });
+
+  test.each(['No latex!', 'Needs latex-free glue'])('reads the details "%s" as an allergy', allergyDetails => {
+    expect(findMatchingAllergens('Latex glue', createFlaggedClient(allergyDetails))).toEqual(['Latex']);
+  });
+
+  test('matches an uncommon allergen named in a sentence', () => {
+    const client = createFlaggedClient('Very allergic to lanolin and tea tree oil.');
+
+    expect(findMatchingAllergens('Tea tree cleanser', client)).toEqual(['tea tree oil']);
+  });
+
+  test('does not match the negation of an uncommon allergen', () => {
+    expect(findMatchingAllergens('Fragrance-free cleanser', createFlaggedClient('Fragrance'))).toEqual([]);
+  });
+
+  test('does not match a word that describes the allergy', () => {
+    expect(findMatchingAllergens('Clear sensitive glue', createFlaggedClient('Sensitive to latex'))).toEqual([]);
+  });
+
+  test('does not match part of a word', () => {
+    expect(findMatchingAllergens('Tapered lashes', createFlaggedClient('Tape'))).toEqual([]);
+  });
+
+  test('ignores the details of a client whose flag is off', () => {
+    expect(findMatchingAllergens('Latex glue', {hasAllergy: false, allergyDetails: 'Latex'})).toEqual([]);
+  });
+});
+
+describe('findMatchingReactions', () => {
+  const reaction = {result: 'reacted', productName: 'Ultra Bond glue'};
+
+  test('matches a product without its generic word', () => {
+    expect(findMatchingReactions('ultra bond 5 ml', [reaction])).toEqual([reaction]);
+  });
+
+  test('does not match another product with a word in common', () => {
+    expect(findMatchingReactions('Ultra Clear glue', [reaction])).toEqual([]);
+  });
+
+  test('matches a product whose own name is a negation', () => {
+    const latexFreeReaction = {result: 'reacted', productName: 'Latex-free glue'};
+
+    expect(findMatchingReactions('Latex free glue', [latexFreeReaction])).toEqual([latexFreeReaction]);
+  });
+
+  test('ignores a passed test', () => {
+    expect(findMatchingReactions('Ultra Bond glue', [{...reaction, result: 'passed'}])).toEqual([]);
+  });
+
+  test('ignores a reaction without a product name', () => {
+    expect(findMatchingReactions('Ultra Bond glue', [{...reaction, productName: null}])).toEqual([]);
+  });
+});
