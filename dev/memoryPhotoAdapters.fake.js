@@ -1,0 +1,62 @@
+import {useEffect, useImperativeHandle} from 'react';
+import {createFakeCamera} from './photos/camera.fake';
+import {createMemoryPhotoFiles, SAMPLE_PHOTO_BLOB} from './photos/memoryPhotoFiles.fake';
+import {createFakePhotoLibrary} from './photos/photoLibrary.fake';
+import {createFakePhotoTransfer} from './photos/photoTransfer.fake';
+
+/** @typedef {{width?: number, height?: number, isCorrupt?: boolean}} FakeImage */
+
+const DEFAULT_IMAGE = {width: 3024, height: 4032, isCorrupt: false};
+
+/**
+ * Photo adapters that run in plain Node.
+ *
+ * @param {{httpTransport: import('axios').AxiosAdapter | string}} options
+ */
+export function createMemoryPhotoAdapters({httpTransport}) {
+  const photoFiles = createMemoryPhotoFiles();
+  const {readBlob, createTemporaryFile} = photoFiles;
+  const imagesByUri = new Map();
+  const cameraSettings = {zoom: 1, isTorchOn: false, focusPoint: null};
+  let selectedImages = [DEFAULT_IMAGE];
+
+  function createImageFile(image) {
+    const uri = createTemporaryFile(SAMPLE_PHOTO_BLOB);
+    imagesByUri.set(uri, {...DEFAULT_IMAGE, ...image});
+    return uri;
+  }
+
+  function Preview({ref, onStarted}) {
+    useEffect(onStarted, [onStarted]);
+    useImperativeHandle(ref, () => ({
+      capturePhoto: async () => createImageFile(DEFAULT_IMAGE),
+      focusOnPoint: async focusPoint => Object.assign(cameraSettings, {focusPoint}),
+      setZoom: async zoom => Object.assign(cameraSettings, {zoom}),
+      setTorch: async isTorchOn => Object.assign(cameraSettings, {isTorchOn}),
+    }));
+    return null;
+  }
+
+  async function convertToJpeg(sourceUri, {getTargetSize}) {
+    const {isCorrupt, ...size} = imagesByUri.get(sourceUri);
+    if (isCorrupt) {
+      throw new Error(`Image ${sourceUri} cannot be decoded.`);
+    }
+    return {uri: createTemporaryFile(await readBlob(sourceUri)), ...getTargetSize(size)};
+  }
+
+  return {
+    camera: {...createFakeCamera(Preview), settings: cameraSettings},
+    imageConverter: {convertToJpeg},
+    photoFiles,
+    photoLibrary: {
+      ...createFakePhotoLibrary(async () => selectedImages.map(createImageFile)),
+
+      /** @param {FakeImage[]} images What the picker returns. Like some Android pickers, it ignores `maxCount`. */
+      setSelection(images) {
+        selectedImages = images;
+      },
+    },
+    photoTransfer: createFakePhotoTransfer({httpTransport, readBlob, createTemporaryFile}),
+  };
+}

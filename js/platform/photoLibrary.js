@@ -1,0 +1,57 @@
+import {CameraRoll, iosRequestReadWriteGalleryPermission} from '@react-native-camera-roll/camera-roll';
+import {launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode} from 'expo-image-picker';
+import {PermissionsAndroid, Platform} from 'react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import {convertUriToPath} from './filePaths';
+
+const SCOPED_STORAGE_API_LEVEL = 29;
+
+const androidLibrary = {
+  async requestSavePermission() {
+    if (Platform.Version >= SCOPED_STORAGE_API_LEVEL) {
+      return true;
+    }
+    const result = await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.WRITE_EXTERNAL_STORAGE);
+    return result === PermissionsAndroid.RESULTS.GRANTED;
+  },
+
+  async savePhoto(uri) {
+    const descriptor = {name: `Lashfolio-${Date.now()}.jpg`, parentFolder: 'Lashfolio', mimeType: 'image/jpeg'};
+    await ReactNativeBlobUtil.MediaCollection.copyToMediaStore(descriptor, 'Image', convertUriToPath(uri));
+  },
+};
+
+const iosLibrary = {
+  // saveAsset reads the new asset back, so with add-only access it rejects although the photo was saved.
+  async requestSavePermission() {
+    const status = await iosRequestReadWriteGalleryPermission();
+    return status === 'granted' || status === 'limited';
+  },
+
+  async savePhoto(uri) {
+    await CameraRoll.saveAsset(uri, {type: 'photo'});
+  },
+};
+
+export const photoLibrary = {
+  /**
+   * Opens the system picker, which needs no permission.
+   *
+   * @param {number} maxCount At least 1.
+   * @returns {Promise<string[]>} The URIs of temporary copies; empty when the user cancels.
+   */
+  async pickPhotos(maxCount) {
+    const {canceled, assets} = await launchImageLibraryAsync({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+      orderedSelection: true,
+      shouldDownloadFromNetwork: true,
+      // iOS then transcodes HDR HEIC, which the image manipulator can reject.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    });
+    return canceled ? [] : assets.map(asset => asset.uri);
+  },
+
+  ...Platform.select({android: androidLibrary, ios: iosLibrary}),
+};
