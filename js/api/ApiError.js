@@ -1,0 +1,14 @@
+export class ApiError extends Error {
+  /**
+   * @param {object} details
+   * @param {number} [details.status] The HTTP status, absent when there was no response.
+   * @param {string} details.code The server's error code, or `network_error`, `timeout` or `session_closed`.
+   * @param {string} details.message
+   */
+  constructor({status, code, message}) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+  }
+}

@@ -1,0 +1,18 @@
+/** @typedef {{accountId: string, sessionToken: string, refreshToken: string}} Tokens */
+
+/** @returns {Promise<{sessionToken: string, refreshToken: string, user: object}>} */
+export function exchangeIdToken(httpClient, idToken) {
+  return httpClient.sendRequest({method: 'POST', url: '/auth/google', data: {idToken}});
+}
+
+/** @returns {Promise<string>} A new session token. */
+export async function requestSessionToken(httpClient, {accountId, refreshToken}) {
+  const body = await httpClient.sendRequest({method: 'POST', url: '/auth/refresh', data: {accountId, refreshToken}});
+  return body.sessionToken;
+}
+
+/** Ends the session on the server. It refreshes first, because `tokens.sessionToken` may have expired. */
+export async function revokeSession(httpClient, tokens) {
+  const sessionToken = await requestSessionToken(httpClient, tokens);
+  await httpClient.sendRequest({method: 'POST', url: '/auth/logout', sessionToken});
+}

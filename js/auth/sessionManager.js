@@ -1,0 +1,144 @@
+import {createStore} from 'zustand/vanilla';
+import {exchangeIdToken, revokeSession} from '../api/authRequests';
+import {createApi} from '../api/createApi';
+import {createHttpClient} from '../api/httpClient';
+import {deleteStore, openStore} from '../store/openStore';
+import {readStoredTokens} from './readStoredTokens';
+import {startAccount} from './startAccount';
+
+/**
+ * @typedef {object} Session
+ * @property {'loading'|'signedOut'|'signedIn'|'storageFailed'} status
+ * @property {import('./startAccount').Account|null} account
+ * @property {'sessionExpired'|'accountDeleted'|null} signOutReason
+ * @property {Error|null} storageError Its `code` is `unsupported_format` when a newer release wrote the data.
+ */
+
+/** @type {Session} */
+const INITIAL_SESSION = {status: 'loading', account: null, signOutReason: null, storageError: null};
+
+/**
+ * Owns the session: which account is open, and what happens to its local data when the session ends.
+ *
+ * @param {{platform: object, config: {apiUrl: string}, getCurrentTime?: () => number}} options
+ */
+export function createSessionManager({platform, config, getCurrentTime = () => Date.now()}) {
+  const {tokenStorage} = platform;
+  const httpClient = createHttpClient({apiUrl: config.apiUrl, httpTransport: platform.httpTransport});
+  const sessionStore = createStore(() => INITIAL_SESSION);
+  let lastTransition = Promise.resolve();
+  let currentTokens = null;
+
+  function getAccount() {
+    return sessionStore.getState().account;
+  }
+
+  function setSession(fields) {
+    sessionStore.setState({...INITIAL_SESSION, ...fields});
+  }
+
+  /** Transitions run one at a time, so a store is never opened twice or while it is being deleted. */
+  function runTransition(transition) {
+    const result = lastTransition.then(transition);
+    lastTransition = Promise.allSettled([result]);
+    return result;
+  }
+
+  function reportStorageError(storageError) {
+    setSession({status: 'storageFailed', storageError});
+  }
+
+  function beginSession(store, tokens) {
+    const api = createApi({httpClient, tokenStorage, tokens, onRefreshRejected});
+    const account = startAccount({store, api, platform, config});
+    currentTokens = tokens;
+    setSession({status: 'signedIn', account});
+
+    function onRefreshRejected(error) {
+      endSession(account, error.code === 'account_deleted' ? 'accountDeleted' : 'sessionExpired');
+    }
+  }
+
+  /** The tokens go last: the next launch finds tokens without a store, and finishes an interrupted deletion. */
+  async function deleteLocalData(accountId) {
+    await deleteStore(platform, accountId);
+    await platform.photoFiles.deleteAccountFiles(accountId);
+    await tokenStorage.clearTokens();
+  }
+
+  function endSession(account, signOutReason) {
+    return runTransition(async () => {
+      if (!account || account !== getAccount()) {
+        return;
+      }
+      await account.stop();
+      if (signOutReason === 'sessionExpired') {
+        await tokenStorage.clearTokens();
+      } else {
+        await deleteLocalData(currentTokens.accountId);
+      }
+      setSession({status: 'signedOut', signOutReason});
+    }).catch(reportStorageError);
+  }
+
+  /** Opens the stored session without using the network. Call it again to retry after `storageFailed`. */
+  function restoreSession() {
+    return runTransition(async () => {
+      if (getAccount()) {
+        return;
+      }
+      setSession({status: 'loading'});
+      const tokens = await readStoredTokens(tokenStorage);
+      if (tokens) {
+        const store = await openStore({platform, accountId: tokens.accountId, getCurrentTime});
+        if (store.getUser()) {
+          beginSession(store, tokens);
+          return;
+        }
+        // On iOS the keychain outlives an uninstall.
+        await deleteLocalData(tokens.accountId);
+      }
+      setSession({status: 'signedOut'});
+    }).catch(reportStorageError);
+  }
+
+  /** Rejects with an ApiError or a storage error, and leaves the session signed out. */
+  async function signIn(idToken) {
+    const {sessionToken, refreshToken, user} = await exchangeIdToken(httpClient, idToken);
+    const tokens = {accountId: user.accountId, sessionToken, refreshToken};
+    await runTransition(async () => {
+      await getAccount()?.stop();
+      const store = await openStore({platform, accountId: user.accountId, getCurrentTime});
+      await store.saveUser(user);
+      await tokenStorage.saveTokens(tokens);
+      beginSession(store, tokens);
+    });
+  }
+
+  /** Deletes the account's local data, unsynced work included. The caller syncs and warns the user first. */
+  function signOut() {
+    // Sign-out does not wait for the network. A session that is not revoked expires, and its tokens are deleted here.
+    Promise.allSettled([revokeSession(httpClient, currentTokens)]);
+    return endSession(getAccount(), null);
+  }
+
+  /** Deletes the local data only after the server has confirmed. Otherwise it rejects with an ApiError. */
+  async function deleteAccount() {
+    const account = getAccount();
+    try {
+      await account.api.deleteAccount();
+    } catch (error) {
+      if (error.code !== 'account_deleted') {
+        throw error;
+      }
+    }
+    await endSession(account, 'accountDeleted');
+  }
+
+  /** Stops all background work and keeps the stored data. */
+  function dispose() {
+    return runTransition(() => getAccount()?.stop());
+  }
+
+  return {sessionStore, getSession: sessionStore.getState, restoreSession, signIn, signOut, deleteAccount, dispose};
+}

@@ -1,0 +1,30 @@
+import {createPhotoCache} from '../sync/photoCache';
+import {createPhotoUploader} from '../sync/photoUploader';
+import {createSyncEngine} from '../sync/syncEngine';
+
+/**
+ * @typedef {object} Account The services of the signed-in account.
+ * @property {import('../store/createStore').Store} store
+ * @property {import('../api/createApi').Api} api
+ * @property {ReturnType<typeof createSyncEngine>} syncEngine
+ * @property {ReturnType<typeof createPhotoUploader>} photoUploader
+ * @property {ReturnType<typeof createPhotoCache>} photoCache
+ * @property {() => Promise<void>} stop Resolves when nothing can write to the store any more.
+ */
+
+/** @returns {Account} */
+export function startAccount({store, api, platform, config}) {
+  const syncEngine = createSyncEngine({store, api, platform, config});
+  const photoUploader = createPhotoUploader({store, api, platform, config});
+  const photoCache = createPhotoCache({store, api, platform, config});
+  const services = [syncEngine, photoUploader, photoCache];
+  services.forEach(service => service.start());
+
+  function stop() {
+    services.forEach(service => service.stop());
+    api.close();
+    return store.close();
+  }
+
+  return {store, api, syncEngine, photoUploader, photoCache, stop};
+}

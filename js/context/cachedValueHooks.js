@@ -1,0 +1,59 @@
+// Hooks for the values that are held in memory. Each renders again only when its own value changes.
+import {useCallback, useSyncExternalStore} from 'react';
+import {useStore} from 'zustand';
+import {useShallow} from 'zustand/react/shallow';
+import {useAccount} from './AccountProvider';
+
+function useCachedValue(selectValue) {
+  const {store} = useAccount();
+  return useSyncExternalStore(store.subscribe, () => selectValue(store));
+}
+
+export function useUser() {
+  return useCachedValue(useShallow(store => store.getUser()));
+}
+
+/** Returns undefined once the client is deleted. */
+export function useClient(clientId) {
+  return useCachedValue(store => store.getClient(clientId));
+}
+
+export function useClientCount() {
+  return useCachedValue(store => store.getClientCount());
+}
+
+/** @returns {import('../store/summaries').LastSetSummary|undefined} */
+export function useLastSetSummary(clientId) {
+  return useCachedValue(store => store.getLastSetSummary(clientId));
+}
+
+/** @returns {import('../store/draft').Draft|null} */
+export function useDraft() {
+  return useCachedValue(store => store.getDraft());
+}
+
+/** @returns {{code: string, message: string}|undefined} Why the server rejected the record's queued change. */
+export function useRejection(recordId) {
+  return useCachedValue(useShallow(store => store.getRejection(recordId)));
+}
+
+/** @returns {import('../store/unsyncedView').UnsyncedItem[]} */
+export function useUnsyncedItems() {
+  return useCachedValue(store => store.getUnsyncedItems());
+}
+
+/**
+ * A setting of this account on this device.
+ *
+ * @returns {[*, (value: *) => Promise<void>]} The value, undefined until it is first saved, and its save function.
+ */
+export function usePreference(name) {
+  const {store} = useAccount();
+  const savePreference = useCallback(value => store.savePreference(name, value), [store, name]);
+  return [useCachedValue(() => store.getPreference(name)), savePreference];
+}
+
+/** @returns {import('../sync/syncStatus').SyncStatus} */
+export function useSyncStatus() {
+  return useStore(useAccount().syncEngine.statusStore);
+}

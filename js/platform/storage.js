@@ -1,0 +1,7 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+
+/** Opens the AsyncStorage database named `databaseName`. Its `setMany` is atomic. */
+export function createStorage(databaseName) {
+  const {getMany, setMany, removeMany, clear} = createAsyncStorage(databaseName);
+  return {getMany, setMany, removeMany, clear};
+}

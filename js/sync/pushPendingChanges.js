@@ -1,0 +1,58 @@
+import {LIMITS} from '../api/generated/constants';
+
+function selectRequestFields({id, entity, entityId, op, payload}) {
+  return {id, entity, entityId, op, payload};
+}
+
+/**
+ * Takes the changes of one push from `changes`, starting at `startIndex`. The batch ends before a record's second
+ * change, because the result of its first decides whether the second is blocked.
+ */
+function takeBatch(store, changes, startIndex) {
+  const changesByRecordId = new Map();
+  let jsonLength = 0;
+  let nextIndex = startIndex;
+  while (
+    nextIndex < changes.length &&
+    changesByRecordId.size < LIMITS.syncPageItemCount &&
+    jsonLength < LIMITS.syncPageBytes &&
+    !changesByRecordId.has(changes[nextIndex].entityId)
+  ) {
+    const change = changes[nextIndex++];
+    if (store.isChangeSendable(change)) {
+      changesByRecordId.set(change.entityId, change);
+      jsonLength += JSON.stringify(change).length;
+    }
+  }
+  return {batch: [...changesByRecordId.values()], nextIndex};
+}
+
+async function pushBatch({store, api}, batch) {
+  let results = [];
+  try {
+    ({results} = await api.pushChanges(batch.map(selectRequestFields)));
+  } finally {
+    await store.applyPushResults(batch, results);
+  }
+  const appliedIds = new Set(results.filter(result => result.status === 'applied').map(result => result.id));
+  return batch.filter(change => appliedIds.has(change.id));
+}
+
+/**
+ * Sends each change that is queued and not blocked once, in sequence.
+ *
+ * @param {{store: object, api: object}} account
+ * @param {(change: import('../store/changeQueue').PendingChange) => void} onChangeApplied
+ */
+export async function pushPendingChanges({store, api}, onChangeApplied) {
+  const changes = store.getPendingChanges();
+  let startIndex = 0;
+  while (startIndex < changes.length) {
+    const {batch, nextIndex} = takeBatch(store, changes, startIndex);
+    if (batch.length > 0) {
+      const appliedChanges = await pushBatch({store, api}, batch);
+      appliedChanges.forEach(change => onChangeApplied(change));
+    }
+    startIndex = nextIndex;
+  }
+}
