@@ -77,6 +77,7 @@ function generateNativeBindings(platform, outputDirectory) {
     `--path=${PROJECT_DIRECTORY}`,
     `--targetPlatform=${platform.name}`,
     `--outputPath=${outputDirectory}`,
+    '--forceOutputPath',
   ]);
 }
 

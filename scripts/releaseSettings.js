@@ -26,4 +26,4 @@ function assertReleaseSettings(environment) {
   }
 }
 
-module.exports = {assertReleaseSettings};
+module.exports = {assertReleaseSettings, SETTING_NAMES: Object.keys(RULES_BY_NAME)};
