@@ -1,0 +1,55 @@
+import {LASH_MAP_COLORS} from '../../theme/lashMapColors';
+import {convertCellToCanvas, formatPathPoints, LASH_LINE} from './canvas';
+import {createLashShapes} from './lashShapes';
+import {createSelectedWedgeShape, createWedgeShapes} from './wedgeShapes';
+
+// A cubic Bézier curve from the end of the lash line back to its start.
+const LOWER_LID = [{x: 240, y: 198}, {x: 138, y: 204}, LASH_LINE[0]];
+const IRIS_CENTER = {x: 182, y: 153};
+
+function createLashLinePath(eye) {
+  const [start, ...curvePoints] = LASH_LINE;
+  return `M${formatPathPoints([start], eye)}C${formatPathPoints(curvePoints, eye)}`;
+}
+
+function createLashLineShape(eye) {
+  const d = createLashLinePath(eye);
+  return {
+    element: 'path',
+    attributes: {d, fill: 'none', stroke: LASH_MAP_COLORS.lash, strokeWidth: 4, strokeLinecap: 'round'},
+  };
+}
+
+function createEyeballShapes(eye) {
+  const {sclera, lowerLid, iris, irisOutline, lash} = LASH_MAP_COLORS;
+  const outlinePath = `${createLashLinePath(eye)}C${formatPathPoints(LOWER_LID, eye)}Z`;
+  const {x, y} = convertCellToCanvas(IRIS_CENTER, eye);
+  return [
+    {element: 'path', attributes: {d: outlinePath, fill: sclera, stroke: lowerLid, strokeWidth: 1.6}},
+    {element: 'circle', attributes: {cx: x, cy: y, r: 31, fill: iris, stroke: irisOutline, strokeWidth: 1.6}},
+    {element: 'circle', attributes: {cx: x, cy: y, r: 13, fill: lash}},
+    // The highlight is not mirrored, because both eyes reflect the same light.
+    {element: 'circle', attributes: {cx: x + 9, cy: y - 8, r: 5, fill: sclera}},
+  ];
+}
+
+// The wedges are drawn over the top of the iris, which therefore needs no clip path.
+const BACKGROUND_SHAPES = {
+  R: [...createEyeballShapes('R'), ...createWedgeShapes('R')],
+  L: [...createEyeballShapes('L'), ...createWedgeShapes('L')],
+};
+
+/**
+ * @param {import('../zones').Zone[]} zones
+ * @param {import('../zones').Eye} eye
+ * @param {number} [selectedIndex] The zone to highlight.
+ * @returns {import('./canvas').Shape[]} The eye with its wedges and lashes, in drawing order.
+ */
+export function createEyeShapes(zones, eye, selectedIndex) {
+  return [
+    ...BACKGROUND_SHAPES[eye],
+    ...(selectedIndex ? [createSelectedWedgeShape({eye, index: selectedIndex})] : []),
+    ...createLashShapes(zones, eye),
+    createLashLineShape(eye),
+  ];
+}

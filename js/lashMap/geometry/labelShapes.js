@@ -1,0 +1,106 @@
+import {LASH_MAP_COLORS} from '../../theme/lashMapColors';
+import {FONT_FAMILIES} from '../../theme/typography';
+import {formatThickness, listDistinctValues} from '../zones';
+import {
+  CANVAS_HEIGHT,
+  CELL_WIDTH,
+  convertCellToCanvas,
+  getCellLeft,
+  getLashLinePosition,
+  getRay,
+  getRayPoint,
+} from './canvas';
+import {getWedgeColor} from './wedgeShapes';
+
+/** @typedef {keyof typeof LABEL_FONT_SIZES} LabelVariant */
+
+// A variant without a curl size shows lengths only.
+const LABEL_FONT_SIZES = {
+  card: {length: 24},
+  editor: {length: 16, curl: 11, thickness: 10},
+  detail: {length: 19, curl: 12, thickness: 10},
+};
+
+const LABEL_DISTANCE = 82;
+const LINE_GAP = 4;
+const CAP_HEIGHT_RATIO = 0.73;
+
+// The largest size at which a length such as "12.5" fits its wedge.
+const MAX_DECIMAL_FONT_SIZE = 17;
+
+// Lashes of this length can reach the label, which then gets an outline in the color of its wedge.
+const MIN_OUTLINED_LENGTH_MM = 13;
+const OUTLINE_WIDTH = 4;
+
+/** @returns {import('./canvas').Point} The canvas point on which the label of a zone is centered. */
+export function getLabelCenter({eye, index}) {
+  return convertCellToCanvas(getRayPoint(getRay(getLashLinePosition(index, 0.5)), LABEL_DISTANCE), eye);
+}
+
+function rotateInCell({x, y}, eye) {
+  return {x: 2 * getCellLeft(eye) + CELL_WIDTH - x, y: CANVAS_HEIGHT - y};
+}
+
+function createLines({lengthMm, curl, thicknessMm}, {fontSizes, hasThickness, isSelected}) {
+  const lengthLine = {
+    text: String(lengthMm),
+    fill: LASH_MAP_COLORS.label,
+    fontFamily: FONT_FAMILIES.bold,
+    fontSize: Number.isInteger(lengthMm) ? fontSizes.length : Math.min(fontSizes.length, MAX_DECIMAL_FONT_SIZE),
+  };
+  if (!fontSizes.curl) {
+    return [lengthLine];
+  }
+  const secondaryStyle = {
+    fill: isSelected ? LASH_MAP_COLORS.selectedSecondaryLabel : LASH_MAP_COLORS.secondaryLabel,
+    fontFamily: FONT_FAMILIES.semiBold,
+  };
+  const curlLine = {...secondaryStyle, text: curl, fontSize: fontSizes.curl};
+  const thicknessLine = {...secondaryStyle, text: formatThickness(thicknessMm), fontSize: fontSizes.thickness};
+  return hasThickness ? [lengthLine, curlLine, thicknessLine] : [lengthLine, curlLine];
+}
+
+function measureHeight(lines) {
+  return lines.reduce((height, line) => height + line.fontSize * CAP_HEIGHT_RATIO, 0) + (lines.length - 1) * LINE_GAP;
+}
+
+function stackLines(lines, center) {
+  const top = center.y - measureHeight(lines) / 2;
+  return lines.map(({text, ...style}, lineIndex) => {
+    const baseline = top + measureHeight(lines.slice(0, lineIndex + 1));
+    const position = {x: Math.round(center.x), y: Math.round(baseline), textAnchor: 'middle'};
+    return {element: 'text', text, attributes: {...position, ...style}};
+  });
+}
+
+function createOutline(textShape, color) {
+  const outlineStyle = {fill: color, stroke: color, strokeWidth: OUTLINE_WIDTH, strokeLinejoin: 'round'};
+  return {...textShape, attributes: {...textShape.attributes, ...outlineStyle}};
+}
+
+/**
+ * @param {import('../zones').Zone[]} zones Of the whole map: thickness is shown when it varies among them.
+ * @param {import('../zones').Eye} eye
+ * @param {object} options
+ * @param {LabelVariant} options.variant
+ * @param {boolean} [options.isRotated] Positions the labels, upright, for an eye that is rotated 180° in its cell.
+ * @param {number} [options.selectedIndex]
+ * @returns {import('./canvas').Shape[]}
+ */
+export function createLabelShapes(zones, eye, {variant, isRotated, selectedIndex}) {
+  const fontSizes = LABEL_FONT_SIZES[variant];
+  const hasThickness = listDistinctValues(zones, 'thicknessMm').length > 1;
+
+  function createLabel(zone) {
+    const isSelected = zone.index === selectedIndex;
+    const center = isRotated ? rotateInCell(getLabelCenter(zone), eye) : getLabelCenter(zone);
+    const textShapes = stackLines(createLines(zone, {fontSizes, hasThickness, isSelected}), center);
+    if (zone.lengthMm < MIN_OUTLINED_LENGTH_MM) {
+      return textShapes;
+    }
+    const outlineColor = isSelected ? LASH_MAP_COLORS.selectedZone : getWedgeColor(zone.index);
+    return [...textShapes.map(textShape => createOutline(textShape, outlineColor)), ...textShapes];
+  }
+
+  return zones.filter(zone => zone.eye === eye).flatMap(createLabel);
+}

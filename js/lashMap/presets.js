@@ -1,0 +1,38 @@
+import {EYES, listZoneIds} from './zones';
+
+// Each list runs from zone 1, the inner corner, to zone 8.
+const PRESETS = {
+  natural: {lengthsMm: [7, 8, 9, 10, 10, 10, 9, 8], curls: ['C', 'C', 'C', 'C', 'C', 'C', 'C', 'C']},
+  doll: {lengthsMm: [9, 10, 12, 13, 13, 12, 12, 11], curls: ['CC', 'CC', 'CC', 'CC', 'CC', 'CC', 'CC', 'CC']},
+  cat: {lengthsMm: [8, 9, 10, 11, 12, 13, 14, 12], curls: ['C', 'C', 'CC', 'CC', 'CC', 'CC', 'CC', 'C']},
+  squirrel: {lengthsMm: [8, 9, 10, 11, 12, 13, 12, 10], curls: ['C', 'C', 'C', 'C', 'D', 'D', 'D', 'C']},
+  open_eye: {lengthsMm: [8, 9, 11, 13, 13, 11, 9, 8], curls: ['D', 'D', 'D', 'D', 'D', 'D', 'D', 'D']},
+};
+
+const THICKNESS_MM_BY_SET_TYPE = {hybrid: 0.07, volume: 0.07, mega: 0.03};
+const CLASSIC_THICKNESS_MM = 0.15;
+
+export const PRESET_KEYS = Object.keys(PRESETS);
+
+/** @returns {number} The usual lash diameter for `setType`, in millimeters. */
+export function getDefaultThickness(setType) {
+  return THICKNESS_MM_BY_SET_TYPE[setType] ?? CLASSIC_THICKNESS_MM;
+}
+
+/**
+ * @param {import('./zones').LashMap | null} map
+ * @param {string} presetKey One of `PRESET_KEYS`.
+ * @param {string} setType Determines the thickness.
+ * @returns {import('./zones').LashMap} Every zone filled from the preset, with the strokes of `map`.
+ */
+export function applyPreset(map, presetKey, setType) {
+  const {lengthsMm, curls} = PRESETS[presetKey];
+  const zones = listZoneIds(EYES).map(({eye, index}) => ({
+    eye,
+    index,
+    lengthMm: lengthsMm[index - 1],
+    curl: curls[index - 1],
+    thicknessMm: getDefaultThickness(setType),
+  }));
+  return {presetKey, zones, strokes: map?.strokes ?? []};
+}

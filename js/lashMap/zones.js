@@ -1,0 +1,58 @@
+import {SCHEMAS} from '../api/generated/constants';
+
+/** @typedef {import('../api/generated/types').components['schemas']['LashMap']} LashMap */
+/** @typedef {LashMap['zones'][number]} Zone */
+/** @typedef {LashMap['strokes'][number]} Stroke */
+/** @typedef {Zone['eye']} Eye The client's own left or right. */
+/** @typedef {{eye: Eye, index: number}} ZoneId Index 1 is the inner corner. */
+
+/** In the order in which they appear when facing the client. */
+export const EYES = ['R', 'L'];
+
+export const CURLS = SCHEMAS.LashMapZone.properties.curl.enum;
+
+export const ZONE_COUNT_PER_EYE = SCHEMAS.LashMapZone.properties.index.maximum;
+
+/** @type {LashMap} */
+export const EMPTY_MAP = {presetKey: null, zones: [], strokes: []};
+
+/**
+ * @param {Eye[]} eyes
+ * @returns {ZoneId[]} The zones of each eye, from the inner corner to the outer.
+ */
+export function listZoneIds(eyes) {
+  return eyes.flatMap(eye => Array.from({length: ZONE_COUNT_PER_EYE}, (_, offset) => ({eye, index: offset + 1})));
+}
+
+export function isSameZone(firstZoneId, secondZoneId) {
+  return firstZoneId.eye === secondZoneId.eye && firstZoneId.index === secondZoneId.index;
+}
+
+/** @returns {Zone | undefined} Undefined when the zone is not filled. */
+export function findZone(zones, zoneId) {
+  return zones.find(zone => isSameZone(zone, zoneId));
+}
+
+/** @param {LashMap | null | undefined} map */
+export function isMapEmpty(map) {
+  return !map || (map.zones.length === 0 && map.strokes.length === 0);
+}
+
+/** @returns {string} Two decimals, as printed on a lash tray: "0.10". */
+export function formatThickness(thicknessMm) {
+  return thicknessMm.toFixed(2);
+}
+
+/**
+ * @param {Zone[]} zones
+ * @param {'lengthMm' | 'thicknessMm'} property
+ * @returns {number[]} The distinct values of `property`, ascending.
+ */
+export function listDistinctValues(zones, property) {
+  return [...new Set(zones.map(zone => zone[property]))].sort((first, second) => first - second);
+}
+
+/** @returns {string[]} The distinct curls of `zones`, in the order of `CURLS`. */
+export function listDistinctCurls(zones) {
+  return CURLS.filter(curl => zones.some(zone => zone.curl === curl));
+}
