@@ -1,0 +1,47 @@
+import {strings} from '../strings';
+
+const {reasons, recoveryActions} = strings.syncStatus;
+
+const RETRY_ACTION = {label: recoveryActions.retry};
+
+function createUpgradeAction(limit) {
+  return {label: recoveryActions.upgrade, routeName: 'Paywall', params: {limit}};
+}
+
+function createEditAction({entity, recordId, clientId}) {
+  const editorRoutes = {
+    client: {routeName: 'ClientForm', params: {clientId}},
+    lashSet: {routeName: 'SetEditor', params: {clientId, lashSetId: recordId}},
+    patchTest: {routeName: 'PatchTestForm', params: {clientId, patchTestId: recordId}},
+  };
+  return entity in editorRoutes ? {label: recoveryActions.edit, ...editorRoutes[entity]} : RETRY_ACTION;
+}
+
+function createViewPhotoAction({recordId, clientId, lashSetId}) {
+  return {label: recoveryActions.view, routeName: 'PhotoViewer', params: {clientId, lashSetId, photoId: recordId}};
+}
+
+/**
+ * @param {object} item A rejected item of `useUnsyncedItems`.
+ * @returns {{reason: string, recoveryAction: {label: string, routeName?: string, params?: object}}} An action without
+ *   a route is a retry.
+ */
+export function describeRejection(item) {
+  switch (item.errorCode) {
+    case 'free_limit_exceeded':
+      return item.entity === 'client'
+        ? {reason: reasons.clientLimit, recoveryAction: createUpgradeAction('clients')}
+        : {reason: reasons.setLimit, recoveryAction: createUpgradeAction('sets')};
+    case 'validation_failed':
+      return {reason: reasons.invalidFields, recoveryAction: createEditAction(item)};
+    case 'invalid_photo':
+    case 'payload_too_large':
+      return {reason: reasons.invalidPhoto, recoveryAction: createViewPhotoAction(item)};
+    case 'photo_limit_exceeded':
+      return {reason: reasons.photoLimit, recoveryAction: createViewPhotoAction(item)};
+    case 'parent_not_found':
+      return {reason: reasons.parentNotSynced, recoveryAction: RETRY_ACTION};
+    default:
+      return {reason: item.entity === 'photo' ? reasons.uploadFailed : reasons.unknown, recoveryAction: RETRY_ACTION};
+  }
+}
