@@ -1,5 +1,5 @@
 import {SCHEMAS} from '../api/generated/constants';
-import {countCodePoints, normalizeText} from './text';
+import {countCodePoints, FORMAT_CHARACTER_PATTERN, normalizeText} from './text';
 
 const CLIENT_PROPERTIES = SCHEMAS.ClientFields.properties;
 const PHONE_PATTERN = new RegExp(CLIENT_PROPERTIES.phone.pattern);
@@ -8,7 +8,6 @@ const EMAIL_PATTERN = new RegExp(CLIENT_PROPERTIES.email.pattern);
 const MIN_NATIONAL_DIGIT_COUNT = 7;
 const MAX_COUNTRY_CODE_LENGTH = 3;
 
-const FORMAT_CHARACTER_PATTERN = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u206F\uFEFF]/g;
 const PHONE_SEPARATOR_PATTERN = /[./\u00B7\u2010-\u2015\u2212\uFF0D-\uFF0F]/g;
 const PROFILE_URL_PATTERN = /^(?:https?:\/\/[^/\s]+|(?:[\w-]+\.)+(?:com|net))\/(?:stories\/|_u\/)?([^/?#\s]+)/i;
 

@@ -1,5 +1,8 @@
 import {strings} from '../strings';
 
+/** Invisible characters, such as the direction marks around a phone number that was copied from Contacts. */
+export const FORMAT_CHARACTER_PATTERN = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u206F\uFEFF]/g;
+
 // The group captures a valid surrogate pair, so that only unpaired surrogates reach the second alternative.
 const UNSTORABLE_CHARACTER_PATTERN = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g;
 const APOSTROPHE_PATTERN = /['`´‘’ʻʼ]/g;
@@ -42,6 +45,7 @@ export function foldText(text) {
     .normalize('NFKD')
     .toLowerCase()
     .replace(COMBINING_ACCENT_PATTERN, '')
+    .replace(FORMAT_CHARACTER_PATTERN, '')
     .replace(REPLACED_LETTER_PATTERN, letter => LETTER_REPLACEMENTS[letter]);
 }
 

@@ -1,0 +1,27 @@
+import {normalizeClientFields, normalizeHandle} from '../../domain/clientFields';
+import {isPartialPhone} from './parseQuery';
+
+function inferFieldName(query) {
+  if (isPartialPhone(query)) {
+    return 'phone';
+  }
+  if (/\s/.test(query)) {
+    return 'name';
+  }
+  const isProfileUrl = query.includes('/') && normalizeHandle(query) !== query;
+  if (query.startsWith('@') || isProfileUrl) {
+    return 'handle';
+  }
+  if (query.includes('@')) {
+    return 'email';
+  }
+  return /_|\w{2}\.\w/.test(query) ? 'handle' : 'name';
+}
+
+/**
+ * @param {string} query A search that found nobody.
+ * @returns {object} The one field of a new client that `query` looks like.
+ */
+export function getPrefillFromQuery(query) {
+  return normalizeClientFields({[inferFieldName(query.trim())]: query});
+}
