@@ -1,0 +1,36 @@
+import {Button} from '../../components/Button';
+import {strings} from '../../strings';
+
+const {paywall} = strings.billing;
+
+/**
+ * The Paywall's main button. After a payment it never offers a second one.
+ *
+ * @param {object} props
+ * @param {ReturnType<import('../useProduct').useProduct>} props.product
+ * @param {import('../purchases').PurchaseOutcome | null} props.outcome The outcome of the last action.
+ * @param {'buy' | 'restore' | 'verify' | null} props.runningAction
+ * @param {(actionName: 'buy' | 'verify') => void} props.onAction
+ */
+export function BuyButton({product, outcome, runningAction, onAction}) {
+  const isRestoring = runningAction === 'restore';
+
+  if (runningAction && !isRestoring) {
+    return <Button label={paywall.buying} isLoading />;
+  }
+  if (outcome === 'pending') {
+    return <Button label={paywall.awaitingApproval} isDisabled />;
+  }
+  if (outcome === 'unverified') {
+    return <Button label={paywall.retryVerification} isDisabled={isRestoring} onPress={() => onAction('verify')} />;
+  }
+  if (product.isLoading) {
+    return <Button label={paywall.loadingPrice} isLoading />;
+  }
+  if (!product.displayPrice) {
+    return <Button label={paywall.retryProduct} icon="refresh" onPress={product.reload} />;
+  }
+  return (
+    <Button label={paywall.buyAtPrice(product.displayPrice)} isDisabled={isRestoring} onPress={() => onAction('buy')} />
+  );
+}

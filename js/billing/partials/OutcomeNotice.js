@@ -1,0 +1,28 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import {Notice} from '../../components/Notice';
+import {strings} from '../../strings';
+
+const APPEARANCES = {
+  canceled: {tone: 'neutral', icon: 'information-outline'},
+  notSubscribed: {tone: 'neutral', icon: 'information-outline'},
+  pending: {tone: 'primary', icon: 'clock-outline'},
+  unverified: {tone: 'warning', icon: 'clock-outline'},
+  offline: {tone: 'warning', icon: 'cloud-off-outline'},
+  unavailable: {tone: 'warning', icon: 'store-alert-outline'},
+  ownedByAnotherAccount: {tone: 'warning', icon: 'account-switch-outline'},
+  failed: {tone: 'error', icon: 'credit-card-remove-outline'},
+  timeout: {tone: 'error', icon: 'timer-alert-outline'},
+  invalidReceipt: {tone: 'error', icon: 'alert-circle-outline'},
+};
+
+/** @param {{outcome: keyof APPEARANCES, style?: object}} props */
+export function OutcomeNotice({outcome, style}) {
+  const {title, message} = strings.billing.outcomes[outcome];
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+  }, [title, message]);
+
+  return <Notice title={title} message={message} style={style} {...APPEARANCES[outcome]} />;
+}

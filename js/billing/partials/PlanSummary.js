@@ -1,0 +1,69 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {LIMITS} from '../../api/generated/constants';
+import {Badge} from '../../components/Badge';
+import {Button} from '../../components/Button';
+import {Text} from '../../components/Text';
+import {useClientCount, useUser} from '../../context';
+import {strings} from '../../strings';
+import {SPACING} from '../../theme';
+import {UsageMeter} from './UsageMeter';
+
+const {plan, usage} = strings.billing;
+
+function PlanHeading({name, usageText, children}) {
+  return (
+    <View style={styles.heading}>
+      <View style={styles.title}>
+        <Text role="heading" variant="cardTitle">
+          {name}
+        </Text>
+        <Text variant="caption" color="onSurfaceVariant">
+          {usageText}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function PlanSummary() {
+  const navigation = useNavigation();
+  const {isPro} = useUser();
+  const clientCount = useClientCount();
+
+  if (isPro) {
+    return (
+      <View style={styles.summary}>
+        <PlanHeading name={plan.pro} usageText={plan.proUsage(clientCount)}>
+          <Badge icon="check" label={plan.active} />
+        </PlanHeading>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.summary}>
+      <PlanHeading name={plan.free} usageText={usage.clients(clientCount)}>
+        <Button
+          isCompact
+          label={strings.billing.getPro}
+          onPress={() => navigation.navigate('Paywall')}
+          style={styles.button}
+        />
+      </PlanHeading>
+      <UsageMeter usedCount={clientCount} limitCount={LIMITS.freeClientCount} />
+      {clientCount > LIMITS.freeClientCount && (
+        <Text variant="caption" color="onSurfaceVariant">
+          {plan.overLimit}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  heading: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  title: {flex: 1},
+  button: {paddingHorizontal: SPACING.lg},
+});
