@@ -1,6 +1,7 @@
+import {createEmitter} from '../js/utilities/createEmitter';
 import {createId} from '../js/utilities/createId';
 
-export const FAKE_DISPLAY_PRICE = '£4.99';
+const DISPLAY_PRICE = '£4.99';
 
 /**
  * What the next calls do. 'success' and 'pending' resolve, 'no_response' never settles, and any other value is the
@@ -24,7 +25,7 @@ async function simulateResponse(response) {
  * @param {(status: import('../js/platform/billing').PurchaseStatus) => void} [onStatusChange]
  */
 export function createFakeBilling(onStatusChange) {
-  const listeners = new Set();
+  const emitter = createEmitter();
   const responses = {getProduct: 'success', purchase: 'success', restore: 'success', manage: 'success'};
   let status = {state: 'none'};
 
@@ -35,7 +36,7 @@ export function createFakeBilling(onStatusChange) {
 
   function emitStatus(nextStatus) {
     saveStatus(nextStatus);
-    listeners.forEach(listener => listener());
+    emitter.emit();
   }
 
   function createPurchase() {
@@ -45,7 +46,7 @@ export function createFakeBilling(onStatusChange) {
   return {
     async getProduct() {
       await simulateResponse(responses.getProduct);
-      return {displayPrice: FAKE_DISPLAY_PRICE};
+      return {displayPrice: DISPLAY_PRICE};
     },
     async purchase() {
       await simulateResponse(responses.purchase);
@@ -59,10 +60,7 @@ export function createFakeBilling(onStatusChange) {
     getStatus: async () => status,
     finishPurchase: async () => saveStatus({...status, isFinished: true}),
     manage: () => simulateResponse(responses.manage),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
 
     /**
      * @param {keyof responses} functionName
