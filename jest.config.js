@@ -10,7 +10,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
-  roots: ['<rootDir>/js', '<rootDir>/dev'],
+  roots: ['<rootDir>/js', '<rootDir>/dev', '<rootDir>/scripts'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.js'],
   testMatch: ['**/__tests__/**/*.test.js'],

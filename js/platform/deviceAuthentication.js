@@ -1,13 +1,8 @@
-import {authenticateAsync, getEnrolledLevelAsync, SecurityLevel} from 'expo-local-authentication';
+import {authenticateAsync} from 'expo-local-authentication';
 
 const UNAVAILABLE_ERROR_CODES = ['not_available', 'not_enrolled', 'passcode_not_set'];
 
 export const deviceAuthentication = {
-  /** @returns {Promise<boolean>} Whether the phone has a passcode or biometrics. */
-  async isAvailable() {
-    return (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
-  },
-
   /**
    * @param {string} promptMessage
    * @returns {Promise<'authenticated' | 'failed' | 'unavailable'>}

@@ -1,13 +1,12 @@
-import BlobUtil from 'react-native-blob-util';
+import ReactNativeBlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
+import {convertPathToUri, convertUriToPath, deletePathIfPresent} from './filePaths';
 
-const {fs} = BlobUtil;
+const {fs} = ReactNativeBlobUtil;
 const SHARE_DIRECTORY = `${fs.dirs.CacheDir}/share`;
 
-async function deleteSharedFiles() {
-  if (await fs.exists(SHARE_DIRECTORY)) {
-    await fs.unlink(SHARE_DIRECTORY);
-  }
+function deleteSharedFiles() {
+  return deletePathIfPresent(SHARE_DIRECTORY);
 }
 
 /**
@@ -19,12 +18,9 @@ async function deleteSharedFiles() {
 async function shareFile({uri, mimeType, fileName}) {
   await deleteSharedFiles();
   await fs.mkdir(SHARE_DIRECTORY);
-  await fs.cp(decodeURIComponent(uri.replace('file://', '')), `${SHARE_DIRECTORY}/${fileName}`);
-  await Share.open({
-    url: `file://${SHARE_DIRECTORY}/${encodeURIComponent(fileName)}`,
-    type: mimeType,
-    failOnCancel: false,
-  });
+  await fs.cp(convertUriToPath(uri), `${SHARE_DIRECTORY}/${fileName}`);
+  const url = `${convertPathToUri(SHARE_DIRECTORY)}/${encodeURIComponent(fileName)}`;
+  await Share.open({url, type: mimeType, failOnCancel: false});
 }
 
 export const share = {shareFile, deleteSharedFiles};

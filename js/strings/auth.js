@@ -11,6 +11,10 @@ export const auth = {
   },
   storageFailed: {
     title: 'Couldn’t open your book',
-    message: 'Nothing has been changed or lost. If this keeps happening, restart your phone or update Lashfolio.',
+    message: 'Nothing has been changed or lost. If this keeps happening, restart your phone.',
+  },
+  updateRequired: {
+    title: 'Update Lashfolio',
+    message: 'A newer version saved the book on this phone. Update the app to open it.',
   },
 };

@@ -20,7 +20,6 @@ export const settings = {
       `This deletes ${clientCount > 0 ? `${formatCount(clientCount, 'client')}, with every set and photo,` : 'your book'} from all your devices and from your backup. It can’t be undone.`,
     subscriptionWarning: 'A Pro subscription keeps billing until you cancel it in your store account.',
     manageSubscription: 'Manage',
-    manageFailed: 'Couldn’t open the store. Cancel from your phone’s settings instead.',
     confirm: 'Delete account and all data',
     cancel: 'Keep account',
     failed: 'Couldn’t confirm the deletion, so your book is still on this phone. Check your connection and try again.',
