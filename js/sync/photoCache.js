@@ -1,3 +1,108 @@
-export function createPhotoCache() {
-  return {start() {}, stop() {}};
+import {getPhotoFileName} from '../domain/photoFileNames';
+import {createPhotoDirectory} from './photoDirectory';
+import {createPhotoPrefetcher} from './photoPrefetch';
+import {createPhotoRequests} from './photoRequests';
+import {createSyncScheduler} from './syncScheduler';
+
+const MAX_CACHE_BYTES = 500 * 1024 * 1024;
+const DEBOUNCE_DELAY_MS = 1000;
+
+/**
+ * Gives each photo a local file. In the background it prefetches recent photos and evicts old ones. It cannot be
+ * started again after `stop`.
+ */
+export function createPhotoCache({store, api, platform, config}) {
+  const {accountId} = store.getUser();
+  const {photoFiles} = platform;
+  const photoRequests = createPhotoRequests({api, platform, config});
+  const directory = createPhotoDirectory({store, photoFiles, maxByteCount: MAX_CACHE_BYTES});
+  const prefetcher = createPhotoPrefetcher(store, photo => loadPhotoUri(photo, 'full'));
+  const scheduler = createSyncScheduler(runCycle);
+  const downloadsByFileName = new Map();
+  let isStopped = false;
+  let unsubscribeFunctions = [];
+
+  async function runCycle() {
+    try {
+      const isComplete = await prefetcher.prefetchPhotos();
+      await directory.evictFiles();
+      return isComplete;
+    } catch {
+      // The network or the storage failed. The scheduler repeats the cycle with back-off.
+      return false;
+    }
+  }
+
+  async function downloadFile(photo, variant, fileName) {
+    const temporaryUri = await photoRequests.downloadPhoto(photo, variant);
+    try {
+      if (!isStopped) {
+        await photoFiles.moveTemporaryFile(temporaryUri, accountId, fileName);
+        await directory.deleteFileIfOrphaned(fileName);
+        scheduler.scheduleCycle(DEBOUNCE_DELAY_MS);
+      }
+    } finally {
+      await photoFiles.deleteTemporaryFile(temporaryUri);
+    }
+  }
+
+  async function findOrDownloadFile(photo, variant, fileName) {
+    const storedUri = await findPhotoUri(photo, variant);
+    if (storedUri || !photo.url) {
+      return storedUri;
+    }
+    await downloadFile(photo, variant, fileName);
+    return directory.findFileUri(fileName);
+  }
+
+  /**
+   * @param {{id: string}} photo
+   * @param {import('../domain/photoFileNames').PhotoVariant} variant The full file also serves as a thumbnail.
+   * @returns {Promise<string | null>} Null when the file is not on this device.
+   */
+  async function findPhotoUri(photo, variant) {
+    const uri = await directory.findFileUri(getPhotoFileName(photo.id, variant));
+    return !uri && variant === 'thumbnail' ? findPhotoUri(photo, 'full') : uri;
+  }
+
+  /**
+   * Like `findPhotoUri`, but downloads a missing file. Concurrent calls share one download.
+   *
+   * @returns {Promise<string | null>} Null when there is nothing to download. Rejects when the download fails.
+   */
+  function loadPhotoUri(photo, variant) {
+    const fileName = getPhotoFileName(photo.id, variant);
+    if (!downloadsByFileName.has(fileName)) {
+      const download = findOrDownloadFile(photo, variant, fileName).finally(() => downloadsByFileName.delete(fileName));
+      downloadsByFileName.set(fileName, download);
+    }
+    return downloadsByFileName.get(fileName);
+  }
+
+  function handleStoreEvent({changedClientIds, changedParentIds}) {
+    changedParentIds.forEach(prefetcher.invalidateSet);
+    if (changedClientIds.size + changedParentIds.size > 0) {
+      scheduler.scheduleCycle(DEBOUNCE_DELAY_MS);
+    }
+  }
+
+  function handleConnectivity(isOnline) {
+    if (isOnline) {
+      scheduler.requestCycle();
+    }
+  }
+
+  function start() {
+    unsubscribeFunctions = [store.subscribe(handleStoreEvent), platform.connectivity.subscribe(handleConnectivity)];
+    // This runs only at launch, when no photo is being added. After a failure, eviction removes what is left.
+    Promise.allSettled([directory.deleteOrphanedFiles()]).then(scheduler.requestCycle);
+  }
+
+  function stop() {
+    isStopped = true;
+    unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+    scheduler.stop();
+  }
+
+  return {start, stop, findPhotoUri, loadPhotoUri};
 }

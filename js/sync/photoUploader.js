@@ -1,3 +1,124 @@
-export function createPhotoUploader() {
-  return {start() {}, stop() {}};
+import {createPhotoRequests} from './photoRequests';
+import {createSyncScheduler} from './syncScheduler';
+
+const MAX_RETRY_COUNT = 5;
+const PERMANENT_ERROR_CODES = new Set(['invalid_photo', 'payload_too_large', 'photo_limit_exceeded', 'file_missing']);
+
+/** Uploads the store's pending photos, one at a time. It cannot be started again after `stop`. */
+export function createPhotoUploader({store, api, platform, config}) {
+  const {accountId} = store.getUser();
+  const photoRequests = createPhotoRequests({api, platform, config});
+  const scheduler = createSyncScheduler(runCycle);
+  let isOnline = true;
+  let isIdle = false;
+  let isStopped = false;
+  let unsubscribeFunctions = [];
+
+  function listPendingUploads() {
+    return store.getPendingUploads().filter(upload => upload.uploadState === 'pending');
+  }
+
+  /** The upload with the fewest attempts goes first, so that one that keeps failing blocks no other. */
+  function findNextUpload() {
+    return listPendingUploads()
+      .sort((left, right) => left.attempts - right.attempts)
+      .find(({setId}) => store.isRecordOnServer(setId) && !store.hasQueuedPhotoDelete(setId));
+  }
+
+  async function sendFile(upload) {
+    // Android would send a missing file as an empty part.
+    const fileUri = await platform.photoFiles.findFileUri(accountId, upload.fileName);
+    if (!fileUri) {
+      throw Object.assign(new Error(`File ${upload.fileName} does not exist.`), {code: 'file_missing'});
+    }
+    return photoRequests.uploadPhoto(upload, fileUri);
+  }
+
+  /** @returns {Promise<boolean>} False when the cycle must back off. */
+  async function handleUploadError({photoId, attempts}, error) {
+    const errorCode = error.code ?? null;
+    if (errorCode === 'record_deleted') {
+      await store.discardUpload(photoId);
+      return true;
+    }
+    if (PERMANENT_ERROR_CODES.has(errorCode)) {
+      await store.updateUpload(photoId, {attempts: attempts + 1, uploadState: 'failed', errorCode});
+      return true;
+    }
+    // Being offline or signed out uses no attempt.
+    const isCounted = error.status ? error.status !== 401 : isOnline;
+    if (isCounted) {
+      const uploadState = attempts < MAX_RETRY_COUNT ? 'pending' : 'failed';
+      await store.updateUpload(photoId, {attempts: attempts + 1, uploadState, errorCode});
+    }
+    return false;
+  }
+
+  /** @returns {Promise<boolean>} False when the cycle must back off. */
+  async function attemptUpload(upload) {
+    try {
+      await store.completeUpload(upload.photoId, await sendFile(upload));
+      return true;
+    } catch (error) {
+      return handleUploadError(upload, error);
+    }
+  }
+
+  async function runCycle() {
+    isIdle = false;
+    for (let upload = findNextUpload(); upload; upload = findNextUpload()) {
+      // When the store cannot record the outcome, the upload stays pending and a later cycle repeats it.
+      const canContinue = await attemptUpload(upload).catch(() => false);
+      if (!canContinue || isStopped) {
+        return false;
+      }
+    }
+    isIdle = true;
+    return true;
+  }
+
+  function handleStoreEvent({changedQueueIds}) {
+    if (isIdle && changedQueueIds.size > 0 && findNextUpload()) {
+      scheduler.requestCycle();
+    }
+  }
+
+  async function handleConnectivity(nextIsOnline) {
+    isOnline = nextIsOnline;
+    if (isOnline) {
+      // NetInfo reports an outage late, so attempts may have been counted while the device was already offline.
+      const attemptedUploads = listPendingUploads().filter(upload => upload.attempts > 0);
+      await Promise.allSettled(attemptedUploads.map(({photoId}) => store.updateUpload(photoId, {attempts: 0})));
+      scheduler.requestCycle();
+    }
+  }
+
+  function handleAppState(appState) {
+    if (appState === 'active') {
+      scheduler.requestCycle();
+    }
+  }
+
+  function start() {
+    unsubscribeFunctions = [
+      store.subscribe(handleStoreEvent),
+      platform.connectivity.subscribe(handleConnectivity),
+      platform.appState.subscribe(handleAppState),
+    ];
+    scheduler.requestCycle();
+  }
+
+  function stop() {
+    isStopped = true;
+    unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+    scheduler.stop();
+  }
+
+  /** Makes a failed upload pending again, with all its retries. */
+  async function retryUpload(photoId) {
+    await store.updateUpload(photoId, {attempts: 0, uploadState: 'pending', errorCode: null});
+    scheduler.requestCycle();
+  }
+
+  return {start, stop, retryUpload, requestUploads: scheduler.requestCycle};
 }

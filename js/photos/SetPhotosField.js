@@ -1,0 +1,76 @@
+import {useState} from 'react';
+import {LIMITS} from '../api/generated/constants';
+import {strings} from '../strings';
+import {DraftPhotoSheet} from './partials/DraftPhotoSheet';
+import {PhotosCard} from './partials/PhotosCard';
+import {ImportingTile, SourceTile} from './partials/PhotoTiles';
+import {PhotoThumbnail} from './PhotoThumbnail';
+import {useSetPhotos} from './useSetPhotos';
+
+/**
+ * The Set editor's Photos card. It writes `addedPhotos` and `removedPhotoIds` of the store's draft.
+ *
+ * @param {object} props
+ * @param {object[]} props.savedPhotos The photos that the set already has.
+ * @param {() => Promise<void>} props.ensureDraft Resolves once the store's draft belongs to this editor.
+ * @param {(isImporting: boolean) => void} props.onImportingChange The set must not be saved while this is true.
+ */
+export function SetPhotosField(props) {
+  const {photos, importingCount, addFromCamera, addFromLibrary, removePhoto} = useSetPhotos(props);
+  // The photo outlives isSheetVisible, so that the sheet keeps its image while it closes.
+  const [selectedPhoto, setSelectedPhoto] = useState(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function openSheet(photo) {
+    setSelectedPhoto(photo);
+    setIsSheetVisible(true);
+  }
+
+  function removeSelectedPhoto() {
+    setIsSheetVisible(false);
+    removePhoto(selectedPhoto);
+  }
+
+  return (
+    <>
+      <PhotosCard caption={strings.photos.formatFraction(photos.length, LIMITS.photoCountPerSet)} minTileSize={66}>
+        {tileSize => (
+          <>
+            <SourceTile
+              icon="camera-outline"
+              label={strings.photos.field.camera}
+              size={tileSize}
+              onPress={addFromCamera}
+            />
+            <SourceTile
+              icon="image-multiple-outline"
+              label={strings.photos.field.library}
+              size={tileSize}
+              onPress={addFromLibrary}
+            />
+            {photos.map((photo, index) => (
+              <PhotoThumbnail
+                key={photo.id}
+                photo={photo}
+                size={tileSize}
+                label={strings.photos.formatPosition(index + 1, photos.length)}
+                onPress={() => openSheet(photo)}
+              />
+            ))}
+            {Array.from({length: importingCount}, (_, index) => (
+              <ImportingTile key={index} size={tileSize} />
+            ))}
+          </>
+        )}
+      </PhotosCard>
+      {selectedPhoto && (
+        <DraftPhotoSheet
+          photo={selectedPhoto}
+          isVisible={isSheetVisible}
+          onRemove={removeSelectedPhoto}
+          onDismiss={() => setIsSheetVisible(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import {useCallback, useEffect, useState} from 'react';
+import {useAccount, usePlatform} from '../context';
+import {getBackoffDelayMs} from '../sync/backoff';
+
+/**
+ * Resolves a photo to a local file. A failed download is repeated on reconnect and with back-off.
+ *
+ * @param {{id: string, url?: string | null}} photo
+ * @param {import('../domain/photoFileNames').PhotoVariant} variant
+ * @returns {{uri: string | null, isUnavailable: boolean, retry: () => void}} While loading, both values are falsy.
+ */
+export function usePhotoUri({id, url}, variant) {
+  const {photoCache} = useAccount();
+  const {connectivity} = usePlatform();
+  const [result, setResult] = useState(null);
+  const [attemptCount, setAttemptCount] = useState(1);
+  const uri = result?.id === id ? result.uri : null;
+  const isUnavailable = result?.id === id && !uri;
+
+  const startAttempt = useCallback(() => setAttemptCount(count => count + 1), []);
+
+  useEffect(() => {
+    let isCurrent = true;
+    photoCache
+      .loadPhotoUri({id, url}, variant)
+      .catch(() => null)
+      .then(loadedUri => isCurrent && setResult({id, uri: loadedUri}));
+    return () => {
+      isCurrent = false;
+    };
+  }, [photoCache, id, url, variant, attemptCount]);
+
+  useEffect(() => {
+    if (!isUnavailable) {
+      return undefined;
+    }
+    const timer = setTimeout(startAttempt, getBackoffDelayMs(attemptCount));
+    const unsubscribe = connectivity.subscribe(isOnline => isOnline && startAttempt());
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [isUnavailable, attemptCount, connectivity, startAttempt]);
+
+  function retry() {
+    setResult(null);
+    startAttempt();
+  }
+
+  return {uri, isUnavailable, retry};
+}

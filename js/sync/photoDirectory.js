@@ -1,0 +1,61 @@
+import {parsePhotoId} from '../domain/photoFileNames';
+
+/**
+ * Keeps an account's photo directory within `maxByteCount` and free of files that no photo owns.
+ *
+ * @param {{store: import('../store/createStore').Store, photoFiles: object, maxByteCount: number}} options
+ */
+export function createPhotoDirectory({store, photoFiles, maxByteCount}) {
+  const {accountId} = store.getUser();
+  const accessTimesByFileName = new Map();
+
+  function getDraftPhotoIds() {
+    return (store.getDraft()?.addedPhotos ?? []).map(photo => photo.id);
+  }
+
+  function getAccessTime({fileName, modifiedAt}) {
+    return accessTimesByFileName.get(fileName) ?? modifiedAt;
+  }
+
+  /** Counts as an access, which delays the file's eviction. */
+  function findFileUri(fileName) {
+    accessTimesByFileName.set(fileName, Date.now());
+    return photoFiles.findFileUri(accountId, fileName);
+  }
+
+  async function deleteFileIfOrphaned(fileName) {
+    const photoId = parsePhotoId(fileName);
+    // The draft is checked first: a save moves a photo from the draft to the records, and never back.
+    if (!getDraftPhotoIds().includes(photoId) && !(await store.readRecord('photo', photoId))) {
+      await photoFiles.deleteFiles(accountId, [fileName]);
+    }
+  }
+
+  /** A file is orphaned when the app is killed after storing it and before the draft names it. */
+  async function deleteOrphanedFiles() {
+    for (const {fileName} of await photoFiles.listFiles(accountId)) {
+      await deleteFileIfOrphaned(fileName);
+    }
+  }
+
+  /** Deletes the least recently used files above the bound. A file that is not uploaded stays and does not count. */
+  async function evictFiles() {
+    const files = await photoFiles.listFiles(accountId);
+    const unsyncedIds = new Set([...getDraftPhotoIds(), ...store.getPendingUploads().map(upload => upload.photoId)]);
+    const uploadedFiles = files
+      .filter(file => !unsyncedIds.has(parsePhotoId(file.fileName)))
+      .sort((left, right) => getAccessTime(right) - getAccessTime(left));
+
+    const evictedFileNames = [];
+    let totalByteCount = 0;
+    for (const {fileName, byteCount} of uploadedFiles) {
+      totalByteCount += byteCount;
+      if (totalByteCount > maxByteCount) {
+        evictedFileNames.push(fileName);
+      }
+    }
+    await photoFiles.deleteFiles(accountId, evictedFileNames);
+  }
+
+  return {findFileUri, deleteFileIfOrphaned, deleteOrphanedFiles, evictFiles};
+}
