@@ -27,7 +27,12 @@ export function SegmentedControl({label, options, value, onChange, style}) {
             style={({pressed}) => [styles.touchTarget, pressed && styles.pressed]}>
             <View
               style={[styles.segment, isSelected && {backgroundColor: colors.surfaceSelected, boxShadow: SHADOWS.low}]}>
-              <Text variant="chip" color={isSelected ? 'onSurface' : 'onSurfaceVariant'} isCentered>
+              <Text
+                variant="chip"
+                color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+                isCentered
+                numberOfLines={1}
+                adjustsFontSizeToFit>
                 {option.label}
               </Text>
             </View>
