@@ -1,0 +1,70 @@
+import {ScrollView, StatusBar, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {LegalLinks} from '../components/LegalLinks';
+import {Logo} from '../components/Logo';
+import {Notice} from '../components/Notice';
+import {Screen} from '../components/Screen';
+import {Text} from '../components/Text';
+import {useSession} from '../context';
+import {strings} from '../strings';
+import {CONTENT_COLUMN_STYLE, RADII, SPACING, useTheme} from '../theme';
+import {GoogleButton} from './partials/GoogleButton';
+import {SampleSetCard} from './partials/SampleSetCard';
+import {useSignIn} from './useSignIn';
+
+const MIN_HEIGHT_FOR_ILLUSTRATION = 740;
+
+export function SignInScreen() {
+  const {colors} = useTheme();
+  const {height, fontScale} = useWindowDimensions();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.sm);
+  const {signOutReason} = useSession();
+  const {signIn, isSigningIn, errorMessage} = useSignIn();
+
+  return (
+    <Screen color="brand">
+      <StatusBar barStyle="light-content" />
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <View style={styles.introduction}>
+          <View style={styles.title}>
+            <Logo size={96} />
+            <Text role="heading" variant="display" color="onBrand" maxFontSizeMultiplier={1.2}>
+              {strings.common.appName}
+            </Text>
+            <Text variant="input" color="onBrandVariant" isCentered>
+              {strings.auth.tagline}
+            </Text>
+          </View>
+          {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && <SampleSetCard />}
+        </View>
+        <View style={[styles.panel, {paddingBottom, backgroundColor: colors.surface}]}>
+          {errorMessage && <Notice message={errorMessage} action={{label: strings.common.retry, onPress: signIn}} />}
+          {signOutReason && !errorMessage && (
+            <Notice tone="primary" icon="information-outline" message={strings.auth.signOutReasons[signOutReason]} />
+          )}
+          <GoogleButton isLoading={isSigningIn} onPress={signIn} />
+          <View>
+            <Text variant="caption" color="onSurfaceVariant" isCentered>
+              {strings.auth.privacyLine}
+            </Text>
+            <LegalLinks />
+          </View>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1},
+  introduction: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 40, padding: SPACING.xl},
+  title: {alignItems: 'center', gap: SPACING.xs},
+  panel: {
+    ...CONTENT_COLUMN_STYLE,
+    gap: SPACING.lg,
+    paddingTop: SPACING.xl,
+    paddingHorizontal: SPACING.xl,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+});
