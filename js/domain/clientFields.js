@@ -33,7 +33,11 @@ export function normalizeHandle(handle) {
   return normalizeText((handleInUrl ?? text).replace(/^@+/, ''));
 }
 
-function normalizeEmail(email) {
+/**
+ * @param {string | null | undefined} email
+ * @returns {string | null}
+ */
+export function normalizeEmail(email) {
   return normalizeText(email?.replace(FORMAT_CHARACTER_PATTERN, ''));
 }
 
@@ -65,7 +69,7 @@ export function isValidPhone(phone) {
   return PHONE_PATTERN.test(phone) && /\d/.test(phone);
 }
 
-/** @param {string} email A normalized address. */
+/** @param {string} email A result of `normalizeEmail`. */
 export function isValidEmail(email) {
   return countCodePoints(email) <= CLIENT_PROPERTIES.email.maxLength && EMAIL_PATTERN.test(email);
 }
