@@ -1,0 +1,45 @@
+import {useState} from 'react';
+import {useConfirmation} from '../components/ConfirmationProvider';
+import {useOpenUrl} from '../components/useOpenUrl';
+import {useAccount, useConfig} from '../context';
+import {strings} from '../strings';
+
+const exportStrings = strings.settings.importExport;
+
+/** The server builds the export from its own copy, so the device syncs first. */
+export function useExport() {
+  const {apiUrl} = useConfig();
+  const {api, store, syncEngine} = useAccount();
+  const requestConfirmation = useConfirmation();
+  const openUrl = useOpenUrl();
+  const [status, setStatus] = useState('idle');
+
+  function confirmIncompleteExport(unsyncedCount) {
+    return requestConfirmation({
+      icon: 'cloud-clock-outline',
+      title: exportStrings.incompleteTitle,
+      message: exportStrings.formatIncompleteMessage(unsyncedCount),
+      confirmLabel: exportStrings.incompleteConfirm,
+    });
+  }
+
+  async function exportRecords() {
+    setStatus('exporting');
+    if (!(await syncEngine.requestSync())) {
+      setStatus('failed');
+      return;
+    }
+    try {
+      const unsyncedCount = store.getUnsyncedCount();
+      if (unsyncedCount === 0 || (await confirmIncompleteExport(unsyncedCount))) {
+        const {url} = await api.createExport();
+        await openUrl(apiUrl + url);
+      }
+      setStatus('idle');
+    } catch {
+      setStatus('failed');
+    }
+  }
+
+  return {exportRecords, status};
+}
