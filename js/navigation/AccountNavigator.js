@@ -1,0 +1,73 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {useMemo} from 'react';
+import {Easing} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+import {billingScreens} from '../billing/screens';
+import {usePurchaseRecovery} from '../billing/usePurchaseRecovery';
+import {clientImportScreens} from '../clientImport/screens';
+import {clientScreens} from '../clients/screens';
+import {DiscardedWorkSheet} from '../components/DiscardedWorkSheet';
+import {OverlayHost} from '../components/OverlayHost';
+import {lashMapScreens} from '../lashMap/screens';
+import {photoScreens} from '../photos/screens';
+import {setDetailScreens} from '../sets/detail/screens';
+import {setScreens} from '../sets/screens';
+import {settingsScreens} from '../settings/screens';
+import {ANIMATION_DURATION_MS, useTheme} from '../theme';
+
+const Stack = createStackNavigator();
+
+const SCREENS = [
+  ...clientScreens,
+  ...setScreens,
+  ...setDetailScreens,
+  ...lashMapScreens,
+  ...photoScreens,
+  ...billingScreens,
+  ...clientImportScreens,
+  ...settingsScreens,
+];
+
+const TRANSITION = {animation: 'timing', config: {duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic)}};
+
+const SCREEN_OPTIONS = {
+  animation: 'slide_from_right',
+  cardStyle: {flex: 1},
+  headerShown: false,
+  transitionSpec: {open: TRANSITION, close: TRANSITION},
+};
+
+function ScreenStack() {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack.Navigator initialRouteName="ClientList" screenOptions={SCREEN_OPTIONS}>
+      {SCREENS.map(({name, component, options}) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={isMotionReduced ? {...options, animation: 'none'} : options}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+/** The screens of a signed-in account. */
+export function AccountNavigator() {
+  usePurchaseRecovery();
+  const {dark, colors} = useTheme();
+  const navigationTheme = useMemo(
+    () => ({...DefaultTheme, dark, colors: {...DefaultTheme.colors, background: colors.background}}),
+    [dark, colors],
+  );
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}}>
+      <OverlayHost>
+        <ScreenStack />
+        <DiscardedWorkSheet />
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,60 @@
+import {useEffect} from 'react';
+import {StatusBar} from 'react-native';
+import {AppLockGate} from '../appLock/AppLockGate';
+import {SignInScreen} from '../auth/SignInScreen';
+import {StorageErrorScreen} from '../auth/StorageErrorScreen';
+import {ErrorBoundary} from '../components/ErrorBoundary';
+import {LoadingState} from '../components/LoadingState';
+import {OverlayHost} from '../components/OverlayHost';
+import {Screen} from '../components/Screen';
+import {AccountProvider, usePlatform, useSession} from '../context';
+import {useTheme} from '../theme';
+import {AccountNavigator} from './AccountNavigator';
+
+function renderSession({status, account}) {
+  switch (status) {
+    case 'signedIn':
+      return (
+        <AccountProvider account={account}>
+          <AppLockGate>
+            <AccountNavigator />
+          </AppLockGate>
+        </AccountProvider>
+      );
+    case 'signedOut':
+      return (
+        <OverlayHost>
+          <SignInScreen />
+        </OverlayHost>
+      );
+    case 'storageFailed':
+      return <StorageErrorScreen />;
+    default:
+      return (
+        <Screen>
+          <LoadingState />
+        </Screen>
+      );
+  }
+}
+
+/** Shows the part of the app that matches the session's status. */
+export function SessionRouter() {
+  const {splashScreen} = usePlatform();
+  const {dark} = useTheme();
+  const session = useSession();
+  const isLoading = session.status === 'loading';
+
+  useEffect(() => {
+    if (!isLoading) {
+      splashScreen.hide();
+    }
+  }, [isLoading, splashScreen]);
+
+  return (
+    <>
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      <ErrorBoundary>{renderSession(session)}</ErrorBoundary>
+    </>
+  );
+}
