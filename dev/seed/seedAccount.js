@@ -1,0 +1,47 @@
+import axios from 'axios';
+import {LIMITS} from '../../js/api/generated/constants';
+import {createId} from '../../js/utilities/createId';
+import {createDevIdToken} from '../createDevIdToken';
+import {flattenSeedData} from './flattenSeedData';
+
+async function pushRecords(httpClient, records) {
+  for (let startIndex = 0; startIndex < records.length; startIndex += LIMITS.syncPageItemCount) {
+    const changes = records
+      .slice(startIndex, startIndex + LIMITS.syncPageItemCount)
+      .map(({entity, id, fields}) => ({id: createId(), entity, entityId: id, op: 'upsert', payload: fields}));
+    const {data} = await httpClient.post('/sync', {changes});
+    const rejectedResult = data.results.find(result => result.status === 'rejected');
+    if (rejectedResult) {
+      throw new Error(`The server rejected seed change ${rejectedResult.id}: ${rejectedResult.error.message}`);
+    }
+  }
+}
+
+/**
+ * Fills a test account through the API. Does nothing when the account already has clients.
+ *
+ * @param {object} options
+ * @param {string} options.apiUrl
+ * @param {string} options.email
+ * @param {import('./flattenSeedData').SeedData} options.seedData
+ * @param {(photoIndex: number) => Promise<unknown>} options.loadSamplePhoto Returns a file that `FormData` accepts.
+ */
+export async function seedAccount({apiUrl, email, seedData, loadSamplePhoto}) {
+  const {data: session} = await axios.post(`${apiUrl}/auth/google`, {idToken: createDevIdToken(email)});
+  const httpClient = axios.create({baseURL: apiUrl, headers: {Authorization: `Bearer ${session.sessionToken}`}});
+  const {data: firstPage} = await httpClient.get('/sync');
+  if (firstPage.clients.length > 0) {
+    return;
+  }
+
+  if (seedData.isPro) {
+    await httpClient.post('/billing/verify', {billingProvider: 'app_store', receipt: `dev:active:${createId()}`});
+  }
+  const {records, photos} = flattenSeedData(seedData);
+  await pushRecords(httpClient, records);
+  await Promise.all(
+    photos.map(async ({photoIndex, ...fields}) =>
+      httpClient.postForm('/photos', {...fields, file: await loadSamplePhoto(photoIndex)}),
+    ),
+  );
+}
