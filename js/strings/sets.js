@@ -21,7 +21,6 @@ export const sets = {
   lastSet: 'Last set',
   noMap: 'No lash map',
   formatDuration: durationMin => `${durationMin} min`,
-  formatPhotoCount: photoCount => formatCount(photoCount, 'photo'),
   allergyCheck: {
     notChecked: 'Allergies not checked',
     confirm: 'No known allergies',
@@ -34,6 +33,15 @@ export const sets = {
     formaldehyde: 'Formaldehyde',
     gelPads: 'Gel pads',
     tape: 'Tape',
+  },
+  deletion: {
+    title: 'Delete this set?',
+    formatMessage: (date, photoCount) => {
+      const photos = photoCount > 0 ? ` and its ${formatCount(photoCount, 'photo')}` : '';
+      return `This deletes the set of ${date}${photos} from all your devices. It can’t be undone.`;
+    },
+    confirm: 'Delete set',
+    cancel: 'Keep set',
   },
   draft: {
     title: 'Unfinished set',

@@ -1,0 +1,82 @@
+import {StyleSheet, View} from 'react-native';
+import {Badge} from '../components/Badge';
+import {Card} from '../components/Card';
+import {Text} from '../components/Text';
+import {formatAge, formatShortDate} from '../domain/dates';
+import {getSetTitle, getSetTypeLabel, getVisitTypeLabel} from '../domain/setSummary';
+import {formatMapSummary} from '../lashMap/formatMapSummary';
+import {LashMapView} from '../lashMap/LashMapView';
+import {PhotoThumbnail} from '../photos/PhotoThumbnail';
+import {strings} from '../strings';
+import {SPACING} from '../theme';
+import {joinDetails} from './joinDetails';
+
+const VISIBLE_PHOTO_COUNT = 2;
+const PHOTO_SIZE = 56;
+
+function formatHeading(date, today) {
+  return joinDetails([strings.sets.lastSet, formatAge(date, today), date !== today && formatShortDate(date, today)]);
+}
+
+/**
+ * The first entry of a client's timeline, with what is needed before an infill.
+ *
+ * @param {{lashSet: object, photos?: object[], today: string, onPress: () => void}} props
+ */
+export function LastSetCard({lashSet, photos = [], today, onPress}) {
+  const {date, type, visitType, map, glue, durationMin} = lashSet;
+  const mapSummary = map ? formatMapSummary(map) : strings.sets.noMap;
+  const details = joinDetails([glue, durationMin > 0 && strings.sets.formatDuration(durationMin)]);
+  const hiddenPhotoCount = photos.length - VISIBLE_PHOTO_COUNT;
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.heading}>
+          <Text variant="label" color="primary">
+            {formatHeading(date, today)}
+          </Text>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {getSetTitle(lashSet)}
+          </Text>
+        </View>
+        <View style={styles.badges}>
+          <Badge label={getSetTypeLabel(type)} />
+          {visitType && <Badge label={getVisitTypeLabel(visitType)} />}
+        </View>
+      </View>
+      {map && <LashMapView map={map} variant="card" />}
+      <View style={styles.footer}>
+        <View style={styles.summary}>
+          {mapSummary && (
+            <Text variant="bodyStrong" color={map ? 'onSurface' : 'onSurfaceVariant'}>
+              {mapSummary}
+            </Text>
+          )}
+          {details !== '' && (
+            <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+              {details}
+            </Text>
+          )}
+        </View>
+        {photos.slice(0, VISIBLE_PHOTO_COUNT).map(photo => (
+          <PhotoThumbnail key={photo.id} photo={photo} size={PHOTO_SIZE} />
+        ))}
+        {hiddenPhotoCount > 0 && (
+          <View style={styles.hiddenPhotoCount}>
+            <Badge label={`+${hiddenPhotoCount}`} />
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.sm},
+  header: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs},
+  heading: {flexGrow: 1, flexBasis: 180},
+  badges: {flexDirection: 'row', gap: 6},
+  footer: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  summary: {flex: 1},
+  hiddenPhotoCount: {position: 'absolute', top: -SPACING.xs, right: -SPACING.sm},
+});
