@@ -1,0 +1,46 @@
+// The entry point of the browser preview: a fake for every native adapter.
+import {AppRegistry} from 'react-native';
+import {App} from '../js/App';
+import {createWebSocket, httpTransport} from '../js/platform/network';
+import {browserAdapters} from './browserAdapters.fake';
+import {createBrowserPhotoAdapters} from './browserPhotoAdapters.fake';
+import {forwardBrowserEvents} from './forwardBrowserEvents';
+import {createFakeGoogleSignIn} from './googleSignIn.fake';
+import {loadPreviewFonts} from './loadPreviewFonts';
+import {createSandboxBilling} from './sandboxBilling';
+import {SAMPLE_PHOTO_ASSETS} from './seed/samplePhotoAssets';
+import {createFakeSystemAdapters} from './systemAdapters.fake';
+
+async function loadSamplePhoto(photoIndex) {
+  const response = await fetch(SAMPLE_PHOTO_ASSETS[photoIndex]);
+  return response.blob();
+}
+
+const config = {apiUrl: `${location.origin}/api`};
+const {googleSignIn, SignInSheet} = createFakeGoogleSignIn({...config, loadSamplePhoto});
+const {billing, SandboxSheet} = createSandboxBilling(browserAdapters);
+const platform = {
+  ...createFakeSystemAdapters(),
+  ...browserAdapters,
+  ...createBrowserPhotoAdapters(),
+  billing,
+  createWebSocket,
+  googleSignIn,
+  httpTransport,
+};
+
+function Root() {
+  return (
+    <App platform={platform} config={config}>
+      <SignInSheet />
+      <SandboxSheet />
+    </App>
+  );
+}
+
+// End-to-end tests, and developers at the console, control the fakes through this global.
+window.platform = platform;
+
+forwardBrowserEvents(platform);
+AppRegistry.registerComponent('Preview', () => Root);
+loadPreviewFonts().then(() => AppRegistry.runApplication('Preview', {rootTag: document.getElementById('root')}));

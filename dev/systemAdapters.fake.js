@@ -1,0 +1,18 @@
+import {createFakeAppState} from './appState.fake';
+import {createFakeConnectivity} from './connectivity.fake';
+import {fakeDatePicker} from './datePicker.fake';
+import {createFakeDeviceAuthentication} from './deviceAuthentication.fake';
+
+/** The fakes that the browser preview and Jest share. */
+export function createFakeSystemAdapters() {
+  return {
+    appState: createFakeAppState(),
+    connectivity: createFakeConnectivity(),
+    datePicker: fakeDatePicker,
+    deviceAuthentication: createFakeDeviceAuthentication(),
+    deviceInfo: {getVersion: () => '1.0.0', getBuildNumber: () => '1'},
+    haptics: {triggerSelection() {}, triggerSuccess() {}},
+    recentsPrivacy: {setContentHidden() {}},
+    splashScreen: {async hide() {}},
+  };
+}
