@@ -1,6 +1,7 @@
 const EYE_NAMES = {R: 'Right eye', L: 'Left eye'};
 
 export const lashMap = {
+  title: 'Lash map',
   eyeNames: EYE_NAMES,
   eyeInitials: {R: 'R', L: 'L'},
   innerCorner: 'Inner',
@@ -45,6 +46,7 @@ export const lashMap = {
   },
   savedMaps: {
     save: 'Save map',
+    emptyMap: 'Choose a preset, fill a zone or draw first.',
     saveTitle: 'Save this map',
     saveMessage: 'It joins your presets, ready for any client. Press and hold it to rename or delete it.',
     name: 'Map name',
@@ -61,6 +63,6 @@ export const lashMap = {
     deleteMessage: 'It leaves your presets on all your devices. Sets that used it keep their map.',
     deleteConfirm: 'Delete map',
     deleteCancel: 'Keep map',
-    strokeLimit: 'There’s no room for more lines, so some of the saved ones may be missing.',
+    strokeLimit: 'There wasn’t room for all of this map’s lines. Yours are kept.',
   },
 };

@@ -1,10 +1,9 @@
-import {memo} from 'react';
 import {Circle, Path, Text} from 'react-native-svg';
 
 const COMPONENTS_BY_ELEMENT = {circle: Circle, path: Path, text: Text};
 
-/** @type {import('react').FC<{shape: import('../geometry/canvas').Shape}>} */
-export const SvgShape = memo(({shape}) => {
+/** @param {{shape: import('../geometry/canvas').Shape}} props */
+export function SvgShape({shape}) {
   const Component = COMPONENTS_BY_ELEMENT[shape.element];
   return <Component {...shape.attributes}>{shape.text}</Component>;
-});
+}

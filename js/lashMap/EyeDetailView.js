@@ -1,0 +1,25 @@
+import {View} from 'react-native';
+import {strings} from '../strings';
+import {describeZone} from './describeZone';
+import {CornerLabel} from './partials/CornerLabel';
+import {EyeCard} from './partials/EyeCard';
+import {listZoneIds} from './zones';
+
+/**
+ * One read-only eye with large labels, at the width of the parent.
+ *
+ * @param {object} props
+ * @param {import('./zones').LashMap} props.map
+ * @param {import('./zones').Eye} props.eye
+ * @param {boolean} [props.isRotated] Rotates the eye 180° and keeps its labels upright.
+ */
+export function EyeDetailView({map, eye, isRotated}) {
+  const zoneDescriptions = listZoneIds([eye]).map(zoneId => describeZone(map.zones, zoneId));
+  return (
+    <View accessible role="img" aria-label={zoneDescriptions.join('. ')}>
+      <EyeCard map={map} eye={eye} labelVariant="detail" isRotated={isRotated}>
+        <CornerLabel isPrimary corner={isRotated ? 'topLeft' : 'bottomLeft'} text={strings.lashMap.eyeNames[eye]} />
+      </EyeCard>
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {useDiscardConfirmation} from '../../components/useDiscardConfirmation';
+import {strings} from '../../strings';
+import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
+import {EMPTY_MAP, isMapEmpty} from '../zones';
+import {ControlPanel} from './partials/ControlPanel';
+import {EyeArea} from './partials/EyeArea';
+import {FreehandControls} from './partials/FreehandControls';
+import {PresetRow} from './partials/PresetRow';
+import {ZoneControls} from './partials/ZoneControls';
+import {useMapEditor} from './useMapEditor';
+
+const MODE_OPTIONS = Object.entries(strings.lashMap.editor.modes).map(([value, label]) => ({value, label}));
+
+/** Edits `route.params.map`. Done returns it to the Set editor as `editedMap`, which is null for an empty map. */
+export function MapEditorScreen({navigation, route}) {
+  const editor = useMapEditor(route.params.map ?? EMPTY_MAP, route.params.setType);
+  const skipDiscardConfirmation = useDiscardConfirmation({
+    isDirty: editor.isDirty,
+    message: strings.lashMap.editor.discardMessage,
+  });
+
+  function submitMap() {
+    skipDiscardConfirmation();
+    navigation.popTo('SetEditor', {editedMap: isMapEmpty(editor.map) ? null : editor.map}, {merge: true});
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        isModal
+        actions={<Button isCompact variant="text" label={strings.common.done} onPress={submitMap} />}>
+        <SegmentedControl
+          label={strings.lashMap.editor.mode}
+          options={MODE_OPTIONS}
+          value={editor.mode}
+          onChange={editor.setMode}
+          style={styles.modeControl}
+        />
+      </ScreenHeader>
+      <View style={styles.content}>
+        <PresetRow editor={editor} />
+        <EyeArea editor={editor} />
+      </View>
+      <ControlPanel>
+        {editor.mode === 'zones' ? <ZoneControls editor={editor} /> : <FreehandControls editor={editor} />}
+      </ControlPanel>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  modeControl: {alignSelf: 'center', width: '100%', maxWidth: 232},
+  // The basis reserves room for one eye. With large text the panel shrinks and scrolls instead.
+  content: {...CONTENT_COLUMN_STYLE, flexGrow: 1, flexBasis: 270, gap: SPACING.xs, paddingBottom: SPACING.md},
+});

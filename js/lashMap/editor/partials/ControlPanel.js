@@ -1,0 +1,24 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {CONTENT_COLUMN_STYLE, RADII, SHADOWS, SPACING, useTheme} from '../../../theme';
+
+// The height of either mode's controls at the default text size, so that the eyes stay in place when the mode changes.
+const MIN_CONTENT_HEIGHT = 206;
+
+/** The panel at the bottom of the Map editor. It scrolls only when large text makes it taller than its space. */
+export function ControlPanel({children}) {
+  const {colors} = useTheme();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom - SPACING.md, 0);
+  return (
+    <View style={[styles.panel, {paddingBottom, backgroundColor: colors.surface}]}>
+      <ScrollView persistentScrollbar alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet, boxShadow: SHADOWS.high},
+  content: {...CONTENT_COLUMN_STYLE, minHeight: MIN_CONTENT_HEIGHT, paddingTop: SPACING.xs, paddingBottom: SPACING.md},
+});

@@ -1,0 +1,50 @@
+import {useRef, useState} from 'react';
+import Svg from 'react-native-svg';
+import {strings} from '../../../strings';
+import {getViewBox} from '../../geometry/canvas';
+import {createLineShape, createStrokePath} from '../../geometry/strokeShapes';
+import {SvgShape} from '../../partials/SvgShape';
+import {extendLiveStroke, listLiveStrokePoints, startLiveStroke} from '../liveStroke';
+import {clampToCell, createStroke} from '../strokeEdits';
+import {TouchSurface} from './TouchSurface';
+
+/**
+ * Draws the stroke under the finger. It has its own state and its own SVG, so a move repaints nothing else.
+ *
+ * @param {object} props
+ * @param {import('../../zones').Eye} props.eye
+ * @param {number} props.width
+ * @param {import('../strokeEdits').StrokeStyle} props.strokeStyle
+ * @param {(stroke: import('../../zones').Stroke) => void} props.onStrokeEnd
+ */
+export function DrawingOverlay({eye, width, strokeStyle, onStrokeEnd}) {
+  // Several touch events can arrive between two renders, so the handlers read the stroke from a ref.
+  const liveStrokeRef = useRef(null);
+  const [path, setPath] = useState(null);
+
+  function showLiveStroke(liveStroke) {
+    liveStrokeRef.current = liveStroke;
+    setPath(liveStroke.settledPath + createStrokePath(liveStroke.tailPoints));
+  }
+
+  function finishStroke() {
+    setPath(null);
+    onStrokeEnd(createStroke(listLiveStrokePoints(liveStrokeRef.current), strokeStyle));
+  }
+
+  return (
+    <TouchSurface
+      accessible
+      role="img"
+      aria-label={strings.lashMap.freehand.canvas[eye]}
+      eye={eye}
+      width={width}
+      onStart={point => showLiveStroke(startLiveStroke(clampToCell(point, eye)))}
+      onMove={point => showLiveStroke(extendLiveStroke(liveStrokeRef.current, clampToCell(point, eye)))}
+      onEnd={finishStroke}>
+      <Svg width="100%" height="100%" viewBox={getViewBox([eye])}>
+        {path && <SvgShape shape={createLineShape(path, strokeStyle)} />}
+      </Svg>
+    </TouchSurface>
+  );
+}

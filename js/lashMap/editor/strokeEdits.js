@@ -1,0 +1,62 @@
+import isEqual from 'fast-deep-equal';
+import simplify from 'simplify-js';
+import {LIMITS, SCHEMAS} from '../../api/generated/constants';
+import {CANVAS_HEIGHT, CANVAS_WIDTH, CELL_WIDTH, clamp, getCellLeft} from '../geometry/canvas';
+
+/** @typedef {{color: string, width: number}} StrokeStyle `width` is in canvas units. */
+
+export const STROKE_WIDTHS = {fine: 2, medium: 3, bold: 6};
+
+const MAX_STROKE_COUNT = SCHEMAS.LashMap.properties.strokes.maxItems;
+const COORDINATE_DECIMAL_COUNT = 4;
+
+// In canvas units: enough to remove touch jitter, and well under the finest stroke width.
+const SIMPLIFY_TOLERANCE = 0.5;
+
+// Keeps the full width of the boldest stroke inside its cell.
+const CELL_MARGIN = STROKE_WIDTHS.bold / 2;
+
+/** @returns {import('../geometry/canvas').Point} The point inside the cell of `eye` that is closest to the given one. */
+export function clampToCell({x, y}, eye) {
+  const cellLeft = getCellLeft(eye);
+  return {
+    x: clamp(x, cellLeft + CELL_MARGIN, cellLeft + CELL_WIDTH - CELL_MARGIN),
+    y: clamp(y, CELL_MARGIN, CANVAS_HEIGHT - CELL_MARGIN),
+  };
+}
+
+function normalizePoint({x, y}) {
+  return [x / CANVAS_WIDTH, y / CANVAS_HEIGHT].map(ratio => Number(ratio.toFixed(COORDINATE_DECIMAL_COUNT)));
+}
+
+/**
+ * @param {import('../geometry/canvas').Point[]} canvasPoints
+ * @param {StrokeStyle} strokeStyle
+ * @returns {import('../zones').Stroke} Simplified and normalized. A touch that never moved has a single point.
+ */
+export function createStroke(canvasPoints, {color, width}) {
+  const points = simplify(canvasPoints, SIMPLIFY_TOLERANCE).map(normalizePoint);
+  return {color, width, points: points.filter((point, pointIndex) => !isEqual(point, points[pointIndex - 1]))};
+}
+
+function countRemainingPoints({strokes}) {
+  return strokes.reduce((remainingCount, stroke) => remainingCount - stroke.points.length, LIMITS.mapPointCount);
+}
+
+/** @returns {boolean} False once `map` has reached the stroke limit or the point limit. */
+export function canAddStroke(map) {
+  return map.strokes.length < MAX_STROKE_COUNT && countRemainingPoints(map) > 0;
+}
+
+/** @returns {import('../zones').LashMap} `map` with as many points of `stroke` as the limits allow. */
+export function addStroke(map, stroke) {
+  if (!canAddStroke(map)) {
+    return map;
+  }
+  const points = stroke.points.slice(0, countRemainingPoints(map));
+  return {...map, strokes: [...map.strokes, {...stroke, points}]};
+}
+
+export function clearStrokes(map) {
+  return {...map, strokes: []};
+}
