@@ -4,13 +4,25 @@ import {ABNORMAL_CLOSE_CODE, createFakeWebSocket} from './fakeApi/webSocket';
 
 /** @typedef {{route: string, params: object, body: *, sessionToken?: string}} FakeRequest `route` is like 'GET /sync'. */
 
+function parseBody(data) {
+  if (data instanceof FormData) {
+    return Object.fromEntries(data);
+  }
+  return typeof data === 'string' ? JSON.parse(data) : data;
+}
+
+/** Serializing JSON keeps the app from sharing objects with the server. */
+async function encodeResponse({status, data}) {
+  return {status, headers: {}, data: data instanceof Blob ? await data.arrayBuffer() : JSON.stringify(data)};
+}
+
 /** @returns {FakeRequest} */
 function parseRequest({method, url, params, data, headers}) {
   const path = url.replace(/^https?:\/\/[^/]+|\?.*$/g, '');
   return {
     route: `${method.toUpperCase()} ${path}`,
     params: params ?? {},
-    body: typeof data === 'string' ? JSON.parse(data) : data,
+    body: parseBody(data),
     sessionToken: headers?.Authorization?.replace('Bearer ', ''),
   };
 }
@@ -36,7 +48,7 @@ export function createFakeApi() {
   function httpTransport(config) {
     return new Promise((resolve, reject) => {
       config.signal?.addEventListener('abort', () => reject(new Error('request aborted')));
-      handleRequest(parseRequest(config)).then(response => resolve({...response, headers: {}, config}), reject);
+      handleRequest(parseRequest(config)).then(encodeResponse).then(resolve, reject);
     });
   }
 

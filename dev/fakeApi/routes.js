@@ -1,6 +1,6 @@
 import {createId} from '../../js/utilities/createId';
 
-const NO_CONTENT = {status: 204, data: ''};
+const NO_CONTENT = {status: 204};
 
 function createResponse(data) {
   return {status: 200, data};
@@ -110,7 +110,7 @@ const ROUTES = [
   {pattern: /^GET \/photos\/(.+)$/, handler: downloadPhoto},
   {pattern: /^POST \/billing\/verify$/, handler: verifyPurchase},
   {pattern: /^POST \/account\/exports$/, handler: () => createResponse({url: `/exports/${createId()}`})},
-  {pattern: /^GET \/exports\/.+$/, handler: () => createResponse(new Uint8Array()), isPublic: true},
+  {pattern: /^GET \/exports\/.+$/, handler: () => createResponse(new Blob([])), isPublic: true},
   {pattern: /^DELETE \/account$/, handler: deleteAccount},
 ];
 
@@ -118,7 +118,7 @@ const ROUTES = [
 export function routeRequest(server, request) {
   const route = ROUTES.find(({pattern}) => pattern.test(request.route));
   if (!route) {
-    return createErrorResponse(404, 'invalid_request');
+    return createErrorResponse(404, 'route_not_found');
   }
   const account = server.sessions.findAccount(request.sessionToken);
   if (!account && !route.isPublic) {

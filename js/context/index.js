@@ -1,4 +1,14 @@
 export {AccountProvider, useAccount} from './AccountProvider';
 export {AppProvider, useConfig, usePlatform, useSession, useSessionManager} from './AppProvider';
-export {useClient, useClientCount, useDraft, useLastSetSummary, usePreference, useRejection, useSyncStatus, useUnsyncedItems, useUser} from './cachedValueHooks';
+export {
+  useClient,
+  useClientCount,
+  useDraft,
+  useLastSetSummary,
+  usePreference,
+  useRejection,
+  useSyncStatus,
+  useUnsyncedItems,
+  useUser,
+} from './cachedValueHooks';
 export {useClientRecords, useRecentValues, useSavedMaps} from './storedValueHooks';

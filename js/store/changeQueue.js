@@ -56,7 +56,8 @@ export async function enqueueChange(transaction, {entity, record, op, payload}) 
 
 function dequeueChange(transaction, {id, entityId, op}) {
   // An applied delete is final, so the rejected and blocked changes before it have nothing left to change.
-  const remainingChanges = op === 'delete' ? [] : getRecordChanges(transaction, entityId).filter(change => change.id !== id);
+  const remainingChanges =
+    op === 'delete' ? [] : getRecordChanges(transaction, entityId).filter(change => change.id !== id);
   setRecordChanges(transaction, entityId, remainingChanges);
 }
 

@@ -9,7 +9,8 @@ async function createClientBatch(transaction, fieldsList, now) {
   const clients = [];
   for (const {id, ...fields} of fieldsList) {
     // A delete is final for its id, so a deleted client who is imported again needs a new one.
-    const isIdAvailable = id && !getRow(transaction, CLIENT_TABLE, id) && !transaction.get(formatClientTombstoneKey(id));
+    const isIdAvailable =
+      id && !getRow(transaction, CLIENT_TABLE, id) && !transaction.get(formatClientTombstoneKey(id));
     clients.push(await createRecord(transaction, {entity: 'client', id: isIdAvailable ? id : undefined, fields, now}));
   }
   return clients;
@@ -25,7 +26,9 @@ async function createClientBatch(transaction, fieldsList, now) {
 export async function createClients({database, getCurrentTime}, fieldsList, onProgress) {
   const clients = [];
   for (const batch of splitIntoBatches(fieldsList, RECORD_BATCH_SIZE)) {
-    clients.push(...(await database.runTransaction(transaction => createClientBatch(transaction, batch, getCurrentTime()))));
+    clients.push(
+      ...(await database.runTransaction(transaction => createClientBatch(transaction, batch, getCurrentTime()))),
+    );
     onProgress?.(clients.length);
   }
   return clients;

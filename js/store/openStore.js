@@ -2,7 +2,15 @@ import {createStore} from './createStore';
 import {createDatabase} from './database';
 import {loadTable} from './indexedTable';
 import {createJsonStorage} from './jsonStorage';
-import {CHANGE_TABLE, CLIENT_TABLE, DRAFT_KEY, formatSummaryKey, INDEXED_TABLES, METADATA_KEY, UPLOAD_TABLE} from './keys';
+import {
+  CHANGE_TABLE,
+  CLIENT_TABLE,
+  DRAFT_KEY,
+  formatSummaryKey,
+  INDEXED_TABLES,
+  METADATA_KEY,
+  UPLOAD_TABLE,
+} from './keys';
 import {migrateStorage} from './migrations';
 
 function openStorage(platform, accountId) {

@@ -19,7 +19,11 @@ function applyQueuedChange(record, {op, payload}) {
   if (op === 'delete') {
     return {...record, deletedAt: payload.updatedAt};
   }
-  return {...record, ...payload, updatedAt: payload.updatedAt > record.updatedAt ? payload.updatedAt : record.updatedAt};
+  return {
+    ...record,
+    ...payload,
+    updatedAt: payload.updatedAt > record.updatedAt ? payload.updatedAt : record.updatedAt,
+  };
 }
 
 /** A pulled photo is uploaded, even if the response to its upload was lost. Its file name exists only locally. */
@@ -35,7 +39,9 @@ async function storePulledPhotos(transaction, photos) {
 }
 
 async function storePulledRecords(transaction, entity, serverRecords) {
-  const records = serverRecords.map(record => getRecordChanges(transaction, record.id).reduce(applyQueuedChange, record));
+  const records = serverRecords.map(record =>
+    getRecordChanges(transaction, record.id).reduce(applyQueuedChange, record),
+  );
   if (entity === 'photo') {
     await storePulledPhotos(transaction, records);
     return;

@@ -9,7 +9,8 @@ export function createQueueView(cache) {
 
   return {
     /** @returns {import('./changeQueue').PendingChange[]} In sequence. */
-    getPendingChanges: () => [...changesByRecordId.values()].flat().sort((left, right) => left.sequence - right.sequence),
+    getPendingChanges: () =>
+      [...changesByRecordId.values()].flat().sort((left, right) => left.sequence - right.sequence),
 
     /** A change is sendable while it is queued and is either a delete or its record's oldest change. */
     isChangeSendable({id, entityId, op}) {

@@ -1,0 +1,53 @@
+import {createSessionManager} from '../../js/auth/sessionManager';
+import {createId} from '../../js/utilities/createId';
+import {createFakeAppState} from '../appState.fake';
+import {createFakeConnectivity} from '../connectivity.fake';
+import {createMemoryPhotoAdapters} from '../memoryPhotoAdapters.fake';
+import {createFakeStorage} from '../storage.fake';
+import {createFakeTokenStorage} from '../tokenStorage.fake';
+
+/**
+ * The app without its screens, on in-memory adapters. It runs in Jest and in plain Node.
+ *
+ * @param {{httpTransport: Function, createWebSocket: Function, apiUrl: string, getCurrentTime?: () => number}} options
+ */
+export function createTestDevice({httpTransport, createWebSocket, apiUrl, getCurrentTime}) {
+  const storage = createFakeStorage();
+  const platform = {
+    ...createMemoryPhotoAdapters({httpTransport}),
+    appState: createFakeAppState(),
+    connectivity: createFakeConnectivity(),
+    createStorage: storage.createStorage,
+    createWebSocket,
+    httpTransport,
+    tokenStorage: createFakeTokenStorage(),
+  };
+  const createManager = () => createSessionManager({platform, config: {apiUrl}, getCurrentTime});
+  let sessionManager = createManager();
+
+  return {
+    platform,
+    storage,
+    get sessionManager() {
+      return sessionManager;
+    },
+    get account() {
+      return sessionManager.getSession().account;
+    },
+    get store() {
+      return this.account.store;
+    },
+
+    /** Drops everything that is held in memory, and launches from what is stored. */
+    async restartApp() {
+      await sessionManager.dispose();
+      sessionManager = createManager();
+      await sessionManager.restoreSession();
+    },
+
+    /** Writes a JPEG to the account's directory, and returns an entry for `addedPhotos`. */
+    createPhotoFile() {
+      return platform.photoFiles.addSamplePhoto(this.store.getUser().accountId, createId());
+    },
+  };
+}
