@@ -20,6 +20,7 @@ export function createTestDevice({httpTransport, createWebSocket, apiUrl, getCur
     createStorage: storage.createStorage,
     createWebSocket,
     httpTransport,
+    share: {deleteSharedFiles: async () => {}},
     tokenStorage: createFakeTokenStorage(),
   };
   const createManager = () => createSessionManager({platform, config: {apiUrl}, getCurrentTime});

@@ -46,7 +46,15 @@ export async function startTestDevice() {
     };
   }
 
-  return Object.assign(device, {fakeApi, setOnline, delayNextResponse});
+  /** The server handles the next request to `route`, and the device gets a network error. */
+  function loseNextResponse(route) {
+    fakeApi.interceptNextRequest(route, respond => {
+      respond();
+      throw new Error(`${route}: response lost`);
+    });
+  }
+
+  return Object.assign(device, {fakeApi, setOnline, delayNextResponse, loseNextResponse});
 }
 
 export async function startOfflineTestDevice() {

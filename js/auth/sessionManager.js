@@ -63,6 +63,7 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
   async function deleteLocalData(accountId) {
     await deleteStore(platform, accountId);
     await platform.photoFiles.deleteAccountFiles(accountId);
+    await platform.share.deleteSharedFiles();
     await tokenStorage.clearTokens();
   }
 

@@ -8,7 +8,7 @@ import {getMetadata, savePreference, saveProStatus, updateMetadata} from './meta
 import {applyPulledPage} from './pulledPage';
 import {createQueueView} from './queueView';
 import {readRecentValues} from './recentValues';
-import {readClientRecords, readLiveRecord, readSavedMaps} from './recordReads';
+import {readClientRecords, readLiveRecord, readSavedMaps, readSetPhotos} from './recordReads';
 import {saveLashSet} from './saveLashSet';
 import {createStoreEvent} from './storeEvent';
 import {applyTombstones} from './tombstones';
@@ -69,6 +69,7 @@ export function createStore({database, getCurrentTime, deletePhotoFiles}) {
 
     readRecord: bindTransaction(readLiveRecord),
     readClientRecords: bindTransaction(readClientRecords),
+    readSetPhotos: bindTransaction(readSetPhotos),
     readSavedMaps: bindTransaction(readSavedMaps),
     readRecentValues: bindTransaction(readRecentValues),
 

@@ -46,6 +46,11 @@ export async function readClientRecords(transaction, clientId) {
   return {lashSets, patchTests, photosBySetId};
 }
 
+/** Reads a set's live photos in order, without reading the set. */
+export async function readSetPhotos(transaction, lashSetId) {
+  return (await readLiveChildren(transaction, 'photo', [lashSetId])).sort(compareByPosition);
+}
+
 /** Reads the live saved maps, oldest first. */
 export async function readSavedMaps(transaction) {
   const savedMaps = await readListedRecords(transaction, 'savedMap', [SAVED_MAP_IDS_KEY]);

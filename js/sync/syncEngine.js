@@ -54,7 +54,9 @@ export function createSyncEngine({store, api, platform, config}) {
     lastSequence = store.getLastSequence();
     wasPro = store.getUser().isPro;
     status.refreshStatus();
-    if (isCycleNeeded && status.isOnline()) {
+    // A running cycle may yet prove the connectivity hint wrong.
+    const {isOnline, isSyncing} = status.getActivity();
+    if (isCycleNeeded && (isOnline || isSyncing)) {
       // The timer lets the save return before the cycle reads the queue.
       scheduler.scheduleCycle(0);
     }

@@ -53,5 +53,5 @@ export function createSyncStatus(store) {
     refreshStatus();
   }
 
-  return {statusStore, refreshStatus, updateActivity, isOnline: () => activity.isOnline};
+  return {statusStore, refreshStatus, updateActivity, getActivity: () => activity};
 }

@@ -1,0 +1,114 @@
+import {act, renderHook} from '@testing-library/react-native';
+import {advanceTime, saveTestSet, startOfflineTestDevice} from '../../../dev/testing/startTestDevice';
+import {AccountProvider, useClient, useClientRecords, usePreference, useRejection, useSavedMaps} from '..';
+
+let device;
+let client;
+
+beforeEach(async () => {
+  device = await startOfflineTestDevice();
+  client = await device.store.createRecord('client', {name: 'Mara Vint'});
+});
+
+function Wrapper({children}) {
+  return <AccountProvider account={device.account}>{children}</AccountProvider>;
+}
+
+async function renderAccountHook(useHook, initialProps) {
+  const view = renderHook(useHook, {wrapper: Wrapper, initialProps});
+  await act(advanceTime);
+  return view;
+}
+
+function runAndRender(operation) {
+  return act(async () => {
+    await operation();
+    await advanceTime();
+  });
+}
+
+test('useClient follows an edit', async () => {
+  const {result} = await renderAccountHook(useClient, client.id);
+
+  await runAndRender(() => device.store.updateRecord('client', client.id, {name: 'Mara Ross'}));
+
+  expect(result.current.name).toBe('Mara Ross');
+});
+
+test('useClient does not render when another client is saved', async () => {
+  const useCountedClient = jest.fn(useClient);
+  await renderAccountHook(useCountedClient, client.id);
+
+  await runAndRender(() => device.store.createRecord('client', {name: 'Noor Haddad'}));
+
+  expect(useCountedClient).toHaveBeenCalledTimes(1);
+});
+
+test('useRejection gives the code of a rejected change', async () => {
+  const {result} = await renderAccountHook(useRejection, client.id);
+  device.fakeApi.rejectChanges(() => 'free_limit_exceeded');
+
+  await runAndRender(() => device.setOnline(true));
+
+  expect(result.current.code).toBe('free_limit_exceeded');
+});
+
+test('usePreference gives the saved value', async () => {
+  const {result} = await renderAccountHook(usePreference, 'isMapRotated');
+  const [, savePreference] = result.current;
+
+  await runAndRender(() => savePreference(true));
+
+  expect(result.current).toEqual([true, savePreference]);
+});
+
+test('useSavedMaps follows a new map', async () => {
+  const {result} = await renderAccountHook(useSavedMaps);
+
+  await runAndRender(() => device.store.createRecord('savedMap', {name: 'Fox', map: {zones: [], strokes: []}}));
+
+  expect(result.current).toMatchObject([{name: 'Fox'}]);
+});
+
+describe('useClientRecords', () => {
+  test('follows a new patch test', async () => {
+    const {result} = await renderAccountHook(useClientRecords, client.id);
+
+    await runAndRender(() =>
+      device.store.createRecord('patchTest', {clientId: client.id, date: '2027-01-01', result: 'passed'}),
+    );
+
+    expect(result.current).toMatchObject({status: 'ready', patchTests: [{result: 'passed'}]});
+  });
+
+  test('follows the upload state of a photo', async () => {
+    const lashSet = await saveTestSet(device, client.id, {photoCount: 1});
+    const [{photoId}] = device.store.getPendingUploads();
+    const {result} = await renderAccountHook(useClientRecords, client.id);
+
+    await runAndRender(() => device.store.completeUpload(photoId, {storageKey: 'key', url: '/photos/1'}));
+
+    expect(result.current.photosBySetId.get(lashSet.id)).toMatchObject([{uploadState: 'uploaded'}]);
+  });
+
+  test('never gives the previous client’s sets', async () => {
+    await saveTestSet(device, client.id);
+    const {result, rerender} = await renderAccountHook(useClientRecords, client.id);
+
+    rerender('0b0e7a52-6f0c-4c55-9d3e-3a1f2b4c5d6e');
+
+    expect(result.current).toMatchObject({status: 'loading', lashSets: []});
+    await act(advanceTime);
+  });
+
+  test('reads again on retry after a failure', async () => {
+    device.storage.failNextRead();
+    const {result} = await renderAccountHook(useClientRecords, client.id);
+    expect(result.current.status).toBe('failed');
+
+    act(result.current.retry);
+    await act(advanceTime);
+
+    expect(result.current.status).toBe('ready');
+  });
+});

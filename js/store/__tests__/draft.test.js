@@ -1,0 +1,83 @@
+import {saveTestSet, startOfflineTestDevice} from '../../../dev/testing/startTestDevice';
+
+const SET_FIELDS = {date: '2027-01-03', type: 'classic'};
+
+let device;
+let draft;
+
+beforeEach(async () => {
+  device = await startOfflineTestDevice();
+  const client = await device.store.createRecord('client', {name: 'Mara Vint'});
+  draft = {clientId: client.id, lashSetId: null, addedPhotos: [device.createPhotoFile()], removedPhotoIds: []};
+  await device.store.updateDraft(() => draft);
+});
+
+test('a draft survives a restart', async () => {
+  await device.restartApp();
+
+  expect(device.store.getDraft()).toEqual(draft);
+});
+
+test('saving its set clears the draft', async () => {
+  await device.store.saveLashSet({...draft, fields: SET_FIELDS});
+
+  expect(device.storage.getEntries()).not.toHaveProperty('draft');
+});
+
+test('the draft stays cleared when the removal of its key fails after the save', async () => {
+  device.storage.interceptCalls(({method}) => {
+    if (method === 'removeMany') {
+      throw new Error('injected failure');
+    }
+  });
+  await device.store.saveLashSet({...draft, fields: SET_FIELDS});
+
+  await device.restartApp();
+
+  expect(device.store.getDraft()).toBeNull();
+});
+
+test('a failed save keeps the draft', async () => {
+  device.storage.failNextWrite();
+
+  await expect(device.store.saveLashSet({...draft, fields: SET_FIELDS})).rejects.toMatchObject({
+    code: 'storage_failed',
+  });
+
+  expect(device.store.getDraft()).toEqual(draft);
+});
+
+test('saving another client’s set keeps the draft', async () => {
+  const otherClient = await device.store.createRecord('client', {name: 'Noor Haddad'});
+
+  await saveTestSet(device, otherClient.id);
+
+  expect(device.store.getDraft()).toEqual(draft);
+});
+
+test('discarding the draft deletes its photo files', async () => {
+  await device.store.discardDraft();
+
+  expect(device.platform.photoFiles.listUris()).toEqual([]);
+});
+
+test('discarding a draft that was written again after the save keeps the saved photo’s file', async () => {
+  await device.store.saveLashSet({...draft, fields: SET_FIELDS});
+  await device.store.updateDraft(() => draft);
+
+  await device.store.discardDraft();
+
+  expect(device.platform.photoFiles.listUris()).toHaveLength(1);
+});
+
+test('deleting its client discards the draft', async () => {
+  await device.store.deleteRecord('client', draft.clientId);
+
+  expect(device.store.getDraft()).toBeNull();
+});
+
+test('a deleted client gets no new draft', async () => {
+  await device.store.deleteRecord('client', draft.clientId);
+
+  await expect(device.store.updateDraft(() => draft)).rejects.toMatchObject({code: 'record_not_found'});
+});

@@ -1,0 +1,138 @@
+import {advanceTime, saveTestSet, startTestDevice} from '../../../dev/testing/startTestDevice';
+
+let device;
+let client;
+let onDiscardedWork;
+
+beforeEach(async () => {
+  device = await startTestDevice();
+  client = device.fakeApi.putRecord('client', {name: 'Mara Vint'});
+  await advanceTime();
+  await device.setOnline(false);
+  onDiscardedWork = jest.fn();
+  device.account.syncEngine.subscribeToDiscardedWork(onDiscardedWork);
+});
+
+function listRecordKeys() {
+  return Object.keys(device.storage.getEntries()).filter(key => key.includes(':'));
+}
+
+async function deleteClientOnServer() {
+  device.fakeApi.deleteRecord('client', client.id);
+  await device.setOnline(true);
+}
+
+function saveDraft() {
+  const draft = {clientId: client.id, lashSetId: null, addedPhotos: [device.createPhotoFile()], removedPhotoIds: []};
+  return device.store.updateDraft(() => draft);
+}
+
+describe('when another device deletes a client with offline edits and a photo', () => {
+  beforeEach(async () => {
+    await device.store.updateRecord('client', client.id, {name: 'Mara Vint-Ross'});
+    await saveTestSet(device, client.id, {photoCount: 1});
+    await deleteClientOnServer();
+  });
+
+  test('only her id remains in storage', () => {
+    expect(listRecordKeys()).toEqual([`clientTombstone:${client.id}`]);
+  });
+
+  test('the queues are empty', () => {
+    expect(device.store.hasUnsyncedItems()).toBe(false);
+  });
+
+  test('her photo file is deleted', () => {
+    expect(device.platform.photoFiles.listUris()).toEqual([]);
+  });
+
+  test('the user is told once', () => {
+    expect(onDiscardedWork.mock.calls).toMatchObject([[{clientName: 'Mara Vint-Ross'}]]);
+  });
+});
+
+test('the user is told of an edit that was pushed just before the tombstone arrived', async () => {
+  await device.store.updateRecord('client', client.id, {notes: 'Wispy'});
+
+  await deleteClientOnServer();
+
+  expect(onDiscardedWork).toHaveBeenCalledTimes(1);
+});
+
+test('a tombstone discards the client’s draft with its files, and the user is told', async () => {
+  await saveDraft();
+
+  await deleteClientOnServer();
+
+  expect(device.store.getDraft()).toBeNull();
+  expect(device.platform.photoFiles.listUris()).toEqual([]);
+  expect(onDiscardedWork).toHaveBeenCalledTimes(1);
+});
+
+test('a report from the launch sync reaches a screen that subscribes later', async () => {
+  await saveDraft();
+  await device.restartApp();
+  await deleteClientOnServer();
+
+  device.account.syncEngine.subscribeToDiscardedWork(onDiscardedWork);
+
+  expect(onDiscardedWork).toHaveBeenCalledTimes(1);
+});
+
+test('the user is not told when nothing was unsynced', async () => {
+  await deleteClientOnServer();
+
+  expect(onDiscardedWork).not.toHaveBeenCalled();
+});
+
+test('the user is not told about her own delete', async () => {
+  await saveTestSet(device, client.id, {photoCount: 1});
+  await device.store.deleteRecord('client', client.id);
+
+  await device.setOnline(true);
+
+  expect(onDiscardedWork).not.toHaveBeenCalled();
+});
+
+test('the tombstone of a set updates its client’s summary', async () => {
+  await saveTestSet(device, client.id, {fields: {date: '2026-12-01'}});
+  const lastSet = await saveTestSet(device, client.id, {fields: {date: '2027-01-03'}});
+  await device.setOnline(true);
+
+  device.fakeApi.deleteRecord('lashSet', lastSet.id);
+  await advanceTime();
+
+  expect(device.store.getLastSetSummary(client.id)).toMatchObject({lastSetAt: '2026-12-01', setCount: 1});
+});
+
+describe('a deleted client with 80 sets of 12 photos', () => {
+  beforeEach(async () => {
+    for (let setIndex = 0; setIndex < 80; setIndex++) {
+      await saveTestSet(device, client.id, {photoCount: 12});
+    }
+    await device.store.deleteRecord('client', client.id);
+    device.fakeApi.setReachable(true);
+  });
+
+  test('is removed within the key limit', async () => {
+    await device.account.syncEngine.requestSync();
+
+    expect(listRecordKeys()).toEqual([`clientTombstone:${client.id}`]);
+    expect(device.platform.photoFiles.listUris()).toEqual([]);
+  });
+
+  test.each([0, 1, 4, 8, 9])('is removed after a restart that follows write %i of the removal', async writeCount => {
+    device.fakeApi.interceptNextRequest('GET /sync', respond => {
+      device.storage.failNextWrite(writeCount);
+      device.fakeApi.setReachable(false);
+      return respond();
+    });
+    expect(await device.account.syncEngine.requestSync()).toBe(false);
+
+    await device.restartApp();
+    await device.setOnline(true);
+
+    expect(listRecordKeys()).toEqual([`clientTombstone:${client.id}`]);
+    expect(device.platform.photoFiles.listUris()).toEqual([]);
+  });
+});
