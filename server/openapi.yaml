@@ -79,7 +79,7 @@ paths:
         - name: since
           in: query
           description: The `cursor` of the previous page; absent on the first pull.
-          schema: {type: string}
+          schema: {type: string, x-go-type-skip-optional-pointer: true}
       responses:
         '200':
           description: One page.

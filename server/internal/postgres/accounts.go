@@ -1,0 +1,64 @@
+package postgres
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"lashfolio/server/internal/records"
+)
+
+const (
+	accountColumns        = `id, subject, email, is_pro, pro_checked_at, revision, created_at`
+	updateAccountRevision = `UPDATE accounts SET revision = $2 WHERE id = $1`
+)
+
+// UpsertAccount returns the account of subject with its email updated, and creates it if there is none.
+func (q *Queries) UpsertAccount(ctx context.Context, subject, email string, now time.Time) (records.Account, error) {
+	return scanAccount(q.conn.QueryRow(ctx, `
+		INSERT INTO accounts (subject, email, pro_checked_at, created_at) VALUES ($1, $2, $3, $3)
+		ON CONFLICT (subject) DO UPDATE SET email = excluded.email
+		RETURNING `+accountColumns,
+		subject, email, now))
+}
+
+// SaveProStatus updates tx.Account, and notifies the account's devices if isPro changed.
+func (tx *AccountTransaction) SaveProStatus(ctx context.Context, isPro bool, checkedAt time.Time) error {
+	_, err := tx.conn.Exec(ctx, `UPDATE accounts SET is_pro = $2, pro_checked_at = $3 WHERE id = $1`,
+		tx.Account.ID, isPro, checkedAt)
+	if err != nil {
+		return fmt.Errorf("save Pro status of account %s: %w", tx.Account.ID, err)
+	}
+	wasPro := tx.Account.IsPro
+	tx.Account.IsPro, tx.Account.ProCheckedAt = isPro, checkedAt
+	if isPro == wasPro {
+		return nil
+	}
+	return tx.NotifyAccountChanged(ctx, tx.Account.ID)
+}
+
+func (q *Queries) getAccount(ctx context.Context, accountID uuid.UUID) (records.Account, error) {
+	return scanAccount(q.conn.QueryRow(ctx, `SELECT `+accountColumns+` FROM accounts WHERE id = $1`, accountID))
+}
+
+func (q *Queries) lockAccount(ctx context.Context, accountID uuid.UUID) (records.Account, error) {
+	return scanAccount(q.conn.QueryRow(ctx,
+		`SELECT `+accountColumns+` FROM accounts WHERE id = $1 FOR NO KEY UPDATE`, accountID))
+}
+
+func scanAccount(row pgx.Row) (records.Account, error) {
+	var account records.Account
+	err := row.Scan(&account.ID, &account.Subject, &account.Email, &account.IsPro, &account.ProCheckedAt,
+		&account.Revision, &account.CreatedAt)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return records.Account{}, records.Errorf(records.CodeUnauthenticated, "the account does not exist")
+	}
+	if err != nil {
+		return records.Account{}, fmt.Errorf("read account: %w", err)
+	}
+	return account, nil
+}

@@ -1,0 +1,49 @@
+package postgres
+
+import (
+	"database/sql"
+	"errors"
+	"fmt"
+
+	"github.com/golang-migrate/migrate/v4"
+	pgxmigrate "github.com/golang-migrate/migrate/v4/database/pgx/v5"
+	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/stdlib"
+
+	"lashfolio/server/migrations"
+)
+
+// Migrate applies the migrations that the database lacks. It holds an advisory lock, so replicas may call it together.
+func Migrate(databaseURL string) error {
+	config, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	db := stdlib.OpenDB(*config)
+	if err := errors.Join(applyMigrations(db), db.Close()); err != nil {
+		return fmt.Errorf("migrate database %s: %w", config.Database, err)
+	}
+	return nil
+}
+
+func applyMigrations(db *sql.DB) (err error) {
+	source, err := iofs.New(migrations.Files, ".")
+	if err != nil {
+		return err
+	}
+	driver, err := pgxmigrate.WithInstance(db, &pgxmigrate.Config{})
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, driver.Close()) }()
+
+	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", driver)
+	if err != nil {
+		return err
+	}
+	if err := migrator.Up(); !errors.Is(err, migrate.ErrNoChange) {
+		return err
+	}
+	return nil
+}

@@ -1,0 +1,52 @@
+package postgres
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+)
+
+const (
+	listenForAccountChanges = `LISTEN account_changed`
+	notifyAccountChanged    = `SELECT pg_notify('account_changed', $1::uuid::text)`
+)
+
+// NotifyAccountChanged tells every replica, when the transaction commits, that the account's records, Pro status or
+// sessions changed.
+func (q *Queries) NotifyAccountChanged(ctx context.Context, accountID uuid.UUID) error {
+	if _, err := q.conn.Exec(ctx, notifyAccountChanged, accountID); err != nil {
+		return fmt.Errorf("notify replicas of account %s: %w", accountID, err)
+	}
+	return nil
+}
+
+// ListenForAccountChanges opens a connection outside the pool, calls onListening once, and then calls onChange for each
+// notification until ctx ends or the connection fails. It always returns an error.
+func (db *DB) ListenForAccountChanges(
+	ctx context.Context, onListening func(), onChange func(accountID uuid.UUID),
+) (err error) {
+	conn, err := pgx.ConnectConfig(ctx, db.pool.Config().ConnConfig)
+	if err != nil {
+		return fmt.Errorf("open the notification connection: %w", err)
+	}
+	defer func() { err = errors.Join(err, conn.Close(ctx)) }()
+
+	if _, err := conn.Exec(ctx, listenForAccountChanges); err != nil {
+		return fmt.Errorf("listen for notifications: %w", err)
+	}
+	onListening()
+	for {
+		notification, err := conn.WaitForNotification(ctx)
+		if err != nil {
+			return fmt.Errorf("wait for a notification: %w", err)
+		}
+		accountID, err := uuid.Parse(notification.Payload)
+		if err != nil {
+			return fmt.Errorf("parse the notification's account id: %w", err)
+		}
+		onChange(accountID)
+	}
+}

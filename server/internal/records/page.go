@@ -1,0 +1,96 @@
+package records
+
+import (
+	"encoding/json"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+)
+
+// Page is one response to a pull.
+type Page struct {
+	Account Account
+	// Documents holds the API representation of each record, in revision order.
+	Documents map[Entity][]json.RawMessage
+	// Revision is the cursor from which the next page continues.
+	Revision int64
+
+	recordCount int
+	byteCount   int
+}
+
+// NewPage returns an empty page that starts after afterRevision.
+func NewPage(account Account, afterRevision int64) *Page {
+	// Only a database that was restored from a backup is behind a device. That device must read every record again.
+	if afterRevision > account.Revision {
+		afterRevision = 0
+	}
+	return &Page{
+		Account:  account,
+		Revision: afterRevision,
+		Documents: map[Entity][]json.RawMessage{
+			EntityClient: {}, EntityLashSet: {}, EntityPatchTest: {}, EntitySavedMap: {}, EntityPhoto: {},
+		},
+	}
+}
+
+// HasMore reports whether the account has records after the page.
+func (p *Page) HasMore() bool {
+	return p.Revision < p.Account.Revision
+}
+
+// IsFull reports whether the page has reached MaxSyncPageItemCount or MaxSyncPageBytes.
+func (p *Page) IsFull() bool {
+	return p.recordCount >= MaxSyncPageItemCount || p.byteCount >= MaxSyncPageBytes
+}
+
+// AddRecord appends the record that follows p.Revision. fields is a JSON object with at least one member.
+func (p *Page) AddRecord(metadata Metadata, fields []byte) error {
+	document, err := encodeDocument(metadata, fields)
+	if err != nil {
+		return fmt.Errorf("encode %s %s: %w", metadata.Entity, metadata.ID, err)
+	}
+	p.Documents[metadata.Entity] = append(p.Documents[metadata.Entity], document)
+	p.Revision = metadata.Revision
+	p.recordCount++
+	p.byteCount += len(document)
+	return nil
+}
+
+type documentMetadata struct {
+	ID        uuid.UUID  `json:"id"`
+	ClientID  *uuid.UUID `json:"clientId,omitempty"`
+	SetID     *uuid.UUID `json:"setId,omitempty"`
+	CreatedAt string     `json:"createdAt"`
+	UpdatedAt string     `json:"updatedAt"`
+	DeletedAt *string    `json:"deletedAt"`
+}
+
+func encodeDocument(metadata Metadata, fields []byte) (json.RawMessage, error) {
+	document := documentMetadata{
+		ID:        metadata.ID,
+		CreatedAt: FormatTimestamp(metadata.CreatedAt),
+		UpdatedAt: FormatTimestamp(metadata.UpdatedAt),
+	}
+	if metadata.Entity == EntityPhoto {
+		document.SetID = metadata.ParentID
+	} else {
+		document.ClientID = metadata.ParentID
+	}
+	if metadata.IsDeleted() {
+		document.DeletedAt = new(FormatTimestamp(*metadata.DeletedAt))
+		return json.Marshal(document)
+	}
+
+	encodedMetadata, err := json.Marshal(document)
+	if err != nil {
+		return nil, err
+	}
+	return joinObjects(encodedMetadata, fields), nil
+}
+
+// joinObjects returns the members of two non-empty JSON objects as one object, without the cost of decoding them.
+func joinObjects(first, second []byte) []byte {
+	return slices.Concat(first[:len(first)-1], []byte(","), second[1:])
+}

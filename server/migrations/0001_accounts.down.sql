@@ -1,0 +1,1 @@
+DROP TABLE sessions, deleted_accounts, accounts;
