@@ -1,0 +1,81 @@
+package api
+
+import (
+	"encoding/json"
+	"net/http"
+
+	"lashfolio/server/internal/openapi"
+	"lashfolio/server/internal/records"
+	"lashfolio/server/internal/syncer"
+)
+
+func (h *handler) PullRecords(w http.ResponseWriter, r *http.Request, params openapi.PullRecordsParams) {
+	page, err := h.Syncer.PullRecords(r.Context(), getSession(r).AccountID, params.Since)
+	if err != nil {
+		h.writeError(w, r, err)
+		return
+	}
+	h.writeJSON(w, r, http.StatusOK, openapi.PullResponse{
+		Clients:    page.Documents[records.EntityClient],
+		LashSets:   page.Documents[records.EntityLashSet],
+		Photos:     page.Documents[records.EntityPhoto],
+		PatchTests: page.Documents[records.EntityPatchTest],
+		SavedMaps:  page.Documents[records.EntitySavedMap],
+		User:       convertAccount(page.Account),
+		Cursor:     syncer.FormatCursor(page),
+		HasMore:    page.HasMore(),
+	})
+}
+
+func (h *handler) PushChanges(w http.ResponseWriter, r *http.Request) {
+	changes, err := decodeChanges(w, r)
+	if err != nil {
+		h.writeError(w, r, err)
+		return
+	}
+	rejections, err := h.Syncer.PushChanges(r.Context(), getSession(r).AccountID, changes)
+	if err != nil {
+		h.writeError(w, r, err)
+		return
+	}
+
+	results := make([]openapi.ChangeResult, len(changes))
+	for index, change := range changes {
+		results[index] = newChangeResult(change, rejections[index])
+	}
+	h.writeJSON(w, r, http.StatusOK, openapi.PushResponse{Results: results})
+}
+
+func (h *handler) DeleteClient(w http.ResponseWriter, r *http.Request, clientID openapi.RecordID) {
+	key := records.Key{Entity: records.EntityClient, ID: clientID}
+	if err := h.Syncer.DeleteRecord(r.Context(), getSession(r).AccountID, key); err != nil {
+		h.writeError(w, r, err)
+		return
+	}
+	w.WriteHeader(http.StatusNoContent)
+}
+
+// decodeChanges leaves the validation of each change to the syncer, so that an invalid one does not fail the request.
+func decodeChanges(w http.ResponseWriter, r *http.Request) ([]map[string]any, error) {
+	body, err := readBody(w, r, records.MaxPushBodyBytes)
+	if err != nil {
+		return nil, err
+	}
+	var request openapi.PushRequest
+	if err := json.Unmarshal(body, &request); err != nil || request.Changes == nil {
+		return nil, records.Errorf(records.CodeInvalidRequest, "the body must be JSON with an array of objects in changes")
+	}
+	return request.Changes, nil
+}
+
+func newChangeResult(change map[string]any, rejection error) openapi.ChangeResult {
+	changeID, _ := change["id"].(string)
+	if rejection != nil {
+		return openapi.ChangeResult{
+			ID:     changeID,
+			Status: openapi.ChangeResultStatusRejected,
+			Error:  new(convertError(rejection)),
+		}
+	}
+	return openapi.ChangeResult{ID: changeID, Status: openapi.ChangeResultStatusApplied}
+}

@@ -1,0 +1,108 @@
+// Package apitest runs the whole server on a temporary database, and talks to it over HTTP as a device does.
+package apitest
+
+import (
+	"context"
+	"log/slog"
+	"net"
+	"sync"
+	"testing"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"lashfolio/server/dev/fake"
+	"lashfolio/server/internal/api"
+	"lashfolio/server/internal/app"
+	"lashfolio/server/internal/auth"
+	"lashfolio/server/internal/postgres"
+	"lashfolio/server/internal/postgres/postgrestest"
+)
+
+// Option changes a server's settings or fakes before it starts.
+type Option func(config *app.Config, dependencies *app.Dependencies)
+
+// Server is one running replica. Its Client sends requests without a session.
+type Server struct {
+	*Client
+	Config app.Config
+	Clock  *Clock
+	// Pool reaches the server's database directly, for setup and assertions that the API does not offer.
+	Pool *pgxpool.Pool
+	// Stop shuts the replica down and waits for it. It also runs when the test ends.
+	Stop func()
+
+	dependencies app.Dependencies
+}
+
+// StartServer starts a server on a new database.
+func StartServer(tb testing.TB, options ...Option) *Server {
+	tb.Helper()
+	databaseURL := postgrestest.CreateDatabase(tb)
+	pool, err := pgxpool.New(tb.Context(), databaseURL)
+	require.NoError(tb, err)
+	tb.Cleanup(pool.Close)
+
+	clock := &Clock{}
+	server := &Server{
+		Clock: clock,
+		Pool:  pool,
+		Config: app.Config{
+			Database: postgres.Config{URL: databaseURL, MaxConnections: 4},
+			Auth:     auth.Config{SessionSecret: "a session secret of at least 32 bytes"},
+			API:      api.Config{AddressRequestsPerMinute: 1_000_000, AccountRequestsPerMinute: 1_000_000},
+		},
+		dependencies: app.Dependencies{
+			IdentityVerifier: fake.IdentityVerifier{},
+			Logger:           slog.New(slog.NewTextHandler(tb.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
+			Now:              clock.Now,
+		},
+	}
+	for _, applyOption := range options {
+		applyOption(&server.Config, &server.dependencies)
+	}
+	server.start(tb)
+	return server
+}
+
+// StartReplica starts another server with the same database, clock and fakes.
+func (s *Server) StartReplica() *Server {
+	s.tb.Helper()
+	replica := *s
+	replica.start(s.tb)
+	return &replica
+}
+
+// CountRows returns the number of rows in table.
+func (s *Server) CountRows(table string) int {
+	s.tb.Helper()
+	var rowCount int
+	require.NoError(s.tb, s.Pool.QueryRow(s.tb.Context(), "SELECT count(*) FROM "+table).Scan(&rowCount))
+	return rowCount
+}
+
+// SetPro changes the Pro status of the device's account without a purchase.
+func (s *Server) SetPro(device *Device, isPro bool) {
+	s.tb.Helper()
+	_, err := s.Pool.Exec(s.tb.Context(), "UPDATE accounts SET is_pro = $2 WHERE id = $1", device.User.AccountID, isPro)
+	require.NoError(s.tb, err)
+}
+
+func (s *Server) start(tb testing.TB) {
+	tb.Helper()
+	listener, err := new(net.ListenConfig).Listen(tb.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(tb, err)
+	s.Client = NewClient(tb, "http://"+listener.Addr().String())
+
+	ctx, cancel := context.WithCancel(context.WithoutCancel(tb.Context()))
+	runErrors := make(chan error, 1)
+	go func() { runErrors <- app.Run(ctx, listener, s.Config, s.dependencies) }()
+	s.Stop = sync.OnceFunc(func() {
+		// Shutdown waits 5 seconds for a connection that was dialed and never used.
+		s.httpClient.CloseIdleConnections()
+		cancel()
+		assert.NoError(tb, <-runErrors)
+	})
+	tb.Cleanup(s.Stop)
+}

@@ -1,0 +1,76 @@
+// Package app assembles the server. The production entry, the dev entry and the tests all run it, and differ only in
+// the Config and Dependencies that they pass.
+package app
+
+import (
+	"context"
+	"log/slog"
+	"net"
+	"sync"
+	"time"
+
+	"lashfolio/server/internal/api"
+	"lashfolio/server/internal/auth"
+	"lashfolio/server/internal/openapi"
+	"lashfolio/server/internal/postgres"
+	"lashfolio/server/internal/syncer"
+)
+
+// Config holds the settings of the server's parts.
+type Config struct {
+	Database postgres.Config
+	Auth     auth.Config
+	API      api.Config
+}
+
+// Dependencies are the server's external boundaries.
+type Dependencies struct {
+	IdentityVerifier auth.IdentityVerifier
+	Logger           *slog.Logger
+	Now              func() time.Time
+}
+
+// Run serves on listener until ctx ends, and then shuts down gracefully. The database must be migrated.
+func Run(ctx context.Context, listener net.Listener, config Config, dependencies Dependencies) error {
+	db, err := postgres.Open(ctx, config.Database)
+	if err != nil {
+		return err
+	}
+	defer db.Close()
+
+	services, err := newServices(config, dependencies, db)
+	if err != nil {
+		return err
+	}
+	router, err := api.NewRouter(config.API, services)
+	if err != nil {
+		return err
+	}
+
+	var background sync.WaitGroup
+	defer background.Wait()
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
+	background.Go(func() { services.Notifier.Run(ctx) })
+
+	return serveHTTP(ctx, listener, router, dependencies.Logger)
+}
+
+func newServices(config Config, dependencies Dependencies, db *postgres.DB) (api.Services, error) {
+	specification, err := openapi.LoadSpecification()
+	if err != nil {
+		return api.Services{}, err
+	}
+	authService, err := auth.NewService(config.Auth, db, dependencies.IdentityVerifier, dependencies.Now)
+	if err != nil {
+		return api.Services{}, err
+	}
+	return api.Services{
+		Specification: specification,
+		Logger:        dependencies.Logger,
+		DB:            db,
+		Auth:          authService,
+		Syncer:        syncer.NewService(db, specification, dependencies.Now),
+		Notifier:      syncer.NewNotifier(db, dependencies.Logger),
+	}, nil
+}

@@ -1,0 +1,31 @@
+// Package postgrestest gives each test its own database on the PostgreSQL server that DATABASE_URL names.
+package postgrestest
+
+import (
+	"context"
+	"os"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"lashfolio/server/dev/database"
+	"lashfolio/server/internal/postgres"
+)
+
+// CreateDatabase returns the URL of a migrated database that is dropped when the test ends.
+func CreateDatabase(tb testing.TB) string {
+	tb.Helper()
+	databaseURL := CreateEmptyDatabase(tb)
+	require.NoError(tb, postgres.Migrate(databaseURL))
+	return databaseURL
+}
+
+// CreateEmptyDatabase is CreateDatabase without the migrations.
+func CreateEmptyDatabase(tb testing.TB) string {
+	tb.Helper()
+	databaseURL, err := database.NewTemporaryURL(os.Getenv("DATABASE_URL"))
+	require.NoError(tb, err)
+	require.NoError(tb, database.CreateIfMissing(tb.Context(), databaseURL))
+	tb.Cleanup(func() { require.NoError(tb, database.Drop(context.WithoutCancel(tb.Context()), databaseURL)) })
+	return databaseURL
+}
