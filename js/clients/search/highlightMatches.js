@@ -11,17 +11,16 @@ function findMatchedIndexes(foldedCharacters, terms) {
   for (const term of terms.filter(candidate => foldedText.includes(candidate))) {
     const offset = foldedText.indexOf(term);
     const lastIndex = characterIndexes[offset + term.length - 1];
-    // A combining accent folds to nothing and stays with the letter before it.
-    for (let index = characterIndexes[offset]; index <= lastIndex || foldedCharacters[index] === ''; index++) {
+    for (let index = characterIndexes[offset]; index <= lastIndex; index++) {
       matchedIndexes.add(index);
     }
   }
   return matchedIndexes;
 }
 
-function splitIntoSegments(text, matchedIndexes) {
+function splitIntoSegments(characters, matchedIndexes) {
   const segments = [];
-  Array.from(text).forEach((character, index) => {
+  characters.forEach((character, index) => {
     const isMatch = matchedIndexes.has(index);
     if (segments.at(-1)?.isMatch === isMatch) {
       segments.at(-1).text += character;
@@ -33,13 +32,16 @@ function splitIntoSegments(text, matchedIndexes) {
 }
 
 function highlightText(text, terms) {
-  return splitIntoSegments(text, findMatchedIndexes(Array.from(text, foldText), terms));
+  // NFC keeps an accent in the same character as its letter.
+  const characters = Array.from(text.normalize('NFC'));
+  return splitIntoSegments(characters, findMatchedIndexes(characters.map(foldText), terms));
 }
 
 function highlightPhone(phone, terms) {
   // A term that matched the national form starts with a zero that `phone` does not show.
   const visibleTerms = terms.map(term => (getDigits(phone).includes(term) ? term : term.replace(/^0(?=\d)/, '')));
-  return splitIntoSegments(phone, findMatchedIndexes(Array.from(maskBracketedZero(phone), getDigits), visibleTerms));
+  const digits = Array.from(maskBracketedZero(phone), getDigits);
+  return splitIntoSegments(Array.from(phone), findMatchedIndexes(digits, visibleTerms));
 }
 
 function highlightContact({name, phone, email, handle}, terms) {

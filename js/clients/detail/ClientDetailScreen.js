@@ -1,0 +1,36 @@
+import {AllergyBanner} from '../../components/AllergyBanner';
+import {AllergyCheckLine} from '../../components/AllergyCheckLine';
+import {RejectionNotice} from '../../components/RejectionNotice';
+import {Screen} from '../../components/Screen';
+import {useClient, useClientRecords} from '../../context';
+import {DeletedClientScreen} from '../partials/DeletedClientScreen';
+import {ClientDetailHeader} from './partials/ClientDetailHeader';
+import {ClientNotesCard} from './partials/ClientNotesCard';
+import {ClientTitle} from './partials/ClientTitle';
+import {ContactActions} from './partials/ContactActions';
+import {NewSetFooter} from './partials/NewSetFooter';
+import {SetTimeline} from './partials/SetTimeline';
+
+export function ClientDetailScreen({route}) {
+  const {clientId} = route.params;
+  const client = useClient(clientId);
+  const clientRecords = useClientRecords(clientId);
+  if (!client) {
+    return <DeletedClientScreen />;
+  }
+
+  return (
+    <Screen>
+      <ClientDetailHeader client={client} />
+      <AllergyBanner client={client} />
+      <SetTimeline clientId={clientId} clientRecords={clientRecords}>
+        <ClientTitle client={client} clientRecords={clientRecords} />
+        <AllergyCheckLine client={client} />
+        <RejectionNotice recordId={clientId} />
+        <ContactActions client={client} />
+        <ClientNotesCard client={client} />
+      </SetTimeline>
+      <NewSetFooter clientId={clientId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {IconButton} from '../../../components/IconButton';
+import {MenuSheet} from '../../../components/MenuSheet';
+import {ScreenHeader} from '../../../components/ScreenHeader';
+import {strings} from '../../../strings';
+
+/** @param {{client: {id: string, name: string}}} props */
+export function ClientDetailHeader({client}) {
+  const navigation = useNavigation();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const {detail, patchTests} = strings.clients;
+  const routeParams = {clientId: client.id};
+  const menuItems = [
+    {title: patchTests.title, icon: 'test-tube', onPress: () => navigation.navigate('PatchTests', routeParams)},
+  ];
+
+  return (
+    <>
+      <ScreenHeader
+        actions={
+          <>
+            <IconButton
+              icon="pencil-outline"
+              label={detail.edit}
+              onPress={() => navigation.navigate('ClientForm', routeParams)}
+            />
+            <IconButton icon="dots-vertical" label={strings.common.more} onPress={() => setIsMenuVisible(true)} />
+          </>
+        }
+      />
+      <MenuSheet
+        isVisible={isMenuVisible}
+        title={client.name}
+        items={menuItems}
+        onDismiss={() => setIsMenuVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import {StyleSheet, View} from 'react-native';
+import {SetLimitHint} from '../../../billing/LimitHint';
+import {useFreeLimits} from '../../../billing/useFreeLimits';
+import {Button} from '../../../components/Button';
+import {Footer} from '../../../components/Footer';
+import {useLastSetSummary} from '../../../context';
+import {strings} from '../../../strings';
+import {SPACING} from '../../../theme';
+
+/** @param {{clientId: string}} props */
+export function NewSetFooter({clientId}) {
+  const {openNewSetEditor} = useFreeLimits();
+  const summary = useLastSetSummary(clientId);
+  return (
+    <Footer>
+      <SetLimitHint clientId={clientId} />
+      <View style={styles.buttons}>
+        <Button
+          label={strings.clients.detail.newSet}
+          icon="plus"
+          variant={summary ? 'tonal' : 'primary'}
+          onPress={() => openNewSetEditor({clientId})}
+          style={styles.button}
+        />
+        {summary && (
+          <Button
+            label={strings.clients.detail.repeatLastSet}
+            icon="repeat"
+            onPress={() => openNewSetEditor({clientId, repeatSetId: summary.lashSetId})}
+            style={[styles.button, styles.repeatButton]}
+          />
+        )}
+      </View>
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  button: {flexGrow: 1, paddingHorizontal: SPACING.sm},
+  repeatButton: {flexGrow: 2},
+});

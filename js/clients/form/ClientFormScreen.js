@@ -1,0 +1,63 @@
+import {useState} from 'react';
+import {Button} from '../../components/Button';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {ScrollContent} from '../../components/ScrollContent';
+import {useClient} from '../../context';
+import {strings} from '../../strings';
+import {DeletedClientScreen} from '../partials/DeletedClientScreen';
+import {SaveFooter} from '../partials/SaveFooter';
+import {AllergyFields} from './partials/AllergyFields';
+import {ClientTextField} from './partials/ClientTextField';
+import {ContactFields} from './partials/ContactFields';
+import {DuplicateHint} from './partials/DuplicateHint';
+import {EyesAndLashesFields} from './partials/EyesAndLashesFields';
+import {useClientForm} from './useClientForm';
+
+function ClientForm({client, initialValues}) {
+  const {control, setFocus, writeError, saveClient, deleteClient} = useClientForm({client, initialValues});
+  const {form} = strings.clients;
+  const isNew = !client;
+
+  return (
+    <Screen>
+      <ScreenHeader isModal title={isNew ? form.newTitle : form.editTitle} />
+      <ScrollContent>
+        <ClientTextField
+          control={control}
+          name="name"
+          autoFocus={isNew}
+          autoCapitalize="words"
+          onSubmitEditing={() => setFocus('phone')}
+        />
+        {isNew && <DuplicateHint control={control} fieldName="name" />}
+        <AllergyFields control={control} />
+        <ContactFields control={control} setFocus={setFocus} hasDuplicateHints={isNew} />
+        <ClientTextField control={control} name="preferences" multiline placeholder={form.preferencesPlaceholder} />
+        <ClientTextField control={control} name="notes" multiline placeholder={form.notesPlaceholder} />
+        <EyesAndLashesFields control={control} />
+        {!isNew && (
+          <Button
+            label={strings.clients.deletion.action}
+            icon="trash-can-outline"
+            variant="destructiveText"
+            onPress={deleteClient}
+          />
+        )}
+      </ScrollContent>
+      <SaveFooter label={form.save} error={writeError} onSave={saveClient} />
+    </Screen>
+  );
+}
+
+/** Edit client with `route.params.clientId`, and otherwise Quick add, prefilled with `route.params.initialValues`. */
+export function ClientFormScreen({route}) {
+  const {clientId, initialValues} = route.params ?? {};
+  const liveClient = useClient(clientId);
+  // A deletion leaves the typed text on screen, and Save reports it.
+  const [initialClient] = useState(liveClient);
+  if (clientId && !initialClient) {
+    return <DeletedClientScreen />;
+  }
+  return <ClientForm client={liveClient ?? initialClient} initialValues={initialValues} />;
+}

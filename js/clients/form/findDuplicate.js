@@ -1,0 +1,36 @@
+import {getSignificantDigits, isSamePhone, isValidPhone, normalizeClientFields} from '../../domain/clientFields';
+import {foldText} from '../../domain/text';
+
+/** @typedef {'name' | 'phone' | 'email'} IdentifyingFieldName */
+
+function createNameMatcher(name) {
+  const foldedName = foldText(name);
+  return entry => entry.foldedName === foldedName;
+}
+
+function createPhoneMatcher(phone) {
+  if (!isValidPhone(phone)) {
+    return () => false;
+  }
+  // Comparing the last digit first skips the parsing of nine numbers in ten.
+  const lastDigit = getSignificantDigits(phone).at(-1);
+  return ({client}) => client.phone?.endsWith(lastDigit) && isSamePhone(client.phone, phone);
+}
+
+function createEmailMatcher(email) {
+  const lowercaseEmail = email.toLowerCase();
+  return ({client}) => client.email?.toLowerCase() === lowercaseEmail;
+}
+
+const MATCHER_FACTORIES = {name: createNameMatcher, phone: createPhoneMatcher, email: createEmailMatcher};
+
+/**
+ * @param {import('../clientIndex').ClientEntry[]} entries
+ * @param {IdentifyingFieldName} fieldName
+ * @param {string} text The field's text, as typed.
+ * @returns {object | undefined} The first client with the same value in that field.
+ */
+export function findDuplicate(entries, fieldName, text) {
+  const value = normalizeClientFields({[fieldName]: text})[fieldName];
+  return value === null ? undefined : entries.find(MATCHER_FACTORIES[fieldName](value))?.client;
+}

@@ -1,0 +1,53 @@
+import {useController} from 'react-hook-form';
+import {Chip} from '../../../components/Chip';
+import {ChipRow} from '../../../components/ChipRow';
+import {Text} from '../../../components/Text';
+import {TextField} from '../../../components/TextField';
+import {strings} from '../../../strings';
+import {appendAllergen, includesAllergen} from '../../allergyDetails';
+import {CLIENT_RULES} from '../clientFormValues';
+
+/**
+ * While `hasAllergy` is on, it asks for missing details and offers the common allergens that are not named yet.
+ *
+ * @param {{control: object, hasAllergy: boolean, onFocusChange: (isFocused: boolean) => void}} props
+ */
+export function AllergyDetailsField({control, hasAllergy, onFocusChange}) {
+  const {field, fieldState} = useController({control, name: 'allergyDetails', rules: CLIENT_RULES.allergyDetails});
+  const {allergy, fields} = strings.clients;
+  const suggestedAllergens = allergy.commonAllergens.filter(allergen => !includesAllergen(field.value, allergen));
+
+  return (
+    <>
+      <TextField
+        ref={field.ref}
+        label={fields.allergyDetails}
+        placeholder={allergy.detailsPlaceholder}
+        multiline
+        value={field.value}
+        error={fieldState.error?.message}
+        onChangeText={field.onChange}
+        onFocus={() => onFocusChange(true)}
+        onBlur={() => onFocusChange(false)}
+      />
+      {hasAllergy && (
+        <ChipRow>
+          {suggestedAllergens.map(allergen => (
+            <Chip
+              key={allergen}
+              icon="plus"
+              label={allergen}
+              aria-label={allergy.formatAddAllergen(allergen)}
+              onPress={() => field.onChange(appendAllergen(field.value, allergen))}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {hasAllergy && field.value.trim() === '' && (
+        <Text aria-live="polite" variant="caption" color="onSurfaceVariant">
+          {allergy.detailsPrompt}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import {useState} from 'react';
+import {useController, useWatch} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {useConfirmation} from '../../../components/ConfirmationProvider';
+import {Icon} from '../../../components/Icon';
+import {Switch} from '../../../components/Switch';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {strings} from '../../../strings';
+import {SPACING, useTheme} from '../../../theme';
+import {AllergyDetailsField} from './AllergyDetailsField';
+
+/**
+ * The allergy flag and its details. Details stay visible and editable after the flag is turned off.
+ *
+ * @param {{control: object}} props
+ */
+export function AllergyFields({control}) {
+  const {colors} = useTheme();
+  const requestConfirmation = useConfirmation();
+  const {value: hasAllergy, onChange: setHasAllergy} = useController({control, name: 'hasAllergy'}).field;
+  const allergyDetails = useWatch({control, name: 'allergyDetails'});
+  const [isEditingDetails, setIsEditingDetails] = useState(false);
+  const {allergy, fields} = strings.clients;
+
+  async function toggleFlag() {
+    if (!hasAllergy || (await requestConfirmation({...allergy.turnOff, icon: 'alert', isDestructive: true}))) {
+      setHasAllergy(!hasAllergy);
+    }
+  }
+
+  return (
+    <Card
+      style={[styles.card, hasAllergy && {backgroundColor: colors.errorContainer, borderColor: colors.errorContainer}]}>
+      <Touchable
+        role="switch"
+        aria-label={fields.hasAllergy}
+        aria-checked={hasAllergy}
+        onPress={toggleFlag}
+        style={styles.toggle}>
+        <Icon name={hasAllergy ? 'alert' : 'alert-outline'} color={hasAllergy ? 'error' : 'onSurfaceVariant'} />
+        <Text variant="rowTitle" style={styles.label}>
+          {fields.hasAllergy}
+        </Text>
+        <Switch isOn={hasAllergy} color="allergy" />
+      </Touchable>
+      {(hasAllergy || allergyDetails !== '' || isEditingDetails) && (
+        <View style={styles.details}>
+          <AllergyDetailsField control={control} hasAllergy={hasAllergy} onFocusChange={setIsEditingDetails} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingHorizontal: 0, paddingVertical: 0},
+  toggle: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 54, paddingHorizontal: SPACING.lg},
+  label: {flex: 1},
+  details: {gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
+});

@@ -1,0 +1,64 @@
+import {useState} from 'react';
+import {useController} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
+import {SCHEMAS} from '../../../api/generated/constants';
+import {Chip} from '../../../components/Chip';
+import {ChipRow} from '../../../components/ChipRow';
+import {Field} from '../../../components/Field';
+import {Icon} from '../../../components/Icon';
+import {ListCard} from '../../../components/ListCard';
+import {ListRow} from '../../../components/ListRow';
+import {strings} from '../../../strings';
+import {SPACING} from '../../../theme';
+import {formatEyesAndLashes} from '../../formatEyesAndLashes';
+
+/** Pressing the selected chip clears the field. */
+function OptionalChoiceField({field, optionLabels}) {
+  const label = strings.clients.fields[field.name];
+  return (
+    <Field label={label}>
+      <ChipRow isWrapped role="radiogroup" aria-label={label}>
+        {SCHEMAS.ClientFields.properties[field.name].enum.map(option => (
+          <Chip
+            key={option}
+            label={optionLabels[option]}
+            isSelected={option === field.value}
+            onPress={() => field.onChange(option === field.value ? null : option)}
+          />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}
+
+/** @param {{control: object}} props */
+export function EyesAndLashesFields({control}) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const eyeShapeField = useController({control, name: 'eyeShape'}).field;
+  const lashConditionField = useController({control, name: 'lashCondition'}).field;
+  const {form, eyeShapes, lashConditions} = strings.clients;
+  const summary = formatEyesAndLashes({eyeShape: eyeShapeField.value, lashCondition: lashConditionField.value});
+
+  return (
+    <ListCard>
+      <ListRow
+        icon="eye-outline"
+        title={form.eyesAndLashes}
+        description={summary ?? form.eyesAndLashesPlaceholder}
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="onSurfaceVariant" />}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <View style={styles.fields}>
+          <OptionalChoiceField field={eyeShapeField} optionLabels={eyeShapes} />
+          <OptionalChoiceField field={lashConditionField} optionLabels={lashConditions} />
+        </View>
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: {gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+});

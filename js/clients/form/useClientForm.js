@@ -1,0 +1,71 @@
+import {useNavigation} from '@react-navigation/native';
+import {useFreeLimits} from '../../billing/useFreeLimits';
+import {useConfirmation} from '../../components/ConfirmationProvider';
+import {useToast} from '../../components/ToastProvider';
+import {useAccount} from '../../context';
+import {normalizeClientFields} from '../../domain/clientFields';
+import {strings} from '../../strings';
+import {pickChangedFields, useRecordForm} from '../useRecordForm';
+import {toClientFormValues} from './clientFormValues';
+
+function createDeleteConfirmation(client, {lashSets, patchTests, photosBySetId}) {
+  const {deletion} = strings.clients;
+  return {
+    icon: 'trash-can-outline',
+    title: deletion.formatTitle(client.name),
+    message: deletion.formatMessage({
+      setCount: lashSets.length,
+      photoCount: [...photosBySetId.values()].flat().length,
+      patchTestCount: patchTests.length,
+    }),
+    confirmLabel: deletion.action,
+    cancelLabel: deletion.cancel,
+    isDestructive: true,
+  };
+}
+
+/** @param {{client?: object, initialValues?: object}} options Without `client`, Save creates one. */
+export function useClientForm({client, initialValues}) {
+  const navigation = useNavigation();
+  const {store} = useAccount();
+  const {checkClientLimit} = useFreeLimits();
+  const requestConfirmation = useConfirmation();
+  const showToast = useToast();
+  const savedValues = toClientFormValues(client ?? initialValues);
+  const {control, handleSubmit, setFocus, writeError, writeAndClose} = useRecordForm(savedValues);
+
+  async function createClient(values) {
+    if (navigation.isFocused() && checkClientLimit()) {
+      await writeAndClose(
+        () => store.createRecord('client', normalizeClientFields(values)),
+        createdClient => navigation.replace('ClientDetail', {clientId: createdClient.id}),
+      );
+    }
+  }
+
+  async function updateClient(values) {
+    const changedFields = pickChangedFields(normalizeClientFields(values), normalizeClientFields(savedValues));
+    await writeAndClose(
+      () => store.updateRecord('client', client.id, changedFields),
+      () => navigation.goBack(),
+    );
+  }
+
+  async function deleteClient() {
+    let clientRecords;
+    try {
+      clientRecords = await store.readClientRecords(client.id);
+    } catch {
+      showToast(strings.clients.detail.readFailed);
+      return;
+    }
+    if (await requestConfirmation(createDeleteConfirmation(client, clientRecords))) {
+      await writeAndClose(
+        () => store.deleteRecord('client', client.id),
+        () => navigation.popTo('ClientList'),
+      );
+    }
+  }
+
+  return {control, setFocus, writeError, saveClient: handleSubmit(client ? updateClient : createClient), deleteClient};
+}

@@ -1,0 +1,28 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {IconButton} from '../../../components/IconButton';
+import {SyncStatusButton} from '../../../components/SyncStatusButton';
+import {Text} from '../../../components/Text';
+import {strings} from '../../../strings';
+
+export function ClientListHeader() {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4} style={styles.title}>
+        {strings.clients.list.title}
+      </Text>
+      <SyncStatusButton />
+      <IconButton
+        icon="cog-outline"
+        label={strings.clients.list.settings}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {flexDirection: 'row', alignItems: 'center', minHeight: 60, marginRight: -10},
+  title: {flex: 1},
+});

@@ -1,0 +1,80 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Avatar} from '../../../components/Avatar';
+import {Badge} from '../../../components/Badge';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {formatAge} from '../../../domain/dates';
+import {getSetTypeLabel, isInfillDue} from '../../../domain/setSummary';
+import {strings} from '../../../strings';
+import {SPACING} from '../../../theme';
+import {highlightMatches} from '../../search/highlightMatches';
+import {CardSegment} from './CardSegment';
+import {HighlightedText} from './HighlightedText';
+
+function formatLastSet(summary) {
+  return summary
+    ? [summary.styleName, getSetTypeLabel(summary.type)].filter(Boolean).join(' · ')
+    : strings.clients.list.noSets;
+}
+
+/**
+ * @param {object} props
+ * @param {import('../../clientIndex').ClientEntry} props.entry
+ * @param {string[]} props.terms The search terms to highlight.
+ * @param {string} props.today
+ * @param {boolean} props.isFirst
+ * @param {boolean} props.isLast
+ * @param {(clientId: string) => void} props.onOpen
+ */
+export const ClientRow = memo(function ClientRow({entry, terms, today, isFirst, isLast, onOpen}) {
+  const {client, summary} = entry;
+  const {nameSegments, contactSegments} = highlightMatches(client, terms);
+  const subtitleSegments = contactSegments ?? [{text: formatLastSet(summary), isMatch: false}];
+  const age = summary && formatAge(summary.lastSetAt, today);
+  const isDue = isInfillDue(summary, today);
+  const labelParts = [
+    client.name,
+    client.hasAllergy && strings.common.allergy.title,
+    subtitleSegments.map(segment => segment.text).join(''),
+    age,
+    isDue && strings.clients.list.infillDue,
+  ];
+
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <Touchable
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        onPress={() => onOpen(client.id)}
+        style={styles.row}>
+        <Avatar id={client.id} name={client.name} />
+        <View style={styles.text}>
+          <View style={styles.title}>
+            <HighlightedText segments={nameSegments} variant="rowTitle" numberOfLines={2} style={styles.name} />
+            {client.hasAllergy && <Badge label={strings.common.allergy.title} tone="allergy" icon="alert" />}
+          </View>
+          <HighlightedText segments={subtitleSegments} color="onSurfaceVariant" numberOfLines={1} />
+        </View>
+        {isDue && <Badge label={age} tone="warning" />}
+        {summary && !isDue && (
+          <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.5}>
+            {age}
+          </Text>
+        )}
+      </Touchable>
+    </CardSegment>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.md,
+  },
+  text: {flex: 1, gap: 2},
+  title: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: 2},
+  name: {flexShrink: 1},
+});

@@ -1,0 +1,70 @@
+import {useNavigation} from '@react-navigation/native';
+import {useWindowDimensions} from 'react-native';
+import {Button} from '../../../components/Button';
+import {EmptyState} from '../../../components/EmptyState';
+import {useSyncStatus} from '../../../context';
+import {EyeIllustration} from '../../../lashMap/EyeIllustration';
+import {strings} from '../../../strings';
+import {getPrefillFromQuery} from '../../search/getPrefillFromQuery';
+import {FirstSyncState} from './FirstSyncProgress';
+
+const FILTER_ICONS = {infillDue: 'calendar-check-outline', allergies: 'alert-outline'};
+const MAX_QUOTED_QUERY_LENGTH = 24;
+const MAX_ILLUSTRATION_WIDTH = 250;
+const ILLUSTRATION_WINDOW_HEIGHT_RATIO = 0.29;
+
+function truncateQuery(query) {
+  const characters = Array.from(query);
+  return characters.length > MAX_QUOTED_QUERY_LENGTH
+    ? `${characters.slice(0, MAX_QUOTED_QUERY_LENGTH).join('')}…`
+    : query;
+}
+
+function NoMatchState({query, onAddClient}) {
+  const {noMatchTitle, noMatchMessage, formatAdd} = strings.clients.search;
+  return (
+    <EmptyState icon="account-search-outline" title={noMatchTitle} message={noMatchMessage}>
+      <Button
+        label={formatAdd(truncateQuery(query.trim()))}
+        icon="plus"
+        onPress={() => onAddClient(getPrefillFromQuery(query))}
+      />
+    </EmptyState>
+  );
+}
+
+function NoClientsState({onAddClient}) {
+  const navigation = useNavigation();
+  const width = Math.min(useWindowDimensions().height * ILLUSTRATION_WINDOW_HEIGHT_RATIO, MAX_ILLUSTRATION_WIDTH);
+  const {empty} = strings.clients;
+  return (
+    <EmptyState illustration={<EyeIllustration width={width} />} title={empty.title} message={empty.message}>
+      <Button label={empty.add} icon="plus" onPress={() => onAddClient()} />
+      <Button label={empty.import} variant="text" isCompact onPress={() => navigation.navigate('ClientImport')} />
+    </EmptyState>
+  );
+}
+
+/**
+ * Explains why the Client list has no rows, and offers the next step.
+ *
+ * @param {object} props
+ * @param {string | null} props.query Null when no search is active.
+ * @param {import('../clientFilters').FilterName} props.filterName
+ * @param {(initialValues?: object) => void} props.onAddClient
+ * @param {() => void} props.onClearFilter
+ */
+export function EmptyClientList({query, filterName, onAddClient, onClearFilter}) {
+  const {isFirstSync} = useSyncStatus();
+  if (query !== null) {
+    return <NoMatchState query={query} onAddClient={onAddClient} />;
+  }
+  if (filterName !== 'all') {
+    return (
+      <EmptyState icon={FILTER_ICONS[filterName]} {...strings.clients.filters.empty[filterName]}>
+        <Button label={strings.clients.filters.showAll} variant="tonal" onPress={onClearFilter} />
+      </EmptyState>
+    );
+  }
+  return isFirstSync ? <FirstSyncState /> : <NoClientsState onAddClient={onAddClient} />;
+}

@@ -1,0 +1,65 @@
+import {useRef} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {Icon} from '../../../components/Icon';
+import {IconButton} from '../../../components/IconButton';
+import {strings} from '../../../strings';
+import {RADII, SPACING, TEXT_VARIANTS, useTheme} from '../../../theme';
+
+// Longer than any searchable field.
+const MAX_QUERY_LENGTH = 300;
+
+/** @param {{query: string, onChange: (query: string) => void}} props */
+export function SearchField({query, onChange}) {
+  const {colors} = useTheme();
+  const inputRef = useRef(null);
+
+  function clearQuery() {
+    onChange('');
+    inputRef.current.focus();
+  }
+
+  return (
+    <View style={[styles.field, {backgroundColor: colors.surfaceVariant}]}>
+      <Icon name="magnify" color="onSurfaceVariant" />
+      <TextInput
+        ref={inputRef}
+        role="searchbox"
+        aria-label={strings.clients.search.label}
+        placeholder={strings.clients.search.placeholder}
+        placeholderTextColor={colors.onSurfaceVariant}
+        cursorColor={colors.primary}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAX_QUERY_LENGTH}
+        value={query}
+        onChangeText={onChange}
+        style={[styles.input, {color: colors.onSurface}]}
+      />
+      {query !== '' && (
+        <IconButton
+          icon="close-circle"
+          label={strings.clients.search.clear}
+          color="onSurfaceVariant"
+          onPress={clearQuery}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md, borderRadius: RADII.button},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingLeft: SPACING.sm,
+    paddingRight: 0,
+    fontFamily: TEXT_VARIANTS.input.fontFamily,
+    fontSize: TEXT_VARIANTS.input.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,42 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useMemo, useState} from 'react';
+import {useToday} from '../../components/useToday';
+import {useAccount} from '../../context';
+import {parseQuery} from '../search/parseQuery';
+import {useClientIndex} from '../useClientIndex';
+import {groupEntriesByFilter} from './clientFilters';
+
+/** Follows the store only while the screen is focused, so a save on another screen does not render the list. */
+function useEntriesWhileFocused(getEntries) {
+  const {store} = useAccount();
+  const [entries, setEntries] = useState(getEntries);
+
+  useFocusEffect(
+    useCallback(() => {
+      setEntries(getEntries());
+      // The index subscribed first, so it has seen each event before this listener runs.
+      return store.subscribe(() => setEntries(getEntries()));
+    }, [store, getEntries]),
+  );
+
+  return entries;
+}
+
+/** The query and filter of the Client list, and the entries that they select. A search ignores the filter. */
+export function useClientList() {
+  const {getEntries, searchEntries} = useClientIndex();
+  const entries = useEntriesWhileFocused(getEntries);
+  const today = useToday();
+  const [query, setQuery] = useState('');
+  const [filterName, setFilterName] = useState('all');
+
+  const terms = useMemo(() => parseQuery(query), [query]);
+  const isSearching = terms.length > 0;
+  const entriesByFilter = useMemo(() => groupEntriesByFilter(entries, today), [entries, today]);
+  const visibleEntries = useMemo(
+    () => (isSearching ? searchEntries(entriesByFilter.all, terms) : entriesByFilter[filterName]),
+    [isSearching, searchEntries, entriesByFilter, terms, filterName],
+  );
+
+  return {today, query, setQuery, terms, isSearching, filterName, setFilterName, entriesByFilter, visibleEntries};
+}

@@ -1,0 +1,22 @@
+import {useState} from 'react';
+import {useToast} from '../../components/ToastProvider';
+import {useAccount} from '../../context';
+import {strings} from '../../strings';
+
+/** A sync cycle that the user requested, by pull to refresh or Retry. A failure shows a toast. */
+export function useManualSync() {
+  const {syncEngine} = useAccount();
+  const showToast = useToast();
+  const [isSyncing, setIsSyncing] = useState(false);
+
+  async function startSync() {
+    setIsSyncing(true);
+    const hasSucceeded = await syncEngine.requestSync();
+    setIsSyncing(false);
+    if (!hasSucceeded) {
+      showToast(strings.clients.list.refreshFailed);
+    }
+  }
+
+  return {isSyncing, startSync};
+}

@@ -1,0 +1,64 @@
+import {AllergyBanner} from '../../components/AllergyBanner';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {Footer} from '../../components/Footer';
+import {ListCard} from '../../components/ListCard';
+import {LoadingState} from '../../components/LoadingState';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {ScrollContent} from '../../components/ScrollContent';
+import {useClient, useClientRecords} from '../../context';
+import {strings} from '../../strings';
+import {DeletedClientScreen} from '../partials/DeletedClientScreen';
+import {ReadFailedNotice} from '../partials/ReadFailedNotice';
+import {PatchTestRow} from './partials/PatchTestRow';
+
+function PatchTestHistory({clientId, onOpen}) {
+  const {status, patchTests, retry} = useClientRecords(clientId);
+  if (status === 'loading') {
+    return <LoadingState />;
+  }
+  if (status === 'failed') {
+    return (
+      <ScrollContent>
+        <ReadFailedNotice onRetry={retry} />
+      </ScrollContent>
+    );
+  }
+  if (patchTests.length === 0) {
+    const {emptyTitle, emptyMessage} = strings.clients.patchTests;
+    return <EmptyState icon="test-tube" title={emptyTitle} message={emptyMessage} />;
+  }
+  return (
+    <ScrollContent>
+      <ListCard>
+        {patchTests.map(patchTest => (
+          <PatchTestRow key={patchTest.id} patchTest={patchTest} onPress={() => onOpen(patchTest.id)} />
+        ))}
+      </ListCard>
+    </ScrollContent>
+  );
+}
+
+export function PatchTestsScreen({navigation, route}) {
+  const {clientId} = route.params;
+  const client = useClient(clientId);
+  if (!client) {
+    return <DeletedClientScreen />;
+  }
+
+  function openForm(patchTestId) {
+    navigation.navigate('PatchTestForm', {clientId, patchTestId});
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={strings.clients.patchTests.title} subtitle={client.name} />
+      <AllergyBanner client={client} />
+      <PatchTestHistory clientId={clientId} onOpen={openForm} />
+      <Footer>
+        <Button label={strings.clients.patchTests.add} icon="plus" onPress={() => openForm()} />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import {getReactionFields} from '../getReactionFields';
+
+test('flags an unflagged client with the product', () => {
+  expect(getReactionFields({hasAllergy: false}, 'Ultra Bond')).toEqual({
+    hasAllergy: true,
+    allergyDetails: 'Ultra Bond',
+  });
+});
+
+test('flags an unflagged client when no product was recorded', () => {
+  expect(getReactionFields({hasAllergy: false}, null)).toEqual({hasAllergy: true});
+});
+
+test.each([
+  ['Latex', 'Latex, Ultra Bond'],
+  ['Gel pads sting.', 'Gel pads sting. Ultra Bond'],
+])('appends the product to "%s"', (allergyDetails, expectedDetails) => {
+  expect(getReactionFields({hasAllergy: true, allergyDetails}, 'Ultra Bond')).toEqual({
+    allergyDetails: expectedDetails,
+  });
+});
+
+test('changes nothing when the warning already names the product', () => {
+  expect(getReactionFields({hasAllergy: true, allergyDetails: 'ultra bond glue'}, 'Ultra Bond')).toEqual({});
+});
+
+test('leaves the details alone when the product does not fit', () => {
+  expect(getReactionFields({hasAllergy: false, allergyDetails: 'a'.repeat(495)}, 'Ultra Bond')).toEqual({
+    hasAllergy: true,
+  });
+});

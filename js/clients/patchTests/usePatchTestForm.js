@@ -1,0 +1,59 @@
+import {useNavigation} from '@react-navigation/native';
+import {useConfirmation} from '../../components/ConfirmationProvider';
+import {useAccount} from '../../context';
+import {getToday} from '../../domain/dates';
+import {normalizeText} from '../../domain/text';
+import {strings} from '../../strings';
+import {pickChangedFields, useRecordForm} from '../useRecordForm';
+import {useAllergyOffer} from './useAllergyOffer';
+
+function toFormValues({date = getToday(), result = 'pending', productName, notes} = {}) {
+  return {date, result, productName: productName ?? '', notes: notes ?? ''};
+}
+
+function toStoredFields({date, result, productName, notes}) {
+  return {date, result, productName: normalizeText(productName), notes: normalizeText(notes)};
+}
+
+/** @param {{clientId: string, patchTest?: object}} options Without `patchTest`, Save creates one. */
+export function usePatchTestForm({clientId, patchTest}) {
+  const navigation = useNavigation();
+  const {store} = useAccount();
+  const requestConfirmation = useConfirmation();
+  const offerAllergyFlag = useAllergyOffer(clientId);
+  const {control, handleSubmit, setFocus, writeError, writeAndClose} = useRecordForm(toFormValues(patchTest));
+
+  function writePatchTest(fields) {
+    return patchTest
+      ? store.updateRecord('patchTest', patchTest.id, pickChangedFields(fields, toStoredFields(patchTest)))
+      : store.createRecord('patchTest', {clientId, ...fields});
+  }
+
+  async function closeAfterSave({result, productName}) {
+    if (result === 'reacted') {
+      await offerAllergyFlag(productName);
+    }
+    navigation.goBack();
+  }
+
+  async function deletePatchTest() {
+    if (
+      await requestConfirmation({
+        ...strings.clients.patchTests.deletion,
+        icon: 'trash-can-outline',
+        isDestructive: true,
+      })
+    ) {
+      await writeAndClose(
+        () => store.deleteRecord('patchTest', patchTest.id),
+        () => navigation.goBack(),
+      );
+    }
+  }
+
+  const savePatchTest = handleSubmit(values =>
+    writeAndClose(() => writePatchTest(toStoredFields(values)), closeAfterSave),
+  );
+
+  return {control, setFocus, writeError, savePatchTest, deletePatchTest};
+}
