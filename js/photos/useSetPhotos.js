@@ -86,7 +86,7 @@ export function useSetPhotos({savedPhotos, ensureDraft, onImportingChange}) {
   }
 
   function openCamera() {
-    navigation.navigate('Camera', {savedPhotoCount: keptPhotos.length});
+    navigation.navigate('Camera', {photoCount: photos.length});
   }
 
   async function removeFromDraft(photo) {

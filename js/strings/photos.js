@@ -67,22 +67,24 @@ export const photos = {
     saved: 'Saved to your photo library',
     saveFailed: 'Couldn’t save to your photo library. Free up some storage and try again.',
     shareFailed: 'Couldn’t share this photo. Try again.',
+    formatFileName: date => `Lashes-${date}.jpg`,
     pending: 'Saved on this phone, waiting to upload',
     failed: 'Couldn’t upload',
     previewOnly: 'Connect to see it in full quality',
-    unavailable: {title: 'Not on this phone yet', message: 'This photo downloads when you’re back online.'},
+    unavailable: 'Not on this phone yet. It downloads when you’re back online.',
     loadFailed: {title: 'Couldn’t open these photos', message: 'They’re still saved. Try again.'},
     saveDenied: {
       title: 'Allow saving to your library',
       message:
         'Lashfolio needs access to put a copy of this photo in your photo library. You can turn it on in Settings.',
-      cancel: 'Not now',
+      confirmLabel: 'Open Settings',
+      cancelLabel: 'Not now',
     },
     deleteConfirmation: {
       title: 'Delete this photo?',
       message: 'This deletes it from the set on all your devices. It can’t be undone.',
-      confirm: 'Delete photo',
-      cancel: 'Keep photo',
+      confirmLabel: 'Delete photo',
+      cancelLabel: 'Keep photo',
     },
   },
   compare: {

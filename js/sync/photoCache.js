@@ -14,12 +14,11 @@ const DEBOUNCE_DELAY_MS = 1000;
 export function createPhotoCache({store, api, platform, config}) {
   const {accountId} = store.getUser();
   const {photoFiles} = platform;
-  const photoRequests = createPhotoRequests({api, platform, config});
+  const photoRequests = createPhotoRequests({accountId, api, platform, config});
   const directory = createPhotoDirectory({store, photoFiles, maxByteCount: MAX_CACHE_BYTES});
   const prefetcher = createPhotoPrefetcher(store, photo => loadPhotoUri(photo, 'full'));
   const scheduler = createSyncScheduler(runCycle);
   const downloadsByFileName = new Map();
-  let isStopped = false;
   let unsubscribeFunctions = [];
 
   async function runCycle() {
@@ -33,25 +32,15 @@ export function createPhotoCache({store, api, platform, config}) {
     }
   }
 
-  async function downloadFile(photo, variant, fileName) {
-    const temporaryUri = await photoRequests.downloadPhoto(photo, variant);
-    try {
-      if (!isStopped) {
-        await photoFiles.moveTemporaryFile(temporaryUri, accountId, fileName);
-        await directory.deleteFileIfOrphaned(fileName);
-        scheduler.scheduleCycle(DEBOUNCE_DELAY_MS);
-      }
-    } finally {
-      await photoFiles.deleteTemporaryFile(temporaryUri);
-    }
-  }
-
   async function findOrDownloadFile(photo, variant, fileName) {
     const storedUri = await findPhotoUri(photo, variant);
     if (storedUri || !photo.url) {
       return storedUri;
     }
-    await downloadFile(photo, variant, fileName);
+    await photoRequests.downloadPhoto(photo, variant);
+    // The photo may have been deleted during the download.
+    await directory.deleteFileIfOrphaned(fileName);
+    scheduler.scheduleCycle(DEBOUNCE_DELAY_MS);
     return directory.findFileUri(fileName);
   }
 
@@ -99,7 +88,6 @@ export function createPhotoCache({store, api, platform, config}) {
   }
 
   function stop() {
-    isStopped = true;
     unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
     scheduler.stop();
   }

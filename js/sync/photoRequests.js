@@ -1,3 +1,5 @@
+import {getPhotoFileName} from '../domain/photoFileNames';
+
 const STALL_TIMEOUT_MS = 15000;
 
 function createTransferError(message, properties) {
@@ -36,11 +38,16 @@ async function runTransfer(transferFile, request, sessionToken) {
 }
 
 /** The photo routes. They go through the file adapters, so that image bytes never enter JavaScript. */
-export function createPhotoRequests({api, platform, config}) {
+export function createPhotoRequests({accountId, api, platform, config}) {
   const {photoFiles, photoTransfer} = platform;
 
   /** @returns {Promise<{storageKey: string, url: string}>} */
-  function uploadPhoto({photoId, setId, position}, fileUri) {
+  async function uploadPhoto({photoId, setId, position, fileName}) {
+    // Android would send a missing file as an empty part.
+    const fileUri = await photoFiles.findFileUri(accountId, fileName);
+    if (!fileUri) {
+      throw createTransferError(`File ${fileName} does not exist.`, {code: 'file_missing'});
+    }
     const request = {url: `${config.apiUrl}/photos`, fields: {id: photoId, setId, position: String(position)}, fileUri};
     return api.runWithSessionToken(async sessionToken => {
       const {status, body} = await runTransfer(photoTransfer.uploadFile, request, sessionToken);
@@ -55,17 +62,23 @@ export function createPhotoRequests({api, platform, config}) {
     });
   }
 
-  /** @returns {Promise<string>} The URI of a temporary file. */
-  function downloadPhoto(photo, variant) {
+  /** Stores the photo in the account's directory. Only a complete file ever arrives there. */
+  async function downloadPhoto(photo, variant) {
     const url = config.apiUrl + photo.url + (variant === 'thumbnail' ? '?size=thumbnail' : '');
-    return api.runWithSessionToken(async sessionToken => {
-      const {status, temporaryUri} = await runTransfer(photoTransfer.downloadFile, {url}, sessionToken);
-      if (status !== 200) {
-        await photoFiles.deleteTemporaryFile(temporaryUri);
-        throw createTransferError(`Download of photo ${photo.id} got status ${status}.`, {status});
-      }
-      return temporaryUri;
-    });
+    const temporaryUris = [];
+    try {
+      const downloadedUri = await api.runWithSessionToken(async sessionToken => {
+        const {status, temporaryUri} = await runTransfer(photoTransfer.downloadFile, {url}, sessionToken);
+        temporaryUris.push(temporaryUri);
+        if (status !== 200) {
+          throw createTransferError(`Download of photo ${photo.id} got status ${status}.`, {status});
+        }
+        return temporaryUri;
+      });
+      await photoFiles.moveTemporaryFile(downloadedUri, accountId, getPhotoFileName(photo.id, variant));
+    } finally {
+      await Promise.all(temporaryUris.map(uri => photoFiles.deleteTemporaryFile(uri)));
+    }
   }
 
   return {uploadPhoto, downloadPhoto};

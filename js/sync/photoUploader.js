@@ -7,7 +7,7 @@ const PERMANENT_ERROR_CODES = new Set(['invalid_photo', 'payload_too_large', 'ph
 /** Uploads the store's pending photos, one at a time. It cannot be started again after `stop`. */
 export function createPhotoUploader({store, api, platform, config}) {
   const {accountId} = store.getUser();
-  const photoRequests = createPhotoRequests({api, platform, config});
+  const photoRequests = createPhotoRequests({accountId, api, platform, config});
   const scheduler = createSyncScheduler(runCycle);
   let isOnline = true;
   let isIdle = false;
@@ -23,15 +23,6 @@ export function createPhotoUploader({store, api, platform, config}) {
     return listPendingUploads()
       .sort((left, right) => left.attempts - right.attempts)
       .find(({setId}) => store.isRecordOnServer(setId) && !store.hasQueuedPhotoDelete(setId));
-  }
-
-  async function sendFile(upload) {
-    // Android would send a missing file as an empty part.
-    const fileUri = await platform.photoFiles.findFileUri(accountId, upload.fileName);
-    if (!fileUri) {
-      throw Object.assign(new Error(`File ${upload.fileName} does not exist.`), {code: 'file_missing'});
-    }
-    return photoRequests.uploadPhoto(upload, fileUri);
   }
 
   /** @returns {Promise<boolean>} False when the cycle must back off. */
@@ -57,7 +48,7 @@ export function createPhotoUploader({store, api, platform, config}) {
   /** @returns {Promise<boolean>} False when the cycle must back off. */
   async function attemptUpload(upload) {
     try {
-      await store.completeUpload(upload.photoId, await sendFile(upload));
+      await store.completeUpload(upload.photoId, await photoRequests.uploadPhoto(upload));
       return true;
     } catch (error) {
       return handleUploadError(upload, error);

@@ -1,9 +1,9 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {strings} from '../../strings';
 import {SPACING} from '../../theme';
+import {useLayoutSize} from '../useLayoutSize';
 
 const TILE_GAP = SPACING.sm;
 
@@ -18,7 +18,7 @@ function getTileSize(gridWidth, minTileSize) {
  * @param {{caption: string, minTileSize: number, children: (tileSize: number) => import('react').ReactNode}} props
  */
 export function PhotosCard({caption, minTileSize, children}) {
-  const [gridWidth, setGridWidth] = useState(0);
+  const [{width: gridWidth}, handleLayout] = useLayoutSize();
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -29,7 +29,7 @@ export function PhotosCard({caption, minTileSize, children}) {
           {caption}
         </Text>
       </View>
-      <View style={styles.grid} onLayout={event => setGridWidth(event.nativeEvent.layout.width)}>
+      <View style={styles.grid} onLayout={handleLayout}>
         {children(getTileSize(gridWidth, minTileSize))}
       </View>
     </Card>

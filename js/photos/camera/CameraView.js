@@ -1,0 +1,52 @@
+import {LIMITS} from '../../api/generated/constants';
+import {IconButton} from '../../components/IconButton';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {usePlatform} from '../../context';
+import {strings} from '../../strings';
+import {useTheme} from '../../theme';
+import {ShutterBar} from './ShutterBar';
+import {useCameraSession} from './useCameraSession';
+import {Viewfinder} from './Viewfinder';
+
+// Beyond this, digital zoom blurs single lashes.
+const MAX_ZOOM = 6;
+
+export function CameraView({previewRef, device, capture, onError}) {
+  const {Preview} = usePlatform().camera;
+  const {colors} = useTheme();
+  const session = useCameraSession(previewRef);
+  const {camera} = strings.photos;
+
+  const torchButton = (
+    <IconButton
+      role="switch"
+      aria-checked={session.isTorchOn}
+      label={camera.torch}
+      icon={session.isTorchOn ? 'flashlight' : 'flashlight-off'}
+      color={session.isTorchOn ? 'onPrimary' : 'onSurface'}
+      style={session.isTorchOn && {backgroundColor: colors.primary}}
+      onPress={session.toggleTorch}
+    />
+  );
+
+  return (
+    <>
+      <ScreenHeader
+        isModal
+        title={camera.title}
+        subtitle={camera.formatCapacity(capture.photoCount, LIMITS.photoCountPerSet)}
+        actions={device.hasTorch && torchButton}
+      />
+      <Viewfinder
+        zoom={session.zoom}
+        maxZoom={Math.min(device.maxZoom, MAX_ZOOM)}
+        photoCount={capture.photoCount}
+        isFull={capture.isFull}
+        onZoomChange={session.setZoom}
+        onFocus={session.focusOnPoint}>
+        <Preview device={device} onError={onError} {...session.previewProps} />
+      </Viewfinder>
+      <ShutterBar capture={capture} isCameraRunning={session.isRunning} />
+    </>
+  );
+}

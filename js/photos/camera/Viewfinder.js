@@ -1,0 +1,63 @@
+import {useRef, useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {strings} from '../../strings';
+import {RADII, SPACING, useTheme} from '../../theme';
+import {OverlayLabel} from '../partials/OverlayLabel';
+import {useLayoutSize} from '../useLayoutSize';
+import {getFittedSize} from '../zoomGeometry';
+import {FocusRing, ShutterFlash, ThirdsGrid} from './ViewfinderOverlays';
+import {ZoomPresets} from './ZoomPresets';
+
+const PORTRAIT_SENSOR = {width: 3, height: 4};
+const LANDSCAPE_SENSOR = {width: 4, height: 3};
+
+/** Frames the preview in `children` at the photo's aspect ratio. A tap focuses and a pinch zooms. */
+export function Viewfinder({zoom, maxZoom, photoCount, isFull, onZoomChange, onFocus, children}) {
+  const {colors} = useTheme();
+  const windowSize = useWindowDimensions();
+  const [availableSize, handleLayout] = useLayoutSize();
+  const [focusPoint, setFocusPoint] = useState(null);
+  const pinchStartZoomRef = useRef(zoom);
+  const sensorSize = windowSize.width > windowSize.height ? LANDSCAPE_SENSOR : PORTRAIT_SENSOR;
+  const {camera} = strings.photos;
+
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .withTestId('focusTap')
+    .onStart(({x, y}) => {
+      setFocusPoint({x, y});
+      onFocus({x, y});
+    });
+
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .withTestId('zoomPinch')
+    .onStart(() => {
+      pinchStartZoomRef.current = zoom;
+    })
+    .onUpdate(({scale}) => onZoomChange(Math.max(1, Math.min(pinchStartZoomRef.current * scale, maxZoom))));
+
+  return (
+    <View style={styles.container} onLayout={handleLayout}>
+      <View
+        style={[styles.frame, getFittedSize(sensorSize, availableSize, 'contain'), {backgroundColor: colors.surface}]}>
+        {children}
+        <GestureDetector gesture={Gesture.Race(pinch, tap)}>
+          <View accessible role="img" aria-label={camera.preview} style={StyleSheet.absoluteFill}>
+            <ThirdsGrid />
+            {focusPoint && <FocusRing point={focusPoint} />}
+            <ShutterFlash key={photoCount} />
+          </View>
+        </GestureDetector>
+        {(isFull || !focusPoint) && <OverlayLabel text={isFull ? camera.full : camera.hint} />}
+        <ZoomPresets zoom={zoom} maxZoom={maxZoom} onChange={onZoomChange} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flex: 1, alignItems: 'center', justifyContent: 'center', marginTop: SPACING.sm},
+  frame: {position: 'absolute', borderRadius: RADII.sheet, overflow: 'hidden'},
+});

@@ -1,0 +1,66 @@
+import {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated, {ReduceMotion, useAnimatedStyle, useSharedValue, withDelay, withTiming} from 'react-native-reanimated';
+import {ANIMATION_DURATION_MS, RADII, SHADOWS, useTheme} from '../../theme';
+import {PHOTO_COLORS} from '../../theme/photoColors';
+
+const RING_SIZE = 72;
+const RING_VISIBLE_MS = 1500;
+const TIMING = {duration: ANIMATION_DURATION_MS};
+
+/** Guides that help to frame the eye the same way at every visit. */
+export function ThirdsGrid() {
+  return (
+    <>
+      <View style={[styles.gridBand, styles.middleColumn]} />
+      <View style={[styles.gridBand, styles.middleRow]} />
+    </>
+  );
+}
+
+/** Marks each new `point` for a moment. */
+export function FocusRing({point}) {
+  const {colors} = useTheme();
+  const opacity = useSharedValue(1);
+  const scale = useSharedValue(1);
+
+  useEffect(() => {
+    opacity.value = 1;
+    opacity.value = withDelay(RING_VISIBLE_MS, withTiming(0, TIMING), ReduceMotion.Never);
+    scale.value = 1.4;
+    scale.value = withTiming(1, TIMING);
+  }, [opacity, point, scale]);
+
+  const animatedStyle = useAnimatedStyle(() => ({opacity: opacity.value, transform: [{scale: scale.value}]}));
+  return (
+    <Animated.View style={[styles.ring, {left: point.x, top: point.y, borderColor: colors.onBrand}, animatedStyle]} />
+  );
+}
+
+/** Fades from black when it mounts. */
+export function ShutterFlash() {
+  const {colors} = useTheme();
+  const opacity = useSharedValue(1);
+
+  useEffect(() => {
+    opacity.value = withTiming(0, TIMING);
+  }, [opacity]);
+
+  const animatedStyle = useAnimatedStyle(() => ({opacity: opacity.value}));
+  return <Animated.View style={[StyleSheet.absoluteFill, {backgroundColor: colors.background}, animatedStyle]} />;
+}
+
+const styles = StyleSheet.create({
+  gridBand: {position: 'absolute', borderColor: PHOTO_COLORS.gridLine},
+  middleColumn: {top: 0, bottom: 0, left: '33.3%', right: '33.3%', borderLeftWidth: 1, borderRightWidth: 1},
+  middleRow: {top: '33.3%', bottom: '33.3%', left: 0, right: 0, borderTopWidth: 1, borderBottomWidth: 1},
+  ring: {
+    position: 'absolute',
+    width: RING_SIZE,
+    height: RING_SIZE,
+    margin: -RING_SIZE / 2,
+    borderWidth: 2,
+    borderRadius: RADII.pill,
+    boxShadow: SHADOWS.low,
+  },
+});
