@@ -34,6 +34,53 @@ export const sets = {
     gelPads: 'Gel pads',
     tape: 'Tape',
   },
+  warnings: {
+    titles: {glue: 'Check this glue', products: 'Check these products'},
+    summaries: {glue: 'The glue has an allergy warning', products: 'The products have an allergy warning'},
+    formatAllergens: allergens => `Matches her allergy: ${allergens.join(', ')}.`,
+    formatReaction: (productName, date) => `She reacted to ${productName} in a patch test on ${date}.`,
+  },
+  editor: {
+    newTitle: 'New set',
+    editTitle: 'Edit set',
+    editMap: 'Edit map',
+    save: 'Save set',
+    formatDiscardMessage: photoCount =>
+      photoCount > 0
+        ? `What you changed here won’t be saved, and the ${formatCount(photoCount, 'photo')} you added will be deleted.`
+        : 'What you changed in this set won’t be saved.',
+    loadFailed: {title: 'Couldn’t open this set', message: 'Nothing is lost. Her sets are still on this phone.'},
+    deleted: {title: 'No longer in your book', message: 'This set or its client was deleted on another device.'},
+    backToClients: 'Back to clients',
+  },
+  fields: {
+    date: {label: 'Date'},
+    styleName: {label: 'Style name'},
+    visitType: {label: 'Visit type'},
+    type: {label: 'Set type'},
+    map: {label: 'Lash map'},
+    glue: {label: 'Glue'},
+    durationMin: {label: 'Duration', unit: 'min'},
+    products: {label: 'Products used', placeholder: 'Lashes, primer, pads, tape'},
+    glueBatch: {label: 'Glue batch'},
+    humidityPercent: {label: 'Humidity', unit: '%'},
+    retentionPercent: {label: 'Retention', unit: '%'},
+    notes: {label: 'Notes', placeholder: 'What to remember next time'},
+  },
+  errors: {
+    futureDate: 'Choose today or an earlier day.',
+    formatOutOfRange: (minimum, maximum) => `Enter ${minimum} to ${maximum}.`,
+    notInteger: 'Use a whole number.',
+  },
+  draftConflict: {
+    title: 'You have an unfinished set',
+    formatMessage: (clientName = 'another client', photoCount) => {
+      const photos = photoCount > 0 ? ` and its ${formatCount(photoCount, 'new photo')}` : '';
+      return `The set you started for ${clientName} isn’t saved yet. Finish it first, or discard it${photos}.`;
+    },
+    continueDraft: 'Continue that set',
+    discard: 'Discard it',
+  },
   deletion: {
     title: 'Delete this set?',
     formatMessage: (date, photoCount) => {
