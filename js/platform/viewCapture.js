@@ -1,0 +1,16 @@
+import {captureRef} from 'react-native-view-shot';
+import {convertPathToUri, convertUriToPath, deletePathIfPresent} from './filePaths';
+
+export const viewCapture = {
+  /**
+   * @param {import('react-native').View} view Must set `collapsable={false}`.
+   * @returns {Promise<string>} The `file://` URI of a temporary PNG image.
+   */
+  async captureView(view) {
+    // view-shot resolves with a URI on Android and with a plain path on iOS.
+    const uriOrPath = await captureRef(view, {format: 'png', result: 'tmpfile'});
+    return convertPathToUri(convertUriToPath(uriOrPath));
+  },
+
+  deleteFile: uri => deletePathIfPresent(convertUriToPath(uri)),
+};
