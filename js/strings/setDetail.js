@@ -1,1 +1,47 @@
-export const setDetail = {};
+export const setDetail = {
+  edit: 'Edit set',
+  repeat: 'Repeat this set',
+  delete: 'Delete set',
+  formatVisit: (typeLabel, visitTypeLabel) =>
+    visitTypeLabel ? `${typeLabel} ${visitTypeLabel.toLowerCase()}` : typeLabel,
+  orientation: 'Map view',
+  facingClient: 'Facing client',
+  fromBehind: 'From behind',
+  trays: 'Trays',
+  details: 'Details',
+  fields: {
+    date: 'Date',
+    styleName: 'Style',
+    type: 'Type',
+    visitType: 'Visit',
+    durationMin: 'Duration',
+    retentionPercent: 'Retention',
+    glue: 'Glue',
+    glueBatch: 'Glue batch',
+    humidityPercent: 'Humidity',
+    products: 'Products',
+    notes: 'Notes',
+  },
+  formatPercent: percent => `${percent}%`,
+  noMap: {
+    title: 'No lash map for this set',
+    message: 'Add one to see its lengths and trays here.',
+    action: 'Add a map',
+  },
+  share: {
+    action: 'Share map',
+    message: 'The image shows no name, notes or photos.',
+    submit: 'Share image',
+    fileName: 'Lash map.png',
+    failed: 'Couldn’t share the image. Try again.',
+  },
+  deleted: {
+    title: 'This set was deleted',
+    message: 'It was deleted on another device, along with its map and photos.',
+    action: 'Go back',
+  },
+  readFailed: {
+    title: 'Couldn’t open this set',
+    message: 'Nothing is lost. Try again in a moment.',
+  },
+};

@@ -1,1 +1,3 @@
-export const setDetailScreens = [];
+import {SetDetailScreen} from './SetDetailScreen';
+
+export const setDetailScreens = [{name: 'SetDetail', component: SetDetailScreen}];

@@ -1,0 +1,30 @@
+import {Button} from '../../../components/Button';
+import {EmptyState} from '../../../components/EmptyState';
+import {LoadingState} from '../../../components/LoadingState';
+import {ScreenHeader} from '../../../components/ScreenHeader';
+import {strings} from '../../../strings';
+
+/**
+ * Shown without a set: it is loading, its read failed, or the read succeeded and it has been deleted.
+ *
+ * @param {{status: 'loading' | 'failed' | 'ready', onRetry: () => void, onBack: () => void}} props
+ */
+export function MissingSetState({status, onRetry, onBack}) {
+  const {readFailed, deleted} = strings.setDetail;
+  return (
+    <>
+      <ScreenHeader />
+      {status === 'loading' && <LoadingState />}
+      {status === 'failed' && (
+        <EmptyState icon="alert-circle-outline" tone="error" title={readFailed.title} message={readFailed.message}>
+          <Button label={strings.common.retry} onPress={onRetry} />
+        </EmptyState>
+      )}
+      {status === 'ready' && (
+        <EmptyState icon="trash-can-outline" tone="neutral" title={deleted.title} message={deleted.message}>
+          <Button label={deleted.action} onPress={onBack} />
+        </EmptyState>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import {useNavigation} from '@react-navigation/native';
+import {AllergyBanner} from '../../../components/AllergyBanner';
+import {Button} from '../../../components/Button';
+import {Footer} from '../../../components/Footer';
+import {RejectionNotice} from '../../../components/RejectionNotice';
+import {ScrollContent} from '../../../components/ScrollContent';
+import {useFreeLimits} from '../../../billing/useFreeLimits';
+import {isMapEmpty} from '../../../lashMap/zones';
+import {PhotoGrid} from '../../../photos/PhotoGrid';
+import {strings} from '../../../strings';
+import {useDeleteLashSet} from '../../useDeleteLashSet';
+import {useKeepAwake} from '../useKeepAwake';
+import {DetailsCard} from './DetailsCard';
+import {MapSection} from './MapSection';
+import {NoMapCard} from './NoMapCard';
+import {SetDetailHeader} from './SetDetailHeader';
+
+/** @param {{client: object, lashSet: object, photos: object[], onDeleted: () => void}} props */
+export function SetDetailContent({client, lashSet, photos, onDeleted}) {
+  const navigation = useNavigation();
+  const {openNewSetEditor} = useFreeLimits();
+  const deleteLashSet = useDeleteLashSet();
+  useKeepAwake();
+
+  function openSetEditor() {
+    navigation.navigate('SetEditor', {clientId: client.id, lashSetId: lashSet.id});
+  }
+
+  async function handleDelete() {
+    if (await deleteLashSet(lashSet, photos.length)) {
+      onDeleted();
+    }
+  }
+
+  return (
+    <>
+      <SetDetailHeader client={client} lashSet={lashSet} onEdit={openSetEditor} onDelete={handleDelete} />
+      <AllergyBanner client={client} />
+      <ScrollContent>
+        <RejectionNotice recordId={lashSet.id} />
+        {isMapEmpty(lashSet.map) ? <NoMapCard onAddMap={openSetEditor} /> : <MapSection map={lashSet.map} />}
+        <PhotoGrid clientId={client.id} lashSetId={lashSet.id} photos={photos} />
+        <DetailsCard lashSet={lashSet} />
+      </ScrollContent>
+      <Footer>
+        <Button
+          icon="repeat"
+          label={strings.setDetail.repeat}
+          onPress={() => openNewSetEditor({clientId: client.id, repeatSetId: lashSet.id})}
+        />
+      </Footer>
+    </>
+  );
+}
