@@ -1,1 +1,15 @@
-export const clientRecord = {};
+import {formatCount} from './formatCount';
+
+export const clientRecord = {
+  title: 'Client record',
+  formatFileName: clientName => `Client record - ${clientName}.pdf`,
+  formatCreated: date => `Created ${date}`,
+  formatCounts: (setCount, patchTestCount) =>
+    `${formatCount(setCount, 'set')} · ${formatCount(patchTestCount, 'patch test')}`,
+  formatPreviousAllergyDetails: details => `Recorded earlier, with the warning now off: ${details}`,
+  noPatchTests: 'No patch tests recorded.',
+  sets: 'Sets',
+  noSets: 'No sets recorded.',
+  omissions: 'Photos and personal notes about the client are not part of this record.',
+  failed: 'Couldn’t share the client record. Try again.',
+};

@@ -1,0 +1,34 @@
+import {getViewBox} from '../lashMap/geometry/canvas';
+import {createEyeShapes} from '../lashMap/geometry/eyeShapes';
+import {createLabelShapes} from '../lashMap/geometry/labelShapes';
+import {createStrokeShape, filterStrokesByEye} from '../lashMap/geometry/strokeShapes';
+import {EYES} from '../lashMap/zones';
+import {strings} from '../strings';
+import {html} from './html';
+
+function renderAttribute([name, value]) {
+  const hyphenatedName = name.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`);
+  return html` ${hyphenatedName}="${value}"`;
+}
+
+function renderShape({element, attributes, text}) {
+  return html`<${element} ${Object.entries(attributes).map(renderAttribute)}>${text}</${element}>`;
+}
+
+/**
+ * @param {import('../lashMap/zones').LashMap} map
+ * @returns {import('./html').HtmlFragment} Both eyes as inline SVG, from the same shapes as the screens.
+ */
+export function renderMap({zones, strokes}) {
+  const shapes = EYES.flatMap(eye => [
+    ...createEyeShapes(zones, eye),
+    ...filterStrokesByEye(strokes, eye).map(createStrokeShape),
+    ...createLabelShapes(zones, eye, {variant: 'editor'}),
+  ]);
+  return html`
+    <figure>
+      <svg viewBox="${getViewBox(EYES)}">${shapes.map(renderShape)}</svg>
+      <figcaption>${EYES.map(eye => html`<span>${strings.lashMap.eyeNames[eye]}</span>`)}</figcaption>
+    </figure>
+  `;
+}
