@@ -11,9 +11,10 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
   roots: ['<rootDir>/js', '<rootDir>/dev', '<rootDir>/scripts'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['@shopify/flash-list/jestSetup', 'react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.js'],
   testMatch: ['**/__tests__/**/*.test.js'],
   testTimeout: 60000,
+  transform: {'\\.mjs$': 'babel-jest', '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
 };

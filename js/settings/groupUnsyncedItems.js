@@ -1,5 +1,5 @@
 function isPendingUpload(item) {
-  return item.entity === 'photo' && item.op !== 'delete' && item.state === 'pending';
+  return item.op === 'upload' && item.state === 'pending';
 }
 
 /**

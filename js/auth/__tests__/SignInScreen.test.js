@@ -1,0 +1,51 @@
+import {act, screen} from '@testing-library/react-native';
+import {pressButton, renderApp, renderSignedOutApp} from '../../../dev/testing/renderApp';
+
+test('an unreachable server shows a connection error', async () => {
+  const {fakeApi} = await renderSignedOutApp();
+  fakeApi.setReachable(false);
+
+  await pressButton('Sign in with Google');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Couldn’t reach Lashfolio. Check your connection.');
+});
+
+test('Retry signs in after a failure', async () => {
+  const {fakeApi} = await renderSignedOutApp();
+  fakeApi.failNextRequest('POST /auth/google', 503, 'service_unavailable');
+  await pressButton('Sign in with Google');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('No clients yet')).toBeVisible();
+});
+
+test('canceling the Google dialog shows no error', async () => {
+  const {platform} = await renderSignedOutApp();
+  platform.googleSignIn.requestIdToken.mockResolvedValue(null);
+
+  await pressButton('Sign in with Google');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('an expired refresh token returns to Sign-in with the reason', async () => {
+  const {fakeApi, platform} = await renderApp();
+  fakeApi.expireSessionTokens();
+  fakeApi.expireRefreshTokens();
+
+  await act(async () => platform.appState.setState('active'));
+
+  expect(await screen.findByText('Please sign in again. Your work is still saved on this phone.')).toBeVisible();
+});
+
+test('Retry opens the records after a failed read at launch', async () => {
+  const {fakeStorage, restartApp} = await renderApp({clients: [{name: 'Mara Vint'}]});
+  fakeStorage.failNextRead();
+  await restartApp();
+  await screen.findByText('Couldn’t open your book');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Mara Vint')).toBeVisible();
+});
