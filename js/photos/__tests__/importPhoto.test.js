@@ -1,0 +1,72 @@
+import {startOfflineTestDevice} from '../../../dev/testing/startTestDevice';
+import {getTargetSize, importPhoto} from '../importPhoto';
+
+test.each([
+  {width: 3024, height: 4032, expectedSize: {width: 1536, height: 2048}},
+  {width: 4032, height: 3024, expectedSize: {width: 2048, height: 1536}},
+  {width: 800, height: 600, expectedSize: {width: 800, height: 600}},
+  {width: 20000, height: 2, expectedSize: {width: 2048, height: 1}},
+])('getTargetSize turns $width × $height into $expectedSize', ({width, height, expectedSize}) => {
+  expect(getTargetSize({width, height})).toEqual(expectedSize);
+});
+
+describe('importPhoto', () => {
+  let device;
+  let draft;
+
+  async function startDraft(name) {
+    const client = await device.store.createRecord('client', {name});
+    return device.store.updateDraft(() => ({clientId: client.id, lashSetId: null, addedPhotos: []}));
+  }
+
+  async function importImage(image = {}) {
+    device.platform.photoLibrary.setSelection([image]);
+    const [sourceUri] = await device.platform.photoLibrary.pickPhotos(1);
+    return importPhoto(device, sourceUri, draft);
+  }
+
+  beforeEach(async () => {
+    device = await startOfflineTestDevice();
+    draft = await startDraft('Mara Vint');
+  });
+
+  test('adds the resized photo to the draft, with a file name and no path', async () => {
+    await importImage({width: 3024, height: 4032});
+    const [photo] = device.store.getDraft().addedPhotos;
+    expect(photo).toEqual({id: photo.id, fileName: `${photo.id}.jpg`, width: 1536, height: 2048});
+  });
+
+  test('converts at quality 0.8', async () => {
+    const convertToJpeg = jest.spyOn(device.platform.imageConverter, 'convertToJpeg');
+    await importImage();
+    expect(convertToJpeg.mock.calls[0][1].quality).toBe(0.8);
+  });
+
+  test('leaves one file, outside the cache that the system purges', async () => {
+    await importImage();
+    expect(device.platform.photoFiles.listUris()).toEqual([expect.stringContaining('/documents/')]);
+  });
+
+  test('a failed conversion leaves no file', async () => {
+    await expect(importImage({isCorrupt: true})).rejects.toThrow('cannot be decoded');
+    expect(device.platform.photoFiles.listUris()).toEqual([]);
+  });
+
+  test('a failed draft write leaves no file', async () => {
+    device.storage.failNextWrite();
+    await expect(importImage()).rejects.toMatchObject({code: 'storage_failed'});
+    expect(device.platform.photoFiles.listUris()).toEqual([]);
+  });
+
+  test('a photo of a discarded draft leaves no file', async () => {
+    await device.store.discardDraft();
+    await importImage();
+    expect(device.platform.photoFiles.listUris()).toEqual([]);
+  });
+
+  test("never adds a photo to another client's draft", async () => {
+    await startDraft('Noor Haddad');
+    await importImage();
+    expect(device.store.getDraft().addedPhotos).toEqual([]);
+  });
+});

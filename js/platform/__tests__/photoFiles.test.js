@@ -1,0 +1,42 @@
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import {photoFiles} from '../photoFiles';
+
+jest.mock('react-native-blob-util', () => ({
+  fs: {dirs: {}, exists: jest.fn(), lstat: jest.fn(), mkdir: jest.fn(), mv: jest.fn(), unlink: jest.fn()},
+  ios: {excludeFromBackupKey: jest.fn()},
+}));
+
+const {fs} = ReactNativeBlobUtil;
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  fs.dirs.DocumentDir = '/app/Documents';
+  fs.exists.mockResolvedValue(true);
+});
+
+test('resolves a file name against the current documents path', async () => {
+  await photoFiles.findFileUri('account', 'photo.jpg');
+  fs.dirs.DocumentDir = '/updated app/Documents';
+  expect(await photoFiles.findFileUri('account', 'photo.jpg')).toBe(
+    'file:///updated%20app/Documents/photos/account/photo.jpg',
+  );
+});
+
+test('moves a file into a directory that already exists', async () => {
+  fs.mkdir.mockRejectedValueOnce({code: 'EEXIST'});
+  await photoFiles.moveTemporaryFile('file:///app/Caches/Image%201.jpg', 'account', 'photo.jpg');
+  expect(fs.mv).toHaveBeenCalledWith('/app/Caches/Image 1.jpg', '/app/Documents/photos/account/photo.jpg');
+});
+
+test('lists sizes and times as numbers', async () => {
+  fs.lstat.mockResolvedValue([{filename: 'photo.jpg', size: '2048', lastModified: '1700000000000'}, null]);
+  expect(await photoFiles.listFiles('account')).toEqual([
+    {fileName: 'photo.jpg', byteCount: 2048, modifiedAt: 1700000000000},
+  ]);
+});
+
+test("deletes only those of a photo's files that exist", async () => {
+  fs.exists.mockImplementation(async path => path.endsWith('.thumbnail.jpg'));
+  await photoFiles.deletePhotoFiles('account', [{id: 'photo'}]);
+  expect(fs.unlink.mock.calls).toEqual([['/app/Documents/photos/account/photo.thumbnail.jpg']]);
+});

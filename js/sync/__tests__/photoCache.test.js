@@ -1,0 +1,113 @@
+import {advanceTime, saveTestSet, startTestDevice} from '../../../dev/testing/startTestDevice';
+
+const OLD_DATE = '2026-06-01';
+const RECENT_DATE = '2027-01-03';
+
+let device;
+
+beforeEach(async () => {
+  device = await startTestDevice();
+});
+
+/** Gives one client a set for each date, with a photo that is on the server and not on this device. */
+async function createRemotePhotos(...dates) {
+  const client = await device.store.createRecord('client', {name: 'Mara Vint'});
+  const photos = [];
+  for (const date of dates) {
+    const lashSet = await saveTestSet(device, client.id, {fields: {date}, photoCount: 1});
+    await advanceTime();
+    photos.push(...(await device.store.readSetPhotos(lashSet.id)));
+  }
+  await device.platform.photoFiles.deleteAccountFiles(device.store.getUser().accountId);
+  return photos;
+}
+
+const getDownloadRoute = photo => `GET /photos/${photo.id}`;
+const loadPhotoUri = (photo, variant = 'full') => device.account.photoCache.loadPhotoUri(photo, variant);
+const listFileNames = () => device.platform.photoFiles.listUris().map(uri => uri.split('/').at(-1));
+
+test('a downloaded photo opens offline after a restart', async () => {
+  const [photo] = await createRemotePhotos(OLD_DATE);
+  await loadPhotoUri(photo);
+  await device.setOnline(false);
+  await device.restartApp();
+  await advanceTime();
+  expect(await loadPhotoUri(photo)).toContain(`${photo.id}.jpg`);
+});
+
+test('requests a thumbnail by size, with the session token', async () => {
+  const [photo] = await createRemotePhotos(OLD_DATE);
+  const downloadFile = jest.spyOn(device.platform.photoTransfer, 'downloadFile');
+  await loadPhotoUri(photo, 'thumbnail');
+  expect(downloadFile.mock.calls[0][0]).toMatchObject({
+    url: `http://localhost/photos/${photo.id}?size=thumbnail`,
+    headers: {Authorization: expect.stringMatching(/^Bearer ./)},
+  });
+});
+
+test('the full file serves as a thumbnail', async () => {
+  const [photo] = await createRemotePhotos(OLD_DATE);
+  const fullUri = await loadPhotoUri(photo);
+  expect(await loadPhotoUri(photo, 'thumbnail')).toBe(fullUri);
+});
+
+test('concurrent loads share one download', async () => {
+  const [photo] = await createRemotePhotos(OLD_DATE);
+  await Promise.all([loadPhotoUri(photo), loadPhotoUri(photo)]);
+  expect(device.fakeApi.listRequests(getDownloadRoute(photo))).toHaveLength(1);
+});
+
+test('an error response is not stored as the photo', async () => {
+  const [photo] = await createRemotePhotos(OLD_DATE);
+  device.fakeApi.failNextRequest(getDownloadRoute(photo), 503, 'service_unavailable');
+  await expect(loadPhotoUri(photo)).rejects.toMatchObject({status: 503});
+  expect(listFileNames()).toEqual([]);
+});
+
+test('a photo that is deleted during its download leaves no file', async () => {
+  const [photo] = await createRemotePhotos(OLD_DATE);
+  const deliverResponse = device.delayNextResponse(getDownloadRoute(photo));
+  const download = loadPhotoUri(photo);
+  await advanceTime();
+  await device.store.deleteRecord('photo', photo.id);
+  await advanceTime();
+  await deliverResponse();
+  expect(await download).toBeNull();
+  expect(listFileNames()).toEqual([]);
+});
+
+test('a download that ends after sign-out leaves no file', async () => {
+  const [photo] = await createRemotePhotos(OLD_DATE);
+  const deliverResponse = device.delayNextResponse(getDownloadRoute(photo));
+  const download = loadPhotoUri(photo).catch(error => error.code);
+  await advanceTime();
+  await device.sessionManager.signOut();
+  await deliverResponse();
+  expect(await download).toBe('session_closed');
+  expect(listFileNames()).toEqual([]);
+});
+
+describe('prefetch', () => {
+  test("downloads only a recent client's last set", async () => {
+    const [, lastPhoto] = await createRemotePhotos('2026-12-20', RECENT_DATE);
+    await createRemotePhotos(OLD_DATE);
+    await advanceTime(1000);
+    expect(listFileNames()).toEqual([`${lastPhoto.id}.jpg`]);
+  });
+
+  test('resumes on reconnect', async () => {
+    const [photo] = await createRemotePhotos(RECENT_DATE);
+    await device.setOnline(false);
+    await advanceTime(1000);
+    await device.setOnline(true);
+    expect(listFileNames()).toEqual([`${photo.id}.jpg`]);
+  });
+
+  test('continues with other clients when the server refuses a photo', async () => {
+    const [refusedPhoto] = await createRemotePhotos(RECENT_DATE);
+    const [otherPhoto] = await createRemotePhotos('2026-12-20');
+    device.fakeApi.failNextRequest(getDownloadRoute(refusedPhoto), 500, 'internal_error');
+    await advanceTime(1000);
+    expect(listFileNames()).toEqual([`${otherPhoto.id}.jpg`]);
+  });
+});
