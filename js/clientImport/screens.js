@@ -1,1 +1,3 @@
-export const clientImportScreens = [];
+import {ClientImportScreen} from './ClientImportScreen';
+
+export const clientImportScreens = [{name: 'ClientImport', component: ClientImportScreen}];

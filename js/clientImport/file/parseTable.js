@@ -1,0 +1,85 @@
+import Papa from 'papaparse';
+import {ImportError} from './ImportError';
+import {assertContactCount} from './importLimits';
+import {matchTitle, matchUntitledColumns, matchValue} from './columnMatching';
+
+/**
+ * @typedef {{index: number, title: string, sampleCell: string, field: string | null}} Column
+ * @typedef {{number: number, cells: string[]}} Row
+ * @typedef {{columns: Column[], rows: Row[]}} Table Without empty columns, empty rows, title rows and header rows.
+ */
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_ROW_COUNT = 30;
+const HEADER_SEARCH_LENGTH = 32768;
+
+// Exports keep a spreadsheet from evaluating a cell with a leading apostrophe, or by writing it as ="text".
+const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@\t\n']|[\d ()+-]+$)|^="([^"]*)"$/;
+
+function cleanCell(cell) {
+  return cell.trim().replace(FORMULA_ESCAPE_PATTERN, '$1').trim();
+}
+
+/** Returns the number of fields that `cells` name, or 0 when they cannot be a header row. */
+function scoreHeader(cells) {
+  const fields = new Set(cells.map(matchTitle).filter(Boolean));
+  const hasEnoughTitles = fields.size > 1 || fields.has('name') || fields.has('firstName');
+  return hasEnoughTitles && !cells.some(cell => !matchTitle(cell) && matchValue(cell)) ? fields.size : 0;
+}
+
+// Title rows mislead Papa Parse's own choice, so the delimiter is the one that gives the best header row.
+function findHeader(text) {
+  const candidates = DELIMITERS.flatMap(delimiter =>
+    Papa.parse(text.slice(0, HEADER_SEARCH_LENGTH), {
+      delimiter,
+      preview: HEADER_SEARCH_ROW_COUNT,
+      transform: cleanCell,
+    }).data.map((titles, rowIndex) => ({delimiter, titles, rowNumber: rowIndex + 1, score: scoreHeader(titles)})),
+  );
+  const missingHeader = {delimiter: '', titles: [], rowNumber: 0, score: 0};
+  return candidates.reduce((best, candidate) => (candidate.score > best.score ? candidate : best), missingHeader);
+}
+
+function parseRows(text, header) {
+  const rows = [];
+  let rowNumber = 0;
+  Papa.parse(text, {
+    delimiter: header.delimiter,
+    step({data, errors}) {
+      rowNumber += 1;
+      if (errors.some(error => error.type === 'Quotes')) {
+        throw new ImportError('invalid_quotes', rowNumber);
+      }
+      const cells = data.map(cleanCell);
+      const hasData = cells.some((cell, columnIndex) => cell !== '' && cell !== header.titles[columnIndex]);
+      if (hasData && rowNumber > header.rowNumber) {
+        rows.push({number: rowNumber, cells});
+        assertContactCount(rows.length);
+      }
+    },
+  });
+  return rows;
+}
+
+function listColumns(titles, rows) {
+  const columnCount = rows.reduce((maxCount, row) => Math.max(maxCount, row.cells.length), 0);
+  const sampleCells = Array.from(
+    {length: columnCount},
+    (_, columnIndex) => rows.find(row => row.cells[columnIndex])?.cells[columnIndex] ?? '',
+  );
+  const fields = titles.length > 0 ? titles.map(matchTitle) : matchUntitledColumns(sampleCells);
+  return sampleCells
+    .map((sampleCell, index) => ({index, title: titles[index] ?? '', sampleCell, field: fields[index] ?? null}))
+    .filter(column => column.sampleCell !== '');
+}
+
+/**
+ * @param {string} text CSV with LF line endings.
+ * @returns {Table}
+ */
+export function parseTable(text) {
+  const header = findHeader(text);
+  const rows = parseRows(text.trimEnd(), header);
+  assertContactCount(rows.length);
+  return {columns: listColumns(header.titles, rows), rows};
+}

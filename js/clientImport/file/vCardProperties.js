@@ -1,0 +1,42 @@
+import {Buffer} from 'buffer';
+import iconv from 'iconv-lite';
+import quotedPrintable from 'quoted-printable';
+
+const COMPONENT_PATTERN = /((?:\\.|[^;\\])*);/g;
+
+/**
+ * @param {object} property A property parsed by vcf, which stores a parameter without a name as a type.
+ * @param {string} type In lowercase.
+ */
+export function hasType(property, type) {
+  return [property.type].flat().includes(type);
+}
+
+function decodeTransferEncoding(property) {
+  const value = property.valueOf() ?? '';
+  const isQuotedPrintable = /quoted-printable/i.test(property.encoding) || hasType(property, 'quoted-printable');
+  return isQuotedPrintable
+    ? iconv.decode(Buffer.from(quotedPrintable.decode(value), 'latin1'), property.charset ?? 'utf-8')
+    : value;
+}
+
+function unescapeText(text) {
+  return text.replace(/\\([n,;:\\])/gi, (_match, character) => (/n/i.test(character) ? '\n' : character)).trim();
+}
+
+/**
+ * @param {object} property A property parsed by vcf.
+ * @returns {string} Its text.
+ */
+export function decodeProperty(property) {
+  return unescapeText(decodeTransferEncoding(property).replace(/\r\n/g, '\n'));
+}
+
+/**
+ * @param {object} property A structured property parsed by vcf, such as N.
+ * @returns {string[]} The text of each component.
+ */
+export function decodeComponents(property) {
+  const matches = `${decodeTransferEncoding(property)};`.matchAll(COMPONENT_PATTERN);
+  return Array.from(matches, ([, component]) => unescapeText(component));
+}

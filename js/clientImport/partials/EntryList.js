@@ -1,0 +1,63 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Chip} from '../../components/Chip';
+import {ChipRow} from '../../components/ChipRow';
+import {strings} from '../../strings';
+import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
+import {groupEntries} from '../groupEntries';
+import {EntryRow} from './EntryRow';
+
+const SCROLL_ANCHORING = {disabled: true};
+
+/** The entries of `plan`, one group at a time, below `children`. */
+export function EntryList({plan, selection, isTable, children}) {
+  const groups = useMemo(() => groupEntries(plan), [plan]);
+  const [groupKey, setGroupKey] = useState(null);
+  const visibleGroup = groups.find(group => group.key === groupKey) ?? groups[0];
+  const {entries: entryStrings, filters} = strings.clientImport;
+
+  const header = (
+    <View style={styles.header}>
+      {children}
+      <ChipRow isWrapped role="radiogroup" aria-label={filters.label}>
+        {groups.map(group => (
+          <Chip
+            key={group.key}
+            label={`${filters[group.key]} ${group.entries.length}`}
+            isSelected={group === visibleGroup}
+            onPress={() => setGroupKey(group.key)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+
+  function renderEntry({item: entry}) {
+    return (
+      <View style={styles.item}>
+        <EntryRow
+          entry={entry}
+          formatLabel={isTable ? entryStrings.formatRowLabel : entryStrings.formatCardLabel}
+          isSelected={selection.selectedEntries.has(entry)}
+          onToggle={visibleGroup.isSelectable ? () => selection.toggleEntry(entry) : undefined}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={visibleGroup.entries}
+      renderItem={renderEntry}
+      keyExtractor={entry => String(entry.number)}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {...CONTENT_COLUMN_STYLE, gap: SPACING.sm, paddingVertical: SPACING.sm},
+  item: {...CONTENT_COLUMN_STYLE, paddingBottom: SPACING.sm},
+});

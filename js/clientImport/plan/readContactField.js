@@ -1,0 +1,65 @@
+import {SCHEMAS} from '../../api/generated/constants';
+import {
+  isSamePhone,
+  isValidEmail,
+  isValidPhone,
+  normalizeClientFields,
+  normalizeHandle,
+  normalizePhone,
+} from '../../domain/clientFields';
+import {countCodePoints} from '../../domain/text';
+
+const PLACEHOLDER_PATTERN = /^([\s.?/–—-]*|0|n\/?a|no|none|null|unknown)$/i;
+const VALUE_SEPARATOR_PATTERN = /:::|[;,|\n]| \/ | or /;
+
+function isSameText(firstText, secondText) {
+  return firstText.toLowerCase() === secondText.toLowerCase();
+}
+
+const FIELD_RULES = {
+  phone: {
+    // A spreadsheet that stored the phone as a number can append a zero fraction.
+    normalize: text => normalizePhone(text.replace(/^(\d{7,})[.,]00?$/, '$1')),
+    isValid: isValidPhone,
+    isSame: isSamePhone,
+  },
+  email: {
+    normalize: text => normalizeClientFields({email: text.replace(/^mailto:|^[^<@]*<([^<>]+)>$/i, '$1')}).email,
+    isValid: isValidEmail,
+    isSame: isSameText,
+  },
+  handle: {
+    normalize: normalizeHandle,
+    isValid: handle => countCodePoints(handle) <= SCHEMAS.ClientFields.properties.handle.maxLength,
+    isSame: isSameText,
+  },
+};
+
+function parseValue(text, {normalize, isValid}) {
+  const value = normalize(text);
+  return {text, value: value !== null && isValid(value) ? value : null};
+}
+
+/** A cell is a list when one of its parts is valid alone. A handle has no syntax that would tell. */
+function parseCell(cell, field) {
+  const rules = FIELD_RULES[field];
+  const parts = cell.split(VALUE_SEPARATOR_PATTERN).map(part => parseValue(part.trim(), rules));
+  const isList = parts.length === 1 || (field !== 'handle' && parts.some(part => part.value));
+  return isList ? parts : [parseValue(cell, rules)];
+}
+
+/**
+ * @param {'phone' | 'email' | 'handle'} field
+ * @param {string[]} cells Each holds one value or a list.
+ * @returns {{value: string | null, extraValues: {field: string, text: string, isValid: boolean}[]}} The first valid
+ *   value, and the others, for which a client has no field.
+ */
+export function readContactField(field, cells = []) {
+  const parts = cells.flatMap(cell => parseCell(cell, field)).filter(part => !PLACEHOLDER_PATTERN.test(part.text));
+  const firstValidPart = parts.find(part => part.value);
+  const extraValues = parts
+    .filter(part => part !== firstValidPart)
+    .filter(part => !part.value || !FIELD_RULES[field].isSame(part.value, firstValidPart.value))
+    .map(part => ({field, text: part.text, isValid: part.value !== null}));
+  return {value: firstValidPart?.value ?? null, extraValues};
+}
