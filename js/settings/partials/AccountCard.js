@@ -12,7 +12,9 @@ export function AccountCard() {
     <Card style={styles.card}>
       <Avatar id={accountId} name={email} />
       <View style={styles.text}>
-        <Text variant="rowTitle">{email}</Text>
+        <Text variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
+          {email}
+        </Text>
         <Text variant="caption" color="onSurfaceVariant">
           {strings.settings.signedInWithGoogle}
         </Text>
