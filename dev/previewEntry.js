@@ -3,6 +3,7 @@ import {AppRegistry} from 'react-native';
 import {App} from '../js/App';
 import {createWebSocket, httpTransport} from '../js/platform/network';
 import {browserAdapters} from './browserAdapters.fake';
+import {browserDocumentPicker} from './browserDocumentPicker.fake';
 import {createBrowserPhotoAdapters} from './browserPhotoAdapters.fake';
 import {forwardBrowserEvents} from './forwardBrowserEvents';
 import {createFakeGoogleSignIn} from './googleSignIn.fake';
@@ -25,6 +26,7 @@ const platform = {
   ...createBrowserPhotoAdapters(),
   billing,
   createWebSocket,
+  documentPicker: browserDocumentPicker,
   googleSignIn,
   httpTransport,
 };

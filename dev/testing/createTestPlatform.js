@@ -1,5 +1,6 @@
 import {createFakeBilling} from '../billing.fake';
 import {createDevIdToken} from '../createDevIdToken';
+import {createFakeDocumentPicker} from '../documentPicker.fake';
 import {createMemoryPhotoAdapters} from '../memoryPhotoAdapters.fake';
 import {createFakeSystemAdapters} from '../systemAdapters.fake';
 import {createFakeTokenStorage} from '../tokenStorage.fake';
@@ -15,6 +16,7 @@ export function createTestPlatform({fakeApi, fakeStorage}) {
     billing: createFakeBilling(),
     createStorage: fakeStorage.createStorage,
     createWebSocket,
+    documentPicker: createFakeDocumentPicker(),
     googleSignIn: {requestIdToken: jest.fn().mockResolvedValue(TEST_ID_TOKEN)},
     httpTransport,
     linking: {openUrl: jest.fn().mockResolvedValue(), openSettings: jest.fn().mockResolvedValue()},
