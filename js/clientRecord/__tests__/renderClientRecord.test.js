@@ -1,0 +1,69 @@
+import {createEyeShapes} from '../../lashMap/geometry/eyeShapes';
+import {applyPreset} from '../../lashMap/presets';
+import {renderClientRecord} from '../renderClientRecord';
+
+const MARKUP = '"></style></title><script>alert(1)</script>';
+const LASH_SET = {date: '2026-12-27', type: 'hybrid'};
+
+function renderRecord({client, lashSets = [], patchTests = []}) {
+  return renderClientRecord({client: {name: 'Mara Vint', ...client}, lashSets, patchTests, today: '2027-01-10'});
+}
+
+function renderRecordText(record) {
+  const [, body] = renderRecord(record).split('<body>');
+  return body.replace(/(<[^>]*>|\s)+/g, ' ');
+}
+
+test('lists the contact details', () => {
+  const client = {phone: '+44 7700 900142', email: 'mara@example.com', handle: 'mara.v'};
+  expect(renderRecordText({client})).toContain('Phone +44 7700 900142 Email mara@example.com Social handle @mara.v');
+});
+
+test.each([
+  [{hasAllergy: true, allergyDetails: 'Latex'}, 'Allergy Latex'],
+  [{hasAllergy: true}, 'Allergy No details recorded.'],
+  [{allergyCheckedDate: '2026-09-14'}, 'No known allergies · asked 14 Sep 2026'],
+  [{}, 'Allergies not checked'],
+  [{hasAllergy: false, allergyDetails: 'Tape'}, 'Recorded earlier, with the warning now off: Tape'],
+])('the allergy status of %j is "%s"', (client, expectedText) => {
+  expect(renderRecordText({client})).toContain(expectedText);
+});
+
+test('omits the personal notes about the client', () => {
+  expect(renderRecord({client: {notes: 'Getting divorced'}})).not.toContain('Getting divorced');
+});
+
+test('lists each patch test', () => {
+  const patchTests = [{date: '2026-09-14', result: 'reacted', productName: 'Black glue', notes: 'Red lids'}];
+  expect(renderRecordText({patchTests})).toContain('14 Sep 2026 Reacted Black glue Red lids');
+});
+
+test('lists the fields of each set', () => {
+  const lashSets = [{...LASH_SET, styleName: 'Wispy cat', visitType: 'infill', glueBatch: 'B-17', notes: 'Teary'}];
+  expect(renderRecordText({lashSets})).toContain('27 Dec 2026 Wispy cat Hybrid Infill Glue batch B-17 Notes Teary');
+});
+
+test('draws a map with the geometry of the screens', () => {
+  const map = applyPreset(null, 'cat', 'hybrid');
+  const lashShape = createEyeShapes(map.zones, 'L').at(-2);
+  expect(renderRecord({lashSets: [{...LASH_SET, map}]})).toContain(`d="${lashShape.attributes.d}"`);
+});
+
+test('says when there is no history', () => {
+  expect(renderRecordText({})).toContain('Patch tests No patch tests recorded. Sets No sets recorded.');
+});
+
+test('shows markup in a name as text', () => {
+  expect(renderRecord({client: {name: '<b>Mara</b> & Co'}})).toContain('<h1>&lt;b&gt;Mara&lt;/b&gt; &amp; Co</h1>');
+});
+
+test('no field can add an element', () => {
+  const fillFields = fieldNames => Object.fromEntries(fieldNames.map(fieldName => [fieldName, MARKUP]));
+  const map = {zones: [], strokes: [{color: MARKUP, width: 3, points: [[0.1, 0.1]]}]};
+  const recordHtml = renderRecord({
+    client: fillFields(['name', 'phone', 'email', 'handle', 'allergyDetails', 'preferences', 'eyeShape']),
+    lashSets: [{...LASH_SET, map, ...fillFields(['type', 'styleName', 'glue', 'glueBatch', 'products', 'notes'])}],
+    patchTests: [{date: '2026-09-14', ...fillFields(['result', 'productName', 'notes'])}],
+  });
+  expect(recordHtml).not.toContain('<script>');
+});
