@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {useShareClientRecord} from '../../../clientRecord/useShareClientRecord';
 import {IconButton} from '../../../components/IconButton';
 import {MenuSheet} from '../../../components/MenuSheet';
 import {ScreenHeader} from '../../../components/ScreenHeader';
@@ -8,11 +9,13 @@ import {strings} from '../../../strings';
 /** @param {{client: {id: string, name: string}}} props */
 export function ClientDetailHeader({client}) {
   const navigation = useNavigation();
+  const shareClientRecord = useShareClientRecord(client.id);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const {detail, patchTests} = strings.clients;
   const routeParams = {clientId: client.id};
   const menuItems = [
     {title: patchTests.title, icon: 'test-tube', onPress: () => navigation.navigate('PatchTests', routeParams)},
+    {title: detail.shareRecord, icon: 'export-variant', onPress: shareClientRecord},
   ];
 
   return (
