@@ -1,6 +1,7 @@
 import {getCameraDevice} from 'react-native-vision-camera';
 import {camera} from '../camera';
 
+jest.mock('react-native-blob-util', () => ({}));
 jest.mock('react-native-vision-camera', () => ({
   getCameraDevice: jest.fn(),
   VisionCamera: {createDeviceFactory: jest.fn()},
