@@ -4,11 +4,12 @@ import {ABNORMAL_CLOSE_CODE, createFakeWebSocket} from './fakeApi/webSocket';
 
 /** @typedef {{route: string, params: object, body: *, sessionToken?: string}} FakeRequest `route` is like 'GET /sync'. */
 
+/** @param {string|FormData|object|undefined} data */
 function parseBody(data) {
-  if (data instanceof FormData) {
-    return Object.fromEntries(data);
+  if (typeof data === 'string') {
+    return JSON.parse(data);
   }
-  return typeof data === 'string' ? JSON.parse(data) : data;
+  return data?.entries ? Object.fromEntries(data.entries()) : data;
 }
 
 /** Serializing JSON keeps the app from sharing objects with the server. */

@@ -25,10 +25,6 @@ export function formatChildIdsKey(parentId) {
   return formatKey('childIds', parentId);
 }
 
-export function formatClientTombstoneKey(clientId) {
-  return formatKey('clientTombstone', clientId);
-}
-
 export function parseKey(key) {
   const separatorIndex = key.indexOf(':');
   return separatorIndex < 0

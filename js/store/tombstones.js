@@ -5,7 +5,7 @@ import {splitIntoBatches} from '../utilities/splitIntoBatches';
 import {discardDraft, hasDraftFor} from './draft';
 import {readChildren} from './idLists';
 import {getRow} from './indexedTable';
-import {CHANGE_TABLE, CLIENT_TABLE, formatChildIdsKey, formatClientTombstoneKey, formatKey, UPLOAD_TABLE} from './keys';
+import {CHANGE_TABLE, CLIENT_TABLE, formatChildIdsKey, formatKey, UPLOAD_TABLE} from './keys';
 import {readLiveRecord, readOwnerIds} from './recordReads';
 import {putRecords, RECORD_BATCH_SIZE, removeRecords} from './recordWrites';
 
@@ -56,9 +56,6 @@ async function hideRecords(transaction, {entity, tombstones, pushedRecordIds, de
     }
     if (hasDraftFor(transaction, id)) {
       await discardDraft(transaction, deletePhotoFiles);
-    }
-    if (entity === 'client') {
-      transaction.set(formatClientTombstoneKey(id), deletedAt);
     }
   }
   const roots = tombstones.map(tombstone => transaction.get(formatKey(entity, tombstone.id)) ?? tombstone);

@@ -34,8 +34,8 @@ describe('when another device deletes a client with offline edits and a photo', 
     await deleteClientOnServer();
   });
 
-  test('only her id remains in storage', () => {
-    expect(listRecordKeys()).toEqual([`clientTombstone:${client.id}`]);
+  test('none of her keys remains in storage', () => {
+    expect(listRecordKeys()).toEqual([]);
   });
 
   test('the queues are empty', () => {
@@ -117,7 +117,7 @@ describe('a deleted client with 80 sets of 12 photos', () => {
   test('is removed within the key limit', async () => {
     await device.account.syncEngine.requestSync();
 
-    expect(listRecordKeys()).toEqual([`clientTombstone:${client.id}`]);
+    expect(listRecordKeys()).toEqual([]);
     expect(device.platform.photoFiles.listUris()).toEqual([]);
   });
 
@@ -132,7 +132,7 @@ describe('a deleted client with 80 sets of 12 photos', () => {
     await device.restartApp();
     await device.setOnline(true);
 
-    expect(listRecordKeys()).toEqual([`clientTombstone:${client.id}`]);
+    expect(listRecordKeys()).toEqual([]);
     expect(device.platform.photoFiles.listUris()).toEqual([]);
   });
 });

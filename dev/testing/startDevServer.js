@@ -1,0 +1,46 @@
+import {execFileSync, spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {createInterface} from 'node:readline';
+
+const SERVER_DIRECTORY = path.join(__dirname, '../../server');
+
+function readApiUrl(serverProcess) {
+  return new Promise((resolve, reject) => {
+    createInterface({input: serverProcess.stdout}).on('line', line => {
+      const [apiUrl] = line.match(/http:\/\/127\.0\.0\.1:\d+/) ?? [];
+      if (apiUrl) {
+        resolve(apiUrl);
+      }
+    });
+    serverProcess.on('exit', exitCode => reject(new Error(`start dev server: exit code ${exitCode}`)));
+  });
+}
+
+/**
+ * Builds the Go dev server and runs it on a free loopback port, with a temporary database beside DATABASE_URL's.
+ *
+ * @returns {Promise<{apiUrl: string, stop: () => Promise<void>}>}
+ */
+export async function startDevServer() {
+  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'lashfolio-server-'));
+  process.on('exit', () => rmSync(outputDirectory, {recursive: true}));
+  const binaryPath = path.join(outputDirectory, 'dev');
+  execFileSync('go', ['-C', SERVER_DIRECTORY, 'build', '-o', binaryPath, './dev'], {stdio: 'inherit'});
+
+  const serverProcess = spawn(binaryPath, ['-temporary'], {
+    env: {...process.env, HOST: '127.0.0.1', PORT: '0'},
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const serverExit = once(serverProcess, 'exit');
+  process.on('exit', () => serverProcess.kill());
+
+  async function stop() {
+    serverProcess.kill();
+    await serverExit;
+  }
+
+  return {apiUrl: await readApiUrl(serverProcess), stop};
+}
