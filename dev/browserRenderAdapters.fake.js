@@ -1,0 +1,30 @@
+import {toPng} from 'html-to-image';
+import {FONT_URLS} from './loadPreviewFonts';
+import {createFakePdfPrinter} from './pdfPrinter.fake';
+import {createFakeViewCapture} from './viewCapture.fake';
+
+const PHONE_PIXEL_RATIO = 3;
+
+async function createFontFaceRule([family, url]) {
+  const fontBytes = await (await fetch(url)).bytes();
+  return `@font-face {font-family: '${family}'; src: url(data:font/ttf;base64,${fontBytes.toBase64()});}`;
+}
+
+async function renderImage(element) {
+  const fontFaceRules = await Promise.all(Object.entries(FONT_URLS).map(createFontFaceRule));
+  return toPng(element, {pixelRatio: PHONE_PIXEL_RATIO, fontEmbedCSS: fontFaceRules.join('')});
+}
+
+async function renderPdf(html) {
+  const response = await fetch('/print', {method: 'POST', body: html});
+  if (!response.ok) {
+    throw new Error(`POST /print responded with status ${response.status}`);
+  }
+  return URL.createObjectURL(await response.blob());
+}
+
+/** Produces real PNG and PDF files in the browser preview. */
+export const browserRenderAdapters = {
+  pdfPrinter: createFakePdfPrinter(renderPdf),
+  viewCapture: createFakeViewCapture(renderImage),
+};
