@@ -1,6 +1,6 @@
 import {defineConfig} from '@playwright/test';
 import {config as loadEnvironment} from 'dotenv';
-import {findChromium} from './e2e/support/findChromium';
+import {findChromium} from './dev/findChromium';
 
 loadEnvironment({path: ['.env', '.env.example'], quiet: true});
 

@@ -1,6 +1,6 @@
-import {createStore, useStore} from 'zustand';
 import {AccountChooser} from './AccountChooser';
 import {createDevIdToken} from './createDevIdToken';
+import {createPrompt} from './createPrompt';
 import {seedAccount} from './seed/seedAccount';
 
 /**
@@ -9,11 +9,10 @@ import {seedAccount} from './seed/seedAccount';
  * @param {{apiUrl: string, loadSamplePhoto: (photoIndex: number) => Promise<unknown>}} seedOptions
  */
 export function createFakeGoogleSignIn(seedOptions) {
-  const requestStore = createStore(() => ({resolveRequest: null}));
+  const {requestAnswer, submitAnswer, useIsPromptOpen} = createPrompt();
 
   async function requestIdToken() {
-    const account = await new Promise(resolveRequest => requestStore.setState({resolveRequest}));
-    requestStore.setState({resolveRequest: null});
+    const account = await requestAnswer();
     if (account?.seedData) {
       await seedAccount({...seedOptions, ...account});
     }
@@ -21,8 +20,7 @@ export function createFakeGoogleSignIn(seedOptions) {
   }
 
   function SignInSheet() {
-    const {resolveRequest} = useStore(requestStore);
-    return <AccountChooser isVisible={resolveRequest !== null} onSelect={account => resolveRequest?.(account)} />;
+    return <AccountChooser isVisible={useIsPromptOpen()} onSelect={submitAnswer} />;
   }
 
   return {googleSignIn: {requestIdToken}, SignInSheet};

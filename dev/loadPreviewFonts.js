@@ -1,4 +1,4 @@
-const FONT_URLS = {
+export const FONT_URLS = {
   'Fraunces-SemiBold': require('../assets/fonts/Fraunces-SemiBold.ttf'),
   'Inter-Bold': require('../assets/fonts/Inter-Bold.ttf'),
   'Inter-Regular': require('../assets/fonts/Inter-Regular.ttf'),

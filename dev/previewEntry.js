@@ -3,8 +3,10 @@ import {AppRegistry} from 'react-native';
 import {App} from '../js/App';
 import {createWebSocket, httpTransport} from '../js/platform/network';
 import {browserAdapters} from './browserAdapters.fake';
+import {createBrowserDeviceAuthentication} from './browserDeviceAuthentication.fake';
 import {browserDocumentPicker} from './browserDocumentPicker.fake';
 import {createBrowserPhotoAdapters} from './browserPhotoAdapters.fake';
+import {browserRenderAdapters} from './browserRenderAdapters.fake';
 import {forwardBrowserEvents} from './forwardBrowserEvents';
 import {createFakeGoogleSignIn} from './googleSignIn.fake';
 import {loadPreviewFonts} from './loadPreviewFonts';
@@ -20,12 +22,15 @@ async function loadSamplePhoto(photoIndex) {
 const config = {apiUrl: `${location.origin}/api`};
 const {googleSignIn, SignInSheet} = createFakeGoogleSignIn({...config, loadSamplePhoto});
 const {billing, SandboxSheet} = createSandboxBilling(browserAdapters);
+const {deviceAuthentication, AuthenticationSheet} = createBrowserDeviceAuthentication();
 const platform = {
   ...createFakeSystemAdapters(),
   ...browserAdapters,
+  ...browserRenderAdapters,
   ...createBrowserPhotoAdapters(),
   billing,
   createWebSocket,
+  deviceAuthentication,
   documentPicker: browserDocumentPicker,
   googleSignIn,
   httpTransport,
@@ -36,6 +41,7 @@ function Root() {
     <App platform={platform} config={config}>
       <SignInSheet />
       <SandboxSheet />
+      <AuthenticationSheet />
     </App>
   );
 }

@@ -1,7 +1,7 @@
 import {createFakeAppState} from './appState.fake';
 import {createFakeConnectivity} from './connectivity.fake';
 import {fakeDatePicker} from './datePicker.fake';
-import {createFakeDeviceAuthentication} from './deviceAuthentication.fake';
+import {createFakeKeepAwake} from './keepAwake.fake';
 
 /** The fakes that the browser preview and Jest share. */
 export function createFakeSystemAdapters() {
@@ -9,10 +9,10 @@ export function createFakeSystemAdapters() {
     appState: createFakeAppState(),
     connectivity: createFakeConnectivity(),
     datePicker: fakeDatePicker,
-    deviceAuthentication: createFakeDeviceAuthentication(),
     deviceInfo: {getVersion: () => '1.0.0', getBuildNumber: () => '1'},
     haptics: {triggerSelection() {}, triggerSuccess() {}},
-    recentsPrivacy: {setContentHidden() {}},
+    keepAwake: createFakeKeepAwake(),
+    recentsPrivacy: {async setContentHidden() {}},
     splashScreen: {async hide() {}},
   };
 }

@@ -2,6 +2,7 @@
 const path = require('node:path');
 const HtmlWebpackPlugin = require('html-webpack-plugin');
 const {DefinePlugin} = require('webpack');
+const {handlePrintRequest} = require('../dev/handlePrintRequest');
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 
@@ -55,5 +56,6 @@ module.exports = (env, {mode = 'development'}) => ({
     static: false,
     compress: false,
     proxy: [{context: ['/api'], target: `http://127.0.0.1:${process.env.PORT}`, pathRewrite: {'^/api': ''}, ws: true}],
+    setupMiddlewares: middlewares => [...middlewares, {name: 'print', path: '/print', middleware: handlePrintRequest}],
   },
 });
