@@ -1,0 +1,47 @@
+import {appState} from './appState';
+import {createConnectivity} from './connectivity';
+import {datePicker} from './datePicker';
+import {deviceAuthentication} from './deviceAuthentication';
+import {deviceInfo} from './deviceInfo';
+import {documentPicker} from './documentPicker';
+import {haptics} from './haptics';
+import {keepAwake} from './keepAwake';
+import {linking} from './linking';
+import {createWebSocket, httpTransport} from './network';
+import {pdfPrinter} from './pdfPrinter';
+import {photoAdapters} from './photoAdapters';
+import {recentsPrivacy} from './recentsPrivacy';
+import {share} from './share';
+import {splashScreen} from './splashScreen';
+import {createStorage} from './storage';
+import {tokenStorage} from './tokenStorage';
+import {viewCapture} from './viewCapture';
+
+/**
+ * Builds every adapter except `googleSignIn` and `billing`, which differ between debug and release builds.
+ *
+ * @param {{apiUrl: string}} config
+ */
+export function createDeviceAdapters({apiUrl}) {
+  return {
+    ...photoAdapters,
+    appState,
+    connectivity: createConnectivity(apiUrl),
+    createStorage,
+    createWebSocket,
+    datePicker,
+    deviceAuthentication,
+    deviceInfo,
+    documentPicker,
+    haptics,
+    httpTransport,
+    keepAwake,
+    linking,
+    pdfPrinter,
+    recentsPrivacy,
+    share,
+    splashScreen,
+    tokenStorage,
+    viewCapture,
+  };
+}
