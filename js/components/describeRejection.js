@@ -34,6 +34,7 @@ export function describeRejection(item) {
         : {reason: reasons.setLimit, recoveryAction: createUpgradeAction('sets')};
     case 'validation_failed':
       return {reason: reasons.invalidFields, recoveryAction: createEditAction(item)};
+    case 'file_missing':
     case 'invalid_photo':
     case 'payload_too_large':
       return {reason: reasons.invalidPhoto, recoveryAction: createViewPhotoAction(item)};

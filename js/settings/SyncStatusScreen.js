@@ -10,16 +10,16 @@ import {groupUnsyncedItems} from './groupUnsyncedItems';
 import {SettingsLayout} from './partials/SettingsLayout';
 import {SyncStateCard} from './partials/SyncStateCard';
 import {UnsyncedItemList} from './partials/UnsyncedItemList';
+import {syncAccount} from './syncAccount';
 
 function SyncFooter() {
-  const {syncEngine, photoUploader} = useAccount();
+  const account = useAccount();
   const showToast = useToast();
   const [isSyncing, setIsSyncing] = useState(false);
 
   async function runSync() {
     setIsSyncing(true);
-    photoUploader.requestUploads();
-    const hasSucceeded = await syncEngine.requestSync();
+    const hasSucceeded = await syncAccount(account);
     setIsSyncing(false);
     if (!hasSucceeded) {
       showToast(strings.syncStatus.syncFailed);

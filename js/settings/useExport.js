@@ -3,13 +3,14 @@ import {useConfirmation} from '../components/ConfirmationProvider';
 import {useOpenUrl} from '../components/useOpenUrl';
 import {useAccount, useConfig} from '../context';
 import {strings} from '../strings';
+import {syncAccount} from './syncAccount';
 
 const exportStrings = strings.settings.importExport;
 
 /** The server builds the export from its own copy, so the device syncs first. */
 export function useExport() {
   const {apiUrl} = useConfig();
-  const {api, store, syncEngine} = useAccount();
+  const account = useAccount();
   const requestConfirmation = useConfirmation();
   const openUrl = useOpenUrl();
   const [status, setStatus] = useState('idle');
@@ -25,14 +26,14 @@ export function useExport() {
 
   async function exportRecords() {
     setStatus('exporting');
-    if (!(await syncEngine.requestSync())) {
+    if (!(await syncAccount(account))) {
       setStatus('failed');
       return;
     }
     try {
-      const unsyncedCount = store.getUnsyncedCount();
+      const unsyncedCount = account.store.getUnsyncedCount();
       if (unsyncedCount === 0 || (await confirmIncompleteExport(unsyncedCount))) {
-        const {url} = await api.createExport();
+        const {url} = await account.api.createExport();
         await openUrl(apiUrl + url);
       }
       setStatus('idle');

@@ -58,7 +58,7 @@ export const syncStatus = {
     setLimit: `Over the free limit of ${LIMITS.freeSetCountPerClient} sets`,
     photoLimit: `This set already has ${LIMITS.photoCountPerSet} photos`,
     invalidFields: 'One of its details needs correcting',
-    invalidPhoto: 'This picture is damaged or too large',
+    invalidPhoto: 'Its file is missing, damaged or too large',
     parentNotSynced: 'Its client isn’t backed up yet',
     uploadFailed: 'Couldn’t upload',
     unknown: 'Couldn’t back up',

@@ -6,12 +6,13 @@ import {useToast} from '../../components/ToastProvider';
 import {useAccount, useSessionManager} from '../../context';
 import {strings} from '../../strings';
 import {useTheme} from '../../theme';
+import {syncAccount} from '../syncAccount';
 
 const signOutStrings = strings.settings.signOut;
 
 export function SignOutRow() {
   const {colors} = useTheme();
-  const {store, syncEngine} = useAccount();
+  const account = useAccount();
   const sessionManager = useSessionManager();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
@@ -30,10 +31,10 @@ export function SignOutRow() {
 
   async function signOut() {
     setIsSyncing(true);
-    await syncEngine.requestSync();
+    await syncAccount(account);
     setIsSyncing(false);
 
-    const unsyncedCount = store.getUnsyncedCount();
+    const unsyncedCount = account.store.getUnsyncedCount() + (account.store.getDraft() ? 1 : 0);
     if (unsyncedCount === 0 || (await confirmDataLoss(unsyncedCount))) {
       await sessionManager.signOut().catch(() => showToast(signOutStrings.failed));
     }
