@@ -1,0 +1,103 @@
+import {readFile} from 'node:fs/promises';
+import {applyPreset} from '../js/lashMap/presets';
+import {DEVICES, emulateDevice} from './support/devices';
+import {expect, getButton, test, waitUntilSynced} from './support/fixtures';
+import {drawStroke, getRadio, openLastMap, openLastSet, openNewMap, tapZone} from './support/lashMap';
+
+const NEW_CLIENT = {name: 'Mara Vint'};
+const CLIENT_WITH_MAP = {name: 'Mara Vint', lashSets: [{map: applyPreset(null, 'cat', 'classic')}]};
+
+function getEditorStrokes(page) {
+  return page.getByRole('group', {name: 'Lash map'}).locator('path[stroke="#C2338A"]');
+}
+
+async function readLengths(page, eyeName) {
+  const zones = await page.getByRole('radiogroup', {name: eyeName}).getByRole('radio').all();
+  const labels = await Promise.all(zones.map(zone => zone.getAttribute('aria-label')));
+  return labels.map(label => parseFloat(label.split(', ')[2]));
+}
+
+test('a preset, a changed zone and a stroke persist through Done, Save and a reload', async ({page, signIn}) => {
+  const expectedZone = getRadio(page, 'Right eye, zone 8, 13 mm, C curl, 0.15 mm thick');
+  await signIn({clients: [NEW_CLIENT]});
+  await openNewMap(page, 'Mara Vint');
+  await getRadio(page, 'Cat').click();
+  await tapZone(page, 'Right eye, zone 8');
+  await getButton(page, 'Increase length').click();
+  await getButton(page, 'Increase length').click();
+  await getRadio(page, 'Freehand').click();
+  await drawStroke(page, 'Left eye', [
+    [0.5, 0.6],
+    [0.55, 0.45],
+    [0.57, 0.3],
+  ]);
+  const expectedPath = await getEditorStrokes(page).getAttribute('d');
+  await getButton(page, 'Done').click();
+
+  await getButton(page, 'Edit map').click();
+  await expect(expectedZone).toBeVisible();
+  await expect(getEditorStrokes(page)).toHaveAttribute('d', expectedPath);
+
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Save set').click();
+  await expect(getButton(page, 'Repeat last set')).toBeVisible();
+  await page.reload();
+  await openLastMap(page, 'Mara Vint');
+  await expect(getRadio(page, 'Cat')).toBeChecked();
+  await expect(expectedZone).toBeVisible();
+  await expect(getEditorStrokes(page)).toHaveAttribute('d', expectedPath);
+});
+
+test('making every zone 1 mm longer takes 3 taps', async ({page, signIn}) => {
+  await signIn({clients: [CLIENT_WITH_MAP]});
+  await openLastMap(page, 'Mara Vint');
+
+  await getRadio(page, 'All zones').click();
+  await getButton(page, 'Increase length').click();
+  await getButton(page, 'Increase length').click();
+
+  expect(await readLengths(page, 'Right eye')).toEqual([13, 15, 14, 13, 12, 11, 10, 9]);
+  expect(await readLengths(page, 'Left eye')).toEqual([9, 10, 11, 12, 13, 14, 15, 13]);
+});
+
+test('at 320 × 568 a zone of the second eye is edited without scrolling', async ({page, signIn}) => {
+  await signIn({clients: [CLIENT_WITH_MAP]});
+  await emulateDevice(page, DEVICES.small);
+  await openLastMap(page, 'Mara Vint');
+  await expect(getButton(page, 'Undo')).toBeInViewport({ratio: 1});
+
+  await getRadio(page, 'Left eye').click();
+  await tapZone(page, 'Left eye, zone 3');
+  await getButton(page, 'Next curl').click();
+
+  await expect(getRadio(page, 'Left eye, zone 3, 10 mm, D curl, 0.15 mm thick')).toBeChecked();
+});
+
+test('a saved map is available on another device', async ({page, signIn, openSecondDevice}) => {
+  await signIn({clients: [CLIENT_WITH_MAP]});
+  await openLastMap(page, 'Mara Vint');
+  await getButton(page, 'Save map').click();
+  await page.getByRole('textbox', {name: 'Map name'}).fill('House cat');
+  await getButton(page, 'Save').click();
+  await expect(getRadio(page, 'House cat')).toBeVisible();
+  await page.reload();
+  await waitUntilSynced(page);
+
+  const secondPage = await openSecondDevice();
+  await openNewMap(secondPage, 'Mara Vint');
+  await getRadio(secondPage, 'House cat').click();
+
+  expect(await readLengths(secondPage, 'Left eye')).toEqual([8, 9, 10, 11, 12, 13, 14, 12]);
+});
+
+test('Set detail shares the map as a PNG image', async ({page, signIn}) => {
+  await signIn({clients: [CLIENT_WITH_MAP]});
+  await openLastSet(page, 'Mara Vint');
+  await getButton(page, 'More').click();
+  await getButton(page, 'Share map').click();
+
+  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Share image').click()]);
+
+  expect(download.suggestedFilename()).toBe('Lash map.png');
+  expect((await readFile(await download.path())).toString('ascii', 1, 4)).toBe('PNG');
+});

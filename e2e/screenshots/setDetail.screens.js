@@ -1,0 +1,79 @@
+import {getDateDaysAgo} from '../../dev/seed/getDateDaysAgo';
+import {applyPreset} from '../../js/lashMap/presets';
+import {captureScreen} from '../support/captureScreen';
+import {expect, getButton, test} from '../support/fixtures';
+import {getRadio, openLastSet} from '../support/lashMap';
+
+const CLIENT = {name: 'Mara Vint', hasAllergy: true, allergyDetails: 'Latex. Gel pads sting.'};
+
+const LASH_SET = {
+  date: getDateDaysAgo(14),
+  styleName: 'Wispy cat',
+  type: 'hybrid',
+  visitType: 'infill',
+  map: applyPreset(null, 'cat', 'hybrid'),
+  glue: 'Clear sensitive glue',
+  glueBatch: 'B-2611',
+  durationMin: 75,
+  retentionPercent: 60,
+  humidityPercent: 52,
+  products: 'Matte black lashes, foam tape, alcohol-free primer',
+  notes: 'Left outer corner sheds first. Keep it a little shorter next time.',
+};
+
+function repeatText(text, length) {
+  return ''.padEnd(length, `${text} `).trim();
+}
+
+async function scrollToHeading(page, name) {
+  await page.getByRole('heading', {name}).evaluate(heading => heading.scrollIntoView({block: 'center'}));
+}
+
+test('set detail', async ({page, signIn}) => {
+  await signIn({clients: [{...CLIENT, lashSets: [{...LASH_SET, photoIndexes: [0, 1, 2]}]}]});
+  await openLastSet(page, 'Mara Vint');
+  await captureScreen(page, 'set-detail');
+
+  await getRadio(page, 'From behind').click();
+  await captureScreen(page, 'set-detail-rotated');
+
+  await scrollToHeading(page, 'Details');
+  await captureScreen(page, 'set-detail-fields');
+
+  await getButton(page, 'More').click();
+  await captureScreen(page, 'set-detail-menu');
+
+  await getButton(page, 'Share map').click();
+  await captureScreen(page, 'set-detail-share');
+});
+
+test('set detail without a map and with the longest text', async ({page, signIn}) => {
+  const lashSet = {
+    type: 'lift',
+    styleName: repeatText('Keratin lift with a blue-black tint', 80),
+    glue: repeatText(LASH_SET.glue, 120),
+    glueBatch: '8'.repeat(40),
+    products: repeatText(LASH_SET.products, 500),
+    notes: repeatText(LASH_SET.notes, 2000),
+  };
+  await signIn({clients: [{name: repeatText('Alexandria Featherstonehaugh', 80), lashSets: [lashSet]}]});
+  await openLastSet(page, 'Alexandria');
+  await captureScreen(page, 'set-detail-no-map');
+
+  await page.getByText('Glue batch').evaluate(label => label.scrollIntoView({block: 'center'}));
+  await captureScreen(page, 'set-detail-longest');
+});
+
+test('set detail after a deletion on another device', async ({page, signIn, openSecondDevice}) => {
+  await signIn({clients: [{...CLIENT, lashSets: [LASH_SET]}]});
+  await openLastSet(page, 'Mara Vint');
+
+  const secondPage = await openSecondDevice();
+  await openLastSet(secondPage, 'Mara Vint');
+  await getButton(secondPage, 'More').click();
+  await getButton(secondPage, 'Delete set').click();
+  await getButton(secondPage.getByRole('dialog', {name: 'Delete this set?'}), 'Delete set').click();
+
+  await expect(page.getByText('This set was deleted')).toBeVisible();
+  await captureScreen(page, 'set-detail-deleted');
+});
