@@ -4,6 +4,8 @@ import (
 	"maps"
 
 	"github.com/google/uuid"
+
+	"lashfolio/server/internal/openapi"
 )
 
 // createdAt is three hours before the start of the Clock.
@@ -70,4 +72,16 @@ func (c Change) With(properties Object) Change {
 	maps.Copy(payload, properties)
 	c.Payload = payload
 	return c
+}
+
+// ListOutcomes returns "applied" or the error code for each result.
+func ListOutcomes(results []openapi.ChangeResult) []string {
+	outcomes := make([]string, len(results))
+	for index, result := range results {
+		outcomes[index] = string(result.Status)
+		if result.Status == openapi.ChangeResultStatusRejected {
+			outcomes[index] = string(result.Error.Code)
+		}
+	}
+	return outcomes
 }

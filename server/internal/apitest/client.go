@@ -6,6 +6,7 @@ import (
 	"errors"
 	"io"
 	"net/http"
+	"sync"
 	"testing"
 	"time"
 
@@ -78,6 +79,20 @@ func (c *Client) TryRequest(request *http.Request) (Response, error) {
 	body, err := io.ReadAll(response.Body)
 	err = errors.Join(err, response.Body.Close())
 	return Response{StatusCode: response.StatusCode, Header: response.Header, Body: body, tb: c.tb}, err
+}
+
+// StartRequest sends request in the background. The returned function waits for the result of TryRequest.
+func (c *Client) StartRequest(request *http.Request) (waitForResponse func() (Response, error)) {
+	var (
+		group    sync.WaitGroup
+		response Response
+		err      error
+	)
+	group.Go(func() { response, err = c.TryRequest(request) })
+	return func() (Response, error) {
+		group.Wait()
+		return response, err
+	}
 }
 
 // Response is a response whose body has been read.

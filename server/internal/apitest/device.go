@@ -65,13 +65,25 @@ func (d *Device) NewPushRequest(changes ...Change) *http.Request {
 	return d.NewRequest(http.MethodPost, "/sync", Object{"changes": changes})
 }
 
+// StartPush pushes changes in the background. The returned function waits for their results.
+func (d *Device) StartPush(changes ...Change) (waitForResults func() []openapi.ChangeResult) {
+	d.tb.Helper()
+	waitForResponse := d.StartRequest(d.NewPushRequest(changes...))
+	return func() []openapi.ChangeResult {
+		d.tb.Helper()
+		response, err := waitForResponse()
+		require.NoError(d.tb, err)
+		var body openapi.PushResponse
+		response.Decode(&body)
+		require.Len(d.tb, body.Results, len(changes))
+		return body.Results
+	}
+}
+
 // PushChanges pushes changes in one request, and returns their results.
 func (d *Device) PushChanges(changes ...Change) []openapi.ChangeResult {
 	d.tb.Helper()
-	var response openapi.PushResponse
-	d.Do(d.NewPushRequest(changes...)).Decode(&response)
-	require.Len(d.tb, response.Results, len(changes))
-	return response.Results
+	return d.StartPush(changes...)()
 }
 
 // ApplyChanges pushes changes, and fails the test if one is rejected.

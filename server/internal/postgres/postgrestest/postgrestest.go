@@ -29,3 +29,12 @@ func CreateEmptyDatabase(tb testing.TB) string {
 	tb.Cleanup(func() { require.NoError(tb, database.Drop(context.WithoutCancel(tb.Context()), databaseURL)) })
 	return databaseURL
 }
+
+// OpenDB returns a pool that is closed when the test ends.
+func OpenDB(tb testing.TB, databaseURL string) *postgres.DB {
+	tb.Helper()
+	db, err := postgres.Open(tb.Context(), postgres.Config{URL: databaseURL, MaxConnections: 4})
+	require.NoError(tb, err)
+	tb.Cleanup(db.Close)
+	return db
+}

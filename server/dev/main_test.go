@@ -1,0 +1,112 @@
+package main
+
+import (
+	"bufio"
+	"os"
+	"os/exec"
+	"strings"
+	"syscall"
+	"testing"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"lashfolio/server/internal/apitest"
+	"lashfolio/server/internal/postgres/postgrestest"
+)
+
+// runMainVariable makes the test binary run main, so that a test has a server process to signal.
+const runMainVariable = "LASHFOLIO_TEST_RUN_MAIN"
+
+func TestMain(m *testing.M) {
+	if os.Getenv(runMainVariable) != "" {
+		main()
+		return
+	}
+	m.Run()
+}
+
+func newServerCommand(t *testing.T, databaseURL string, args ...string) *exec.Cmd {
+	t.Helper()
+	command := exec.CommandContext(t.Context(), os.Args[0], args...)
+	command.Env = append(os.Environ(),
+		runMainVariable+"=1", "DATABASE_URL="+databaseURL, "HOST=127.0.0.1", "PORT=0", "DEV_DATA_DIRECTORY="+t.TempDir())
+	return command
+}
+
+// startServerProcess returns a client for the URL that the server prints.
+func startServerProcess(t *testing.T, command *exec.Cmd) *apitest.Client {
+	t.Helper()
+	stdout, err := command.StdoutPipe()
+	require.NoError(t, err)
+	command.Stderr = t.Output()
+	require.NoError(t, command.Start())
+	t.Cleanup(func() {
+		if command.ProcessState == nil {
+			assert.ErrorContains(t, command.Wait(), "killed")
+		}
+	})
+
+	line, err := bufio.NewReader(stdout).ReadString('\n')
+	require.NoError(t, err)
+	return apitest.NewClient(t, strings.TrimSpace(strings.TrimPrefix(line, "Lashfolio dev server:")))
+}
+
+func TestServerKilledDuringAPushLosesNoAcknowledgedChange(t *testing.T) {
+	t.Parallel()
+	databaseURL := postgrestest.CreateEmptyDatabase(t)
+	command := newServerCommand(t, databaseURL)
+	device := startServerProcess(t, command).SignIn("anna")
+	acknowledgedClientID := device.CreateRecord(apitest.NewClientCreate())
+	interruptedChange := apitest.NewLashSetCreate(acknowledgedClientID)
+	lock := postgrestest.LockTable(t, databaseURL, "applied_changes")
+	waitForResponse := device.StartRequest(device.NewPushRequest(interruptedChange))
+	lock.WaitForBlockedWrite()
+
+	require.NoError(t, command.Process.Kill())
+	_, err := waitForResponse()
+	require.Error(t, err)
+	lock.Release()
+	device.URL = startServerProcess(t, newServerCommand(t, databaseURL)).URL
+	device.ApplyChanges(interruptedChange)
+
+	recordsByID := device.PullRecords()
+	assert.Equal(t, "Mara Vint", recordsByID[acknowledgedClientID]["name"])
+	assert.Equal(t, "classic", recordsByID[interruptedChange.EntityID]["type"])
+}
+
+func TestTemporaryServerRemovesItsDatabaseAndFilesOnSIGTERM(t *testing.T) {
+	t.Parallel()
+	databaseURL := postgrestest.CreateEmptyDatabase(t)
+	pool, err := pgxpool.New(t.Context(), databaseURL)
+	require.NoError(t, err)
+	t.Cleanup(pool.Close)
+	temporaryDirectory, applicationName := t.TempDir(), pool.Config().ConnConfig.Database
+	command := newServerCommand(t, databaseURL, "-temporary")
+	command.Env = append(command.Env, "TMPDIR="+temporaryDirectory, "PGAPPNAME="+applicationName)
+	startServerProcess(t, command).SignIn("anna")
+	var databaseName string
+	row := pool.QueryRow(t.Context(),
+		"SELECT datname FROM pg_stat_activity WHERE application_name = $1 ORDER BY backend_start DESC", applicationName)
+	require.NoError(t, row.Scan(&databaseName))
+
+	require.NoError(t, command.Process.Signal(syscall.SIGTERM))
+	require.NoError(t, command.Wait())
+
+	var databaseNames []string
+	require.NoError(t, pool.QueryRow(t.Context(), "SELECT array_agg(datname) FROM pg_database").Scan(&databaseNames))
+	assert.NotContains(t, databaseNames, databaseName)
+	entries, err := os.ReadDir(temporaryDirectory)
+	require.NoError(t, err)
+	assert.Empty(t, entries)
+}
+
+func TestUnreachableDatabaseIsReportedInOneLine(t *testing.T) {
+	t.Parallel()
+
+	output, err := newServerCommand(t, "postgres:///lashfolio_dev?host="+t.TempDir()).CombinedOutput()
+
+	require.EqualError(t, err, "exit status 1")
+	assert.Regexp(t, `^set DATABASE_URL in \.env .*\n$`, string(output))
+}

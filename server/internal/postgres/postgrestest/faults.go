@@ -1,0 +1,75 @@
+package postgrestest
+
+import (
+	"context"
+	"sync"
+	"testing"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"lashfolio/server/dev/database"
+)
+
+const (
+	waitTimeout  = 30 * time.Second
+	pollInterval = 5 * time.Millisecond
+)
+
+// TableLock stops every transaction at its first write to one table.
+type TableLock struct {
+	// Release lets the transactions continue. It also runs when the test ends.
+	Release func()
+
+	tb   testing.TB
+	conn *pgx.Conn
+}
+
+// LockTable takes a TableLock on a connection of its own.
+func LockTable(tb testing.TB, databaseURL, table string) *TableLock {
+	tb.Helper()
+	conn, err := pgx.Connect(tb.Context(), databaseURL)
+	require.NoError(tb, err)
+	release := sync.OnceFunc(func() { assert.NoError(tb, conn.Close(context.WithoutCancel(tb.Context()))) })
+	tb.Cleanup(release)
+
+	_, err = conn.Exec(tb.Context(), "BEGIN; LOCK "+pgx.Identifier{table}.Sanitize()+" IN SHARE MODE")
+	require.NoError(tb, err)
+	return &TableLock{Release: release, tb: tb, conn: conn}
+}
+
+// WaitForBlockedWrite returns once a transaction is waiting for the lock.
+func (l *TableLock) WaitForBlockedWrite() {
+	l.tb.Helper()
+	require.EventuallyWithT(l.tb, func(collector *assert.CollectT) {
+		var isBlocking bool
+		err := l.conn.QueryRow(l.tb.Context(), `
+			SELECT EXISTS (SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid)))`,
+		).Scan(&isBlocking)
+		require.NoError(collector, err)
+		require.True(collector, isBlocking)
+	}, waitTimeout, pollInterval)
+}
+
+// StartOutage ends every connection to the database, and refuses new ones until endOutage is called.
+func StartOutage(tb testing.TB, databaseURL string) (endOutage func()) {
+	tb.Helper()
+	conn, err := pgx.Connect(tb.Context(), databaseURL)
+	require.NoError(tb, err)
+	require.NoError(tb, database.RunMaintenanceStatement(tb.Context(), databaseURL, "ALTER DATABASE %s ALLOW_CONNECTIONS false"))
+
+	// A transaction that waits for a TableLock ends first, or it could commit when the lock's connection ends.
+	_, err = conn.Exec(tb.Context(), `
+		SELECT pg_terminate_backend(pid, $1) FROM pg_stat_activity
+		WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()
+		ORDER BY cardinality(pg_blocking_pids(pid)) DESC`,
+		waitTimeout.Milliseconds())
+	require.NoError(tb, err)
+	require.NoError(tb, conn.Close(tb.Context()))
+
+	return func() {
+		require.NoError(tb, database.RunMaintenanceStatement(tb.Context(), databaseURL, "ALTER DATABASE %s ALLOW_CONNECTIONS true"))
+	}
+}
