@@ -39,9 +39,12 @@ export async function seedAccount({apiUrl, email, seedData, loadSamplePhoto}) {
   }
   const {records, photos} = flattenSeedData(seedData);
   await pushRecords(httpClient, records);
-  await Promise.all(
-    photos.map(async ({photoIndex, ...fields}) =>
-      httpClient.postForm('/photos', {...fields, file: await loadSamplePhoto(photoIndex)}),
-    ),
-  );
+  for (const {id, setId, position, photoIndex} of photos) {
+    const formData = new FormData();
+    formData.append('id', id);
+    formData.append('setId', setId);
+    formData.append('position', String(position));
+    formData.append('file', await loadSamplePhoto(photoIndex));
+    await httpClient.postForm('/photos', formData);
+  }
 }
