@@ -6,12 +6,18 @@ import (
 	"log/slog"
 	"net"
 	"os"
+	"path/filepath"
 	"time"
+
+	"github.com/alicebob/miniredis/v2"
 
 	"lashfolio/server/dev/fake"
 	"lashfolio/server/internal/api"
 	"lashfolio/server/internal/app"
 	"lashfolio/server/internal/auth"
+	"lashfolio/server/internal/jobs"
+	"lashfolio/server/internal/media"
+	"lashfolio/server/internal/pages"
 	"lashfolio/server/internal/postgres"
 )
 
@@ -27,14 +33,36 @@ func runServer(ctx context.Context, config devConfig) error {
 	if err := postgres.Migrate(config.DatabaseURL); err != nil {
 		return err
 	}
+	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
+
+	s3Config, stopS3Server, err := fake.StartS3Server(filepath.Join(config.DataDirectory, "s3"))
+	if err != nil {
+		return err
+	}
+	defer stopS3Server()
+	redisServer, err := miniredis.Run()
+	if err != nil {
+		return fmt.Errorf("start miniredis: %w", err)
+	}
+	defer redisServer.Close()
+	jobQueue, err := jobs.NewRedisQueue(jobs.RedisConfig{URL: "redis://" + redisServer.Addr(), QueueName: "dev"}, logger)
+	if err != nil {
+		return err
+	}
+
 	appConfig := app.Config{
 		Database: postgres.Config{URL: config.DatabaseURL, MaxConnections: maxDatabaseConnections},
 		Auth:     auth.Config{SessionSecret: sessionSecret},
 		API:      api.Config{AddressRequestsPerMinute: requestsPerMinute, AccountRequestsPerMinute: requestsPerMinute},
+		Pages:    pages.Config{SupportEmail: "support@example.com"},
 	}
 	dependencies := app.Dependencies{
 		IdentityVerifier: fake.IdentityVerifier{},
-		Logger:           slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		ReceiptVerifiers: fake.NewReceiptVerifiers(time.Now),
+		ObjectStorage:    media.NewS3Storage(s3Config),
+		Mailer:           fake.Mailer{Output: os.Stdout},
+		JobQueue:         jobQueue,
+		Logger:           logger,
 		Now:              time.Now,
 	}
 

@@ -8,7 +8,11 @@ import (
 
 	"github.com/go-chi/chi/v5"
 
+	"lashfolio/server/internal/accounts"
 	"lashfolio/server/internal/auth"
+	"lashfolio/server/internal/billing"
+	"lashfolio/server/internal/export"
+	"lashfolio/server/internal/media"
 	"lashfolio/server/internal/openapi"
 	"lashfolio/server/internal/postgres"
 	"lashfolio/server/internal/records"
@@ -33,11 +37,16 @@ type Services struct {
 	Auth          *auth.Service
 	Syncer        *syncer.Service
 	Notifier      *syncer.Notifier
+	Accounts      *accounts.Service
+	Billing       *billing.Service
+	Export        *export.Service
+	Media         *media.Service
+	// PagesByPath holds the public web pages, which are not part of the API.
+	PagesByPath map[string]http.Handler
 }
 
 // handler implements openapi.ServerInterface.
 type handler struct {
-	openapi.Unimplemented
 	Services
 }
 
@@ -53,6 +62,10 @@ func NewRouter(config Config, services Services) (http.Handler, error) {
 	router.Use(resolveClientAddress(config.TrustedProxyCount), h.logRequests, h.recoverPanics, setDefaultHeaders)
 	router.NotFound(h.rejectUnknownRoute)
 	router.MethodNotAllowed(h.rejectUnknownRoute)
+	for path, page := range services.PagesByPath {
+		router.Method(http.MethodGet, path, page)
+		router.Method(http.MethodHead, path, page)
+	}
 
 	openapi.HandlerWithOptions(h, openapi.ChiServerOptions{
 		BaseRouter: router.With(

@@ -16,8 +16,12 @@ import (
 	"lashfolio/server/internal/api"
 	"lashfolio/server/internal/app"
 	"lashfolio/server/internal/auth"
+	"lashfolio/server/internal/mail"
+	"lashfolio/server/internal/media"
+	"lashfolio/server/internal/pages"
 	"lashfolio/server/internal/postgres"
 	"lashfolio/server/internal/postgres/postgrestest"
+	"lashfolio/server/internal/testservices"
 )
 
 // Option changes a server's settings or fakes before it starts.
@@ -28,12 +32,15 @@ type Server struct {
 	*Client
 	Config app.Config
 	Clock  *Clock
+	Bucket *testservices.Bucket
+	SMTP   *testservices.SMTPServer
 	// Pool reaches the server's database directly, for setup and assertions that the API does not offer.
 	Pool *pgxpool.Pool
 	// Stop shuts the replica down and waits for it. It also runs when the test ends.
 	Stop func()
 
 	dependencies app.Dependencies
+	jobQueue     *manualJobQueue
 }
 
 // StartServer starts a server on a new database.
@@ -44,17 +51,31 @@ func StartServer(tb testing.TB, options ...Option) *Server {
 	require.NoError(tb, err)
 	tb.Cleanup(pool.Close)
 
+	bucket := testservices.CreateBucket(tb)
+	smtpServer := testservices.StartSMTPServer(tb)
+	mailer, err := mail.NewSMTPMailer(smtpServer.Config)
+	require.NoError(tb, err)
+	jobQueue := newManualJobQueue()
+
 	clock := &Clock{}
 	server := &Server{
-		Clock: clock,
-		Pool:  pool,
+		Clock:    clock,
+		Pool:     pool,
+		Bucket:   bucket,
+		SMTP:     smtpServer,
+		jobQueue: jobQueue,
 		Config: app.Config{
 			Database: postgres.Config{URL: databaseURL, MaxConnections: 4},
 			Auth:     auth.Config{SessionSecret: "a session secret of at least 32 bytes"},
 			API:      api.Config{AddressRequestsPerMinute: 1_000_000, AccountRequestsPerMinute: 1_000_000},
+			Pages:    pages.Config{SupportEmail: "support@example.com"},
 		},
 		dependencies: app.Dependencies{
 			IdentityVerifier: fake.IdentityVerifier{},
+			ReceiptVerifiers: fake.NewReceiptVerifiers(clock.Now),
+			ObjectStorage:    media.NewS3Storage(bucket.Config),
+			Mailer:           mailer,
+			JobQueue:         jobQueue,
 			Logger:           slog.New(slog.NewTextHandler(tb.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 			Now:              clock.Now,
 		},

@@ -9,9 +9,16 @@ import (
 	"sync"
 	"time"
 
+	"lashfolio/server/internal/accounts"
 	"lashfolio/server/internal/api"
 	"lashfolio/server/internal/auth"
+	"lashfolio/server/internal/billing"
+	"lashfolio/server/internal/export"
+	"lashfolio/server/internal/jobs"
+	"lashfolio/server/internal/mail"
+	"lashfolio/server/internal/media"
 	"lashfolio/server/internal/openapi"
+	"lashfolio/server/internal/pages"
 	"lashfolio/server/internal/postgres"
 	"lashfolio/server/internal/syncer"
 )
@@ -21,11 +28,16 @@ type Config struct {
 	Database postgres.Config
 	Auth     auth.Config
 	API      api.Config
+	Pages    pages.Config
 }
 
 // Dependencies are the server's external boundaries.
 type Dependencies struct {
 	IdentityVerifier auth.IdentityVerifier
+	ReceiptVerifiers map[string]billing.Verifier
+	ObjectStorage    media.ObjectStorage
+	Mailer           mail.Mailer
+	JobQueue         jobs.Queue
 	Logger           *slog.Logger
 	Now              func() time.Time
 }
@@ -47,6 +59,19 @@ func Run(ctx context.Context, listener net.Listener, config Config, dependencies
 		return err
 	}
 
+	stopJobs, err := dependencies.JobQueue.StartJobs(jobs.ListJobs(jobs.Services{
+		Auth:    services.Auth,
+		Billing: services.Billing,
+		Export:  services.Export,
+		Media:   services.Media,
+		Outbox:  mail.NewOutbox(db, dependencies.Mailer, dependencies.Now),
+		Syncer:  services.Syncer,
+	}))
+	if err != nil {
+		return err
+	}
+	defer stopJobs()
+
 	var background sync.WaitGroup
 	defer background.Wait()
 	ctx, cancel := context.WithCancel(ctx)
@@ -65,6 +90,10 @@ func newServices(config Config, dependencies Dependencies, db *postgres.DB) (api
 	if err != nil {
 		return api.Services{}, err
 	}
+	pagesByPath, err := pages.BuildHandlers(config.Pages)
+	if err != nil {
+		return api.Services{}, err
+	}
 	return api.Services{
 		Specification: specification,
 		Logger:        dependencies.Logger,
@@ -72,5 +101,10 @@ func newServices(config Config, dependencies Dependencies, db *postgres.DB) (api
 		Auth:          authService,
 		Syncer:        syncer.NewService(db, specification, dependencies.Now),
 		Notifier:      syncer.NewNotifier(db, dependencies.Logger),
+		Accounts:      accounts.NewService(db, dependencies.Now),
+		Billing:       billing.NewService(db, dependencies.ReceiptVerifiers, dependencies.Logger, dependencies.Now),
+		Export:        export.NewService(db, dependencies.ObjectStorage, dependencies.Now),
+		Media:         media.NewService(db, dependencies.ObjectStorage, dependencies.Now),
+		PagesByPath:   pagesByPath,
 	}, nil
 }

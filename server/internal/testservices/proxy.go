@@ -23,18 +23,18 @@ type Proxy struct {
 }
 
 // startProxy returns the proxy, and serviceURL with the proxy's address as its host.
-func startProxy(t *testing.T, serviceURL string) (*Proxy, string) {
-	t.Helper()
+func startProxy(tb testing.TB, serviceURL string) (*Proxy, string) {
+	tb.Helper()
 	parsedURL, err := url.Parse(serviceURL)
-	require.NoError(t, err)
+	require.NoError(tb, err)
 	serviceAddress := parsedURL.Host
-	listener := listenOnLoopback(t)
+	listener := listenOnLoopback(tb)
 
 	proxy := &Proxy{}
 	proxy.EndOutage()
-	t.Cleanup(func() {
+	tb.Cleanup(func() {
 		proxy.StartOutage()
-		require.NoError(t, listener.Close())
+		require.NoError(tb, listener.Close())
 	})
 	go func() {
 		for {
@@ -90,9 +90,9 @@ func forwardConnection(uptime context.Context, client net.Conn, serviceAddress s
 	<-forwarding.Done()
 }
 
-func listenOnLoopback(t *testing.T) net.Listener {
-	t.Helper()
-	listener, err := (&net.ListenConfig{}).Listen(t.Context(), "tcp", "127.0.0.1:0")
-	require.NoError(t, err)
+func listenOnLoopback(tb testing.TB) net.Listener {
+	tb.Helper()
+	listener, err := (&net.ListenConfig{}).Listen(tb.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(tb, err)
 	return listener
 }

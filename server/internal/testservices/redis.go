@@ -14,16 +14,16 @@ import (
 type JobQueue struct {
 	*Proxy
 
-	Config jobs.Config
+	Config jobs.RedisConfig
 }
 
 // CreateJobQueue uses the disposable Redis server at TEST_REDIS_URL, or else miniredis.
-func CreateJobQueue(t *testing.T) *JobQueue {
-	t.Helper()
+func CreateJobQueue(tb testing.TB) *JobQueue {
+	tb.Helper()
 	redisURL := os.Getenv("TEST_REDIS_URL")
 	if redisURL == "" {
-		redisURL = "redis://" + miniredis.RunT(t).Addr()
+		redisURL = "redis://" + miniredis.RunT(tb).Addr()
 	}
-	proxy, proxyURL := startProxy(t, redisURL)
-	return &JobQueue{Proxy: proxy, Config: jobs.Config{RedisURL: proxyURL, QueueName: "test-" + uuid.NewString()}}
+	proxy, proxyURL := startProxy(tb, redisURL)
+	return &JobQueue{Proxy: proxy, Config: jobs.RedisConfig{URL: proxyURL, QueueName: "test-" + uuid.NewString()}}
 }

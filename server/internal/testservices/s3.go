@@ -24,8 +24,8 @@ type Bucket struct {
 }
 
 // CreateBucket uses TEST_S3_ENDPOINT with TEST_S3_ACCESS_KEY_ID and TEST_S3_SECRET_ACCESS_KEY, or else gofakes3.
-func CreateBucket(t *testing.T) *Bucket {
-	t.Helper()
+func CreateBucket(tb testing.TB) *Bucket {
+	tb.Helper()
 	config := media.S3Config{
 		Endpoint:        os.Getenv("TEST_S3_ENDPOINT"),
 		Region:          "us-east-1",
@@ -35,26 +35,26 @@ func CreateBucket(t *testing.T) *Bucket {
 	}
 	if config.Endpoint == "" {
 		server := httptest.NewServer(gofakes3.New(s3mem.New()).Server())
-		t.Cleanup(server.Close)
+		tb.Cleanup(server.Close)
 		config.Endpoint, config.AccessKeyID, config.SecretAccessKey = server.URL, "test", "test"
 	}
 
 	bucket := &Bucket{Config: config, client: media.NewS3Client(config)}
-	_, err := bucket.client.CreateBucket(t.Context(), &s3.CreateBucketInput{Bucket: &config.Bucket})
-	require.NoError(t, err)
-	t.Cleanup(func() { bucket.deleteBucket(t) })
-	bucket.Proxy, bucket.Config.Endpoint = startProxy(t, config.Endpoint)
+	_, err := bucket.client.CreateBucket(tb.Context(), &s3.CreateBucketInput{Bucket: &config.Bucket})
+	require.NoError(tb, err)
+	tb.Cleanup(func() { bucket.deleteBucket(tb) })
+	bucket.Proxy, bucket.Config.Endpoint = startProxy(tb, config.Endpoint)
 	return bucket
 }
 
 // ListKeys returns the key of every object, also during an outage.
-func (b *Bucket) ListKeys(t *testing.T) []string {
-	t.Helper()
+func (b *Bucket) ListKeys(tb testing.TB) []string {
+	tb.Helper()
 	var keys []string
 	paginator := s3.NewListObjectsV2Paginator(b.client, &s3.ListObjectsV2Input{Bucket: &b.Config.Bucket})
 	for paginator.HasMorePages() {
-		page, err := paginator.NextPage(context.WithoutCancel(t.Context()))
-		require.NoError(t, err)
+		page, err := paginator.NextPage(context.WithoutCancel(tb.Context()))
+		require.NoError(tb, err)
 		for _, object := range page.Contents {
 			keys = append(keys, *object.Key)
 		}
@@ -62,13 +62,13 @@ func (b *Bucket) ListKeys(t *testing.T) []string {
 	return keys
 }
 
-func (b *Bucket) deleteBucket(t *testing.T) {
-	t.Helper()
-	ctx := context.WithoutCancel(t.Context())
-	for _, key := range b.ListKeys(t) {
+func (b *Bucket) deleteBucket(tb testing.TB) {
+	tb.Helper()
+	ctx := context.WithoutCancel(tb.Context())
+	for _, key := range b.ListKeys(tb) {
 		_, err := b.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: &b.Config.Bucket, Key: &key})
-		require.NoError(t, err)
+		require.NoError(tb, err)
 	}
 	_, err := b.client.DeleteBucket(ctx, &s3.DeleteBucketInput{Bucket: &b.Config.Bucket})
-	require.NoError(t, err)
+	require.NoError(tb, err)
 }

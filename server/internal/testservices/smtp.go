@@ -35,10 +35,10 @@ type SMTPServer struct {
 }
 
 // StartSMTPServer listens on loopback until the test ends.
-func StartSMTPServer(t *testing.T) *SMTPServer {
-	t.Helper()
-	listener := listenOnLoopback(t)
-	t.Cleanup(func() { require.NoError(t, listener.Close()) })
+func StartSMTPServer(tb testing.TB) *SMTPServer {
+	tb.Helper()
+	listener := listenOnLoopback(tb)
+	tb.Cleanup(func() { require.NoError(tb, listener.Close()) })
 	address := netip.MustParseAddrPort(listener.Addr().String())
 	server := &SMTPServer{Config: mail.SMTPConfig{
 		Host:     address.Addr().String(),

@@ -26,7 +26,7 @@ func (w *countingWriter) Write(line []byte) (int, error) {
 }
 
 // startCountingJob runs a job that returns result once a second.
-func startCountingJob(t *testing.T, config jobs.Config, result error) (runCount, logLineCount *atomic.Int64) {
+func startCountingJob(t *testing.T, config jobs.RedisConfig, result error) (runCount, logLineCount *atomic.Int64) {
 	t.Helper()
 	runCount = &atomic.Int64{}
 	job := jobs.Job{Name: "count_runs", Interval: time.Second, Run: func(context.Context) error {
@@ -34,9 +34,11 @@ func startCountingJob(t *testing.T, config jobs.Config, result error) (runCount,
 		return result
 	}}
 	logOutput := &countingWriter{}
-	worker, err := jobs.StartWorker(config, []jobs.Job{job}, slog.New(slog.NewTextHandler(logOutput, nil)))
+	queue, err := jobs.NewRedisQueue(config, slog.New(slog.NewTextHandler(logOutput, nil)))
 	require.NoError(t, err)
-	t.Cleanup(worker.Stop)
+	stopJobs, err := queue.StartJobs([]jobs.Job{job})
+	require.NoError(t, err)
+	t.Cleanup(stopJobs)
 	return runCount, &logOutput.lineCount
 }
 
@@ -45,7 +47,7 @@ func waitForCount(t *testing.T, counter *atomic.Int64, expectedCount int64) {
 	require.Eventually(t, func() bool { return counter.Load() >= expectedCount }, 30*time.Second, 20*time.Millisecond)
 }
 
-func TestWorkerRunsJobRepeatedly(t *testing.T) {
+func TestRedisQueueRunsJobRepeatedly(t *testing.T) {
 	t.Parallel()
 
 	runCount, _ := startCountingJob(t, testservices.CreateJobQueue(t).Config, nil)
@@ -53,7 +55,7 @@ func TestWorkerRunsJobRepeatedly(t *testing.T) {
 	waitForCount(t, runCount, 2)
 }
 
-func TestWorkerRunsJobAgainAfterFailure(t *testing.T) {
+func TestRedisQueueRunsJobAgainAfterFailure(t *testing.T) {
 	t.Parallel()
 
 	runCount, _ := startCountingJob(t, testservices.CreateJobQueue(t).Config, errors.New("connection refused"))
@@ -61,7 +63,7 @@ func TestWorkerRunsJobAgainAfterFailure(t *testing.T) {
 	waitForCount(t, runCount, 2)
 }
 
-func TestWorkerLogsFailedRun(t *testing.T) {
+func TestRedisQueueLogsFailedRun(t *testing.T) {
 	t.Parallel()
 
 	_, logLineCount := startCountingJob(t, testservices.CreateJobQueue(t).Config, errors.New("connection refused"))
@@ -69,7 +71,7 @@ func TestWorkerLogsFailedRun(t *testing.T) {
 	waitForCount(t, logLineCount, 1)
 }
 
-func TestWorkerStartsDuringRedisOutage(t *testing.T) {
+func TestRedisQueueStartsDuringRedisOutage(t *testing.T) {
 	t.Parallel()
 	queue := testservices.CreateJobQueue(t)
 	queue.StartOutage()
@@ -81,7 +83,7 @@ func TestWorkerStartsDuringRedisOutage(t *testing.T) {
 	waitForCount(t, runCount, 1)
 }
 
-func TestWorkerResumesAfterRedisOutage(t *testing.T) {
+func TestRedisQueueResumesAfterRedisOutage(t *testing.T) {
 	t.Parallel()
 	queue := testservices.CreateJobQueue(t)
 	runCount, logLineCount := startCountingJob(t, queue.Config, nil)
@@ -95,10 +97,10 @@ func TestWorkerResumesAfterRedisOutage(t *testing.T) {
 	waitForCount(t, runCount, runCountDuringOutage+1)
 }
 
-func TestStartWorkerErrorOmitsRedisPassword(t *testing.T) {
+func TestNewRedisQueueErrorOmitsRedisPassword(t *testing.T) {
 	t.Parallel()
 
-	_, err := jobs.StartWorker(jobs.Config{RedisURL: "redis://:hunter2@invalid host"}, nil, slog.New(slog.DiscardHandler))
+	_, err := jobs.NewRedisQueue(jobs.RedisConfig{URL: "redis://:hunter2@invalid host"}, slog.New(slog.DiscardHandler))
 
 	require.ErrorContains(t, err, "REDIS_URL")
 	assert.NotContains(t, err.Error(), "hunter2")

@@ -1,0 +1,43 @@
+package export
+
+import (
+	"context"
+
+	"lashfolio/server/internal/postgres"
+	"lashfolio/server/internal/records"
+)
+
+// document is an exported record, with the property names of the API.
+type document = map[string]any
+
+// visitDocuments calls visit for each live record of entity.
+func visitDocuments(ctx context.Context, snapshot postgres.Snapshot, entity records.Entity, visit func(document) error) error {
+	if entity == records.EntityPhoto {
+		return snapshot.VisitPhotos(ctx, func(photo postgres.SnapshotPhoto) error { return visit(convertPhoto(photo)) })
+	}
+	return snapshot.VisitRecords(ctx, entity, func(record postgres.SnapshotRecord) error { return visit(convertRecord(record)) })
+}
+
+func convertRecord(record postgres.SnapshotRecord) document {
+	converted := record.Fields
+	converted["id"] = record.ID
+	converted["createdAt"] = records.FormatTimestamp(record.CreatedAt)
+	converted["updatedAt"] = records.FormatTimestamp(record.UpdatedAt)
+	if record.ParentID != nil {
+		converted["clientId"] = *record.ParentID
+		converted["clientName"] = record.ClientName
+	}
+	return converted
+}
+
+func convertPhoto(photo postgres.SnapshotPhoto) document {
+	return document{
+		"id":        photo.ID,
+		"setId":     photo.SetID,
+		"position":  photo.Position,
+		"width":     photo.Width,
+		"height":    photo.Height,
+		"file":      buildPhotoPath(photo),
+		"createdAt": records.FormatTimestamp(photo.CreatedAt),
+	}
+}

@@ -1,0 +1,63 @@
+package export
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"io"
+
+	"lashfolio/server/internal/postgres"
+	"lashfolio/server/internal/records"
+)
+
+// formatVersion increases when a reader of records.json must change.
+const formatVersion = 1
+
+var exportedEntities = []records.Entity{
+	records.EntityClient, records.EntityLashSet, records.EntityPatchTest, records.EntitySavedMap, records.EntityPhoto,
+}
+
+// writeRecordsJSON writes one object with an array for each entity, and one record on each line.
+func writeRecordsJSON(ctx context.Context, snapshot postgres.Snapshot, output io.Writer) error {
+	account := document{
+		"accountId": snapshot.Account.ID,
+		"email":     snapshot.Account.Email,
+		"createdAt": records.FormatTimestamp(snapshot.Account.CreatedAt),
+	}
+	if err := writeValue(output, fmt.Sprintf(`{"formatVersion":%d,"account":`, formatVersion), account); err != nil {
+		return err
+	}
+	for _, entity := range exportedEntities {
+		if err := writeArrayMember(ctx, snapshot, entity, output); err != nil {
+			return err
+		}
+	}
+	_, err := io.WriteString(output, "}\n")
+	return err
+}
+
+func writeArrayMember(ctx context.Context, snapshot postgres.Snapshot, entity records.Entity, output io.Writer) error {
+	if _, err := fmt.Fprintf(output, ",\n\"%ss\":[", entity); err != nil {
+		return err
+	}
+	separator := "\n"
+	err := visitDocuments(ctx, snapshot, entity, func(record document) error {
+		err := writeValue(output, separator, record)
+		separator = ",\n"
+		return err
+	})
+	if err != nil {
+		return err
+	}
+	_, err = io.WriteString(output, "]")
+	return err
+}
+
+func writeValue(output io.Writer, prefix string, value document) error {
+	encoded, err := json.Marshal(value)
+	if err != nil {
+		return err
+	}
+	_, err = fmt.Fprintf(output, "%s%s", prefix, encoded)
+	return err
+}

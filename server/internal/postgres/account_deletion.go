@@ -1,0 +1,31 @@
+package postgres
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+)
+
+// HasAccount reports whether accountID was created and has not been deleted.
+func (q *Queries) HasAccount(ctx context.Context, accountID uuid.UUID) (bool, error) {
+	var hasAccount bool
+	err := q.conn.QueryRow(ctx, `SELECT EXISTS (SELECT FROM accounts WHERE id = $1)`, accountID).Scan(&hasAccount)
+	if err != nil {
+		return false, fmt.Errorf("look up account %s: %w", accountID, err)
+	}
+	return hasAccount, nil
+}
+
+// DeleteAccount moves the account's id to deleted_accounts. Foreign keys delete every row that the account owns, and
+// the notification closes its WebSockets.
+func (tx *AccountTransaction) DeleteAccount(ctx context.Context) error {
+	_, err := tx.conn.Exec(ctx, `
+		WITH deleted AS (DELETE FROM accounts WHERE id = $1 RETURNING id)
+		INSERT INTO deleted_accounts (id) SELECT id FROM deleted`,
+		tx.Account.ID)
+	if err != nil {
+		return fmt.Errorf("delete account %s: %w", tx.Account.ID, err)
+	}
+	return tx.NotifyAccountChanged(ctx, tx.Account.ID)
+}
