@@ -1,0 +1,294 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {createFakeBilling} from '../../../dev/billing.fake';
+import {pressButton, renderApp} from '../../../dev/testing/renderApp';
+
+const BUY_LABEL = 'Buy Pro · £4.99 a month';
+const CLIENT_LIMIT_MESSAGE = /free limit of 5 clients/;
+const SET_LIMIT_MESSAGE = /free limit of 10 sets/;
+const ACTIVATED_MESSAGE = /Lashfolio Pro is on/;
+const VERIFY_ROUTE = 'POST /billing/verify';
+
+function createClients(clientCount) {
+  return Array.from({length: clientCount}, (_, index) => ({name: `Client ${index + 1}`}));
+}
+
+async function openClientWithSets(setCount) {
+  const lashSets = Array.from({length: setCount}, () => ({
+    date: '2026-09-14',
+    type: 'classic',
+    styleName: 'Wispy cat',
+  }));
+  const app = await renderApp({clients: [{name: 'Mara Vint', lashSets}]});
+  await pressButton(/Mara Vint/);
+  return app;
+}
+
+async function openPaywall(billing = createFakeBilling()) {
+  const app = await renderApp({clients: createClients(5), platform: {billing}});
+  await pressButton('New client');
+  return {...app, billing};
+}
+
+async function openSettings(options) {
+  const app = await renderApp(options);
+  await pressButton('Settings');
+  return app;
+}
+
+describe('the limit check', () => {
+  test('opens the form for the fifth client', async () => {
+    await renderApp({clients: createClients(4)});
+
+    await pressButton('New client');
+
+    expect(await screen.findByRole('button', {name: 'Save client'})).toBeOnTheScreen();
+  });
+
+  test('passes the name from the "No match" shortcut through the Paywall', async () => {
+    await renderApp({clients: createClients(5)});
+    fireEvent.changeText(screen.getByLabelText('Search clients'), 'Mara Vint');
+    await pressButton('Add “Mara Vint”');
+
+    await pressButton(BUY_LABEL);
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Mara Vint');
+  });
+
+  test('passes the repeated set through the Paywall', async () => {
+    await openClientWithSets(10);
+    await pressButton('Repeat last set');
+    await screen.findByText(SET_LIMIT_MESSAGE);
+
+    await pressButton(BUY_LABEL);
+
+    expect(await screen.findByDisplayValue('Wispy cat')).toBeOnTheScreen();
+  });
+
+  test('keeps the input of a form that meets the limit on Save', async () => {
+    const {fakeApi, platform} = await renderApp({clients: createClients(4)});
+    await pressButton('New client');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Mara Vint');
+    fakeApi.putRecord('client', {name: 'Added on another device'});
+    await act(async () => platform.appState.setState('active'));
+    await screen.findByText('5 of 5 clients', {includeHiddenElements: true});
+
+    await pressButton('Save client');
+    await pressButton(BUY_LABEL);
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Mara Vint');
+  });
+});
+
+describe('the limit hint', () => {
+  test.each([
+    [4, '4 of 5 clients'],
+    [7, '7 clients, free limit 5'],
+  ])('shows the usage with %i clients', async (clientCount, expectedText) => {
+    await renderApp({clients: createClients(clientCount)});
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test.each([
+    {clientCount: 3, isPro: false},
+    {clientCount: 5, isPro: true},
+  ])('is absent with $clientCount clients when isPro is $isPro', async ({clientCount, isPro}) => {
+    await renderApp({isPro, clients: createClients(clientCount)});
+
+    expect(screen.queryByText('Get Pro')).not.toBeOnTheScreen();
+  });
+
+  test('shows the usage of a client with 8 sets', async () => {
+    await openClientWithSets(8);
+
+    expect(await screen.findByText('8 of 10 sets')).toBeOnTheScreen();
+  });
+});
+
+describe('the Paywall', () => {
+  test('states the limit and the price', async () => {
+    await openPaywall();
+
+    expect(await screen.findByText(CLIENT_LIMIT_MESSAGE)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', {name: BUY_LABEL})).toBeEnabled();
+  });
+
+  test('loads an unavailable product again on request', async () => {
+    const billing = createFakeBilling();
+    billing.setResponse('getProduct', 'unavailable');
+    await openPaywall(billing);
+    await screen.findByText('Pro isn’t available right now');
+
+    billing.setResponse('getProduct', 'success');
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('button', {name: BUY_LABEL})).toBeEnabled();
+  });
+
+  test('loads the product again on reconnect', async () => {
+    const {billing, platform} = await openPaywall();
+    billing.setResponse('getProduct', 'network_error');
+    await act(async () => platform.connectivity.setOnline(false));
+    await screen.findByText('You’re offline');
+
+    billing.setResponse('getProduct', 'success');
+    await act(async () => platform.connectivity.setOnline(true));
+
+    expect(await screen.findByRole('button', {name: BUY_LABEL})).toBeEnabled();
+  });
+
+  test.each([
+    ['canceled', 'You haven’t been charged.'],
+    ['failed', 'That didn’t go through'],
+    ['timeout', 'The store took too long to answer'],
+  ])('explains a %s purchase and allows another attempt', async (response, expectedText) => {
+    const {billing} = await openPaywall();
+    billing.setResponse('purchase', response);
+
+    await pressButton(BUY_LABEL);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: BUY_LABEL})).toBeEnabled();
+  });
+
+  test('starts one purchase for a double tap', async () => {
+    const billing = createFakeBilling();
+    const purchase = jest.spyOn(billing, 'purchase');
+    await openPaywall(billing);
+    const buyButton = await screen.findByRole('button', {name: BUY_LABEL});
+
+    await act(async () => {
+      fireEvent.press(buyButton);
+      fireEvent.press(buyButton);
+    });
+
+    expect(purchase).toHaveBeenCalledTimes(1);
+  });
+
+  test('continues to the form when a pending payment is approved', async () => {
+    const {billing} = await openPaywall();
+    billing.setResponse('purchase', 'pending');
+    await pressButton(BUY_LABEL);
+    await screen.findByRole('button', {name: 'Waiting for approval', disabled: true});
+
+    await act(async () => billing.approvePurchase());
+
+    expect(await screen.findByRole('button', {name: 'Save client'})).toBeOnTheScreen();
+  });
+
+  test('explains a purchase that belongs to another account', async () => {
+    const {fakeApi} = await openPaywall();
+    fakeApi.failNextRequest(VERIFY_ROUTE, 409, 'purchase_owned_by_another_account');
+
+    await pressButton(BUY_LABEL);
+
+    expect(await screen.findByText('Pro is on another account')).toBeOnTheScreen();
+  });
+
+  test('says when there is nothing to restore', async () => {
+    await openPaywall();
+
+    await pressButton('Restore purchase');
+
+    expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
+  });
+
+  test('links to the terms', async () => {
+    const {platform} = await openPaywall();
+
+    fireEvent.press(await screen.findByRole('link', {name: 'Terms'}));
+
+    expect(platform.linking.openUrl).toHaveBeenCalledWith('https://api.example.com/terms');
+  });
+});
+
+describe('a paid but unverified purchase', () => {
+  async function buyWithoutVerification() {
+    const app = await openPaywall();
+    app.fakeApi.failNextRequest(VERIFY_ROUTE, 503, 'service_unavailable');
+    await pressButton(BUY_LABEL);
+    await screen.findByText('You’ve paid, but Pro isn’t on yet');
+    return app;
+  }
+
+  test('is verified on request with the same receipt', async () => {
+    const {fakeApi} = await buyWithoutVerification();
+
+    await pressButton('Turn on Pro');
+    await screen.findByText(ACTIVATED_MESSAGE);
+
+    const [firstRequest, secondRequest] = fakeApi.listRequests(VERIFY_ROUTE);
+    expect(secondRequest.body).toEqual(firstRequest.body);
+  });
+
+  test('is verified at the next launch', async () => {
+    const {restartApp} = await buyWithoutVerification();
+
+    await restartApp();
+    await pressButton('Settings');
+
+    expect(await screen.findByText('5 clients, no limits')).toBeOnTheScreen();
+  });
+
+  test('is verified on reconnect', async () => {
+    const {platform} = await buyWithoutVerification();
+
+    await act(async () => {
+      platform.connectivity.setOnline(false);
+      platform.connectivity.setOnline(true);
+    });
+
+    expect(await screen.findByText(ACTIVATED_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('is verified when the app returns to the foreground', async () => {
+    const {platform} = await buyWithoutVerification();
+
+    await act(async () => platform.appState.setState('active'));
+
+    expect(await screen.findByText(ACTIVATED_MESSAGE)).toBeOnTheScreen();
+  });
+});
+
+describe('the plan card', () => {
+  test('shows the clients used on the free plan', async () => {
+    await openSettings({clients: createClients(3)});
+
+    expect(await screen.findByText('3 of 5 clients')).toBeOnTheScreen();
+  });
+
+  test('opens the Paywall without naming a limit', async () => {
+    await openSettings();
+
+    await pressButton('Get Pro');
+
+    expect(await screen.findByText(/Room for every\sclient and set/)).toBeOnTheScreen();
+    expect(screen.queryByText(/reached the free limit/)).not.toBeOnTheScreen();
+  });
+
+  test('shows Pro after a restore', async () => {
+    const {platform} = await openSettings({clients: createClients(3)});
+    await platform.billing.purchase();
+
+    await pressButton('Restore purchase');
+
+    expect(await screen.findByText('3 clients, no limits')).toBeOnTheScreen();
+  });
+
+  test('says when there is nothing to restore', async () => {
+    await openSettings();
+
+    await pressButton('Restore purchase');
+
+    expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
+  });
+
+  test('says when the subscription page cannot open', async () => {
+    const {platform} = await openSettings();
+    platform.billing.setResponse('manage', 'failed');
+
+    await pressButton('Manage subscription');
+
+    expect(await screen.findByText(/Couldn’t open your subscriptions/)).toBeOnTheScreen();
+  });
+});
