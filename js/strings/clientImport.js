@@ -102,7 +102,7 @@ export const clientImport = {
     formatInvalidValue: (label, text) => `${label}: “${text}” isn’t valid, so it goes into her notes.`,
     formatTruncation: (label, maxLength) => `${label}: cut to ${formatCount(maxLength, 'character')}.`,
     existingClient: 'Skipped: already in your book.',
-    formatRepeatedEntry: originalLabel => `Skipped: the same person as ${originalLabel.toLowerCase()}.`,
+    formatRepeatedEntry: originalLabel => `The same person as ${originalLabel.toLowerCase()}, so she’s added once.`,
     unrecordedAllergy: 'Her record doesn’t have this allergy. Add it by hand.',
     formatUnrecordedAllergies: duplicateCount =>
       `${formatCount(duplicateCount, 'duplicate lists', 'duplicates list')} an allergy that your book doesn’t have.`,

@@ -45,6 +45,7 @@ export const sets = {
     editTitle: 'Edit set',
     editMap: 'Edit map',
     save: 'Save set',
+    delete: 'Delete this set',
     formatDiscardMessage: photoCount =>
       photoCount > 0
         ? `What you changed here won’t be saved, and the ${formatCount(photoCount, 'photo')} you added will be deleted.`

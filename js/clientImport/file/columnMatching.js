@@ -14,7 +14,7 @@ const TITLE_PATTERNS = {
   ),
   email: /^((home|work|other|primary|secondary|contact)?e?mail(address)?|courriel|correo(electronico)?)$/,
   handle: /^((instagram|insta|ig|socials?|socialmedia)(handle|name|username|profile|url)?|handle)$/,
-  allergies: /^((known|any)?all?erg[a-z]*|sensitivities)$/,
+  allergies: /all?erg(?!.*(test|date))|sensitivit/,
   hasAllergy: /^hasallerg(y|ies)$/,
   allergyCheckedDate: /^allergycheckeddate$/,
   preferences: /^(lash|style)?preferences?$/,
@@ -33,7 +33,7 @@ const DATE_PATTERN = /^(\d{4}([-./]\d\d?){2}|(\d\d?[-./]){2}\d{2,4})$/;
 function normalizeTitle(title) {
   return foldText(title)
     .replace(/\([^()]*\)|[^a-z]/g, '')
-    .replace(/^(client|customer)s?(?=..)|value$/g, '');
+    .replace(/^(client|customer)(?!number|s?$)(s(?=name))?|value$/g, '');
 }
 
 /**
@@ -42,7 +42,7 @@ function normalizeTitle(title) {
  */
 export function matchTitle(title) {
   const normalizedTitle = normalizeTitle(title);
-  // Later patterns are narrower: "allergycheckeddate" also matches `allergies`.
+  // Later patterns are narrower: "hasallergy" also matches `allergies`.
   return IMPORT_FIELDS.findLast(field => TITLE_PATTERNS[field].test(normalizedTitle)) ?? null;
 }
 

@@ -2,7 +2,7 @@ import {Buffer} from 'buffer';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 
-const SAMPLE_RADIUS_BYTES = 8192;
+const SAMPLE_RADIUS_BYTES = 65536;
 
 // chardet takes seconds on a large file without a JIT. Encodings differ only outside ASCII, so it reads that part.
 function selectSample(bytes) {

@@ -3,18 +3,18 @@ import {matchTitle} from './columnMatching';
 
 const MOBILE_TITLE_PATTERN = /mob|cell/i;
 const SUMMARY_CELL_PATTERN = /^(grand |sub)?totals?( clients| customers)?([\s:]+\d.*|:)?$/i;
+const GENERAL_ALLERGY_TITLE_PATTERN = /^$|(^|any |known )all?erg\w*\W*$/i;
 const CHECKED_CELL_PATTERN = /^(yes|y|true|x)$/i;
 
-/** Returns the function that converts a cell of `column` to a value of its field. */
+/** Outside its column, a cell such as "3 May" under "Birthday" or "yes" under "Latex" needs the title. */
 function createCellReader({title, field}) {
-  if (title === '' || matchTitle(title) === field) {
-    return cell => cell;
-  }
-  // Outside its column, a cell such as "3 May" under "Birthday" or "yes" under "Latex" needs the title.
-  if (field === 'notes') {
+  if (field === 'notes' && title !== '' && matchTitle(title) !== 'notes') {
     return cell => strings.clientImport.formatLabeledNote(title, cell);
   }
-  return cell => (field === 'allergies' && CHECKED_CELL_PATTERN.test(cell) ? title : cell);
+  if (field === 'allergies' && !GENERAL_ALLERGY_TITLE_PATTERN.test(title)) {
+    return cell => (CHECKED_CELL_PATTERN.test(cell) ? title : cell);
+  }
+  return cell => cell;
 }
 
 function sortMobileFirst(columns) {

@@ -1,10 +1,11 @@
 import dayjs from 'dayjs';
 import {SCHEMAS} from '../../api/generated/constants';
 import {getToday, toCalendarDate} from '../../domain/dates';
-import {countCodePoints, normalizeText} from '../../domain/text';
+import {normalizeText} from '../../domain/text';
 import {strings} from '../../strings';
 import {readAllergy} from './readAllergy';
 import {readContactField} from './readContactField';
+import {truncateFields} from './truncateFields';
 
 /**
  * A contact as the client that it would become.
@@ -19,8 +20,8 @@ import {readContactField} from './readContactField';
  */
 
 const CLIENT_PROPERTIES = SCHEMAS.ClientFields.properties;
-const TEXT_FIELDS = ['name', 'allergyDetails', 'preferences', 'notes'];
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+const DIVIDER_PATTERN = /^[\s`~=*#_.?–—-]+$/;
 
 function readName({name = [], firstName = [], middleName = [], lastName = []}) {
   const [fullName = ''] = name;
@@ -46,15 +47,6 @@ function readParsedField(field, [text] = [], parseValue) {
 
 function formatExtraValue({field, text}) {
   return strings.clientImport.formatLabeledNote(strings.clientImport.fields[field], text);
-}
-
-function isTooLong(text, field) {
-  const {maxLength} = CLIENT_PROPERTIES[field];
-  return text !== null && text.length > maxLength && countCodePoints(text) > maxLength;
-}
-
-function truncateText(text, field) {
-  return Array.from(text).slice(0, CLIENT_PROPERTIES[field].maxLength).join('').trimEnd();
 }
 
 /**
@@ -87,17 +79,15 @@ export function convertContact({number, values, errorCode}) {
     eyeShape: eyeShape.value,
     lashCondition: lashCondition.value,
   };
-  const truncatedFields = TEXT_FIELDS.filter(field => isTooLong(fields[field], field));
-  for (const field of truncatedFields) {
-    fields[field] = truncateText(fields[field], field);
-  }
-
+  const truncatedFields = truncateFields(fields);
+  const exportedId = values.id?.find(id => UUID_PATTERN.test(id))?.toLowerCase() ?? null;
+  const hasName = fields.name !== null && (exportedId !== null || !DIVIDER_PATTERN.test(fields.name));
   return {
     number,
-    exportedId: values.id?.find(id => UUID_PATTERN.test(id))?.toLowerCase() ?? null,
+    exportedId,
     fields,
     extraValues,
     truncatedFields,
-    errorCode: errorCode ?? (fields.name ? null : 'missing_name'),
+    errorCode: errorCode ?? (hasName ? null : 'missing_name'),
   };
 }

@@ -21,8 +21,10 @@ function listLookupKeys(client) {
   return listKeys(client, value => [value, value === MISSING_VALUE ? ANY_VALUE : MISSING_VALUE]);
 }
 
-function hasDifferentPhone(firstClient, secondClient) {
-  return firstClient.phone && secondClient.phone && !isSamePhone(firstClient.phone, secondClient.phone);
+function hasDifferentContact(first, second) {
+  const hasDifferentPhone = first.phone && second.phone && !isSamePhone(first.phone, second.phone);
+  const hasDifferentEmail = first.email && second.email && first.email.toLowerCase() !== second.email.toLowerCase();
+  return hasDifferentPhone || hasDifferentEmail;
 }
 
 /**
@@ -44,7 +46,9 @@ export function createDuplicateIndex(initialClients) {
 
   function findDuplicate(fields, isEligible) {
     for (const key of listLookupKeys(fields)) {
-      const duplicate = clientsByKey.get(key)?.find(client => isEligible(client) && !hasDifferentPhone(client, fields));
+      const duplicate = clientsByKey
+        .get(key)
+        ?.find(client => isEligible(client) && !hasDifferentContact(client, fields));
       if (duplicate) {
         return duplicate;
       }

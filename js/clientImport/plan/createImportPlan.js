@@ -1,26 +1,20 @@
 import {convertContact} from './convertContact';
 import {createDuplicateIndex} from './createDuplicateIndex';
+import {mergeEntry} from './mergeEntry';
 
 /**
  * @typedef {import('./convertContact').ImportEntry} ImportEntry
  *
  * @typedef {object} ImportPlan
  * @property {ImportEntry[]} additions
- * @property {(ImportEntry & {duplicate: {originalNumber?: number, hasUnrecordedAllergy: boolean}})[]} duplicates
- *   `originalNumber` is set when the entry repeats an earlier one of the same file.
+ * @property {(ImportEntry & {duplicate: {originalNumber?: number, hasUnrecordedAllergy?: boolean}})[]} duplicates
+ *   `originalNumber` is set when the entry was merged into an earlier one. An existing client is never changed.
  * @property {ImportEntry[]} invalidEntries
  */
 
 function hasUnrecordedAllergy(fields, original) {
   const isRecorded = original.hasAllergy && (original.allergyDetails ?? '').includes(fields.allergyDetails ?? '');
   return fields.hasAllergy && !isRecorded;
-}
-
-/** Fills the empty fields of an addition from a later row about the same client, her allergy included. */
-function fillEmptyFields(fields, duplicateFields) {
-  for (const [field, value] of Object.entries(duplicateFields)) {
-    fields[field] ||= value;
-  }
 }
 
 /**
@@ -52,14 +46,10 @@ export function createImportPlan(contacts, existingClients) {
       identifiedClients.add(original ?? fields);
     }
     if (originalAddition) {
-      fillEmptyFields(original, fields);
-    }
-    if (original) {
-      const duplicate = {
-        originalNumber: originalAddition?.number,
-        hasUnrecordedAllergy: hasUnrecordedAllergy(fields, original),
-      };
-      duplicates.push({...entry, duplicate});
+      mergeEntry(originalAddition, entry);
+      duplicates.push({...entry, duplicate: {originalNumber: originalAddition.number}});
+    } else if (original) {
+      duplicates.push({...entry, duplicate: {hasUnrecordedAllergy: hasUnrecordedAllergy(fields, original)}});
     } else {
       additionsByFields.set(fields, entry);
       duplicateIndex.addClient(fields);

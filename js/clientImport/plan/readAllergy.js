@@ -6,15 +6,15 @@ const NEGATION =
 
 /** Words that can accompany a negation without naming an allergen, as in "no known allergies". */
 const QUALIFIER =
-  '(?:known|knows|reported|declared|stated|noted|asked|checked|aware|history|has|have|had|any|anything|' +
-  'an?|of|to|that|she|so|far|yet|or)';
+  '(?:known?|knows|reported|declared|stated|noted|asked|checked|aware|history|has|have|had|any|anything|' +
+  'an?|of|to|that|i|im|she|so|far|yet|or)';
 
 const ALLERGY_TERM = '(?:all?erg[iy]\\w*(?: reactions?)?|anaphyla\\w+|react(?:s|ed|ions?)(?= to\\b))';
 
 const AFFIRMATIVE_ANSWER_PATTERN = /^(yes|y|true|1|x|✓|ja|oui|si|sim)\.?$/;
 const NEGATIVE_ANSWER_PATTERN = new RegExp(`^(?:n|0|${NEGATION}(?: (?:${QUALIFIER}|${ALLERGY_TERM}))*)?[ .!/–—-]*$`);
 const ALLERGY_TERM_PATTERN = new RegExp(`\\b${ALLERGY_TERM}`);
-const EXCEPTION_PATTERN = /\b(except|apart from|other than|besides|only|but)\b/;
+const EXCEPTION_PATTERN = /\b(except|apart from|other than|besides)\b/;
 
 /** Uses of an allergy term that state no allergy. */
 const NON_STATEMENT_PATTERN = new RegExp(

@@ -9,17 +9,28 @@ import {
 } from '../../domain/clientFields';
 import {countCodePoints} from '../../domain/text';
 
-const PLACEHOLDER_PATTERN = /^([\s.?/–—-]*|0|n\/?a|no|none|null|unknown)$/i;
+const PLACEHOLDER_PATTERN = /^([\s.?/–—-]*|0+|#?n\/?a|nan|no|none|null|unknown)$/i;
 const VALUE_SEPARATOR_PATTERN = /:::|[;,|\n]| \/ | or /;
 
 function isSameText(firstText, secondText) {
   return firstText.toLowerCase() === secondText.toLowerCase();
 }
 
+/** Undoes the number formats of a spreadsheet. A rounded number such as 4.47701E+11 has lost digits, and stays invalid. */
+function restoreDigits(text) {
+  const [, firstDigit, fraction, exponent] = text.match(/^(\d)[.,](\d+)E\+?(\d+)$/i) ?? [];
+  if (fraction?.length === Number(exponent)) {
+    return firstDigit + fraction;
+  }
+  return text
+    .replace(/^\d{1,3}(,\d{3})+$/, number => number.replaceAll(',', ''))
+    .replace(/^(\d{7,})[.,]00?$/, '$1')
+    .replace(/[\uFF01-\uFF5E]/g, fullWidthCharacter => fullWidthCharacter.normalize('NFKC'));
+}
+
 const FIELD_RULES = {
   phone: {
-    // A spreadsheet that stored the phone as a number can append a zero fraction.
-    normalize: text => normalizePhone(text.replace(/^(\d{7,})[.,]00?$/, '$1')),
+    normalize: text => normalizePhone(restoreDigits(text)),
     isValid: isValidPhone,
     isSame: isSamePhone,
   },

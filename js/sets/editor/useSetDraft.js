@@ -16,10 +16,10 @@ import {useDiscardDraft} from './useDiscardDraft';
  * @param {string | null} options.lashSetId
  * @param {() => import('./formValues').FormValues} options.getUnsavedValues
  * @param {boolean} options.hasOtherChanges Whether there is unsaved work that the form's state does not show.
- * @param {{current: boolean}} options.isSubmittedRef While true, no draft is written: it would outlive the save.
+ * @param {{current: boolean}} options.hasStartedWriteRef While true, no draft is written: it would outlive the save.
  * @returns {{saveDraft: () => Promise<void>, skipDiscardConfirmation: () => void}}
  */
-export function useSetDraft({form, clientId, lashSetId, getUnsavedValues, hasOtherChanges, isSubmittedRef}) {
+export function useSetDraft({form, clientId, lashSetId, getUnsavedValues, hasOtherChanges, hasStartedWriteRef}) {
   const navigation = useNavigation();
   const {store} = useAccount();
   const showToast = useToast();
@@ -28,11 +28,11 @@ export function useSetDraft({form, clientId, lashSetId, getUnsavedValues, hasOth
   const isDirty = form.formState.isDirty || hasOtherChanges || addedPhotos.length + removedPhotoIds.length > 0;
 
   const saveDraft = useCallback(async () => {
-    if (!isSubmittedRef.current) {
+    if (!hasStartedWriteRef.current) {
       const formDraft = {clientId, lashSetId, formValues: getUnsavedValues()};
       await store.updateDraft(draft => ({addedPhotos: [], removedPhotoIds: [], ...draft, ...formDraft}));
     }
-  }, [store, clientId, lashSetId, getUnsavedValues, isSubmittedRef]);
+  }, [store, clientId, lashSetId, getUnsavedValues, hasStartedWriteRef]);
 
   const {subscribe} = form;
   useEffect(() => {

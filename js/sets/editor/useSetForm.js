@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useFreeLimits} from '../../billing/useFreeLimits';
-import {getSaveErrorMessage} from '../../components/getSaveErrorMessage';
-import {useAccount, usePlatform} from '../../context';
+import {useSingleWrite} from '../../components/useSingleWrite';
+import {useAccount} from '../../context';
 import {convertToFields, convertToFormValues, selectChangedValues} from './formValues';
 import {useSetDraft} from './useSetDraft';
 
@@ -17,15 +17,13 @@ import {useSetDraft} from './useSetDraft';
  */
 export function useSetForm({clientId, lashSetId, initialFields}) {
   const navigation = useNavigation();
-  const {haptics} = usePlatform();
   const {store} = useAccount();
   const {checkSetLimit} = useFreeLimits();
   const [baseValues] = useState(() => convertToFormValues(initialFields));
   const [restoredDraft] = useState(store.getDraft);
   const form = useForm({defaultValues: {...baseValues, ...restoredDraft?.formValues}, mode: 'onChange'});
   const [isImportingPhotos, setIsImportingPhotos] = useState(false);
-  const [saveErrorMessage, setSaveErrorMessage] = useState(null);
-  const isSubmittedRef = useRef(false);
+  const {runWrite, writeError, hasStartedWriteRef} = useSingleWrite();
 
   // An edit holds only the changed fields, so that it does not undo another device's changes to the others.
   const {getValues} = form;
@@ -40,7 +38,7 @@ export function useSetForm({clientId, lashSetId, initialFields}) {
     lashSetId,
     getUnsavedValues,
     hasOtherChanges: restoredDraft !== null || isImportingPhotos,
-    isSubmittedRef,
+    hasStartedWriteRef,
   });
 
   function closeEditor() {
@@ -48,32 +46,26 @@ export function useSetForm({clientId, lashSetId, initialFields}) {
     navigation.popTo('ClientDetail', {clientId});
   }
 
-  async function saveLashSet() {
-    if (isSubmittedRef.current || (!lashSetId && !checkSetLimit(clientId))) {
-      return;
-    }
-    isSubmittedRef.current = true;
-    setSaveErrorMessage(null);
+  function saveLashSet() {
     const {addedPhotos, removedPhotoIds} = store.getDraft() ?? {};
     const fields = convertToFields(getUnsavedValues());
-    try {
-      await store.saveLashSet({lashSetId, clientId, fields, addedPhotos, removedPhotoIds});
-    } catch (error) {
-      isSubmittedRef.current = false;
-      setSaveErrorMessage(getSaveErrorMessage(error));
-      return;
+    return store.saveLashSet({lashSetId, clientId, fields, addedPhotos, removedPhotoIds});
+  }
+
+  async function handleValidSubmit() {
+    // A second tap skips the limit check, which would count the set that the first tap saved.
+    if (lashSetId || hasStartedWriteRef.current || checkSetLimit(clientId)) {
+      await runWrite(saveLashSet, closeEditor);
     }
-    haptics.triggerSuccess();
-    closeEditor();
   }
 
   return {
     form,
     isImportingPhotos,
     setIsImportingPhotos,
-    saveErrorMessage,
+    writeError,
     saveDraft,
-    submitForm: form.handleSubmit(saveLashSet),
+    submitForm: form.handleSubmit(handleValidSubmit),
     closeEditor,
   };
 }

@@ -17,8 +17,11 @@ import {SafetyLines} from './SafetyLines';
 import {StyleFields} from './StyleFields';
 
 export function SetForm({client, records, lashSetId, initialFields}) {
-  const {form, isImportingPhotos, setIsImportingPhotos, saveErrorMessage, saveDraft, submitForm, closeEditor} =
-    useSetForm({clientId: client.id, lashSetId, initialFields});
+  const {form, isImportingPhotos, setIsImportingPhotos, writeError, saveDraft, submitForm, closeEditor} = useSetForm({
+    clientId: client.id,
+    lashSetId,
+    initialFields,
+  });
   const recentValues = useRecentValues();
   const deleteLashSet = useDeleteLashSet();
   const {control} = form;
@@ -33,7 +36,7 @@ export function SetForm({client, records, lashSetId, initialFields}) {
   }
 
   const deleteButton = savedSet && (
-    <IconButton icon="trash-can-outline" label={strings.sets.deletion.confirm} onPress={handleDelete} />
+    <IconButton icon="trash-can-outline" label={strings.sets.editor.delete} onPress={handleDelete} />
   );
   return (
     <EditorScreen client={client} isNew={!savedSet} actions={deleteButton}>
@@ -46,7 +49,7 @@ export function SetForm({client, records, lashSetId, initialFields}) {
         <ProductFields form={form} recentValues={recentValues} client={client} patchTests={patchTests} />
       </ScrollContent>
       <Footer>
-        {saveErrorMessage && <Notice message={saveErrorMessage} />}
+        {writeError && <Notice message={writeError} />}
         <ProductWarningSummary control={control} client={client} patchTests={patchTests} />
         <Button label={strings.sets.editor.save} isLoading={isImportingPhotos} onPress={submitForm} />
       </Footer>

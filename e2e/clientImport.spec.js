@@ -1,0 +1,19 @@
+import {chooseImportFile, IMPORT_FIXTURE_DIRECTORY} from './support/chooseImportFile';
+import {expect, getButton, setOffline, test, waitUntilSynced} from './support/fixtures';
+
+test('a spreadsheet is imported offline and syncs later', async ({page, signIn, openSecondDevice}) => {
+  await signIn();
+  await setOffline(page, true);
+  await getButton(page, 'Import clients').click();
+
+  await chooseImportFile(page, `${IMPORT_FIXTURE_DIRECTORY}/spreadsheet.csv`);
+  await expect(page.getByRole('checkbox', {name: 'Inês Carvalho'})).toContainText('Allergy');
+  await getButton(page, 'Import 2 clients').click();
+  await getButton(page, 'See your clients').click();
+  await setOffline(page, false);
+  await waitUntilSynced(page);
+
+  const secondPage = await openSecondDevice();
+  await getButton(secondPage, /^Inês Carvalho/).click();
+  await expect(getButton(secondPage, 'Allergy: Tape')).toBeVisible();
+});

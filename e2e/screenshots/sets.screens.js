@@ -1,0 +1,102 @@
+import {getDateDaysAgo} from '../../dev/seed/getDateDaysAgo';
+import {applyPreset} from '../../js/lashMap/presets';
+import {captureScreen} from '../support/captureScreen';
+import {getButton, test} from '../support/fixtures';
+
+const CAT_SET = {
+  styleName: 'Wispy cat',
+  type: 'hybrid',
+  visitType: 'infill',
+  map: applyPreset(null, 'cat', 'hybrid'),
+  glue: 'Clear sensitive glue',
+  products: 'Foam cleanser, primer',
+  durationMin: 75,
+};
+const MARA = {
+  name: 'Mara Vint',
+  hasAllergy: true,
+  allergyDetails: 'Latex. Gel pads sting.',
+  patchTests: [{date: getDateDaysAgo(118), result: 'passed', productName: 'Clear sensitive glue'}],
+  lashSets: [
+    {...CAT_SET, date: getDateDaysAgo(14), photoIndexes: [0, 1, 2, 3]},
+    {...CAT_SET, date: getDateDaysAgo(35), styleName: 'Soft doll', glue: 'Fast black glue', photoIndexes: [1]},
+  ],
+};
+const LONG_GLUE = 'Ultra Bond extra strong black glue with natural rubber, for high humidity and very fast placement';
+const LONGEST_CLIENT = {
+  name: 'Maria Alexandra Wilhelmina Featherstonehaugh-Cholmondeley de la Cruz y Fernández',
+  hasAllergy: true,
+  allergyDetails: 'Latex, carbon black and gel pads. Her eyelids swelled for three days after a full set. '.repeat(5),
+  patchTests: [{date: getDateDaysAgo(2), result: 'reacted', productName: LONG_GLUE}],
+  lashSets: [260, 400].map(ageDays => ({
+    ...CAT_SET,
+    date: getDateDaysAgo(ageDays),
+    type: 'other',
+    visitType: 'removal',
+    styleName: 'Extra wispy textured cat eye with brown spikes and a very soft inner corner',
+    glue: LONG_GLUE,
+    products: 'Hydrogel patches, foam cleanser, primer, bonder and a nano mist. '.repeat(7),
+    notes: 'Keep the outer corners light, because she sleeps on her left side. '.repeat(29),
+    glueBatch: 'B-240-2026-11-EU-000000000000000000001',
+    durationMin: 600,
+    retentionPercent: 100,
+    humidityPercent: 100,
+    photoIndexes: [0, 1, 2, 3, 4, 5, 6, 7],
+  })),
+};
+
+function getField(page, name) {
+  return page.getByRole('textbox', {name, exact: true});
+}
+
+async function scrollToField(page, name) {
+  await getField(page, name).evaluate(element => element.scrollIntoView({block: 'center'}));
+}
+
+test('repeated set', async ({page, signIn}) => {
+  await signIn({clients: [MARA]});
+  await getButton(page, /^Mara Vint/).click();
+  await getButton(page, 'Repeat last set').click();
+  await captureScreen(page, 'set-editor-repeat');
+
+  await getField(page, 'Glue').fill('Rubber bond');
+  await getField(page, 'Duration').fill('750');
+  await scrollToField(page, 'Products used');
+  await captureScreen(page, 'set-editor-warning');
+
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'set-editor-discard');
+});
+
+test('new set and its draft', async ({page, signIn}) => {
+  await signIn({clients: [MARA, {name: 'Lucía Ortega'}]});
+  await getButton(page, /^Lucía Ortega/).click();
+  await getButton(page, 'New set').click();
+  await page.getByRole('radio', {name: 'Volume'}).click();
+  await captureScreen(page, 'set-editor-new');
+
+  await page.reload();
+  await getButton(page, 'Continue').waitFor();
+  await captureScreen(page, 'set-draft-notice');
+
+  await getButton(page, /^Mara Vint/).click();
+  await getButton(page, 'New set').click();
+  await captureScreen(page, 'set-draft-conflict');
+});
+
+test('longest set', async ({page, signIn}) => {
+  await signIn({clients: [LONGEST_CLIENT]});
+  await getButton(page, /^Maria Alexandra/).click();
+  await getButton(page, /^Last set/).evaluate(element => element.scrollIntoView());
+  await captureScreen(page, 'set-timeline-longest');
+
+  await getButton(page, /^Last set/).click();
+  await getButton(page, 'Edit set').click();
+  await captureScreen(page, 'set-editor-longest');
+
+  await scrollToField(page, 'Products used');
+  await captureScreen(page, 'set-editor-longest-products');
+
+  await getButton(page, 'Delete this set').click();
+  await captureScreen(page, 'set-editor-delete');
+});

@@ -1,0 +1,74 @@
+import {getDateDaysAgo} from '../dev/seed/getDateDaysAgo';
+import {applyPreset} from '../js/lashMap/presets';
+import {expect, getButton, test, waitUntilSynced} from './support/fixtures';
+
+const CAT_MAP_SUMMARY = '8–14 mm · C, CC · 0.07';
+const LAST_SET = {
+  date: getDateDaysAgo(14),
+  styleName: 'Wispy cat',
+  type: 'hybrid',
+  map: applyPreset(null, 'cat', 'hybrid'),
+};
+const MARA = {name: 'Mara Vint', lashSets: [LAST_SET]};
+
+test('Repeat last set starts with the same map and type, dated today', async ({page, signIn}) => {
+  await signIn({clients: [MARA]});
+  await getButton(page, /^Mara Vint/).click();
+
+  await getButton(page, 'Repeat last set').click();
+
+  await expect(getButton(page, 'Date: Today')).toBeVisible();
+  await expect(page.getByRole('radio', {name: 'Hybrid'})).toBeChecked();
+  await expect(page.getByRole('img', {name: CAT_MAP_SUMMARY})).toBeVisible();
+});
+
+test('an infill takes three taps and reaches another device', async ({page, signIn, openSecondDevice}) => {
+  await signIn({clients: [MARA]});
+
+  await getButton(page, /^Mara Vint/).click();
+  await getButton(page, 'Repeat last set').click();
+  await getButton(page, 'Save set').click();
+
+  const secondPage = await openSecondDevice();
+  await getButton(secondPage, /^Mara Vint/).click();
+  const lastSetCard = getButton(secondPage, /^Last set · Today/);
+  await expect(lastSetCard).toContainText('Infill');
+  await expect(lastSetCard).toContainText(CAT_MAP_SUMMARY);
+});
+
+test('a glue that names her allergen has a warning that does not block saving', async ({page, signIn}) => {
+  await signIn({clients: [{name: 'Mara Vint', hasAllergy: true, allergyDetails: 'Latex'}]});
+  await getButton(page, /^Mara Vint/).click();
+  await getButton(page, 'New set').click();
+
+  await page.getByRole('textbox', {name: 'Glue', exact: true}).fill('Natural rubber bond');
+
+  await expect(page.getByRole('alert')).toContainText('Matches her allergy: Latex.');
+  await expect(getButton(page, 'Allergy: Latex')).toBeInViewport();
+  await getButton(page, 'Save set').click();
+  await expect(getButton(page, /^Last set/)).toContainText('Natural rubber bond');
+});
+
+test('a draft with its map and photo is restored after a reload', async ({page, signIn}) => {
+  await signIn({clients: [{name: 'Mara Vint'}]});
+  await getButton(page, /^Mara Vint/).click();
+  await getButton(page, 'New set').click();
+  await page.getByRole('textbox', {name: 'Style name'}).fill('Soft cat');
+  await page.getByRole('radio', {name: 'Volume'}).click();
+  await getButton(page, 'Edit map').click();
+  await page.getByRole('radio', {name: 'Cat'}).click();
+  await getButton(page, 'Done').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Library').click();
+  await (await fileChooser).setFiles('dev/seed/photos/set-photo-1.jpg');
+  await expect(page.getByText('1 of 12')).toBeVisible();
+
+  await page.reload();
+  await waitUntilSynced(page);
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Save set').click();
+
+  const lastSetCard = getButton(page, /^Last set · Today Soft cat/);
+  await expect(lastSetCard).toContainText(CAT_MAP_SUMMARY);
+  await expect(lastSetCard.getByLabel(/^Photo/)).toBeVisible();
+});

@@ -1,0 +1,83 @@
+import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {createFakeFile} from '../../../dev/documentPicker.fake';
+import {pressButton, renderApp} from '../../../dev/testing/renderApp';
+
+const FOUR_CLIENTS = [{name: 'Ana'}, {name: 'Bea'}, {name: 'Cleo'}, {name: 'Dee'}];
+
+async function openFile(content, seedData) {
+  const app = await renderApp(seedData);
+  app.platform.documentPicker.setPickedFile(createFakeFile('clients.csv', content));
+  await pressButton('Settings');
+  await pressButton(/^Import and export/);
+  await pressButton('Import clients');
+  await pressButton('Choose a file');
+  return app;
+}
+
+async function waitForClientNames(fakeApi, expectedNames) {
+  await waitFor(() => expect(fakeApi.listRecords('client').map(client => client.name)).toEqual(expectedNames));
+}
+
+test('nothing is saved before the confirmation', async () => {
+  const {fakeStorage} = await openFile('Name\nMara Vint');
+
+  await screen.findByRole('button', {name: 'Import 1 client'});
+
+  expect(JSON.stringify(fakeStorage.getEntries())).not.toContain('Mara Vint');
+});
+
+test('the preview reports truncated text', async () => {
+  await openFile(`Name,Notes\nMara,${'a'.repeat(2001)}`);
+
+  expect(await screen.findByText('Notes: cut to 2,000 characters.')).toBeOnTheScreen();
+});
+
+test('a column can be matched by hand', async () => {
+  const {fakeApi} = await openFile('Who,Phone,Email\nMara,555-0100,');
+  await pressButton(/^Match columns/);
+  await pressButton('Who: Leave out');
+
+  await fireEventAsync.press(screen.getByRole('radio', {name: 'Name'}));
+  await pressButton('Done');
+  await pressButton('Import 1 client');
+
+  await waitForClientNames(fakeApi, ['Mara']);
+});
+
+test('the free plan imports only the selected clients that fit', async () => {
+  const {fakeApi} = await openFile('Name\nMara\nHana', {clients: FOUR_CLIENTS});
+
+  await fireEventAsync.press(await screen.findByRole('checkbox', {name: 'Hana'}));
+  await fireEventAsync.press(screen.getByRole('checkbox', {name: 'Mara'}));
+  await pressButton('Import 1 client');
+
+  await waitForClientNames(fakeApi, ['Ana', 'Bea', 'Cleo', 'Dee', 'Hana']);
+});
+
+test('a file that exceeds the free plan offers the Paywall', async () => {
+  await openFile('Name\nMara\nHana', {clients: FOUR_CLIENTS});
+
+  await pressButton('Get Pro');
+
+  expect(await screen.findByRole('button', {name: /Restore/})).toBeOnTheScreen();
+});
+
+test('after a failed batch, only the unsaved clients remain to import', async () => {
+  const names = Array.from({length: 600}, (_, rowIndex) => `Guest ${rowIndex}`);
+  const {fakeApi, fakeStorage} = await openFile(['Name', ...names].join('\n'), {isPro: true});
+  fakeApi.setReachable(false);
+  fakeStorage.failNextWrite(1);
+  await pressButton('Import 600 clients');
+  await screen.findByText(/clients were added/);
+
+  await pressButton(/^Import \d+ clients/);
+  await pressButton('See your clients');
+
+  expect(await screen.findByRole('radio', {name: 'All 600'})).toBeOnTheScreen();
+});
+
+test('a workbook gets a message that says what to do', async () => {
+  await openFile('PK\x03\x04');
+
+  expect(await screen.findByText('Save it as CSV first')).toBeOnTheScreen();
+});

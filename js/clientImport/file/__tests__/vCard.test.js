@@ -1,0 +1,39 @@
+import {listAddedClients, planImport} from '../../__tests__/planImport';
+
+function formatCard(version, ...lines) {
+  return ['BEGIN:VCARD', `VERSION:${version}`, ...lines, 'END:VCARD', ''].join('\n');
+}
+
+test('builds the name from its components when FN is empty', async () => {
+  expect(await listAddedClients(formatCard('3.0', 'FN:', 'N:Vint;Mara;Rose;;'))).toEqual([{name: 'Mara Rose Vint'}]);
+});
+
+test('reads the phone URI of version 4.0', async () => {
+  const card = formatCard('4.0', 'FN:Mara', 'TEL;VALUE=uri;TYPE="voice,cell":tel:+1-555-555-0100');
+
+  expect(await listAddedClients(card)).toEqual([{name: 'Mara', phone: '+1-555-555-0100'}]);
+});
+
+test('decodes quoted-printable text in its declared charset', async () => {
+  const card = formatCard('2.1', 'FN;CHARSET=ISO-8859-1;QUOTED-PRINTABLE:Zo=EB');
+
+  expect(await listAddedClients(card)).toEqual([{name: 'Zoë'}]);
+});
+
+test('reads the property after a photo that ends with base64 padding', async () => {
+  const card = formatCard('2.1', 'PHOTO;ENCODING=BASE64;JPEG:/9j/4AAQ', ' SkZJRg==', '', 'FN:Mara');
+
+  expect(await listAddedClients(card)).toEqual([{name: 'Mara'}]);
+});
+
+test('reads a handle from an Instagram URL', async () => {
+  const card = formatCard('3.0', 'FN:Mara', 'URL:https://example.com/a', 'URL:https\\://instagram.com/mara.v');
+
+  expect(await listAddedClients(card)).toEqual([{name: 'Mara', handle: 'mara.v'}]);
+});
+
+test('reports a truncated card and keeps the others', async () => {
+  const plan = await planImport(`${formatCard('3.0', 'FN:Mara')}BEGIN:VCARD\nVERSION:3.0\nFN:Ha`);
+
+  expect(plan).toMatchObject({additions: [{number: 1}], invalidEntries: [{number: 2, errorCode: 'invalid_card'}]});
+});

@@ -1,0 +1,250 @@
+import {act, fireEvent, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {getDateDaysAgo} from '../../../../dev/seed/getDateDaysAgo';
+import {pressButton, renderApp} from '../../../../dev/testing/renderApp';
+
+const CLIENT_ID = '11111111-1111-4111-8111-111111111111';
+const SET_ID = '22222222-2222-4222-8222-222222222222';
+const SAVED_SET = {id: SET_ID, date: getDateDaysAgo(14), styleName: 'Wispy cat', glue: 'Clear glue', notes: 'Old note'};
+
+async function openClient(clientFields) {
+  const app = await renderApp({clients: [{id: CLIENT_ID, name: 'Mara Vint', ...clientFields}, {name: 'Hana Sato'}]});
+  await pressButton(/^Mara Vint/);
+  return app;
+}
+
+async function openNewSet(clientFields) {
+  const app = await openClient(clientFields);
+  await pressButton('New set');
+  return app;
+}
+
+async function openSavedSet() {
+  const app = await openClient({lashSets: [SAVED_SET]});
+  await pressButton(/Last set/);
+  await pressButton('Edit set');
+  return app;
+}
+
+async function typeText(label, text) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+async function waitForSavedSets(fakeApi, expectedSets) {
+  await waitFor(() => expect(fakeApi.listRecords('lashSet')).toMatchObject(expectedSets));
+}
+
+describe('saving', () => {
+  test('stores every typed field', async () => {
+    const {fakeApi} = await openNewSet();
+    await typeText('Style name', 'Doll');
+    await typeText('Glue', 'Clear glue');
+    await typeText('Duration', '90');
+    await typeText('Products used', 'Primer');
+    await typeText('Glue batch', 'B-240');
+    await typeText('Humidity', '48');
+    await typeText('Retention', '60');
+    await typeText('Notes', 'Watery eye');
+
+    await pressButton('Save set');
+
+    await waitForSavedSets(fakeApi, [
+      {
+        styleName: 'Doll',
+        glue: 'Clear glue',
+        durationMin: 90,
+        products: 'Primer',
+        glueBatch: 'B-240',
+        humidityPercent: 48,
+        retentionPercent: 60,
+        notes: 'Watery eye',
+      },
+    ]);
+  });
+
+  test('an invalid value shows its error and is not saved', async () => {
+    const {fakeApi} = await openNewSet();
+    await typeText('Duration', '601');
+
+    await pressButton('Save set');
+
+    expect(await screen.findByText('Enter 0 to 600.')).toBeOnTheScreen();
+    expect(fakeApi.listRecords('lashSet')).toEqual([]);
+  });
+
+  test('a double tap saves one set', async () => {
+    await openNewSet();
+    const saveButton = await screen.findByRole('button', {name: 'Save set'});
+
+    await act(async () => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+
+    expect(await screen.findByText(/^1 set/)).toBeOnTheScreen();
+  });
+
+  test('a failed write keeps the form and its input', async () => {
+    const {fakeStorage} = await openNewSet();
+    await typeText('Style name', 'Doll');
+    fakeStorage.failNextWrite();
+
+    await pressButton('Save set');
+
+    expect(await screen.findByText(/Couldn’t save on this phone/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Style name')).toHaveDisplayValue('Doll');
+  });
+
+  test('reaching the free limit meanwhile opens the Paywall and keeps the input', async () => {
+    const {fakeApi} = await openNewSet({lashSets: Array.from({length: 9}, () => ({}))});
+    await typeText('Style name', 'Doll');
+    await act(async () => fakeApi.putRecord('lashSet', {...SAVED_SET, clientId: CLIENT_ID, type: 'classic'}));
+    await screen.findByRole('button', {name: 'Clear glue'});
+
+    await pressButton('Save set');
+    await screen.findByRole('button', {name: /Restore/});
+    await pressButton('Close');
+
+    expect(await screen.findByLabelText('Style name')).toHaveDisplayValue('Doll');
+  });
+
+  test('an edit sends only the changed field', async () => {
+    const {fakeApi} = await openSavedSet();
+    const payloads = [];
+    fakeApi.rejectChanges(change => {
+      payloads.push(change.payload);
+    });
+    await typeText('Notes', '');
+
+    await pressButton('Save set');
+
+    await waitFor(() => expect(payloads).toEqual([{notes: null, updatedAt: expect.any(String)}]));
+  });
+
+  test('an edit opened from Set detail returns to Client detail', async () => {
+    await openSavedSet();
+
+    await pressButton('Save set');
+
+    expect(await screen.findByRole('button', {name: 'Repeat last set'})).toBeOnTheScreen();
+  });
+});
+
+test('a confirmed delete removes the set', async () => {
+  const {fakeApi} = await openSavedSet();
+  await pressButton('Delete this set');
+
+  await pressButton('Delete set');
+
+  await waitForSavedSets(fakeApi, []);
+});
+
+test('a recent value fills its field', async () => {
+  await openNewSet({lashSets: [SAVED_SET]});
+
+  await pressButton('Clear glue');
+
+  expect(screen.getByLabelText('Glue')).toHaveDisplayValue('Clear glue');
+});
+
+describe('allergies', () => {
+  test('one tap records that the client has no known allergies', async () => {
+    await openNewSet();
+
+    await pressButton('No known allergies');
+
+    expect(await screen.findByText(/^No known allergies · asked/)).toBeOnTheScreen();
+  });
+
+  test('only the latest patch test is shown', async () => {
+    await openNewSet({
+      patchTests: [
+        {date: '2026-01-05', result: 'declined'},
+        {date: '2026-09-14', result: 'passed'},
+      ],
+    });
+
+    expect(await screen.findByText(/^Patch test/)).toHaveTextContent('Patch test passed 14 Sep 2026');
+  });
+
+  test('a product that she reacted to has a warning', async () => {
+    await openNewSet({patchTests: [{date: '2026-09-14', result: 'reacted', productName: 'Aqua primer'}]});
+
+    await typeText('Products used', 'Foam, aqua primer');
+
+    expect(screen.getByText('She reacted to Aqua primer in a patch test on 14 Sep 2026.')).toBeOnTheScreen();
+  });
+});
+
+describe('drafts', () => {
+  async function restartWithDraft() {
+    const app = await openNewSet();
+    await typeText('Style name', 'Doll');
+    await app.restartApp();
+    return app;
+  }
+
+  test('an untouched form leaves no draft', async () => {
+    const {restartApp} = await openNewSet();
+    await screen.findByLabelText('Style name');
+
+    await restartApp();
+
+    await screen.findByText('Mara Vint');
+    expect(screen.queryByText('Unfinished set')).toBeNull();
+  });
+
+  test('a change that was undone leaves no draft', async () => {
+    const {fakeStorage} = await openNewSet();
+    await typeText('Style name', 'Doll');
+    await typeText('Style name', '');
+
+    await pressButton('Close');
+
+    await waitFor(() => expect(fakeStorage.getEntries()).not.toHaveProperty('draft'));
+  });
+
+  test('closing a restored draft asks before discarding it', async () => {
+    await restartWithDraft();
+    await pressButton('Continue');
+    await screen.findByLabelText('Style name');
+    await pressButton('Close');
+
+    await pressButton('Discard');
+
+    await screen.findByText('Hana Sato');
+    expect(screen.queryByText('Unfinished set')).toBeNull();
+  });
+
+  test('starting another set offers to continue the draft', async () => {
+    const {fakeApi} = await restartWithDraft();
+    await pressButton(/^Hana Sato/);
+    await pressButton('New set');
+
+    await pressButton('Continue that set');
+    await pressButton('Save set');
+
+    await waitForSavedSets(fakeApi, [{clientId: CLIENT_ID, styleName: 'Doll'}]);
+  });
+
+  test('discarding the draft for another set opens an empty form', async () => {
+    await restartWithDraft();
+    await pressButton(/^Hana Sato/);
+    await pressButton('New set');
+
+    await pressButton('Discard it');
+
+    expect(await screen.findByLabelText('Style name')).toHaveDisplayValue('');
+  });
+
+  test('the draft of an edit keeps what another device changed', async () => {
+    const {fakeApi, restartApp} = await openSavedSet();
+    await typeText('Notes', 'New note');
+    await act(async () => fakeApi.putRecord('lashSet', {id: SET_ID, glue: 'Black glue'}));
+    await restartApp();
+
+    await pressButton('Continue');
+    await pressButton('Save set');
+
+    await waitForSavedSets(fakeApi, [{notes: 'New note', glue: 'Black glue'}]);
+  });
+});
