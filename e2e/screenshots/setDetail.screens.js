@@ -26,7 +26,7 @@ function repeatText(text, length) {
 }
 
 async function scrollToHeading(page, name) {
-  await page.getByRole('heading', {name}).evaluate(heading => heading.scrollIntoView({block: 'center'}));
+  await page.getByRole('heading', {name}).evaluate(heading => heading.scrollIntoView());
 }
 
 test('set detail', async ({page, signIn}) => {
@@ -49,8 +49,7 @@ test('set detail', async ({page, signIn}) => {
 
 test('set detail without a map and with the longest text', async ({page, signIn}) => {
   const lashSet = {
-    type: 'lift',
-    styleName: repeatText('Keratin lift with a blue-black tint', 80),
+    styleName: repeatText('Soft brown classic with longer outer corners', 80),
     glue: repeatText(LASH_SET.glue, 120),
     glueBatch: '8'.repeat(40),
     products: repeatText(LASH_SET.products, 500),

@@ -9,6 +9,7 @@ export const LASH_MAP_COLORS = {
   oddZone: '#F6E9E1',
   evenZone: '#F1DFD4',
   selectedZone: '#8FDEDA',
+  scopeZone: '#CDEDEA',
   zoneGap: '#FFFCF9',
   label: '#14201F',
   secondaryLabel: '#755545',

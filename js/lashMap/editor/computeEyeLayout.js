@@ -1,4 +1,4 @@
-import {SPACING} from '../../theme';
+import {SPACING} from '../../theme/metrics';
 import {CELL_ASPECT_RATIO} from '../geometry/canvas';
 
 export const EYE_GAP = SPACING.sm;

@@ -10,7 +10,7 @@ export const STROKE_WIDTHS = {fine: 2, medium: 3, bold: 6};
 const MAX_STROKE_COUNT = SCHEMAS.LashMap.properties.strokes.maxItems;
 const COORDINATE_DECIMAL_COUNT = 4;
 
-// In canvas units: enough to remove touch jitter, and well under the finest stroke width.
+// In canvas units, well under the finest stroke width.
 const SIMPLIFY_TOLERANCE = 0.5;
 
 // Keeps the full width of the boldest stroke inside its cell.
@@ -25,6 +25,18 @@ export function clampToCell({x, y}, eye) {
   };
 }
 
+/** Removes touch jitter by averaging each point with its neighbors. The ends stay where they are. */
+function smoothPoints(points) {
+  return points.map((point, pointIndex) => {
+    const previous = points[pointIndex - 1];
+    const next = points[pointIndex + 1];
+    if (!previous || !next) {
+      return point;
+    }
+    return {x: (previous.x + 2 * point.x + next.x) / 4, y: (previous.y + 2 * point.y + next.y) / 4};
+  });
+}
+
 function normalizePoint({x, y}) {
   return [x / CANVAS_WIDTH, y / CANVAS_HEIGHT].map(ratio => Number(ratio.toFixed(COORDINATE_DECIMAL_COUNT)));
 }
@@ -32,10 +44,10 @@ function normalizePoint({x, y}) {
 /**
  * @param {import('../geometry/canvas').Point[]} canvasPoints
  * @param {StrokeStyle} strokeStyle
- * @returns {import('../zones').Stroke} Simplified and normalized. A touch that never moved has a single point.
+ * @returns {import('../zones').Stroke} Smoothed, simplified and normalized. A touch that never moved has a single point.
  */
 export function createStroke(canvasPoints, {color, width}) {
-  const points = simplify(canvasPoints, SIMPLIFY_TOLERANCE).map(normalizePoint);
+  const points = simplify(smoothPoints(canvasPoints), SIMPLIFY_TOLERANCE).map(normalizePoint);
   return {color, width, points: points.filter((point, pointIndex) => !isEqual(point, points[pointIndex - 1]))};
 }
 

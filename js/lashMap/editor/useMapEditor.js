@@ -9,10 +9,11 @@ import {ZONE_IDS_IN_CANVAS_ORDER} from './zoneSelection';
 
 /** @typedef {ReturnType<typeof useMapEditor>} MapEditor */
 
+const DEFAULT_SELECTION = {zoneId: ZONE_IDS_IN_CANVAS_ORDER[0], scope: 'zone'};
 const DEFAULT_STROKE_STYLE = {color: STROKE_COLORS.pink, width: STROKE_WIDTHS.medium};
 
 /**
- * The state of the Map editor: the map with its undo history, the mode, the selected zone and the stroke style.
+ * The state of the Map editor: the map with its undo history, the mode, the selection and the stroke style.
  *
  * @param {import('../zones').LashMap} initialMap
  * @param {string} setType
@@ -21,8 +22,7 @@ export function useMapEditor(initialMap, setType) {
   const {haptics} = usePlatform();
   const [history, setHistory] = useState(() => createEditHistory(initialMap));
   const [mode, setMode] = useState('zones');
-  const [selectedZoneId, setSelectedZoneId] = useState(ZONE_IDS_IN_CANVAS_ORDER[0]);
-  const [scope, setScope] = useState('zone');
+  const [selection, setSelection] = useState(DEFAULT_SELECTION);
   const [strokeStyle, setStrokeStyle] = useState(DEFAULT_STROKE_STYLE);
 
   function editMap(updateMap, options) {
@@ -40,10 +40,14 @@ export function useMapEditor(initialMap, setType) {
   }
 
   function selectZone(zoneId) {
-    if (!isSameZone(zoneId, selectedZoneId)) {
+    if (!isSameZone(zoneId, selection.zoneId)) {
       haptics.triggerSelection();
-      setSelectedZoneId(zoneId);
+      setSelection(current => ({...current, zoneId}));
     }
+  }
+
+  function selectScope(scope) {
+    setSelection(current => ({...current, scope}));
   }
 
   return {
@@ -52,15 +56,14 @@ export function useMapEditor(initialMap, setType) {
     canUndo: history.previousMaps.length > 0,
     setType,
     mode,
-    selectedZoneId,
-    scope,
+    selection,
     strokeStyle,
     editMap,
     commitStroke,
     undoLastEdit,
     selectZone,
+    selectScope,
     setMode,
-    setScope,
     setStrokeStyle,
   };
 }

@@ -1,12 +1,11 @@
 import {SCHEMAS} from '../../api/generated/constants';
 import {clamp} from '../geometry/canvas';
 import {getDefaultThickness} from '../presets';
-import {CURLS, EYES, findZone, listZoneIds} from '../zones';
+import {CURLS, EYES, findZone, isZoneInScope, listZoneIds} from '../zones';
 
 /**
  * @typedef {object} ZoneStep
- * @property {import('../zones').ZoneId} selectedZoneId
- * @property {'zone' | 'bothEyes' | 'allZones'} scope
+ * @property {import('../zones').Selection} selection
  * @property {'lengthMm' | 'curl' | 'thicknessMm'} property
  * @property {1 | -1} direction
  * @property {string} setType Determines the thickness of a zone that has no filled neighbor.
@@ -58,17 +57,6 @@ function stepZone(zones, zoneId, {property, direction, setType}) {
   return {...zone, [property]: STEP_FUNCTIONS[property](zone[property], direction)};
 }
 
-function listTargetZoneIds({selectedZoneId, scope}) {
-  switch (scope) {
-    case 'allZones':
-      return listZoneIds(EYES);
-    case 'bothEyes':
-      return EYES.map(eye => ({eye, index: selectedZoneId.index}));
-    default:
-      return [selectedZoneId];
-  }
-}
-
 function mergeZones(map, changedZones) {
   const updatedZones = map.zones.map(zone => findZone(changedZones, zone) ?? zone);
   const addedZones = changedZones.filter(zone => !findZone(map.zones, zone));
@@ -83,9 +71,10 @@ function mergeZones(map, changedZones) {
  * @returns {import('../zones').LashMap}
  */
 export function applyZoneStep(map, step) {
-  const {selectedZoneId, property, setType} = step;
-  const selectedValue = stepZone(map.zones, selectedZoneId, step)[property];
-  const changedZones = listTargetZoneIds(step).map(zoneId => {
+  const {selection, property, setType} = step;
+  const selectedValue = stepZone(map.zones, selection.zoneId, step)[property];
+  const targetZoneIds = listZoneIds(EYES).filter(zoneId => isZoneInScope(zoneId, selection));
+  const changedZones = targetZoneIds.map(zoneId => {
     if (property === 'lengthMm') {
       return stepZone(map.zones, zoneId, step);
     }

@@ -1,7 +1,7 @@
 import {LASH_MAP_COLORS} from '../../theme/lashMapColors';
 import {convertCellToCanvas, formatPathPoints, LASH_LINE} from './canvas';
 import {createLashShapes} from './lashShapes';
-import {createSelectedWedgeShape, createWedgeShapes} from './wedgeShapes';
+import {createWedgeShapes} from './wedgeShapes';
 
 // A cubic Bézier curve from the end of the lash line back to its start.
 const LOWER_LID = [{x: 240, y: 198}, {x: 138, y: 204}, LASH_LINE[0]];
@@ -33,22 +33,16 @@ function createEyeballShapes(eye) {
   ];
 }
 
-// The wedges are drawn over the top of the iris, which therefore needs no clip path.
-const BACKGROUND_SHAPES = {
-  R: [...createEyeballShapes('R'), ...createWedgeShapes('R')],
-  L: [...createEyeballShapes('L'), ...createWedgeShapes('L')],
-};
-
 /**
  * @param {import('../zones').Zone[]} zones
  * @param {import('../zones').Eye} eye
- * @param {number} [selectedIndex] The zone to highlight.
- * @returns {import('./canvas').Shape[]} The eye with its wedges and lashes, in drawing order.
+ * @param {import('../zones').Selection} [selection] The zones to highlight.
+ * @returns {import('./canvas').Shape[]} In drawing order. The wedges cover the top of the iris, so it needs no clipping.
  */
-export function createEyeShapes(zones, eye, selectedIndex) {
+export function createEyeShapes(zones, eye, selection) {
   return [
-    ...BACKGROUND_SHAPES[eye],
-    ...(selectedIndex ? [createSelectedWedgeShape({eye, index: selectedIndex})] : []),
+    ...createEyeballShapes(eye),
+    ...createWedgeShapes(eye, selection),
     ...createLashShapes(zones, eye),
     createLashLineShape(eye),
   ];

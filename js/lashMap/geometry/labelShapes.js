@@ -1,6 +1,6 @@
 import {LASH_MAP_COLORS} from '../../theme/lashMapColors';
 import {FONT_FAMILIES} from '../../theme/typography';
-import {formatThickness, listDistinctValues} from '../zones';
+import {formatThickness, isSameZone, listDistinctValues} from '../zones';
 import {
   CANVAS_HEIGHT,
   CELL_WIDTH,
@@ -14,19 +14,16 @@ import {getWedgeColor} from './wedgeShapes';
 
 /** @typedef {keyof typeof LABEL_FONT_SIZES} LabelVariant */
 
-// A variant without a curl size shows lengths only.
+// A length such as "12.5" is smaller, so that it fits its wedge. A variant without a curl size shows lengths only.
 const LABEL_FONT_SIZES = {
-  card: {length: 24},
-  editor: {length: 16, curl: 11, thickness: 10},
-  detail: {length: 19, curl: 12, thickness: 10},
+  card: {length: 24, decimalLength: 18},
+  editor: {length: 16, decimalLength: 15, curl: 11, thickness: 10},
+  detail: {length: 19, decimalLength: 16, curl: 12, thickness: 10},
 };
 
 const LABEL_DISTANCE = 82;
 const LINE_GAP = 4;
 const CAP_HEIGHT_RATIO = 0.73;
-
-// The largest size at which a length such as "12.5" fits its wedge.
-const MAX_DECIMAL_FONT_SIZE = 17;
 
 // Lashes of this length can reach the label, which then gets an outline in the color of its wedge.
 const MIN_OUTLINED_LENGTH_MM = 13;
@@ -46,7 +43,7 @@ function createLines({lengthMm, curl, thicknessMm}, {fontSizes, hasThickness, is
     text: String(lengthMm),
     fill: LASH_MAP_COLORS.label,
     fontFamily: FONT_FAMILIES.bold,
-    fontSize: Number.isInteger(lengthMm) ? fontSizes.length : Math.min(fontSizes.length, MAX_DECIMAL_FONT_SIZE),
+    fontSize: Number.isInteger(lengthMm) ? fontSizes.length : fontSizes.decimalLength,
   };
   if (!fontSizes.curl) {
     return [lengthLine];
@@ -84,21 +81,21 @@ function createOutline(textShape, color) {
  * @param {object} options
  * @param {LabelVariant} options.variant
  * @param {boolean} [options.isRotated] Positions the labels, upright, for an eye that is rotated 180° in its cell.
- * @param {number} [options.selectedIndex]
+ * @param {import('../zones').Selection} [options.selection]
  * @returns {import('./canvas').Shape[]}
  */
-export function createLabelShapes(zones, eye, {variant, isRotated, selectedIndex}) {
+export function createLabelShapes(zones, eye, {variant, isRotated, selection}) {
   const fontSizes = LABEL_FONT_SIZES[variant];
   const hasThickness = listDistinctValues(zones, 'thicknessMm').length > 1;
 
   function createLabel(zone) {
-    const isSelected = zone.index === selectedIndex;
+    const isSelected = selection && isSameZone(zone, selection.zoneId);
     const center = isRotated ? rotateInCell(getLabelCenter(zone), eye) : getLabelCenter(zone);
     const textShapes = stackLines(createLines(zone, {fontSizes, hasThickness, isSelected}), center);
     if (zone.lengthMm < MIN_OUTLINED_LENGTH_MM) {
       return textShapes;
     }
-    const outlineColor = isSelected ? LASH_MAP_COLORS.selectedZone : getWedgeColor(zone.index);
+    const outlineColor = getWedgeColor(zone, selection);
     return [...textShapes.map(textShape => createOutline(textShape, outlineColor)), ...textShapes];
   }
 

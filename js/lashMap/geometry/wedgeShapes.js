@@ -1,5 +1,5 @@
 import {LASH_MAP_COLORS} from '../../theme/lashMapColors';
-import {listZoneIds} from '../zones';
+import {EYES, isSameZone, isZoneInScope, listZoneIds} from '../zones';
 import {formatPathPoints, getLashLinePosition, getRay, getRayPoint, ZONE_DEPTH} from './canvas';
 
 const GAP_WIDTH = 2;
@@ -14,23 +14,28 @@ function createWedgePath({eye, index}) {
   return `M${formatPathPoints([...topEdge, ...bottomEdge], eye)}Z`;
 }
 
-function createPathShape(zoneIds, fill) {
-  const d = zoneIds.map(createWedgePath).join('');
-  return {element: 'path', attributes: {d, fill, stroke: LASH_MAP_COLORS.zoneGap, strokeWidth: GAP_WIDTH}};
-}
+const WEDGES = listZoneIds(EYES).map(zoneId => ({...zoneId, path: createWedgePath(zoneId)}));
 
-export function getWedgeColor(zoneIndex) {
-  return zoneIndex % 2 === 1 ? LASH_MAP_COLORS.oddZone : LASH_MAP_COLORS.evenZone;
+/**
+ * @param {import('../zones').ZoneId} zoneId
+ * @param {import('../zones').Selection} [selection]
+ */
+export function getWedgeColor(zoneId, selection) {
+  if (selection && isZoneInScope(zoneId, selection)) {
+    return isSameZone(zoneId, selection.zoneId) ? LASH_MAP_COLORS.selectedZone : LASH_MAP_COLORS.scopeZone;
+  }
+  return zoneId.index % 2 === 1 ? LASH_MAP_COLORS.oddZone : LASH_MAP_COLORS.evenZone;
 }
 
 /** @returns {import('./canvas').Shape[]} The wedges of `eye`, as one path for each color. */
-export function createWedgeShapes(eye) {
-  return [LASH_MAP_COLORS.oddZone, LASH_MAP_COLORS.evenZone].map(color => {
-    const zoneIds = listZoneIds([eye]).filter(({index}) => getWedgeColor(index) === color);
-    return createPathShape(zoneIds, color);
-  });
-}
-
-export function createSelectedWedgeShape(zoneId) {
-  return createPathShape([zoneId], LASH_MAP_COLORS.selectedZone);
+export function createWedgeShapes(eye, selection) {
+  const pathsByColor = new Map();
+  for (const wedge of WEDGES.filter(candidate => candidate.eye === eye)) {
+    const color = getWedgeColor(wedge, selection);
+    pathsByColor.set(color, (pathsByColor.get(color) ?? '') + wedge.path);
+  }
+  return Array.from(pathsByColor, ([color, path]) => ({
+    element: 'path',
+    attributes: {d: path, fill: color, stroke: LASH_MAP_COLORS.zoneGap, strokeWidth: GAP_WIDTH},
+  }));
 }

@@ -10,13 +10,13 @@ import {EyeLayers} from './EyeLayers';
  * @param {{eye: import('../zones').Eye, children: import('react').ReactNode}} props Also takes the props of `EyeLayers`.
  */
 export function EyeCard({eye, children, ...layerProps}) {
-  const {colors} = useTheme();
+  const {colors, dark} = useTheme();
   return (
     <View style={[styles.card, {backgroundColor: colors.mapBackground}]}>
       <Svg aria-hidden width="100%" height="100%" viewBox={getViewBox([eye])} style={StyleSheet.absoluteFill}>
         <EyeLayers eye={eye} {...layerProps} />
       </Svg>
-      <View style={[StyleSheet.absoluteFill, styles.border, {borderColor: colors.outlineVariant}]} />
+      {!dark && <View style={[StyleSheet.absoluteFill, styles.border, {borderColor: colors.outlineVariant}]} />}
       {children}
     </View>
   );

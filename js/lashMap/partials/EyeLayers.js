@@ -11,7 +11,7 @@ function renderShapes(shapes) {
 }
 
 // Each layer is memoized, so that an edit recomputes only the geometry that it changed.
-const EyeLayer = memo(({zones, eye, selectedIndex}) => renderShapes(createEyeShapes(zones, eye, selectedIndex)));
+const EyeLayer = memo(({zones, eye, selection}) => renderShapes(createEyeShapes(zones, eye, selection)));
 const StrokeLayer = memo(({stroke}) => <SvgShape shape={createStrokeShape(stroke)} />);
 const LabelLayer = memo(({zones, eye, ...options}) => renderShapes(createLabelShapes(zones, eye, options)));
 
@@ -23,10 +23,10 @@ const LabelLayer = memo(({zones, eye, ...options}) => renderShapes(createLabelSh
  * @param {import('../zones').Eye} props.eye
  * @param {import('../geometry/labelShapes').LabelVariant} [props.labelVariant] No labels are drawn without it.
  * @param {boolean} [props.isRotated] Rotates the eye 180° in its cell and keeps the labels upright.
- * @param {number} [props.selectedIndex] The zone to highlight.
+ * @param {import('../zones').Selection} [props.selection] The zones to highlight.
  */
-export function EyeLayers({map, eye, labelVariant, isRotated, selectedIndex}) {
-  const zoneProps = {zones: map.zones, eye, selectedIndex};
+export function EyeLayers({map, eye, labelVariant, isRotated, selection}) {
+  const zoneProps = {zones: map.zones, eye, selection};
   return (
     <>
       <G transform={`rotate(${isRotated ? 180 : 0} ${getCellLeft(eye) + CELL_WIDTH / 2} ${CANVAS_HEIGHT / 2})`}>

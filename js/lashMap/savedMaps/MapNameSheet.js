@@ -1,13 +1,14 @@
 import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
 import {SCHEMAS} from '../../api/generated/constants';
 import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/FormTextField';
 import {getSaveErrorMessage} from '../../components/getSaveErrorMessage';
 import {Sheet} from '../../components/Sheet';
-import {Text} from '../../components/Text';
 import {createMaxLengthRule, foldText, normalizeText} from '../../domain/text';
 import {strings} from '../../strings';
+import {SPACING} from '../../theme';
 
 function createNameRules(otherSavedMaps) {
   const {nameRequired, nameTaken} = strings.lashMap.savedMaps;
@@ -52,8 +53,10 @@ function MapNameForm({initialName = '', otherSavedMaps, onSave, onDismiss}) {
         returnKeyType="done"
         onSubmitEditing={handleSubmit(saveName)}
       />
-      <Button label={strings.lashMap.savedMaps.submit} onPress={handleSubmit(saveName)} />
-      <Button variant="tonal" label={strings.common.cancel} onPress={onDismiss} />
+      <View style={styles.actions}>
+        <Button variant="tonal" label={strings.common.cancel} onPress={onDismiss} style={styles.action} />
+        <Button label={strings.lashMap.savedMaps.submit} onPress={handleSubmit(saveName)} style={styles.action} />
+      </View>
     </>
   );
 }
@@ -64,17 +67,21 @@ function MapNameForm({initialName = '', otherSavedMaps, onSave, onDismiss}) {
  * @param {object} props
  * @param {boolean} props.isVisible
  * @param {string} props.title
- * @param {string} [props.message]
  * @param {string} [props.initialName]
  * @param {{name: string}[]} props.otherSavedMaps Their names are refused.
  * @param {(name: string) => Promise<unknown>} props.onSave
  * @param {() => void} props.onDismiss
  */
-export function MapNameSheet({isVisible, title, message, onDismiss, ...formProps}) {
+export function MapNameSheet({isVisible, title, onDismiss, ...formProps}) {
   return (
     <Sheet isVisible={isVisible} title={title} onDismiss={onDismiss}>
-      {message && <Text color="onSurfaceVariant">{message}</Text>}
       <MapNameForm onDismiss={onDismiss} {...formProps} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // One row keeps Save above the keyboard on a small phone.
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  action: {flexGrow: 1},
+});

@@ -16,7 +16,7 @@ export function SaveMapButton({map, savedMaps}) {
   const {haptics} = usePlatform();
   const showToast = useToast();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const {save, saveTitle, saveMessage, emptyMap, formatSaved} = strings.lashMap.savedMaps;
+  const {save, saveTitle, emptyMap, formatSaved} = strings.lashMap.savedMaps;
 
   function openSheet() {
     if (isMapEmpty(map)) {
@@ -38,7 +38,6 @@ export function SaveMapButton({map, savedMaps}) {
       <MapNameSheet
         isVisible={isSheetVisible}
         title={saveTitle}
-        message={saveMessage}
         otherSavedMaps={savedMaps}
         onSave={createSavedMap}
         onDismiss={() => setIsSheetVisible(false)}

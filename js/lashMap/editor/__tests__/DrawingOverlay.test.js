@@ -37,6 +37,13 @@ test('1,200 move events around a circle are simplified', () => {
   expect(strokes[0].points).toHaveLength(33);
 });
 
+test('jitter along a straight line is smoothed away', () => {
+  const {surface, strokes} = renderOverlay();
+  const points = Array.from({length: 41}, (_, index) => ({x: 40 + index * 5, y: 105 + (index % 2) * 0.8}));
+  drawStroke(surface, points);
+  expect(strokes[0].points).toHaveLength(2);
+});
+
 test('a drag off the edge stays within 0 to 1', () => {
   const {surface, strokes} = renderOverlay();
   drawStroke(surface, [START, {x: -200, y: 900}]);

@@ -1,13 +1,7 @@
 import {createMap, createZone} from '../../__tests__/fixtures';
 import {applyZoneStep, copyEyeZones} from '../zoneEdits';
 
-const DEFAULT_STEP = {
-  selectedZoneId: {eye: 'R', index: 1},
-  scope: 'zone',
-  property: 'lengthMm',
-  direction: 1,
-  setType: 'classic',
-};
+const DEFAULT_STEP = {property: 'lengthMm', direction: 1, setType: 'classic'};
 
 const THREE_ZONES = [
   createZone({eye: 'R', index: 1, lengthMm: 8, curl: 'C', thicknessMm: 0.07}),
@@ -15,8 +9,8 @@ const THREE_ZONES = [
   createZone({eye: 'L', index: 1, lengthMm: 11, curl: 'M', thicknessMm: 0.03}),
 ];
 
-function stepZones(zones, step) {
-  return applyZoneStep(createMap({zones}), {...DEFAULT_STEP, ...step}).zones;
+function stepZones(zones, {zoneId = {eye: 'R', index: 1}, scope = 'zone', ...step}) {
+  return applyZoneStep(createMap({zones}), {...DEFAULT_STEP, ...step, selection: {zoneId, scope}}).zones;
 }
 
 describe('one zone', () => {
@@ -83,7 +77,7 @@ describe('the first step on an empty zone', () => {
       createZone({index: 7, lengthMm: 14, curl: 'D'}),
       createZone({eye: 'L', index: 5, lengthMm: 9}),
     ];
-    const filledZone = stepZones(zones, {selectedZoneId: {eye: 'R', index: 5}}).at(-1);
+    const filledZone = stepZones(zones, {zoneId: {eye: 'R', index: 5}}).at(-1);
     expect(filledZone).toEqual({eye: 'R', index: 5, lengthMm: 14, curl: 'D', thicknessMm: 0.07});
   });
 });

@@ -6,20 +6,22 @@ import {EyeCard} from '../../partials/EyeCard';
 import {canAddStroke} from '../strokeEdits';
 import {copyEyeZones} from '../zoneEdits';
 import {DrawingOverlay} from './DrawingOverlay';
+import {EmptyMapHint} from './EmptyMapHint';
 import {ZoneOverlay} from './ZoneOverlay';
 
 /** @param {{editor: import('../useMapEditor').MapEditor, eye: import('../../zones').Eye, width: number}} props */
 export function EditableEye({editor, eye, width}) {
-  const {map, selectedZoneId} = editor;
+  const {map, selection} = editor;
   const {eyeNames, innerCorner, outerCorner} = strings.lashMap;
   const isZoneMode = editor.mode === 'zones';
-  const selectedIndex = isZoneMode && selectedZoneId.eye === eye ? selectedZoneId.index : undefined;
+  const hasHint = isZoneMode && map.zones.length === 0 && selection.zoneId.eye === eye;
   return (
     <View style={{width}}>
-      <EyeCard map={map} eye={eye} labelVariant="editor" selectedIndex={selectedIndex}>
+      <EyeCard map={map} eye={eye} labelVariant="editor" selection={isZoneMode ? selection : undefined}>
         <CornerLabel isPrimary corner="topLeft" text={eyeNames[eye]} />
         <CornerLabel corner="bottomLeft" text={eye === 'R' ? outerCorner : innerCorner} />
         <CornerLabel corner="bottomRight" text={eye === 'R' ? innerCorner : outerCorner} />
+        {hasHint && <EmptyMapHint />}
         {isZoneMode && <ZoneOverlay editor={editor} eye={eye} width={width} />}
         {isZoneMode && (
           <IconButton

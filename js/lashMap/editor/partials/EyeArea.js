@@ -18,7 +18,7 @@ const EYE_OPTIONS = EYES.map(eye => ({value: eye, label: strings.lashMap.eyeName
 export function EyeArea({editor}) {
   const [areaSize, setAreaSize] = useState(null);
   const [switchHeight, setSwitchHeight] = useState(MIN_TOUCH_SIZE);
-  const {selectedZoneId} = editor;
+  const selectedZoneId = editor.selection.zoneId;
 
   function renderEyes() {
     const {isStacked, eyeWidth} = computeEyeLayout(areaSize, switchHeight);

@@ -16,7 +16,7 @@ export function ZoneControls({editor}) {
   const {previous, next, formatTitle, scope} = strings.lashMap.zones;
 
   function selectAdjacentZone(direction) {
-    const zoneId = getAdjacentZoneId(editor.selectedZoneId, direction);
+    const zoneId = getAdjacentZoneId(editor.selection.zoneId, direction);
     editor.selectZone(zoneId);
     AccessibilityInfo.announceForAccessibility(describeZone(editor.map.zones, zoneId));
   }
@@ -26,7 +26,7 @@ export function ZoneControls({editor}) {
       <View style={styles.row}>
         <IconButton icon="chevron-left" color="primary" label={previous} onPress={() => selectAdjacentZone(-1)} />
         <Text role="heading" variant="cardTitle" isCentered style={styles.fill}>
-          {formatTitle(editor.selectedZoneId)}
+          {formatTitle(editor.selection.zoneId)}
         </Text>
         <IconButton icon="chevron-right" color="primary" label={next} onPress={() => selectAdjacentZone(1)} />
       </View>
@@ -39,8 +39,8 @@ export function ZoneControls({editor}) {
         <SegmentedControl
           label={scope}
           options={SCOPE_OPTIONS}
-          value={editor.scope}
-          onChange={editor.setScope}
+          value={editor.selection.scope}
+          onChange={editor.selectScope}
           style={styles.fill}
         />
         <IconButton

@@ -32,7 +32,7 @@ export function ZoneOverlay({editor, eye, width}) {
             key={zoneId.index}
             role="radio"
             aria-label={describeZone(editor.map.zones, zoneId)}
-            aria-checked={isSameZone(zoneId, editor.selectedZoneId)}
+            aria-checked={isSameZone(zoneId, editor.selection.zoneId)}
             onPress={() => editor.selectZone(zoneId)}
             style={[styles.button, getButtonPosition(zoneId, width)]}
           />

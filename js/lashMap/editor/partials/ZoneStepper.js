@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import {AccessibilityInfo, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from '../../../components/Text';
 import {strings} from '../../../strings';
-import {MIN_TOUCH_SIZE, SPACING} from '../../../theme';
+import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../../theme';
 import {findZone, formatThickness} from '../../zones';
 import {applyZoneStep} from '../zoneEdits';
 import {StepButton} from './StepButton';
@@ -23,16 +23,16 @@ const VALUE_FORMATTERS = {
  */
 export function ZoneStepper({editor, property}) {
   const {fontScale} = useWindowDimensions();
-  const {map, selectedZoneId, scope, setType} = editor;
+  const {map, selection, setType} = editor;
   const {label, decrease, increase} = strings.lashMap.zones.steppers[property];
 
   function formatSelectedValue({zones}) {
-    const zone = findZone(zones, selectedZoneId);
+    const zone = findZone(zones, selection.zoneId);
     return zone ? VALUE_FORMATTERS[property](zone[property]) : strings.lashMap.zones.emptyValue;
   }
 
   function getButtonProps(direction) {
-    const step = {selectedZoneId, scope, property, direction, setType};
+    const step = {selection, property, direction, setType};
     const steppedMap = applyZoneStep(map, step);
     return {
       isDisabled: isEqual(steppedMap, map),
@@ -64,5 +64,5 @@ export function ZoneStepper({editor, property}) {
 const styles = StyleSheet.create({
   stepper: {flexGrow: 1, gap: SPACING.xs},
   value: {fontSize: 20, lineHeight: 24},
-  buttons: {flexDirection: 'row', gap: BUTTON_GAP},
+  buttons: {flexDirection: 'row', gap: BUTTON_GAP, borderRadius: RADII.button, overflow: 'hidden'},
 });

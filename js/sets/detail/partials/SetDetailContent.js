@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import {useFreeLimits} from '../../../billing/useFreeLimits';
 import {AllergyBanner} from '../../../components/AllergyBanner';
 import {Button} from '../../../components/Button';
 import {Footer} from '../../../components/Footer';
 import {RejectionNotice} from '../../../components/RejectionNotice';
 import {ScrollContent} from '../../../components/ScrollContent';
-import {useFreeLimits} from '../../../billing/useFreeLimits';
+import {isExtensionSet} from '../../../domain/setSummary';
 import {isMapEmpty} from '../../../lashMap/zones';
 import {PhotoGrid} from '../../../photos/PhotoGrid';
 import {strings} from '../../../strings';
@@ -20,6 +21,7 @@ export function SetDetailContent({client, lashSet, photos, onDeleted}) {
   const navigation = useNavigation();
   const {openNewSetEditor} = useFreeLimits();
   const deleteLashSet = useDeleteLashSet();
+  const hasMap = !isMapEmpty(lashSet.map);
   useKeepAwake();
 
   function openSetEditor() {
@@ -38,7 +40,8 @@ export function SetDetailContent({client, lashSet, photos, onDeleted}) {
       <AllergyBanner client={client} />
       <ScrollContent>
         <RejectionNotice recordId={lashSet.id} />
-        {isMapEmpty(lashSet.map) ? <NoMapCard onAddMap={openSetEditor} /> : <MapSection map={lashSet.map} />}
+        {hasMap && <MapSection map={lashSet.map} />}
+        {!hasMap && isExtensionSet(lashSet) && <NoMapCard onAddMap={openSetEditor} />}
         <PhotoGrid clientId={client.id} lashSetId={lashSet.id} photos={photos} />
         <DetailsCard lashSet={lashSet} />
       </ScrollContent>

@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Notice} from '../../../components/Notice';
@@ -7,7 +7,11 @@ import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {usePlatform} from '../../../context';
 import {strings} from '../../../strings';
+import {SPACING} from '../../../theme';
 import {SharedMapImage} from './SharedMapImage';
+
+// The height that the sheet needs for its text and buttons. A preview that does not fit in the rest scrolls.
+const RESERVED_HEIGHT = 280;
 
 /**
  * Previews the image of a map and passes it to the system's share sheet.
@@ -20,6 +24,7 @@ import {SharedMapImage} from './SharedMapImage';
  */
 export function ShareMapSheet({isVisible, map, setType, onDismiss}) {
   const {viewCapture, share} = usePlatform();
+  const maxPreviewHeight = useWindowDimensions().height - RESERVED_HEIGHT;
   const imageRef = useRef(null);
   const [status, setStatus] = useState('idle');
   const {action, message, submit, fileName, failed} = strings.setDetail.share;
@@ -44,14 +49,27 @@ export function ShareMapSheet({isVisible, map, setType, onDismiss}) {
     <Sheet isVisible={isVisible} title={action} onDismiss={closeSheet}>
       <Text color="onSurfaceVariant">{message}</Text>
       <Card style={styles.preview}>
-        <SharedMapImage ref={imageRef} map={map} setType={setType} />
+        <ScrollView nestedScrollEnabled tabIndex={0} alwaysBounceVertical={false} style={{maxHeight: maxPreviewHeight}}>
+          <SharedMapImage ref={imageRef} map={map} setType={setType} />
+        </ScrollView>
       </Card>
       {status === 'failed' && <Notice message={failed} />}
-      <Button icon="export-variant" label={submit} isLoading={status === 'sharing'} onPress={shareImage} />
+      <View style={styles.actions}>
+        <Button variant="tonal" label={strings.common.cancel} onPress={closeSheet} style={styles.action} />
+        <Button
+          icon="export-variant"
+          label={submit}
+          isLoading={status === 'sharing'}
+          onPress={shareImage}
+          style={styles.action}
+        />
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   preview: {alignSelf: 'center', width: '100%', maxWidth: 360, paddingHorizontal: 0, paddingVertical: 0},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  action: {flexGrow: 1},
 });

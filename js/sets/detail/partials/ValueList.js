@@ -26,8 +26,8 @@ export function ValueList({title, rows}) {
 }
 
 const styles = StyleSheet.create({
-  list: {gap: 6},
+  list: {gap: SPACING.xs},
   // A value that is too long for the row moves under its label.
   row: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.lg},
-  value: {flexShrink: 1},
+  value: {maxWidth: '100%'},
 });
