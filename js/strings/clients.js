@@ -147,6 +147,7 @@ export const clients = {
     newTitle: 'New patch test',
     editTitle: 'Edit patch test',
     save: 'Save patch test',
+    delete: 'Delete patch test',
     fields: {date: 'Date', result: 'Result', productName: 'Product', notes: 'Notes'},
     productPlaceholder: 'Glue, tint or lift lotion',
     notesPlaceholder: 'Where you applied it, and what you saw',
@@ -154,8 +155,8 @@ export const clients = {
     deletion: {
       title: 'Delete this patch test?',
       message: 'Its date, result and notes are deleted from all your devices. It can’t be undone.',
-      confirmLabel: 'Delete patch test',
-      cancelLabel: 'Keep patch test',
+      confirmLabel: 'Delete test',
+      cancelLabel: 'Keep test',
     },
     allergyOffer: {
       turnOn: {title: 'Turn on the allergy warning?', confirmLabel: 'Turn on warning'},

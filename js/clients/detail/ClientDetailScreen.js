@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {AllergyBanner} from '../../components/AllergyBanner';
 import {AllergyCheckLine} from '../../components/AllergyCheckLine';
 import {RejectionNotice} from '../../components/RejectionNotice';
@@ -11,19 +12,26 @@ import {ContactActions} from './partials/ContactActions';
 import {NewSetFooter} from './partials/NewSetFooter';
 import {SetTimeline} from './partials/SetTimeline';
 
+// Past this offset the name has scrolled out of view, and the header shows it.
+const NAME_SCROLL_OFFSET = 40;
+
 export function ClientDetailScreen({route}) {
   const {clientId} = route.params;
   const client = useClient(clientId);
   const clientRecords = useClientRecords(clientId);
+  const [isNameInHeader, setIsNameInHeader] = useState(false);
   if (!client) {
     return <DeletedClientScreen />;
   }
 
   return (
     <Screen>
-      <ClientDetailHeader client={client} />
+      <ClientDetailHeader client={client} hasTitle={isNameInHeader} />
       <AllergyBanner client={client} />
-      <SetTimeline clientId={clientId} clientRecords={clientRecords}>
+      <SetTimeline
+        clientId={clientId}
+        clientRecords={clientRecords}
+        onScroll={scrollOffset => setIsNameInHeader(scrollOffset > NAME_SCROLL_OFFSET)}>
         <ClientTitle client={client} clientRecords={clientRecords} />
         <AllergyCheckLine client={client} />
         <RejectionNotice recordId={clientId} />

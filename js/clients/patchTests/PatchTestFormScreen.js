@@ -24,7 +24,7 @@ function PatchTestForm({clientId, patchTest}) {
         <PatchTestFields control={control} setFocus={setFocus} />
         {patchTest && (
           <Button
-            label={patchTestStrings.deletion.confirmLabel}
+            label={patchTestStrings.delete}
             icon="trash-can-outline"
             variant="destructiveText"
             onPress={deletePatchTest}

@@ -6,8 +6,8 @@ import {MenuSheet} from '../../../components/MenuSheet';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {strings} from '../../../strings';
 
-/** @param {{client: {id: string, name: string}}} props */
-export function ClientDetailHeader({client}) {
+/** @param {{client: {id: string, name: string}, hasTitle: boolean}} props */
+export function ClientDetailHeader({client, hasTitle}) {
   const navigation = useNavigation();
   const shareClientRecord = useShareClientRecord(client.id);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -21,6 +21,7 @@ export function ClientDetailHeader({client}) {
   return (
     <>
       <ScreenHeader
+        title={hasTitle ? client.name : undefined}
         actions={
           <>
             <IconButton

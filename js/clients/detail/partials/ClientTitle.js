@@ -8,6 +8,8 @@ import {formatPatchTest} from '../../../domain/setSummary';
 import {strings} from '../../../strings';
 import {MIN_TOUCH_SIZE, SPACING, TEXT_VARIANTS} from '../../../theme';
 
+const MAX_HEADLINE_LENGTH = 22;
+
 // The one-line button extends up over the name to reach the minimum touch size.
 const TOUCH_OVERLAP = MIN_TOUCH_SIZE - TEXT_VARIANTS.caption.lineHeight;
 
@@ -32,7 +34,10 @@ export function ClientTitle({client, clientRecords}) {
     <View style={styles.row}>
       <Avatar id={client.id} name={client.name} size={52} />
       <View style={styles.text}>
-        <Text role="heading" variant="headline">
+        <Text
+          role="heading"
+          variant={client.name.length > MAX_HEADLINE_LENGTH ? 'cardTitle' : 'headline'}
+          numberOfLines={2}>
           {client.name}
         </Text>
         <Pressable

@@ -1,5 +1,4 @@
-import {StyleSheet, View} from 'react-native';
-import {SetLimitHint} from '../../../billing/LimitHint';
+import {StyleSheet} from 'react-native';
 import {useFreeLimits} from '../../../billing/useFreeLimits';
 import {Button} from '../../../components/Button';
 import {Footer} from '../../../components/Footer';
@@ -12,25 +11,22 @@ export function NewSetFooter({clientId}) {
   const {openNewSetEditor} = useFreeLimits();
   const summary = useLastSetSummary(clientId);
   return (
-    <Footer>
-      <SetLimitHint clientId={clientId} />
-      <View style={styles.buttons}>
+    <Footer style={styles.buttons}>
+      <Button
+        label={strings.clients.detail.newSet}
+        icon="plus"
+        variant={summary ? 'tonal' : 'primary'}
+        onPress={() => openNewSetEditor({clientId})}
+        style={styles.button}
+      />
+      {summary && (
         <Button
-          label={strings.clients.detail.newSet}
-          icon="plus"
-          variant={summary ? 'tonal' : 'primary'}
-          onPress={() => openNewSetEditor({clientId})}
-          style={styles.button}
+          label={strings.clients.detail.repeatLastSet}
+          icon="repeat"
+          onPress={() => openNewSetEditor({clientId, repeatSetId: summary.lashSetId})}
+          style={[styles.button, styles.repeatButton]}
         />
-        {summary && (
-          <Button
-            label={strings.clients.detail.repeatLastSet}
-            icon="repeat"
-            onPress={() => openNewSetEditor({clientId, repeatSetId: summary.lashSetId})}
-            style={[styles.button, styles.repeatButton]}
-          />
-        )}
-      </View>
+      )}
     </Footer>
   );
 }

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {SetLimitHint} from '../../../billing/LimitHint';
 import {LoadingState} from '../../../components/LoadingState';
 import {useToday} from '../../../components/useToday';
 import {LastSetCard} from '../../../sets/LastSetCard';
@@ -18,9 +19,10 @@ const CARD_GAP = 10;
  * @param {object} props
  * @param {string} props.clientId
  * @param {ReturnType<import('../../../context').useClientRecords>} props.clientRecords
+ * @param {(scrollOffset: number) => void} props.onScroll
  * @param {import('react').ReactNode} props.children
  */
-export function SetTimeline({clientId, clientRecords, children}) {
+export function SetTimeline({clientId, clientRecords, onScroll, children}) {
   const navigation = useNavigation();
   const today = useToday();
   const {status, lashSets, photosBySetId, retry} = clientRecords;
@@ -49,6 +51,7 @@ export function SetTimeline({clientId, clientRecords, children}) {
       data={earlierSets}
       keyExtractor={lashSet => lashSet.id}
       renderItem={renderRow}
+      onScroll={event => onScroll(event.nativeEvent.contentOffset.y)}
       maintainVisibleContentPosition={{disabled: true}}
       ListHeaderComponent={
         <View style={[styles.row, styles.header]}>
@@ -57,6 +60,7 @@ export function SetTimeline({clientId, clientRecords, children}) {
           {status === 'failed' && <ReadFailedNotice onRetry={retry} />}
           {status === 'ready' && !lastSet && <NoSetsCard />}
           {lastSet && <LastSetCard {...getSetProps(lastSet)} />}
+          <SetLimitHint clientId={clientId} />
         </View>
       }
     />

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, useEffect, useRef} from 'react';
-import {Keyboard, RefreshControl, StyleSheet, View} from 'react-native';
+import {RefreshControl, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ClientLimitHint} from '../../../billing/LimitHint';
 import {CONTENT_COLUMN_STYLE, SPACING, useTheme} from '../../../theme';
@@ -27,13 +27,7 @@ export function ClientRows({entries, terms, filterName, today}) {
     listRef.current.scrollToOffset({offset: 0, animated: false});
   }, [terms, filterName]);
 
-  const openClient = useCallback(
-    clientId => {
-      Keyboard.dismiss();
-      navigation.navigate('ClientDetail', {clientId});
-    },
-    [navigation],
-  );
+  const openClient = useCallback(clientId => navigation.navigate('ClientDetail', {clientId}), [navigation]);
 
   function renderRow({item, index}) {
     return (

@@ -23,9 +23,11 @@ export function PatchTestRow({patchTest, onPress}) {
       <IconTile {...(RESULT_TILES[result] ?? UNKNOWN_RESULT_TILE)} />
       <View style={styles.text}>
         <Text variant="rowTitle">{strings.clients.patchTests.results[result] ?? result}</Text>
-        <Text color="onSurfaceVariant">{[formatLongDate(date), productName].filter(Boolean).join(' · ')}</Text>
+        <Text color="onSurfaceVariant" numberOfLines={2}>
+          {[formatLongDate(date), productName].filter(Boolean).join(' · ')}
+        </Text>
         {notes ? (
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={3}>
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
             {notes}
           </Text>
         ) : null}

@@ -1,0 +1,113 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {RefreshControl} from 'react-native';
+import {getDateDaysAgo} from '../../../../dev/seed/getDateDaysAgo';
+import {pressButton, renderApp, renderSignedOutApp} from '../../../../dev/testing/renderApp';
+
+const MARA = {
+  name: 'Mara Vint',
+  hasAllergy: true,
+  lashSets: [{date: getDateDaysAgo(3), styleName: 'Wispy cat', type: 'hybrid'}],
+};
+const DAVINA = {name: 'Davina Cole', lashSets: [{date: getDateDaysAgo(21)}]};
+
+function queryRow(clientName) {
+  return screen.queryByRole('button', {name: new RegExp(`^${clientName},`)});
+}
+
+function typeQuery(query) {
+  return fireEvent.changeText(screen.getByLabelText('Search clients'), query);
+}
+
+function selectFilter(name) {
+  fireEvent.press(screen.getByRole('radio', {name}));
+}
+
+function pullToRefresh() {
+  return act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+}
+
+test('a row states the allergy, the last set and its age', async () => {
+  await renderApp({clients: [MARA]});
+
+  expect(screen.getByRole('button', {name: 'Mara Vint, Allergy, Wispy cat · Hybrid, 3 d ago'})).toBeVisible();
+});
+
+describe('filters', () => {
+  beforeEach(() => renderApp({clients: [MARA, DAVINA]}));
+
+  test('Infill due keeps the clients whose last set is due', () => {
+    selectFilter('Infill due 1');
+
+    expect(queryRow('Davina Cole')).toBeVisible();
+    expect(queryRow('Mara Vint')).toBeNull();
+  });
+
+  test('Allergies keeps the flagged clients', () => {
+    selectFilter('Allergies 1');
+
+    expect(queryRow('Mara Vint')).toBeVisible();
+    expect(queryRow('Davina Cole')).toBeNull();
+  });
+
+  test('a search ignores the filter', () => {
+    selectFilter('Allergies 1');
+
+    typeQuery('cole');
+
+    expect(queryRow('Davina Cole')).toBeVisible();
+  });
+});
+
+test('the "No match" shortcut prefills Quick add', async () => {
+  await renderApp({clients: [MARA]});
+  typeQuery('07700 900999');
+
+  await pressButton('Add “07700 900999”');
+
+  expect(screen.getByLabelText('Phone')).toHaveDisplayValue('07700 900999');
+});
+
+test('pull to refresh starts a sync', async () => {
+  const {fakeApi} = await renderApp({clients: [MARA]});
+  const pullCount = fakeApi.listRequests('GET /sync').length;
+
+  await pullToRefresh();
+
+  expect(fakeApi.listRequests('GET /sync')).toHaveLength(pullCount + 1);
+});
+
+test('a failed refresh says that the work is safe', async () => {
+  const {fakeApi} = await renderApp({clients: [MARA]});
+  fakeApi.setReachable(false);
+
+  await pullToRefresh();
+
+  expect(screen.getByText('Couldn’t reach your backup. Your work is saved on this phone.')).toBeOnTheScreen();
+});
+
+describe('first sync', () => {
+  test('shows progress instead of "No clients yet"', async () => {
+    const {fakeApi} = await renderSignedOutApp({clients: [MARA]});
+    fakeApi.interceptNextRequest('GET /sync', () => new Promise(() => {}));
+
+    await pressButton('Sign in with Google');
+
+    expect(await screen.findByText('Getting your book')).toBeVisible();
+    expect(screen.queryByText('No clients yet')).toBeNull();
+  });
+
+  test('loads the clients on Retry after a failure', async () => {
+    const {fakeApi} = await renderSignedOutApp({clients: [MARA]});
+    fakeApi.interceptNextRequest('GET /sync', () => {
+      fakeApi.setReachable(false);
+      throw new Error('connection lost');
+    });
+    await pressButton('Sign in with Google');
+    await screen.findByText('Couldn’t get your book');
+    fakeApi.setReachable(true);
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Mara Vint')).toBeVisible();
+  });
+});
