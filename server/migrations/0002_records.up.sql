@@ -1,5 +1,8 @@
 -- A row with deleted_at is a tombstone. Each CHECK requires the mandatory fields of a live row, and forbids every
 -- field of a tombstone. Lengths, ranges and enums are in openapi.yaml.
+--
+-- Every revision is positive. The condition on each revision index reserves it for the query that reads a page:
+-- without statistics, the planner would also use it to find a record by id, and scan all rows of the account.
 
 CREATE TABLE clients (
     account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -28,7 +31,7 @@ CREATE TABLE clients (
     END)
 );
 
-CREATE UNIQUE INDEX clients_revision ON clients (account_id, revision);
+CREATE UNIQUE INDEX clients_revision ON clients (account_id, revision) WHERE revision > 0;
 
 CREATE TABLE lash_sets (
     account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -61,7 +64,7 @@ CREATE TABLE lash_sets (
     END)
 );
 
-CREATE UNIQUE INDEX lash_sets_revision ON lash_sets (account_id, revision);
+CREATE UNIQUE INDEX lash_sets_revision ON lash_sets (account_id, revision) WHERE revision > 0;
 CREATE INDEX lash_sets_client_id ON lash_sets (client_id, account_id);
 
 CREATE TABLE patch_tests (
@@ -85,7 +88,7 @@ CREATE TABLE patch_tests (
     END)
 );
 
-CREATE UNIQUE INDEX patch_tests_revision ON patch_tests (account_id, revision);
+CREATE UNIQUE INDEX patch_tests_revision ON patch_tests (account_id, revision) WHERE revision > 0;
 CREATE INDEX patch_tests_client_id ON patch_tests (client_id, account_id);
 
 CREATE TABLE saved_maps (
@@ -105,7 +108,7 @@ CREATE TABLE saved_maps (
     END)
 );
 
-CREATE UNIQUE INDEX saved_maps_revision ON saved_maps (account_id, revision);
+CREATE UNIQUE INDEX saved_maps_revision ON saved_maps (account_id, revision) WHERE revision > 0;
 
 CREATE TABLE applied_changes (
     account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,

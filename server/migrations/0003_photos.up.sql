@@ -18,7 +18,7 @@ CREATE TABLE photos (
     END)
 );
 
-CREATE UNIQUE INDEX photos_revision ON photos (account_id, revision);
+CREATE UNIQUE INDEX photos_revision ON photos (account_id, revision) WHERE revision > 0;
 CREATE INDEX photos_set_id ON photos (set_id, account_id);
 
 -- Objects that a job must remove from storage. A row outlives the account that owned its object.

@@ -7,31 +7,27 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lashfolio/server/internal/apitest"
-	"lashfolio/server/internal/postgres/postgrestest"
 )
 
-func TestAppliedChangeIDIsKeptFor90Days(t *testing.T) {
+func TestJobsDeleteChangeIDsAndUnusedSessionsAfter90Days(t *testing.T) {
 	t.Parallel()
-	server := apitest.StartServer(t)
-	server.SignIn("anna").ApplyChanges(apitest.NewClientCreate())
-	db := postgrestest.OpenDB(t, server.Config.Database.URL)
 
-	require.NoError(t, db.DeleteExpiredChangeIDs(t.Context(), server.Clock.Now().Add(89*day)))
-	assert.Equal(t, 1, server.CountRows("applied_changes"))
+	for jobName, table := range map[string]string{
+		"delete_expired_change_ids": "applied_changes",
+		"delete_expired_sessions":   "sessions",
+	} {
+		t.Run(jobName, func(t *testing.T) {
+			t.Parallel()
+			server := apitest.StartServer(t)
+			server.SignIn("anna").ApplyChanges(apitest.NewClientCreate())
 
-	require.NoError(t, db.DeleteExpiredChangeIDs(t.Context(), server.Clock.Now().Add(90*day)))
-	assert.Equal(t, 0, server.CountRows("applied_changes"))
-}
+			server.Clock.Advance(89 * day)
+			require.NoError(t, server.RunJob(jobName))
+			assert.Equal(t, 1, server.CountRows(table))
 
-func TestUnusedSessionIsKeptFor90Days(t *testing.T) {
-	t.Parallel()
-	server := apitest.StartServer(t)
-	server.SignIn("anna")
-	db := postgrestest.OpenDB(t, server.Config.Database.URL)
-
-	require.NoError(t, db.DeleteExpiredSessions(t.Context(), server.Clock.Now().Add(89*day)))
-	assert.Equal(t, 1, server.CountRows("sessions"))
-
-	require.NoError(t, db.DeleteExpiredSessions(t.Context(), server.Clock.Now().Add(90*day)))
-	assert.Equal(t, 0, server.CountRows("sessions"))
+			server.Clock.Advance(day)
+			require.NoError(t, server.RunJob(jobName))
+			assert.Equal(t, 0, server.CountRows(table))
+		})
+	}
 }

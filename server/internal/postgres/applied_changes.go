@@ -11,8 +11,11 @@ import (
 
 // ListAppliedChangeIDs returns those of changeIDs that were applied before.
 func (q *Queries) ListAppliedChangeIDs(ctx context.Context, accountID uuid.UUID, changeIDs []uuid.UUID) ([]uuid.UUID, error) {
-	appliedIDs, err := queryRows(ctx, q.conn, pgx.RowTo[uuid.UUID],
-		`SELECT id FROM applied_changes WHERE account_id = $1 AND id = ANY($2)`, accountID, changeIDs)
+	// OFFSET 0 keeps one index lookup per id, as in ListRecords.
+	appliedIDs, err := queryRows(ctx, q.conn, pgx.RowTo[uuid.UUID], `
+		SELECT change_id FROM unnest($2::uuid[]) AS change_id
+		WHERE EXISTS (SELECT FROM applied_changes WHERE account_id = $1 AND id = change_id OFFSET 0)`,
+		accountID, changeIDs)
 	if err != nil {
 		return nil, fmt.Errorf("list applied changes of account %s: %w", accountID, err)
 	}

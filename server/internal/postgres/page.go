@@ -49,7 +49,7 @@ func (db *DB) ReadPage(ctx context.Context, accountID uuid.UUID, afterRevision i
 func (q *Queries) readChunk(ctx context.Context, page *records.Page) error {
 	chunk, err := queryRows(ctx, q.conn, pgx.RowToStructByName[encodedRecord], `
 		SELECT `+metadataColumns+`, fields FROM `+allRecords+`
-		WHERE account_id = $1 AND revision > $2
+		WHERE account_id = $1 AND revision > $2 AND revision > 0 -- the condition of the revision indexes
 		ORDER BY revision
 		LIMIT $3`,
 		page.Account.ID, page.Revision, chunkRecordCount)

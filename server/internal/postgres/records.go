@@ -33,10 +33,11 @@ var upsertStatements = map[records.Entity]string{
 
 // ListRecords returns the records and tombstones, of any entity, whose id is in recordIDs.
 func (q *Queries) ListRecords(ctx context.Context, accountID uuid.UUID, recordIDs []uuid.UUID) ([]*records.Record, error) {
+	// OFFSET 0 keeps one index lookup per id. For "id = ANY($2)" with many ids, the planner scans the whole account.
 	found, err := queryRows(ctx, q.conn, pgx.RowToAddrOfStructByName[records.Record], `
 		SELECT `+metadataColumns+`, field_updated_at, CASE WHEN deleted_at IS NULL THEN fields END AS fields
-		FROM `+allRecords+`
-		WHERE account_id = $1 AND id = ANY($2)`,
+		FROM (SELECT DISTINCT unnest($2::uuid[])) AS record_ids (record_id),
+			LATERAL (SELECT * FROM `+allRecords+` WHERE account_id = $1 AND id = record_id OFFSET 0) AS record`,
 		accountID, recordIDs)
 	if err != nil {
 		return nil, fmt.Errorf("list records of account %s: %w", accountID, err)
@@ -51,9 +52,14 @@ func (q *Queries) ListLiveChildren(
 	if len(parentIDs) == 0 {
 		return nil, nil
 	}
+	// OFFSET 0 keeps one index lookup per parent. With account_id inside it, the planner may scan the whole account.
 	children, err := queryRows(ctx, q.conn, pgx.RowToStructByName[records.Metadata], `
-		SELECT `+metadataColumns+` FROM `+allRecords+`
-		WHERE account_id = $1 AND parent_id = ANY($2) AND deleted_at IS NULL`,
+		SELECT `+metadataColumns+`
+		FROM (SELECT DISTINCT unnest($2::uuid[])) AS parents (parent_record_id),
+			LATERAL (
+				SELECT account_id, `+metadataColumns+` FROM `+allRecords+` WHERE parent_id = parent_record_id OFFSET 0
+			) AS child
+		WHERE account_id = $1 AND deleted_at IS NULL`,
 		accountID, parentIDs)
 	if err != nil {
 		return nil, fmt.Errorf("list child records of account %s: %w", accountID, err)
