@@ -2,8 +2,9 @@
 //
 // Usage:
 //
-//	lashfolio serve    applies pending migrations and serves the API
-//	lashfolio migrate  applies pending migrations and exits
+//	lashfolio serve                   applies pending migrations and serves the API
+//	lashfolio migrate                 applies pending migrations and exits
+//	lashfolio delete-account <email>  deletes an account, as DELETE /account does
 package main
 
 import (
@@ -26,13 +27,15 @@ func main() {
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
 
 	var err error
-	switch command := strings.Join(os.Args[1:], " "); command {
-	case "serve":
+	switch command := strings.Join(os.Args[1:], " "); {
+	case command == "serve":
 		err = runServer(logger)
-	case "migrate":
+	case command == "migrate":
 		err = runMigrations()
+	case len(os.Args) == 3 && os.Args[1] == "delete-account":
+		err = deleteAccount(context.Background(), os.Args[2])
 	default:
-		err = fmt.Errorf("unknown command %q; expected serve or migrate", command)
+		err = fmt.Errorf("unknown command %q; expected serve, migrate or delete-account <email>", command)
 	}
 	if err != nil {
 		logger.Error("command failed", "error", err)

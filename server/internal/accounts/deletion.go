@@ -3,6 +3,7 @@ package accounts
 
 import (
 	"context"
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -51,4 +52,17 @@ func (s *Service) DeleteAccount(ctx context.Context, accountID uuid.UUID) error 
 		}
 		return tx.DeleteAccount(ctx)
 	})
+}
+
+// DeleteAccountByEmail serves a request that a user sent by email. An address can pass from one Google account to
+// another, so it deletes nothing unless exactly one account has the address.
+func (s *Service) DeleteAccountByEmail(ctx context.Context, email string) error {
+	accountIDs, err := s.db.ListAccountIDsByEmail(ctx, email)
+	if err != nil {
+		return err
+	}
+	if len(accountIDs) != 1 {
+		return fmt.Errorf("%d accounts have this email, expected 1", len(accountIDs))
+	}
+	return s.DeleteAccount(ctx, accountIDs[0])
 }

@@ -16,3 +16,16 @@ func (q *Queries) IsAccountDeleted(ctx context.Context, accountID uuid.UUID) (bo
 	}
 	return isDeleted, nil
 }
+
+// DeleteAccount moves the account's id to deleted_accounts. Foreign keys delete every row that the account owns, and
+// the notification closes its WebSockets.
+func (tx *AccountTransaction) DeleteAccount(ctx context.Context) error {
+	_, err := tx.conn.Exec(ctx, `
+		WITH deleted AS (DELETE FROM accounts WHERE id = $1 RETURNING id)
+		INSERT INTO deleted_accounts (id) SELECT id FROM deleted`,
+		tx.Account.ID)
+	if err != nil {
+		return fmt.Errorf("delete account %s: %w", tx.Account.ID, err)
+	}
+	return tx.NotifyAccountChanged(ctx, tx.Account.ID)
+}
