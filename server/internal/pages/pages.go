@@ -4,6 +4,7 @@ package pages
 import (
 	"bytes"
 	"embed"
+	"encoding/base64"
 	"fmt"
 	"html/template"
 	"net/http"
@@ -13,8 +14,11 @@ import (
 //go:embed templates
 var templateFiles embed.FS
 
-// The pages load nothing: their styles and their logo are inline.
-const contentSecurityPolicy = "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'"
+//go:embed fonts/Fraunces-SemiBold.ttf
+var headingFont []byte
+
+// The pages load nothing: their styles, font and logo are inline.
+const contentSecurityPolicy = "default-src 'none'; style-src 'unsafe-inline'; font-src data:; frame-ancestors 'none'"
 
 // Config holds the address at which the operator of this server answers users.
 type Config struct {
@@ -30,7 +34,7 @@ type page struct {
 var publicPages = []page{
 	{Path: "/privacy", Title: "Privacy policy", LinkText: "Privacy"},
 	{Path: "/terms", Title: "Terms of use", LinkText: "Terms"},
-	{Path: "/delete-account", Title: "Delete your account", LinkText: "Delete account"},
+	{Path: "/delete-account", Title: "Delete your account", LinkText: "Deletion"},
 }
 
 // BuildHandlers renders each page once, and returns the handlers by path.
@@ -57,6 +61,11 @@ func renderPage(current page, config Config) ([]byte, error) {
 		return nil, err
 	}
 	var html bytes.Buffer
-	err = layout.Execute(&html, map[string]any{"Current": current, "Pages": publicPages, "SupportEmail": config.SupportEmail})
+	err = layout.Execute(&html, map[string]any{
+		"Current":        current,
+		"Pages":          publicPages,
+		"SupportEmail":   config.SupportEmail,
+		"HeadingFontURL": template.URL("data:font/ttf;base64," + base64.StdEncoding.EncodeToString(headingFont)),
+	})
 	return html.Bytes(), err
 }

@@ -1,3 +1,9 @@
+@font-face {
+  font-family: Fraunces;
+  font-weight: 600;
+  src: url('{{.HeadingFontURL}}');
+}
+
 :root {
   color-scheme: light dark;
   --background: #f7f5f2;
@@ -12,7 +18,7 @@
   --warning-container: #fbefd5;
   --brand: #0a5555;
   --on-brand: #f6e9e1;
-  --heading-font: Fraunces, ui-serif, Georgia, serif;
+  --heading-font: Fraunces, serif;
 }
 
 @media (prefers-color-scheme: dark) {
