@@ -76,7 +76,7 @@ func formatCell(property string, value any) string {
 	}
 }
 
-// formatMapZones returns text such as "L1 8 C 0.15; L2 9.5 CC 0.15". lashMap matched the LashMap schema when it was
+// formatMapZones returns text such as "L1 8 C 0.15 | L2 9.5 CC 0.15". lashMap matched the LashMap schema when it was
 // stored. Its strokes are in records.json only.
 func formatMapZones(lashMap document) string {
 	var formattedZones []string
@@ -85,5 +85,5 @@ func formatMapZones(lashMap document) string {
 		formattedZones = append(formattedZones,
 			fmt.Sprintf("%v%v %v %v %v", zone["eye"], zone["index"], zone["lengthMm"], zone["curl"], zone["thicknessMm"]))
 	}
-	return strings.Join(formattedZones, "; ")
+	return strings.Join(formattedZones, " | ")
 }

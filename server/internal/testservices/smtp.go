@@ -47,9 +47,9 @@ func StartSMTPServer(tb testing.TB) *SMTPServer {
 		From:     "Lashfolio <hello@example.com>",
 	}}
 
-	createSession := func(*smtp.Conn) (smtp.Session, error) { return &smtpSession{server: server}, nil }
+	backend := smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &smtpSession{server: server}, nil })
 	// Serve returns only when the listener closes.
-	go func() { _ = smtp.NewServer(smtp.BackendFunc(createSession)).Serve(listener) }()
+	go func() { _ = smtp.NewServer(backend).Serve(listener) }()
 	return server
 }
 

@@ -1,0 +1,72 @@
+package export_test
+
+import (
+	"net/http"
+	"os"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"lashfolio/server/internal/apitest"
+)
+
+func TestExportURLDownloadsNamedZIPWithoutSessionToken(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+
+	response := server.Send(http.MethodGet, createExportURL(server.SignIn("anna")), nil)
+
+	response.RequireStatus(http.StatusOK)
+	assert.Equal(t, "application/zip", response.Header.Get("Content-Type"))
+	assert.Equal(t, "attachment; filename=lashfolio-2026-09-14.zip", response.Header.Get("Content-Disposition"))
+}
+
+func TestExportURLIsValidFor5Minutes(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	exportURL := createExportURL(server.SignIn("anna"))
+	server.Send(http.MethodGet, exportURL, nil).RequireStatus(http.StatusOK)
+
+	server.Clock.Advance(5*time.Minute - time.Second)
+	server.Send(http.MethodGet, exportURL, nil).RequireStatus(http.StatusOK)
+
+	server.Clock.Advance(time.Second)
+	server.Send(http.MethodGet, exportURL, nil).RequireError(http.StatusNotFound, "record_not_found")
+}
+
+func TestUnknownExportTokenIsNotFound(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	createExportURL(server.SignIn("anna"))
+
+	server.Send(http.MethodGet, "/exports/UNKNOWN", nil).RequireError(http.StatusNotFound, "record_not_found")
+}
+
+func TestJobDeletesOnlyExpiredExportTokens(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	anna := server.SignIn("anna")
+	createExportURL(anna)
+	server.Clock.Advance(5 * time.Minute)
+	validURL := createExportURL(anna)
+
+	require.NoError(t, server.RunJob("delete_expired_export_tokens"))
+
+	assert.Equal(t, 1, server.CountRows("export_tokens"))
+	server.Send(http.MethodGet, validURL, nil).RequireStatus(http.StatusOK)
+}
+
+func TestDownloadLeavesNoTemporaryFile(t *testing.T) {
+	temporaryDirectory := t.TempDir()
+	t.Setenv("TMPDIR", temporaryDirectory)
+	server := apitest.StartServer(t)
+
+	downloadFiles(t, server.SignIn("anna"))
+	server.Stop()
+
+	entries, err := os.ReadDir(temporaryDirectory)
+	require.NoError(t, err)
+	assert.Empty(t, entries)
+}
