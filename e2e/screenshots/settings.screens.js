@@ -1,7 +1,26 @@
+import {createFreePlanSeedData} from '../../dev/seed/seedData';
 import {captureScreen} from '../support/captureScreen';
-import {getButton, test} from '../support/fixtures';
+import {expect, getButton, setOffline, test, waitUntilSynced} from '../support/fixtures';
 
-const CLIENTS = [{name: 'Mara Vint'}, {name: 'Zoë Laurent'}, {name: 'Priya Nair'}];
+const CLIENTS = createFreePlanSeedData().clients.slice(0, 4);
+
+async function addClient(page, name) {
+  await getButton(page, 'New client').click();
+  await page.getByRole('textbox', {name: 'Name'}).fill(name);
+  await getButton(page, 'Save client').click();
+  await getButton(page, 'Back').click();
+}
+
+async function repeatSetWithPhotos(page) {
+  await getButton(page, /Mara Vint/).click();
+  await getButton(page, 'Repeat last set').click();
+  const fileChooserEvent = page.waitForEvent('filechooser');
+  await getButton(page, 'Library').click();
+  await (await fileChooserEvent).setFiles(['dev/seed/photos/set-photo-1.jpg', 'dev/seed/photos/set-photo-2.jpg']);
+  await expect(page.getByText('2 of 12')).toBeVisible();
+  await getButton(page, 'Save set').click();
+  await getButton(page, 'Back').click();
+}
 
 test('settings', async ({page, signIn}) => {
   await signIn({clients: CLIENTS});
@@ -10,4 +29,78 @@ test('settings', async ({page, signIn}) => {
 
   await getButton(page, 'Delete account').click();
   await captureScreen(page, 'settings-delete-account');
+
+  await setOffline(page, true);
+  await getButton(page, 'Delete account and all data').click();
+  await captureScreen(page, 'settings-delete-account-failed');
+});
+
+test('import and export', async ({page, signIn}) => {
+  await signIn();
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Import and export').click();
+  await captureScreen(page, 'settings-import-export');
+
+  await setOffline(page, true);
+  await getButton(page, 'Export everything').click();
+  await captureScreen(page, 'settings-export-offline');
+});
+
+test('app lock', async ({page, signIn}) => {
+  await signIn();
+  await getButton(page, 'Settings').click();
+  await page.getByRole('switch', {name: 'App lock'}).click();
+  await getButton(page, 'Recognise me').click();
+  await expect(page.getByRole('switch', {name: 'App lock'})).toBeChecked();
+  await page.reload();
+  await getButton(page, 'Don’t recognise me').click();
+  await captureScreen(page, 'app-lock');
+});
+
+test('sync status', async ({page, signIn, openSecondDevice}) => {
+  await signIn({clients: CLIENTS});
+  await getButton(page, /^Backup/).click();
+  await captureScreen(page, 'sync-up-to-date');
+  await getButton(page, 'Back').click();
+
+  await setOffline(page, true);
+  await addClient(page, 'Noor Haddad');
+  await repeatSetWithPhotos(page);
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Sign out').click();
+  await captureScreen(page, 'settings-sign-out-warning');
+  await getButton(page, 'Stay signed in').click();
+  await getButton(page, /^Backup/).click();
+  await captureScreen(page, 'sync-offline');
+
+  const secondPage = await openSecondDevice();
+  await addClient(secondPage, 'Lucía Ortega');
+  await waitUntilSynced(secondPage);
+  await page.route('**/api/photos', route => route.fulfill({status: 400, json: {error: {code: 'invalid_photo'}}}));
+  await setOffline(page, false);
+  await expect(getButton(page, 'View')).toHaveCount(2);
+  await captureScreen(page, 'sync-rejected');
+
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('heading', {name: 'Settings'})).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, /Noor Haddad/).click();
+  await captureScreen(page, 'sync-rejected-client');
+});
+
+test('discarded work', async ({page, signIn, openSecondDevice}) => {
+  await signIn({clients: CLIENTS});
+  await setOffline(page, true);
+  await repeatSetWithPhotos(page);
+
+  const secondPage = await openSecondDevice();
+  await getButton(secondPage, /Mara Vint/).click();
+  await getButton(secondPage, 'Edit client').click();
+  await getButton(secondPage, 'Delete client').click();
+  await getButton(secondPage.getByRole('dialog'), 'Delete client').click();
+  await waitUntilSynced(secondPage);
+
+  await setOffline(page, false);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'sync-discarded-work');
 });

@@ -1,0 +1,27 @@
+import {captureScreen} from '../support/captureScreen';
+import {expect, getButton, openSignIn, setOffline, submitSignIn, test} from '../support/fixtures';
+
+test('sign-in', async ({page, email}) => {
+  await openSignIn(page);
+  await expect(getButton(page, 'Sign in with Google')).toBeVisible();
+  await captureScreen(page, 'sign-in');
+
+  await setOffline(page, true);
+  await submitSignIn(page, email);
+  await captureScreen(page, 'sign-in-failed');
+});
+
+test('storage error', async ({page, signIn}) => {
+  await signIn();
+  await page.evaluate(() => localStorage.setItem('dev:tokens', 'invalid JSON'));
+  await page.reload();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'storage-error');
+});
+
+test('crash', async ({page, signIn}) => {
+  await signIn();
+  await page.evaluate(() => delete window.platform.deviceInfo.getVersion);
+  await getButton(page, 'Settings').click();
+  await captureScreen(page, 'crash');
+});
