@@ -52,7 +52,7 @@ export const syncStatus = {
     savedMap: 'Deleted map',
     photo: 'Deleted photo',
   },
-  rejectionTitle: 'Saved on this phone, not backed up',
+  rejectionTitle: 'Not backed up yet',
   reasons: {
     clientLimit: `Over the free limit of ${LIMITS.freeClientCount} clients`,
     setLimit: `Over the free limit of ${LIMITS.freeSetCountPerClient} sets`,

@@ -28,7 +28,7 @@ async function renderWithRejectedClient(errorCode) {
   const app = await renderApp();
   app.fakeApi.rejectChanges(() => errorCode);
   await addClient('Noor Haddad');
-  await screen.findByText('Saved on this phone, not backed up');
+  await screen.findByText('Not backed up yet');
   return app;
 }
 
