@@ -1,11 +1,19 @@
+const path = require('node:path');
 const {text: readText} = require('node:stream/consumers');
 const {chromium} = require('@playwright/test');
 const {findChromium} = require('./findChromium');
+
+const FONT_DIRECTORY = path.join(__dirname, '../assets/fonts');
+
+function serveFont(route) {
+  return route.fulfill({path: path.join(FONT_DIRECTORY, path.basename(route.request().url()))});
+}
 
 async function printPdf(html) {
   const browser = await chromium.launch({executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic']});
   try {
     const page = await browser.newPage({javaScriptEnabled: false, offline: true});
+    await page.route('**/fonts/*.ttf', serveFont);
     await page.setContent(html);
     return await page.pdf({preferCSSPageSize: true});
   } finally {

@@ -3,6 +3,7 @@ export function createFakePdfPrinter(renderPdf = async () => 'file:///cache/prin
   const fileUris = new Set();
   let printedHtml = null;
   return {
+    fontDirectoryUrl: 'http://localhost/fonts/',
     async printToFile(html) {
       printedHtml = html;
       const uri = await renderPdf(html);

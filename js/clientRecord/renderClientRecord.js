@@ -7,10 +7,10 @@ import {renderPatchTests} from './renderPatchTests';
 import {renderStyleSheet} from './renderStyleSheet';
 
 /**
- * @param {{client: object, lashSets: object[], patchTests: object[], today: string}} record
- * @returns {string} A self-contained HTML document for printing.
+ * @param {{client: object, lashSets: object[], patchTests: object[], today: string, fontDirectoryUrl: string}} options
+ * @returns {string} An HTML document for printing.
  */
-export function renderClientRecord({client, lashSets, patchTests, today}) {
+export function renderClientRecord({client, lashSets, patchTests, today, fontDirectoryUrl}) {
   const {title, formatCreated, formatCounts, sets, omissions} = strings.clientRecord;
   const documentTitle = `${title} · ${client.name}`;
   return html`<!doctype html>
@@ -19,7 +19,7 @@ export function renderClientRecord({client, lashSets, patchTests, today}) {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${documentTitle}</title>
-        ${renderStyleSheet(documentTitle)}
+        ${renderStyleSheet(fontDirectoryUrl, documentTitle)}
       </head>
       <body>
         <header>

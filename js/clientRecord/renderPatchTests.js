@@ -27,9 +27,9 @@ export function renderPatchTests(patchTests) {
     <table>
       <thead>
         <tr>
-          <th style="width: 16%">${fields.date}</th>
+          <th style="width: 15%">${fields.date}</th>
           <th style="width: 15%">${fields.result}</th>
-          <th style="width: 27%">${fields.productName}</th>
+          <th style="width: 30%">${fields.productName}</th>
           <th>${fields.notes}</th>
         </tr>
       </thead>

@@ -22,7 +22,8 @@ export function useShareClientRecord(clientId) {
     isPrintingRef.current = true;
     try {
       const {lashSets, patchTests} = await store.readClientRecords(clientId);
-      const recordHtml = renderClientRecord({client, lashSets, patchTests, today: getToday()});
+      const {fontDirectoryUrl} = pdfPrinter;
+      const recordHtml = renderClientRecord({client, lashSets, patchTests, today: getToday(), fontDirectoryUrl});
       return await pdfPrinter.printToFile(recordHtml, PAGE_LAYOUT);
     } finally {
       isPrintingRef.current = false;

@@ -1,7 +1,11 @@
 import {printToFileAsync} from 'expo-print';
+import {Platform} from 'react-native';
 import {convertUriToPath, deletePathIfPresent} from './filePaths';
 
 export const pdfPrinter = {
+  /** Where a printed document finds the app's fonts. On iOS its base URL is the app bundle. */
+  fontDirectoryUrl: Platform.select({android: 'file:///android_asset/fonts/', ios: './'}),
+
   /**
    * @param {string} html
    * @param {{width: number, height: number, margin: number}} pageLayout In points. iOS applies `margin`, and Android

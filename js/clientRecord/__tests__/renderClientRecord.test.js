@@ -6,7 +6,13 @@ const MARKUP = '"></style></title><script>alert(1)</script>';
 const LASH_SET = {date: '2026-12-27', type: 'hybrid'};
 
 function renderRecord({client, lashSets = [], patchTests = []}) {
-  return renderClientRecord({client: {name: 'Mara Vint', ...client}, lashSets, patchTests, today: '2027-01-10'});
+  return renderClientRecord({
+    client: {name: 'Mara Vint', ...client},
+    lashSets,
+    patchTests,
+    today: '2027-01-10',
+    fontDirectoryUrl: './',
+  });
 }
 
 function renderRecordText(record) {
