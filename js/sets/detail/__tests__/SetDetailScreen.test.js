@@ -1,0 +1,110 @@
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {pressButton, renderApp} from '../../../../dev/testing/renderApp';
+import {applyPreset} from '../../../lashMap/presets';
+
+const LASH_SET = {
+  styleName: 'Mara’s cat',
+  type: 'hybrid',
+  visitType: 'infill',
+  map: applyPreset(null, 'cat', 'hybrid'),
+  glue: 'Clear glue',
+  glueBatch: 'B-17',
+  durationMin: 75,
+  retentionPercent: 60,
+  humidityPercent: 52,
+  products: 'Foam tape',
+  notes: 'Sheds early',
+};
+
+async function openLastSet() {
+  await pressButton(/^Mara Vint/);
+  await pressButton(/^Last set/);
+  await screen.findByRole('button', {name: 'Repeat this set'});
+}
+
+async function renderSetDetail(lashSets = [LASH_SET]) {
+  const app = await renderApp({clients: [{name: 'Mara Vint', hasAllergy: true, allergyDetails: 'Latex', lashSets}]});
+  await openLastSet();
+  return app;
+}
+
+async function openShareSheet() {
+  await pressButton('More');
+  await pressButton('Share map');
+  await screen.findByRole('button', {name: 'Share image'});
+}
+
+test('shows the allergy, the trays and every field', async () => {
+  await renderSetDetail();
+  const expectedTexts = ['Latex', '8, 9, 12 mm', 'Hybrid', 'Infill', '75 min', '60%', 'Clear glue', 'B-17', '52%'];
+  for (const expectedText of [...expectedTexts, 'Foam tape', 'Sheds early']) {
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  }
+});
+
+test('a set without a map offers to add one', async () => {
+  await renderSetDetail([{type: 'classic'}]);
+  await pressButton('Add a map');
+  expect(await screen.findByRole('button', {name: 'Edit map'})).toBeOnTheScreen();
+});
+
+test('"From behind" is remembered after a restart', async () => {
+  const {restartApp} = await renderSetDetail();
+  fireEvent.press(screen.getByRole('radio', {name: 'From behind'}));
+  await screen.findByRole('radio', {name: 'From behind', checked: true});
+  await restartApp();
+  await openLastSet();
+  expect(screen.getByRole('radio', {name: 'From behind'})).toBeChecked();
+});
+
+test('the display stays awake until the screen is left', async () => {
+  const {platform} = await renderSetDetail();
+  expect(platform.keepAwake.isActive()).toBe(true);
+  await pressButton('Back');
+  expect(platform.keepAwake.isActive()).toBe(false);
+});
+
+test('Repeat opens the Paywall at the free limit', async () => {
+  await renderSetDetail(Array(10).fill({type: 'classic'}));
+  await pressButton('Repeat this set');
+  expect(await screen.findByRole('button', {name: /^Restore/})).toBeOnTheScreen();
+});
+
+test('Delete returns to Client detail without the set', async () => {
+  await renderSetDetail();
+  await pressButton('More');
+  await pressButton('Delete set');
+  fireEvent.press(within(await screen.findByLabelText('Delete this set?')).getByRole('button', {name: 'Delete set'}));
+  expect(await screen.findByText('No sets yet')).toBeOnTheScreen();
+});
+
+test('says when another device deletes the set', async () => {
+  const {fakeApi} = await renderSetDetail();
+  await act(async () => fakeApi.deleteRecord('lashSet', fakeApi.listRecords('lashSet')[0].id));
+  expect(await screen.findByText('This set was deleted')).toBeOnTheScreen();
+});
+
+test('a failed read can be retried', async () => {
+  const {fakeStorage} = await renderSetDetail();
+  await pressButton('Back');
+  fakeStorage.failNextRead();
+  await pressButton(/^Last set/);
+  await pressButton('Retry');
+  expect(await screen.findByText('Sheds early')).toBeOnTheScreen();
+});
+
+test('the shared image has the trays, without the name or the notes', async () => {
+  await renderSetDetail();
+  await openShareSheet();
+  const sheet = within(screen.getByLabelText('Share map'));
+  expect(sheet.getByText('8, 9, 12 mm')).toBeOnTheScreen();
+  expect(sheet.queryByText(/Mara|Sheds early/)).toBeNull();
+});
+
+test('a failed share is shown', async () => {
+  const {platform} = await renderSetDetail();
+  platform.share.shareFile.mockRejectedValue(new Error('No space left on device'));
+  await openShareSheet();
+  await pressButton('Share image');
+  expect(await screen.findByText('Couldn’t share the image. Try again.')).toBeOnTheScreen();
+});
