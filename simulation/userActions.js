@@ -27,11 +27,12 @@ function generateFields(simulation, fieldNames) {
   return Object.fromEntries(fieldNames.map(name => [name, name === 'date' ? date : `${name}${valueIndex}`]));
 }
 
-/** Picks in the model's order, which does not depend on the random ids. */
+/** Picks in the model's order, which does not depend on the random ids. Favoring the oldest record causes conflicts. */
 async function pickRecord({model, random}, device, entities) {
   const snapshot = await readDeviceSnapshot(device);
   const entries = model.listEntries().filter(({id, entity}) => snapshot.has(id) && entities.includes(entity));
-  return snapshot.get(random.pickItem(entries)?.id);
+  const entry = random.getBoolean(0.4) ? entries[0] : random.pickItem(entries);
+  return snapshot.get(entry?.id);
 }
 
 async function createRecord(simulation, device, entity, clientId) {
