@@ -26,6 +26,11 @@ export function extendLiveStroke({settledPoints, settledPath, tailPoints}, point
   };
 }
 
+/** @returns {string} SVG path data of the whole stroke. */
+export function createLiveStrokePath({settledPath, tailPoints}) {
+  return settledPath + createStrokePath(tailPoints);
+}
+
 export function listLiveStrokePoints({settledPoints, tailPoints}) {
   return [...settledPoints, ...tailPoints];
 }

@@ -2,9 +2,9 @@ import {useRef, useState} from 'react';
 import Svg from 'react-native-svg';
 import {strings} from '../../../strings';
 import {getViewBox} from '../../geometry/canvas';
-import {createLineShape, createStrokePath} from '../../geometry/strokeShapes';
+import {createLineShape} from '../../geometry/strokeShapes';
 import {SvgShape} from '../../partials/SvgShape';
-import {extendLiveStroke, listLiveStrokePoints, startLiveStroke} from '../liveStroke';
+import {createLiveStrokePath, extendLiveStroke, listLiveStrokePoints, startLiveStroke} from '../liveStroke';
 import {clampToCell, createStroke} from '../strokeEdits';
 import {TouchSurface} from './TouchSurface';
 
@@ -24,7 +24,7 @@ export function DrawingOverlay({eye, width, strokeStyle, onStrokeEnd}) {
 
   function showLiveStroke(liveStroke) {
     liveStrokeRef.current = liveStroke;
-    setPath(liveStroke.settledPath + createStrokePath(liveStroke.tailPoints));
+    setPath(createLiveStrokePath(liveStroke));
   }
 
   function finishStroke() {
