@@ -19,6 +19,7 @@ export default defineConfig({
   projects: [
     {name: 'tests', testMatch: '*.spec.js'},
     {name: 'screenshots', testMatch: '*.screens.js', timeout: 400_000},
+    {name: 'benchmarks', testDir: 'benchmarks', testMatch: '*.browser.js', timeout: 400_000, workers: 1},
   ],
   use: {
     baseURL,
