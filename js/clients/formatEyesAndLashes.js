@@ -1,3 +1,4 @@
+import {joinDetails} from '../sets/joinDetails';
 import {strings} from '../strings';
 
 /**
@@ -10,5 +11,5 @@ export function formatEyesAndLashes({eyeShape, lashCondition}) {
     eyeShapes[eyeShape] && formatEyeShape(eyeShapes[eyeShape]),
     lashConditions[lashCondition] && formatLashCondition(lashConditions[lashCondition]),
   ];
-  return parts.filter(Boolean).join(' · ') || null;
+  return joinDetails(parts) || null;
 }

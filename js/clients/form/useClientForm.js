@@ -35,6 +35,7 @@ export function useClientForm({client, initialValues}) {
   const {control, handleSubmit, setFocus, writeError, writeAndClose} = useRecordForm(savedValues);
 
   async function createClient(values) {
+    // A tap on the closing form must not count the client that it just created against the limit.
     if (navigation.isFocused() && checkClientLimit()) {
       await writeAndClose(
         () => store.createRecord('client', normalizeClientFields(values)),

@@ -5,6 +5,7 @@ import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {useLastSetSummary} from '../../../context';
 import {formatPatchTest} from '../../../domain/setSummary';
+import {joinDetails} from '../../../sets/joinDetails';
 import {strings} from '../../../strings';
 import {MIN_TOUCH_SIZE, SPACING, TEXT_VARIANTS} from '../../../theme';
 
@@ -45,7 +46,7 @@ export function ClientTitle({client, clientRecords}) {
           onPress={() => navigation.navigate('PatchTests', {clientId: client.id})}
           style={({pressed}) => [styles.patchTestButton, pressed && styles.pressed]}>
           <Text variant="caption" color={captionColor} style={styles.caption}>
-            {captionParts.filter(Boolean).join(' · ')}
+            {joinDetails(captionParts)}
           </Text>
           <Icon name="chevron-right" size={16} color={captionColor} />
         </Pressable>

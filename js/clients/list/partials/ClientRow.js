@@ -6,6 +6,7 @@ import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {formatAge} from '../../../domain/dates';
 import {getSetTypeLabel, isInfillDue} from '../../../domain/setSummary';
+import {joinDetails} from '../../../sets/joinDetails';
 import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
 import {highlightMatches} from '../../search/highlightMatches';
@@ -13,9 +14,7 @@ import {CardSegment} from './CardSegment';
 import {HighlightedText} from './HighlightedText';
 
 function formatLastSet(summary) {
-  return summary
-    ? [summary.styleName, getSetTypeLabel(summary.type)].filter(Boolean).join(' · ')
-    : strings.clients.list.noSets;
+  return summary ? joinDetails([summary.styleName, getSetTypeLabel(summary.type)]) : strings.clients.list.noSets;
 }
 
 /**

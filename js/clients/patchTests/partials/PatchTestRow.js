@@ -4,6 +4,7 @@ import {IconTile} from '../../../components/IconTile';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {formatLongDate} from '../../../domain/dates';
+import {joinDetails} from '../../../sets/joinDetails';
 import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
 
@@ -24,7 +25,7 @@ export function PatchTestRow({patchTest, onPress}) {
       <View style={styles.text}>
         <Text variant="rowTitle">{strings.clients.patchTests.results[result] ?? result}</Text>
         <Text color="onSurfaceVariant" numberOfLines={2}>
-          {[formatLongDate(date), productName].filter(Boolean).join(' · ')}
+          {joinDetails([formatLongDate(date), productName])}
         </Text>
         {notes ? (
           <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>

@@ -1,0 +1,168 @@
+import {createFreePlanSeedData} from '../dev/seed/seedData';
+import {expect, getButton, test, waitUntilSynced} from './support/fixtures';
+
+function getTextField(page, name) {
+  return page.getByRole('textbox', {name, exact: true});
+}
+
+/** The rows of clients who have no set. */
+function getRows(page) {
+  return getButton(page, /, No sets yet$/);
+}
+
+test('a new account shows an empty list', async ({page, signIn}) => {
+  await signIn();
+
+  await expect(page.getByRole('heading', {name: 'No clients yet'})).toBeVisible();
+});
+
+test('a client is added with a name and two taps', async ({page, signIn}) => {
+  await signIn();
+
+  await getButton(page, 'New client').click();
+  await expect(getTextField(page, 'Name')).toBeFocused();
+  await page.keyboard.type('Mara Vint');
+  await getButton(page, 'Save client').click();
+
+  await expect(page.getByRole('heading', {name: 'Mara Vint'})).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getRows(page)).toHaveText([/Mara Vint/]);
+});
+
+test('an allergy shows on Client detail, in the Set editor and in the list', async ({page, signIn}) => {
+  await signIn({clients: [{name: 'Mara Vint'}]});
+  await getButton(page, /^Mara Vint/).click();
+
+  await getButton(page, 'Edit client').click();
+  await page.getByRole('switch', {name: 'Has an allergy'}).click();
+  await getTextField(page, 'Allergy details').fill('latex');
+  await getButton(page, 'Save client').click();
+
+  await expect(getButton(page, 'Allergy: latex')).toBeVisible();
+  await getButton(page, 'New set').click();
+  await expect(getButton(page, 'Save set')).toBeVisible();
+  await expect(getButton(page, 'Allergy: latex')).toBeVisible();
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+  await expect(getRows(page).getByText('Allergy')).toBeVisible();
+});
+
+test('a search leaves only the matching names and handles', async ({page, signIn}) => {
+  await signIn({
+    clients: [
+      {name: 'Mara Vint'},
+      {name: 'Davina Cole'},
+      {name: 'Tess Moreau', handle: 'vintage.tess'},
+      {name: 'Nina Kowalska'},
+      {name: 'Vivian Chen'},
+    ],
+  });
+
+  await page.getByRole('searchbox').pressSequentially('vin');
+
+  await expect(page.getByText('3 matches')).toBeVisible();
+  await expect(getButton(page, /^(Mara Vint|Davina Cole|Tess Moreau, @vintage\.tess)/)).toHaveCount(3);
+  await expect(getButton(page, /^(Nina|Vivian)/)).toHaveCount(0);
+});
+
+test('an invalid email shows an inline error and saves nothing', async ({page, signIn}) => {
+  await signIn();
+  await getButton(page, 'New client').click();
+  await getTextField(page, 'Name').fill('Mara Vint');
+
+  await getTextField(page, 'Email').fill('abc@');
+  await getButton(page, 'Save client').click();
+
+  await expect(page.getByRole('alert')).toHaveText('Enter an email like name@example.com');
+  await expect(getTextField(page, 'Email')).toBeFocused();
+  await page.reload();
+  await expect(page.getByRole('heading', {name: 'No clients yet'})).toBeVisible();
+});
+
+test('a deleted client is gone from the list and from search', async ({page, signIn}) => {
+  await signIn({clients: [{name: 'Mara Vint', lashSets: [{photoIndexes: [0]}, {}]}, {name: 'Hana Sato'}]});
+  await getButton(page, /^Mara Vint/).click();
+  await getButton(page, 'Edit client').click();
+
+  await getButton(page, 'Delete client').click();
+  await expect(page.getByRole('dialog')).toContainText('This also deletes 2 sets and 1 photo');
+  await getButton(page.getByRole('dialog'), 'Delete client').click();
+
+  await expect(page.getByRole('radio', {name: 'All 1'})).toBeVisible();
+  await expect(getButton(page, /^Mara Vint/)).toBeHidden();
+  await page.getByRole('searchbox').fill('mara');
+  await expect(page.getByRole('heading', {name: 'No match'})).toBeVisible();
+});
+
+test('a reaction to a patch test turns on the allergy warning', async ({page, signIn}) => {
+  await signIn({clients: [{name: 'Mara Vint'}]});
+  await getButton(page, /^Mara Vint/).click();
+  await getButton(page, 'No patch test yet').click();
+  await getButton(page, 'Add patch test').click();
+
+  await page.getByRole('radio', {name: 'Reacted'}).click();
+  await getTextField(page, 'Product').fill('Ultra Bond');
+  await getButton(page, 'Save patch test').click();
+  await getButton(page, 'Turn on warning').click();
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, /^Reacted to patch test/)).toBeVisible();
+  await expect(getButton(page, 'Allergy: Ultra Bond')).toBeVisible();
+});
+
+test('one tap shows the allergy, preferences, last map and photos without scrolling', async ({page, signIn}) => {
+  const [mara] = createFreePlanSeedData().clients;
+  const longText = 'A sentence that fills more than two lines. '.repeat(4).trim();
+  await signIn({clients: [{...mara, allergyDetails: longText, preferences: longText, notes: longText}]});
+
+  await getButton(page, /^Mara Vint/).click();
+
+  await expect(getButton(page, /^Allergy:/)).toBeInViewport({ratio: 1});
+  await expect(getButton(page, /^Preferences/)).toBeInViewport({ratio: 1});
+  await expect(getButton(page, /^Last set/)).toBeInViewport({ratio: 1});
+  await expect(getButton(page, /^Last set/).getByRole('img', {name: /^Lash map/})).toBeVisible();
+  await expect(getButton(page, /^Last set/).locator('img')).toHaveCount(2);
+});
+
+test('a client, her allergy and her set reach a second device', async ({page, signIn, openSecondDevice}) => {
+  await signIn();
+  await getButton(page, 'Add client').click();
+  await getTextField(page, 'Name').fill('Mara Vint');
+  await page.getByRole('switch', {name: 'Has an allergy'}).click();
+  await getButton(page, 'Add Latex').click();
+  await getButton(page, 'Save client').click();
+  await getButton(page, 'New set').click();
+  await getButton(page, 'Edit map').click();
+  await page.getByRole('radio', {name: 'Cat', exact: true}).click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Save set').click();
+  await getButton(page, 'Back').click();
+  await waitUntilSynced(page);
+
+  const secondPage = await openSecondDevice();
+
+  for (const devicePage of [page, secondPage]) {
+    await devicePage.getByRole('searchbox').fill('vin');
+    await getButton(devicePage, /^Mara Vint, Allergy, .*Today$/).click();
+    await expect(getButton(devicePage, 'Allergy: Latex')).toBeVisible();
+    await expect(devicePage.getByText('8–14 mm · C, CC · 0.15')).toBeVisible();
+  }
+});
+
+test('pasted invisible characters and a name of 80 emoji save and sync', async ({page, signIn, openSecondDevice}) => {
+  await signIn();
+  await getButton(page, 'New client').click();
+  await getTextField(page, 'Name').fill('💅'.repeat(80));
+  await getTextField(page, 'Phone').fill('\u202D+44 7700 900123\u202C');
+  await getTextField(page, 'Notes').focus();
+  await page.evaluate(() => document.execCommand('insertText', false, 'Wears\u0000 glasses\ud83d'));
+  await getButton(page, 'Save client').click();
+  await getButton(page, 'Back').click();
+  await waitUntilSynced(page);
+
+  const secondPage = await openSecondDevice();
+  await secondPage.getByRole('searchbox').fill('07700 900123');
+  await getButton(secondPage, `${'💅'.repeat(80)}, +44 7700 900123`).click();
+
+  await expect(secondPage.getByText('Wears glasses', {exact: true})).toBeVisible();
+});
