@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -16,13 +16,14 @@ import {useClientForm} from './useClientForm';
 
 function ClientForm({client, initialValues}) {
   const {control, setFocus, writeError, saveClient, deleteClient} = useClientForm({client, initialValues});
+  const scrollViewRef = useRef(null);
   const {form} = strings.clients;
   const isNew = !client;
 
   return (
     <Screen>
       <ScreenHeader isModal title={isNew ? form.newTitle : form.editTitle} />
-      <ScrollContent>
+      <ScrollContent ref={scrollViewRef}>
         <ClientTextField
           control={control}
           name="name"
@@ -35,7 +36,7 @@ function ClientForm({client, initialValues}) {
         <ContactFields control={control} setFocus={setFocus} hasDuplicateHints={isNew} />
         <ClientTextField control={control} name="preferences" multiline placeholder={form.preferencesPlaceholder} />
         <ClientTextField control={control} name="notes" multiline placeholder={form.notesPlaceholder} />
-        <EyesAndLashesFields control={control} />
+        <EyesAndLashesFields control={control} onExpand={() => scrollViewRef.current?.scrollToEnd()} />
         {!isNew && (
           <Button
             label={strings.clients.deletion.action}

@@ -31,8 +31,8 @@ function OptionalChoiceField({field, optionLabels}) {
   );
 }
 
-/** @param {{control: object}} props */
-export function EyesAndLashesFields({control}) {
+/** @param {{control: object, onExpand: () => void}} props `onExpand` runs once the options are laid out. */
+export function EyesAndLashesFields({control, onExpand}) {
   const [isExpanded, setIsExpanded] = useState(false);
   const eyeShapeField = useController({control, name: 'eyeShape'}).field;
   const lashConditionField = useController({control, name: 'lashCondition'}).field;
@@ -50,7 +50,7 @@ export function EyesAndLashesFields({control}) {
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
-        <View style={styles.fields}>
+        <View onLayout={onExpand} style={styles.fields}>
           <OptionalChoiceField field={eyeShapeField} optionLabels={eyeShapes} />
           <OptionalChoiceField field={lashConditionField} optionLabels={lashConditions} />
         </View>
