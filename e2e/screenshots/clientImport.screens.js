@@ -1,6 +1,7 @@
 import {captureScreen} from '../support/captureScreen';
 import {chooseImportFile, IMPORT_FIXTURE_DIRECTORY} from '../support/chooseImportFile';
-import {getButton, test} from '../support/fixtures';
+import {getButton, setOffline, test} from '../support/fixtures';
+import {interruptStorage} from '../support/interruptStorage';
 
 function createCsvFile(name, lines) {
   return {name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n'))};
@@ -52,6 +53,17 @@ test('import', async ({page, signIn}) => {
   await getButton(page, 'Done').click();
   await getButton(page, 'Import 4 clients').click();
   await captureScreen(page, 'import-result');
+});
+
+test('import progress', async ({page, signIn}) => {
+  await signIn({isPro: true});
+  await setOffline(page, true);
+  await getButton(page, 'Import clients').click();
+  const names = Array.from({length: 600}, (_, rowIndex) => `Guest ${rowIndex}`);
+  await chooseImportFile(page, createCsvFile('Guests.csv', ['Name', ...names]));
+  await interruptStorage(page, {method: 'setMany', skippedCallCount: 1, isStalled: true});
+  await getButton(page, 'Import 600 clients').click();
+  await captureScreen(page, 'import-progress');
 });
 
 test('import on the free plan', async ({page, signIn}) => {

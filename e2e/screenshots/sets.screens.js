@@ -1,6 +1,7 @@
 import {getDateDaysAgo} from '../../dev/seed/getDateDaysAgo';
 import {applyPreset} from '../../js/lashMap/presets';
 import {captureScreen} from '../support/captureScreen';
+import {interruptStorage} from '../support/interruptStorage';
 import {getButton, test} from '../support/fixtures';
 
 const CAT_SET = {
@@ -49,10 +50,6 @@ function getField(page, name) {
   return page.getByRole('textbox', {name, exact: true});
 }
 
-async function scrollToField(page, name) {
-  await getField(page, name).evaluate(element => element.scrollIntoView({block: 'center'}));
-}
-
 test('repeated set', async ({page, signIn}) => {
   await signIn({clients: [MARA]});
   await getButton(page, /^Mara Vint/).click();
@@ -61,7 +58,6 @@ test('repeated set', async ({page, signIn}) => {
 
   await getField(page, 'Glue').fill('Rubber bond');
   await getField(page, 'Duration').fill('750');
-  await scrollToField(page, 'Products used');
   await captureScreen(page, 'set-editor-warning');
 
   await getButton(page, 'Close').click();
@@ -84,17 +80,31 @@ test('new set and its draft', async ({page, signIn}) => {
   await captureScreen(page, 'set-draft-conflict');
 });
 
+test('storage failures', async ({page, signIn}) => {
+  await signIn({clients: [{name: 'Lucía Ortega', allergyCheckedDate: getDateDaysAgo(20)}]});
+  await getButton(page, /^Lucía Ortega/).click();
+  await getButton(page, 'New set').click();
+  await interruptStorage(page, {method: 'setMany'});
+  await getButton(page, 'Save set').click();
+  await getField(page, 'Notes').focus();
+  await captureScreen(page, 'set-editor-save-failed');
+
+  await getButton(page, 'Close').click();
+  await interruptStorage(page, {method: 'getMany'});
+  await getButton(page, 'New set').click();
+  await captureScreen(page, 'set-editor-read-failed');
+});
+
 test('longest set', async ({page, signIn}) => {
   await signIn({clients: [LONGEST_CLIENT]});
   await getButton(page, /^Maria Alexandra/).click();
-  await getButton(page, /^Last set/).evaluate(element => element.scrollIntoView());
   await captureScreen(page, 'set-timeline-longest');
 
   await getButton(page, /^Last set/).click();
   await getButton(page, 'Edit set').click();
   await captureScreen(page, 'set-editor-longest');
 
-  await scrollToField(page, 'Products used');
+  await getField(page, 'Notes').focus();
   await captureScreen(page, 'set-editor-longest-products');
 
   await getButton(page, 'Delete this set').click();

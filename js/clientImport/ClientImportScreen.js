@@ -18,7 +18,7 @@ export function ClientImportScreen() {
       {status === 'idle' && <ImportIntro />}
       {status === 'reading' && <LoadingState title={reading} />}
       {status === 'failed' && <FileError error={error} />}
-      {status === 'ready' && <ImportPreview source={source} onChangeFile={pickFile} />}
+      {status === 'ready' && <ImportPreview key={source.id} source={source} onChangeFile={pickFile} />}
       {(status === 'idle' || status === 'failed') && (
         <Footer>
           <Button icon="folder-open-outline" label={error ? chooseAnotherFile : chooseFile} onPress={pickFile} />

@@ -27,5 +27,9 @@ export function useEntrySelection(additions) {
     }
   }
 
-  return {selectedEntries, toggleEntry, isLimited, remainingClientCount};
+  function setAllSelected(isSelected) {
+    setChoicesByNumber(new Map(additions.map(entry => [entry.number, isSelected])));
+  }
+
+  return {selectedEntries, toggleEntry, setAllSelected, isLimited, remainingClientCount};
 }

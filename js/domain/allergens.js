@@ -74,7 +74,7 @@ function listCommonAllergens(text) {
 // Negations are ignored here: in allergy details, "No latex" and "Needs latex-free glue" both state the allergy.
 function listAllergens(allergyDetails) {
   const otherAllergens = allergyDetails
-    .replace(/[ -]free\b[^.,;\n]*/gi, '')
+    .replace(/[ -]free\b( \w+)?/gi, ',')
     .split(CLAUSE_SEPARATOR_PATTERN)
     .flatMap(clause => clause.split(STOP_WORD_PATTERN))
     .map(phrase => phrase.trim())

@@ -30,16 +30,14 @@ export function LastSetCard({lashSet, photos = [], today, onPress}) {
   const hiddenPhotoCount = photos.length - VISIBLE_PHOTO_COUNT;
   return (
     <Card onPress={onPress} style={styles.card}>
-      <View style={styles.header}>
-        <View style={styles.heading}>
-          <Text variant="label" color="primary">
-            {formatHeading(date, today)}
-          </Text>
-          <Text variant="cardTitle" numberOfLines={2}>
+      <View>
+        <Text variant="label" color="primary">
+          {formatHeading(date, today)}
+        </Text>
+        <View style={styles.titleRow}>
+          <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
             {getSetTitle(lashSet)}
           </Text>
-        </View>
-        <View style={styles.badges}>
           <Badge label={getSetTypeLabel(type)} />
           {visitType && <Badge label={getVisitTypeLabel(visitType)} />}
         </View>
@@ -73,9 +71,8 @@ export function LastSetCard({lashSet, photos = [], today, onPress}) {
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.sm},
-  header: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs},
-  heading: {flexGrow: 1, flexBasis: 180},
-  badges: {flexDirection: 'row', gap: 6},
+  titleRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6},
+  title: {flexGrow: 1, flexBasis: 110},
   footer: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   summary: {flex: 1},
   hiddenPhotoCount: {position: 'absolute', top: -SPACING.xs, right: -SPACING.sm},

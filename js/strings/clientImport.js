@@ -8,7 +8,7 @@ export const clientImport = {
   chooseAnotherFile: 'Choose another file',
   reading: 'Reading your file',
   intro: {
-    title: 'Bring your clients with you',
+    title: 'No need to retype',
     message: 'Choose a CSV or contacts file. You see everyone before anything is saved, and it works offline.',
     sourcesTitle: 'Where to get the file',
     bookingApp: {title: 'Square, Fresha or another app', description: 'Export your client list as CSV.'},
@@ -72,8 +72,8 @@ export const clientImport = {
   source: {
     change: 'Change',
     formatRowCount: rowCount => formatCount(rowCount, 'row'),
-    formatContactCount: contactCount =>
-      `${formatCount(contactCount, 'contact')}. Addresses, birthdays, fax numbers and photos are left out.`,
+    formatContactCount: contactCount => formatCount(contactCount, 'contact'),
+    contactFields: {title: 'Contact details and notes', description: 'Left out: addresses, birthdays, faxes, photos'},
   },
   columns: {
     title: 'Match columns',
@@ -95,17 +95,22 @@ export const clientImport = {
     duplicates: 'Duplicates',
     invalidEntries: 'Can’t import',
   },
+  selection: {
+    formatSummary: (selectedCount, additionCount) => `${selectedCount} of ${additionCount} ticked`,
+    selectAll: 'Tick all',
+    deselectAll: 'Untick all',
+  },
   entries: {
     formatRowLabel: number => `Row ${number}`,
     formatCardLabel: number => `Contact ${number}`,
-    formatExtraValue: (label, text) => `${label}: “${text}” goes into her notes as an extra.`,
-    formatInvalidValue: (label, text) => `${label}: “${text}” isn’t valid, so it goes into her notes.`,
+    formatExtraValue: (label, text) => `Extra ${label.toLowerCase()} goes into her notes: ${text}`,
+    formatInvalidValue: (label, text) => `${label} isn’t valid, so it goes into her notes: ${text}`,
     formatTruncation: (label, maxLength) => `${label}: cut to ${formatCount(maxLength, 'character')}.`,
     existingClient: 'Skipped: already in your book.',
     formatRepeatedEntry: originalLabel => `The same person as ${originalLabel.toLowerCase()}, so she’s added once.`,
-    unrecordedAllergy: 'Her record doesn’t have this allergy. Add it by hand.',
+    unrecordedAllergy: 'Add this allergy to her record yourself.',
     formatUnrecordedAllergies: duplicateCount =>
-      `${formatCount(duplicateCount, 'duplicate lists', 'duplicates list')} an allergy that your book doesn’t have.`,
+      `${formatCount(duplicateCount, 'duplicate lists', 'duplicates list')} an allergy that’s new to your book.`,
     errors: {
       missing_name: 'It has no name.',
       invalid_card: 'This contact is damaged or cut off.',

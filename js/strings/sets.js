@@ -36,7 +36,6 @@ export const sets = {
   },
   warnings: {
     titles: {glue: 'Check this glue', products: 'Check these products'},
-    summaries: {glue: 'The glue has an allergy warning', products: 'The products have an allergy warning'},
     formatAllergens: allergens => `Matches her allergy: ${allergens.join(', ')}.`,
     formatReaction: (productName, date) => `She reacted to ${productName} in a patch test on ${date}.`,
   },
@@ -74,10 +73,10 @@ export const sets = {
     notInteger: 'Use a whole number.',
   },
   draftConflict: {
-    title: 'You have an unfinished set',
+    title: 'Finish your last set?',
     formatMessage: (clientName = 'another client', photoCount) => {
       const photos = photoCount > 0 ? ` and its ${formatCount(photoCount, 'new photo')}` : '';
-      return `The set you started for ${clientName} isn’t saved yet. Finish it first, or discard it${photos}.`;
+      return `The set you started for ${clientName} isn’t saved yet. Continue it, or discard it${photos} to work on this one.`;
     },
     continueDraft: 'Continue that set',
     discard: 'Discard it',

@@ -44,6 +44,16 @@ test('a column can be matched by hand', async () => {
   await waitForClientNames(fakeApi, ['Mara']);
 });
 
+test('a few contacts can be selected out of many', async () => {
+  const {fakeApi} = await openFile('Name\nMara\nPlumber\nDentist');
+  await pressButton('Untick all');
+
+  await fireEventAsync.press(screen.getByRole('checkbox', {name: 'Mara'}));
+  await pressButton('Import 1 client');
+
+  await waitForClientNames(fakeApi, ['Mara']);
+});
+
 test('the free plan imports only the selected clients that fit', async () => {
   const {fakeApi} = await openFile('Name\nMara\nHana', {clients: FOUR_CLIENTS});
 

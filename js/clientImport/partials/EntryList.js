@@ -7,6 +7,7 @@ import {strings} from '../../strings';
 import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
 import {groupEntries} from '../groupEntries';
 import {EntryRow} from './EntryRow';
+import {SelectionBar} from './SelectionBar';
 
 const SCROLL_ANCHORING = {disabled: true};
 
@@ -30,6 +31,7 @@ export function EntryList({plan, selection, isTable, children}) {
           />
         ))}
       </ChipRow>
+      {visibleGroup.key === 'additions' && <SelectionBar selection={selection} additionCount={plan.additions.length} />}
     </View>
   );
 

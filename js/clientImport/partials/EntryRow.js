@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: SPACING.md},
   text: {flex: 1, gap: SPACING.xs},
   title: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 24},
-  name: {flexShrink: 1},
+  name: {flexShrink: 1, minWidth: 0},
 });

@@ -15,14 +15,14 @@ function describeColumns(columns) {
 export function SourceCard({source, columns, onChangeFile, onMatchColumn}) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const {fileName, table, contacts} = source;
-  const {change, formatRowCount, formatContactCount} = strings.clientImport.source;
+  const {change, formatRowCount, formatContactCount, contactFields} = strings.clientImport.source;
   return (
     <>
       <ListCard>
         <ListRow
           icon="file-document-outline"
-          title={fileName}
-          description={table ? formatRowCount(table.rows.length) : formatContactCount(contacts.length)}
+          description={fileName}
+          title={table ? formatRowCount(table.rows.length) : formatContactCount(contacts.length)}
           trailing={
             <Text variant="bodyStrong" color="primary">
               {change}
@@ -30,6 +30,7 @@ export function SourceCard({source, columns, onChangeFile, onMatchColumn}) {
           }
           onPress={onChangeFile}
         />
+        {contacts && <ListRow icon="contacts-outline" {...contactFields} />}
         {table && (
           <ListRow
             icon="table-large"

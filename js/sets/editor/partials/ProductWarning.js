@@ -3,6 +3,7 @@ import {useWatch} from 'react-hook-form';
 import {IconCaption} from '../../../components/IconCaption';
 import {Notice} from '../../../components/Notice';
 import {strings} from '../../../strings';
+import {joinDetails} from '../../joinDetails';
 import {listProductWarnings} from '../listProductWarnings';
 
 const PRODUCT_FIELD_NAMES = ['glue', 'products'];
@@ -16,14 +17,13 @@ export function ProductWarning({control, name, client, patchTests}) {
   return <Notice icon="alert" title={strings.sets.warnings.titles[name]} message={warnings.join('\n')} />;
 }
 
-/** Points from the footer to the first warning, because a repeated set can be saved without scrolling to it. */
+/** Repeats the first warning in the footer, because a repeated set can be saved without scrolling to its field. */
 export const ProductWarningSummary = memo(({control, client, patchTests}) => {
   const productTexts = useWatch({control, name: PRODUCT_FIELD_NAMES});
-  const fieldName = PRODUCT_FIELD_NAMES.find(
-    (_, fieldIndex) => listProductWarnings(productTexts[fieldIndex], client, patchTests).length > 0,
+  const [summary] = PRODUCT_FIELD_NAMES.flatMap((name, fieldIndex) =>
+    listProductWarnings(productTexts[fieldIndex], client, patchTests).map(warning =>
+      joinDetails([strings.sets.warnings.titles[name], warning]),
+    ),
   );
-  if (!fieldName) {
-    return null;
-  }
-  return <IconCaption icon="alert" color="error" text={strings.sets.warnings.summaries[fieldName]} />;
+  return summary ? <IconCaption icon="alert" color="error" text={summary} /> : null;
 });

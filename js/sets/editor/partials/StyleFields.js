@@ -20,7 +20,7 @@ export const StyleFields = memo(({form, recentValues, savedDate}) => {
   const {fields} = strings.sets;
   return (
     <>
-      <FieldRow widthRatios={[5, 6]}>
+      <FieldRow widthRatios={[0, 1]}>
         <DateField
           label={fields.date.label}
           value={date.field.value}
