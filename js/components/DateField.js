@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {usePlatform} from '../context';
-import {formatLongDate, getToday} from '../domain/dates';
+import {formatLongDate, getToday, toCalendarDate} from '../domain/dates';
 import {strings} from '../strings';
 import {SPACING, useTheme} from '../theme';
 import {Button} from './Button';
@@ -37,7 +37,7 @@ export function DateField({label, value, onChange, error, style}) {
     if (isDialog) {
       closePicker();
     }
-    onChange(dayjs(localDateTime).format('YYYY-MM-DD'));
+    onChange(toCalendarDate(localDateTime));
   }
 
   // Noon exists on every day in every time zone; midnight does not when the clocks change.

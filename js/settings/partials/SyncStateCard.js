@@ -5,12 +5,12 @@ import {IconTile} from '../../components/IconTile';
 import {SYNC_STATE_APPEARANCE} from '../../components/syncStateAppearance';
 import {Text} from '../../components/Text';
 import {useSyncStatus} from '../../context';
-import {formatLongDate, getToday} from '../../domain/dates';
+import {formatLongDate, getToday, toCalendarDate} from '../../domain/dates';
 import {strings} from '../../strings';
 import {SPACING} from '../../theme';
 
 function formatLastSyncTime(lastSyncAt) {
-  const date = dayjs(lastSyncAt).format('YYYY-MM-DD');
+  const date = toCalendarDate(lastSyncAt);
   const time = dayjs(lastSyncAt).format('HH:mm');
   return date === getToday()
     ? strings.syncStatus.formatLastSyncToday(time)
