@@ -35,7 +35,7 @@ function listManagementChoices(fakeBilling, {state, receipt}) {
 }
 
 /**
- * Wraps the billing fake in a sheet that takes the position of the app store's payment and subscription pages. Like a
+ * Wraps the billing fake in a sheet that replaces the app store's payment and subscription pages. Like a
  * real purchase, a sandbox one belongs to the device and outlives a restart or a sign-out.
  *
  * @param {{createStorage: Function}} platform

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../components/Button';
 import {Footer} from '../components/Footer';
@@ -14,11 +13,12 @@ import {OutcomeNotice} from './partials/OutcomeNotice';
 import {PaywallHero} from './partials/PaywallHero';
 import {PlanComparison} from './partials/PlanComparison';
 import {useCloseOnActivation} from './useCloseOnActivation';
-import {useProduct} from './useProduct';
-import {usePurchaseActions} from './usePurchaseActions';
+import {usePaywallState} from './usePaywallState';
 
 // In a shorter window, or with text enlarged in proportion, the terms scroll with the content and the logo is omitted.
 const MIN_FULL_LAYOUT_HEIGHT = 740;
+const TOP_ALIGNED_LAYOUT_HEIGHT = 844;
+const MAX_COLUMN_WIDTH = 480;
 
 function SubscriptionTerms() {
   return (
@@ -35,25 +35,23 @@ function SubscriptionTerms() {
 export function PaywallScreen({route}) {
   const {limit, nextRoute} = route.params ?? {};
   const {height, fontScale} = useWindowDimensions();
-  const [outcome, setOutcome] = useState(null);
-  const {runningAction, runAction} = usePurchaseActions(setOutcome);
-  const product = useProduct();
+  const {product, outcome, runningAction, runAction} = usePaywallState();
   useCloseOnActivation(nextRoute);
 
   const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
-  const notice = outcome ?? product.failure;
-  const isNoticeVisible = notice && notice !== 'activated' && !runningAction;
+  // Padding instead of flex centering, so that the content stays still when a notice enlarges the footer.
+  const paddingTop = Math.max(height - TOP_ALIGNED_LAYOUT_HEIGHT, 0) / 2;
 
   return (
     <Screen>
       <ScreenHeader isModal />
-      <ScrollContent contentContainerStyle={styles.content}>
+      <ScrollContent contentContainerStyle={[styles.content, {paddingTop}]}>
         <PaywallHero limit={limit} isCompact={isCompact} />
         <PlanComparison />
         {isCompact && <SubscriptionTerms />}
       </ScrollContent>
       <Footer style={styles.footer}>
-        {isNoticeVisible && <OutcomeNotice outcome={notice} style={styles.notice} />}
+        {outcome && !runningAction && <OutcomeNotice outcome={outcome} style={styles.notice} />}
         <BuyButton product={product} outcome={outcome} runningAction={runningAction} onAction={runAction} />
         <Button
           isCompact
@@ -70,7 +68,7 @@ export function PaywallScreen({route}) {
 }
 
 const styles = StyleSheet.create({
-  content: {justifyContent: 'center', gap: SPACING.lg, paddingTop: 0},
-  footer: {gap: SPACING.xs},
+  content: {gap: SPACING.lg, maxWidth: MAX_COLUMN_WIDTH},
+  footer: {gap: SPACING.xs, maxWidth: MAX_COLUMN_WIDTH},
   notice: {marginBottom: SPACING.sm},
 });

@@ -35,6 +35,11 @@ async function openSettings(options) {
   return app;
 }
 
+async function simulateReconnect({connectivity}) {
+  await act(async () => connectivity.setOnline(false));
+  await act(async () => connectivity.setOnline(true));
+}
+
 describe('the limit check', () => {
   test('opens the form for the fifth client', async () => {
     await renderApp({clients: createClients(4)});
@@ -126,15 +131,26 @@ describe('the Paywall', () => {
   });
 
   test('loads the product again on reconnect', async () => {
-    const {billing, platform} = await openPaywall();
+    const billing = createFakeBilling();
     billing.setResponse('getProduct', 'network_error');
-    await act(async () => platform.connectivity.setOnline(false));
+    const {platform} = await openPaywall(billing);
     await screen.findByText('You’re offline');
 
     billing.setResponse('getProduct', 'success');
-    await act(async () => platform.connectivity.setOnline(true));
+    await simulateReconnect(platform);
 
     expect(await screen.findByRole('button', {name: BUY_LABEL})).toBeEnabled();
+  });
+
+  test('removes the offline notice of a failed purchase on reconnect', async () => {
+    const {billing, platform} = await openPaywall();
+    billing.setResponse('purchase', 'network_error');
+    await pressButton(BUY_LABEL);
+    await screen.findByText('You’re offline');
+
+    await simulateReconnect(platform);
+
+    expect(screen.queryByText('You’re offline')).not.toBeOnTheScreen();
   });
 
   test.each([
@@ -233,10 +249,7 @@ describe('a paid but unverified purchase', () => {
   test('is verified on reconnect', async () => {
     const {platform} = await buyWithoutVerification();
 
-    await act(async () => {
-      platform.connectivity.setOnline(false);
-      platform.connectivity.setOnline(true);
-    });
+    await simulateReconnect(platform);
 
     expect(await screen.findByText(ACTIVATED_MESSAGE)).toBeOnTheScreen();
   });

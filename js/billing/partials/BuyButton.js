@@ -4,11 +4,11 @@ import {strings} from '../../strings';
 const {paywall} = strings.billing;
 
 /**
- * The Paywall's main button. After a payment it never offers a second one.
+ * The Paywall's main button. After an unverified payment it repeats the verification, not the payment.
  *
  * @param {object} props
- * @param {ReturnType<import('../useProduct').useProduct>} props.product
- * @param {import('../purchases').PurchaseOutcome | null} props.outcome The outcome of the last action.
+ * @param {import('../usePaywallState').ProductState} props.product
+ * @param {import('../purchases').PurchaseOutcome} [props.outcome]
  * @param {'buy' | 'restore' | 'verify' | null} props.runningAction
  * @param {(actionName: 'buy' | 'verify') => void} props.onAction
  */

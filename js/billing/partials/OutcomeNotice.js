@@ -9,10 +9,10 @@ const APPEARANCES = {
   pending: {tone: 'primary', icon: 'clock-outline'},
   unverified: {tone: 'warning', icon: 'clock-outline'},
   offline: {tone: 'warning', icon: 'cloud-off-outline'},
-  unavailable: {tone: 'warning', icon: 'store-alert-outline'},
-  ownedByAnotherAccount: {tone: 'warning', icon: 'account-switch-outline'},
+  unavailable: {tone: 'warning', icon: 'storefront-outline'},
+  ownedByAnotherAccount: {tone: 'warning', icon: 'account-outline'},
   failed: {tone: 'error', icon: 'credit-card-remove-outline'},
-  timeout: {tone: 'error', icon: 'timer-alert-outline'},
+  timeout: {tone: 'error', icon: 'timer-sand'},
   invalidReceipt: {tone: 'error', icon: 'alert-circle-outline'},
 };
 

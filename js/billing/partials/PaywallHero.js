@@ -20,7 +20,7 @@ export function PaywallHero({limit = 'none', isCompact}) {
       <Text role="heading" variant={isCompact ? 'headline' : 'screenTitle'} isCentered>
         {title}
       </Text>
-      <Text variant={isCompact ? 'body' : 'input'} color="onSurfaceVariant" isCentered style={styles.message}>
+      <Text variant={isCompact ? 'caption' : 'input'} color="onSurfaceVariant" isCentered style={styles.message}>
         {reason} {paywall.benefit}
       </Text>
     </View>
@@ -30,5 +30,5 @@ export function PaywallHero({limit = 'none', isCompact}) {
 const styles = StyleSheet.create({
   hero: {alignItems: 'center', gap: SPACING.md},
   logoTile: {marginBottom: SPACING.xs, padding: SPACING.sm, borderRadius: 28},
-  message: {maxWidth: 340},
+  message: {maxWidth: 330},
 });

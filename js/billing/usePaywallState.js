@@ -1,0 +1,59 @@
+import {useEffect, useReducer, useState} from 'react';
+import {usePlatform} from '../context';
+import {loadProduct} from './purchases';
+import {usePurchaseActions} from './usePurchaseActions';
+
+/**
+ * @typedef {object} ProductState
+ * @property {boolean} isLoading
+ * @property {string} [displayPrice]
+ * @property {'offline' | 'unavailable'} [failure]
+ * @property {() => void} reload
+ */
+
+/** @returns {ProductState} */
+function useProduct() {
+  const {billing} = usePlatform();
+  const [result, setResult] = useState(null);
+  const [reloadCount, reload] = useReducer(count => count + 1, 0);
+
+  useEffect(() => {
+    let isCurrent = true;
+    setResult(null);
+    loadProduct(billing).then(nextResult => isCurrent && setResult(nextResult));
+    return () => {
+      isCurrent = false;
+    };
+  }, [billing, reloadCount]);
+
+  return {...result, isLoading: result === null, reload};
+}
+
+/**
+ * `outcome` is what the Paywall has to explain, if anything: the last action's outcome, being offline, or the product's
+ * failure. Connectivity is only a hint, so being offline disables no action.
+ */
+export function usePaywallState() {
+  const {connectivity} = usePlatform();
+  const product = useProduct();
+  const reloadProduct = product.reload;
+  const [isOnline, setIsOnline] = useState(true);
+  const [actionOutcome, setActionOutcome] = useState(null);
+  const {runningAction, runAction} = usePurchaseActions(outcome =>
+    setActionOutcome(outcome === 'activated' ? null : outcome),
+  );
+
+  useEffect(
+    () =>
+      connectivity.subscribe(nextIsOnline => {
+        setIsOnline(nextIsOnline);
+        if (nextIsOnline) {
+          setActionOutcome(outcome => (outcome === 'offline' ? null : outcome));
+          reloadProduct();
+        }
+      }),
+    [connectivity, reloadProduct],
+  );
+
+  return {product, outcome: actionOutcome ?? (isOnline ? product.failure : 'offline'), runningAction, runAction};
+}
