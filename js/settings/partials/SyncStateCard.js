@@ -10,7 +10,7 @@ import {strings} from '../../strings';
 import {SPACING} from '../../theme';
 
 function formatLastSyncTime(lastSyncAt) {
-  const date = toCalendarDate(lastSyncAt);
+  const date = toCalendarDate(new Date(lastSyncAt));
   const time = dayjs(lastSyncAt).format('HH:mm');
   return date === getToday()
     ? strings.syncStatus.formatLastSyncToday(time)
