@@ -2,6 +2,7 @@ package media
 
 import (
 	"context"
+	"encoding/binary"
 	"fmt"
 	"image"
 	"image/jpeg"
@@ -14,6 +15,12 @@ import (
 
 // maxDecodingPixelCount admits one photo of the largest size at a time, or four of the size that the app sends.
 const maxDecodingPixelCount = records.MaxPhotoSidePixels * records.MaxPhotoSidePixels
+
+const (
+	jpegMarkerBytes        = 2
+	baselineFrameMarker    = 0xFFC0
+	progressiveFrameMarker = 0xFFC2
+)
 
 // decoder validates JPEG files. It bounds memory by the number of pixels that are being decoded at once.
 type decoder struct {
@@ -29,19 +36,23 @@ func newDecoder() *decoder {
 	return &decoder{pixelSemaphore: semaphore.NewWeighted(maxDecodingPixelCount)}
 }
 
-// decodePhoto checks the dimensions in the header before it allocates any pixels. It leaves file at its start.
-func (d *decoder) decodePhoto(ctx context.Context, file io.ReadSeeker) (decodedPhoto, error) {
+// decodePhoto checks the dimensions in the header before it allocates any pixels.
+func (d *decoder) decodePhoto(ctx context.Context, file io.ReaderAt) (decodedPhoto, error) {
 	size, err := readPhotoSize(file)
 	if err != nil {
 		return decodedPhoto{}, err
 	}
 	pixelCount := int64(size.X * size.Y)
+	// The app sends baseline files. A progressive one takes up to ten times the memory, so it is decoded alone.
+	if !isBaselineJPEG(file) {
+		pixelCount = maxDecodingPixelCount
+	}
 	if err := d.pixelSemaphore.Acquire(ctx, pixelCount); err != nil {
 		return decodedPhoto{}, fmt.Errorf("wait to decode %d pixels: %w", pixelCount, err)
 	}
 	defer d.pixelSemaphore.Release(pixelCount)
 
-	pixels, err := jpeg.Decode(file)
+	pixels, err := jpeg.Decode(io.NewSectionReader(file, 0, records.MaxPhotoBytes))
 	if err != nil {
 		return decodedPhoto{}, records.Errorf(records.CodeInvalidPhoto, "file is a truncated or corrupt JPEG: %v", err)
 	}
@@ -49,11 +60,11 @@ func (d *decoder) decodePhoto(ctx context.Context, file io.ReadSeeker) (decodedP
 	if err != nil {
 		return decodedPhoto{}, err
 	}
-	return decodedPhoto{size: size, thumbnail: thumbnail}, rewindFile(file)
+	return decodedPhoto{size: size, thumbnail: thumbnail}, nil
 }
 
-func readPhotoSize(file io.ReadSeeker) (image.Point, error) {
-	header, err := jpeg.DecodeConfig(file)
+func readPhotoSize(file io.ReaderAt) (image.Point, error) {
+	header, err := jpeg.DecodeConfig(io.NewSectionReader(file, 0, records.MaxPhotoBytes))
 	if err != nil {
 		return image.Point{}, records.Errorf(records.CodeInvalidPhoto, "file is not a JPEG: %v", err)
 	}
@@ -62,12 +73,19 @@ func readPhotoSize(file io.ReadSeeker) (image.Point, error) {
 		return image.Point{}, records.Errorf(records.CodeInvalidPhoto,
 			"file is %d × %d pixels; each side must be 1 to %d", size.X, size.Y, records.MaxPhotoSidePixels)
 	}
-	return size, rewindFile(file)
+	return size, nil
 }
 
-func rewindFile(file io.Seeker) error {
-	if _, err := file.Seek(0, io.SeekStart); err != nil {
-		return fmt.Errorf("rewind uploaded file: %w", err)
+// isBaselineJPEG skips segments until the frame header, whose type jpeg.DecodeConfig does not report.
+func isBaselineJPEG(file io.ReaderAt) bool {
+	var segment struct{ Marker, Length uint16 }
+	for offset := int64(jpegMarkerBytes); ; offset += jpegMarkerBytes + int64(segment.Length) {
+		if binary.Read(io.NewSectionReader(file, offset, records.MaxPhotoBytes), binary.BigEndian, &segment) != nil {
+			return false
+		}
+		// Table and metadata segments all have greater markers than the frame headers that package jpeg supports.
+		if segment.Marker <= progressiveFrameMarker {
+			return segment.Marker == baselineFrameMarker
+		}
 	}
-	return nil
 }

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"image"
 	"io"
+	"mime/multipart"
 	"time"
 
 	"github.com/google/uuid"
@@ -25,7 +26,7 @@ type Upload struct {
 	PhotoID  uuid.UUID
 	SetID    uuid.UUID
 	Position int32
-	File     io.ReadSeekCloser
+	File     multipart.File
 }
 
 // UploadPhoto adds a photo to its set and returns its storage key. A repeated PhotoID returns the first upload's key.
