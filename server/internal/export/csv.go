@@ -3,12 +3,14 @@ package export
 import (
 	"context"
 	"encoding/csv"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"io"
 	"regexp"
 	"strings"
 
+	"lashfolio/server/internal/openapi"
 	"lashfolio/server/internal/postgres"
 	"lashfolio/server/internal/records"
 )
@@ -55,7 +57,11 @@ func (t table) writeCSV(ctx context.Context, snapshot postgres.Snapshot, output 
 	}
 	err := visitDocuments(ctx, snapshot, t.entity, func(record document) error {
 		for index, property := range t.properties {
-			row[index] = formatCell(property, record[property])
+			cell, err := formatCell(property, record[property])
+			if err != nil {
+				return fmt.Errorf("format %s of %s %s: %w", property, t.entity, record["id"], err)
+			}
+			row[index] = cell
 		}
 		return writer.Write(row)
 	})
@@ -63,27 +69,34 @@ func (t table) writeCSV(ctx context.Context, snapshot postgres.Snapshot, output 
 	return errors.Join(err, writer.Error())
 }
 
-func formatCell(property string, value any) string {
+func formatCell(property string, value any) (string, error) {
+	if encoded, isEncoded := value.(json.RawMessage); isEncoded {
+		if property == "map" {
+			return formatMapZones(encoded)
+		}
+		if err := json.Unmarshal(encoded, &value); err != nil {
+			return "", err
+		}
+	}
 	switch {
 	case value == nil:
-		return ""
-	case property == "map":
-		return formatMapZones(value.(document))
+		return "", nil
 	case property == "phone" || property == "glueBatch":
-		return escapeDigitsCell(fmt.Sprint(value))
+		return escapeDigitsCell(fmt.Sprint(value)), nil
 	default:
-		return escapeCell(fmt.Sprint(value))
+		return escapeCell(fmt.Sprint(value)), nil
 	}
 }
 
-// formatMapZones returns text such as "L1 8 C 0.15 | L2 9.5 CC 0.15". lashMap matched the LashMap schema when it was
-// stored. Its strokes are in records.json only.
-func formatMapZones(lashMap document) string {
-	var formattedZones []string
-	for _, value := range lashMap["zones"].([]any) {
-		zone := value.(document)
-		formattedZones = append(formattedZones,
-			fmt.Sprintf("%v%v %v %v %v", zone["eye"], zone["index"], zone["lengthMm"], zone["curl"], zone["thicknessMm"]))
+// formatMapZones returns text such as "L1 8 C 0.15 | L2 9.5 CC 0.15". A map's strokes are in records.json only.
+func formatMapZones(encodedMap json.RawMessage) (string, error) {
+	var lashMap struct{ Zones []openapi.LashMapZone }
+	if err := json.Unmarshal(encodedMap, &lashMap); err != nil {
+		return "", err
 	}
-	return strings.Join(formattedZones, " | ")
+	formattedZones := make([]string, len(lashMap.Zones))
+	for index, zone := range lashMap.Zones {
+		formattedZones[index] = fmt.Sprintf("%s%d %g %s %g", zone.Eye, zone.Index, zone.LengthMm, zone.Curl, zone.ThicknessMm)
+	}
+	return strings.Join(formattedZones, " | "), nil
 }

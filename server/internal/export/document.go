@@ -7,7 +7,8 @@ import (
 	"lashfolio/server/internal/records"
 )
 
-// document is an exported record, with the property names of the API.
+// document is an exported record, with the property names of the API. Its fields stay json.RawMessage, because
+// decoding the strokes of every map would take most of an export's time.
 type document = map[string]any
 
 // visitDocuments calls visit for each live record of entity.
@@ -19,10 +20,14 @@ func visitDocuments(ctx context.Context, snapshot postgres.Snapshot, entity reco
 }
 
 func convertRecord(record postgres.SnapshotRecord) document {
-	converted := record.Fields
-	converted["id"] = record.ID
-	converted["createdAt"] = records.FormatTimestamp(record.CreatedAt)
-	converted["updatedAt"] = records.FormatTimestamp(record.UpdatedAt)
+	converted := document{
+		"id":        record.ID,
+		"createdAt": records.FormatTimestamp(record.CreatedAt),
+		"updatedAt": records.FormatTimestamp(record.UpdatedAt),
+	}
+	for name, value := range record.Fields {
+		converted[name] = value
+	}
 	if record.ParentID != nil {
 		converted["clientId"] = *record.ParentID
 		converted["clientName"] = record.ClientName

@@ -2,6 +2,7 @@ package postgres
 
 import (
 	"context"
+	"encoding/json"
 	"fmt"
 	"time"
 
@@ -20,7 +21,7 @@ type Snapshot struct {
 // SnapshotRecord is a live record. ClientName is the name of its parent, or empty if it has none.
 type SnapshotRecord struct {
 	records.Metadata
-	Fields     map[string]any
+	Fields     map[string]json.RawMessage
 	ClientName string
 }
 
