@@ -56,5 +56,5 @@ export function MapEditorScreen({navigation, route}) {
 const styles = StyleSheet.create({
   modeControl: {alignSelf: 'center', width: '100%', maxWidth: 232},
   // The basis reserves room for one eye. With large text the panel shrinks and scrolls instead.
-  content: {...CONTENT_COLUMN_STYLE, flexGrow: 1, flexBasis: 270, gap: SPACING.xs, paddingBottom: SPACING.md},
+  content: {...CONTENT_COLUMN_STYLE, flexGrow: 1, flexBasis: '48%', gap: SPACING.xs, paddingBottom: SPACING.md},
 });

@@ -3,11 +3,8 @@ import {Text} from '../../components/Text';
 import {FONT_FAMILIES, SPACING} from '../../theme';
 import {LASH_MAP_COLORS} from '../../theme/lashMapColors';
 
-// Larger text would cover the drawing, which does not grow with the system's text size.
-const MAX_FONT_SCALE = 1.3;
-
 /**
- * A caption in a corner of a map drawing. Screen readers get the same information from the drawing's label.
+ * A caption in a corner of a map drawing. Like the drawing, it does not grow with the system's text size.
  *
  * @param {{corner: 'topLeft' | 'bottomLeft' | 'bottomRight', text: string, isPrimary?: boolean}} props
  */
@@ -16,7 +13,7 @@ export function CornerLabel({corner, text, isPrimary}) {
     <Text
       aria-hidden
       variant="badge"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      allowFontScaling={false}
       style={[styles.label, styles[corner], isPrimary && styles.primary]}>
       {text}
     </Text>

@@ -1,12 +1,16 @@
-import {useRef, useState} from 'react';
+import {memo, useRef, useState} from 'react';
 import Svg from 'react-native-svg';
 import {strings} from '../../../strings';
 import {getViewBox} from '../../geometry/canvas';
 import {createLineShape} from '../../geometry/strokeShapes';
 import {SvgShape} from '../../partials/SvgShape';
-import {createLiveStrokePath, extendLiveStroke, listLiveStrokePoints, startLiveStroke} from '../liveStroke';
+import {extendLiveStroke, listLiveStrokePoints, startLiveStroke} from '../liveStroke';
 import {clampToCell, createStroke} from '../strokeEdits';
 import {TouchSurface} from './TouchSurface';
+
+const StrokeSegment = memo(({path, strokeStyle}) =>
+  path === '' ? null : <SvgShape shape={createLineShape(path, strokeStyle)} />,
+);
 
 /**
  * Draws the stroke under the finger. It has its own state and its own SVG, so a move repaints nothing else.
@@ -20,15 +24,15 @@ import {TouchSurface} from './TouchSurface';
 export function DrawingOverlay({eye, width, strokeStyle, onStrokeEnd}) {
   // Several touch events can arrive between two renders, so the handlers read the stroke from a ref.
   const liveStrokeRef = useRef(null);
-  const [path, setPath] = useState(null);
+  const [liveStroke, setLiveStroke] = useState(null);
 
-  function showLiveStroke(liveStroke) {
-    liveStrokeRef.current = liveStroke;
-    setPath(createLiveStrokePath(liveStroke));
+  function showLiveStroke(nextLiveStroke) {
+    liveStrokeRef.current = nextLiveStroke;
+    setLiveStroke(nextLiveStroke);
   }
 
   function finishStroke() {
-    setPath(null);
+    setLiveStroke(null);
     onStrokeEnd(createStroke(listLiveStrokePoints(liveStrokeRef.current), strokeStyle));
   }
 
@@ -43,7 +47,8 @@ export function DrawingOverlay({eye, width, strokeStyle, onStrokeEnd}) {
       onMove={point => showLiveStroke(extendLiveStroke(liveStrokeRef.current, clampToCell(point, eye)))}
       onEnd={finishStroke}>
       <Svg width="100%" height="100%" viewBox={getViewBox([eye])}>
-        {path && <SvgShape shape={createLineShape(path, strokeStyle)} />}
+        {liveStroke && <StrokeSegment path={liveStroke.settledPath} strokeStyle={strokeStyle} />}
+        {liveStroke && <StrokeSegment path={liveStroke.tailPath} strokeStyle={strokeStyle} />}
       </Svg>
     </TouchSurface>
   );

@@ -2,11 +2,11 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
 import {SegmentedControl} from '../../../components/SegmentedControl';
-import {Text} from '../../../components/Text';
 import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
 import {canAddStroke, clearStrokes, STROKE_WIDTHS} from '../strokeEdits';
 import {ColorPicker} from './ColorPicker';
+import {PanelTitle} from './PanelTitle';
 
 const WIDTH_OPTIONS = Object.entries(STROKE_WIDTHS).map(([widthName, value]) => ({
   value,
@@ -19,9 +19,7 @@ export function FreehandControls({editor}) {
   const {freehand} = strings.lashMap;
   return (
     <View style={styles.controls}>
-      <Text role="heading" variant="cardTitle" isCentered>
-        {freehand.title}
-      </Text>
+      <PanelTitle>{freehand.title}</PanelTitle>
       {canAddStroke(map) ? (
         <>
           <ColorPicker value={strokeStyle.color} onChange={color => setStrokeStyle({...strokeStyle, color})} />

@@ -60,6 +60,7 @@ export function TouchSurface({eye, width, onStart, onMove, onEnd, ...viewProps})
 
   return (
     <View
+      collapsable={false}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={handleStart}

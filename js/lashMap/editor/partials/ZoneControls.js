@@ -1,18 +1,22 @@
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {SegmentedControl} from '../../../components/SegmentedControl';
-import {Text} from '../../../components/Text';
 import {strings} from '../../../strings';
 import {RADII, SPACING, useTheme} from '../../../theme';
 import {describeZone} from '../../describeZone';
 import {getAdjacentZoneId} from '../zoneSelection';
+import {PanelTitle} from './PanelTitle';
 import {ZoneStepper} from './ZoneStepper';
+
+// With larger text, three steppers do not fit side by side.
+const MAX_ROW_FONT_SCALE = 1.3;
 
 const SCOPE_OPTIONS = Object.entries(strings.lashMap.zones.scopes).map(([value, label]) => ({value, label}));
 
 /** @param {{editor: import('../useMapEditor').MapEditor}} props */
 export function ZoneControls({editor}) {
   const {colors} = useTheme();
+  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
   const {previous, next, formatTitle, scope} = strings.lashMap.zones;
 
   function selectAdjacentZone(direction) {
@@ -25,15 +29,13 @@ export function ZoneControls({editor}) {
     <>
       <View style={styles.row}>
         <IconButton icon="chevron-left" color="primary" label={previous} onPress={() => selectAdjacentZone(-1)} />
-        <Text role="heading" variant="cardTitle" isCentered style={styles.fill}>
-          {formatTitle(editor.selection.zoneId)}
-        </Text>
+        <PanelTitle style={styles.fill}>{formatTitle(editor.selection.zoneId)}</PanelTitle>
         <IconButton icon="chevron-right" color="primary" label={next} onPress={() => selectAdjacentZone(1)} />
       </View>
-      <View style={styles.steppers}>
-        <ZoneStepper editor={editor} property="lengthMm" />
-        <ZoneStepper editor={editor} property="curl" />
-        <ZoneStepper editor={editor} property="thicknessMm" />
+      <View style={[styles.steppers, !isStacked && styles.row]}>
+        <ZoneStepper editor={editor} property="lengthMm" isStacked={isStacked} />
+        <ZoneStepper editor={editor} property="curl" isStacked={isStacked} />
+        <ZoneStepper editor={editor} property="thicknessMm" isStacked={isStacked} />
       </View>
       <View style={styles.row}>
         <SegmentedControl
@@ -58,6 +60,6 @@ export function ZoneControls({editor}) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   fill: {flex: 1},
-  steppers: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginBottom: SPACING.md},
+  steppers: {gap: SPACING.sm, marginBottom: SPACING.md},
   undoButton: {borderRadius: RADII.button},
 });

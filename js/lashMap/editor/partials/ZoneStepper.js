@@ -1,14 +1,11 @@
 import isEqual from 'fast-deep-equal';
-import {AccessibilityInfo, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/Text';
 import {strings} from '../../../strings';
-import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../../theme';
+import {RADII, SPACING} from '../../../theme';
 import {findZone, formatThickness} from '../../zones';
 import {applyZoneStep} from '../zoneEdits';
 import {StepButton} from './StepButton';
-
-const BUTTON_GAP = 2;
-const MIN_STEPPER_WIDTH = 2 * MIN_TOUCH_SIZE + BUTTON_GAP;
 
 const VALUE_FORMATTERS = {
   lengthMm: strings.lashMap.formatMillimeters,
@@ -19,10 +16,12 @@ const VALUE_FORMATTERS = {
 /**
  * Shows one value of the selected zone and steps it across the current scope.
  *
- * @param {{editor: import('../useMapEditor').MapEditor, property: keyof typeof VALUE_FORMATTERS}} props
+ * @param {object} props
+ * @param {import('../useMapEditor').MapEditor} props.editor
+ * @param {keyof typeof VALUE_FORMATTERS} props.property
+ * @param {boolean} props.isStacked The stepper has a line of its own, with the buttons beside the value.
  */
-export function ZoneStepper({editor, property}) {
-  const {fontScale} = useWindowDimensions();
+export function ZoneStepper({editor, property, isStacked}) {
   const {map, selection, setType} = editor;
   const {label, decrease, increase} = strings.lashMap.zones.steppers[property];
 
@@ -44,16 +43,16 @@ export function ZoneStepper({editor, property}) {
   }
 
   return (
-    <View role="group" aria-label={label} style={[styles.stepper, {flexBasis: MIN_STEPPER_WIDTH * fontScale}]}>
-      <View accessible>
-        <Text variant="caption" color="onSurfaceVariant" isCentered>
+    <View role="group" aria-label={label} style={isStacked ? styles.line : styles.column}>
+      <View accessible style={styles.text}>
+        <Text variant="caption" color="onSurfaceVariant" isCentered={!isStacked}>
           {label}
         </Text>
-        <Text variant="rowTitle" isCentered style={styles.value}>
+        <Text variant="rowTitle" isCentered={!isStacked} numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
           {formatSelectedValue(map)}
         </Text>
       </View>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, isStacked && styles.lineButtons]}>
         <StepButton icon="minus" label={decrease} {...getButtonProps(-1)} />
         <StepButton icon="plus" label={increase} {...getButtonProps(1)} />
       </View>
@@ -62,7 +61,10 @@ export function ZoneStepper({editor, property}) {
 }
 
 const styles = StyleSheet.create({
-  stepper: {flexGrow: 1, gap: SPACING.xs},
+  column: {flex: 1, gap: SPACING.xs},
+  line: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+  lineButtons: {width: '40%'},
+  text: {flexShrink: 1},
   value: {fontSize: 20, lineHeight: 24},
-  buttons: {flexDirection: 'row', gap: BUTTON_GAP, borderRadius: RADII.button, overflow: 'hidden'},
+  buttons: {flexDirection: 'row', gap: 2, borderRadius: RADII.button, overflow: 'hidden'},
 });
