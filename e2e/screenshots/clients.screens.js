@@ -1,4 +1,5 @@
 import {getDateDaysAgo} from '../../dev/seed/getDateDaysAgo';
+import {seedAccount} from '../../dev/seed/seedAccount';
 import {createFreePlanSeedData, createStudioSeedData} from '../../dev/seed/seedData';
 import {applyPreset} from '../../js/lashMap/presets';
 import {captureScreen} from '../support/captureScreen';
@@ -76,6 +77,14 @@ test('client detail and Edit client', async ({page, signIn}) => {
 
   await getButton(page, 'Delete client').click();
   await captureScreen(page, 'client-form-delete');
+});
+
+test('client timeline', async ({page, signIn}) => {
+  await signIn(createStudioSeedData());
+  await getButton(page, /^Davina Cole/).click();
+  await getButton(page, /^Last set/).hover();
+  await page.mouse.wheel(0, 300);
+  await captureScreen(page, 'client-detail-timeline');
 });
 
 test('first client', async ({page, signIn}) => {
@@ -168,4 +177,19 @@ test('first sync', async ({page, email}) => {
   await Promise.all(pendingRoutes.map(route => route.abort()));
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'client-list-first-sync-failed');
+});
+
+test('interrupted first sync', async ({page, baseURL, email}) => {
+  await seedAccount({apiUrl: `${baseURL}/api`, email, seedData: {clients: [{name: 'Mara Vint'}, {name: 'Hana Sato'}]}});
+  await page.route(PULL_URL_PATTERN, async route => {
+    if (route.request().url().includes('since=')) {
+      return route.abort();
+    }
+    const firstPage = await (await route.fetch()).json();
+    return route.fulfill({json: {...firstPage, hasMore: true}});
+  });
+  await openSignIn(page);
+  await submitSignIn(page, email);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'client-list-first-sync-interrupted');
 });

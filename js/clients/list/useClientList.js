@@ -1,5 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {useToday} from '../../components/useToday';
 import {useAccount} from '../../context';
 import {parseQuery} from '../search/parseQuery';
@@ -30,7 +30,9 @@ export function useClientList() {
   const [query, setQuery] = useState('');
   const [filterName, setFilterName] = useState('all');
 
-  const terms = useMemo(() => parseQuery(query), [query]);
+  // The field shows each keystroke before the rows render, and the next keystroke interrupts that render.
+  const deferredQuery = useDeferredValue(query);
+  const terms = useMemo(() => parseQuery(deferredQuery), [deferredQuery]);
   const isSearching = terms.length > 0;
   const entriesByFilter = useMemo(() => groupEntriesByFilter(entries, today), [entries, today]);
   const visibleEntries = useMemo(

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
-import {useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useCallback, useMemo} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {SetLimitHint} from '../../../billing/LimitHint';
 import {LoadingState} from '../../../components/LoadingState';
 import {useToday} from '../../../components/useToday';
@@ -12,6 +11,11 @@ import {ReadFailedNotice} from '../../partials/ReadFailedNotice';
 import {NoSetsCard} from './NoSetsCard';
 
 const CARD_GAP = 10;
+
+// Each row draws a map. FlatList paints after the rows that fit under the last set's card, whereas FlashList would
+// first mount a full screen of them.
+const ROW_BATCH_SIZE = 3;
+const MOUNTED_SCREEN_COUNT = 3;
 
 /**
  * The scrolling part of Client detail: `children`, the last set's card, then the earlier sets, virtualized.
@@ -29,30 +33,35 @@ export function SetTimeline({clientId, clientRecords, onScroll, children}) {
   const [lastSet] = lashSets;
   const earlierSets = useMemo(() => lashSets.slice(1), [lashSets]);
 
-  function getSetProps(lashSet) {
-    return {
+  const getSetProps = useCallback(
+    lashSet => ({
       lashSet,
       photos: photosBySetId.get(lashSet.id),
       today,
       onPress: () => navigation.navigate('SetDetail', {clientId, lashSetId: lashSet.id}),
-    };
-  }
+    }),
+    [photosBySetId, today, navigation, clientId],
+  );
 
-  function renderRow({item}) {
-    return (
+  const renderRow = useCallback(
+    ({item}) => (
       <View style={styles.row}>
         <SetTimelineRow {...getSetProps(item)} />
       </View>
-    );
-  }
+    ),
+    [getSetProps],
+  );
 
   return (
-    <FlashList
+    <FlatList
+      strictMode
       data={earlierSets}
-      keyExtractor={lashSet => lashSet.id}
       renderItem={renderRow}
+      initialNumToRender={ROW_BATCH_SIZE}
+      maxToRenderPerBatch={ROW_BATCH_SIZE}
+      windowSize={MOUNTED_SCREEN_COUNT}
+      scrollEventThrottle={16}
       onScroll={event => onScroll(event.nativeEvent.contentOffset.y)}
-      maintainVisibleContentPosition={{disabled: true}}
       ListHeaderComponent={
         <View style={[styles.row, styles.header]}>
           {children}

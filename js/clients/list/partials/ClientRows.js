@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useEffect, useRef} from 'react';
+import {memo, useCallback, useEffect, useRef} from 'react';
 import {RefreshControl, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ClientLimitHint} from '../../../billing/LimitHint';
@@ -16,7 +16,7 @@ import {NEW_CLIENT_BUTTON_CLEARANCE} from './NewClientButton';
  * @param {string} props.filterName A change scrolls to the top.
  * @param {string} props.today
  */
-export function ClientRows({entries, terms, filterName, today}) {
+export const ClientRows = memo(function ClientRows({entries, terms, filterName, today}) {
   const {colors} = useTheme();
   const navigation = useNavigation();
   const {isSyncing, startSync} = useManualSync();
@@ -67,7 +67,7 @@ export function ClientRows({entries, terms, filterName, today}) {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: {...CONTENT_COLUMN_STYLE, paddingTop: SPACING.sm},
