@@ -1,4 +1,6 @@
+import {useImperativeHandle, useRef} from 'react';
 import {useController} from 'react-hook-form';
+import {useScrollToFocusedField} from './ScrollContent';
 import {TextField} from './TextField';
 
 /**
@@ -8,6 +10,13 @@ import {TextField} from './TextField';
  */
 export function FormTextField({control, name, rules, onBlur, ...textFieldProps}) {
   const {field, fieldState} = useController({control, name, rules});
+  const scrollToFocusedField = useScrollToFocusedField();
+  const inputRef = useRef(null);
+
+  // Focusing scrolls only when the focus moves.
+  useImperativeHandle(field.ref, () => ({
+    focus: () => (inputRef.current.isFocused() ? scrollToFocusedField() : inputRef.current.focus()),
+  }));
 
   function handleBlur(event) {
     field.onBlur();
@@ -16,7 +25,7 @@ export function FormTextField({control, name, rules, onBlur, ...textFieldProps})
 
   return (
     <TextField
-      ref={field.ref}
+      ref={inputRef}
       value={field.value}
       error={fieldState.error?.message}
       onChangeText={field.onChange}

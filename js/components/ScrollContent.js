@@ -1,3 +1,4 @@
+import {createContext, useContext, useImperativeHandle, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -6,17 +7,30 @@ import {CONTENT_COLUMN_STYLE, SPACING} from '../theme';
 // The distance from the keyboard to the focused field: the Footer, plus the error or suggestions under the field.
 const FOCUSED_FIELD_OFFSET = 148;
 
+const ScrollViewRefContext = createContext(null);
+
 /** A screen's scrolling column, which keeps the focused field above the keyboard. Takes the props of `ScrollView`. */
-export function ScrollContent({contentContainerStyle, ...scrollViewProps}) {
+export function ScrollContent({ref, contentContainerStyle, ...scrollViewProps}) {
   const {bottom} = useSafeAreaInsets();
+  const scrollViewRef = useRef(null);
+  useImperativeHandle(ref, () => scrollViewRef.current);
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={FOCUSED_FIELD_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, {paddingBottom: bottom + SPACING.lg}, contentContainerStyle]}
-      {...scrollViewProps}
-    />
+    <ScrollViewRefContext value={scrollViewRef}>
+      <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        bottomOffset={FOCUSED_FIELD_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, {paddingBottom: bottom + SPACING.lg}, contentContainerStyle]}
+        {...scrollViewProps}
+      />
+    </ScrollViewRefContext>
   );
+}
+
+/** @returns {() => void} Scrolls the enclosing `ScrollContent`, if there is one, to the field that has the focus. */
+export function useScrollToFocusedField() {
+  const scrollViewRef = useContext(ScrollViewRefContext);
+  return () => scrollViewRef?.current.assureFocusedInputVisible();
 }
 
 const styles = StyleSheet.create({
