@@ -6,6 +6,11 @@ const MAX_VALUE_BYTES = 2 * 1024 * 1024;
 
 /** @typedef {{method: 'getMany'|'setMany'|'removeMany'|'clear', keys: string[]}} StorageCall */
 
+function isOversized(value) {
+  // A UTF-16 code unit takes at most 3 bytes, so most values need no counting.
+  return value.length * 3 > MAX_VALUE_BYTES && Buffer.byteLength(value) > MAX_VALUE_BYTES;
+}
+
 /** In-memory AsyncStorage databases that keep their contents for as long as this object lives. */
 export function createFakeStorage() {
   const databases = new Map();
@@ -29,7 +34,7 @@ export function createFakeStorage() {
       async setMany(entries) {
         const keys = Object.keys(entries);
         checkCall('setMany', keys);
-        const oversizedKey = keys.find(key => Buffer.byteLength(entries[key]) > MAX_VALUE_BYTES);
+        const oversizedKey = keys.find(key => isOversized(entries[key]));
         if (oversizedKey) {
           throw new Error(`setMany: the value of ${oversizedKey} exceeds ${MAX_VALUE_BYTES} bytes`);
         }

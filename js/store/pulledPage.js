@@ -61,11 +61,11 @@ async function storePulledRecords(transaction, entity, serverRecords) {
  * @param {import('./createStore').StoreContext} context
  * @param {object} page
  * @param {object} pullState
- * @param {object} pullState.userAtRequest The cached user when the page was requested. If a purchase has replaced it
- *   since, the page's user is out of date and is ignored.
+ * @param {boolean} pullState.wasPro The cached status when the page was requested. If a purchase has changed it since,
+ *   the page's user is out of date and is ignored.
  * @param {Set<string>} [pullState.pushedRecordIds] See `applyTombstones`.
  */
-export async function applyPulledPage(context, page, {userAtRequest, pushedRecordIds}) {
+export async function applyPulledPage(context, page, {wasPro, pushedRecordIds}) {
   const {database, getCurrentTime} = context;
   for (const [entity, property] of Object.entries(PAGE_PROPERTY_BY_ENTITY)) {
     const liveRecords = page[property].filter(record => !record.deletedAt);
@@ -79,7 +79,7 @@ export async function applyPulledPage(context, page, {userAtRequest, pushedRecor
     const {user, lastSyncAt} = getMetadata(transaction);
     updateMetadata(transaction, {
       cursor: page.cursor,
-      user: user === userAtRequest ? page.user : user,
+      user: user.isPro === wasPro ? page.user : user,
       lastSyncAt: page.hasMore ? lastSyncAt : new Date(getCurrentTime()).toISOString(),
     });
   });

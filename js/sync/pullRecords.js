@@ -3,7 +3,7 @@ function countLiveRecords({clients, lashSets, patchTests, photos, savedMaps}) {
 }
 
 /**
- * Pulls and stores every page after the store's cursor.
+ * Pulls and stores every page after the store's cursor. Each page downloads while the one before it is stored.
  *
  * @param {{store: object, api: object}} account
  * @param {Set<string>} pushedRecordIds Records edited by a push since the last complete pull.
@@ -11,12 +11,23 @@ function countLiveRecords({clients, lashSets, patchTests, photos, savedMaps}) {
  */
 export async function pullRecords({store, api}, pushedRecordIds, onProgress) {
   let pulledRecordCount = 0;
-  let page;
-  do {
-    const userAtRequest = store.getUser();
-    page = await api.pullPage(store.getCursor());
-    await store.applyPulledPage(page, {userAtRequest, pushedRecordIds});
+
+  async function requestPage(cursor) {
+    const wasPro = store.getUser().isPro;
+    return {page: await api.pullPage(cursor), wasPro};
+  }
+
+  async function storePage({page, wasPro}) {
+    await store.applyPulledPage(page, {wasPro, pushedRecordIds});
     pulledRecordCount += countLiveRecords(page);
     onProgress(pulledRecordCount);
-  } while (page.hasMore);
+  }
+
+  let pendingResponse = requestPage(store.getCursor());
+  while (pendingResponse) {
+    const response = await pendingResponse;
+    pendingResponse = response.page.hasMore ? requestPage(response.page.cursor) : null;
+    // A failed request is thrown in the next iteration, so that a cycle never ends while it is storing a page.
+    await Promise.all([storePage(response), Promise.allSettled([pendingResponse])]);
+  }
 }

@@ -79,6 +79,15 @@ describe('a pull of 1,200 clients', () => {
     expect(device.store.getCursor()).toBe('500');
   });
 
+  test('keeps the stored pages when a later request fails', async () => {
+    device.fakeApi.interceptNextRequest('GET /sync', respond => respond());
+    device.fakeApi.failNextRequest('GET /sync', 503, 'service_unavailable');
+
+    expect(await device.account.syncEngine.requestSync()).toBe(false);
+
+    expect(device.store.getCursor()).toBe('500');
+  });
+
   test('resumes after a restart between two writes', async () => {
     device.storage.failNextWrite(6);
     await device.account.syncEngine.requestSync();
