@@ -68,10 +68,11 @@ describe('a pull of 1,200 clients', () => {
   });
 
   test('does not advance the cursor past a page that was not stored', async () => {
-    device.fakeApi.interceptNextRequest('GET /sync', respond => respond());
-    device.fakeApi.interceptNextRequest('GET /sync', respond => {
-      device.storage.failNextWrite(1);
-      return respond();
+    const failingKey = `client:${device.fakeApi.listRecords('client')[700].id}`;
+    device.storage.interceptCalls(({keys}) => {
+      if (keys.includes(failingKey)) {
+        throw new Error('injected failure');
+      }
     });
 
     await device.account.syncEngine.requestSync();
