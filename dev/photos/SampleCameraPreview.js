@@ -1,16 +1,13 @@
 import {useEffect, useImperativeHandle, useState} from 'react';
 import {Image, StyleSheet} from 'react-native';
-import firstPhotoUri from '../seed/photos/set-photo-1.jpg';
-import secondPhotoUri from '../seed/photos/set-photo-2.jpg';
-
-const SAMPLE_URIS = [firstPhotoUri, secondPhotoUri];
+import {SAMPLE_PHOTO_ASSETS} from '../seed/samplePhotoAssets';
 
 /** A camera preview that shows a sample photo, and the next one after each capture. */
 export function SampleCameraPreview({ref, onStarted}) {
   const [captureCount, setCaptureCount] = useState(0);
   const [scale, setScale] = useState(1);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const uri = SAMPLE_URIS[captureCount % SAMPLE_URIS.length];
+  const uri = SAMPLE_PHOTO_ASSETS[captureCount % SAMPLE_PHOTO_ASSETS.length];
 
   useEffect(onStarted, [onStarted]);
 

@@ -17,18 +17,20 @@ import {useSetPhotos} from './useSetPhotos';
  */
 export function SetPhotosField(props) {
   const {photos, importingCount, addFromCamera, addFromLibrary, removePhoto} = useSetPhotos(props);
-  // The photo outlives isSheetVisible, so that the sheet keeps its image while it closes.
-  const [selectedPhoto, setSelectedPhoto] = useState(null);
+  // The selection outlives isSheetVisible, so that the sheet keeps its image while it closes.
+  const [selection, setSelection] = useState(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function openSheet(photo) {
-    setSelectedPhoto(photo);
+  const formatLabel = index => strings.photos.formatPosition(index + 1, photos.length);
+
+  function openSheet(index) {
+    setSelection({photo: photos[index], title: formatLabel(index)});
     setIsSheetVisible(true);
   }
 
   function removeSelectedPhoto() {
     setIsSheetVisible(false);
-    removePhoto(selectedPhoto);
+    removePhoto(selection.photo);
   }
 
   return (
@@ -53,8 +55,8 @@ export function SetPhotosField(props) {
                 key={photo.id}
                 photo={photo}
                 size={tileSize}
-                label={strings.photos.formatPosition(index + 1, photos.length)}
-                onPress={() => openSheet(photo)}
+                label={formatLabel(index)}
+                onPress={() => openSheet(index)}
               />
             ))}
             {Array.from({length: importingCount}, (_, index) => (
@@ -63,9 +65,9 @@ export function SetPhotosField(props) {
           </>
         )}
       </PhotosCard>
-      {selectedPhoto && (
+      {selection && (
         <DraftPhotoSheet
-          photo={selectedPhoto}
+          {...selection}
           isVisible={isSheetVisible}
           onRemove={removeSelectedPhoto}
           onDismiss={() => setIsSheetVisible(false)}

@@ -7,6 +7,7 @@ import {convertPathToUri} from './filePaths';
  * @typedef {object} CameraDevice
  * @property {boolean} hasTorch
  * @property {number} maxZoom Relative to the main lens, like every zoom that this adapter takes.
+ * @property {number} mainLensZoom The native zoom of the main lens.
  * @property {object} nativeDevice
  */
 
@@ -14,10 +15,10 @@ import {convertPathToUri} from './filePaths';
 const DEVICE_FILTER = Platform.select({ios: {physicalDevices: ['ultra-wide-angle', 'wide-angle']}, android: {}});
 
 /** On iOS the native zoom 1 is the widest lens. On Android it is the main lens, and there are no switch factors. */
-function getMainLensZoom({zoomLensSwitchFactors, physicalDevices}) {
-  const hasWiderLens =
-    zoomLensSwitchFactors.length > 0 && physicalDevices.some(lens => lens.type === 'ultra-wide-angle');
-  return hasWiderLens ? zoomLensSwitchFactors[0] : 1;
+function getMainLensZoom(nativeDevice) {
+  const [firstSwitchFactor] = nativeDevice.zoomLensSwitchFactors;
+  const hasWiderLens = firstSwitchFactor && nativeDevice.physicalDevices.some(lens => lens.type === 'ultra-wide-angle');
+  return hasWiderLens ? firstSwitchFactor : 1;
 }
 
 /**
@@ -26,7 +27,7 @@ function getMainLensZoom({zoomLensSwitchFactors, physicalDevices}) {
  * @param {object} props Also takes `isActive`, `onStarted`, `onStopped` and `onError`.
  * @param {CameraDevice} props.device
  */
-function Preview({ref, device: {nativeDevice}, ...sessionProps}) {
+function Preview({ref, device: {nativeDevice, mainLensZoom}, ...sessionProps}) {
   const cameraRef = useRef(null);
   const photoOutput = usePhotoOutput({containerFormat: 'jpeg'});
 
@@ -40,7 +41,7 @@ function Preview({ref, device: {nativeDevice}, ...sessionProps}) {
       await cameraRef.current.focusTo(point);
     },
     async setZoom(zoom) {
-      await cameraRef.current.controller.setZoom(zoom * getMainLensZoom(nativeDevice));
+      await cameraRef.current.controller.setZoom(zoom * mainLensZoom);
     },
     async setTorch(isOn) {
       await cameraRef.current.controller.setTorchMode(isOn ? 'on' : 'off');
@@ -76,10 +77,7 @@ export const camera = {
     if (!nativeDevice) {
       return null;
     }
-    return {
-      nativeDevice,
-      hasTorch: nativeDevice.hasTorch,
-      maxZoom: nativeDevice.maxZoom / getMainLensZoom(nativeDevice),
-    };
+    const mainLensZoom = getMainLensZoom(nativeDevice);
+    return {nativeDevice, mainLensZoom, hasTorch: nativeDevice.hasTorch, maxZoom: nativeDevice.maxZoom / mainLensZoom};
   },
 };

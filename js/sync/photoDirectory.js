@@ -1,5 +1,7 @@
 import {parsePhotoId} from '../domain/photoFileNames';
 
+const ORPHAN_CHECK_FILE_COUNT = 50;
+
 /**
  * Keeps an account's photo directory within `maxByteCount` and free of files that no photo owns.
  *
@@ -31,9 +33,10 @@ export function createPhotoDirectory({store, photoFiles, maxByteCount}) {
     }
   }
 
-  /** A file is orphaned when the app is killed after storing it and before the draft names it. */
+  /** A file is orphaned when the app is killed just after storing it, so at launch it is among the newest. */
   async function deleteOrphanedFiles() {
-    for (const {fileName} of await photoFiles.listFiles(accountId)) {
+    const files = (await photoFiles.listFiles(accountId)).sort((left, right) => right.modifiedAt - left.modifiedAt);
+    for (const {fileName} of files.slice(0, ORPHAN_CHECK_FILE_COUNT)) {
       await deleteFileIfOrphaned(fileName);
     }
   }

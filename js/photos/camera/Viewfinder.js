@@ -25,7 +25,7 @@ export function Viewfinder({zoom, maxZoom, photoCount, isFull, onZoomChange, onF
   const tap = Gesture.Tap()
     .runOnJS(true)
     .withTestId('focusTap')
-    .onStart(({x, y}) => {
+    .onEnd(({x, y}) => {
       setFocusPoint({x, y});
       onFocus({x, y});
     });

@@ -2,8 +2,9 @@ import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useState} from 'react';
 import {usePlatform} from '../../context';
 
-// The camera rejects a zoom, torch or focus request that a newer one supersedes. The preview shows the actual state.
-function ignoreSupersededRequest() {}
+// The camera rejects a zoom, torch or focus request that is superseded or that its hardware lacks. Neither is a
+// failure of the session, and the preview shows the actual state.
+function ignoreRejectedRequest() {}
 
 /** Runs the preview while the screen and the app are in front, and applies zoom and torch each time it starts. */
 export function useCameraSession(previewRef) {
@@ -21,13 +22,13 @@ export function useCameraSession(previewRef) {
 
   useEffect(() => {
     if (isRunning) {
-      previewRef.current.setZoom(zoom).catch(ignoreSupersededRequest);
+      previewRef.current.setZoom(zoom).catch(ignoreRejectedRequest);
     }
   }, [isRunning, previewRef, zoom]);
 
   useEffect(() => {
     if (isRunning) {
-      previewRef.current.setTorch(isTorchOn).catch(ignoreSupersededRequest);
+      previewRef.current.setTorch(isTorchOn).catch(ignoreRejectedRequest);
     }
   }, [isRunning, previewRef, isTorchOn]);
 
@@ -38,6 +39,6 @@ export function useCameraSession(previewRef) {
     setZoom,
     isTorchOn,
     toggleTorch: () => setIsTorchOn(!isTorchOn),
-    focusOnPoint: point => previewRef.current.focusOnPoint(point).catch(ignoreSupersededRequest),
+    focusOnPoint: point => previewRef.current.focusOnPoint(point).catch(ignoreRejectedRequest),
   };
 }

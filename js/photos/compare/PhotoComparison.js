@@ -1,18 +1,19 @@
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from '../../components/Text';
-import {formatLongDate, formatShortDate, getToday} from '../../domain/dates';
+import {formatLongDate} from '../../domain/dates';
 import {strings} from '../../strings';
-import {SPACING} from '../../theme';
+import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
 import {ThumbnailStrip} from '../partials/ThumbnailStrip';
 import {ComparePane} from './ComparePane';
 import {getDefaultPair, replaceInPair} from './comparison';
 
-function createStripItem({photo, lashSet, photoIndex}, today) {
+function createStripItem({photo, lashSet, photoIndex}) {
+  const date = formatLongDate(lashSet.date);
   return {
     photo,
-    label: strings.photos.compare.formatCandidate(formatLongDate(lashSet.date), photoIndex + 1),
-    caption: formatShortDate(lashSet.date, today),
+    label: strings.photos.compare.formatCandidate(date, photoIndex + 1),
+    caption: date,
   };
 }
 
@@ -32,12 +33,11 @@ export function PhotoComparison({candidates, initialPhotoId}) {
   const pair = chosenPair.every(id => photoIds.includes(id)) ? chosenPair : defaultPair;
   const flexDirection = width > height ? 'row' : 'column';
   const hint = strings.photos.compare.hints[flexDirection][selectedPaneIndex];
-  const today = getToday();
-  const items = candidates.map(candidate => createStripItem(candidate, today));
+  const items = candidates.map(createStripItem);
 
   return (
     <>
-      <View role="radiogroup" aria-label={strings.photos.compare.panes} style={[styles.panes, {flexDirection}]}>
+      <View role="radiogroup" aria-label={strings.photos.compare.panes} style={[styles.panes, styles[flexDirection]]}>
         {pair.map((photoId, paneIndex) => (
           <ComparePane
             key={photoId}
@@ -63,5 +63,7 @@ export function PhotoComparison({candidates, initialPhotoId}) {
 }
 
 const styles = StyleSheet.create({
-  panes: {flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
+  panes: {flex: 1, gap: SPACING.sm, paddingVertical: SPACING.sm},
+  column: CONTENT_COLUMN_STYLE,
+  row: {flexDirection: 'row', paddingHorizontal: SPACING.lg},
 });

@@ -8,13 +8,13 @@ import {usePhotoUri} from '../usePhotoUri';
 const IMAGE_HEIGHT_RATIO = 0.42;
 
 /** Shows one of the edited set's photos large enough to judge it, and offers to remove it. */
-export function DraftPhotoSheet({photo, isVisible, onRemove, onDismiss}) {
+export function DraftPhotoSheet({photo, title, isVisible, onRemove, onDismiss}) {
   const full = usePhotoUri(photo, 'full');
   const thumbnail = usePhotoUri(photo, 'thumbnail');
   const uri = full.uri ?? thumbnail.uri;
   const height = useWindowDimensions().height * IMAGE_HEIGHT_RATIO;
   return (
-    <Sheet isVisible={isVisible} title={strings.photos.photo} onDismiss={onDismiss}>
+    <Sheet isVisible={isVisible} title={title} onDismiss={onDismiss}>
       {uri && (
         <Image
           aria-hidden

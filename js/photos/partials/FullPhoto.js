@@ -8,14 +8,14 @@ import {usePhotoUri} from '../usePhotoUri';
 import {OverlayLabel} from './OverlayLabel';
 import {ZoomableImage} from './ZoomableImage';
 
-function UnavailablePhoto({isUploaded, onRetry}) {
+function UnavailablePhoto({isUploaded, canRetry, onRetry}) {
   return (
     <View style={styles.unavailable}>
       <Icon name={isUploaded ? 'cloud-download-outline' : 'image-off-outline'} size={36} color="onSurfaceVariant" />
       <Text color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.25}>
         {isUploaded ? strings.photos.viewer.unavailable : strings.photos.uploadErrors.file_missing}
       </Text>
-      {isUploaded && <Button label={strings.common.retry} variant="text" isCompact onPress={onRetry} />}
+      {isUploaded && canRetry && <Button label={strings.common.retry} variant="text" isCompact onPress={onRetry} />}
     </View>
   );
 }
@@ -23,9 +23,11 @@ function UnavailablePhoto({isUploaded, onRetry}) {
 /**
  * A zoomable photo. Its thumbnail shows until the full file is on this device.
  *
- * @param {{photo: object}} props Also takes `label`, `resizeMode`, `isZoomed` and `onZoomChange` of `ZoomableImage`.
+ * @param {object} props Also takes `label`, `resizeMode`, `isZoomed` and `onZoomChange` of `ZoomableImage`.
+ * @param {object} props.photo
+ * @param {boolean} [props.isOnScreen] A page outside the screen has no button that could take the focus.
  */
-export function FullPhoto({photo, ...imageProps}) {
+export function FullPhoto({photo, isOnScreen = true, ...imageProps}) {
   const {colors} = useTheme();
   const full = usePhotoUri(photo, 'full');
   const thumbnail = usePhotoUri(photo, 'thumbnail');
@@ -36,7 +38,9 @@ export function FullPhoto({photo, ...imageProps}) {
       {uri && <ZoomableImage uri={uri} pixelSize={photo} {...imageProps} />}
       {isLoading && <ActivityIndicator aria-label={strings.common.loading} size="large" color={colors.onSurface} />}
       {full.isUnavailable && uri && <OverlayLabel text={strings.photos.viewer.previewOnly} />}
-      {full.isUnavailable && !uri && <UnavailablePhoto isUploaded={Boolean(photo.url)} onRetry={full.retry} />}
+      {full.isUnavailable && !uri && (
+        <UnavailablePhoto isUploaded={Boolean(photo.url)} canRetry={isOnScreen} onRetry={full.retry} />
+      )}
     </View>
   );
 }

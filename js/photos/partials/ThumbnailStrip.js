@@ -21,13 +21,16 @@ const RING_INSET = RING_WIDTH * 2;
 export function ThumbnailStrip({label, items, thumbnailSize, selectedIndex, onSelect}) {
   const {colors} = useTheme();
   const listRef = useRef(null);
+  // An animated first scroll would download every thumbnail on its way.
+  const hasScrolledRef = useRef(false);
   const [{width: listWidth}, handleLayout] = useLayoutSize();
   const itemWidth = thumbnailSize + RING_INSET * 2;
 
   useEffect(() => {
     if (listWidth > 0) {
       const offset = SPACING.md + (selectedIndex + 0.5) * itemWidth - listWidth / 2;
-      listRef.current.scrollToOffset({offset: Math.max(0, offset)});
+      listRef.current.scrollToOffset({offset: Math.max(0, offset), animated: hasScrolledRef.current});
+      hasScrolledRef.current = true;
     }
   }, [selectedIndex, itemWidth, listWidth]);
 
@@ -64,6 +67,7 @@ export function ThumbnailStrip({label, items, thumbnailSize, selectedIndex, onSe
       <FlatList
         ref={listRef}
         horizontal
+        windowSize={3}
         showsHorizontalScrollIndicator={false}
         data={items}
         renderItem={renderItem}

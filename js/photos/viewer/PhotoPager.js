@@ -71,6 +71,7 @@ export function PhotoPager({items, selectedIndex, onSelect}) {
                 isSelected={index === selectedIndex}>
                 <FullPhoto
                   photo={photo}
+                  isOnScreen={index === selectedIndex}
                   label={label}
                   isZoomed={isZoomed && index === selectedIndex}
                   onZoomChange={setIsZoomed}

@@ -1,0 +1,126 @@
+import {getDateDaysAgo} from '../dev/seed/getDateDaysAgo';
+import {createRotatedJpeg} from './support/createRotatedJpeg';
+import {expect, getButton, setOffline, test, waitUntilSynced} from './support/fixtures';
+
+const SAMPLE_PHOTO_PATH = require.resolve('../dev/seed/photos/set-photo-3.jpg');
+const CLIENT = {name: 'Mara Vint'};
+
+async function clickButtons(page, ...names) {
+  for (const name of names) {
+    await getButton(page, name).click();
+  }
+}
+
+async function pickPhoto(page, file) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Library').click();
+  await (await fileChooser).setFiles(file);
+}
+
+function getViewerImage(page, name) {
+  return page.getByRole('img', {name, exact: true}).locator('img');
+}
+
+test('photos added offline show clock icons, survive a reload and upload on reconnect', async ({page, signIn}) => {
+  await signIn({clients: [CLIENT]});
+  await setOffline(page, true);
+  await clickButtons(page, /Mara Vint/, 'New set', 'Camera', 'Take photo', 'Done');
+  await pickPhoto(page, SAMPLE_PHOTO_PATH);
+  await getButton(page, 'Save set').click();
+  const lastSetCard = getButton(page, /Last set/);
+  await expect(lastSetCard.getByLabel('Photo, waiting to upload')).toHaveCount(2);
+
+  await page.reload();
+  await getButton(page, /Mara Vint/).click();
+  await expect(lastSetCard.getByLabel('Photo, waiting to upload').locator('img')).toHaveCount(2);
+
+  await setOffline(page, false);
+  await expect(lastSetCard.getByLabel('Photo', {exact: true})).toHaveCount(2);
+  await getButton(page, 'Back').click();
+  await waitUntilSynced(page);
+});
+
+test('a second device downloads a new photo and opens it offline', async ({page, signIn, openSecondDevice}) => {
+  await signIn({clients: [CLIENT]});
+  const secondPage = await openSecondDevice();
+  await clickButtons(page, /Mara Vint/, 'New set');
+  await pickPhoto(page, SAMPLE_PHOTO_PATH);
+  const prefetchResponse = secondPage.waitForResponse(/\/photos\/[\w-]+$/);
+  await getButton(page, 'Save set').click();
+  await (await prefetchResponse).finished();
+
+  await setOffline(secondPage, true);
+  await getButton(secondPage, /Mara Vint/).click();
+  await expect(getButton(secondPage, /Last set/).locator('img')).toBeAttached();
+  await secondPage.reload();
+  await clickButtons(secondPage, /Mara Vint/, /Last set/, 'Photo 1 of 1');
+
+  await expect(getViewerImage(secondPage, 'Photo 1 of 1')).toHaveJSProperty('naturalWidth', 1200);
+});
+
+test('a rotated photo with GPS tags is stored upright at 1536 × 2048 without them', async ({page, signIn}) => {
+  await signIn({clients: [CLIENT]});
+  await clickButtons(page, /Mara Vint/, 'New set');
+  await pickPhoto(page, {name: 'rotated.jpg', mimeType: 'image/jpeg', buffer: await createRotatedJpeg(page)});
+  await clickButtons(page, 'Save set', /Last set/, 'Photo 1 of 1');
+
+  const image = getViewerImage(page, 'Photo 1 of 1');
+  await expect(image).toHaveJSProperty('naturalWidth', 1536);
+  await expect(image).toHaveJSProperty('naturalHeight', 2048);
+  expect(await image.evaluate(async ({src}) => (await fetch(src)).text())).not.toContain('Exif');
+});
+
+test.describe('viewer gestures', () => {
+  test.use({hasTouch: true});
+
+  const TOUCH_STEP_COUNT = 10;
+  const TOUCH_Y = 400;
+
+  /** Moves one finger along each `[startX, endX]` path at the same time. */
+  async function dragFingers(page, ...paths) {
+    const devToolsSession = await page.context().newCDPSession(page);
+    for (let step = 0; step <= TOUCH_STEP_COUNT; step += 1) {
+      const touchPoints = paths.map(([startX, endX]) => ({
+        x: startX + ((endX - startX) * step) / TOUCH_STEP_COUNT,
+        y: TOUCH_Y,
+      }));
+      await devToolsSession.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints,
+      });
+    }
+    await devToolsSession.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+  }
+
+  function pollImageBox(page, property) {
+    return expect.poll(async () => Math.round((await getViewerImage(page, 'Photo 1 of 2').boundingBox())[property]));
+  }
+
+  test.beforeEach(async ({page, signIn}) => {
+    await signIn({
+      clients: [{...CLIENT, lashSets: [{date: getDateDaysAgo(14), type: 'hybrid', photoIndexes: [0, 1]}]}],
+    });
+    await clickButtons(page, /Mara Vint/, /Last set/, 'Photo 1 of 2');
+    await page.getByRole('img', {name: 'Photo 1 of 2'}).click({trial: true});
+  });
+
+  test('a swipe opens the next photo', async ({page}) => {
+    await dragFingers(page, [340, 60]);
+    await expect(page.getByRole('radio', {name: 'Photo 2 of 2'})).toBeChecked();
+  });
+
+  test('a pinch zooms', async ({page}) => {
+    await dragFingers(page, [160, 30], [230, 360]);
+    await pollImageBox(page, 'width').toBeGreaterThan(780);
+  });
+
+  test('after a double tap zooms, a drag pans instead of swiping', async ({page}) => {
+    await page.getByRole('img', {name: 'Photo 1 of 2'}).dblclick();
+    await pollImageBox(page, 'width').toBe(975);
+
+    await dragFingers(page, [340, 60]);
+
+    await pollImageBox(page, 'x').toBeLessThan(-480);
+    await expect(page.getByRole('radio', {name: 'Photo 1 of 2'})).toBeChecked();
+  });
+});

@@ -1,0 +1,273 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
+import {pressButton, renderApp} from '../../../dev/testing/renderApp';
+
+/** Opens Set detail of a set with `photoCount` uploaded photos. */
+async function openSet(photoCount, earlierSets = []) {
+  const lashSet = {date: '2026-12-27', type: 'hybrid', styleName: 'Wispy cat', photoIndexes: Array(photoCount).fill(0)};
+  const app = await renderApp({clients: [{name: 'Mara Vint', lashSets: [lashSet, ...earlierSets]}]});
+  await pressButton(/Mara Vint/);
+  await pressButton(/Wispy cat/);
+  return app;
+}
+
+async function openEditor(photoCount = 0) {
+  const app = await openSet(photoCount);
+  await pressButton('Edit set');
+  return app;
+}
+
+async function openViewer(photoCount, earlierSets) {
+  const app = await openSet(photoCount, earlierSets);
+  await pressButton(`Photo 1 of ${photoCount}`);
+  return app;
+}
+
+async function pressControl(role, name) {
+  const control = await screen.findByRole(role, {name});
+  await act(async () => fireEvent.press(control));
+}
+
+/** Holds the next conversion until the returned function is called. */
+function delayNextConversion({imageConverter}) {
+  const {convertToJpeg} = imageConverter;
+  let resumeConversion;
+  const resumed = new Promise(resolve => {
+    resumeConversion = resolve;
+  });
+  jest
+    .spyOn(imageConverter, 'convertToJpeg')
+    .mockImplementationOnce((...parameters) => resumed.then(() => convertToJpeg(...parameters)));
+  return () => act(async () => resumeConversion());
+}
+
+describe('Photos card', () => {
+  test('when one of three conversions fails, says so and saves the other two', async () => {
+    const {platform, fakeApi} = await openEditor();
+    platform.photoLibrary.setSelection([{}, {isCorrupt: true}, {}]);
+    await pressButton('Library');
+    expect(await screen.findByText(/1 photo couldn’t be added/)).toBeOnTheScreen();
+    await pressButton('Save set');
+    await waitFor(() => expect(fakeApi.listRecords('photo')).toHaveLength(2));
+  });
+
+  test('leaves out the photos above 12', async () => {
+    const {platform} = await openEditor(11);
+    platform.photoLibrary.setSelection([{}, {}, {}]);
+    await pressButton('Library');
+    expect(await screen.findByText('12 of 12')).toBeOnTheScreen();
+    expect(screen.getByText(/2 were left out/)).toBeOnTheScreen();
+  });
+
+  test('a full set explains the limit', async () => {
+    await openEditor(12);
+    await pressButton('Camera');
+    expect(await screen.findByText(/Remove one to add another/)).toBeOnTheScreen();
+  });
+
+  test('the set cannot be saved during a conversion', async () => {
+    const {platform} = await openEditor();
+    const resumeConversion = delayNextConversion(platform);
+    await pressButton('Library');
+    expect(screen.getByRole('button', {name: 'Save set'})).toBeDisabled();
+    await resumeConversion();
+    expect(screen.getByRole('button', {name: 'Save set'})).toBeEnabled();
+  });
+
+  test('removing an added photo deletes its file', async () => {
+    const {platform} = await openEditor();
+    await pressButton('Library');
+    await pressButton('Photo 1 of 1, waiting to upload');
+    await pressButton('Remove photo');
+    expect(platform.photoFiles.listUris()).toEqual([]);
+  });
+
+  test('a saved photo is removed only when the set is saved', async () => {
+    const {fakeApi} = await openEditor(2);
+    await pressButton('Photo 1 of 2');
+    await pressButton('Remove photo');
+    expect(fakeApi.listRecords('photo')).toHaveLength(2);
+    await pressButton('Save set');
+    await waitFor(() => expect(fakeApi.listRecords('photo')).toMatchObject([{position: 1}]));
+  });
+});
+
+describe('camera', () => {
+  test('the shutter stops at 12 photos', async () => {
+    await openEditor(10);
+    await pressButton('Camera');
+    await pressButton('Take photo');
+    await pressButton('Take photo');
+    expect(screen.getByText('12 of 12 photos')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Take photo'})).toBeDisabled();
+  });
+
+  test('a photo that cannot be stored is reported and not counted', async () => {
+    const {fakeStorage} = await openEditor();
+    await pressButton('Camera');
+    fakeStorage.failNextWrite();
+    await pressButton('Take photo');
+    expect(await screen.findByText(/That photo wasn’t saved/)).toBeOnTheScreen();
+    expect(screen.getByText('0 of 12 photos')).toBeOnTheScreen();
+  });
+
+  test('Done waits for the last conversion', async () => {
+    const {platform} = await openEditor();
+    const resumeConversion = delayNextConversion(platform);
+    await pressButton('Camera');
+    await pressButton('Take photo');
+    await pressButton('Done');
+    expect(screen.getByRole('button', {name: 'Take photo'})).toBeDisabled();
+    await resumeConversion();
+    expect(await screen.findByText('1 of 12')).toBeOnTheScreen();
+  });
+
+  test('switches the torch on', async () => {
+    const {platform} = await openEditor();
+    await pressButton('Camera');
+    await pressControl('switch', 'Torch');
+    expect(platform.camera.settings.isTorchOn).toBe(true);
+  });
+
+  test('a preset sets the zoom', async () => {
+    const {platform} = await openEditor();
+    await pressButton('Camera');
+    await pressControl('radio', '2×');
+    expect(platform.camera.settings.zoom).toBe(2);
+  });
+
+  test('a pinch zooms up to 6×', async () => {
+    const {platform} = await openEditor();
+    await pressButton('Camera');
+    await act(async () => fireGestureHandler(getByGestureTestId('zoomPinch'), [{scale: 1}, {scale: 2}, {scale: 20}]));
+    expect(platform.camera.settings.zoom).toBe(6);
+  });
+
+  test('a tap focuses on its point', async () => {
+    const {platform} = await openEditor();
+    await pressButton('Camera');
+    await act(async () => fireGestureHandler(getByGestureTestId('focusTap'), [{x: 120, y: 200}]));
+    expect(platform.camera.settings.focusPoint).toEqual({x: 120, y: 200});
+  });
+
+  test.each([
+    ['denied', 'Allow the camera'],
+    ['missing', 'No camera found'],
+    ['failed', 'The camera didn’t start'],
+  ])('a %s camera is explained and does not block saving', async (cameraState, expectedTitle) => {
+    const {platform} = await openEditor();
+    platform.camera.setState(cameraState);
+    await pressButton('Camera');
+    expect(await screen.findByRole('heading', {name: expectedTitle})).toBeOnTheScreen();
+    await pressButton('Back to the set');
+    await pressButton('Save set');
+    expect(await screen.findByRole('button', {name: 'New set'})).toBeOnTheScreen();
+  });
+
+  test('starts after access is allowed in the system settings', async () => {
+    const {platform} = await openEditor();
+    platform.camera.setState('denied');
+    platform.linking.openSettings.mockImplementation(async () => {
+      platform.camera.setState('available');
+      platform.appState.setState('active');
+    });
+    await pressButton('Camera');
+    await pressButton('Open Settings');
+    expect(await screen.findByRole('button', {name: 'Take photo'})).toBeEnabled();
+  });
+});
+
+describe('viewer', () => {
+  test('opens at the tapped photo', async () => {
+    await openSet(3);
+    await pressButton('Photo 2 of 3');
+    expect(await screen.findByText('27 Dec 2026 · 2 of 3')).toBeOnTheScreen();
+  });
+
+  test('a confirmed delete removes the shown photo', async () => {
+    const {fakeApi} = await openViewer(3);
+    await pressControl('radio', 'Photo 3 of 3');
+    await pressButton('Delete');
+    await pressButton('Delete photo');
+    expect(await screen.findByText('27 Dec 2026 · 2 of 2')).toBeOnTheScreen();
+    await waitFor(() => expect(fakeApi.listRecords('photo')).toMatchObject([{position: 0}, {position: 1}]));
+  });
+
+  test('a declined delete keeps the photo', async () => {
+    await openViewer(2);
+    await pressButton('Delete');
+    await pressButton('Keep photo');
+    expect(await screen.findByText('27 Dec 2026 · 1 of 2')).toBeOnTheScreen();
+  });
+
+  test('closes when the last photo is deleted', async () => {
+    await openViewer(1);
+    await pressButton('Delete');
+    await pressButton('Delete photo');
+    expect(await screen.findByRole('button', {name: 'Edit set'})).toBeOnTheScreen();
+  });
+
+  test('stays on its photo when another device deletes an earlier one', async () => {
+    const {fakeApi} = await openViewer(3);
+    await pressControl('radio', 'Photo 2 of 3');
+    await act(async () => fakeApi.deleteRecord('photo', fakeApi.listRecords('photo')[0].id));
+    expect(await screen.findByText('27 Dec 2026 · 1 of 2')).toBeOnTheScreen();
+  });
+
+  test('Save puts the full file in the library', async () => {
+    const {platform, fakeApi} = await openViewer(1);
+    await pressButton('Save');
+    expect(await screen.findByText('Saved to your photo library')).toBeOnTheScreen();
+    expect(platform.photoLibrary.savedUris).toEqual([
+      expect.stringContaining(`${fakeApi.listRecords('photo')[0].id}.jpg`),
+    ]);
+  });
+
+  test('Save without access links to the system settings', async () => {
+    const {platform} = await openViewer(1);
+    platform.photoLibrary.setSavePermission(false);
+    await pressButton('Save');
+    await pressButton('Open Settings');
+    expect(platform.linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test("Share names the file without the client's name", async () => {
+    const {platform} = await openViewer(1);
+    await pressButton('Share');
+    const expectedFile = {uri: expect.any(String), mimeType: 'image/jpeg', fileName: 'Lashes-2026-12-27.jpg'};
+    await waitFor(() => expect(platform.share.shareFile).toHaveBeenCalledWith(expectedFile));
+  });
+
+  test('Retry uploads a failed photo', async () => {
+    const {fakeApi} = await openEditor();
+    fakeApi.failNextRequest('POST /photos', 409, 'photo_limit_exceeded');
+    await pressButton('Library');
+    await pressButton('Save set');
+    await pressButton(/Last set/);
+    await pressButton('Photo 1 of 1, couldn’t upload');
+    expect(await screen.findByText(/This set is full/)).toBeOnTheScreen();
+    await pressButton('Retry');
+    await waitFor(() => expect(fakeApi.listRecords('photo')).toHaveLength(1));
+  });
+});
+
+describe('Compare', () => {
+  const EARLIER_SETS = [
+    {date: '2026-12-06', type: 'classic', photoIndexes: [1]},
+    {date: '2026-11-15', type: 'classic', photoIndexes: [2]},
+  ];
+
+  test('the strip replaces the photo that is compared with the opened one', async () => {
+    await openViewer(1, EARLIER_SETS);
+    await pressButton('Compare');
+    await pressControl('radio', '15 Nov 2026, photo 1');
+    expect(await screen.findByRole('img', {name: '15 Nov 2026, photo 1'})).toBeOnTheScreen();
+    expect(await screen.findByRole('img', {name: '27 Dec 2026, photo 1'})).toBeOnTheScreen();
+  });
+
+  test('a client with one photo has nothing to compare', async () => {
+    await openViewer(1);
+    await pressButton('Compare');
+    expect(await screen.findByRole('heading', {name: 'Nothing to compare yet'})).toBeOnTheScreen();
+  });
+});
