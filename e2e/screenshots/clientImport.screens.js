@@ -1,7 +1,7 @@
 import {captureScreen} from '../support/captureScreen';
 import {chooseImportFile, IMPORT_FIXTURE_DIRECTORY} from '../support/chooseImportFile';
 import {getButton, setOffline, test} from '../support/fixtures';
-import {interruptStorage} from '../support/interruptStorage';
+import {enableStorageInterruptions, interruptStorage} from '../support/interruptStorage';
 
 function createCsvFile(name, lines) {
   return {name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n'))};
@@ -56,6 +56,7 @@ test('import', async ({page, signIn}) => {
 });
 
 test('import progress', async ({page, signIn}) => {
+  await enableStorageInterruptions(page);
   await signIn({isPro: true});
   await setOffline(page, true);
   await getButton(page, 'Import clients').click();

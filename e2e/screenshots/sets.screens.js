@@ -1,7 +1,7 @@
 import {getDateDaysAgo} from '../../dev/seed/getDateDaysAgo';
 import {applyPreset} from '../../js/lashMap/presets';
 import {captureScreen} from '../support/captureScreen';
-import {interruptStorage} from '../support/interruptStorage';
+import {enableStorageInterruptions, interruptStorage} from '../support/interruptStorage';
 import {getButton, test} from '../support/fixtures';
 
 const CAT_SET = {
@@ -36,7 +36,7 @@ const LONGEST_CLIENT = {
     visitType: 'removal',
     styleName: 'Extra wispy textured cat eye with brown spikes and a very soft inner corner',
     glue: LONG_GLUE,
-    products: 'Hydrogel patches, foam cleanser, primer, bonder and a nano mist. '.repeat(7),
+    products: 'Hydrogel patches, foam cleanser, primer, bonder and a nano mist. '.repeat(7).trim(),
     notes: 'Keep the outer corners light, because she sleeps on her left side. '.repeat(29),
     glueBatch: 'B-240-2026-11-EU-000000000000000000001',
     durationMin: 600,
@@ -81,6 +81,7 @@ test('new set and its draft', async ({page, signIn}) => {
 });
 
 test('storage failures', async ({page, signIn}) => {
+  await enableStorageInterruptions(page);
   await signIn({clients: [{name: 'Lucía Ortega', allergyCheckedDate: getDateDaysAgo(20)}]});
   await getButton(page, /^Lucía Ortega/).click();
   await getButton(page, 'New set').click();

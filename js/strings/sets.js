@@ -76,7 +76,7 @@ export const sets = {
     title: 'Finish your last set?',
     formatMessage: (clientName = 'another client', photoCount) => {
       const photos = photoCount > 0 ? ` and its ${formatCount(photoCount, 'new photo')}` : '';
-      return `The set you started for ${clientName} isn’t saved yet. Continue it, or discard it${photos} to work on this one.`;
+      return `Your set for ${clientName} isn’t saved yet. Continue it, or discard it${photos} to work on this one.`;
     },
     continueDraft: 'Continue that set',
     discard: 'Discard it',

@@ -48,6 +48,10 @@ test.each(['=1+1', '+1 mm', '- inner corner', '@anna', "'90s look"])('unescapes 
   expect(await listAddedClients(formatExport({notes: `'${notes}`}))).toEqual([{name: 'Anna', notes}]);
 });
 
+test('keeps a handle that looks like a placeholder', async () => {
+  expect(await listAddedClients(formatExport({handle: 'na'}))).toEqual([{name: 'Anna', handle: 'na'}]);
+});
+
 test('has_allergy wins over the details and the notes', async () => {
   const file = formatExport({allergy_details: 'Latex', notes: 'Thought she was allergic to latex'});
 

@@ -54,9 +54,11 @@ function formatExtraValue({field, text}) {
  * @returns {ImportEntry}
  */
 export function convertContact({number, values, errorCode}) {
-  const phone = readContactField('phone', values.phone);
-  const email = readContactField('email', values.email);
-  const handle = readContactField('handle', values.handle);
+  const exportedId = values.id?.find(id => UUID_PATTERN.test(id))?.toLowerCase() ?? null;
+  const isExported = exportedId !== null;
+  const phone = readContactField('phone', values.phone, isExported);
+  const email = readContactField('email', values.email, isExported);
+  const handle = readContactField('handle', values.handle, isExported);
   const eyeShape = readParsedField('eyeShape', values.eyeShape, parseEnumValue);
   const lashCondition = readParsedField('lashCondition', values.lashCondition, parseEnumValue);
   const checkedDate = readParsedField('allergyCheckedDate', values.allergyCheckedDate, parsePastDate);
@@ -80,8 +82,7 @@ export function convertContact({number, values, errorCode}) {
     lashCondition: lashCondition.value,
   };
   const truncatedFields = truncateFields(fields);
-  const exportedId = values.id?.find(id => UUID_PATTERN.test(id))?.toLowerCase() ?? null;
-  const hasName = fields.name !== null && (exportedId !== null || !DIVIDER_PATTERN.test(fields.name));
+  const hasName = fields.name !== null && (isExported || !DIVIDER_PATTERN.test(fields.name));
   return {
     number,
     exportedId,

@@ -16,7 +16,7 @@ function isSameText(firstText, secondText) {
   return firstText.toLowerCase() === secondText.toLowerCase();
 }
 
-/** Undoes the number formats of a spreadsheet. A rounded number such as 4.47701E+11 has lost digits, and stays invalid. */
+/** Undoes the number formats of a spreadsheet. A rounded number such as 4.47701E+11 stays invalid. */
 function restoreDigits(text) {
   const [, firstDigit, fraction, exponent] = text.match(/^(\d)[.,](\d+)E\+?(\d+)$/i) ?? [];
   if (fraction?.length === Number(exponent)) {
@@ -51,22 +51,28 @@ function parseValue(text, {normalize, isValid}) {
   return {text, value: value !== null && isValid(value) ? value : null};
 }
 
-/** A cell is a list when one of its parts is valid alone. A handle has no syntax that would tell. */
-function parseCell(cell, field) {
-  const rules = FIELD_RULES[field];
+/** A cell is a list when all its parts are valid, or when one is and the whole cell is not. */
+function parseCell(cell, rules, isExported) {
+  const wholeCell = parseValue(cell, rules);
+  if (isExported && wholeCell.value) {
+    return [wholeCell];
+  }
   const parts = cell.split(VALUE_SEPARATOR_PATTERN).map(part => parseValue(part.trim(), rules));
-  const isList = parts.length === 1 || (field !== 'handle' && parts.some(part => part.value));
-  return isList ? parts : [parseValue(cell, rules)];
+  const filledParts = parts.filter(part => !PLACEHOLDER_PATTERN.test(part.text));
+  const validCount = filledParts.filter(part => part.value).length;
+  const isList = validCount === filledParts.length || (validCount > 0 && !wholeCell.value);
+  return isList ? filledParts : [wholeCell];
 }
 
 /**
  * @param {'phone' | 'email' | 'handle'} field
  * @param {string[]} cells Each holds one value or a list.
+ * @param {boolean} isExported Whether the app wrote `cells`, so that a valid one is never a list or a placeholder.
  * @returns {{value: string | null, extraValues: {field: string, text: string, isValid: boolean}[]}} The first valid
  *   value, and the others, for which a client has no field.
  */
-export function readContactField(field, cells = []) {
-  const parts = cells.flatMap(cell => parseCell(cell, field)).filter(part => !PLACEHOLDER_PATTERN.test(part.text));
+export function readContactField(field, cells = [], isExported = false) {
+  const parts = cells.flatMap(cell => parseCell(cell, FIELD_RULES[field], isExported));
   const firstValidPart = parts.find(part => part.value);
   const extraValues = parts
     .filter(part => part !== firstValidPart)

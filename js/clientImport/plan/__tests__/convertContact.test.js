@@ -21,6 +21,10 @@ test('moves a second email into the notes', () => {
   expect(fields).toMatchObject({email: 'a@example.com', notes: 'Email: b@example.com'});
 });
 
+test('does not split one email at a comma', () => {
+  expect(convertValues({email: ['mara,vint@example.com']}).fields.email).toBe('mara,vint@example.com');
+});
+
 test('does not repeat the same phone in the notes', () => {
   expect(convertValues({phone: ['+44 7700 900142', '07700900142']}).fields.notes).toBeNull();
 });

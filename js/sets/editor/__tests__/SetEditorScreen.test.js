@@ -138,6 +138,14 @@ test('a confirmed delete removes the set', async () => {
   await waitForSavedSets(fakeApi, []);
 });
 
+test('the editor says when its client is deleted on another device', async () => {
+  const {fakeApi} = await openNewSet();
+
+  await act(async () => fakeApi.deleteRecord('client', CLIENT_ID));
+
+  expect(await screen.findByText('No longer in your book')).toBeOnTheScreen();
+});
+
 test('a recent value fills its field', async () => {
   await openNewSet({lashSets: [SAVED_SET]});
 

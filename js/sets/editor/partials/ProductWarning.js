@@ -22,7 +22,7 @@ export const ProductWarningSummary = memo(({control, client, patchTests}) => {
   const productTexts = useWatch({control, name: PRODUCT_FIELD_NAMES});
   const [summary] = PRODUCT_FIELD_NAMES.flatMap((name, fieldIndex) =>
     listProductWarnings(productTexts[fieldIndex], client, patchTests).map(warning =>
-      joinDetails([strings.sets.warnings.titles[name], warning]),
+      joinDetails([strings.sets.fields[name].label, warning]),
     ),
   );
   return summary ? <IconCaption icon="alert" color="error" text={summary} /> : null;
