@@ -2,7 +2,7 @@ import {createFakeApi} from '../api.fake';
 import {createTestDevice} from './createTestDevice';
 
 export const TEST_ID_TOKEN = 'dev:technician:technician@example.com';
-export const TEST_START_TIME = '2027-01-10T10:00:00.000Z';
+const TEST_START_TIME = '2027-01-10T10:00:00.000Z';
 
 const startedDevices = [];
 
