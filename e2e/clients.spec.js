@@ -1,9 +1,6 @@
 import {createFreePlanSeedData} from '../dev/seed/seedData';
 import {expect, getButton, test, waitUntilSynced} from './support/fixtures';
-
-function getTextField(page, name) {
-  return page.getByRole('textbox', {name, exact: true});
-}
+import {getTextField} from './support/getTextField';
 
 /** The rows of clients who have no set. */
 function getRows(page) {

@@ -4,6 +4,8 @@ import {createFreePlanSeedData, createStudioSeedData} from '../../dev/seed/seedD
 import {applyPreset} from '../../js/lashMap/presets';
 import {captureScreen} from '../support/captureScreen';
 import {expect, getButton, openSignIn, submitSignIn, test} from '../support/fixtures';
+import {getTextField} from '../support/getTextField';
+import {interruptStorage} from '../support/interruptStorage';
 
 const PULL_URL_PATTERN = /\/api\/sync(\?.*)?$/;
 
@@ -40,10 +42,6 @@ const LONGEST_CLIENT = {
     {result: 'declined', date: getDateDaysAgo(400)},
   ],
 };
-
-function getTextField(page, name) {
-  return page.getByRole('textbox', {name, exact: true});
-}
 
 test('client list and search', async ({page, signIn}) => {
   await signIn(createStudioSeedData());
@@ -150,6 +148,20 @@ test('longest client', async ({page, signIn}) => {
 
   await getButton(page, /^Reacted/).click();
   await captureScreen(page, 'patch-test-form-longest');
+});
+
+test('storage failures', async ({page, signIn}) => {
+  await signIn({clients: [{name: 'Mara Vint', phone: '+44 7700 900142', lashSets: [{}]}]});
+  await interruptStorage(page, {method: 'getMany'});
+  await interruptStorage(page, {method: 'setMany'});
+  await getButton(page, /^Mara Vint/).click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'client-detail-read-failed');
+
+  await getButton(page, 'Edit client').click();
+  await getTextField(page, 'Name').fill('Mara Cole');
+  await getButton(page, 'Save client').click();
+  await captureScreen(page, 'client-form-save-failed');
 });
 
 test('client deleted on another device', async ({page, signIn, openSecondDevice}) => {
