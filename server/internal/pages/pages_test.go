@@ -35,3 +35,11 @@ func TestDeletionPageLinksToConfiguredSupportAddress(t *testing.T) {
 
 	assert.Contains(t, string(response.Body), `href="mailto:support@example.com"`)
 }
+
+func TestPageEmbedsHeadingFont(t *testing.T) {
+	t.Parallel()
+
+	response := apitest.StartServer(t).Send(http.MethodGet, "/terms", nil)
+
+	assert.Contains(t, string(response.Body), "url('data:font/ttf;base64,AAEAAA")
+}

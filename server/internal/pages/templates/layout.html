@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>{{.Current.Title}} · Lashfolio</title>
     <style>
-      {{template "styles.css"}}
+      {{template "styles.css" .}}
     </style>
   </head>
   <body>
