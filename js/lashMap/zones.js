@@ -70,5 +70,6 @@ export function listDistinctValues(zones, property) {
 
 /** @returns {string[]} The distinct curls of `zones`, in the order of `CURLS`. */
 export function listDistinctCurls(zones) {
-  return CURLS.filter(curl => zones.some(zone => zone.curl === curl));
+  const curls = [...new Set(zones.map(zone => zone.curl))];
+  return curls.sort((first, second) => CURLS.indexOf(first) - CURLS.indexOf(second));
 }

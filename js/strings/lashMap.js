@@ -60,7 +60,7 @@ export const lashMap = {
     renameTitle: 'Rename map',
     delete: 'Delete',
     formatDeleteTitle: name => `Delete “${name}”?`,
-    deleteMessage: 'It leaves your presets on all your devices. Sets that used it keep their map.',
+    deleteMessage: 'This deletes it from your presets on all your devices. Sets that used it keep their map.',
     deleteConfirm: 'Delete map',
     deleteCancel: 'Keep map',
     strokeLimit: 'There wasn’t room for all of this map’s lines. Yours are kept.',

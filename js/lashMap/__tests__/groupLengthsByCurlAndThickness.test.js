@@ -9,6 +9,10 @@ test('lists each length once for its curl, in numeric order', () => {
   ]);
 });
 
+test('lists a curl from a newer release as stored', () => {
+  expect(groupLengthsByCurlAndThickness([createZone({curl: 'LC'})])).toEqual([{label: 'LC · 0.07', value: '10 mm'}]);
+});
+
 test('separates the thicknesses of one curl', () => {
   const zones = [createZone({thicknessMm: 0.2}), createZone({index: 2, lengthMm: 11.5, thicknessMm: 0.05})];
   expect(groupLengthsByCurlAndThickness(zones)).toEqual([

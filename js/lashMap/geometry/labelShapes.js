@@ -25,13 +25,24 @@ const LABEL_DISTANCE = 82;
 const LINE_GAP = 4;
 const CAP_HEIGHT_RATIO = 0.73;
 
+// A label with a thickness line is taller, so it sits closer to the eye and leans with its wedge.
+const TALL_LABEL_DISTANCE = 79;
+const TALL_LABEL_SLANT_RATIO = 0.4;
+
 // Lashes of this length can reach the label, which then gets an outline in the color of its wedge.
 const MIN_OUTLINED_LENGTH_MM = 13;
 const OUTLINE_WIDTH = 4;
 
 /** @returns {import('./canvas').Point} The canvas point on which the label of a zone is centered. */
-export function getLabelCenter({eye, index}) {
-  return convertCellToCanvas(getRayPoint(getRay(getLashLinePosition(index, 0.5)), LABEL_DISTANCE), eye);
+export function getLabelCenter({eye, index}, distance = LABEL_DISTANCE) {
+  return convertCellToCanvas(getRayPoint(getRay(getLashLinePosition(index, 0.5)), distance), eye);
+}
+
+/** @returns {number} The change in canvas x for each unit of y along the middle ray of a zone. */
+function getRaySlant(zoneId) {
+  const start = getLabelCenter(zoneId, 0);
+  const end = getLabelCenter(zoneId);
+  return (end.x - start.x) / (end.y - start.y);
 }
 
 function rotateInCell({x, y}, eye) {
@@ -61,11 +72,13 @@ function measureHeight(lines) {
   return lines.reduce((height, line) => height + line.fontSize * CAP_HEIGHT_RATIO, 0) + (lines.length - 1) * LINE_GAP;
 }
 
-function stackLines(lines, center) {
+function stackLines(lines, center, slant) {
   const top = center.y - measureHeight(lines) / 2;
   return lines.map(({text, ...style}, lineIndex) => {
     const baseline = top + measureHeight(lines.slice(0, lineIndex + 1));
-    const position = {x: Math.round(center.x), y: Math.round(baseline), textAnchor: 'middle'};
+    const lineCenterY = baseline - (style.fontSize * CAP_HEIGHT_RATIO) / 2;
+    const x = center.x + slant * (lineCenterY - center.y);
+    const position = {x: Math.round(x), y: Math.round(baseline), textAnchor: 'middle'};
     return {element: 'text', text, attributes: {...position, ...style}};
   });
 }
@@ -86,12 +99,14 @@ function createOutline(textShape, color) {
  */
 export function createLabelShapes(zones, eye, {variant, isRotated, selection}) {
   const fontSizes = LABEL_FONT_SIZES[variant];
-  const hasThickness = listDistinctValues(zones, 'thicknessMm').length > 1;
+  const hasThickness = Boolean(fontSizes.thickness) && listDistinctValues(zones, 'thicknessMm').length > 1;
 
   function createLabel(zone) {
     const isSelected = selection && isSameZone(zone, selection.zoneId);
-    const center = isRotated ? rotateInCell(getLabelCenter(zone), eye) : getLabelCenter(zone);
-    const textShapes = stackLines(createLines(zone, {fontSizes, hasThickness, isSelected}), center);
+    const lines = createLines(zone, {fontSizes, hasThickness, isSelected});
+    const center = getLabelCenter(zone, hasThickness ? TALL_LABEL_DISTANCE : LABEL_DISTANCE);
+    const slant = hasThickness ? TALL_LABEL_SLANT_RATIO * getRaySlant(zone) : 0;
+    const textShapes = stackLines(lines, isRotated ? rotateInCell(center, eye) : center, slant);
     if (zone.lengthMm < MIN_OUTLINED_LENGTH_MM) {
       return textShapes;
     }

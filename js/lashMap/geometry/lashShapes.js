@@ -8,7 +8,7 @@ const SHORT_LASH_RATIO = 0.88;
 const MIN_ROOT_WIDTH = 1.3;
 const ROOT_WIDTH_PER_MM = 6;
 
-// The sideways offset of a lash's control point, as a ratio of its length.
+// The sideways offset of a lash's control point, as a ratio of its length. A curl from a newer release has none.
 const BEND_RATIO_BY_CURL = {J: 0.06, B: 0.12, C: 0.2, CC: 0.25, D: 0.3, DD: 0.36, L: 0.3, M: 0.26};
 
 // The lash at this position is seen head-on and looks straight. Its neighbors bend away from it.
@@ -24,7 +24,7 @@ function createLashPath({eye, index, lengthMm, curl, thicknessMm}, lashIndex) {
   const length = lengthMm * CANVAS_UNITS_PER_MM * (lashIndex % 2 === 0 ? 1 : SHORT_LASH_RATIO);
   const halfWidth = (MIN_ROOT_WIDTH + ROOT_WIDTH_PER_MM * thicknessMm) / 2;
   const bendFactor = clamp((lashLinePosition - STRAIGHT_LASH_POSITION) * BEND_SLOPE, -1, 1);
-  const bend = length * BEND_RATIO_BY_CURL[curl] * bendFactor;
+  const bend = length * (BEND_RATIO_BY_CURL[curl] ?? 0) * bendFactor;
 
   const root = [getRayPoint(ray, 0, -halfWidth)];
   const edgeToTip = [getRayPoint(ray, length / 2, bend - halfWidth), getRayPoint(ray, length)];

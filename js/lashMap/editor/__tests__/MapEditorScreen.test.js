@@ -11,13 +11,13 @@ const STROKE_POINTS = [
 ];
 const SAVED_MAP = {name: 'Soft fox', map: createMap({zones: [createZone({index: 8, lengthMm: 15})]})};
 
-async function openMapEditor({map = null, ...appOptions} = {}) {
+async function openMapEditor({map = null, areaHeight = 450, ...appOptions} = {}) {
   const app = await renderApp({clients: [{name: 'Mara Vint', lashSets: [{map}]}], ...appOptions});
   await pressButton(/^Mara Vint/);
   await pressButton('Repeat last set');
   await pressButton('Edit map');
   await screen.findByRole('button', {name: 'Done'});
-  fireEvent(getEyeArea(), 'layout', {nativeEvent: {layout: {width: 360, height: 450}}});
+  fireEvent(getEyeArea(), 'layout', {nativeEvent: {layout: {width: 360, height: areaHeight}}});
   return app;
 }
 
@@ -66,6 +66,12 @@ describe('zones', () => {
     await openMapEditor({platform: {haptics}});
     await pressButton('Next curl');
     expect(haptics.triggerSelection).toHaveBeenCalledTimes(1);
+  });
+
+  test('copying an eye on a short screen shows the other eye', async () => {
+    await openMapEditor({map: SAVED_MAP.map, areaHeight: 230});
+    await pressButton('Copy right eye to left eye');
+    expect(getRadio('Left eye, zone 8, 15 mm, C curl, 0.07 mm thick')).toBeOnTheScreen();
   });
 
   test('Undo reverts a preset', async () => {

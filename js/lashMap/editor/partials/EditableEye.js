@@ -9,12 +9,26 @@ import {DrawingOverlay} from './DrawingOverlay';
 import {EmptyMapHint} from './EmptyMapHint';
 import {ZoneOverlay} from './ZoneOverlay';
 
-/** @param {{editor: import('../useMapEditor').MapEditor, eye: import('../../zones').Eye, width: number}} props */
-export function EditableEye({editor, eye, width}) {
+/**
+ * @param {object} props
+ * @param {import('../useMapEditor').MapEditor} props.editor
+ * @param {import('../../zones').Eye} props.eye
+ * @param {number} props.width
+ * @param {boolean} [props.isOtherEyeHidden] Copying then switches to the other eye, to show the result.
+ */
+export function EditableEye({editor, eye, width, isOtherEyeHidden}) {
   const {map, selection} = editor;
   const {eyeNames, innerCorner, outerCorner} = strings.lashMap;
   const isZoneMode = editor.mode === 'zones';
   const hasHint = isZoneMode && map.zones.length === 0 && selection.zoneId.eye === eye;
+
+  function copyToOtherEye() {
+    editor.editMap(currentMap => copyEyeZones(currentMap, eye));
+    if (isOtherEyeHidden) {
+      editor.selectZone({...selection.zoneId, eye: eye === 'R' ? 'L' : 'R'});
+    }
+  }
+
   return (
     <View style={{width}}>
       <EyeCard map={map} eye={eye} labelVariant="editor" selection={isZoneMode ? selection : undefined}>
@@ -29,7 +43,7 @@ export function EditableEye({editor, eye, width}) {
             color="brand"
             label={strings.lashMap.editor.copyEye[eye]}
             isDisabled={!map.zones.some(zone => zone.eye === eye)}
-            onPress={() => editor.editMap(currentMap => copyEyeZones(currentMap, eye))}
+            onPress={copyToOtherEye}
             style={styles.copyButton}
           />
         )}

@@ -35,7 +35,7 @@ export function EyeArea({editor}) {
             onChange={eye => editor.selectZone({...selectedZoneId, eye})}
           />
         </View>
-        <EditableEye editor={editor} eye={selectedZoneId.eye} width={eyeWidth} />
+        <EditableEye isOtherEyeHidden editor={editor} eye={selectedZoneId.eye} width={eyeWidth} />
       </>
     );
   }

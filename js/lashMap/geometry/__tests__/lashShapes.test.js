@@ -33,6 +33,10 @@ test('a stronger curl bends the lash further', () => {
   expect(measureLash({curl: 'DD'}).bend).toBeGreaterThan(measureLash({curl: 'C'}).bend);
 });
 
+test('a curl from a newer release is drawn straight', () => {
+  expect(measureLash({curl: 'LC'}).bend).toBeLessThan(1);
+});
+
 test('the right eye mirrors the left across the middle of the canvas', () => {
   expect(measureLash({eye: 'R'}).tipX + measureLash({eye: 'L'}).tipX).toBeCloseTo(720);
 });
