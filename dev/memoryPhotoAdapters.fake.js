@@ -1,4 +1,5 @@
 import {useEffect, useImperativeHandle} from 'react';
+import {createEmitter} from '../js/utilities/createEmitter';
 import {createFakeCamera} from './photos/camera.fake';
 import {createMemoryPhotoFiles, SAMPLE_PHOTO_BLOB} from './photos/memoryPhotoFiles.fake';
 import {createFakePhotoLibrary} from './photos/photoLibrary.fake';
@@ -18,6 +19,7 @@ export function createMemoryPhotoAdapters({httpTransport}) {
   const {readBlob, createTemporaryFile} = photoFiles;
   const imagesByUri = new Map();
   const cameraSettings = {zoom: 1, isTorchOn: false, focusPoint: null};
+  const interruptionEmitter = createEmitter();
   let selectedImages = [DEFAULT_IMAGE];
 
   function createImageFile(image) {
@@ -26,7 +28,8 @@ export function createMemoryPhotoAdapters({httpTransport}) {
     return uri;
   }
 
-  function Preview({ref, onStarted}) {
+  function Preview({ref, onStarted, onInterruptionStarted}) {
+    useEffect(() => interruptionEmitter.subscribe(onInterruptionStarted), [onInterruptionStarted]);
     useEffect(onStarted, [onStarted]);
     useImperativeHandle(ref, () => ({
       capturePhoto: async () => createImageFile(DEFAULT_IMAGE),
@@ -46,7 +49,7 @@ export function createMemoryPhotoAdapters({httpTransport}) {
   }
 
   return {
-    camera: {...createFakeCamera(Preview), settings: cameraSettings},
+    camera: {...createFakeCamera(Preview), settings: cameraSettings, interruptSession: interruptionEmitter.emit},
     imageConverter: {convertToJpeg},
     photoFiles,
     photoLibrary: {

@@ -24,7 +24,7 @@ function getMainLensZoom(nativeDevice) {
 /**
  * Fills its parent with the live image. The functions of `ref` work between `onStarted` and `onStopped`.
  *
- * @param {object} props Also takes `isActive`, `onStarted`, `onStopped` and `onError`.
+ * @param {object} props Also takes `isActive` and the session callbacks of vision-camera's `Camera`.
  * @param {CameraDevice} props.device
  */
 function Preview({ref, device: {nativeDevice, mainLensZoom}, ...sessionProps}) {

@@ -37,6 +37,7 @@ export const photos = {
     preview: 'Camera preview',
     hint: 'Tap the lashes to focus',
     full: 'This set is full',
+    interrupted: 'Paused while another app uses the camera',
     shutter: 'Take photo',
     torch: 'Torch',
     zoom: 'Zoom',
@@ -52,7 +53,7 @@ export const photos = {
     },
     missing: {
       title: 'No camera found',
-      message: 'This device has no back camera. Go back to the set to add photos from your library.',
+      message: 'This device has no back camera. You can still add photos from your library.',
     },
     failed: {
       title: 'The camera didn’t start',

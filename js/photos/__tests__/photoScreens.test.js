@@ -122,6 +122,14 @@ describe('camera', () => {
     expect(await screen.findByText('1 of 12')).toBeOnTheScreen();
   });
 
+  test('an interruption is explained and disables the shutter', async () => {
+    const {platform} = await openEditor();
+    await pressButton('Camera');
+    await act(async () => platform.camera.interruptSession());
+    expect(screen.getByText('Paused while another app uses the camera')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Take photo'})).toBeDisabled();
+  });
+
   test('switches the torch on', async () => {
     const {platform} = await openEditor();
     await pressButton('Camera');

@@ -11,6 +11,13 @@ import {Viewfinder} from './Viewfinder';
 // Beyond this, digital zoom blurs single lashes.
 const MAX_ZOOM = 6;
 
+function getStatusMessage({isInterrupted}, {isFull}) {
+  if (isInterrupted) {
+    return strings.photos.camera.interrupted;
+  }
+  return isFull ? strings.photos.camera.full : null;
+}
+
 export function CameraView({previewRef, device, capture, onError}) {
   const {Preview} = usePlatform().camera;
   const {colors} = useTheme();
@@ -41,12 +48,12 @@ export function CameraView({previewRef, device, capture, onError}) {
         zoom={session.zoom}
         maxZoom={Math.min(device.maxZoom, MAX_ZOOM)}
         photoCount={capture.photoCount}
-        isFull={capture.isFull}
+        statusMessage={getStatusMessage(session, capture)}
         onZoomChange={session.setZoom}
         onFocus={session.focusOnPoint}>
         <Preview device={device} onError={onError} {...session.previewProps} />
       </Viewfinder>
-      <ShutterBar capture={capture} isCameraRunning={session.isRunning} />
+      <ShutterBar capture={capture} isCameraRunning={session.isRunning && !session.isInterrupted} />
     </>
   );
 }

@@ -42,6 +42,7 @@ export function ShutterBar({capture, isCameraRunning}) {
         <Button
           label={strings.common.done}
           variant={lastPhoto ? 'primary' : 'tonal'}
+          isCompact
           isDisabled={isClosing}
           onPress={() => navigation.goBack()}
         />

@@ -13,7 +13,7 @@ const PORTRAIT_SENSOR = {width: 3, height: 4};
 const LANDSCAPE_SENSOR = {width: 4, height: 3};
 
 /** Frames the preview in `children` at the photo's aspect ratio. A tap focuses and a pinch zooms. */
-export function Viewfinder({zoom, maxZoom, photoCount, isFull, onZoomChange, onFocus, children}) {
+export function Viewfinder({zoom, maxZoom, photoCount, statusMessage, onZoomChange, onFocus, children}) {
   const {colors} = useTheme();
   const windowSize = useWindowDimensions();
   const [availableSize, handleLayout] = useLayoutSize();
@@ -50,7 +50,7 @@ export function Viewfinder({zoom, maxZoom, photoCount, isFull, onZoomChange, onF
             <ShutterFlash key={photoCount} />
           </View>
         </GestureDetector>
-        {(isFull || !focusPoint) && <OverlayLabel text={isFull ? camera.full : camera.hint} />}
+        {(statusMessage || !focusPoint) && <OverlayLabel text={statusMessage ?? camera.hint} />}
         <ZoomPresets zoom={zoom} maxZoom={maxZoom} onChange={onZoomChange} />
       </View>
     </View>

@@ -12,6 +12,7 @@ export function useCameraSession(previewRef) {
   const isFocused = useIsFocused();
   const [isForeground, setIsForeground] = useState(true);
   const [isRunning, setIsRunning] = useState(false);
+  const [isInterrupted, setIsInterrupted] = useState(false);
   const [zoom, setZoom] = useState(1);
   const [isTorchOn, setIsTorchOn] = useState(false);
 
@@ -33,8 +34,16 @@ export function useCameraSession(previewRef) {
   }, [isRunning, previewRef, isTorchOn]);
 
   return {
-    previewProps: {ref: previewRef, isActive: isFocused && isForeground, onStarted, onStopped},
+    previewProps: {
+      ref: previewRef,
+      isActive: isFocused && isForeground,
+      onStarted,
+      onStopped,
+      onInterruptionStarted: () => setIsInterrupted(true),
+      onInterruptionEnded: () => setIsInterrupted(false),
+    },
     isRunning,
+    isInterrupted,
     zoom,
     setZoom,
     isTorchOn,
