@@ -5,7 +5,7 @@ import {applyPreset} from '../../js/lashMap/presets';
 import {captureScreen} from '../support/captureScreen';
 import {expect, getButton, openSignIn, submitSignIn, test} from '../support/fixtures';
 import {getTextField} from '../support/getTextField';
-import {interruptStorage} from '../support/interruptStorage';
+import {enableStorageInterruptions, interruptStorage} from '../support/interruptStorage';
 
 const PULL_URL_PATTERN = /\/api\/sync(\?.*)?$/;
 
@@ -70,7 +70,6 @@ test('client detail and Edit client', async ({page, signIn}) => {
   await captureScreen(page, 'client-form-edit');
 
   await getButton(page, /^Eyes and lashes/).click();
-  await getButton(page, 'Delete client').scrollIntoViewIfNeeded();
   await captureScreen(page, 'client-form-eyes-and-lashes');
 
   await getButton(page, 'Delete client').click();
@@ -151,6 +150,7 @@ test('longest client', async ({page, signIn}) => {
 });
 
 test('storage failures', async ({page, signIn}) => {
+  await enableStorageInterruptions(page);
   await signIn({clients: [{name: 'Mara Vint', phone: '+44 7700 900142', lashSets: [{}]}]});
   await interruptStorage(page, {method: 'getMany'});
   await interruptStorage(page, {method: 'setMany'});

@@ -10,6 +10,8 @@ const MAX_COUNTRY_CODE_LENGTH = 3;
 
 const PHONE_SEPARATOR_PATTERN = /[./\u00B7\u2010-\u2015\u2212\uFF0D-\uFF0F]/g;
 const PROFILE_URL_PATTERN = /^(?:https?:\/\/[^/\s]+|(?:[\w-]+\.)+(?:com|net))\/(?:stories\/|_u\/)?([^/?#\s]+)/i;
+// The link of a post or of a numeric profile holds no handle, so it is kept whole.
+const NON_PROFILE_PATH_PATTERN = /\.com\/(?:p\/|reels?\/|share\/|profile\.php)/i;
 
 /**
  * Removes invisible format characters from `phone`, and converts its separators to plain spaces and hyphens.
@@ -29,7 +31,7 @@ export function normalizePhone(phone) {
  */
 export function normalizeHandle(handle) {
   const text = normalizeText(handle?.replace(FORMAT_CHARACTER_PATTERN, '')) ?? '';
-  const [, handleInUrl] = text.match(PROFILE_URL_PATTERN) ?? [];
+  const handleInUrl = NON_PROFILE_PATH_PATTERN.test(text) ? undefined : text.match(PROFILE_URL_PATTERN)?.[1];
   return normalizeText((handleInUrl ?? text).replace(/^@+/, ''));
 }
 

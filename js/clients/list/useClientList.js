@@ -1,5 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useToday} from '../../components/useToday';
 import {useAccount} from '../../context';
 import {parseQuery} from '../search/parseQuery';
@@ -30,9 +30,8 @@ export function useClientList() {
   const [query, setQuery] = useState('');
   const [filterName, setFilterName] = useState('all');
 
-  // The field shows each keystroke before the rows render, and the next keystroke interrupts that render.
-  const deferredQuery = useDeferredValue(query);
-  const terms = useMemo(() => parseQuery(deferredQuery), [deferredQuery]);
+  // Not deferred: FlashList resizes its layouts during render, and throws when that render is interrupted.
+  const terms = useMemo(() => parseQuery(query), [query]);
   const isSearching = terms.length > 0;
   const entriesByFilter = useMemo(() => groupEntriesByFilter(entries, today), [entries, today]);
   const visibleEntries = useMemo(

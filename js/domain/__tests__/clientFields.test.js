@@ -24,6 +24,7 @@ test.each([
   ['https://www.instagram.com/freya_h/', 'freya_h'],
   ['instagram.com/freya_h?igsh=abc', 'freya_h'],
   ['https://www.tiktok.com/@freya_h', 'freya_h'],
+  ['https://www.instagram.com/p/Cx1', 'https://www.instagram.com/p/Cx1'],
   ['lashes.com', 'lashes.com'],
   ['@', null],
 ])('normalizeHandle converts "%s" to %s', (handle, expectedHandle) => {

@@ -43,7 +43,7 @@ export function ContactActions({client}) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: SPACING.sm},
   action: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
