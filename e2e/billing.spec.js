@@ -37,7 +37,7 @@ test('an eleventh set opens the Paywall', async ({page, signIn}) => {
 
   await getButton(page, 'New set').click();
 
-  await expect(page.getByText('You’ve reached the free limit of 10 sets for this client.')).toBeVisible();
+  await expect(page.getByText('This client is at the free limit of 10 sets.')).toBeVisible();
 });
 
 test('a purchase opens the blocked form, and the server accepts client 6', async ({page, signIn, openSecondDevice}) => {

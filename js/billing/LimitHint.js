@@ -16,7 +16,11 @@ function LimitHint({usageText, usedCount, limitCount}) {
   const navigation = useNavigation();
   return (
     <Touchable onPress={() => navigation.navigate('Paywall')} style={styles.hint}>
-      <UsageMeter usedCount={usedCount} limitCount={limitCount} style={styles.meter} />
+      <UsageMeter
+        usedCount={usedCount}
+        limitCount={limitCount}
+        style={[styles.meter, {width: limitCount * SPACING.sm}]}
+      />
       <Text variant="caption" color="onSurfaceVariant" style={styles.usage}>
         {usageText}
       </Text>
@@ -64,6 +68,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.pill,
   },
-  meter: {width: 48, gap: 2},
+  meter: {gap: 2},
   usage: {flexShrink: 1},
 });

@@ -34,7 +34,7 @@ export const billing = {
       },
       sets: {
         title: 'Make room for\nher next set',
-        reason: `You’ve reached the free limit of ${freeSetCountPerClient} sets for this client.`,
+        reason: `This client is at the free limit of ${freeSetCountPerClient} sets.`,
       },
       none: {
         title: 'Room for every\nclient and set',
@@ -55,7 +55,7 @@ export const billing = {
     awaitingApproval: 'Waiting for approval',
     retryProduct: 'Try again',
     retryVerification: 'Turn on Pro',
-    renewalTerms: 'Renews monthly until you cancel in your store account.',
+    renewalTerms: 'Renews monthly until you cancel in the store.',
   },
   outcomes: {
     canceled: {title: 'Cancelled', message: 'You haven’t been charged.'},
