@@ -27,7 +27,7 @@ test('camera and Photos card', async ({page, signIn}) => {
 
   await takePhotos(page, 2);
   await getButton(page, 'Done').click();
-  await page.getByRole('heading', {name: 'Lash map'}).evaluate(heading => heading.scrollIntoView());
+  await page.getByRole('heading', {name: 'Photos'}).evaluate(heading => heading.scrollIntoView());
   await captureScreen(page, 'photos-card');
 
   await getButton(page, /^Photo 1 of 2/).click();
