@@ -153,13 +153,13 @@ test('storage failures', async ({page, signIn}) => {
   await enableStorageInterruptions(page);
   await signIn({clients: [{name: 'Mara Vint', phone: '+44 7700 900142', lashSets: [{}]}]});
   await interruptStorage(page, {method: 'getMany'});
-  await interruptStorage(page, {method: 'setMany'});
   await getButton(page, /^Mara Vint/).click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'client-detail-read-failed');
 
   await getButton(page, 'Edit client').click();
   await getTextField(page, 'Name').fill('Mara Cole');
+  await interruptStorage(page, {method: 'setMany'});
   await getButton(page, 'Save client').click();
   await captureScreen(page, 'client-form-save-failed');
 });

@@ -86,14 +86,20 @@ test('a failed refresh says that the work is safe', async () => {
 });
 
 describe('first sync', () => {
-  test('shows progress instead of "No clients yet"', async () => {
+  test('shows progress instead of "No clients yet" until the clients arrive', async () => {
     const {fakeApi} = await renderSignedOutApp({clients: [MARA]});
-    fakeApi.interceptNextRequest('GET /sync', () => new Promise(() => {}));
+    let deliverResponse;
+    const delivery = new Promise(resolve => {
+      deliverResponse = resolve;
+    });
+    fakeApi.interceptNextRequest('GET /sync', respond => delivery.then(respond));
 
     await pressButton('Sign in with Google');
 
     expect(await screen.findByText('Getting your book')).toBeVisible();
     expect(screen.queryByText('No clients yet')).toBeNull();
+    deliverResponse();
+    expect(await screen.findByText('Mara Vint')).toBeVisible();
   });
 
   test('loads the clients on Retry after a failure', async () => {
