@@ -4,7 +4,9 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
+  '@exodus/bytes',
   'd3-',
+  'ensure-string',
 ];
 
 module.exports = {

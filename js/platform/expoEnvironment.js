@@ -3,3 +3,6 @@ import {Platform} from 'react-native';
 
 process.env.EXPO_OS = Platform.OS;
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+// Expo replaces TextDecoder when it loads, so it loads before the importer installs its own.
+require('expo');

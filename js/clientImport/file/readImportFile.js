@@ -1,7 +1,8 @@
-import {parseTable} from './parseTable';
-import {decodeText} from './decodeText';
+import './installTextDecoder';
+import {ensureString} from 'ensure-string';
 import {ImportError} from './ImportError';
 import {assertFileSize} from './importLimits';
+import {parseTable} from './parseTable';
 import {isVCardText, readVCardContacts} from './readVCardContacts';
 
 /**
@@ -42,7 +43,7 @@ export async function readImportFile(file) {
   assertFileSize(bytes.length);
   assertNotContainer(file.name, bytes);
 
-  const text = decodeText(bytes).replace(/\r+\n|\r/g, '\n');
+  const text = ensureString(bytes).replace(/\r+\n|\r/g, '\n');
   if (UNSUPPORTED_CONTENT_PATTERN.test(text.slice(0, CONTENT_SAMPLE_LENGTH))) {
     throw new ImportError('unsupported_format');
   }

@@ -1,5 +1,4 @@
-import {Buffer} from 'buffer';
-import iconv from 'iconv-lite';
+import {isomorphicEncode, TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import quotedPrintable from 'quoted-printable';
 
 const COMPONENT_PATTERN = /((?:\\.|[^;\\])*);/g;
@@ -16,7 +15,7 @@ function decodeTransferEncoding(property) {
   const value = property.valueOf() ?? '';
   const isQuotedPrintable = /quoted-printable/i.test(property.encoding) || hasType(property, 'quoted-printable');
   return isQuotedPrintable
-    ? iconv.decode(Buffer.from(quotedPrintable.decode(value), 'latin1'), property.charset ?? 'utf-8')
+    ? new TextDecoder(property.charset).decode(isomorphicEncode(quotedPrintable.decode(value)))
     : value;
 }
 

@@ -9,6 +9,18 @@ test.each(['utf-8', 'utf-16le', 'utf-16be', 'windows-1252'])('reads the encoding
   expect(await listAddedClients(bytes)).toEqual([{name: 'Siobhán O’Connor', notes: 'Likes the natural look'}]);
 });
 
+test.each(['utf-8', 'windows-1252'])(
+  'reads a single accent among English notes in %s without a BOM',
+  async encoding => {
+    const rows = Array(30).fill(
+      'Beth Turner,She likes the outer corners longer and prefers a natural look for the office',
+    );
+    const bytes = iconv.encode(['Name,Notes', 'Zoë Laurent,', ...rows].join('\n'), encoding);
+
+    expect(await listAddedClients(bytes)).toContainEqual({name: 'Zoë Laurent'});
+  },
+);
+
 test('reads an accent that first appears at the end of a long file', async () => {
   const rows = Array.from({length: 3000}, (_, rowIndex) => `Freya Holm,freya${rowIndex}@example.com`);
 
