@@ -2,10 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {SetLimitHint} from '../../../billing/LimitHint';
-import {LoadingState} from '../../../components/LoadingState';
+import {Card} from '../../../components/Card';
 import {useToday} from '../../../components/useToday';
 import {LastSetCard} from '../../../sets/LastSetCard';
 import {SetTimelineRow} from '../../../sets/SetTimelineRow';
+import {strings} from '../../../strings';
 import {CONTENT_COLUMN_STYLE} from '../../../theme';
 import {ReadFailedNotice} from '../../partials/ReadFailedNotice';
 import {NoSetsCard} from './NoSetsCard';
@@ -65,7 +66,9 @@ export function SetTimeline({clientId, clientRecords, onScroll, children}) {
       ListHeaderComponent={
         <View style={[styles.row, styles.header]}>
           {children}
-          {status === 'loading' && <LoadingState />}
+          {status === 'loading' && (
+            <Card accessible role="progressbar" aria-label={strings.common.loading} style={styles.placeholder} />
+          )}
           {status === 'failed' && <ReadFailedNotice onRetry={retry} />}
           {status === 'ready' && !lastSet && <NoSetsCard />}
           {lastSet && <LastSetCard {...getSetProps(lastSet)} />}
@@ -79,4 +82,6 @@ export function SetTimeline({clientId, clientRecords, onScroll, children}) {
 const styles = StyleSheet.create({
   row: {...CONTENT_COLUMN_STYLE, paddingBottom: CARD_GAP},
   header: {gap: CARD_GAP, paddingTop: 6},
+  // The size of the last set's card. The read takes a few frames, in which a spinner would only flicker.
+  placeholder: {height: 234},
 });
