@@ -1,4 +1,5 @@
 import {createFakeAppState} from './appState.fake';
+import {createFakeBackButton} from './backButton.fake';
 import {createFakeConnectivity} from './connectivity.fake';
 import {fakeDatePicker} from './datePicker.fake';
 import {createFakeKeepAwake} from './keepAwake.fake';
@@ -7,6 +8,7 @@ import {createFakeKeepAwake} from './keepAwake.fake';
 export function createFakeSystemAdapters() {
   return {
     appState: createFakeAppState(),
+    backButton: createFakeBackButton(),
     connectivity: createFakeConnectivity(),
     datePicker: fakeDatePicker,
     deviceInfo: {getVersion: () => '1.0.0', getBuildNumber: () => '1'},

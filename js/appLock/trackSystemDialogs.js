@@ -1,6 +1,7 @@
 /** The adapter functions that show a system dialog until their promise settles. */
 const DIALOG_FUNCTION_NAMES = {
   billing: ['purchase', 'restore', 'manage'],
+  camera: ['requestPermission'],
   deviceAuthentication: ['authenticateUser'],
   documentPicker: ['pickFile'],
   photoLibrary: ['pickPhotos'],

@@ -10,7 +10,7 @@ const LOCK_TIMEOUT_MS = 60_000;
 const SYSTEM_DIALOG_LOCK_TIMEOUT_MS = 15 * 60_000;
 
 export function useAppLock() {
-  const {appState, deviceAuthentication, recentsPrivacy, isSystemDialogOpen} = usePlatform();
+  const {appState, backButton, deviceAuthentication, recentsPrivacy, isSystemDialogOpen} = usePlatform();
   const [isEnabled = false] = usePreference('isAppLockEnabled');
   const [isLocked, setIsLocked] = useState(isEnabled);
   const [isActive, setIsActive] = useState(true);
@@ -49,6 +49,13 @@ export function useAppLock() {
       requestUnlock();
     }
   }, [isLocked, requestUnlock]);
+
+  useEffect(() => {
+    // The screens behind the cover would otherwise handle the press.
+    if (isLocked) {
+      return backButton.interceptPresses(() => backButton.exitApp());
+    }
+  }, [backButton, isLocked]);
 
   useEffect(() => {
     recentsPrivacy.setContentHidden(isEnabled);

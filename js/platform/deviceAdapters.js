@@ -1,4 +1,5 @@
 import {appState} from './appState';
+import {backButton} from './backButton';
 import {createConnectivity} from './connectivity';
 import {datePicker} from './datePicker';
 import {deviceAuthentication} from './deviceAuthentication';
@@ -26,6 +27,7 @@ export function createDeviceAdapters({apiUrl}) {
   return {
     ...photoAdapters,
     appState,
+    backButton,
     connectivity: createConnectivity(apiUrl),
     createStorage,
     createWebSocket,

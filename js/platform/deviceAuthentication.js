@@ -1,17 +1,20 @@
-import {authenticateAsync} from 'expo-local-authentication';
-
-const UNAVAILABLE_ERROR_CODES = ['not_available', 'not_enrolled', 'passcode_not_set'];
+import {authenticateAsync, cancelAuthenticate, getEnrolledLevelAsync, SecurityLevel} from 'expo-local-authentication';
+import {Platform} from 'react-native';
 
 export const deviceAuthentication = {
   /**
    * @param {string} promptMessage
-   * @returns {Promise<'authenticated' | 'failed' | 'unavailable'>}
+   * @returns {Promise<'authenticated' | 'failed' | 'unavailable'>} 'unavailable' when the phone has no passcode.
    */
   async authenticateUser(promptMessage) {
-    const result = await authenticateAsync({promptMessage, requireConfirmation: false});
-    if (result.success) {
-      return 'authenticated';
+    if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) {
+      return 'unavailable';
     }
-    return UNAVAILABLE_ERROR_CODES.includes(result.error) ? 'unavailable' : 'failed';
+    // On Android a request that starts in the background never settles, and it blocks every later request.
+    if (Platform.OS === 'android') {
+      await cancelAuthenticate();
+    }
+    const {success} = await authenticateAsync({promptMessage, requireConfirmation: false});
+    return success ? 'authenticated' : 'failed';
   },
 };

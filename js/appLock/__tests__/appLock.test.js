@@ -140,3 +140,25 @@ test('App lock stays on after a failed authentication', async () => {
 
   expect(screen.getByRole('switch', {name: 'App lock'})).toBeChecked();
 });
+
+test('Android’s back button leaves a locked app', async () => {
+  const {platform} = await renderWithAppLock();
+  await simulateBackgroundPeriod(platform, 60_000);
+  const exitApp = jest.spyOn(platform.backButton, 'exitApp');
+
+  platform.backButton.emitPress();
+
+  expect(exitApp).toHaveBeenCalledTimes(1);
+});
+
+test('Android’s back button is not intercepted after unlocking', async () => {
+  const {platform} = await renderWithAppLock();
+  await simulateBackgroundPeriod(platform, 60_000);
+  platform.deviceAuthentication.setResult('authenticated');
+  await pressButton('Unlock');
+  const exitApp = jest.spyOn(platform.backButton, 'exitApp');
+
+  platform.backButton.emitPress();
+
+  expect(exitApp).not.toHaveBeenCalled();
+});

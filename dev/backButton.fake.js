@@ -1,0 +1,6 @@
+import {createEmitter} from '../js/utilities/createEmitter';
+
+export function createFakeBackButton() {
+  const {subscribe, emit} = createEmitter();
+  return {interceptPresses: subscribe, exitApp() {}, emitPress: emit};
+}
