@@ -1,18 +1,33 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import {useEffect, useEffectEvent} from 'react';
 import {Platform} from 'react-native';
 
-const isDialog = Platform.OS === 'android';
+/**
+ * Shows Android's dialog while it is mounted, with the props of its first render. The library's own component resets
+ * the user's selection whenever a render changes a callback.
+ */
+export function DateDialog({value, maximumDate, onSelect, onDismiss}) {
+  const openDialog = useEffectEvent(() => {
+    DateTimePickerAndroid.open({value, maximumDate, onDismiss, onValueChange: (event, date) => onSelect(date)});
+  });
 
-function Picker({onSelect, ...pickerProps}) {
+  useEffect(() => {
+    openDialog();
+    return () => {
+      DateTimePickerAndroid.dismiss('date');
+    };
+  }, []);
+
+  return null;
+}
+
+function InlineCalendar({onSelect, ...pickerProps}) {
   return (
-    <DateTimePicker
-      mode="date"
-      display={isDialog ? 'default' : 'inline'}
-      onValueChange={(event, date) => onSelect(date)}
-      {...pickerProps}
-    />
+    <DateTimePicker mode="date" display="inline" onValueChange={(event, date) => onSelect(date)} {...pickerProps} />
   );
 }
 
-/** On Android `Picker` opens the system dialog when it mounts; on iOS it is an inline calendar. */
-export const datePicker = {isDialog, Picker};
+export const datePicker = Platform.select({
+  android: {isDialog: true, Picker: DateDialog},
+  ios: {isDialog: false, Picker: InlineCalendar},
+});

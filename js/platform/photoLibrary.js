@@ -17,7 +17,15 @@ const androidLibrary = {
 
   async savePhoto(uri) {
     const descriptor = {name: `Lashfolio-${Date.now()}.jpg`, parentFolder: 'Lashfolio', mimeType: 'image/jpeg'};
-    await ReactNativeBlobUtil.MediaCollection.copyToMediaStore(descriptor, 'Image', convertUriToPath(uri));
+    const savedUri = await ReactNativeBlobUtil.MediaCollection.copyToMediaStore(
+      descriptor,
+      'Image',
+      convertUriToPath(uri),
+    );
+    // Without scoped storage blob-util writes a plain file, which gallery apps list only after a scan.
+    if (Platform.Version < SCOPED_STORAGE_API_LEVEL) {
+      await ReactNativeBlobUtil.fs.scanFile([{path: convertUriToPath(savedUri), mime: descriptor.mimeType}]);
+    }
   },
 };
 
@@ -32,6 +40,10 @@ const iosLibrary = {
     await CameraRoll.saveAsset(uri, {type: 'photo'});
   },
 };
+
+function getSystemLibrary() {
+  return Platform.OS === 'android' ? androidLibrary : iosLibrary;
+}
 
 export const photoLibrary = {
   /**
@@ -53,5 +65,6 @@ export const photoLibrary = {
     return canceled ? [] : assets.map(asset => asset.uri);
   },
 
-  ...Platform.select({android: androidLibrary, ios: iosLibrary}),
+  requestSavePermission: () => getSystemLibrary().requestSavePermission(),
+  savePhoto: uri => getSystemLibrary().savePhoto(uri),
 };
