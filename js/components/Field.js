@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 /**
  * Puts a label above a form control and its error below it.
@@ -9,6 +10,7 @@ import {Text} from './Text';
  * @param {{label: string, error?: string, style?: object, children: import('react').ReactNode}} props
  */
 export function Field({label, error, style, children}) {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <Text variant="label" color="onSurfaceVariant">

@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_COLUMN_STYLE, SPACING, useTheme} from '../theme';
+import {useBottomInset} from './useBottomInset';
 
 /** Holds a screen's main actions within thumb reach, above the keyboard. `style` applies to the column of children. */
 export function Footer({style, children}) {
   const {colors} = useTheme();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom - SPACING.md, 0);
+  const paddingBottom = useBottomInset(SPACING.md);
   return (
     <KeyboardStickyView
       offset={{opened: paddingBottom}}

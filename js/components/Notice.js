@@ -4,6 +4,7 @@ import {Icon} from './Icon';
 import {Text} from './Text';
 import {TONES} from './tones';
 import {Touchable} from './Touchable';
+import {useAnnouncement} from './useAnnouncement';
 
 /**
  * An inline message. Screen readers announce the error and warning tones.
@@ -19,6 +20,7 @@ export function Notice({message, title, icon = 'alert-circle-outline', tone = 'e
   const {colors} = useTheme();
   const {background, foreground} = TONES[tone];
   const isAlert = tone === 'error' || tone === 'warning';
+  useAnnouncement(isAlert ? message : null);
   return (
     <View style={[styles.notice, {backgroundColor: colors[background]}, style]}>
       <Icon name={icon} size={20} color={foreground} />

@@ -1,19 +1,20 @@
 import {useEffect} from 'react';
-import {Keyboard, ScrollView, StyleSheet} from 'react-native';
+import {Keyboard, ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {useReanimatedKeyboardAnimation} from 'react-native-keyboard-controller';
 import {Modal, Portal} from 'react-native-paper';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {strings} from '../strings';
 import {ANIMATION_DURATION_MS, MAX_CONTENT_WIDTH, RADII, SPACING, useTheme} from '../theme';
 import {IconTile} from './IconTile';
+import {useHiddenBackground} from './SheetBackground';
 import {Text} from './Text';
+import {useBottomInset} from './useBottomInset';
 
 const SLIDE_DISTANCE = 120;
 
 function SheetPanel({isVisible, title, icon, tone, children}) {
   const {colors} = useTheme();
-  const bottomInset = Math.max(useSafeAreaInsets().bottom - SPACING.xl, 0);
+  const bottomInset = useBottomInset(SPACING.xl);
   const keyboard = useReanimatedKeyboardAnimation();
   const translateY = useSharedValue(SLIDE_DISTANCE);
 
@@ -57,6 +58,10 @@ function SheetPanel({isVisible, title, icon, tone, children}) {
  * @param {import('./tones').Tone} [props.tone]
  */
 export function Sheet({isVisible, onDismiss, ...panelProps}) {
+  // On iOS Paper applies `maxWidth` to an inner view, which would leave the sheet off center on an iPad.
+  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  useHiddenBackground(isVisible);
+
   useEffect(() => {
     if (isVisible) {
       Keyboard.dismiss();
@@ -70,7 +75,7 @@ export function Sheet({isVisible, onDismiss, ...panelProps}) {
         onDismiss={onDismiss}
         overlayAccessibilityLabel={strings.common.dismiss}
         style={styles.modal}
-        contentContainerStyle={styles.container}>
+        contentContainerStyle={[styles.container, {width}]}>
         <SheetPanel isVisible={isVisible} {...panelProps} />
       </Modal>
     </Portal>
@@ -79,7 +84,7 @@ export function Sheet({isVisible, onDismiss, ...panelProps}) {
 
 const styles = StyleSheet.create({
   modal: {justifyContent: 'flex-end', marginBottom: 0},
-  container: {alignSelf: 'center', flexShrink: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, shadowOpacity: 0},
+  container: {alignSelf: 'center', flexShrink: 1, shadowOpacity: 0},
   panel: {flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet},
   content: {gap: SPACING.md, padding: SPACING.xl},
 });
