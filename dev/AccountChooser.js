@@ -7,6 +7,17 @@ import {TextField} from '../js/components/TextField';
 import {isValidEmail} from '../js/domain/clientFields';
 import {createFreePlanSeedData, createStudioSeedData} from './seed/seedData';
 
+// The state is inside the sheet's portal. From outside, each value would arrive a render late and move the cursor.
+function EmailForm({onSelect}) {
+  const [email, setEmail] = useState('');
+  return (
+    <>
+      <TextField label="Any email" autoCapitalize="none" inputMode="email" value={email} onChangeText={setEmail} />
+      <Button label="Use this email" isDisabled={!isValidEmail(email)} onPress={() => onSelect({email})} />
+    </>
+  );
+}
+
 /**
  * The test logins.
  *
@@ -15,7 +26,6 @@ import {createFreePlanSeedData, createStudioSeedData} from './seed/seedData';
  * @param {(account: {email: string, seedData?: object} | null) => void} props.onSelect Null when dismissed.
  */
 export function AccountChooser({isVisible, onSelect}) {
-  const [email, setEmail] = useState('');
   return (
     <Sheet isVisible={isVisible} title="Choose a test account" onDismiss={() => onSelect(null)}>
       <ListCard>
@@ -38,8 +48,7 @@ export function AccountChooser({isVisible, onSelect}) {
           onPress={() => onSelect({email: `new-${Date.now().toString(36)}@example.com`})}
         />
       </ListCard>
-      <TextField label="Any email" autoCapitalize="none" inputMode="email" value={email} onChangeText={setEmail} />
-      <Button label="Use this email" isDisabled={!isValidEmail(email)} onPress={() => onSelect({email})} />
+      <EmailForm onSelect={onSelect} />
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import {toPng} from 'html-to-image';
-import {FONT_URLS} from './loadPreviewFonts';
+import {FONT_URLS, FONT_WEIGHT_RANGE} from './loadPreviewFonts';
 import {createFakePdfPrinter} from './pdfPrinter.fake';
 import {createFakeViewCapture} from './viewCapture.fake';
 
@@ -7,7 +7,8 @@ const PHONE_PIXEL_RATIO = 3;
 
 async function createFontFaceRule([family, url]) {
   const fontBytes = await (await fetch(url)).bytes();
-  return `@font-face {font-family: '${family}'; src: url(data:font/ttf;base64,${fontBytes.toBase64()});}`;
+  const source = `url(data:font/ttf;base64,${fontBytes.toBase64()})`;
+  return `@font-face {font-family: '${family}'; font-weight: ${FONT_WEIGHT_RANGE}; src: ${source};}`;
 }
 
 async function renderImage(element) {

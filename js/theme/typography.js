@@ -1,4 +1,7 @@
-/** PostScript names of the files in assets/fonts. Each weight is its own family, so styles never set `fontWeight`. */
+/**
+ * PostScript names of the files in assets/fonts. Each weight is its own family, so styles never set `fontWeight`. SVG
+ * text must set it, because on iOS react-native-svg would select the family's regular face.
+ */
 export const FONT_FAMILIES = {
   serif: 'Fraunces-SemiBold',
   regular: 'Inter-Regular',

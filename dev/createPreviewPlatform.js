@@ -1,0 +1,51 @@
+import {createWebSocket, httpTransport} from '../js/platform/network';
+import {browserAdapters} from './browserAdapters.fake';
+import {createBrowserDeviceAuthentication} from './browserDeviceAuthentication.fake';
+import {browserDocumentPicker} from './browserDocumentPicker.fake';
+import {createBrowserPhotoAdapters} from './browserPhotoAdapters.fake';
+import {browserRenderAdapters} from './browserRenderAdapters.fake';
+import {createFakeGoogleSignIn} from './googleSignIn.fake';
+import {readBlob} from './photos/browserPhotoFiles.fake';
+import {createSandboxBilling} from './sandboxBilling';
+import {SAMPLE_PHOTO_ASSETS} from './seed/samplePhotoAssets';
+import {createFakeSystemAdapters} from './systemAdapters.fake';
+
+function loadSamplePhoto(photoIndex) {
+  return readBlob(SAMPLE_PHOTO_ASSETS[photoIndex]);
+}
+
+/**
+ * Builds the adapters of the browser preview. `FakeDialogs` renders the sheets that replace the phone's dialogs.
+ *
+ * @param {{apiUrl: string}} config
+ */
+export function createPreviewPlatform({apiUrl}) {
+  const {googleSignIn, SignInSheet} = createFakeGoogleSignIn({apiUrl, loadSamplePhoto});
+  const {billing, SandboxSheet} = createSandboxBilling(browserAdapters);
+  const {deviceAuthentication, AuthenticationSheet} = createBrowserDeviceAuthentication();
+
+  const platform = {
+    ...createFakeSystemAdapters(),
+    ...browserAdapters,
+    ...browserRenderAdapters,
+    ...createBrowserPhotoAdapters(),
+    billing,
+    createWebSocket,
+    deviceAuthentication,
+    documentPicker: browserDocumentPicker,
+    googleSignIn,
+    httpTransport,
+  };
+
+  function FakeDialogs() {
+    return (
+      <>
+        <SignInSheet />
+        <SandboxSheet />
+        <AuthenticationSheet />
+      </>
+    );
+  }
+
+  return {platform, FakeDialogs};
+}
