@@ -1,4 +1,4 @@
-// Builds and checks the release bundles of both platforms, and runs the native checks that need neither SDK.
+// Builds and checks the bundles of both platforms, and runs the native checks that need neither SDK.
 const assert = require('node:assert/strict');
 const {execFileSync} = require('node:child_process');
 const fs = require('node:fs');
@@ -32,7 +32,7 @@ function runPackageScript(scriptPath, scriptArguments) {
   });
 }
 
-function buildBundle(platform, bundlePath) {
+function buildReleaseBundle(platform, bundlePath) {
   runPackageScript(REACT_NATIVE_CLI, [
     'bundle',
     `--platform=${platform.name}`,
@@ -41,6 +41,16 @@ function buildBundle(platform, bundlePath) {
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
     `--assets-dest=${path.dirname(bundlePath)}`,
+  ]);
+}
+
+function buildDebugBundle(platform, bundlePath) {
+  runPackageScript(REACT_NATIVE_CLI, [
+    'bundle',
+    `--platform=${platform.name}`,
+    '--dev=true',
+    '--entry-file=dev/phoneEntry.js',
+    `--bundle-output=${bundlePath}`,
   ]);
 }
 
@@ -92,8 +102,11 @@ for (const platform of PLATFORMS) {
   generateNativeBindings(platform, path.join(platformDirectory, 'codegen'));
   console.log(`${platform.name}: autolinking and codegen succeeded`);
 
-  buildBundle(platform, bundlePath);
+  buildReleaseBundle(platform, bundlePath);
   assertNoDevModules(bundlePath);
   compileBytecode(bundlePath);
   console.log(`${platform.name}: the release bundle compiles with Hermes and contains nothing from dev/`);
+
+  buildDebugBundle(platform, path.join(platformDirectory, 'debug.bundle'));
+  console.log(`${platform.name}: the debug entry bundles`);
 }
