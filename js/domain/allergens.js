@@ -1,85 +1,54 @@
-import {strings} from '../strings';
-import {foldText} from './text';
+import {parseAllergyDetails} from './parseAllergyDetails';
+import {tokenizeProductText} from './productTokens';
 
-/** The names of each common allergen, in folded text. A name is replaced by its key, so that synonyms compare equal. */
-const ALLERGEN_PATTERNS = {
-  latex: /\b(natural rubber latex|natural rubber|rubber latex|latex|rubber)\b/g,
-  cyanoacrylate: /\b([a-z]*acrylates?|pmma)\b/g,
-  carbonBlack: /\b(carbon[ -]?black|carbon|(ci[ -]?)?77266)\b/g,
-  formaldehyde: /\b((para)?formaldehyde|formalin|methylene glycol)\b/g,
-  gelPads: /\b((hydro[ -]?)?gel[ -](under[ -]?)?(eye )?(pads?|patch(es)?)|hydro[ -]?gels?)\b/g,
-  tape: /\b(tapes?|micropore|transpore)\b/g,
-};
+/** Words that a name can omit: "Ultra Bond" is "Ultra Bond glue". */
+const OPTIONAL_TOKENS = new Set(['glue', 'lash', 'oil', 'extract']);
 
-// A negation covers a list of ingredients ("latex and formaldehyde free"), and otherwise one word, so that
-// "tape and latex-free glue" still names tape.
-const INGREDIENT = '(?:latex|cyanoacrylate|carbonBlack|formaldehyde)';
-const NEGATED_WORDS = `(${INGREDIENT}(?:-? ?(?:and|or|&|/) ?${INGREDIENT})+|\\w+)`;
-const PREFIX_NEGATION_PATTERN = new RegExp(
-  `\\b(?:no|non|without|free (?:from|of)|(?:not|doesnt) contain)[ -]${NEGATED_WORDS}`,
-  'g',
-);
-const SUFFIX_NEGATION_PATTERN = new RegExp(`\\b${NEGATED_WORDS}[ \\u2010-\\u2013-]free\\b`, 'g');
+/** Words of many product names, which identify a product only together. */
+const GENERIC_TOKENS = new Set([
+  ...OPTIONAL_TOKENS,
+  ...['bond', 'bonder', 'primer', 'remover', 'cleanser', 'shampoo', 'serum', 'lotion', 'cream', 'gel', 'foam', 'tint'],
+  ...['ultra', 'super', 'extra', 'pro', 'strong', 'fast', 'sensitive', 'natural', 'clear', 'black', 'brown'],
+]);
 
-const WORD_PATTERN = /[\p{L}\p{N}_]+/gu;
-const CLAUSE_SEPARATOR_PATTERN = /[.,;:!?()/&\n]| [-–—] /;
+const MIN_DISTINCTIVE_TOKEN_LENGTH = 3;
+const LIST_SEPARATOR_PATTERN = /[,;\n]| (?:and|[&+]) /i;
 
-/** Words of allergy details that surround the name of a substance, as in "Very allergic to lanolin". */
-const STOP_WORD_PATTERN = new RegExp(
-  '(?:^|\\s)(?:allerg\\w*|sensitiv\\w*|react\\w*|irritat\\w*|sting\\w*|itch\\w*|swell\\w*|burns?|rash|causes?|' +
-    'avoid|needs?|uses?|mild|severe|very|possibl[ey]|only|no|not|and|or|to|from|with|after|in|on|of|a|an|the|' +
-    'is|has|had|she|her|patch test)(?=\\s|$)',
-  'i',
-);
+function removeOptionalTokens(tokens) {
+  return tokens.filter(token => !OPTIONAL_TOKENS.has(token));
+}
 
-/** Words that a name can omit: "Ultra Bond" is "Ultra Bond glue", and "tea tree" is "tea tree oil". */
-const GENERIC_TOKENS = new Set(['glue', 'adhesive', 'lash', 'oil', 'extract']);
+function includesTokens(tokens, requiredTokens) {
+  return requiredTokens.length > 0 && requiredTokens.every(token => tokens.includes(token));
+}
 
-function replaceSynonyms(text) {
-  return Object.entries(ALLERGEN_PATTERNS).reduce(
-    (replacedText, [allergenKey, pattern]) => replacedText.replace(pattern, allergenKey),
-    foldText(text),
+function includesName(tokens, nameTokens) {
+  const requiredTokens = removeOptionalTokens(nameTokens);
+  return includesTokens(tokens, requiredTokens.length > 0 ? requiredTokens : nameTokens.slice(-1));
+}
+
+// Allergy details are free text, so one distinctive word is a match: a missed warning costs more than a needless one.
+function includesAllergen(productTokens, allergen) {
+  const allergenTokens = tokenizeProductText(allergen);
+  const distinctiveTokens = allergenTokens.filter(
+    token => token.length >= MIN_DISTINCTIVE_TOKEN_LENGTH && !GENERIC_TOKENS.has(token),
+  );
+  return distinctiveTokens.some(token => productTokens.includes(token)) || includesName(productTokens, allergenTokens);
+}
+
+// Either name may be the shorter one, as "Lady Bond" is of "London Lash Lady Bond", or be written without spaces.
+function isSameProduct(usedTokens, testedTokens) {
+  const requiredTokens = removeOptionalTokens(usedTokens);
+  return (
+    includesName(usedTokens, testedTokens) ||
+    includesTokens(testedTokens, requiredTokens) ||
+    testedTokens.includes(requiredTokens.join('')) ||
+    usedTokens.includes(removeOptionalTokens(testedTokens).join(''))
   );
 }
 
-function markNegations(text) {
-  const markWords = (_match, negatedWords) => negatedWords.replace(/\w+/g, 'no_$&');
-  return text.replace(PREFIX_NEGATION_PATTERN, markWords).replace(SUFFIX_NEGATION_PATTERN, markWords);
-}
-
-function removePluralSuffix(word) {
-  return word.replace(/(\w{3})s$/, '$1');
-}
-
-/** For example, "Latex-free hydrogel strips" gives `no_latex`, `gelPad` and `strip`. */
-function tokenizeText(text) {
-  const words = markNegations(replaceSynonyms(text)).match(WORD_PATTERN) ?? [];
-  return words.map(removePluralSuffix);
-}
-
-function includesName(productTokens, name) {
-  const nameTokens = tokenizeText(name);
-  const specificTokens = nameTokens.filter(token => !GENERIC_TOKENS.has(token));
-  const requiredTokens = specificTokens.length > 0 ? specificTokens : nameTokens;
-  return requiredTokens.length > 0 && requiredTokens.every(token => productTokens.includes(token));
-}
-
-function listCommonAllergens(text) {
-  const foldedText = foldText(text);
-  return Object.entries(ALLERGEN_PATTERNS)
-    .filter(([, pattern]) => foldedText.match(pattern))
-    .map(([allergenKey]) => strings.sets.allergens[allergenKey]);
-}
-
-// Negations are ignored here: in allergy details, "No latex" and "Needs latex-free glue" both state the allergy.
-function listAllergens(allergyDetails) {
-  const otherAllergens = allergyDetails
-    .replace(/[ -]free\b( \w+)?/gi, ',')
-    .split(CLAUSE_SEPARATOR_PATTERN)
-    .flatMap(clause => clause.split(STOP_WORD_PATTERN))
-    .map(phrase => phrase.trim())
-    .filter(phrase => /\p{L}{2}/u.test(phrase) && listCommonAllergens(phrase).length === 0);
-  return [...new Set([...listCommonAllergens(allergyDetails), ...otherAllergens])];
+function tokenizeProductList(text) {
+  return text.split(LIST_SEPARATOR_PATTERN).map(tokenizeProductText);
 }
 
 /**
@@ -93,19 +62,20 @@ export function findMatchingAllergens(productText, client) {
   if (!client.hasAllergy || !client.allergyDetails) {
     return [];
   }
-  const productTokens = tokenizeText(productText);
-  return listAllergens(client.allergyDetails).filter(allergen => includesName(productTokens, allergen));
+  const productTokens = tokenizeProductText(productText);
+  return parseAllergyDetails(client.allergyDetails).filter(allergen => includesAllergen(productTokens, allergen));
 }
 
 /**
  * @template {{result: string, productName?: string | null}} PatchTest
  * @param {string} productText The glue or the products of a set.
  * @param {PatchTest[]} patchTests
- * @returns {PatchTest[]} The patch tests with the result `reacted` whose product `productText` names.
+ * @returns {PatchTest[]} The patch tests with the result `reacted` and a product that `productText` names.
  */
 export function findMatchingReactions(productText, patchTests) {
-  const productTokens = tokenizeText(productText);
+  const usedProducts = tokenizeProductList(productText);
+  const isUsed = testedTokens => usedProducts.some(usedTokens => isSameProduct(usedTokens, testedTokens));
   return patchTests.filter(
-    ({result, productName}) => result === 'reacted' && productName && includesName(productTokens, productName),
+    ({result, productName}) => result === 'reacted' && productName && tokenizeProductList(productName).some(isUsed),
   );
 }

@@ -12,6 +12,10 @@ describe('findMatchingAllergens', () => {
     ['CI77266', 'Carbon-black glue', 'Carbon black'],
     ['Latex', 'Natural rubber bond', 'Latex'],
     ['Gel pads sting.', 'Hydrogel patches', 'Gel pads'],
+    ['Pads sting', 'Gel pads', 'Gel pads'],
+    ['Gel pads', 'Collagen under-eye pads', 'Gel pads'],
+    ['Superglue', 'Cyano glue', 'Cyanoacrylate'],
+    ['Lash adhesive', 'Sky glue', 'Lash adhesive'],
     ['Tape', 'Micropore', 'Tape'],
     ['Formaldehyde', 'Contains formalin', 'Formaldehyde'],
   ])('matches the allergy "%s" with its other name in "%s"', (allergyDetails, productText, expectedAllergen) => {
@@ -33,6 +37,10 @@ describe('findMatchingAllergens', () => {
     'Latex & formaldehyde free',
     'Latex- and formaldehyde-free',
     'Doesn’t contain latex',
+    'Latex, formaldehyde and cruelty free',
+    'Free from: parabens, latex and oil',
+    'No added latex',
+    'Latex - free',
   ])('does not match the negation "%s"', productText => {
     expect(findMatchingAllergens(productText, createFlaggedClient('Latex'))).toEqual([]);
   });
@@ -41,6 +49,8 @@ describe('findMatchingAllergens', () => {
     ['Latex', 'Latex-free glue, latex tape'],
     ['Latex', 'Formaldehyde-free latex glue'],
     ['Tape', 'Tape and latex-free glue'],
+    ['Latex', 'Not latex free'],
+    ['Latex', 'No formaldehyde, latex tape'],
     ['Tape', 'Tape, free sample'],
     ['Gel pads', 'Lint-free gel pads'],
   ])('matches %s beside the negation in "%s"', (allergen, productText) => {
@@ -55,6 +65,39 @@ describe('findMatchingAllergens', () => {
     const client = createFlaggedClient('Very allergic to lanolin and tea tree oil.');
 
     expect(findMatchingAllergens('Tea tree cleanser', client)).toEqual(['tea tree oil']);
+  });
+
+  test.each([
+    ['Lanolin makes her eyes water', 'Lanolin balm', 'Lanolin'],
+    ['She’s allergic to aloe vera', 'Aloe cleanser', 'aloe vera'],
+    ['Can’t have primer', 'Foam, primer', 'primer'],
+    ['Got puffy lids from tint last time', 'Black tint', 'tint'],
+    ['Fragrance + lanolin', 'Lanolin', 'lanolin'],
+    ['Latex and glue', 'Sky glue', 'glue'],
+    ['Clear sensitive glue', 'Sensitive clear', 'Clear sensitive glue'],
+    ['Use caution with latex', 'Latex glue', 'Latex'],
+    ['Use latex free', 'Latex glue', 'Latex'],
+  ])('matches the details "%s" with "%s"', (allergyDetails, productText, expectedAllergen) => {
+    expect(findMatchingAllergens(productText, createFlaggedClient(allergyDetails))).toEqual([expectedAllergen]);
+  });
+
+  test.each([
+    ['Gel pads sting, use tape instead', 'Tape'],
+    ['Carbon black. Use clear glue only.', 'Clear glue'],
+    ['Latex (tape is fine)', 'Tape'],
+    ['Tape, but not allergic to latex', 'Latex glue'],
+  ])('does not match the alternative that "%s" names', (allergyDetails, productText) => {
+    expect(findMatchingAllergens(productText, createFlaggedClient(allergyDetails))).toEqual([]);
+  });
+
+  test.each([
+    ['Latex in glue', 'Latex-free glue'],
+    ['Needs latex-free lash glue', 'Latex-free glue'],
+    ['Latex. Sensitive eyes.', 'Eye cleanser'],
+    ['Ultra Bond glue', 'Ultra Clear glue'],
+    ['Gel pads', 'Foam eye pads'],
+  ])('does not match "%s" with "%s" by a general word', (allergyDetails, productText) => {
+    expect(findMatchingAllergens(productText, createFlaggedClient(allergyDetails))).toEqual([]);
   });
 
   test('does not match the negation of an uncommon allergen', () => {
@@ -79,6 +122,21 @@ describe('findMatchingReactions', () => {
 
   test('matches a product without its generic word', () => {
     expect(findMatchingReactions('ultra bond 5 ml', [reaction])).toEqual([reaction]);
+  });
+
+  test.each([
+    ['London Lash Lady Bond', 'Lady Bond'],
+    ['Ultra Bond 5ml', 'Ultra Bond 10 ml'],
+    ['UltraBond', 'Ultra Bond'],
+    ['Sky glue, gel pads', 'Primer, hydrogel patches'],
+  ])('matches the tested product "%s" written as "%s"', (productName, productText) => {
+    expect(findMatchingReactions(productText, [{...reaction, productName}])).toHaveLength(1);
+  });
+
+  test('does not match another product of the same brand', () => {
+    const brandReaction = {...reaction, productName: 'London Lash Lady Bond'};
+
+    expect(findMatchingReactions('London Lash primer', [brandReaction])).toEqual([]);
   });
 
   test('does not match another product with a word in common', () => {
