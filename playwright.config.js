@@ -9,6 +9,9 @@ const env = {PORT: `${Number(process.env.PORT) + 1}`, PREVIEW_PORT: `${Number(pr
 const baseURL = `http://localhost:${env.PREVIEW_PORT}`;
 const serverOptions = {env, timeout: 600_000, gracefulShutdown: {signal: 'SIGINT', timeout: 15_000}};
 
+// The tests run on the development build that `npm run dev` serves; screenshots and benchmarks on the optimized one.
+const previewMode = process.env.PREVIEW_MODE ?? 'production';
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -35,8 +38,7 @@ export default defineConfig({
     {...serverOptions, command: 'go -C server run ./dev -temporary', port: Number(env.PORT)},
     {
       ...serverOptions,
-      command:
-        'webpack serve --config web/webpack.config.js --mode production --no-client --no-hot --infrastructure-logging-level none',
+      command: `webpack serve --config web/webpack.config.js --mode ${previewMode} --no-client --no-hot --infrastructure-logging-level none`,
       url: baseURL,
     },
   ],
