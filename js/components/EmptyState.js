@@ -7,7 +7,7 @@ import {Text} from './Text';
 /**
  * Fills the rest of a screen that has nothing to show, or that failed.
  *
- * @param {object} props
+ * @param {object} props Also takes the props of `ScrollView`.
  * @param {string} props.title
  * @param {string} props.message
  * @param {string} [props.icon]
@@ -15,9 +15,9 @@ import {Text} from './Text';
  * @param {import('react').ReactNode} [props.illustration] Takes the position of the icon.
  * @param {import('react').ReactNode} [props.children] The buttons that say what to do next.
  */
-export function EmptyState({title, message, icon, tone, illustration, children}) {
+export function EmptyState({title, message, icon, tone, illustration, children, ...scrollViewProps}) {
   return (
-    <ScrollContent contentContainerStyle={styles.content}>
+    <ScrollContent contentContainerStyle={styles.content} {...scrollViewProps}>
       <View style={styles.topSpacer} />
       {illustration ?? <IconTile icon={icon} tone={tone} size={88} />}
       <Text role="heading" variant="headline" isCentered>
