@@ -2,7 +2,7 @@ export class ApiError extends Error {
   /**
    * @param {object} details
    * @param {number} [details.status] The HTTP status, absent when there was no response.
-   * @param {string} details.code The server's error code, or `network_error`, `timeout` or `session_closed`.
+   * @param {string} [details.code] The server's code, or `network_error`, `timeout`, `session_closed`, `file_missing`.
    * @param {string} details.message
    */
   constructor({status, code, message}) {

@@ -26,12 +26,16 @@ export function createHttpClient({apiUrl, httpTransport}) {
 
   /**
    * @param {{method: string, url: string, params?: object, data?: object, sessionToken?: string}} request
-   * @returns {Promise<*>} The body of a 2xx response. Any other outcome rejects with an ApiError.
+   * @returns {Promise<*>} The body of a 200 or 204 response. Any other outcome rejects with an ApiError.
    */
   async function sendRequest(request) {
     const {status, data} = await fetchResponse(request);
-    if (status >= 200 && status < 300) {
+    if (status === 204 || (status === 200 && typeof data === 'object')) {
       return data;
+    }
+    if (status === 200) {
+      // A captive portal or a proxy responded in place of the server.
+      throw new ApiError({code: 'network_error', message: `${request.method} ${request.url}: the body is not JSON`});
     }
     // A proxy's error page has no error object.
     const {code = 'internal_error', message = 'no error object in the body'} = data?.error ?? {};

@@ -42,7 +42,8 @@ export function createTokenSession({httpClient, tokenStorage, tokens, onRefreshR
       }
       throw error;
     }
-    await tokenStorage.saveTokens({...tokens, sessionToken});
+    // If the keychain refuses the token, the only cost is another refresh at the next launch.
+    await Promise.allSettled([tokenStorage.saveTokens({...tokens, sessionToken})]);
   }
 
   /**

@@ -47,6 +47,12 @@ describe('with an expired session token', () => {
     expect(countRefreshes()).toBe(1);
   });
 
+  test('the request succeeds when the keychain refuses the refreshed token', async () => {
+    jest.spyOn(device.platform.tokenStorage, 'saveTokens').mockRejectedValueOnce(new Error('injected failure'));
+
+    await expect(api.createExport()).resolves.toHaveProperty('url');
+  });
+
   test('a 401 that arrives after the refresh reuses its token', async () => {
     const deliverResponse = device.delayNextResponse('POST /account/exports');
     const slowRequest = api.createExport();

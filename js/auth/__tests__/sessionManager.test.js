@@ -165,6 +165,16 @@ describe('account deletion', () => {
     expect(await readLocalData()).toEqual(localData);
   });
 
+  test('keeps the local data when a proxy responds with a 200 page', async () => {
+    const localData = await readLocalData();
+    device.fakeApi.setReachable(true);
+    device.fakeApi.interceptNextRequest('DELETE /account', () => ({status: 200, data: '<html>Maintenance</html>'}));
+
+    await expect(device.sessionManager.deleteAccount()).rejects.toMatchObject({code: 'network_error'});
+
+    expect(await readLocalData()).toEqual(localData);
+  });
+
   test('succeeds on a retry after its response was lost', async () => {
     device.fakeApi.setReachable(true);
     device.loseNextResponse('DELETE /account');
