@@ -28,6 +28,9 @@ export async function updateDraft(transaction, getNextDraft) {
   const draft = getNextDraft(getDraft(transaction));
   if (draft) {
     await requireLiveRecord(transaction, 'client', draft.clientId);
+    if (draft.lashSetId) {
+      await requireLiveRecord(transaction, 'lashSet', draft.lashSetId);
+    }
     transaction.set(DRAFT_KEY, draft);
   } else {
     transaction.remove(DRAFT_KEY);

@@ -81,3 +81,12 @@ test('a deleted client gets no new draft', async () => {
 
   await expect(device.store.updateDraft(() => draft)).rejects.toMatchObject({code: 'record_not_found'});
 });
+
+test('a deleted set gets no new draft', async () => {
+  const lashSet = await saveTestSet(device, draft.clientId);
+  await device.store.deleteRecord('lashSet', lashSet.id);
+
+  const update = device.store.updateDraft(() => ({...draft, lashSetId: lashSet.id}));
+
+  await expect(update).rejects.toMatchObject({code: 'record_not_found'});
+});
