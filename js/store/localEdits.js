@@ -1,4 +1,5 @@
 // Each edit writes the record and queues its change in the same transaction. `now` is in Unix milliseconds.
+// `hasLocalEdit` marks a record until a pull replaces it with the server's version.
 import {createId} from '../utilities/createId';
 import {enqueueChange, hasInvalidChange} from './changeQueue';
 import {getParentReference, readChildren} from './idLists';
@@ -31,7 +32,7 @@ export async function createRecord(transaction, {entity, fields, now}) {
   }
   const createdAt = new Date(now).toISOString();
   const payload = {...omitUndefined(fields), createdAt, updatedAt: createdAt};
-  const record = {...payload, id: createId(), deletedAt: null};
+  const record = {...payload, id: createId(), deletedAt: null, hasLocalEdit: true};
   await putRecords(transaction, entity, [record]);
   await enqueueChange(transaction, {entity, record, op: 'upsert', payload});
   return record;
@@ -44,7 +45,7 @@ export async function updateRecord(transaction, {entity, id, fields, now}) {
     return storedRecord;
   }
   const payload = {...pairAllergyFields(storedRecord, changedFields), updatedAt: getEditTimestamp(storedRecord, now)};
-  const record = {...storedRecord, ...payload};
+  const record = {...storedRecord, ...payload, hasLocalEdit: true};
   await putRecords(transaction, entity, [record]);
   await enqueueChange(transaction, {entity, record, op: 'upsert', payload});
   return record;

@@ -23,6 +23,7 @@ function applyQueuedChange(record, {op, payload}) {
     ...record,
     ...payload,
     updatedAt: payload.updatedAt > record.updatedAt ? payload.updatedAt : record.updatedAt,
+    hasLocalEdit: true,
   };
 }
 
@@ -63,9 +64,8 @@ async function storePulledRecords(transaction, entity, serverRecords) {
  * @param {object} pullState
  * @param {boolean} pullState.wasPro The cached status when the page was requested. If a purchase has changed it since,
  *   the page's user is out of date and is ignored.
- * @param {Set<string>} [pullState.pushedRecordIds] See `applyTombstones`.
  */
-export async function applyPulledPage(context, page, {wasPro, pushedRecordIds}) {
+export async function applyPulledPage(context, page, {wasPro}) {
   const {database, getCurrentTime} = context;
   for (const [entity, property] of Object.entries(PAGE_PROPERTY_BY_ENTITY)) {
     const liveRecords = page[property].filter(record => !record.deletedAt);
@@ -73,7 +73,7 @@ export async function applyPulledPage(context, page, {wasPro, pushedRecordIds}) 
       await database.runTransaction(transaction => storePulledRecords(transaction, entity, batch));
     }
     const tombstones = page[property].filter(record => record.deletedAt);
-    await applyTombstones(context, entity, tombstones, pushedRecordIds);
+    await applyTombstones(context, entity, tombstones);
   }
   await database.runTransaction(transaction => {
     const {user, lastSyncAt} = getMetadata(transaction);

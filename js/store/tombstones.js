@@ -5,7 +5,7 @@ import {splitIntoBatches} from '../utilities/splitIntoBatches';
 import {discardDraft, hasDraftFor} from './draft';
 import {readChildren} from './idLists';
 import {getRow} from './indexedTable';
-import {CHANGE_TABLE, CLIENT_TABLE, formatChildIdsKey, formatKey, UPLOAD_TABLE} from './keys';
+import {CLIENT_TABLE, formatChildIdsKey, formatKey, UPLOAD_TABLE} from './keys';
 import {readLiveRecord, readOwnerIds} from './recordReads';
 import {putRecords, RECORD_BATCH_SIZE, removeRecords} from './recordWrites';
 
@@ -28,15 +28,13 @@ async function readSubtrees(transaction, entity, roots) {
 }
 
 /** Returns undefined when the record holds no unsynced work, or when the user deleted it on this device. */
-async function findDiscardedWork(transaction, entity, record, pushedRecordIds) {
+async function findDiscardedWork(transaction, entity, record) {
   if (!(await readLiveRecord(transaction, entity, record.id))) {
     return undefined;
   }
-  const hasUnsyncedWork = ({id}) =>
-    pushedRecordIds.has(id) ||
-    hasDraftFor(transaction, id) ||
-    getRow(transaction, CHANGE_TABLE, id)?.at(-1).op === 'upsert' ||
-    getRow(transaction, UPLOAD_TABLE, id) !== undefined;
+  // The queue cannot tell: the server reports an edit of a deleted record as applied, before the tombstone arrives.
+  const hasUnsyncedWork = ({id, hasLocalEdit, deletedAt}) =>
+    (hasLocalEdit && !deletedAt) || hasDraftFor(transaction, id) || getRow(transaction, UPLOAD_TABLE, id) !== undefined;
   const subtree = await readSubtrees(transaction, entity, [record]);
   if (!subtree.some(({records}) => records.some(hasUnsyncedWork))) {
     return undefined;
@@ -45,13 +43,13 @@ async function findDiscardedWork(transaction, entity, record, pushedRecordIds) {
   return {entity, clientId, clientName: clientId ? getRow(transaction, CLIENT_TABLE, clientId).name : null};
 }
 
-async function hideRecords(transaction, {entity, tombstones, pushedRecordIds, deletePhotoFiles}) {
+async function hideRecords(transaction, {entity, tombstones, deletePhotoFiles}) {
   await transaction.load(tombstones.flatMap(({id}) => [formatKey(entity, id), formatChildIdsKey(id)]));
   const discardedWork = [];
   for (const {id, deletedAt} of tombstones) {
     const record = transaction.get(formatKey(entity, id));
     if (record && !record.deletedAt) {
-      discardedWork.push(await findDiscardedWork(transaction, entity, record, pushedRecordIds));
+      discardedWork.push(await findDiscardedWork(transaction, entity, record));
       await putRecords(transaction, entity, [{...record, deletedAt}]);
     }
     if (hasDraftFor(transaction, id)) {
@@ -77,14 +75,12 @@ async function purgeRecords({database, deletePhotoFiles}, {entity, records}) {
  * @param {import('./createStore').StoreContext} context
  * @param {string} entity
  * @param {Array<{id: string, deletedAt: string}>} tombstones
- * @param {Set<string>} [pushedRecordIds] Records edited by a push since the last complete pull. The server reports an
- *   edit of a deleted record as applied, so the edit has left the queue by the time the tombstone arrives.
  */
-export async function applyTombstones(context, entity, tombstones, pushedRecordIds = new Set()) {
+export async function applyTombstones(context, entity, tombstones) {
   const {database, deletePhotoFiles, reportDiscardedWork} = context;
   for (const batch of splitIntoBatches(tombstones, RECORD_BATCH_SIZE)) {
     const {subtrees, discardedWork} = await database.runTransaction(transaction =>
-      hideRecords(transaction, {entity, tombstones: batch, pushedRecordIds, deletePhotoFiles}),
+      hideRecords(transaction, {entity, tombstones: batch, deletePhotoFiles}),
     );
     discardedWork.forEach(work => reportDiscardedWork(work));
     for (const recordGroup of subtrees) {

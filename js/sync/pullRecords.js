@@ -6,10 +6,9 @@ function countLiveRecords({clients, lashSets, patchTests, photos, savedMaps}) {
  * Pulls and stores every page after the store's cursor. Each page downloads while the one before it is stored.
  *
  * @param {{store: object, api: object}} account
- * @param {Set<string>} pushedRecordIds Records edited by a push since the last complete pull.
  * @param {(pulledRecordCount: number) => void} onProgress
  */
-export async function pullRecords({store, api}, pushedRecordIds, onProgress) {
+export async function pullRecords({store, api}, onProgress) {
   let pulledRecordCount = 0;
 
   async function requestPage(cursor) {
@@ -18,7 +17,7 @@ export async function pullRecords({store, api}, pushedRecordIds, onProgress) {
   }
 
   async function storePage({page, wasPro}) {
-    await store.applyPulledPage(page, {wasPro, pushedRecordIds});
+    await store.applyPulledPage(page, {wasPro});
     pulledRecordCount += countLiveRecords(page);
     onProgress(pulledRecordCount);
   }

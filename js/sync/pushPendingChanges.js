@@ -42,16 +42,18 @@ async function pushBatch({store, api}, batch) {
  * Sends each change that is queued and not blocked once, in sequence.
  *
  * @param {{store: object, api: object}} account
- * @param {(change: import('../store/changeQueue').PendingChange) => void} onChangeApplied
+ * @param {{onDeleteApplied: () => void}} listeners
  */
-export async function pushPendingChanges({store, api}, onChangeApplied) {
+export async function pushPendingChanges({store, api}, {onDeleteApplied}) {
   const changes = store.getPendingChanges();
   let startIndex = 0;
   while (startIndex < changes.length) {
     const {batch, nextIndex} = takeBatch(store, changes, startIndex);
     if (batch.length > 0) {
       const appliedChanges = await pushBatch({store, api}, batch);
-      appliedChanges.forEach(change => onChangeApplied(change));
+      if (appliedChanges.some(change => change.op === 'delete')) {
+        onDeleteApplied();
+      }
     }
     startIndex = nextIndex;
   }

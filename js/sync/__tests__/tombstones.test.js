@@ -59,6 +59,29 @@ test('the user is told of an edit that was pushed just before the tombstone arri
   expect(onDiscardedWork).toHaveBeenCalledTimes(1);
 });
 
+test('the user is told of an edit that was pushed before a restart', async () => {
+  await device.store.updateRecord('client', client.id, {notes: 'Wispy'});
+  device.loseNextResponse('GET /sync');
+  device.fakeApi.deleteRecord('client', client.id);
+  device.fakeApi.setReachable(true);
+  await device.account.syncEngine.requestSync();
+
+  await device.restartApp();
+  await advanceTime();
+
+  device.account.syncEngine.subscribeToDiscardedWork(onDiscardedWork);
+  expect(onDiscardedWork).toHaveBeenCalledTimes(1);
+});
+
+test('the user is not told of an edit that was synced before the delete', async () => {
+  await device.store.updateRecord('client', client.id, {notes: 'Wispy'});
+  await device.setOnline(true);
+
+  await deleteClientOnServer();
+
+  expect(onDiscardedWork).not.toHaveBeenCalled();
+});
+
 test('a tombstone discards the client’s draft with its files, and the user is told', async () => {
   await saveDraft();
 
