@@ -19,17 +19,15 @@ export function createPhotoCache({store, api, platform, config}) {
   const prefetcher = createPhotoPrefetcher(store, photo => loadPhotoUri(photo, 'full'));
   const scheduler = createSyncScheduler(runCycle);
   const downloadsByFileName = new Map();
+  let isEvictionDue = true;
   let unsubscribeFunctions = [];
 
   async function runCycle() {
-    try {
-      const isComplete = await prefetcher.prefetchPhotos();
+    if (isEvictionDue) {
+      isEvictionDue = false;
       await directory.evictFiles();
-      return isComplete;
-    } catch {
-      // The network or the storage failed. The scheduler repeats the cycle with back-off.
-      return false;
     }
+    return prefetcher.prefetchPhotos();
   }
 
   async function findOrDownloadFile(photo, variant, fileName) {
@@ -40,6 +38,7 @@ export function createPhotoCache({store, api, platform, config}) {
     await photoRequests.downloadPhoto(photo, variant);
     // The photo may have been deleted during the download.
     await directory.deleteFileIfOrphaned(fileName);
+    isEvictionDue = true;
     scheduler.scheduleCycle(DEBOUNCE_DELAY_MS);
     return directory.findFileUri(fileName);
   }
@@ -68,9 +67,11 @@ export function createPhotoCache({store, api, platform, config}) {
     return downloadsByFileName.get(fileName);
   }
 
-  function handleStoreEvent({changedClientIds, changedParentIds}) {
-    changedParentIds.forEach(prefetcher.invalidateSet);
-    if (changedClientIds.size + changedParentIds.size > 0) {
+  function handleStoreEvent(event) {
+    prefetcher.enqueueChangedClients(event);
+    // A file counts towards the bound once its photo is uploaded.
+    isEvictionDue ||= event.changedTableNames.has('photo');
+    if (event.changedClientIds.size + event.changedParentIds.size > 0) {
       scheduler.scheduleCycle(DEBOUNCE_DELAY_MS);
     }
   }

@@ -1,62 +1,77 @@
 import dayjs from 'dayjs';
+import {compareStrings} from '../store/ordering';
 
 const MAX_SET_AGE_DAYS = 60;
 // With about 600 KB a photo, the prefetched files fill half of the cache and so never evict each other.
 const MAX_PHOTO_COUNT = 400;
 
 /**
- * Downloads the photos of each recent client's last set, so that they open offline.
+ * Downloads the photos of each recent client's last set, so that they open offline. Its first run covers every client,
+ * and a later run only those that changed.
  *
  * @param {import('../store/createStore').Store} store
  * @param {(photo: object) => Promise<unknown>} loadPhoto
  */
 export function createPhotoPrefetcher(store, loadPhoto) {
-  const photoCountsByPrefetchedSetId = new Map();
+  const queuedClientIds = new Set(store.getClients().map(client => client.id));
+  const queuedPhotoIds = new Set();
+  const clientIdsBySetId = new Map();
 
-  function listRecentSetIds() {
-    const earliestDate = dayjs().subtract(MAX_SET_AGE_DAYS, 'day').format('YYYY-MM-DD');
-    const summaries = store
-      .getClients()
-      .map(client => store.getLastSetSummary(client.id))
-      .filter(summary => summary && summary.lastSetAt >= earliestDate);
-    return summaries.sort((left, right) => (left.lastSetAt < right.lastSetAt ? 1 : -1)).map(({lashSetId}) => lashSetId);
+  /** @param {import('../store/storeEvent').StoreEvent} event */
+  function enqueueChangedClients({changedClientIds, changedParentIds}) {
+    changedClientIds.forEach(clientId => queuedClientIds.add(clientId));
+    changedParentIds.forEach(parentId => {
+      if (clientIdsBySetId.has(parentId)) {
+        queuedClientIds.add(clientIdsBySetId.get(parentId));
+      }
+    });
   }
 
-  /** @returns {Promise<boolean>} False when the server refused a photo. Rejects when it did not respond. */
-  async function prefetchSet(lashSetId) {
-    const photos = await store.readSetPhotos(lashSetId);
-    // Recorded before the downloads, so that a photo pulled meanwhile invalidates it.
-    photoCountsByPrefetchedSetId.set(lashSetId, photos.length);
+  /** @returns {Array<{clientId: string, summary: import('../store/summaries').LastSetSummary}>} Newest set first. */
+  function dequeueRecentClients() {
+    const earliestDate = dayjs().subtract(MAX_SET_AGE_DAYS, 'day').format('YYYY-MM-DD');
+    const clients = [...queuedClientIds].map(clientId => ({clientId, summary: store.getLastSetSummary(clientId)}));
+    queuedClientIds.clear();
+    return clients
+      .filter(({summary}) => summary && summary.lastSetAt >= earliestDate)
+      .sort((left, right) => compareStrings(right.summary.lastSetAt, left.summary.lastSetAt));
+  }
+
+  async function enqueueLastSetPhotos() {
+    let photoCount = 0;
+    for (const {clientId, summary} of dequeueRecentClients()) {
+      clientIdsBySetId.set(summary.lashSetId, clientId);
+      if (photoCount < MAX_PHOTO_COUNT) {
+        const photos = await store.readSetPhotos(summary.lashSetId);
+        photos.forEach(photo => queuedPhotoIds.add(photo.id));
+        photoCount += photos.length;
+      }
+    }
+  }
+
+  /** A photo that the server refuses stays queued. Rejects when the server does not respond. */
+  async function prefetchPhoto(photoId) {
+    const photo = await store.readRecord('photo', photoId);
     try {
-      for (const photo of photos.filter(({uploadState}) => uploadState === 'uploaded')) {
+      if (photo?.uploadState === 'uploaded') {
         await loadPhoto(photo);
       }
-      return true;
+      queuedPhotoIds.delete(photoId);
     } catch (error) {
-      invalidateSet(lashSetId);
       if (!error.status) {
         throw error;
       }
-      return false;
     }
   }
 
   /** @returns {Promise<boolean>} Whether every photo is stored. */
   async function prefetchPhotos() {
-    let isComplete = true;
-    let photoCount = 0;
-    for (const lashSetId of listRecentSetIds()) {
-      if (photoCount < MAX_PHOTO_COUNT && !photoCountsByPrefetchedSetId.has(lashSetId)) {
-        isComplete = (await prefetchSet(lashSetId)) && isComplete;
-      }
-      photoCount += photoCountsByPrefetchedSetId.get(lashSetId) ?? 0;
+    await enqueueLastSetPhotos();
+    for (const photoId of queuedPhotoIds) {
+      await prefetchPhoto(photoId);
     }
-    return isComplete;
+    return queuedPhotoIds.size === 0;
   }
 
-  function invalidateSet(lashSetId) {
-    photoCountsByPrefetchedSetId.delete(lashSetId);
-  }
-
-  return {prefetchPhotos, invalidateSet};
+  return {enqueueChangedClients, prefetchPhotos};
 }

@@ -1,10 +1,7 @@
+import {ApiError} from '../api/ApiError';
 import {getPhotoFileName} from '../domain/photoFileNames';
 
 const STALL_TIMEOUT_MS = 15000;
-
-function createTransferError(message, properties) {
-  return Object.assign(new Error(message), properties);
-}
 
 /** A proxy's response can have any body, so a body that is not JSON gives undefined. */
 function parseBody(body) {
@@ -29,9 +26,9 @@ async function runTransfer(transferFile, request, sessionToken) {
   try {
     const headers = {Authorization: `Bearer ${sessionToken}`};
     return await transferFile({...request, headers, signal: controller.signal, onProgress: restartStallTimer});
-  } catch (cause) {
+  } catch (error) {
     const code = controller.signal.aborted ? 'timeout' : 'network_error';
-    throw createTransferError(`No response from ${request.url}.`, {code, cause});
+    throw new ApiError({code, message: `transfer ${request.url}: ${code}: ${error.message}`});
   } finally {
     clearTimeout(stallTimer);
   }
@@ -46,17 +43,14 @@ export function createPhotoRequests({accountId, api, platform, config}) {
     // Android would send a missing file as an empty part.
     const fileUri = await photoFiles.findFileUri(accountId, fileName);
     if (!fileUri) {
-      throw createTransferError(`File ${fileName} does not exist.`, {code: 'file_missing'});
+      throw new ApiError({code: 'file_missing', message: `upload photo ${photoId}: file ${fileName} does not exist`});
     }
     const request = {url: `${config.apiUrl}/photos`, fields: {id: photoId, setId, position: String(position)}, fileUri};
     return api.runWithSessionToken(async sessionToken => {
       const {status, body} = await runTransfer(photoTransfer.uploadFile, request, sessionToken);
       const result = parseBody(body);
       if (status !== 200 || !result) {
-        throw createTransferError(`Upload of photo ${photoId} got status ${status}.`, {
-          status,
-          code: result?.error?.code,
-        });
+        throw new ApiError({status, code: result?.error?.code, message: `upload photo ${photoId}: status ${status}`});
       }
       return {storageKey: result.storageKey, url: result.url};
     });
@@ -71,7 +65,7 @@ export function createPhotoRequests({accountId, api, platform, config}) {
         const {status, temporaryUri} = await runTransfer(photoTransfer.downloadFile, {url}, sessionToken);
         temporaryUris.push(temporaryUri);
         if (status !== 200) {
-          throw createTransferError(`Download of photo ${photo.id} got status ${status}.`, {status});
+          throw new ApiError({status, message: `download photo ${photo.id}: status ${status}`});
         }
         return temporaryUri;
       });

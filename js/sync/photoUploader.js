@@ -58,8 +58,7 @@ export function createPhotoUploader({store, api, platform, config}) {
   async function runCycle() {
     isIdle = false;
     for (let upload = findNextUpload(); upload; upload = findNextUpload()) {
-      // When the store cannot record the outcome, the upload stays pending and a later cycle repeats it.
-      const canContinue = await attemptUpload(upload).catch(() => false);
+      const canContinue = await attemptUpload(upload);
       if (!canContinue || isStopped) {
         return false;
       }

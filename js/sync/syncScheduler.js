@@ -3,7 +3,7 @@ import {getBackoffDelayMs} from './backoff';
 /**
  * Runs one cycle at a time, and again with back-off after a failure.
  *
- * @param {() => Promise<boolean>} runCycle Resolves to whether the cycle succeeded.
+ * @param {() => Promise<boolean>} runCycle Resolves to whether the cycle succeeded. A rejection is a failure too.
  */
 export function createSyncScheduler(runCycle) {
   let lastCycle = Promise.resolve(true);
@@ -15,7 +15,7 @@ export function createSyncScheduler(runCycle) {
   async function runQueuedCycle() {
     isCycleQueued = false;
     clearTimeout(timer);
-    const hasSucceeded = !isStopped && (await runCycle());
+    const hasSucceeded = !isStopped && (await runCycle().catch(() => false));
     failureCount = hasSucceeded ? 0 : failureCount + 1;
     if (!hasSucceeded) {
       scheduleCycle(getBackoffDelayMs(failureCount));

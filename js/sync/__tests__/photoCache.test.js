@@ -87,12 +87,58 @@ test('a download that ends after sign-out leaves no file', async () => {
   expect(listFileNames()).toEqual([]);
 });
 
+test('a save without photos does not list the photo directory', async () => {
+  const listFiles = jest.spyOn(device.platform.photoFiles, 'listFiles');
+  const client = await device.store.createRecord('client', {name: 'Mara Vint'});
+  await saveTestSet(device, client.id);
+  await advanceTime(2000);
+  expect(listFiles).not.toHaveBeenCalled();
+});
+
+test('a download is followed by an eviction', async () => {
+  const [photo] = await createRemotePhotos(OLD_DATE);
+  await advanceTime(2000);
+  const oversizedFile = {fileName: `${photo.id}.jpg`, byteCount: 501 * 1024 * 1024, modifiedAt: 0};
+  jest.spyOn(device.platform.photoFiles, 'listFiles').mockResolvedValue([oversizedFile]);
+  await loadPhotoUri(photo);
+  await advanceTime(1000);
+  expect(listFileNames()).toEqual([]);
+});
+
 describe('prefetch', () => {
   test("downloads only a recent client's last set", async () => {
     const [, lastPhoto] = await createRemotePhotos('2026-12-20', RECENT_DATE);
     await createRemotePhotos(OLD_DATE);
     await advanceTime(1000);
     expect(listFileNames()).toEqual([`${lastPhoto.id}.jpg`]);
+  });
+
+  test('downloads a photo that another device adds to a last set', async () => {
+    const [{setId}] = await createRemotePhotos(RECENT_DATE);
+    await advanceTime(1000);
+
+    const addedPhoto = device.fakeApi.putRecord('photo', {id: 'added', setId, position: 1, url: '/photos/added'});
+    await advanceTime(1000);
+
+    expect(device.fakeApi.listRequests(getDownloadRoute(addedPhoto))).toHaveLength(1);
+  });
+
+  test('resumes after a restart', async () => {
+    const [photo] = await createRemotePhotos(RECENT_DATE);
+    await device.restartApp();
+    await advanceTime();
+    expect(listFileNames()).toEqual([`${photo.id}.jpg`]);
+  });
+
+  test('reads only the summary of the saved client', async () => {
+    await createRemotePhotos(RECENT_DATE);
+    await advanceTime(2000);
+    const getLastSetSummary = jest.spyOn(device.store, 'getLastSetSummary');
+
+    const client = await device.store.createRecord('client', {name: 'Noor Haddad'});
+    await advanceTime(2000);
+
+    expect(getLastSetSummary.mock.calls).toEqual([[client.id]]);
   });
 
   test('resumes on reconnect', async () => {
