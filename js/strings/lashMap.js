@@ -54,7 +54,7 @@ export const lashMap = {
     nameRequired: 'Enter a name for this map',
     nameTaken: 'You already have a map with this name',
     submit: 'Save',
-    formatSaved: name => `“${name}” is now in your presets. Press and hold it to rename or delete it.`,
+    saved: 'Saved. Hold it to rename or delete it.',
     options: 'Rename or delete',
     rename: 'Rename',
     renameTitle: 'Rename map',

@@ -21,6 +21,10 @@ const LABEL_FONT_SIZES = {
   detail: {length: 19, decimalLength: 16, curl: 12, thickness: 10},
 };
 
+// On iOS, SVG text without a weight gets the regular face of its family.
+const BOLD_FONT = {fontFamily: FONT_FAMILIES.bold, fontWeight: '700'};
+const SEMI_BOLD_FONT = {fontFamily: FONT_FAMILIES.semiBold, fontWeight: '600'};
+
 const LABEL_DISTANCE = 82;
 const LINE_GAP = 4;
 const CAP_HEIGHT_RATIO = 0.73;
@@ -53,7 +57,7 @@ function createLines({lengthMm, curl, thicknessMm}, {fontSizes, hasThickness, is
   const lengthLine = {
     text: String(lengthMm),
     fill: LASH_MAP_COLORS.label,
-    fontFamily: FONT_FAMILIES.bold,
+    ...BOLD_FONT,
     fontSize: Number.isInteger(lengthMm) ? fontSizes.length : fontSizes.decimalLength,
   };
   if (!fontSizes.curl) {
@@ -61,7 +65,7 @@ function createLines({lengthMm, curl, thicknessMm}, {fontSizes, hasThickness, is
   }
   const secondaryStyle = {
     fill: isSelected ? LASH_MAP_COLORS.selectedSecondaryLabel : LASH_MAP_COLORS.secondaryLabel,
-    fontFamily: FONT_FAMILIES.semiBold,
+    ...SEMI_BOLD_FONT,
   };
   const curlLine = {...secondaryStyle, text: curl, fontSize: fontSizes.curl};
   const thicknessLine = {...secondaryStyle, text: formatThickness(thicknessMm), fontSize: fontSizes.thickness};

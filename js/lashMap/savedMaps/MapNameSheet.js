@@ -1,11 +1,11 @@
-import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {SCHEMAS} from '../../api/generated/constants';
 import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/FormTextField';
-import {getSaveErrorMessage} from '../../components/getSaveErrorMessage';
+import {Notice} from '../../components/Notice';
 import {Sheet} from '../../components/Sheet';
+import {useSingleWrite} from '../../components/useSingleWrite';
 import {createMaxLengthRule, foldText, normalizeText} from '../../domain/text';
 import {strings} from '../../strings';
 import {SPACING} from '../../theme';
@@ -23,23 +23,9 @@ function createNameRules(otherSavedMaps) {
 }
 
 function MapNameForm({initialName = '', otherSavedMaps, onSave, onDismiss}) {
-  const {control, handleSubmit, setError} = useForm({defaultValues: {name: initialName}});
-  // Stays true after a successful save, because the button can still be pressed while the sheet closes.
-  const isSubmittedRef = useRef(false);
-
-  async function saveName({name}) {
-    if (isSubmittedRef.current) {
-      return;
-    }
-    isSubmittedRef.current = true;
-    try {
-      await onSave(normalizeText(name));
-      onDismiss();
-    } catch (error) {
-      isSubmittedRef.current = false;
-      setError('name', {message: getSaveErrorMessage(error)});
-    }
-  }
+  const {control, handleSubmit} = useForm({defaultValues: {name: initialName}});
+  const {runWrite, writeError} = useSingleWrite();
+  const submitName = handleSubmit(({name}) => runWrite(() => onSave(normalizeText(name)), onDismiss));
 
   return (
     <>
@@ -51,11 +37,12 @@ function MapNameForm({initialName = '', otherSavedMaps, onSave, onDismiss}) {
         label={strings.lashMap.savedMaps.name}
         placeholder={strings.lashMap.savedMaps.namePlaceholder}
         returnKeyType="done"
-        onSubmitEditing={handleSubmit(saveName)}
+        onSubmitEditing={submitName}
       />
+      {writeError && <Notice message={writeError} />}
       <View style={styles.actions}>
         <Button variant="tonal" label={strings.common.cancel} onPress={onDismiss} style={styles.action} />
-        <Button label={strings.lashMap.savedMaps.submit} onPress={handleSubmit(saveName)} style={styles.action} />
+        <Button label={strings.lashMap.savedMaps.submit} onPress={submitName} style={styles.action} />
       </View>
     </>
   );

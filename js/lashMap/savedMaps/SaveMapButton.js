@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Chip} from '../../components/Chip';
 import {useToast} from '../../components/ToastProvider';
-import {useAccount, usePlatform} from '../../context';
+import {useAccount} from '../../context';
 import {strings} from '../../strings';
 import {isMapEmpty} from '../zones';
 import {MapNameSheet} from './MapNameSheet';
@@ -13,10 +13,9 @@ import {MapNameSheet} from './MapNameSheet';
  */
 export function SaveMapButton({map, savedMaps}) {
   const {store} = useAccount();
-  const {haptics} = usePlatform();
   const showToast = useToast();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const {save, saveTitle, emptyMap, formatSaved} = strings.lashMap.savedMaps;
+  const {save, saveTitle, emptyMap, saved} = strings.lashMap.savedMaps;
 
   function openSheet() {
     if (isMapEmpty(map)) {
@@ -28,8 +27,7 @@ export function SaveMapButton({map, savedMaps}) {
 
   async function createSavedMap(name) {
     await store.createRecord('savedMap', {name, map});
-    haptics.triggerSuccess();
-    showToast(formatSaved(name));
+    showToast(saved);
   }
 
   return (

@@ -1,5 +1,5 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useBottomInset} from '../../../components/useBottomInset';
 import {CONTENT_COLUMN_STYLE, RADII, SHADOWS, SPACING, useTheme} from '../../../theme';
 
 // The height of either mode's controls at the default text size, so that the eyes stay in place when the mode changes.
@@ -8,7 +8,7 @@ const MIN_CONTENT_HEIGHT = 206;
 /** The panel at the bottom of the Map editor. It scrolls only when large text makes it taller than its space. */
 export function ControlPanel({children}) {
   const {colors} = useTheme();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom - SPACING.md, 0);
+  const paddingBottom = useBottomInset(SPACING.md);
   return (
     <View style={[styles.panel, {paddingBottom, backgroundColor: colors.surface}]}>
       <ScrollView persistentScrollbar alwaysBounceVertical={false} contentContainerStyle={styles.content}>

@@ -40,7 +40,7 @@ export function PresetRow({editor}) {
         <SavedMapChip
           key={savedMap.id}
           savedMap={savedMap}
-          otherSavedMaps={savedMaps.filter(({id}) => id !== savedMap.id)}
+          savedMaps={savedMaps}
           isSelected={isSavedMapApplied(map, savedMap)}
           onPress={() => selectSavedMap(savedMap)}
         />

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
-import {useTheme} from '../../../theme';
+import {MIN_TOUCH_SIZE, RADII, useTheme} from '../../../theme';
 
 const REPEAT_DELAY_MS = 400;
 const REPEAT_INTERVAL_MS = 140;
@@ -52,5 +52,5 @@ export function StepButton({icon, label, isDisabled, onStep}) {
 }
 
 const styles = StyleSheet.create({
-  button: {flexGrow: 1, borderRadius: 0},
+  button: {width: '48%', minWidth: MIN_TOUCH_SIZE, borderRadius: RADII.button},
 });

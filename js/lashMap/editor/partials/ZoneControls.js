@@ -60,6 +60,6 @@ export function ZoneControls({editor}) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   fill: {flex: 1},
-  steppers: {gap: SPACING.sm, marginBottom: SPACING.md},
+  steppers: {justifyContent: 'space-between', gap: SPACING.sm, marginBottom: SPACING.md},
   undoButton: {borderRadius: RADII.button},
 });

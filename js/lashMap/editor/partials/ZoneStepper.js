@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/Text';
 import {strings} from '../../../strings';
-import {RADII, SPACING} from '../../../theme';
+import {MIN_TOUCH_SIZE, SPACING} from '../../../theme';
 import {findZone, formatThickness} from '../../zones';
 import {applyZoneStep} from '../zoneEdits';
 import {StepButton} from './StepButton';
@@ -61,10 +61,11 @@ export function ZoneStepper({editor, property, isStacked}) {
 }
 
 const styles = StyleSheet.create({
-  column: {flex: 1, gap: SPACING.xs},
+  // On the narrowest phone the gaps shrink, so that each button keeps its touch size.
+  column: {width: '30%', minWidth: 2 * MIN_TOUCH_SIZE + 2, gap: SPACING.xs},
   line: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
   lineButtons: {width: '40%'},
   text: {flexShrink: 1},
   value: {fontSize: 20, lineHeight: 24},
-  buttons: {flexDirection: 'row', gap: 2, borderRadius: RADII.button, overflow: 'hidden'},
+  buttons: {flexDirection: 'row', justifyContent: 'space-between'},
 });
