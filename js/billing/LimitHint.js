@@ -38,7 +38,7 @@ export function ClientLimitHint() {
   if (countRemainingClients({isPro, clientCount}) > REMAINING_CLIENTS_THRESHOLD) {
     return null;
   }
-  const usageText = strings.billing.usage.clients(clientCount);
+  const usageText = strings.billing.usage.formatClients(clientCount);
   return <LimitHint usageText={usageText} usedCount={clientCount} limitCount={LIMITS.freeClientCount} />;
 }
 
@@ -53,7 +53,7 @@ export function SetLimitHint({clientId}) {
   if (countRemainingSets({isPro, setCount}) > REMAINING_SETS_THRESHOLD) {
     return null;
   }
-  const usageText = strings.billing.usage.sets(setCount);
+  const usageText = strings.billing.usage.formatSets(setCount);
   return <LimitHint usageText={usageText} usedCount={setCount} limitCount={LIMITS.freeSetCountPerClient} />;
 }
 

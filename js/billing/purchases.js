@@ -64,6 +64,19 @@ export function loadProduct(billing) {
 }
 
 /**
+ * @param {import('../platform/billing').Billing} billing
+ * @returns {Promise<'pending' | 'unverified' | null>} The outcome of an earlier purchase that has not finished. Null
+ *   when there is none, or when the status cannot be read.
+ */
+export async function findUnfinishedOutcome(billing) {
+  const {state, isFinished} = await billing.getStatus().catch(() => ({state: 'none'}));
+  if (state === 'pending') {
+    return 'pending';
+  }
+  return state === 'purchased' && !isFinished ? 'unverified' : null;
+}
+
+/**
  * Shows the payment sheet and has the server verify the purchase.
  *
  * @param {PurchaseServices} services

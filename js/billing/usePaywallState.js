@@ -1,6 +1,6 @@
 import {useEffect, useReducer, useState} from 'react';
 import {usePlatform} from '../context';
-import {loadProduct} from './purchases';
+import {findUnfinishedOutcome, loadProduct} from './purchases';
 import {usePurchaseActions} from './usePurchaseActions';
 
 /**
@@ -8,14 +8,14 @@ import {usePurchaseActions} from './usePurchaseActions';
  * @property {boolean} isLoading
  * @property {string} [displayPrice]
  * @property {'offline' | 'unavailable'} [failure]
- * @property {() => void} reload
+ * @property {() => void} reloadProduct
  */
 
 /** @returns {ProductState} */
 function useProduct() {
   const {billing} = usePlatform();
   const [result, setResult] = useState(null);
-  const [reloadCount, reload] = useReducer(count => count + 1, 0);
+  const [reloadCount, reloadProduct] = useReducer(count => count + 1, 0);
 
   useEffect(() => {
     let isCurrent = true;
@@ -26,7 +26,7 @@ function useProduct() {
     };
   }, [billing, reloadCount]);
 
-  return {...result, isLoading: result === null, reload};
+  return {...result, isLoading: result === null, reloadProduct};
 }
 
 /**
@@ -34,14 +34,18 @@ function useProduct() {
  * failure. Connectivity is only a hint, so being offline disables no action.
  */
 export function usePaywallState() {
-  const {connectivity} = usePlatform();
+  const {billing, connectivity} = usePlatform();
   const product = useProduct();
-  const reloadProduct = product.reload;
+  const {reloadProduct} = product;
   const [isOnline, setIsOnline] = useState(true);
   const [actionOutcome, setActionOutcome] = useState(null);
   const {runningAction, runAction} = usePurchaseActions(outcome =>
     setActionOutcome(outcome === 'activated' ? null : outcome),
   );
+
+  useEffect(() => {
+    findUnfinishedOutcome(billing).then(unfinishedOutcome => setActionOutcome(outcome => outcome ?? unfinishedOutcome));
+  }, [billing]);
 
   useEffect(
     () =>

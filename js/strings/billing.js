@@ -8,11 +8,11 @@ export const billing = {
   restore: 'Restore purchase',
   activated: 'Lashfolio Pro is on. No more limits.',
   usage: {
-    clients: clientCount =>
+    formatClients: clientCount =>
       clientCount > freeClientCount
         ? `${formatCount(clientCount, 'client')}, free limit ${freeClientCount}`
         : `${clientCount} of ${freeClientCount} clients`,
-    sets: setCount =>
+    formatSets: setCount =>
       setCount > freeSetCountPerClient
         ? `${formatCount(setCount, 'set')}, free limit ${freeSetCountPerClient}`
         : `${setCount} of ${freeSetCountPerClient} sets`,
@@ -21,7 +21,7 @@ export const billing = {
     free: 'Free plan',
     pro: 'Lashfolio Pro',
     active: 'Active',
-    proUsage: clientCount => `${formatCount(clientCount, 'client')}, no limits`,
+    formatProUsage: clientCount => `${formatCount(clientCount, 'client')}, no limits`,
     overLimit: 'Every record stays yours to open and edit. Adding a client needs Pro.',
     manage: 'Manage subscription',
     manageFailed: 'Couldn’t open your subscriptions. Find them in your phone’s app store.',
@@ -47,13 +47,12 @@ export const billing = {
     clients: 'Clients',
     setsPerClient: 'Sets per client',
     unlimited: 'Unlimited',
-    comparisonLabel: (feature, freeLimit) => `${feature}: ${freeLimit} on Free, unlimited on Pro`,
+    formatComparison: (feature, freeLimit) => `${feature}: ${freeLimit} on Free, unlimited on Pro`,
     guarantee: 'If you cancel, you keep every record.',
-    buyAtPrice: displayPrice => `Buy Pro · ${displayPrice} a month`,
+    formatBuyLabel: displayPrice => `Buy Pro · ${displayPrice} a month`,
     loadingPrice: 'Checking the price…',
     buying: 'Confirming your purchase…',
     awaitingApproval: 'Waiting for approval',
-    retryProduct: 'Try again',
     retryVerification: 'Turn on Pro',
     renewalTerms: 'Renews monthly until you cancel in the store.',
   },

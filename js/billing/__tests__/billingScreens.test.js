@@ -125,7 +125,7 @@ describe('the Paywall', () => {
     await screen.findByText('Pro isn’t available right now');
 
     billing.setResponse('getProduct', 'success');
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     expect(await screen.findByRole('button', {name: BUY_LABEL})).toBeEnabled();
   });
@@ -192,6 +192,17 @@ describe('the Paywall', () => {
     expect(await screen.findByRole('button', {name: 'Save client'})).toBeOnTheScreen();
   });
 
+  test('still waits for approval when it is opened again', async () => {
+    const {billing} = await openPaywall();
+    billing.setResponse('purchase', 'pending');
+    await pressButton(BUY_LABEL);
+    await pressButton('Close');
+
+    await pressButton('New client');
+
+    expect(await screen.findByText('Your payment needs approval')).toBeOnTheScreen();
+  });
+
   test('explains a purchase that belongs to another account', async () => {
     const {fakeApi} = await openPaywall();
     fakeApi.failNextRequest(VERIFY_ROUTE, 409, 'purchase_owned_by_another_account');
@@ -235,6 +246,15 @@ describe('a paid but unverified purchase', () => {
 
     const [firstRequest, secondRequest] = fakeApi.listRequests(VERIFY_ROUTE);
     expect(secondRequest.body).toEqual(firstRequest.body);
+  });
+
+  test('is not offered for sale when the Paywall is opened again', async () => {
+    await buyWithoutVerification();
+    await pressButton('Close');
+
+    await pressButton('New client');
+
+    expect(await screen.findByRole('button', {name: 'Turn on Pro'})).toBeOnTheScreen();
   });
 
   test('is verified at the next launch', async () => {

@@ -28,9 +28,13 @@ export function BuyButton({product, outcome, runningAction, onAction}) {
     return <Button label={paywall.loadingPrice} isLoading />;
   }
   if (!product.displayPrice) {
-    return <Button label={paywall.retryProduct} icon="refresh" onPress={product.reload} />;
+    return <Button label={strings.common.retry} icon="refresh" onPress={product.reloadProduct} />;
   }
   return (
-    <Button label={paywall.buyAtPrice(product.displayPrice)} isDisabled={isRestoring} onPress={() => onAction('buy')} />
+    <Button
+      label={paywall.formatBuyLabel(product.displayPrice)}
+      isDisabled={isRestoring}
+      onPress={() => onAction('buy')}
+    />
   );
 }

@@ -20,7 +20,7 @@ function FeatureRow({feature, freeLimit}) {
   return (
     <>
       <Divider bold />
-      <View accessible role="group" aria-label={paywall.comparisonLabel(feature, freeLimit)} style={styles.row}>
+      <View accessible role="group" aria-label={paywall.formatComparison(feature, freeLimit)} style={styles.row}>
         <Text variant="bodyStrong" style={styles.featureColumn}>
           {feature}
         </Text>

@@ -35,7 +35,7 @@ export function PlanSummary() {
   if (isPro) {
     return (
       <View style={styles.summary}>
-        <PlanHeading name={plan.pro} usageText={plan.proUsage(clientCount)}>
+        <PlanHeading name={plan.pro} usageText={plan.formatProUsage(clientCount)}>
           <Badge icon="check" label={plan.active} />
         </PlanHeading>
       </View>
@@ -43,7 +43,7 @@ export function PlanSummary() {
   }
   return (
     <View style={styles.summary}>
-      <PlanHeading name={plan.free} usageText={usage.clients(clientCount)}>
+      <PlanHeading name={plan.free} usageText={usage.formatClients(clientCount)}>
         <Button
           isCompact
           label={strings.billing.getPro}
