@@ -34,6 +34,7 @@ export function useShareClientRecord(clientId) {
     if (isPrintingRef.current) {
       return;
     }
+    showToast(strings.clientRecord.printing);
     try {
       const client = store.getClient(clientId);
       const uri = await printRecord(client);

@@ -11,5 +11,6 @@ export const clientRecord = {
   sets: 'Sets',
   noSets: 'No sets recorded.',
   omissions: 'Photos and personal notes about the client are not part of this record.',
+  printing: 'Preparing the client record…',
   failed: 'Couldn’t share the client record. Try again.',
 };
