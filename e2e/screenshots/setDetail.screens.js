@@ -2,6 +2,7 @@ import {getDateDaysAgo} from '../../dev/seed/getDateDaysAgo';
 import {applyPreset} from '../../js/lashMap/presets';
 import {captureScreen} from '../support/captureScreen';
 import {expect, getButton, test} from '../support/fixtures';
+import {enableStorageInterruptions, interruptStorage} from '../support/interruptStorage';
 import {getRadio, openLastSet} from '../support/lashMap';
 
 const CLIENT = {name: 'Mara Vint', hasAllergy: true, allergyDetails: 'Latex. Gel pads sting.'};
@@ -75,4 +76,15 @@ test('set detail after a deletion on another device', async ({page, signIn, open
 
   await expect(page.getByText('This set was deleted')).toBeVisible();
   await captureScreen(page, 'set-detail-deleted');
+});
+
+test('set detail after a failed read', async ({page, signIn}) => {
+  await enableStorageInterruptions(page);
+  await signIn({clients: [{...CLIENT, lashSets: [LASH_SET]}]});
+  await getButton(page, /^Mara Vint/).click();
+  await getButton(page, /^Last set/).waitFor();
+  await interruptStorage(page, {method: 'getMany'});
+  await getButton(page, /^Last set/).click();
+  await expect(page.getByText('Couldn’t open this set')).toBeVisible();
+  await captureScreen(page, 'set-detail-read-failed');
 });

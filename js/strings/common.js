@@ -11,6 +11,7 @@ export const common = {
   privacyPolicy: 'Privacy policy',
   terms: 'Terms',
   linkFailed: 'This phone couldn’t open that link.',
+  readFailed: 'Nothing is lost. Try again in a moment.',
   saveFailed: 'Couldn’t save on this phone. Free up some storage and try again.',
   recordDeleted: 'This was deleted on another device, so it can’t be saved.',
   allergy: {

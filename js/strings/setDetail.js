@@ -9,19 +9,6 @@ export const setDetail = {
   fromBehind: 'From behind',
   trays: 'Trays',
   details: 'Details',
-  fields: {
-    date: 'Date',
-    styleName: 'Style',
-    type: 'Type',
-    visitType: 'Visit',
-    durationMin: 'Duration',
-    retentionPercent: 'Retention',
-    glue: 'Glue',
-    glueBatch: 'Glue batch',
-    humidityPercent: 'Humidity',
-    products: 'Products',
-    notes: 'Notes',
-  },
   formatPercent: percent => `${percent}%`,
   noMap: {
     title: 'No lash map for this set',
@@ -39,9 +26,5 @@ export const setDetail = {
     title: 'This set was deleted',
     message: 'It was deleted on another device, along with its map and photos.',
     action: 'Go back',
-  },
-  readFailed: {
-    title: 'Couldn’t open this set',
-    message: 'Nothing is lost. Try again in a moment.',
   },
 };

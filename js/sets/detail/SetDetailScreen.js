@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {Screen} from '../../components/Screen';
+import {useAutoClose} from '../../components/useAutoClose';
 import {useClient, useClientRecords} from '../../context';
 import {MissingSetState} from './partials/MissingSetState';
 import {SetDetailContent} from './partials/SetDetailContent';
@@ -11,6 +12,8 @@ export function SetDetailScreen({navigation, route}) {
   const {status, lashSets, photosBySetId, retry} = useClientRecords(clientId);
   const [isDeletedLocally, setIsDeletedLocally] = useState(false);
   const lashSet = lashSets.find(({id}) => id === lashSetId);
+  // Client detail, which is below this screen, explains that the client was deleted.
+  useAutoClose(!client);
 
   function closeDeletedSet() {
     setIsDeletedLocally(true);

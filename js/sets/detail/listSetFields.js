@@ -21,6 +21,6 @@ export function listSetFields(lashSet, fieldNames) {
     .filter(fieldName => lashSet[fieldName] !== null && lashSet[fieldName] !== undefined)
     .map(fieldName => {
       const formatValue = FORMATTERS[fieldName] ?? String;
-      return {label: strings.setDetail.fields[fieldName], value: formatValue(lashSet[fieldName])};
+      return {label: strings.sets.fields[fieldName].label, value: formatValue(lashSet[fieldName])};
     });
 }

@@ -1,6 +1,7 @@
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {LoadingState} from '../../../components/LoadingState';
+import {ReadFailedState} from '../../../components/ReadFailedState';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {strings} from '../../../strings';
 
@@ -10,16 +11,12 @@ import {strings} from '../../../strings';
  * @param {{status: 'loading' | 'failed' | 'ready', onRetry: () => void, onBack: () => void}} props
  */
 export function MissingSetState({status, onRetry, onBack}) {
-  const {readFailed, deleted} = strings.setDetail;
+  const {deleted} = strings.setDetail;
   return (
     <>
       <ScreenHeader />
       {status === 'loading' && <LoadingState />}
-      {status === 'failed' && (
-        <EmptyState icon="alert-circle-outline" tone="error" title={readFailed.title} message={readFailed.message}>
-          <Button label={strings.common.retry} onPress={onRetry} />
-        </EmptyState>
-      )}
+      {status === 'failed' && <ReadFailedState title={strings.sets.editor.loadFailed.title} onRetry={onRetry} />}
       {status === 'ready' && (
         <EmptyState icon="trash-can-outline" tone="neutral" title={deleted.title} message={deleted.message}>
           <Button label={deleted.action} onPress={onBack} />

@@ -22,7 +22,7 @@ export function SetDetailHeader({client, lashSet, onEdit, onDelete}) {
 
   const shareItem = {
     title: strings.setDetail.share.action,
-    icon: 'export-variant',
+    icon: 'share-variant-outline',
     onPress: () => setIsShareVisible(true),
   };
   const deleteItem = {

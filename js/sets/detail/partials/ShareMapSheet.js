@@ -57,7 +57,7 @@ export function ShareMapSheet({isVisible, map, setType, onDismiss}) {
       <View style={styles.actions}>
         <Button variant="tonal" label={strings.common.cancel} onPress={closeSheet} style={styles.action} />
         <Button
-          icon="export-variant"
+          icon="share-variant-outline"
           label={submit}
           isLoading={status === 'sharing'}
           onPress={shareImage}
