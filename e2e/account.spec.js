@@ -45,6 +45,7 @@ test('deleting the account signs out every device', async ({page, signIn, openSe
   const secondPage = await openSecondDevice();
   await getButton(page, 'Settings').click();
   await getButton(page, 'Delete account').click();
+  await page.getByRole('checkbox', {name: 'I know this can’t be undone'}).click();
 
   await getButton(page, 'Delete account and all data').click();
 

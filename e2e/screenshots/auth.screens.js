@@ -11,6 +11,14 @@ test('sign-in', async ({page, email}) => {
   await captureScreen(page, 'sign-in-failed');
 });
 
+test('expired session', async ({page, signIn}) => {
+  await signIn();
+  await page.route('**/api/**', route => route.fulfill({status: 401, json: {error: {code: 'unauthenticated'}}}));
+  await page.reload();
+  await expect(page.getByText('Please sign in again')).toBeVisible();
+  await captureScreen(page, 'sign-in-session-expired');
+});
+
 test('storage error', async ({page, signIn}) => {
   await signIn();
   await page.evaluate(() => localStorage.setItem('dev:tokens', 'invalid JSON'));

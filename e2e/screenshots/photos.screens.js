@@ -1,6 +1,7 @@
 import {getDateDaysAgo} from '../../dev/seed/getDateDaysAgo';
 import {captureScreen} from '../support/captureScreen';
 import {expect, getButton, setOffline, test} from '../support/fixtures';
+import {enableStorageInterruptions, interruptStorage} from '../support/interruptStorage';
 
 const LASH_SETS = [
   {date: getDateDaysAgo(14), type: 'hybrid', styleName: 'Wispy cat', photoIndexes: [0, 1]},
@@ -72,6 +73,17 @@ test('viewer and Compare', async ({page, signIn}) => {
   await getButton(page, 'Not now').click();
   await getButton(page, 'Compare').click();
   await captureScreen(page, 'photo-compare');
+});
+
+test('viewer after a failed read', async ({page, signIn}) => {
+  await enableStorageInterruptions(page);
+  await openClient(page, signIn, [LASH_SETS[0]]);
+  await getButton(page, /Last set/).click();
+  await getButton(page, 'Photo 1 of 2').waitFor();
+  await interruptStorage(page, {method: 'getMany'});
+  await getButton(page, 'Photo 1 of 2').click();
+  await expect(page.getByText('Couldn’t open these photos')).toBeVisible();
+  await captureScreen(page, 'photo-viewer-read-failed');
 });
 
 test('photos that are not downloaded', async ({page, signIn}) => {

@@ -31,6 +31,7 @@ test('settings', async ({page, signIn}) => {
   await captureScreen(page, 'settings-delete-account');
 
   await setOffline(page, true);
+  await page.getByRole('checkbox', {name: 'I know this can’t be undone'}).click();
   await getButton(page, 'Delete account and all data').click();
   await captureScreen(page, 'settings-delete-account-failed');
 });
@@ -86,6 +87,25 @@ test('sync status', async ({page, signIn, openSecondDevice}) => {
   await getButton(page, 'Back').click();
   await getButton(page, /Noor Haddad/).click();
   await captureScreen(page, 'sync-rejected-client');
+});
+
+test('slow uploads', async ({page, signIn}) => {
+  await signIn({clients: CLIENTS});
+  await page.route('**/api/photos', () => {});
+  await repeatSetWithPhotos(page);
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Sign out').click();
+  await captureScreen(page, 'settings-sign-out-syncing');
+
+  await getButton(page, 'Stay signed in').click();
+  await getButton(page, /^Backup/).click();
+  await getButton(page, 'Back up now').click();
+  await captureScreen(page, 'sync-uploading');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Import and export').click();
+  await getButton(page, 'Export everything').click();
+  await captureScreen(page, 'settings-export-syncing');
 });
 
 test('discarded work', async ({page, signIn, openSecondDevice}) => {

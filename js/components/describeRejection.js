@@ -2,10 +2,10 @@ import {strings} from '../strings';
 
 const {reasons, recoveryActions} = strings.syncStatus;
 
-const RETRY_ACTION = {label: recoveryActions.retry};
+const RETRY_ACTION = {label: strings.common.retry};
 
 function createUpgradeAction(limit) {
-  return {label: recoveryActions.upgrade, routeName: 'Paywall', params: {limit}};
+  return {label: strings.billing.getPro, routeName: 'Paywall', params: {limit}};
 }
 
 function createEditAction({entity, recordId, clientId}) {
@@ -27,6 +27,10 @@ function createViewPhotoAction({recordId, clientId, lashSetId}) {
  *   a route is a retry.
  */
 export function describeRejection(item) {
+  const uploadError = item.op === 'upload' && strings.photos.uploadErrors[item.errorCode];
+  if (uploadError) {
+    return {reason: uploadError, recoveryAction: createViewPhotoAction(item)};
+  }
   switch (item.errorCode) {
     case 'free_limit_exceeded':
       return item.entity === 'client'
@@ -34,15 +38,12 @@ export function describeRejection(item) {
         : {reason: reasons.setLimit, recoveryAction: createUpgradeAction('sets')};
     case 'validation_failed':
       return {reason: reasons.invalidFields, recoveryAction: createEditAction(item)};
-    case 'file_missing':
-    case 'invalid_photo':
-    case 'payload_too_large':
-      return {reason: reasons.invalidPhoto, recoveryAction: createViewPhotoAction(item)};
-    case 'photo_limit_exceeded':
-      return {reason: reasons.photoLimit, recoveryAction: createViewPhotoAction(item)};
     case 'parent_not_found':
       return {reason: reasons.parentNotSynced, recoveryAction: RETRY_ACTION};
     default:
-      return {reason: item.entity === 'photo' ? reasons.uploadFailed : reasons.unknown, recoveryAction: RETRY_ACTION};
+      return {
+        reason: item.op === 'upload' ? strings.photos.uploadFailed : reasons.unknown,
+        recoveryAction: RETRY_ACTION,
+      };
   }
 }

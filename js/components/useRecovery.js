@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useAccount} from '../context';
 import {describeRejection} from './describeRejection';
+import {useUploadRetry} from './useUploadRetry';
 
 /**
  * @param {object} item A rejected item of `useUnsyncedItems`.
@@ -8,14 +9,15 @@ import {describeRejection} from './describeRejection';
  */
 export function useRecovery(item) {
   const navigation = useNavigation();
-  const {syncEngine, photoUploader} = useAccount();
+  const {syncEngine} = useAccount();
+  const retryUpload = useUploadRetry();
   const {reason, recoveryAction} = describeRejection(item);
 
   function runRecoveryAction() {
     if (recoveryAction.routeName) {
       navigation.navigate(recoveryAction.routeName, recoveryAction.params);
-    } else if (item.entity === 'photo') {
-      photoUploader.retryUpload(item.recordId);
+    } else if (item.op === 'upload') {
+      retryUpload(item.recordId);
     } else {
       syncEngine.requestSync();
     }

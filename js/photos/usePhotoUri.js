@@ -7,7 +7,7 @@ import {getBackoffDelayMs} from '../sync/backoff';
  *
  * @param {{id: string, url?: string | null}} photo
  * @param {import('../domain/photoFileNames').PhotoVariant} variant
- * @returns {{uri: string | null, isUnavailable: boolean, retry: () => void}} While loading, both values are falsy.
+ * @returns {{uri: string | null, isUnavailable: boolean, retryDownload: () => void}} While loading, both values are falsy.
  */
 export function usePhotoUri({id, url}, variant) {
   const {photoCache} = useAccount();
@@ -42,10 +42,10 @@ export function usePhotoUri({id, url}, variant) {
     };
   }, [isUnavailable, attemptCount, connectivity, startAttempt]);
 
-  function retry() {
+  function retryDownload() {
     setResult(null);
     startAttempt();
   }
 
-  return {uri, isUnavailable, retry};
+  return {uri, isUnavailable, retryDownload};
 }

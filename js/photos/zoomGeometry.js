@@ -1,3 +1,5 @@
+import {clamp} from 'react-native-reanimated';
+
 /**
  * @typedef {{width: number, height: number}} Size
  * @typedef {{scale: number, x: number, y: number}} Transform `x` and `y` offset the image from the frame's center.
@@ -20,7 +22,7 @@ export function getFittedSize(imageSize, frameSize, resizeMode) {
 function clampOffset(offset, imageLength, frameLength) {
   'worklet';
   const maxOffset = (imageLength - frameLength) / 2;
-  return maxOffset > 0 ? Math.min(Math.max(offset, -maxOffset), maxOffset) : 0;
+  return maxOffset > 0 ? clamp(offset, -maxOffset, maxOffset) : 0;
 }
 
 /**
@@ -50,7 +52,7 @@ export function clampTransform({scale, x, y}, {fittedSize, frameSize}) {
  */
 export function zoomAroundPoint(transform, requestedScale, point, layout) {
   'worklet';
-  const scale = Math.min(Math.max(requestedScale, 1), MAX_SCALE);
+  const scale = clamp(requestedScale, 1, MAX_SCALE);
   const ratio = scale / transform.scale;
   const focalX = point.x - layout.frameSize.width / 2;
   const focalY = point.y - layout.frameSize.height / 2;

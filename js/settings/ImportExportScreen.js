@@ -4,6 +4,7 @@ import {Card} from '../components/Card';
 import {IconTile} from '../components/IconTile';
 import {Notice} from '../components/Notice';
 import {Text} from '../components/Text';
+import {useUnsyncedItems} from '../context';
 import {strings} from '../strings';
 import {SPACING} from '../theme';
 import {SettingsLayout} from './partials/SettingsLayout';
@@ -27,7 +28,9 @@ function TransferCard({icon, title, message, children}) {
 }
 
 export function ImportExportScreen({navigation}) {
-  const {exportRecords, status} = useExport();
+  const {exportRecords, status, isSyncing} = useExport();
+  const unsyncedCount = useUnsyncedItems().length;
+  const hasProgress = isSyncing && unsyncedCount > 0;
   return (
     <SettingsLayout title={screenStrings.title}>
       <TransferCard icon="tray-arrow-down" title={screenStrings.importTitle} message={screenStrings.importMessage}>
@@ -40,7 +43,7 @@ export function ImportExportScreen({navigation}) {
       <TransferCard icon="tray-arrow-up" title={screenStrings.exportTitle} message={screenStrings.exportMessage}>
         {status === 'failed' && <Notice message={screenStrings.exportFailed} />}
         <Button
-          label={screenStrings.exportAction}
+          label={hasProgress ? screenStrings.formatExportProgress(unsyncedCount) : screenStrings.exportAction}
           variant="tonal"
           isLoading={status === 'exporting'}
           onPress={exportRecords}

@@ -1,27 +1,22 @@
-import {useState} from 'react';
 import {Button} from '../components/Button';
 import {Footer} from '../components/Footer';
 import {ListCard} from '../components/ListCard';
 import {ListRow} from '../components/ListRow';
 import {useToast} from '../components/ToastProvider';
-import {useAccount, useUnsyncedItems} from '../context';
+import {useUnsyncedItems} from '../context';
 import {strings} from '../strings';
 import {groupUnsyncedItems} from './groupUnsyncedItems';
 import {SettingsLayout} from './partials/SettingsLayout';
 import {SyncStateCard} from './partials/SyncStateCard';
 import {UnsyncedItemList} from './partials/UnsyncedItemList';
-import {syncAccount} from './syncAccount';
+import {useAccountSync} from './useAccountSync';
 
 function SyncFooter() {
-  const account = useAccount();
+  const {isSyncing, syncAccount} = useAccountSync();
   const showToast = useToast();
-  const [isSyncing, setIsSyncing] = useState(false);
 
   async function runSync() {
-    setIsSyncing(true);
-    const hasSucceeded = await syncAccount(account);
-    setIsSyncing(false);
-    if (!hasSucceeded) {
+    if (!(await syncAccount())) {
       showToast(strings.syncStatus.syncFailed);
     }
   }

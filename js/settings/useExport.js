@@ -1,16 +1,19 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useConfirmation} from '../components/ConfirmationProvider';
 import {useOpenUrl} from '../components/useOpenUrl';
 import {useAccount, useConfig} from '../context';
 import {strings} from '../strings';
-import {syncAccount} from './syncAccount';
+import {useAccountSync} from './useAccountSync';
 
 const exportStrings = strings.settings.importExport;
 
-/** The server builds the export from its own copy, so the device syncs first. */
+/** The server builds the export from its own copy, so the device syncs first. Leaving the screen cancels it. */
 export function useExport() {
+  const navigation = useNavigation();
   const {apiUrl} = useConfig();
-  const account = useAccount();
+  const {api, store} = useAccount();
+  const {isSyncing, syncAccount} = useAccountSync();
   const requestConfirmation = useConfirmation();
   const openUrl = useOpenUrl();
   const [status, setStatus] = useState('idle');
@@ -24,17 +27,23 @@ export function useExport() {
     });
   }
 
+  async function openExport() {
+    const unsyncedCount = store.getUnsyncedCount();
+    if (unsyncedCount === 0 || (await confirmIncompleteExport(unsyncedCount))) {
+      const {url} = await api.createExport();
+      await openUrl(apiUrl + url);
+    }
+  }
+
   async function exportRecords() {
     setStatus('exporting');
-    if (!(await syncAccount(account))) {
+    if (!(await syncAccount())) {
       setStatus('failed');
       return;
     }
     try {
-      const unsyncedCount = account.store.getUnsyncedCount();
-      if (unsyncedCount === 0 || (await confirmIncompleteExport(unsyncedCount))) {
-        const {url} = await account.api.createExport();
-        await openUrl(apiUrl + url);
+      if (navigation.isFocused()) {
+        await openExport();
       }
       setStatus('idle');
     } catch {
@@ -42,5 +51,5 @@ export function useExport() {
     }
   }
 
-  return {exportRecords, status};
+  return {exportRecords, status, isSyncing};
 }

@@ -17,12 +17,12 @@ export const photos = {
     failed: 'couldn’t upload',
     unavailable: 'not on this phone yet',
   },
+  upreadFailed: 'Couldn’t upload',
   uploadErrors: {
     invalid_photo: 'This file is damaged. Delete it and add the photo again.',
     payload_too_large: 'This file is too large. Delete it and add the photo again.',
     photo_limit_exceeded: 'This set is full. Delete another photo, then retry.',
     file_missing: 'The file is no longer on this phone.',
-    default: 'It’s still saved on this phone.',
   },
   field: {
     camera: 'Camera',
@@ -70,10 +70,10 @@ export const photos = {
     shareFailed: 'Couldn’t share this photo. Try again.',
     formatFileName: date => `Lashes-${date}.jpg`,
     pending: 'Saved on this phone, waiting to upload',
-    failed: 'Couldn’t upload',
+    storedLocally: 'It’s still saved on this phone.',
     previewOnly: 'Connect to see it in full quality',
     unavailable: 'Not on this phone yet. It downloads when you’re back online.',
-    loadFailed: {title: 'Couldn’t open these photos', message: 'They’re still saved. Try again.'},
+    readFailed: 'Couldn’t open these photos',
     saveDenied: {
       title: 'Allow saving to your library',
       message:

@@ -1,23 +1,30 @@
 import {formatCount} from './formatCount';
 
+function formatUnsynced(count) {
+  return `${formatCount(count, 'change')} on this phone ${count === 1 ? 'isn’t' : 'aren’t'} backed up`;
+}
+
 export const settings = {
   title: 'Settings',
   signedInWithGoogle: 'Signed in with Google',
   formatVersion: (version, buildNumber) => `Lashfolio ${version} (${buildNumber})`,
+  acknowledgeDataLoss: 'I know this can’t be undone',
   signOut: {
     action: 'Sign out',
-    title: 'Sign out and lose work?',
-    formatMessage: count =>
-      `${formatCount(count, 'change')} on this phone ${count === 1 ? 'isn’t' : 'aren’t'} backed up. Signing out deletes ${count === 1 ? 'it' : 'them'} for good.`,
+    syncingTitle: 'Backing up first',
+    formatSyncingMessage: count => `${formatUnsynced(count)} yet. Keep Lashfolio open until that’s done.`,
+    warningTitle: 'Sign out and lose work?',
+    formatWarningMessage: count =>
+      `${formatUnsynced(count)}. Signing out deletes ${count === 1 ? 'it' : 'them'} for good.`,
+    draftWarning: 'You have an unfinished set, and signing out deletes it.',
     confirm: 'Sign out anyway',
     cancel: 'Stay signed in',
-    failed: 'Couldn’t finish signing out. Try again.',
   },
   deleteAccount: {
     action: 'Delete account',
     title: 'Delete your account?',
     formatMessage: clientCount =>
-      `This deletes ${clientCount > 0 ? `${formatCount(clientCount, 'client')}, with every set and photo,` : 'your book'} from all your devices and from your backup. It can’t be undone.`,
+      `This deletes ${clientCount > 0 ? `${formatCount(clientCount, 'client')}, with every set and photo,` : 'your book'} from all your devices and from your backup.`,
     subscriptionWarning: 'A Pro subscription keeps billing until you cancel it in your store account.',
     manageSubscription: 'Manage',
     confirm: 'Delete account and all data',
@@ -33,10 +40,10 @@ export const settings = {
     exportMessage:
       'Every client, set, patch test and photo in one ZIP file, with spreadsheets that open in Excel. Free on every plan.',
     exportAction: 'Export everything',
-    exportFailed: 'Exporting needs a connection. Check yours and try again.',
+    formatExportProgress: count => `Backing up ${formatCount(count, 'change')}…`,
+    exportFailed: 'Couldn’t get your export. Check your connection and try again.',
     incompleteTitle: 'Export without your latest work?',
-    formatIncompleteMessage: count =>
-      `${formatCount(count, 'change')} on this phone ${count === 1 ? 'isn’t' : 'aren’t'} backed up, and won’t be in the file.`,
+    formatIncompleteMessage: count => `${formatUnsynced(count)}, and won’t be in the file.`,
     incompleteConfirm: 'Export anyway',
     clientRecordHint:
       'Need one client’s record for your insurer? Open her page, tap More and choose Share client record.',

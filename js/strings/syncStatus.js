@@ -38,7 +38,8 @@ export const syncStatus = {
     },
     privacy: {title: 'Private to you', description: 'Only your account can open your clients and their photos.'},
   },
-  items: {
+  formatSavedMapTitle: name => `Map “${name}”`,
+  itemFormatters: {
     lashSet: clientName => `Set for ${clientName}`,
     patchTest: clientName => `Patch test for ${clientName}`,
     savedMap: () => 'Saved map',
@@ -56,18 +57,15 @@ export const syncStatus = {
   reasons: {
     clientLimit: `Over the free limit of ${LIMITS.freeClientCount} clients`,
     setLimit: `Over the free limit of ${LIMITS.freeSetCountPerClient} sets`,
-    photoLimit: `This set already has ${LIMITS.photoCountPerSet} photos`,
     invalidFields: 'One of its details needs correcting',
-    invalidPhoto: 'Its file is missing, damaged or too large',
     parentNotSynced: 'Its client isn’t backed up yet',
-    uploadFailed: 'Couldn’t upload',
     unknown: 'Couldn’t back up',
   },
-  recoveryActions: {upgrade: 'Get Pro', edit: 'Edit', view: 'View', retry: 'Retry'},
+  recoveryActions: {edit: 'Edit', view: 'View'},
   discardedWork: {
     title: 'Deleted on another device',
-    formatMessage: clientName =>
-      `Something you were working on${clientName ? ` for ${clientName}` : ''} was deleted on another device, so your latest changes to it weren’t kept.`,
+    formatMessage: clientNames =>
+      `Something you were working on${clientNames.length > 0 ? ` for ${clientNames.join(' and ')}` : ''} was deleted on another device, so your latest changes to it weren’t kept.`,
     confirm: 'OK',
   },
 };

@@ -130,6 +130,14 @@ describe('camera', () => {
     expect(screen.getByRole('button', {name: 'Take photo'})).toBeDisabled();
   });
 
+  test('closes when another device deletes the client', async () => {
+    const {fakeApi} = await openEditor();
+    await pressButton('Camera');
+    await act(async () => fakeApi.deleteRecord('client', fakeApi.listRecords('client')[0].id));
+    await pressButton('OK');
+    expect(await screen.findByRole('button', {name: 'Back to clients'})).toBeOnTheScreen();
+  });
+
   test('switches the torch on', async () => {
     const {platform} = await openEditor();
     await pressButton('Camera');
@@ -271,6 +279,13 @@ describe('Compare', () => {
     await pressControl('radio', '15 Nov 2026, photo 1');
     expect(await screen.findByRole('img', {name: '15 Nov 2026, photo 1'})).toBeOnTheScreen();
     expect(await screen.findByRole('img', {name: '27 Dec 2026, photo 1'})).toBeOnTheScreen();
+  });
+
+  test('closes when another device deletes the client', async () => {
+    const {fakeApi} = await openViewer(2);
+    await pressButton('Compare');
+    await act(async () => fakeApi.deleteRecord('client', fakeApi.listRecords('client')[0].id));
+    expect(await screen.findByRole('heading', {name: 'This client was deleted'})).toBeOnTheScreen();
   });
 
   test('a client with one photo has nothing to compare', async () => {

@@ -12,7 +12,7 @@ async function requestDevice(camera) {
 /**
  * Finds the camera and asks for access to it.
  *
- * @returns {{status: 'loading' | 'ready' | 'missing' | 'denied' | 'failed', device?: object, retry: () => void,
+ * @returns {{status: 'loading' | 'ready' | 'missing' | 'denied' | 'failed', device?: object, loadDevice: () => void,
  *   reportFailure: () => void}}
  */
 export function useCameraDevice() {
@@ -36,5 +36,5 @@ export function useCameraDevice() {
     });
   }, [appState, camera, loadDevice, state.status]);
 
-  return {...state, retry: loadDevice, reportFailure};
+  return {...state, loadDevice, reportFailure};
 }

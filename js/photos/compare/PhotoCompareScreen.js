@@ -13,7 +13,7 @@ export function PhotoCompareScreen({route}) {
   const {status, lashSets, photosBySetId, retry} = useClientRecords(clientId);
   const candidates = listCandidates(lashSets, photosBySetId);
 
-  if (status !== 'ready') {
+  if (candidates.length === 0) {
     return (
       <BlackScreen>
         <RecordsPlaceholder status={status} onRetry={retry} />

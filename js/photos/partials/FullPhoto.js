@@ -39,7 +39,7 @@ export function FullPhoto({photo, isOnScreen = true, ...imageProps}) {
       {isLoading && <ActivityIndicator aria-label={strings.common.loading} size="large" color={colors.onSurface} />}
       {full.isUnavailable && uri && <OverlayLabel text={strings.photos.viewer.previewOnly} />}
       {full.isUnavailable && !uri && (
-        <UnavailablePhoto isUploaded={Boolean(photo.url)} canRetry={isOnScreen} onRetry={full.retry} />
+        <UnavailablePhoto isUploaded={Boolean(photo.url)} canRetry={isOnScreen} onRetry={full.retryDownload} />
       )}
     </View>
   );

@@ -1,20 +1,21 @@
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
 import {LoadingState} from '../../components/LoadingState';
+import {ReadFailedState} from '../../components/ReadFailedState';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {useAutoClose} from '../../components/useAutoClose';
 import {strings} from '../../strings';
 
-/** Fills a screen while the client's records load, or after they failed to. */
+/**
+ * Fills a screen that has no photo to show. After a successful read the photos have been deleted, and the screen closes.
+ *
+ * @param {{status: 'loading' | 'failed' | 'ready', onRetry: () => void}} props
+ */
 export function RecordsPlaceholder({status, onRetry}) {
+  useAutoClose(status === 'ready');
   return (
     <>
       <ScreenHeader isModal />
       {status === 'loading' && <LoadingState />}
-      {status === 'failed' && (
-        <EmptyState icon="alert-circle-outline" tone="error" {...strings.photos.viewer.loadFailed}>
-          <Button label={strings.common.retry} onPress={onRetry} />
-        </EmptyState>
-      )}
+      {status === 'failed' && <ReadFailedState title={strings.photos.viewer.readFailed} onRetry={onRetry} />}
     </>
   );
 }

@@ -1,19 +1,13 @@
-import {getSaveErrorMessage} from '../../components/getSaveErrorMessage';
 import {Notice} from '../../components/Notice';
-import {useToast} from '../../components/ToastProvider';
-import {useAccount, useUnsyncedItems} from '../../context';
+import {useUploadRetry} from '../../components/useUploadRetry';
+import {useUnsyncedItems} from '../../context';
 import {strings} from '../../strings';
 
 /** Says why a photo is not uploaded, with Retry after a failure. Renders nothing for an uploaded photo. */
 export function UploadNotice({photoId}) {
-  const {photoUploader} = useAccount();
-  const showToast = useToast();
+  const retryUpload = useUploadRetry();
   const upload = useUnsyncedItems().find(item => item.op === 'upload' && item.recordId === photoId);
-  const {uploadErrors, viewer} = strings.photos;
-
-  function retryUpload() {
-    photoUploader.retryUpload(photoId).catch(error => showToast(getSaveErrorMessage(error)));
-  }
+  const {uploadFailed, uploadErrors, viewer} = strings.photos;
 
   if (!upload) {
     return null;
@@ -23,9 +17,9 @@ export function UploadNotice({photoId}) {
   }
   return (
     <Notice
-      title={viewer.failed}
-      message={uploadErrors[upload.errorCode] ?? uploadErrors.default}
-      action={{label: strings.common.retry, onPress: retryUpload}}
+      title={uploadFailed}
+      message={uploadErrors[upload.errorCode] ?? viewer.storedLocally}
+      action={{label: strings.common.retry, onPress: () => retryUpload(photoId)}}
     />
   );
 }

@@ -1,3 +1,5 @@
+import {clamp} from 'react-native-reanimated';
+
 const PROJECTION_SECONDS = 0.2;
 const THRESHOLD_RATIO = 1 / 3;
 
@@ -10,5 +12,5 @@ export function getSwipeTargetIndex({translationX, velocityX}, {pageIndex, pageC
   'worklet';
   const projectedDistance = translationX + velocityX * PROJECTION_SECONDS;
   const step = Math.abs(projectedDistance) > pageWidth * THRESHOLD_RATIO ? -Math.sign(projectedDistance) : 0;
-  return Math.min(Math.max(pageIndex + step, 0), pageCount - 1);
+  return clamp(pageIndex + step, 0, pageCount - 1);
 }

@@ -1,35 +1,15 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {pressButton, renderApp} from '../../../dev/testing/renderApp';
+import {
+  delayNextPush,
+  renderWithFailedUpload,
+  renderWithPendingClient,
+  renderWithRejectedClient,
+  setOnline,
+} from './unsyncedWork';
 
-/** Starts at the Client list and ends at Client detail. */
-async function addClient(name) {
-  await pressButton('New client');
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
-  await pressButton('Save client');
-  await screen.findByRole('heading', {name});
-}
-
-async function setOnline({platform, fakeApi}, isOnline) {
-  await act(async () => {
-    fakeApi.setReachable(isOnline);
-    platform.connectivity.setOnline(isOnline);
-  });
-}
-
-async function renderWithPendingClient() {
-  const app = await renderApp();
-  await setOnline(app, false);
-  await addClient('Noor Haddad');
-  await pressButton('Back');
-  return app;
-}
-
-async function renderWithRejectedClient(errorCode) {
-  const app = await renderApp();
-  app.fakeApi.rejectChanges(() => errorCode);
-  await addClient('Noor Haddad');
-  await screen.findByText('Not backed up yet');
-  return app;
+async function acknowledgeDataLoss() {
+  fireEvent.press(await screen.findByRole('checkbox', {name: 'I know this can’t be undone'}));
 }
 
 describe('Settings', () => {
@@ -71,10 +51,46 @@ describe('Sign out', () => {
     expect(await screen.findByText(/^1 change on this phone isn’t backed up/)).toBeOnTheScreen();
   });
 
+  test('backs up a failed upload first', async () => {
+    const {fakeApi} = await renderWithFailedUpload();
+    await pressButton('Settings');
+
+    await pressButton('Sign out');
+
+    await screen.findByRole('button', {name: 'Sign in with Google'});
+    expect(fakeApi.listRecords('photo')).toHaveLength(1);
+  });
+
+  test('can be canceled during a slow sync', async () => {
+    const {fakeApi} = await renderWithPendingClient();
+    const resumePush = delayNextPush(fakeApi);
+    await pressButton('Settings');
+    await pressButton('Sign out');
+
+    await pressButton('Stay signed in');
+    await resumePush();
+
+    expect(await screen.findByText('Up to date')).toBeOnTheScreen();
+  });
+
+  test('warns about a draft', async () => {
+    const {restartApp} = await renderApp({clients: [{name: 'Mara Vint'}]});
+    await pressButton(/Mara Vint/);
+    await pressButton('New set');
+    await pressButton('Library');
+    await restartApp();
+    await pressButton('Settings');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/^You have an unfinished set/)).toBeOnTheScreen();
+  });
+
   test('works offline after the warning is confirmed', async () => {
     await renderWithPendingClient();
     await pressButton('Settings');
     await pressButton('Sign out');
+    await acknowledgeDataLoss();
 
     await pressButton('Sign out anyway');
 
@@ -92,75 +108,26 @@ describe('Delete account', () => {
     expect(await screen.findByText(/subscription keeps billing/)).toBeOnTheScreen();
   });
 
+  test('is disabled until the loss is acknowledged', async () => {
+    await renderApp();
+    await pressButton('Settings');
+
+    await pressButton('Delete account');
+
+    expect(await screen.findByRole('button', {name: 'Delete account and all data'})).toBeDisabled();
+  });
+
   test('keeps the local records when the server does not confirm', async () => {
     const {fakeApi, fakeStorage} = await renderApp({clients: [{name: 'Mara Vint'}]});
     fakeApi.failNextRequest('DELETE /account', 503, 'service_unavailable');
     await pressButton('Settings');
     await pressButton('Delete account');
+    await acknowledgeDataLoss();
 
     await pressButton('Delete account and all data');
 
     expect(await screen.findByText(/your book is still on this phone/)).toBeOnTheScreen();
     expect(JSON.stringify(fakeStorage.getEntries())).toContain('Mara Vint');
-  });
-});
-
-describe('sync status', () => {
-  test('lists a pending client while offline', async () => {
-    await renderWithPendingClient();
-
-    await pressButton('Backup: Offline');
-
-    expect(await screen.findByRole('heading', {name: 'Waiting'})).toBeOnTheScreen();
-    expect(screen.getByText('Noor Haddad')).toBeOnTheScreen();
-  });
-
-  test('"Back up now" syncs although connectivity reports offline', async () => {
-    const {fakeApi} = await renderWithPendingClient();
-    await pressButton('Backup: Offline');
-    fakeApi.setReachable(true);
-
-    await pressButton('Back up now');
-
-    expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
-  });
-
-  test('a client over the free limit shows the reason on her own screen', async () => {
-    await renderWithRejectedClient('free_limit_exceeded');
-
-    expect(screen.getByText('Over the free limit of 5 clients')).toBeOnTheScreen();
-  });
-
-  test('the recovery action of a client over the free limit opens the Paywall', async () => {
-    await renderWithRejectedClient('free_limit_exceeded');
-    await pressButton('Back');
-    await pressButton('Backup: Needs attention');
-
-    await pressButton('Get Pro');
-
-    expect(await screen.findByRole('button', {name: /^Buy Pro/})).toBeOnTheScreen();
-  });
-
-  test('the recovery action of an invalid client opens her form', async () => {
-    await renderWithRejectedClient('validation_failed');
-    await pressButton('Back');
-    await pressButton('Backup: Needs attention');
-
-    await pressButton('Edit');
-
-    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Noor Haddad');
-  });
-
-  test('a sheet reports an edit that another device’s delete discarded', async () => {
-    const app = await renderApp({clients: [{id: 'client-1', name: 'Mara Vint'}]});
-    await setOnline(app, false);
-    await pressButton(/Mara Vint/);
-    await pressButton('No known allergies');
-    app.fakeApi.deleteRecord('client', 'client-1');
-
-    await setOnline(app, true);
-
-    expect(await screen.findByText(/for Mara Vint was deleted on another device/)).toBeOnTheScreen();
   });
 });
 
@@ -176,7 +143,19 @@ describe('export', () => {
 
     await startExport();
 
-    expect(await screen.findByText(/^Exporting needs a connection/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Couldn’t get your export/)).toBeOnTheScreen();
+  });
+
+  test('opens nothing once the screen has been left', async () => {
+    const {fakeApi, platform} = await renderWithPendingClient();
+    const resumePush = delayNextPush(fakeApi);
+    await startExport();
+
+    await pressButton('Back');
+    await resumePush();
+
+    await screen.findByText('Up to date');
+    expect(platform.linking.openUrl).not.toHaveBeenCalled();
   });
 
   test('asks before leaving out a rejected record', async () => {

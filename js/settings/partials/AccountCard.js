@@ -1,29 +1,19 @@
-import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {useUser} from '../../context';
 import {strings} from '../../strings';
-import {SPACING} from '../../theme';
+import {SummaryRow} from './SummaryRow';
 
 export function AccountCard() {
   const {accountId, email} = useUser();
   return (
-    <Card style={styles.card}>
-      <Avatar id={accountId} name={email} />
-      <View style={styles.text}>
+    <Card>
+      <SummaryRow leading={<Avatar id={accountId} name={email} />} caption={strings.settings.signedInWithGoogle}>
         <Text variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
           {email}
         </Text>
-        <Text variant="caption" color="onSurfaceVariant">
-          {strings.settings.signedInWithGoogle}
-        </Text>
-      </View>
+      </SummaryRow>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  text: {flex: 1},
-});

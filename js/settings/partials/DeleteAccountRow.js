@@ -7,6 +7,7 @@ import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {useClientCount, useSessionManager} from '../../context';
 import {strings} from '../../strings';
+import {DataLossButton} from './DataLossButton';
 
 const deletionStrings = strings.settings.deleteAccount;
 
@@ -57,7 +58,7 @@ export function DeleteAccountRow() {
           action={{label: deletionStrings.manageSubscription, onPress: manageSubscription}}
         />
         {errorMessage && <Notice message={errorMessage} />}
-        <Button label={deletionStrings.confirm} variant="destructive" isLoading={isDeleting} onPress={deleteAccount} />
+        <DataLossButton label={deletionStrings.confirm} isLoading={isDeleting} onPress={deleteAccount} />
         <Button label={deletionStrings.cancel} variant="tonal" isDisabled={isDeleting} onPress={closeSheet} />
       </Sheet>
     </>

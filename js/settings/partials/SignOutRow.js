@@ -1,53 +1,56 @@
-import {useState} from 'react';
-import {ActivityIndicator} from 'react-native';
-import {useConfirmation} from '../../components/ConfirmationProvider';
+import {useEffect, useState} from 'react';
+import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
-import {useToast} from '../../components/ToastProvider';
-import {useAccount, useSessionManager} from '../../context';
+import {Sheet} from '../../components/Sheet';
+import {Text} from '../../components/Text';
+import {useDraft, useSessionManager, useUnsyncedItems} from '../../context';
 import {strings} from '../../strings';
-import {useTheme} from '../../theme';
-import {syncAccount} from '../syncAccount';
+import {useAccountSync} from '../useAccountSync';
+import {DataLossButton} from './DataLossButton';
 
 const signOutStrings = strings.settings.signOut;
+const SYNCING_SHEET_PROPS = {title: signOutStrings.syncingTitle, icon: 'cloud-sync-outline', tone: 'primary'};
+const WARNING_SHEET_PROPS = {title: signOutStrings.warningTitle, icon: 'cloud-off-outline', tone: 'error'};
 
+/** Signs out as soon as nothing would be lost. Until then a sheet counts what remains, and can cancel or force it. */
 export function SignOutRow() {
-  const {colors} = useTheme();
-  const account = useAccount();
   const sessionManager = useSessionManager();
-  const requestConfirmation = useConfirmation();
-  const showToast = useToast();
-  const [isSyncing, setIsSyncing] = useState(false);
+  const {isSyncing, syncAccount} = useAccountSync();
+  const unsyncedCount = useUnsyncedItems().length;
+  const hasDraft = useDraft() !== null;
+  const [isRequested, setIsRequested] = useState(false);
+  const hasUnsyncedWork = unsyncedCount > 0 || hasDraft;
+  const formatMessage = isSyncing ? signOutStrings.formatSyncingMessage : signOutStrings.formatWarningMessage;
 
-  function confirmDataLoss(unsyncedCount) {
-    return requestConfirmation({
-      icon: 'cloud-off-outline',
-      title: signOutStrings.title,
-      message: signOutStrings.formatMessage(unsyncedCount),
-      confirmLabel: signOutStrings.confirm,
-      cancelLabel: signOutStrings.cancel,
-      isDestructive: true,
-    });
-  }
+  useEffect(() => {
+    if (isRequested && !hasUnsyncedWork) {
+      sessionManager.signOut();
+    }
+  }, [hasUnsyncedWork, isRequested, sessionManager]);
 
-  async function signOut() {
-    setIsSyncing(true);
-    await syncAccount(account);
-    setIsSyncing(false);
-
-    const unsyncedCount = account.store.getUnsyncedCount() + (account.store.getDraft() ? 1 : 0);
-    if (unsyncedCount === 0 || (await confirmDataLoss(unsyncedCount))) {
-      await sessionManager.signOut().catch(() => showToast(signOutStrings.failed));
+  function requestSignOut() {
+    setIsRequested(true);
+    if (unsyncedCount > 0 && !isSyncing) {
+      syncAccount();
     }
   }
 
+  function cancelSignOut() {
+    setIsRequested(false);
+  }
+
   return (
-    <ListRow
-      icon="logout"
-      title={signOutStrings.action}
-      trailing={isSyncing && <ActivityIndicator aria-hidden color={colors.primary} />}
-      aria-busy={isSyncing}
-      disabled={isSyncing}
-      onPress={signOut}
-    />
+    <>
+      <ListRow icon="logout" title={signOutStrings.action} onPress={requestSignOut} />
+      <Sheet
+        isVisible={isRequested && hasUnsyncedWork}
+        onDismiss={cancelSignOut}
+        {...(isSyncing ? SYNCING_SHEET_PROPS : WARNING_SHEET_PROPS)}>
+        {unsyncedCount > 0 && <Text color="onSurfaceVariant">{formatMessage(unsyncedCount)}</Text>}
+        {hasDraft && <Text color="onSurfaceVariant">{signOutStrings.draftWarning}</Text>}
+        <DataLossButton label={signOutStrings.confirm} onPress={() => sessionManager.signOut()} />
+        <Button label={signOutStrings.cancel} variant="tonal" onPress={cancelSignOut} />
+      </Sheet>
+    </>
   );
 }

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';
 import {SYNC_STATE_APPEARANCE} from '../../components/syncStateAppearance';
@@ -7,7 +6,7 @@ import {Text} from '../../components/Text';
 import {useSyncStatus} from '../../context';
 import {formatLongDate, getToday, toCalendarDate} from '../../domain/dates';
 import {strings} from '../../strings';
-import {SPACING} from '../../theme';
+import {SummaryRow} from './SummaryRow';
 
 function formatLastSyncTime(lastSyncAt) {
   const date = toCalendarDate(new Date(lastSyncAt));
@@ -20,25 +19,12 @@ function formatLastSyncTime(lastSyncAt) {
 export function SyncStateCard() {
   const {state, lastSyncAt} = useSyncStatus();
   const {title, message} = strings.syncStatus.states[state];
+  const caption = lastSyncAt ? `${message}\n${formatLastSyncTime(lastSyncAt)}` : message;
   return (
-    <Card accessible aria-live="polite" style={styles.card}>
-      <IconTile {...SYNC_STATE_APPEARANCE[state]} />
-      <View style={styles.text}>
+    <Card accessible aria-live="polite">
+      <SummaryRow leading={<IconTile {...SYNC_STATE_APPEARANCE[state]} />} caption={caption}>
         <Text variant="rowTitle">{title}</Text>
-        <Text variant="caption" color="onSurfaceVariant">
-          {message}
-        </Text>
-        {lastSyncAt && (
-          <Text variant="caption" color="onSurfaceVariant">
-            {formatLastSyncTime(lastSyncAt)}
-          </Text>
-        )}
-      </View>
+      </SummaryRow>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  text: {flex: 1},
-});

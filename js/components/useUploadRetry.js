@@ -1,0 +1,10 @@
+import {useAccount} from '../context';
+import {getSaveErrorMessage} from './getSaveErrorMessage';
+import {useToast} from './ToastProvider';
+
+/** @returns {(photoId: string) => Promise<void>} Retries a failed upload, or shows a toast when that cannot be stored. */
+export function useUploadRetry() {
+  const {photoUploader} = useAccount();
+  const showToast = useToast();
+  return photoId => photoUploader.retryUpload(photoId).catch(error => showToast(getSaveErrorMessage(error)));
+}

@@ -1,0 +1,53 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {strings} from '../../strings';
+import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme';
+
+/**
+ * A destructive button that a checkbox enables. Its sheet opens over the row that was tapped, where the second tap of
+ * a double tap would otherwise press it.
+ *
+ * @param {{label: string, isLoading?: boolean, onPress: () => void}} props
+ */
+export function DataLossButton({label, isLoading, onPress}) {
+  const [isAcknowledged, setIsAcknowledged] = useState(false);
+  return (
+    <>
+      <Touchable
+        role="checkbox"
+        aria-checked={isAcknowledged}
+        disabled={isLoading}
+        onPress={() => setIsAcknowledged(!isAcknowledged)}
+        style={styles.checkbox}>
+        <Icon
+          name={isAcknowledged ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          color={isAcknowledged ? 'error' : 'onSurfaceVariant'}
+          size={24}
+        />
+        <Text style={styles.label}>{strings.settings.acknowledgeDataLoss}</Text>
+      </Touchable>
+      <Button
+        label={label}
+        variant="destructive"
+        isDisabled={!isAcknowledged}
+        isLoading={isLoading}
+        onPress={onPress}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: RADII.input,
+  },
+  label: {flex: 1},
+});
