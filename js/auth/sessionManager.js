@@ -136,9 +136,12 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
     await endSession(account, 'accountDeleted');
   }
 
-  /** Stops all background work and keeps the stored data. */
+  /** Stops all background work and keeps the stored data, which `restoreSession` can open again. */
   function dispose() {
-    return runTransition(() => getAccount()?.stop());
+    return runTransition(async () => {
+      await getAccount()?.stop();
+      setSession({status: 'loading'});
+    });
   }
 
   return {sessionStore, getSession: sessionStore.getState, restoreSession, signIn, signOut, deleteAccount, dispose};

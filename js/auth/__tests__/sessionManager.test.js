@@ -50,6 +50,14 @@ describe('launch', () => {
     expect(getSession().status).toBe('storageFailed');
   });
 
+  test('reopens the store of a disposed session', async () => {
+    await device.sessionManager.dispose();
+
+    await device.sessionManager.restoreSession();
+
+    await expect(device.store.createRecord('client', {name: 'Noor'})).resolves.toMatchObject({name: 'Noor'});
+  });
+
   test('signs out when tokens exist without a store', async () => {
     await device.platform.createStorage(`account-${device.store.getUser().accountId}`).clear();
 
