@@ -49,7 +49,7 @@ async function storePulledRecords(transaction, entity, serverRecords) {
   }
   await putRecords(transaction, entity, records);
   if (entity === 'client') {
-    // Her sets may have arrived before the last launch, which cached only the summaries of known clients.
+    // The sets may have arrived before the last launch, which cached only the summaries of known clients.
     await transaction.load(records.map(client => formatSummaryKey(client.id)));
   } else if (entity === 'lashSet') {
     await addRecentValues(transaction, records);

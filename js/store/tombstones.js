@@ -1,4 +1,4 @@
-// A deleted client can own more keys than one transaction may write. Her record is therefore hidden first, and then
+// A deleted client can own more keys than one transaction may write. Its record is therefore hidden first, and then
 // removed in batches, children before parents. After an interruption the cursor has not advanced, so the next pull
 // returns the same tombstone and the removal resumes.
 import {splitIntoBatches} from '../utilities/splitIntoBatches';

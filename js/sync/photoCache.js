@@ -93,5 +93,5 @@ export function createPhotoCache({store, api, platform, config}) {
     scheduler.stop();
   }
 
-  return {start, stop, findPhotoUri, loadPhotoUri};
+  return {start, stop, loadPhotoUri};
 }

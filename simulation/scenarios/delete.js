@@ -62,7 +62,7 @@ export const deleteScenarios = [
     },
   },
   {
-    name: 'delete: a client that is pulled while her delete is queued stays deleted',
+    name: 'delete: a client that is pulled while its delete is queued stays deleted',
     async run(devices) {
       const [deviceA, deviceB] = devices;
       const clientId = await createSharedClient(devices);

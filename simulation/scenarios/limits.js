@@ -14,7 +14,7 @@ async function exceedClientLimit([deviceA, deviceB]) {
 
 export const limitScenarios = [
   {
-    name: 'limits: of two fifth clients one syncs, and the other stays on her device with the reason',
+    name: 'limits: of two fifth clients one syncs, and the other stays on its device with the reason',
     async run(devices) {
       const clientId = await exceedClientLimit(devices);
 
@@ -23,7 +23,7 @@ export const limitScenarios = [
     },
   },
   {
-    name: 'limits: the sixth client syncs after an upgrade, with the work done on her since',
+    name: 'limits: the sixth client syncs after an upgrade, with its later changes',
     async run(devices) {
       const [deviceA, deviceB] = devices;
       const clientId = await exceedClientLimit(devices);

@@ -23,7 +23,7 @@ test('progress is reported after each batch', async () => {
   expect(onProgress.mock.calls).toEqual([[150], [300], [310]]);
 });
 
-test('an interrupted import keeps whole batches, each client with her change', async () => {
+test('an interrupted import keeps whole batches, each client with its change', async () => {
   const device = await startOfflineTestDevice();
   device.storage.failNextWrite(2);
   await expect(device.store.createClients(generateFieldsList(1200))).rejects.toMatchObject({code: 'storage_failed'});

@@ -119,36 +119,36 @@ describe('after a client is deleted', () => {
     await device.store.deleteRecord('client', client.id);
   });
 
-  test('she is neither listed nor counted', () => {
+  test('the client is neither listed nor counted', () => {
     expect(device.store.getClients()).toEqual([]);
     expect(device.store.getClientCount()).toBe(0);
   });
 
-  test('she stays hidden after a restart', async () => {
+  test('the client stays hidden after a restart', async () => {
     await device.restartApp();
 
     expect(device.store.getClient(client.id)).toBeUndefined();
   });
 
-  test('her sets are hidden', async () => {
+  test('its sets are hidden', async () => {
     expect(await device.store.readRecord('lashSet', lashSet.id)).toBeUndefined();
   });
 
-  test('her photos are not uploaded', () => {
+  test('its photos are not uploaded', () => {
     expect(device.store.getPendingUploads()).toEqual([]);
   });
 
-  test('her delete is her only unsynced item', () => {
+  test('the delete is the only unsynced item', () => {
     expect(device.store.getUnsyncedItems()).toMatchObject([{entity: 'client', op: 'delete', clientName: 'Mara Vint'}]);
   });
 
-  test('saving her fails with record_not_found', async () => {
+  test('saving the client fails with record_not_found', async () => {
     const save = device.store.updateRecord('client', client.id, {notes: 'Wispy'});
 
     await expect(save).rejects.toMatchObject({code: 'record_not_found'});
   });
 
-  test('saving a new set for her fails with record_not_found', async () => {
+  test('saving a new set fails with record_not_found', async () => {
     await expect(saveTestSet(device, client.id)).rejects.toMatchObject({code: 'record_not_found'});
   });
 });

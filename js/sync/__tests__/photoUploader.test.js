@@ -70,6 +70,18 @@ test('resumes after a restart', async () => {
   expect(await readUploadState(photo)).toBe('uploaded');
 });
 
+test('uploads a pending photo after the documents path changes', async () => {
+  const [photo] = await savePhotos();
+  const {photoFiles} = device.platform;
+  const [previousUri] = photoFiles.listUris();
+  const movedUri = photoFiles.createTemporaryFile(await photoFiles.readBlob(previousUri));
+  await photoFiles.deleteAccountFiles(device.store.getUser().accountId);
+  jest.spyOn(photoFiles, 'findFileUri').mockResolvedValue(movedUri);
+  await device.restartApp();
+  await device.setOnline(true);
+  expect(await readUploadState(photo)).toBe('uploaded');
+});
+
 test('refreshes an expired session token', async () => {
   const [photo] = await savePhotos();
   failUploads(1, 401, 'unauthenticated');

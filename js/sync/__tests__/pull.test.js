@@ -106,7 +106,7 @@ test('the first pull sends no cursor', async () => {
   expect(device.fakeApi.listRequests('GET /sync')[0].params.since).toBeUndefined();
 });
 
-test('a set that arrives one launch before its client is in her summary', async () => {
+test('a set that arrives one launch before its client is in the summary', async () => {
   const device = await startTestDevice();
   device.fakeApi.putRecord('lashSet', SET_FIELDS);
   await advanceTime();

@@ -34,7 +34,7 @@ describe('when another device deletes a client with offline edits and a photo', 
     await deleteClientOnServer();
   });
 
-  test('none of her keys remains in storage', () => {
+  test('none of its keys remains in storage', () => {
     expect(listRecordKeys()).toEqual([]);
   });
 
@@ -42,7 +42,7 @@ describe('when another device deletes a client with offline edits and a photo', 
     expect(device.store.hasUnsyncedItems()).toBe(false);
   });
 
-  test('her photo file is deleted', () => {
+  test('the photo file is deleted', () => {
     expect(device.platform.photoFiles.listUris()).toEqual([]);
   });
 
@@ -108,7 +108,7 @@ test('the user is not told when nothing was unsynced', async () => {
   expect(onDiscardedWork).not.toHaveBeenCalled();
 });
 
-test('the user is not told about her own delete', async () => {
+test('the user is not told about a local delete', async () => {
   await saveTestSet(device, client.id, {photoCount: 1});
   await device.store.deleteRecord('client', client.id);
 
