@@ -4,8 +4,8 @@ import {RECORD_BATCH_SIZE} from './recordWrites';
 
 async function createClientBatch(transaction, fieldsList, now) {
   const clients = [];
-  for (const fields of fieldsList) {
-    clients.push(await createRecord(transaction, {entity: 'client', fields, now}));
+  for (const {id, ...fields} of fieldsList) {
+    clients.push(await createRecord(transaction, {entity: 'client', id, fields, now}));
   }
   return clients;
 }
@@ -14,7 +14,7 @@ async function createClientBatch(transaction, fieldsList, now) {
  * Creates clients in atomic batches. After a failure, the batches that were reported remain.
  *
  * @param {import('./createStore').StoreContext} context
- * @param {object[]} fieldsList
+ * @param {object[]} fieldsList An item may carry an `id`, which no record may have had before.
  * @param {(createdCount: number) => void} [onProgress]
  */
 export async function createClients({database, getCurrentTime}, fieldsList, onProgress) {

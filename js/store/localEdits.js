@@ -25,14 +25,14 @@ function pairAllergyFields(record, fields) {
   return {hasAllergy: record.hasAllergy ?? false, allergyDetails: record.allergyDetails ?? null, ...fields};
 }
 
-export async function createRecord(transaction, {entity, fields, now}) {
+export async function createRecord(transaction, {entity, id = createId(), fields, now}) {
   const parent = getParentReference(entity, fields);
   if (parent) {
     await requireLiveRecord(transaction, parent.entity, parent.id);
   }
   const createdAt = new Date(now).toISOString();
   const payload = {...omitUndefined(fields), createdAt, updatedAt: createdAt};
-  const record = {...payload, id: createId(), deletedAt: null, hasLocalEdit: true};
+  const record = {...payload, id, deletedAt: null, hasLocalEdit: true};
   await putRecords(transaction, entity, [record]);
   await enqueueChange(transaction, {entity, record, op: 'upsert', payload});
   return record;

@@ -33,3 +33,11 @@ test('an interrupted import keeps whole batches, each client with its change', a
   expect(device.store.getClientCount()).toBe(300);
   expect(device.store.getUnsyncedCount()).toBe(300);
 });
+
+test('a given id names the record and stays out of the payload', async () => {
+  await device.store.createClients([{id: 'given-id', name: 'Mara Vint'}]);
+
+  const [{entityId, payload}] = device.store.getPendingChanges();
+  expect(entityId).toBe('given-id');
+  expect(payload).not.toHaveProperty('id');
+});
