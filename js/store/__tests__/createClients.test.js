@@ -35,6 +35,8 @@ test('an interrupted import keeps whole batches, each client with its change', a
 });
 
 test('a given id names the record and stays out of the payload', async () => {
+  const device = await startOfflineTestDevice();
+
   await device.store.createClients([{id: 'given-id', name: 'Mara Vint'}]);
 
   const [{entityId, payload}] = device.store.getPendingChanges();
