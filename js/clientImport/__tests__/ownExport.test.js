@@ -1,3 +1,4 @@
+import {createImportedId} from '../plan/clientIds';
 import {listAddedClients} from './planImport';
 
 const FIRST_ID = '11111111-1111-4111-8111-111111111111';
@@ -62,6 +63,16 @@ test('has_allergy wins over the details and the notes', async () => {
 
 test('a client with the same id is a duplicate after a rename', async () => {
   expect(await listAddedClients(formatExport({}), [{id: FIRST_ID, name: 'Anna Berg'}])).toEqual([]);
+});
+
+test('an imported client is a duplicate after a rename', async () => {
+  const renamedClient = {id: createImportedId(FIRST_ID), name: 'Anna Berg'};
+
+  expect(await listAddedClients(formatExport({}), [renamedClient])).toEqual([]);
+});
+
+test('each import of a client gives her another id, because a deleted id is never restored', () => {
+  expect(new Set([FIRST_ID, createImportedId(FIRST_ID), createImportedId(FIRST_ID)]).size).toBe(3);
 });
 
 test('two ids with the same name are two clients', async () => {

@@ -3,6 +3,7 @@ import {SCHEMAS} from '../../api/generated/constants';
 import {getToday, toCalendarDate} from '../../domain/dates';
 import {normalizeText} from '../../domain/text';
 import {strings} from '../../strings';
+import {readExportedId} from './clientIds';
 import {readAllergy} from './readAllergy';
 import {readContactField} from './readContactField';
 import {truncateFields} from './truncateFields';
@@ -20,7 +21,6 @@ import {truncateFields} from './truncateFields';
  */
 
 const CLIENT_PROPERTIES = SCHEMAS.ClientFields.properties;
-const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const DIVIDER_PATTERN = /^[\s`~=*#_.?–—-]+$/;
 
 function readName({name = [], firstName = [], middleName = [], lastName = []}) {
@@ -54,7 +54,7 @@ function formatExtraValue({field, text}) {
  * @returns {ImportEntry}
  */
 export function convertContact({number, values, errorCode}) {
-  const exportedId = values.id?.find(id => UUID_PATTERN.test(id))?.toLowerCase() ?? null;
+  const exportedId = readExportedId(values.id);
   const isExported = exportedId !== null;
   const phone = readContactField('phone', values.phone, isExported);
   const email = readContactField('email', values.email, isExported);
@@ -65,7 +65,7 @@ export function convertContact({number, values, errorCode}) {
   const extraValues = [phone, email, handle, eyeShape, lashCondition, checkedDate].flatMap(
     result => result.extraValues,
   );
-  const {hasAllergy, allergyDetails} = readAllergy(values);
+  const {hasAllergy, allergyDetails} = readAllergy(values, isExported);
 
   const fields = {
     name: normalizeText(readName(values)),

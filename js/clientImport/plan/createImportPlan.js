@@ -1,3 +1,4 @@
+import {getIdSuffix} from './clientIds';
 import {convertContact} from './convertContact';
 import {createDuplicateIndex} from './createDuplicateIndex';
 import {mergeEntry} from './mergeEntry';
@@ -18,9 +19,6 @@ function hasUnrecordedAllergy(fields, original) {
 }
 
 /**
- * An exported id only identifies duplicates. An addition gets a new id, because the exported one may belong to a
- * deleted client, and the server never restores a deleted id.
- *
  * @param {import('../file/readImportFile').Contact[]} contacts
  * @param {object[]} existingClients
  * @returns {ImportPlan}
@@ -28,21 +26,22 @@ function hasUnrecordedAllergy(fields, original) {
 export function createImportPlan(contacts, existingClients) {
   const entries = contacts.map(convertContact);
   const duplicateIndex = createDuplicateIndex(existingClients);
-  const clientsById = new Map(existingClients.map(client => [client.id, client]));
+  const clientsByIdSuffix = new Map(existingClients.map(client => [getIdSuffix(client.id), client]));
+  const findClientById = exportedId => exportedId && clientsByIdSuffix.get(getIdSuffix(exportedId));
   // Different exported ids are different people, even with one name, so a client matches at most one of them.
-  const identifiedClients = new Set(entries.map(entry => clientsById.get(entry.exportedId)));
+  const identifiedClients = new Set(entries.map(entry => findClientById(entry.exportedId)));
   const additionsByFields = new Map();
   const duplicates = [];
 
   for (const entry of entries.filter(({errorCode}) => !errorCode)) {
     const {exportedId, fields} = entry;
     const original =
-      clientsById.get(exportedId) ??
+      findClientById(exportedId) ??
       duplicateIndex.findDuplicate(fields, client => !exportedId || !identifiedClients.has(client));
     const originalAddition = additionsByFields.get(original);
 
     if (exportedId) {
-      clientsById.set(exportedId, original ?? fields);
+      clientsByIdSuffix.set(getIdSuffix(exportedId), original ?? fields);
       identifiedClients.add(original ?? fields);
     }
     if (originalAddition) {

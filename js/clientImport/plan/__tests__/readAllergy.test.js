@@ -19,6 +19,8 @@ test.each([
   'Latex allergy',
   'ALLERGIC TO TAPE!',
   'Reacted to black glue',
+  'Sensitive to latex',
+  'Glue sensitivity',
   'No mascara, allergic to latex',
   'No allergies except latex',
   'Not allergic to tape, allergic to latex',
@@ -34,6 +36,9 @@ test.each([
   'No allergies but likes it short',
   'Allergies: none',
   'Allergies? No.',
+  'Allergies:\nNone',
+  'No allergies or sensitivities',
+  'Sensitive eyes',
   'Doesn’t have any allergies',
   'Never had an allergic reaction',
   'No reaction to the patch test',
@@ -52,4 +57,18 @@ test('the details hold only the sentence that states the allergy', () => {
 
 test('a note sets the flag although the allergy cell says "none"', () => {
   expect(readAllergy({allergies: ['none'], notes: ['Allergic to latex']}).hasAllergy).toBe(true);
+});
+
+test('the details hold the list under an allergy heading', () => {
+  const {allergyDetails} = readAllergy({notes: ['Allergic to:\n- latex\n- tape\nComes on Fridays']});
+
+  expect(allergyDetails).toBe('Allergic to: latex, tape');
+});
+
+test('a note supplies the details of a "yes" in the flag column', () => {
+  expect(readAllergy({hasAllergy: ['yes'], notes: ['Allergic to latex']}).allergyDetails).toBe('Allergic to latex');
+});
+
+test('a named allergy sets the flag although the flag column says "no"', () => {
+  expect(readAllergy({hasAllergy: ['no'], allergies: ['Latex']}).hasAllergy).toBe(true);
 });
