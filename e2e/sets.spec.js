@@ -2,6 +2,9 @@ import {getDateDaysAgo} from '../dev/seed/getDateDaysAgo';
 import {applyPreset} from '../js/lashMap/presets';
 import {expect, getButton, test, waitUntilSynced} from './support/fixtures';
 
+// The page's clock can only be paused at a time that it has not reached.
+const CLOCK_PAUSE_DELAY_MS = 5000;
+
 const CAT_MAP_SUMMARY = '8–14 mm · C, CC · 0.07';
 const LAST_SET = {
   date: getDateDaysAgo(14),
@@ -71,4 +74,25 @@ test('a draft with its map and photo is restored after a reload', async ({page, 
   const lastSetCard = getButton(page, /^Last set · Today Soft cat/);
   await expect(lastSetCard).toContainText(CAT_MAP_SUMMARY);
   await expect(lastSetCard.getByLabel(/^Photo/)).toBeVisible();
+});
+
+test.describe('with animations', () => {
+  test.use({contextOptions: {reducedMotion: 'no-preference'}});
+
+  test('the editor ignores a tap while it closes', async ({page, signIn}) => {
+    await page.clock.install();
+    await signIn({clients: [{name: 'Mara Vint'}]});
+    await getButton(page, /^Mara Vint/).click();
+    await getButton(page, 'New set').click();
+    await getButton(page, 'Edit map').hover();
+    await page.clock.pauseAt(Date.now() + CLOCK_PAUSE_DELAY_MS);
+    await getButton(page, 'Save set').dispatchEvent('click');
+    await getButton(page, 'Repeat last set').waitFor();
+
+    await page.mouse.down();
+    await page.mouse.up();
+    await page.clock.resume();
+
+    await expect(getButton(page, 'Repeat last set')).toBeVisible();
+  });
 });

@@ -15,6 +15,7 @@ import {setDetailScreens} from '../sets/detail/screens';
 import {setScreens} from '../sets/screens';
 import {settingsScreens} from '../settings/screens';
 import {ANIMATION_DURATION_MS, useTheme} from '../theme';
+import {ScreenLayout} from './ScreenLayout';
 
 const Stack = createStackNavigator();
 
@@ -38,10 +39,14 @@ const SCREEN_OPTIONS = {
   transitionSpec: {open: TRANSITION, close: TRANSITION},
 };
 
+function renderScreenLayout({children}) {
+  return <ScreenLayout>{children}</ScreenLayout>;
+}
+
 function ScreenStack() {
   const isMotionReduced = useReducedMotion();
   return (
-    <Stack.Navigator initialRouteName="ClientList" screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator initialRouteName="ClientList" screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS}>
       {SCREENS.map(({name, component, options}) => (
         <Stack.Screen
           key={name}
