@@ -31,7 +31,8 @@ export function useClientList() {
   const [filterName, setFilterName] = useState('all');
 
   // Not deferred: FlashList resizes its layouts during render, and throws when that render is interrupted.
-  const terms = useMemo(() => parseQuery(query), [query]);
+  const trimmedQuery = query.trim();
+  const terms = useMemo(() => parseQuery(trimmedQuery), [trimmedQuery]);
   const isSearching = terms.length > 0;
   const entriesByFilter = useMemo(() => groupEntriesByFilter(entries, today), [entries, today]);
   const visibleEntries = useMemo(

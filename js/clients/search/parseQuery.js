@@ -31,7 +31,7 @@ function joinPhoneGroups(words) {
  * @returns {string[]} The folded terms that a client must all contain. A spaced phone number is one term.
  */
 export function parseQuery(query) {
-  const words = foldText(normalizeText(query) ?? '').split(/\s+/);
+  const words = foldText(normalizeText(query) ?? '').split(/[\s,]+/);
   return joinPhoneGroups(words)
     .map(word => (isPartialPhone(word) ? getQueryDigits(word) : word.replace(IGNORED_PREFIX_PATTERN, '')))
     .filter(term => term !== '');

@@ -67,8 +67,11 @@ test('the "No match" shortcut prefills Quick add', async () => {
   expect(screen.getByLabelText('Phone')).toHaveDisplayValue('07700 900999');
 });
 
-test('pull to refresh starts a sync', async () => {
-  const {fakeApi} = await renderApp({clients: [MARA]});
+test.each([
+  ['a list with clients', [MARA]],
+  ['an empty list', []],
+])('pull to refresh on %s starts a sync', async (_description, clients) => {
+  const {fakeApi} = await renderApp({clients});
   const pullCount = fakeApi.listRequests('GET /sync').length;
 
   await pullToRefresh();

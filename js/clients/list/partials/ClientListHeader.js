@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {SyncStatusButton} from '../../../components/SyncStatusButton';
 import {Text} from '../../../components/Text';
 import {strings} from '../../../strings';
 
-export function ClientListHeader() {
+export const ClientListHeader = memo(function ClientListHeader() {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
@@ -20,7 +21,7 @@ export function ClientListHeader() {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center', minHeight: 60, marginRight: -10},

@@ -1,13 +1,24 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {memo, useCallback, useEffect, useRef} from 'react';
-import {RefreshControl, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ClientLimitHint} from '../../../billing/LimitHint';
-import {CONTENT_COLUMN_STYLE, SPACING, useTheme} from '../../../theme';
-import {useManualSync} from '../useManualSync';
+import {CONTENT_COLUMN_STYLE, SPACING} from '../../../theme';
 import {ClientRow} from './ClientRow';
 import {NEW_CLIENT_BUTTON_CLEARANCE} from './NewClientButton';
+import {SyncRefreshControl} from './SyncRefreshControl';
+
+const SCROLLING_DRAW_DISTANCE = 250;
+
+function ListFooter() {
+  const paddingBottom = useSafeAreaInsets().bottom + NEW_CLIENT_BUTTON_CLEARANCE;
+  return (
+    <View style={[styles.footer, {paddingBottom}]}>
+      <ClientLimitHint />
+    </View>
+  );
+}
 
 /**
  * @param {object} props
@@ -15,12 +26,10 @@ import {NEW_CLIENT_BUTTON_CLEARANCE} from './NewClientButton';
  * @param {string[]} props.terms The search terms. A change scrolls to the top.
  * @param {string} props.filterName A change scrolls to the top.
  * @param {string} props.today
+ * @param {boolean} props.isTyping Skips the rows off screen, which each keystroke would render. A drag ends typing.
  */
-export const ClientRows = memo(function ClientRows({entries, terms, filterName, today}) {
-  const {colors} = useTheme();
+export const ClientRows = memo(function ClientRows({entries, terms, filterName, today, isTyping}) {
   const navigation = useNavigation();
-  const {isSyncing, startSync} = useManualSync();
-  const paddingBottom = useSafeAreaInsets().bottom + NEW_CLIENT_BUTTON_CLEARANCE;
   const listRef = useRef(null);
 
   useEffect(() => {
@@ -48,23 +57,12 @@ export const ClientRows = memo(function ClientRows({entries, terms, filterName, 
       data={entries}
       keyExtractor={entry => entry.client.id}
       renderItem={renderRow}
+      drawDistance={isTyping ? 0 : SCROLLING_DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{disabled: true}}
-      refreshControl={
-        <RefreshControl
-          refreshing={isSyncing}
-          onRefresh={startSync}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.surface}
-          tintColor={colors.primary}
-        />
-      }
-      ListFooterComponent={
-        <View style={[styles.footer, {paddingBottom}]}>
-          <ClientLimitHint />
-        </View>
-      }
+      refreshControl={<SyncRefreshControl />}
+      ListFooterComponent={ListFooter}
     />
   );
 });

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useWindowDimensions} from 'react-native';
+import {useFreeLimits} from '../../../billing/useFreeLimits';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {useSyncStatus} from '../../../context';
@@ -7,6 +8,7 @@ import {EyeIllustration} from '../../../lashMap/EyeIllustration';
 import {strings} from '../../../strings';
 import {getPrefillFromQuery} from '../../search/getPrefillFromQuery';
 import {FirstSyncState} from './FirstSyncProgress';
+import {SyncRefreshControl} from './SyncRefreshControl';
 
 const FILTER_ICONS = {infillDue: 'calendar-check-outline', allergies: 'alert-outline'};
 const MAX_QUOTED_QUERY_LENGTH = 24;
@@ -20,16 +22,20 @@ function truncateQuery(query) {
     : query;
 }
 
+function RefreshableState(emptyStateProps) {
+  return <EmptyState refreshControl={<SyncRefreshControl />} {...emptyStateProps} />;
+}
+
 function NoMatchState({query, onAddClient}) {
   const {noMatchTitle, noMatchMessage, formatAdd} = strings.clients.search;
   return (
-    <EmptyState icon="account-search-outline" title={noMatchTitle} message={noMatchMessage}>
+    <RefreshableState icon="account-search-outline" title={noMatchTitle} message={noMatchMessage}>
       <Button
         label={formatAdd(truncateQuery(query.trim()))}
         icon="plus"
         onPress={() => onAddClient(getPrefillFromQuery(query))}
       />
-    </EmptyState>
+    </RefreshableState>
   );
 }
 
@@ -38,10 +44,10 @@ function NoClientsState({onAddClient}) {
   const width = Math.min(useWindowDimensions().height * ILLUSTRATION_WINDOW_HEIGHT_RATIO, MAX_ILLUSTRATION_WIDTH);
   const {empty} = strings.clients;
   return (
-    <EmptyState illustration={<EyeIllustration width={width} />} title={empty.title} message={empty.message}>
+    <RefreshableState illustration={<EyeIllustration width={width} />} title={empty.title} message={empty.message}>
       <Button label={empty.add} icon="plus" onPress={() => onAddClient()} />
       <Button label={empty.import} variant="text" isCompact onPress={() => navigation.navigate('ClientImport')} />
-    </EmptyState>
+    </RefreshableState>
   );
 }
 
@@ -51,20 +57,20 @@ function NoClientsState({onAddClient}) {
  * @param {object} props
  * @param {string | null} props.query Null when no search is active.
  * @param {import('../clientFilters').FilterName} props.filterName
- * @param {(initialValues?: object) => void} props.onAddClient
  * @param {() => void} props.onClearFilter
  */
-export function EmptyClientList({query, filterName, onAddClient, onClearFilter}) {
+export function EmptyClientList({query, filterName, onClearFilter}) {
+  const {openNewClientForm} = useFreeLimits();
   const {isFirstSync} = useSyncStatus();
   if (query !== null) {
-    return <NoMatchState query={query} onAddClient={onAddClient} />;
+    return <NoMatchState query={query} onAddClient={openNewClientForm} />;
   }
   if (filterName !== 'all') {
     return (
-      <EmptyState icon={FILTER_ICONS[filterName]} {...strings.clients.filters.empty[filterName]}>
+      <RefreshableState icon={FILTER_ICONS[filterName]} {...strings.clients.filters.empty[filterName]}>
         <Button label={strings.clients.filters.showAll} variant="tonal" onPress={onClearFilter} />
-      </EmptyState>
+      </RefreshableState>
     );
   }
-  return isFirstSync ? <FirstSyncState /> : <NoClientsState onAddClient={onAddClient} />;
+  return isFirstSync ? <FirstSyncState /> : <NoClientsState onAddClient={openNewClientForm} />;
 }

@@ -1,5 +1,7 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useFreeLimits} from '../../../billing/useFreeLimits';
 import {Icon} from '../../../components/Icon';
 import {Touchable} from '../../../components/Touchable';
 import {strings} from '../../../strings';
@@ -10,8 +12,8 @@ const BUTTON_SIZE = 60;
 /** The space that scrolling content leaves above the bottom safe area, so that it can clear the button. */
 export const NEW_CLIENT_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * SPACING.lg;
 
-/** @param {{onPress: () => void}} props */
-export function NewClientButton({onPress}) {
+export const NewClientButton = memo(function NewClientButton() {
+  const {openNewClientForm} = useFreeLimits();
   const {colors} = useTheme();
   const bottom = useSafeAreaInsets().bottom + SPACING.lg;
   return (
@@ -19,14 +21,14 @@ export function NewClientButton({onPress}) {
       <View style={styles.shadow}>
         <Touchable
           aria-label={strings.clients.list.newClient}
-          onPress={onPress}
+          onPress={() => openNewClientForm()}
           style={[styles.button, {backgroundColor: colors.primary}]}>
           <Icon name="plus" size={28} color="onPrimary" />
         </Touchable>
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   overlay: {...CONTENT_COLUMN_STYLE, position: 'absolute', alignItems: 'flex-end', pointerEvents: 'box-none'},

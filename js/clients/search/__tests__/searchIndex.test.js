@@ -18,6 +18,10 @@ describe('names', () => {
     expect(isMatch('vint mara')).toBe(true);
   });
 
+  test('ignores a comma between words', () => {
+    expect(isMatch('Vint, Mara')).toBe(true);
+  });
+
   test('requires every word', () => {
     expect(isMatch('mara cole')).toBe(false);
   });

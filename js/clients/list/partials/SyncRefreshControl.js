@@ -1,0 +1,19 @@
+import {RefreshControl} from 'react-native';
+import {useTheme} from '../../../theme';
+import {useManualSync} from '../useManualSync';
+
+/** Pull to refresh. On Android, the scroll view passes itself as `children`, with a `style`. */
+export function SyncRefreshControl(refreshControlProps) {
+  const {colors} = useTheme();
+  const {isSyncing, startSync} = useManualSync();
+  return (
+    <RefreshControl
+      refreshing={isSyncing}
+      onRefresh={startSync}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surface}
+      tintColor={colors.primary}
+      {...refreshControlProps}
+    />
+  );
+}
