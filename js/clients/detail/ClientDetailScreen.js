@@ -3,11 +3,10 @@ import {AllergyBanner} from '../../components/AllergyBanner';
 import {AllergyCheckLine} from '../../components/AllergyCheckLine';
 import {RejectionNotice} from '../../components/RejectionNotice';
 import {Screen} from '../../components/Screen';
-import {useClient, useClientRecords} from '../../context';
+import {useClient} from '../../context';
 import {DeletedClientScreen} from '../partials/DeletedClientScreen';
 import {ClientDetailHeader} from './partials/ClientDetailHeader';
 import {ClientNotesCard} from './partials/ClientNotesCard';
-import {ClientTitle} from './partials/ClientTitle';
 import {ContactActions} from './partials/ContactActions';
 import {NewSetFooter} from './partials/NewSetFooter';
 import {SetTimeline} from './partials/SetTimeline';
@@ -18,7 +17,6 @@ const NAME_SCROLL_OFFSET = 40;
 export function ClientDetailScreen({route}) {
   const {clientId} = route.params;
   const client = useClient(clientId);
-  const clientRecords = useClientRecords(clientId);
   const [isNameInHeader, setIsNameInHeader] = useState(false);
   if (!client) {
     return <DeletedClientScreen />;
@@ -28,11 +26,7 @@ export function ClientDetailScreen({route}) {
     <Screen>
       <ClientDetailHeader client={client} hasTitle={isNameInHeader} />
       <AllergyBanner client={client} />
-      <SetTimeline
-        clientId={clientId}
-        clientRecords={clientRecords}
-        onScroll={scrollOffset => setIsNameInHeader(scrollOffset > NAME_SCROLL_OFFSET)}>
-        <ClientTitle client={client} clientRecords={clientRecords} />
+      <SetTimeline client={client} onScroll={scrollOffset => setIsNameInHeader(scrollOffset > NAME_SCROLL_OFFSET)}>
         <AllergyCheckLine client={client} />
         <RejectionNotice recordId={clientId} />
         <ContactActions client={client} />

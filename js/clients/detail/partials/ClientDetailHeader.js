@@ -15,7 +15,7 @@ export function ClientDetailHeader({client, hasTitle}) {
   const routeParams = {clientId: client.id};
   const menuItems = [
     {title: patchTests.title, icon: 'test-tube', onPress: () => navigation.navigate('PatchTests', routeParams)},
-    {title: detail.shareRecord, icon: 'export-variant', onPress: shareClientRecord},
+    {title: detail.shareRecord, icon: 'share-variant-outline', onPress: shareClientRecord},
   ];
 
   return (

@@ -2,13 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {SetLimitHint} from '../../../billing/LimitHint';
-import {Card} from '../../../components/Card';
 import {useToday} from '../../../components/useToday';
+import {useClientRecords} from '../../../context';
 import {LastSetCard} from '../../../sets/LastSetCard';
 import {SetTimelineRow} from '../../../sets/SetTimelineRow';
-import {strings} from '../../../strings';
 import {CONTENT_COLUMN_STYLE} from '../../../theme';
 import {ReadFailedNotice} from '../../partials/ReadFailedNotice';
+import {ClientTitle} from './ClientTitle';
+import {LastSetSkeleton} from './LastSetSkeleton';
 import {NoSetsCard} from './NoSetsCard';
 
 const CARD_GAP = 10;
@@ -19,15 +20,17 @@ const ROW_BATCH_SIZE = 3;
 const MOUNTED_SCREEN_COUNT = 3;
 
 /**
- * The scrolling part of Client detail: `children`, the last set's card, then the earlier sets, virtualized.
+ * The scrolling part of Client detail: the name, `children`, the last set's card, then the earlier sets, virtualized.
+ * It reads the records itself, so that their arrival does not render the rest of the screen again.
  *
  * @param {object} props
- * @param {string} props.clientId
- * @param {ReturnType<import('../../../context').useClientRecords>} props.clientRecords
+ * @param {{id: string, name: string}} props.client
  * @param {(scrollOffset: number) => void} props.onScroll
  * @param {import('react').ReactNode} props.children
  */
-export function SetTimeline({clientId, clientRecords, onScroll, children}) {
+export function SetTimeline({client, onScroll, children}) {
+  const clientId = client.id;
+  const clientRecords = useClientRecords(clientId);
   const navigation = useNavigation();
   const today = useToday();
   const {status, lashSets, photosBySetId, retry} = clientRecords;
@@ -65,10 +68,9 @@ export function SetTimeline({clientId, clientRecords, onScroll, children}) {
       onScroll={event => onScroll(event.nativeEvent.contentOffset.y)}
       ListHeaderComponent={
         <View style={[styles.row, styles.header]}>
+          <ClientTitle client={client} clientRecords={clientRecords} />
           {children}
-          {status === 'loading' && (
-            <Card accessible role="progressbar" aria-label={strings.common.loading} style={styles.placeholder} />
-          )}
+          {status === 'loading' && <LastSetSkeleton />}
           {status === 'failed' && <ReadFailedNotice onRetry={retry} />}
           {status === 'ready' && !lastSet && <NoSetsCard />}
           {lastSet && <LastSetCard {...getSetProps(lastSet)} />}
@@ -82,6 +84,4 @@ export function SetTimeline({clientId, clientRecords, onScroll, children}) {
 const styles = StyleSheet.create({
   row: {...CONTENT_COLUMN_STYLE, paddingBottom: CARD_GAP},
   header: {gap: CARD_GAP, paddingTop: 6},
-  // The size of the last set's card. The read takes a few frames, in which a spinner would only flicker.
-  placeholder: {height: 234},
 });
