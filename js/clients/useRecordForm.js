@@ -3,15 +3,6 @@ import {useDiscardConfirmation} from '../components/useDiscardConfirmation';
 import {useSingleWrite} from '../components/useSingleWrite';
 
 /**
- * @param {object} fields
- * @param {object} savedFields
- * @returns {object} The entries of `fields` that differ. Only these are saved, so other devices' edits survive.
- */
-export function pickChangedFields(fields, savedFields) {
-  return Object.fromEntries(Object.entries(fields).filter(([fieldName, value]) => value !== savedFields[fieldName]));
-}
-
-/**
  * A form that writes one record and then closes. It asks before discarding changes.
  *
  * @param {object} values The saved form values. When a sync changes them, the untouched fields follow.

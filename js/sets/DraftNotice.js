@@ -5,7 +5,7 @@ import {strings} from '../strings';
 import {getDraftRouteParams} from './getDraftRouteParams';
 
 /** Offers to continue the set that was open when the app was last closed. Renders nothing without a draft. */
-export function DraftNotice({style}) {
+export function DraftNotice() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const draft = useDraft();
@@ -22,7 +22,6 @@ export function DraftNotice({style}) {
       title={strings.sets.draft.title}
       message={client.name}
       action={{label: strings.sets.draft.continue, onPress: openDraft}}
-      style={style}
     />
   );
 }

@@ -144,6 +144,7 @@ export const clients = {
     add: 'Add patch test',
     emptyTitle: 'No patch tests yet',
     emptyMessage: 'Keep the date, product and result of each test, ready for when your insurer asks.',
+    readFailedTitle: 'Couldn’t open her patch tests',
     newTitle: 'New patch test',
     editTitle: 'Edit patch test',
     save: 'Save patch test',

@@ -49,17 +49,17 @@ export const sets = {
       photoCount > 0
         ? `What you changed here won’t be saved, and the ${formatCount(photoCount, 'photo')} you added will be deleted.`
         : 'What you changed in this set won’t be saved.',
-    loadFailed: {title: 'Couldn’t open this set', message: 'Nothing is lost. Her sets are still on this phone.'},
+    loadFailed: {title: 'Couldn’t open this set'},
     deleted: {title: 'No longer in your book', message: 'This set or its client was deleted on another device.'},
     backToClients: 'Back to clients',
   },
   fields: {
     date: {label: 'Date'},
-    styleName: {label: 'Style name'},
+    styleName: {label: 'Style name', placeholder: 'Name the look'},
     visitType: {label: 'Visit type'},
     type: {label: 'Set type'},
     map: {label: 'Lash map'},
-    glue: {label: 'Glue'},
+    glue: {label: 'Glue', placeholder: 'Brand and name'},
     durationMin: {label: 'Duration', unit: 'min'},
     products: {label: 'Products used', placeholder: 'Lashes, primer, pads, tape'},
     glueBatch: {label: 'Glue batch'},

@@ -1,6 +1,6 @@
 import {SCHEMAS} from '../../api/generated/constants';
 import {isValidEmail, isValidPhone, normalizeEmail, normalizeHandle, normalizePhone} from '../../domain/clientFields';
-import {createMaxLengthRule, normalizeText} from '../../domain/text';
+import {createMaxLengthRule, FORMAT_CHARACTER_PATTERN, normalizeText} from '../../domain/text';
 import {strings} from '../../strings';
 
 const {errors} = strings.clients;
@@ -10,7 +10,8 @@ function createLengthRule(fieldName) {
 }
 
 function validateName(text) {
-  return normalizeText(text) === null ? errors.nameRequired : createLengthRule('name')(text);
+  const visibleText = normalizeText(text.replace(FORMAT_CHARACTER_PATTERN, ''));
+  return visibleText === null ? errors.nameRequired : createLengthRule('name')(text);
 }
 
 function validatePhone(text) {

@@ -4,8 +4,9 @@ import {useConfirmation} from '../../components/ConfirmationProvider';
 import {useToast} from '../../components/ToastProvider';
 import {useAccount} from '../../context';
 import {normalizeClientFields} from '../../domain/clientFields';
+import {pickChangedFields} from '../../domain/pickChangedFields';
 import {strings} from '../../strings';
-import {pickChangedFields, useRecordForm} from '../useRecordForm';
+import {useRecordForm} from '../useRecordForm';
 import {toClientFormValues} from './clientFormValues';
 
 function createDeleteConfirmation(client, {lashSets, patchTests, photosBySetId}) {
@@ -46,6 +47,10 @@ export function useClientForm({client, initialValues}) {
 
   async function updateClient(values) {
     const changedFields = pickChangedFields(normalizeClientFields(values), normalizeClientFields(savedValues));
+    if (changedFields.hasAllergy === false) {
+      // A "No known allergies" answer predates the flag, so she has to be asked again.
+      changedFields.allergyCheckedDate = null;
+    }
     await writeAndClose(
       () => store.updateRecord('client', client.id, changedFields),
       () => navigation.goBack(),

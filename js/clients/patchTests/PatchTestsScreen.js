@@ -4,13 +4,13 @@ import {EmptyState} from '../../components/EmptyState';
 import {Footer} from '../../components/Footer';
 import {ListCard} from '../../components/ListCard';
 import {LoadingState} from '../../components/LoadingState';
+import {ReadFailedState} from '../../components/ReadFailedState';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollContent} from '../../components/ScrollContent';
 import {useClient, useClientRecords} from '../../context';
 import {strings} from '../../strings';
 import {DeletedClientScreen} from '../partials/DeletedClientScreen';
-import {ReadFailedNotice} from '../partials/ReadFailedNotice';
 import {PatchTestRow} from './partials/PatchTestRow';
 
 function PatchTestHistory({clientId, onOpen}) {
@@ -19,11 +19,7 @@ function PatchTestHistory({clientId, onOpen}) {
     return <LoadingState />;
   }
   if (status === 'failed') {
-    return (
-      <ScrollContent>
-        <ReadFailedNotice onRetry={retry} />
-      </ScrollContent>
-    );
+    return <ReadFailedState title={strings.clients.patchTests.readFailedTitle} onRetry={retry} />;
   }
   if (patchTests.length === 0) {
     const {emptyTitle, emptyMessage} = strings.clients.patchTests;

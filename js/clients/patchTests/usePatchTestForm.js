@@ -2,9 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useConfirmation} from '../../components/ConfirmationProvider';
 import {useAccount} from '../../context';
 import {getToday} from '../../domain/dates';
+import {pickChangedFields} from '../../domain/pickChangedFields';
 import {normalizeText} from '../../domain/text';
 import {strings} from '../../strings';
-import {pickChangedFields, useRecordForm} from '../useRecordForm';
+import {useRecordForm} from '../useRecordForm';
 import {useAllergyOffer} from './useAllergyOffer';
 
 function toFormValues({date = getToday(), result = 'pending', productName, notes} = {}) {
@@ -37,13 +38,8 @@ export function usePatchTestForm({clientId, patchTest}) {
   }
 
   async function deletePatchTest() {
-    if (
-      await requestConfirmation({
-        ...strings.clients.patchTests.deletion,
-        icon: 'trash-can-outline',
-        isDestructive: true,
-      })
-    ) {
+    const {deletion} = strings.clients.patchTests;
+    if (await requestConfirmation({...deletion, icon: 'trash-can-outline', isDestructive: true})) {
       await writeAndClose(
         () => store.deleteRecord('patchTest', patchTest.id),
         () => navigation.goBack(),

@@ -48,16 +48,3 @@ export function convertToFields(formValues) {
     Object.entries(formValues).map(([fieldName, value]) => [fieldName, convertToField(fieldName, value)]),
   );
 }
-
-/**
- * @param {FormValues} formValues
- * @param {FormValues} baseValues
- * @returns {FormValues} The entries of `formValues` that differ from `baseValues`.
- */
-export function selectChangedValues(formValues, baseValues) {
-  return Object.fromEntries(
-    Object.entries(formValues).filter(
-      ([fieldName, value]) => JSON.stringify(value) !== JSON.stringify(baseValues[fieldName]),
-    ),
-  );
-}

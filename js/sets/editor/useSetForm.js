@@ -4,7 +4,8 @@ import {useForm} from 'react-hook-form';
 import {useFreeLimits} from '../../billing/useFreeLimits';
 import {useSingleWrite} from '../../components/useSingleWrite';
 import {useAccount} from '../../context';
-import {convertToFields, convertToFormValues, selectChangedValues} from './formValues';
+import {pickChangedFields} from '../../domain/pickChangedFields';
+import {convertToFields, convertToFormValues} from './formValues';
 import {useSetDraft} from './useSetDraft';
 
 /**
@@ -25,10 +26,9 @@ export function useSetForm({clientId, lashSetId, initialFields}) {
   const [isImportingPhotos, setIsImportingPhotos] = useState(false);
   const {runWrite, writeError, hasStartedWriteRef} = useSingleWrite();
 
-  // An edit holds only the changed fields, so that it does not undo another device's changes to the others.
   const {getValues} = form;
   const getUnsavedValues = useCallback(
-    () => (lashSetId ? selectChangedValues(getValues(), baseValues) : getValues()),
+    () => (lashSetId ? pickChangedFields(getValues(), baseValues) : getValues()),
     [lashSetId, getValues, baseValues],
   );
 

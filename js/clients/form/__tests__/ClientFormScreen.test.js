@@ -65,7 +65,7 @@ describe('Quick add', () => {
   });
 
   test.each([
-    ['Name', 'Enter a name', ' '],
+    ['Name', 'Enter a name', ' \u200B'],
     ['Name', 'Keep this to 80 characters. It’s 1 over.', 'a'.repeat(81)],
     ['Phone', 'Enter 7 to 20 characters: digits, spaces, +, - or ( )', '555'],
     ['Notes', 'Keep this to 2,000 characters. It’s 1 over.', 'a'.repeat(2001)],
@@ -196,6 +196,16 @@ describe('allergy flag', () => {
     await pressButton('Save client');
 
     await expectServerClient(fakeApi, {hasAllergy: false, allergyDetails: 'Latex'});
+  });
+
+  test('turning it off does not restore an earlier "No known allergies"', async () => {
+    await openEditClient({hasAllergy: true, allergyCheckedDate: '2026-01-05'});
+    await toggleAllergyFlag();
+    await pressButton('Turn off warning');
+
+    await pressButton('Save client');
+
+    expect(await screen.findByText('Allergies not checked')).toBeOnTheScreen();
   });
 });
 

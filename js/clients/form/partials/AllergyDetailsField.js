@@ -3,6 +3,7 @@ import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/TextField';
+import {useAnnouncement} from '../../../components/useAnnouncement';
 import {strings} from '../../../strings';
 import {appendAllergen, includesAllergen} from '../../allergyDetails';
 import {CLIENT_RULES} from '../clientFormValues';
@@ -16,6 +17,8 @@ export function AllergyDetailsField({control, hasAllergy, onFocusChange}) {
   const {field, fieldState} = useController({control, name: 'allergyDetails', rules: CLIENT_RULES.allergyDetails});
   const {allergy, fields} = strings.clients;
   const suggestedAllergens = allergy.commonAllergens.filter(allergen => !includesAllergen(field.value, allergen));
+  const isPromptVisible = hasAllergy && field.value.trim() === '';
+  useAnnouncement(isPromptVisible ? allergy.detailsPrompt : null);
 
   return (
     <>
@@ -43,8 +46,8 @@ export function AllergyDetailsField({control, hasAllergy, onFocusChange}) {
           ))}
         </ChipRow>
       )}
-      {hasAllergy && field.value.trim() === '' && (
-        <Text aria-live="polite" variant="caption" color="onSurfaceVariant">
+      {isPromptVisible && (
+        <Text variant="caption" color="onSurfaceVariant">
           {allergy.detailsPrompt}
         </Text>
       )}

@@ -1,6 +1,6 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useController} from 'react-hook-form';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
 import {getSetTypeLabel} from '../../../domain/setSummary';
@@ -10,25 +10,17 @@ import {SET_PROPERTIES} from '../formValues';
 
 export function TypeChips({control}) {
   const {field} = useController({control, name: 'type'});
-  const windowWidth = useWindowDimensions().width;
-  const rowRef = useRef(null);
   // A type from a newer release gets a chip too.
   const [types] = useState(() => [...new Set([...SET_PROPERTIES.type.enum, field.value])]);
 
-  function scrollToChip({nativeEvent: {layout}}) {
-    const overflowWidth = layout.x + layout.width + SPACING.lg - windowWidth;
-    rowRef.current?.scrollTo({x: Math.max(overflowWidth, 0), animated: false});
-  }
-
   return (
     <View style={styles.chips}>
-      <ChipRow ref={rowRef} role="radiogroup" aria-label={strings.sets.fields.type.label}>
+      <ChipRow isWrapped role="radiogroup" aria-label={strings.sets.fields.type.label}>
         {types.map(type => (
           <Chip
             key={type}
             label={getSetTypeLabel(type)}
             isSelected={type === field.value}
-            onLayout={type === field.value ? scrollToChip : undefined}
             onPress={() => field.onChange(type)}
           />
         ))}

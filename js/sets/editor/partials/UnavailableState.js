@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {LoadingState} from '../../../components/LoadingState';
+import {ReadFailedState} from '../../../components/ReadFailedState';
 import {strings} from '../../../strings';
 import {useDiscardDraft} from '../useDiscardDraft';
 
@@ -19,11 +20,7 @@ export function UnavailableState({status, onRetry}) {
     return <LoadingState />;
   }
   if (status === 'failed') {
-    return (
-      <EmptyState icon="alert-circle-outline" tone="error" {...strings.sets.editor.loadFailed}>
-        <Button label={strings.common.retry} onPress={onRetry} />
-      </EmptyState>
-    );
+    return <ReadFailedState title={strings.sets.editor.loadFailed.title} onRetry={onRetry} />;
   }
   return (
     <EmptyState icon="trash-can-outline" tone="neutral" {...strings.sets.editor.deleted}>
