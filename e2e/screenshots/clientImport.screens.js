@@ -55,6 +55,19 @@ test('import', async ({page, signIn}) => {
   await captureScreen(page, 'import-result');
 });
 
+test('reading an import file', async ({page, signIn}) => {
+  await signIn();
+  await page.evaluate(() => {
+    window.platform.documentPicker.pickFile = async () => ({
+      name: 'Clients.csv',
+      readBytes: () => new Promise(() => {}),
+    });
+  });
+  await getButton(page, 'Import clients').click();
+  await getButton(page, 'Choose a file').click();
+  await captureScreen(page, 'import-reading');
+});
+
 test('import progress', async ({page, signIn}) => {
   await enableStorageInterruptions(page);
   await signIn({isPro: true});
@@ -77,4 +90,11 @@ test('import on the free plan', async ({page, signIn}) => {
   await chooseImportFile(page, CLIENTS_FILE);
   await page.getByRole('checkbox', {name: 'Inês Carvalho'}).click();
   await captureScreen(page, 'import-free-plan');
+});
+
+test('import on a full free plan', async ({page, signIn}) => {
+  await signIn({clients: ['Hana', 'Priya', 'Tess', 'Noor', 'Lucía'].map(name => ({name}))});
+  await openImport(page);
+  await chooseImportFile(page, CLIENTS_FILE);
+  await captureScreen(page, 'import-free-plan-full');
 });

@@ -3,6 +3,7 @@ import {seedAccount} from '../../dev/seed/seedAccount';
 import {createFreePlanSeedData, createStudioSeedData} from '../../dev/seed/seedData';
 import {applyPreset} from '../../js/lashMap/presets';
 import {captureScreen} from '../support/captureScreen';
+import {deleteClient} from '../support/deleteClient';
 import {expect, getButton, openSignIn, submitSignIn, test} from '../support/fixtures';
 import {getTextField} from '../support/getTextField';
 import {enableStorageInterruptions, interruptStorage} from '../support/interruptStorage';
@@ -149,6 +150,15 @@ test('longest client', async ({page, signIn}) => {
   await captureScreen(page, 'patch-test-form-longest');
 });
 
+test('client detail while loading', async ({page, signIn}) => {
+  await enableStorageInterruptions(page);
+  await signIn({clients: [{name: 'Mara Vint', phone: '+44 7700 900142', hasAllergy: true, lashSets: [{}]}]});
+  await interruptStorage(page, {method: 'getMany', isStalled: true});
+  await getButton(page, /^Mara Vint/).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'client-detail-loading');
+});
+
 test('storage failures', async ({page, signIn}) => {
   await enableStorageInterruptions(page);
   await signIn({clients: [{name: 'Mara Vint', phone: '+44 7700 900142', lashSets: [{}]}]});
@@ -167,11 +177,7 @@ test('storage failures', async ({page, signIn}) => {
 test('client deleted on another device', async ({page, signIn, openSecondDevice}) => {
   await signIn({clients: [{name: 'Mara Vint'}]});
   await getButton(page, /^Mara Vint/).click();
-  const secondPage = await openSecondDevice();
-  await getButton(secondPage, /^Mara Vint/).click();
-  await getButton(secondPage, 'Edit client').click();
-  await getButton(secondPage, 'Delete client').click();
-  await getButton(secondPage.getByRole('dialog'), 'Delete client').click();
+  await deleteClient(await openSecondDevice(), /^Mara Vint/);
 
   await expect(page.getByText('This client was deleted')).toBeVisible();
   await captureScreen(page, 'client-detail-deleted');

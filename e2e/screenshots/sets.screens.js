@@ -1,8 +1,10 @@
 import {getDateDaysAgo} from '../../dev/seed/getDateDaysAgo';
 import {applyPreset} from '../../js/lashMap/presets';
 import {captureScreen} from '../support/captureScreen';
+import {deleteClient} from '../support/deleteClient';
 import {enableStorageInterruptions, interruptStorage} from '../support/interruptStorage';
 import {getButton, test} from '../support/fixtures';
+import {getTextField} from '../support/getTextField';
 
 const CAT_SET = {
   styleName: 'Wispy cat',
@@ -46,18 +48,14 @@ const LONGEST_CLIENT = {
   })),
 };
 
-function getField(page, name) {
-  return page.getByRole('textbox', {name, exact: true});
-}
-
 test('repeated set', async ({page, signIn}) => {
   await signIn({clients: [MARA]});
   await getButton(page, /^Mara Vint/).click();
   await getButton(page, 'Repeat last set').click();
   await captureScreen(page, 'set-editor-repeat');
 
-  await getField(page, 'Glue').fill('Rubber bond');
-  await getField(page, 'Duration').fill('750');
+  await getTextField(page, 'Glue').fill('Rubber bond');
+  await getTextField(page, 'Duration').fill('750');
   await captureScreen(page, 'set-editor-warning');
 
   await getButton(page, 'Close').click();
@@ -87,13 +85,23 @@ test('storage failures', async ({page, signIn}) => {
   await getButton(page, 'New set').click();
   await interruptStorage(page, {method: 'setMany'});
   await getButton(page, 'Save set').click();
-  await getField(page, 'Notes').focus();
+  await getTextField(page, 'Notes').focus();
   await captureScreen(page, 'set-editor-save-failed');
 
   await getButton(page, 'Close').click();
   await interruptStorage(page, {method: 'getMany'});
   await getButton(page, 'New set').click();
   await captureScreen(page, 'set-editor-read-failed');
+});
+
+test('set of a client deleted on another device', async ({page, signIn, openSecondDevice}) => {
+  await signIn({clients: [{name: 'Mara Vint'}]});
+  await getButton(page, /^Mara Vint/).click();
+  await getButton(page, 'New set').click();
+  await deleteClient(await openSecondDevice(), /^Mara Vint/);
+
+  await page.getByText('No longer in your book').waitFor();
+  await captureScreen(page, 'set-editor-client-deleted');
 });
 
 test('longest set', async ({page, signIn}) => {
@@ -105,7 +113,7 @@ test('longest set', async ({page, signIn}) => {
   await getButton(page, 'Edit set').click();
   await captureScreen(page, 'set-editor-longest');
 
-  await getField(page, 'Notes').focus();
+  await getTextField(page, 'Notes').focus();
   await captureScreen(page, 'set-editor-longest-products');
 
   await getButton(page, 'Delete this set').click();
