@@ -12,3 +12,8 @@ export class ApiError extends Error {
     this.code = code;
   }
 }
+
+/** Whether `error` means that the server did not respond. */
+export function isConnectionError(error) {
+  return error?.code === 'network_error' || error?.code === 'timeout';
+}

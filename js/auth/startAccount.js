@@ -15,7 +15,7 @@ import {createSyncEngine} from '../sync/syncEngine';
 /** @returns {Account} */
 export function startAccount({store, api, platform, config}) {
   const syncEngine = createSyncEngine({store, api, platform, config});
-  const photoUploader = createPhotoUploader({store, api, platform, config});
+  const photoUploader = createPhotoUploader({store, api, platform, config, onUploadingChange: syncEngine.setUploading});
   const photoCache = createPhotoCache({store, api, platform, config});
   const services = [syncEngine, photoUploader, photoCache];
   services.forEach(service => service.start());

@@ -1,8 +1,7 @@
 import {useState} from 'react';
+import {isConnectionError} from '../api/ApiError';
 import {usePlatform, useSessionManager} from '../context';
 import {strings} from '../strings';
-
-const CONNECTION_ERROR_CODES = ['network_error', 'timeout'];
 
 export function useSignIn() {
   const {googleSignIn} = usePlatform();
@@ -19,9 +18,7 @@ export function useSignIn() {
         await sessionManager.signIn(idToken);
       }
     } catch (error) {
-      setErrorMessage(
-        CONNECTION_ERROR_CODES.includes(error.code) ? strings.auth.connectionFailed : strings.auth.signInFailed,
-      );
+      setErrorMessage(isConnectionError(error) ? strings.auth.connectionFailed : strings.auth.signInFailed);
     } finally {
       setIsSigningIn(false);
     }

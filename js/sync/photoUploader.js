@@ -5,10 +5,10 @@ const MAX_RETRY_COUNT = 5;
 const PERMANENT_ERROR_CODES = new Set(['invalid_photo', 'payload_too_large', 'photo_limit_exceeded', 'file_missing']);
 
 /** Uploads the store's pending photos, one at a time. It cannot be started again after `stop`. */
-export function createPhotoUploader({store, api, platform, config}) {
+export function createPhotoUploader({store, api, platform, config, onUploadingChange}) {
   const {accountId} = store.getUser();
   const photoRequests = createPhotoRequests({accountId, api, platform, config});
-  const scheduler = createSyncScheduler(runCycle);
+  const scheduler = createSyncScheduler(() => runCycle().finally(() => onUploadingChange(false)));
   let isOnline = true;
   let isIdle = false;
   let isStopped = false;
@@ -58,6 +58,7 @@ export function createPhotoUploader({store, api, platform, config}) {
   async function runCycle() {
     isIdle = false;
     for (let upload = findNextUpload(); upload; upload = findNextUpload()) {
+      onUploadingChange(true);
       const canContinue = await attemptUpload(upload);
       if (!canContinue || isStopped) {
         return false;

@@ -95,6 +95,7 @@ export function createSyncEngine({store, api, platform, config}) {
     stop,
     requestSync: scheduler.requestCycle,
     statusStore: status.statusStore,
+    setUploading: isUploading => status.updateActivity({isUploading}),
     subscribeToDiscardedWork: discardedWorkNotifier.subscribe,
   };
 }

@@ -1,5 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import {shallow} from 'zustand/vanilla/shallow';
+import {isConnectionError} from '../api/ApiError';
 
 /**
  * @typedef {object} SyncStatus
@@ -10,17 +11,18 @@ import {shallow} from 'zustand/vanilla/shallow';
  * @property {boolean} hasFailed Whether the last finished cycle failed.
  */
 
-const UNREACHABLE_ERROR_CODES = ['network_error', 'timeout'];
-
-function deriveState(store, {isSyncing, isOnline, error}) {
+function deriveState(store, {isSyncing, isUploading, isOnline, error}) {
   if (isSyncing) {
     return 'syncing';
   }
-  if (!isOnline || UNREACHABLE_ERROR_CODES.includes(error?.code)) {
+  if (!isOnline || isConnectionError(error)) {
     return 'offline';
   }
   if (store.hasRejectedItems()) {
     return 'rejected';
+  }
+  if (isUploading) {
+    return 'syncing';
   }
   return store.hasUnsyncedItems() ? 'pending' : 'upToDate';
 }
@@ -38,7 +40,7 @@ function deriveStatus(store, activity) {
 
 /** Combines the sync engine's activity with the state of the queues into an observable SyncStatus. */
 export function createSyncStatus(store) {
-  const activity = {isSyncing: false, isOnline: true, error: null, pulledRecordCount: 0};
+  const activity = {isSyncing: false, isUploading: false, isOnline: true, error: null, pulledRecordCount: 0};
   const statusStore = createStore(() => deriveStatus(store, activity));
 
   function refreshStatus() {

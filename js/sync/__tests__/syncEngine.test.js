@@ -1,4 +1,4 @@
-import {advanceTime, startTestDevice, TEST_ID_TOKEN} from '../../../dev/testing/startTestDevice';
+import {advanceTime, saveTestSet, startTestDevice, TEST_ID_TOKEN} from '../../../dev/testing/startTestDevice';
 
 let device;
 
@@ -137,6 +137,29 @@ describe('the status', () => {
     await advanceTime();
 
     expect(getStatus()).toMatchObject({state: 'pending', hasFailed: true});
+  });
+
+  describe('during a photo upload', () => {
+    let deliverResponse;
+
+    beforeEach(async () => {
+      deliverResponse = device.delayNextResponse('POST /photos');
+      const client = await device.store.createRecord('client', {name: 'Mara Vint'});
+      await saveTestSet(device, client.id, {photoCount: 2});
+      await advanceTime();
+    });
+
+    test('is syncing', () => {
+      expect(getStatus().state).toBe('syncing');
+    });
+
+    test('becomes pending when the next upload backs off', async () => {
+      device.fakeApi.failNextRequest('POST /photos', 503, 'service_unavailable');
+
+      await deliverResponse();
+
+      expect(getStatus().state).toBe('pending');
+    });
   });
 
   test('is rejected when the server refused a change', async () => {
