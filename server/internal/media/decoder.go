@@ -2,29 +2,23 @@ package media
 
 import (
 	"context"
-	"encoding/binary"
 	"fmt"
 	"image"
 	"image/jpeg"
 	"io"
+	"runtime"
 
 	"golang.org/x/sync/semaphore"
 
 	"lashfolio/server/internal/records"
 )
 
-// maxDecodingPixelCount admits one photo of the largest size at a time, or four of the size that the app sends.
-const maxDecodingPixelCount = records.MaxPhotoSidePixels * records.MaxPhotoSidePixels
+// maxDecodingBytes admits four baseline photos of 2048 × 2048 pixels, the largest that the app sends.
+const maxDecodingBytes = 80 << 20
 
-const (
-	jpegMarkerBytes        = 2
-	baselineFrameMarker    = 0xFFC0
-	progressiveFrameMarker = 0xFFC2
-)
-
-// decoder validates JPEG files. It bounds memory by the number of pixels that are being decoded at once.
+// decoder validates JPEG files, and bounds the memory of those that are being decoded at once.
 type decoder struct {
-	pixelSemaphore *semaphore.Weighted
+	memorySemaphore *semaphore.Weighted
 }
 
 type decodedPhoto struct {
@@ -33,59 +27,58 @@ type decodedPhoto struct {
 }
 
 func newDecoder() *decoder {
-	return &decoder{pixelSemaphore: semaphore.NewWeighted(maxDecodingPixelCount)}
+	return &decoder{memorySemaphore: semaphore.NewWeighted(maxDecodingBytes)}
 }
 
-// decodePhoto checks the dimensions in the header before it allocates any pixels.
+// decodePhoto checks the header before it allocates any pixels. A file that needs more than maxDecodingBytes is
+// decoded alone.
 func (d *decoder) decodePhoto(ctx context.Context, file io.ReaderAt) (decodedPhoto, error) {
-	size, err := readPhotoSize(file)
+	header, err := readJPEGHeader(file)
 	if err != nil {
 		return decodedPhoto{}, err
 	}
-	pixelCount := int64(size.X * size.Y)
-	// The app sends baseline files. A progressive one takes up to ten times the memory, so it is decoded alone.
-	if !isBaselineJPEG(file) {
-		pixelCount = maxDecodingPixelCount
+	reservedBytes := min(header.estimateDecodingBytes(), maxDecodingBytes)
+	if err := d.memorySemaphore.Acquire(ctx, reservedBytes); err != nil {
+		return decodedPhoto{}, fmt.Errorf("wait for %d bytes of decoding memory: %w", reservedBytes, err)
 	}
-	if err := d.pixelSemaphore.Acquire(ctx, pixelCount); err != nil {
-		return decodedPhoto{}, fmt.Errorf("wait to decode %d pixels: %w", pixelCount, err)
+	defer d.memorySemaphore.Release(reservedBytes)
+	if reservedBytes == maxDecodingBytes {
+		// The collector would otherwise run only after the next such file has doubled the heap.
+		defer runtime.GC()
 	}
-	defer d.pixelSemaphore.Release(pixelCount)
 
-	pixels, err := jpeg.Decode(io.NewSectionReader(file, 0, records.MaxPhotoBytes))
+	pixels, err := decodePixels(ctx, file)
 	if err != nil {
-		return decodedPhoto{}, records.Errorf(records.CodeInvalidPhoto, "file is a truncated or corrupt JPEG: %v", err)
+		return decodedPhoto{}, err
 	}
 	thumbnail, err := encodeThumbnail(pixels)
 	if err != nil {
 		return decodedPhoto{}, err
 	}
-	return decodedPhoto{size: size, thumbnail: thumbnail}, nil
+	return decodedPhoto{size: header.size, thumbnail: thumbnail}, nil
 }
 
-func readPhotoSize(file io.ReaderAt) (image.Point, error) {
-	header, err := jpeg.DecodeConfig(io.NewSectionReader(file, 0, records.MaxPhotoBytes))
+// decodePixels stops when ctx ends, because the time of a progressive file grows with its number of scans.
+func decodePixels(ctx context.Context, file io.ReaderAt) (image.Image, error) {
+	pixels, err := jpeg.Decode(contextReader{ctx: ctx, reader: io.NewSectionReader(file, 0, records.MaxPhotoBytes)})
+	if ctx.Err() != nil {
+		return nil, fmt.Errorf("decode photo: %w", ctx.Err())
+	}
 	if err != nil {
-		return image.Point{}, records.Errorf(records.CodeInvalidPhoto, "file is not a JPEG: %v", err)
+		return nil, records.Errorf(records.CodeInvalidPhoto, "file is a truncated or corrupt JPEG: %v", err)
 	}
-	size := image.Pt(header.Width, header.Height)
-	if min(size.X, size.Y) < 1 || getLongSide(size) > records.MaxPhotoSidePixels {
-		return image.Point{}, records.Errorf(records.CodeInvalidPhoto,
-			"file is %d × %d pixels; each side must be 1 to %d", size.X, size.Y, records.MaxPhotoSidePixels)
-	}
-	return size, nil
+	return pixels, nil
 }
 
-// isBaselineJPEG skips segments until the frame header, whose type jpeg.DecodeConfig does not report.
-func isBaselineJPEG(file io.ReaderAt) bool {
-	var segment struct{ Marker, Length uint16 }
-	for offset := int64(jpegMarkerBytes); ; offset += jpegMarkerBytes + int64(segment.Length) {
-		if binary.Read(io.NewSectionReader(file, offset, records.MaxPhotoBytes), binary.BigEndian, &segment) != nil {
-			return false
-		}
-		// Table and metadata segments all have greater markers than the frame headers that package jpeg supports.
-		if segment.Marker <= progressiveFrameMarker {
-			return segment.Marker == baselineFrameMarker
-		}
+// contextReader fails each read after ctx has ended.
+type contextReader struct {
+	ctx    context.Context
+	reader io.Reader
+}
+
+func (c contextReader) Read(buffer []byte) (int, error) {
+	if err := c.ctx.Err(); err != nil {
+		return 0, err
 	}
+	return c.reader.Read(buffer)
 }
