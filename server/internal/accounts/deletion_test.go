@@ -19,7 +19,7 @@ func populateAccount(device *apitest.Device) string {
 	device.ApplyChanges(apitest.NewPatchTestCreate(clientID), apitest.NewSavedMapCreate())
 	purchase := apitest.Object{"billingProvider": "app_store", "receipt": "dev:active:" + device.User.ID}
 	device.Send(http.MethodPost, "/billing/verify", purchase).RequireStatus(http.StatusOK)
-	device.Send(http.MethodPost, "/account/exports", nil).RequireStatus(http.StatusOK)
+	device.CreateExportURL()
 	return device.UploadPhoto(device.NewUpload(setID)).URL
 }
 

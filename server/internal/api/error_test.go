@@ -2,22 +2,27 @@ package api_test
 
 import (
 	"bytes"
+	"context"
 	"log/slog"
 	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"lashfolio/server/internal/apitest"
 	"lashfolio/server/internal/app"
+	"lashfolio/server/internal/auth"
 )
 
 // failClientWrites makes PostgreSQL refuse each new client, with an error whose detail quotes the row.
-func failClientWrites(t *testing.T, server *apitest.Server) {
-	t.Helper()
-	_, err := server.Pool.Exec(t.Context(), "ALTER TABLE clients ADD CONSTRAINT always_fails CHECK (false)")
-	require.NoError(t, err)
+func failClientWrites(server *apitest.Server) {
+	server.RunStatement("ALTER TABLE clients ADD CONSTRAINT always_fails CHECK (false)")
+}
+
+type panickingVerifier struct{}
+
+func (panickingVerifier) VerifyIDToken(context.Context, string) (auth.Identity, error) {
+	panic("index out of range")
 }
 
 func TestUnknownRouteRespondsWithAnErrorObject(t *testing.T) {
@@ -32,12 +37,23 @@ func TestInternalErrorDoesNotRevealItsCause(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	device := server.SignIn("anna")
-	failClientWrites(t, server)
+	failClientWrites(server)
 
 	response := device.Do(device.NewPushRequest(apitest.NewClientCreate()))
 
 	response.RequireError(http.StatusInternalServerError, "internal_error")
 	assert.NotContains(t, string(response.Body), "always_fails")
+}
+
+func TestPanicInAHandlerRespondsWithAnInternalError(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t, func(_ *app.Config, dependencies *app.Dependencies) {
+		dependencies.IdentityVerifier = panickingVerifier{}
+	})
+
+	response := server.Send(http.MethodPost, "/auth/google", apitest.Object{"idToken": "dev:anna:anna@example.com"})
+
+	response.RequireError(http.StatusInternalServerError, "internal_error")
 }
 
 func TestLogHoldsNoRecordContentOrToken(t *testing.T) {
@@ -47,7 +63,7 @@ func TestLogHoldsNoRecordContentOrToken(t *testing.T) {
 		dependencies.Logger = slog.New(slog.NewJSONHandler(&logOutput, &slog.HandlerOptions{Level: slog.LevelDebug}))
 	})
 	device := server.SignIn("anna")
-	failClientWrites(t, server)
+	failClientWrites(server)
 
 	device.Do(device.NewPushRequest(apitest.NewClientCreate()))
 	server.Send(http.MethodGet, "/exports/an-export-token", nil)

@@ -3,7 +3,6 @@ package api
 import (
 	"mime"
 	"net/http"
-	"time"
 
 	"lashfolio/server/internal/openapi"
 )
@@ -18,21 +17,19 @@ func (h *handler) CreateExport(w http.ResponseWriter, r *http.Request) {
 }
 
 func (h *handler) DownloadExport(w http.ResponseWriter, r *http.Request, token string) {
-	// Opening a large archive can outlast the server's write timeout, and an expired deadline cannot be extended.
-	if err := http.NewResponseController(w).SetWriteDeadline(time.Time{}); err != nil {
-		h.writeError(w, r, err)
-		return
-	}
-	archive, err := h.Export.OpenArchive(r.Context(), token)
+	accountID, err := h.Export.GetAccountID(r.Context(), token)
 	if err != nil {
 		h.writeError(w, r, err)
 		return
 	}
-	defer h.releaseResource(r, archive.Close)
 
+	fileName := h.Export.BuildFileName()
 	w.Header().Set("Content-Type", "application/zip")
-	w.Header().Set("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": archive.FileName()}))
-	if err := archive.WriteZIP(r.Context(), downloadWriter{response: w}); err != nil {
+	w.Header().Set("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": fileName}))
+	if err := startDownload(w); err != nil {
+		h.abortDownload(r, err)
+	}
+	if err := h.Export.WriteArchive(r.Context(), accountID, downloadWriter{response: w}); err != nil {
 		h.abortDownload(r, err)
 	}
 }

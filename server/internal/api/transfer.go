@@ -36,6 +36,13 @@ func (d downloadWriter) Write(data []byte) (int, error) {
 	return d.response.Write(data)
 }
 
+// startDownload sends the headers, so that a browser shows the download while its first bytes are being prepared. That
+// can outlast the server's write timeout, and an expired deadline cannot be extended.
+func startDownload(w http.ResponseWriter) error {
+	controller := http.NewResponseController(w)
+	return errors.Join(controller.Flush(), controller.SetWriteDeadline(time.Time{}))
+}
+
 // abortDownload closes the connection, so that the client cannot take a partial file for a whole one.
 func (h *handler) abortDownload(r *http.Request, err error) {
 	if r.Context().Err() == nil {

@@ -106,7 +106,13 @@ func (s *Server) CountRows(table string) int {
 // SetPro changes the Pro status of the device's account without a purchase.
 func (s *Server) SetPro(device *Device, isPro bool) {
 	s.tb.Helper()
-	_, err := s.Pool.Exec(s.tb.Context(), "UPDATE accounts SET is_pro = $2 WHERE id = $1", device.User.AccountID, isPro)
+	s.RunStatement("UPDATE accounts SET is_pro = $2 WHERE id = $1", device.User.AccountID, isPro)
+}
+
+// RunStatement runs SQL on the server's database, and fails the test on an error.
+func (s *Server) RunStatement(sql string, args ...any) {
+	s.tb.Helper()
+	_, err := s.Pool.Exec(s.tb.Context(), sql, args...)
 	require.NoError(s.tb, err)
 }
 

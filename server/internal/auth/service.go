@@ -4,7 +4,6 @@ package auth
 import (
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
 	"fmt"
 	"time"
 
@@ -80,7 +79,7 @@ func (s *Service) SignIn(ctx context.Context, idToken string) (SignInResult, err
 		if err != nil {
 			return err
 		}
-		sessionID, err := queries.CreateSession(ctx, account.ID, hashToken(result.RefreshToken), now.Add(refreshTokenLifetime))
+		sessionID, err := queries.CreateSession(ctx, account.ID, records.HashToken(result.RefreshToken), now.Add(refreshTokenLifetime))
 		if err != nil {
 			return err
 		}
@@ -95,7 +94,7 @@ func (s *Service) SignIn(ctx context.Context, idToken string) (SignInResult, err
 // response signs nobody out.
 func (s *Service) RefreshSession(ctx context.Context, accountID uuid.UUID, refreshToken string) (string, error) {
 	now := s.now()
-	sessionID, err := s.db.ExtendSession(ctx, accountID, hashToken(refreshToken), now, now.Add(refreshTokenLifetime))
+	sessionID, err := s.db.ExtendSession(ctx, accountID, records.HashToken(refreshToken), now, now.Add(refreshTokenLifetime))
 	if records.HasCode(err, records.CodeUnauthenticated) {
 		if err := s.checkAccountNotDeleted(ctx, accountID); err != nil {
 			return "", err
@@ -148,9 +147,4 @@ func (s *Service) checkAccountNotDeleted(ctx context.Context, accountID uuid.UUI
 		return records.Errorf(records.CodeAccountDeleted, "account %s was deleted", accountID)
 	}
 	return nil
-}
-
-func hashToken(token string) []byte {
-	hash := sha256.Sum256([]byte(token))
-	return hash[:]
 }

@@ -1,7 +1,6 @@
 package export
 
 import (
-	"archive/zip"
 	"bufio"
 	"context"
 	"errors"
@@ -11,6 +10,8 @@ import (
 	"path/filepath"
 	"slices"
 	"time"
+
+	"github.com/klauspost/compress/zip"
 
 	"lashfolio/server/internal/media"
 	"lashfolio/server/internal/postgres"
@@ -33,20 +34,15 @@ var (
 	photoListFile = snapshotFile{name: "photo_list.jsonl", write: writePhotoList}
 )
 
-// Archive is an export that is ready to be downloaded.
-type Archive struct {
+// archive is one export in progress. directory holds its temporary files.
+type archive struct {
 	directory string
 	storage   media.ObjectStorage
 	createdAt time.Time
 }
 
-// FileName returns the name under which a browser saves the ZIP.
-func (a *Archive) FileName() string {
-	return "lashfolio-" + a.createdAt.UTC().Format(time.DateOnly) + ".zip"
-}
-
-// WriteZIP streams the record files and then the photos. Only the ZIP's directory of entry names stays in memory.
-func (a *Archive) WriteZIP(ctx context.Context, output io.Writer) error {
+// writeZIP streams the record files and then the photos. Only the ZIP's directory of entry names stays in memory.
+func (a *archive) writeZIP(ctx context.Context, output io.Writer) error {
 	zipWriter := zip.NewWriter(output)
 	for _, file := range recordFiles {
 		err := a.readFile(file, func(content io.Reader) error { return a.addEntry(zipWriter, file.name, content) })
@@ -61,12 +57,7 @@ func (a *Archive) WriteZIP(ctx context.Context, output io.Writer) error {
 	return zipWriter.Close()
 }
 
-// Close removes the temporary files.
-func (a *Archive) Close() error {
-	return os.RemoveAll(a.directory)
-}
-
-func (a *Archive) saveSnapshot(ctx context.Context, snapshot postgres.Snapshot) error {
+func (a *archive) saveSnapshot(ctx context.Context, snapshot postgres.Snapshot) error {
 	for _, file := range append(slices.Clone(recordFiles), photoListFile) {
 		output, err := os.Create(filepath.Join(a.directory, file.name))
 		if err != nil {
@@ -80,7 +71,7 @@ func (a *Archive) saveSnapshot(ctx context.Context, snapshot postgres.Snapshot) 
 	return nil
 }
 
-func (a *Archive) readFile(file snapshotFile, read func(content io.Reader) error) error {
+func (a *archive) readFile(file snapshotFile, read func(content io.Reader) error) error {
 	input, err := os.Open(filepath.Join(a.directory, file.name))
 	if err != nil {
 		return err
@@ -88,8 +79,9 @@ func (a *Archive) readFile(file snapshotFile, read func(content io.Reader) error
 	return errors.Join(read(input), input.Close())
 }
 
-func (a *Archive) addEntry(zipWriter *zip.Writer, path string, content io.Reader) error {
+func (a *archive) addEntry(zipWriter *zip.Writer, path string, content io.Reader) error {
 	// Photos are deflated too, because some extractors cannot read a stored entry whose size follows its data.
+	// Unlike archive/zip, this package spends almost no time on data that does not compress.
 	entry, err := zipWriter.CreateHeader(&zip.FileHeader{Name: path, Method: zip.Deflate, Modified: a.createdAt})
 	if err != nil {
 		return err

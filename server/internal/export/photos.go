@@ -1,7 +1,6 @@
 package export
 
 import (
-	"archive/zip"
 	"context"
 	"encoding/json"
 	"errors"
@@ -10,6 +9,8 @@ import (
 	"regexp"
 	"strings"
 	"time"
+
+	"github.com/klauspost/compress/zip"
 
 	"lashfolio/server/internal/media"
 	"lashfolio/server/internal/postgres"
@@ -39,7 +40,7 @@ func writePhotoList(ctx context.Context, snapshot postgres.Snapshot, output io.W
 	})
 }
 
-func (a *Archive) addPhotos(ctx context.Context, zipWriter *zip.Writer, photoList io.Reader) error {
+func (a *archive) addPhotos(ctx context.Context, zipWriter *zip.Writer, photoList io.Reader) error {
 	decoder := json.NewDecoder(photoList)
 	for {
 		var photo photoListEntry
@@ -56,7 +57,7 @@ func (a *Archive) addPhotos(ctx context.Context, zipWriter *zip.Writer, photoLis
 	}
 }
 
-func (a *Archive) addPhoto(ctx context.Context, zipWriter *zip.Writer, photo photoListEntry) error {
+func (a *archive) addPhoto(ctx context.Context, zipWriter *zip.Writer, photo photoListEntry) error {
 	object, err := a.storage.GetObject(ctx, photo.StorageKey)
 	if errors.Is(err, media.ErrObjectNotFound) {
 		return a.addEntry(zipWriter, photo.Path+".missing.txt", strings.NewReader(missingPhotoNotice))

@@ -4,9 +4,9 @@ package export
 import (
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
 	"errors"
 	"fmt"
+	"io"
 	"os"
 	"time"
 
@@ -15,6 +15,7 @@ import (
 
 	"lashfolio/server/internal/media"
 	"lashfolio/server/internal/postgres"
+	"lashfolio/server/internal/records"
 )
 
 const (
@@ -24,7 +25,7 @@ const (
 	snapshotTimeout  = 2 * time.Minute
 )
 
-// Service issues export tokens and opens the archives that they refer to.
+// Service issues export tokens and writes the archives that they refer to.
 type Service struct {
 	db                *postgres.DB
 	storage           media.ObjectStorage
@@ -41,7 +42,7 @@ func NewService(db *postgres.DB, storage media.ObjectStorage, now func() time.Ti
 // its download manager each request the URL.
 func (s *Service) CreateToken(ctx context.Context, accountID uuid.UUID) (string, error) {
 	token := rand.Text()
-	if err := s.db.CreateExportToken(ctx, accountID, hashToken(token), s.now().Add(tokenLifetime)); err != nil {
+	if err := s.db.CreateExportToken(ctx, accountID, records.HashToken(token), s.now().Add(tokenLifetime)); err != nil {
 		return "", err
 	}
 	return token, nil
@@ -52,36 +53,41 @@ func (s *Service) DeleteExpiredTokens(ctx context.Context) error {
 	return s.db.DeleteExpiredExportTokens(ctx, s.now())
 }
 
-// OpenArchive copies the records of the token's account to temporary files, so that a slow download holds neither
-// memory nor a database connection. The caller closes the Archive.
-func (s *Service) OpenArchive(ctx context.Context, token string) (*Archive, error) {
+// GetAccountID returns the account of token. It fails with CodeRecordNotFound if the token is unknown or expired.
+func (s *Service) GetAccountID(ctx context.Context, token string) (uuid.UUID, error) {
+	return s.db.GetExportAccountID(ctx, records.HashToken(token), s.now())
+}
+
+// BuildFileName returns the name under which a browser saves an archive that is written now.
+func (s *Service) BuildFileName() string {
+	return "lashfolio-" + s.now().UTC().Format(time.DateOnly) + ".zip"
+}
+
+// WriteArchive streams the account's ZIP to output. It first copies the records to temporary files, so that a slow
+// download holds neither memory nor a database connection.
+func (s *Service) WriteArchive(ctx context.Context, accountID uuid.UUID, output io.Writer) (err error) {
+	directory, err := os.MkdirTemp("", "lashfolio-export-")
+	if err != nil {
+		return fmt.Errorf("create export directory: %w", err)
+	}
+	defer func() { err = errors.Join(err, os.RemoveAll(directory)) }()
+
+	accountArchive := &archive{directory: directory, storage: s.storage, createdAt: s.now()}
+	if err := s.copyRecords(ctx, accountID, accountArchive); err != nil {
+		return err
+	}
+	return accountArchive.writeZIP(ctx, output)
+}
+
+func (s *Service) copyRecords(ctx context.Context, accountID uuid.UUID, destination *archive) error {
 	ctx, cancel := context.WithTimeout(ctx, snapshotTimeout)
 	defer cancel()
-
-	accountID, err := s.db.GetExportAccountID(ctx, hashToken(token), s.now())
-	if err != nil {
-		return nil, err
-	}
 	if err := s.snapshotSemaphore.Acquire(ctx, 1); err != nil {
-		return nil, fmt.Errorf("wait for other exports: %w", err)
+		return fmt.Errorf("wait for other exports: %w", err)
 	}
 	defer s.snapshotSemaphore.Release(1)
 
-	directory, err := os.MkdirTemp("", "lashfolio-export-")
-	if err != nil {
-		return nil, fmt.Errorf("create export directory: %w", err)
-	}
-	archive := &Archive{directory: directory, storage: s.storage, createdAt: s.now()}
-	err = s.db.ReadSnapshot(ctx, accountID, func(snapshot postgres.Snapshot) error {
-		return archive.saveSnapshot(ctx, snapshot)
+	return s.db.ReadSnapshot(ctx, accountID, func(snapshot postgres.Snapshot) error {
+		return destination.saveSnapshot(ctx, snapshot)
 	})
-	if err != nil {
-		return nil, errors.Join(err, archive.Close())
-	}
-	return archive, nil
-}
-
-func hashToken(token string) []byte {
-	hash := sha256.Sum256([]byte(token))
-	return hash[:]
 }

@@ -6,6 +6,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -16,17 +17,32 @@ func TestExportURLDownloadsNamedZIPWithoutSessionToken(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 
-	response := server.Send(http.MethodGet, createExportURL(server.SignIn("anna")), nil)
+	response := server.Send(http.MethodGet, server.SignIn("anna").CreateExportURL(), nil)
 
 	response.RequireStatus(http.StatusOK)
 	assert.Equal(t, "application/zip", response.Header.Get("Content-Type"))
 	assert.Equal(t, "attachment; filename=lashfolio-2026-09-14.zip", response.Header.Get("Content-Disposition"))
 }
 
+func TestDownloadStartsBeforeRecordsAreRead(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	request := server.NewRequest(http.MethodGet, server.SignIn("anna").CreateExportURL(), nil)
+	tx, err := server.Pool.BeginTx(t.Context(), pgx.TxOptions{BeginQuery: "BEGIN; LOCK clients IN ACCESS EXCLUSIVE MODE"})
+	require.NoError(t, err)
+	defer func() { assert.NoError(t, tx.Rollback(t.Context())) }()
+
+	response, err := (&http.Client{Transport: &http.Transport{}, Timeout: apitest.Timeout}).Do(request)
+
+	require.NoError(t, err)
+	require.NoError(t, response.Body.Close())
+	assert.Equal(t, "application/zip", response.Header.Get("Content-Type"))
+}
+
 func TestExportURLIsValidFor5Minutes(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
-	exportURL := createExportURL(server.SignIn("anna"))
+	exportURL := server.SignIn("anna").CreateExportURL()
 	server.Send(http.MethodGet, exportURL, nil).RequireStatus(http.StatusOK)
 
 	server.Clock.Advance(5*time.Minute - time.Second)
@@ -39,7 +55,7 @@ func TestExportURLIsValidFor5Minutes(t *testing.T) {
 func TestUnknownExportTokenIsNotFound(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
-	createExportURL(server.SignIn("anna"))
+	server.SignIn("anna").CreateExportURL()
 
 	server.Send(http.MethodGet, "/exports/UNKNOWN", nil).RequireError(http.StatusNotFound, "record_not_found")
 }
@@ -48,9 +64,9 @@ func TestJobDeletesOnlyExpiredExportTokens(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	anna := server.SignIn("anna")
-	createExportURL(anna)
+	anna.CreateExportURL()
 	server.Clock.Advance(5 * time.Minute)
-	validURL := createExportURL(anna)
+	validURL := anna.CreateExportURL()
 
 	require.NoError(t, server.RunJob("delete_expired_export_tokens"))
 

@@ -57,8 +57,7 @@ func (f fixture) startPausedUpload(t *testing.T, upload apitest.Upload) (finishU
 // runDeletionJobAfterOneHour moves the rows back in time, because their table follows the database's clock.
 func (f fixture) runDeletionJobAfterOneHour(t *testing.T) {
 	t.Helper()
-	_, err := f.server.Pool.Exec(t.Context(), "UPDATE object_deletions SET delete_after = delete_after - interval '1 hour'")
-	require.NoError(t, err)
+	f.server.RunStatement("UPDATE object_deletions SET delete_after = delete_after - interval '1 hour'")
 	require.NoError(t, f.server.RunJob("delete_objects"))
 }
 
