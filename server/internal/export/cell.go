@@ -1,30 +1,21 @@
 package export
 
-import (
-	"regexp"
-	"strings"
+import "regexp"
+
+var (
+	// A spreadsheet evaluates these. The apostrophe is listed because the app's importer removes a leading one.
+	formulaPattern = regexp.MustCompile(`^[=+\-@\t\r']`)
+	// Excel reads these as numbers, which drops a leading zero, rounds a long number or negates one in parentheses.
+	// Several locales group thousands with spaces.
+	numberPattern = regexp.MustCompile(`^(\d+( \d{3,})*|\(\d+( \d{3,})*\))$`)
+	// Excel reads lengths such as "8-12" and batch codes such as "2026-03" as dates.
+	shortDatePattern = regexp.MustCompile(`^(\d\d?(-\d\d?){1,2}|\d{4}-\d\d?|\d\d?-\d{4})$`)
 )
 
-// A spreadsheet evaluates a cell that starts with one of these. The apostrophe is listed because the app's importer
-// removes one leading apostrophe from every cell.
-const escapedFirstCharacters = "=+-@\t\r'"
-
-// Excel reads these as numbers, which drops a leading zero, rounds a long number or negates one in parentheses.
-// Several locales group thousands with spaces.
-var numberPattern = regexp.MustCompile(`^(\d+( \d{3,})*|\(\d+( \d{3,})*\))$`)
-
-// escapeCell makes a spreadsheet show value as text and never evaluate it.
-func escapeCell(value string) string {
-	if value != "" && strings.ContainsAny(value[:1], escapedFirstCharacters) {
-		return "'" + value
+// escapeCell makes a spreadsheet show text as it is, and neither evaluate nor convert it.
+func escapeCell(text string) string {
+	if formulaPattern.MatchString(text) || numberPattern.MatchString(text) || shortDatePattern.MatchString(text) {
+		return "'" + text
 	}
-	return value
-}
-
-// escapeDigitsCell also keeps a phone number or a batch code from being converted to a number.
-func escapeDigitsCell(value string) string {
-	if numberPattern.MatchString(value) {
-		return "'" + value
-	}
-	return escapeCell(value)
+	return text
 }

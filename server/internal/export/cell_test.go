@@ -28,7 +28,7 @@ func TestEscapeCellKeepsOrdinaryText(t *testing.T) {
 	}
 }
 
-func TestEscapeDigitsCellPrefixesPhoneThatSpreadsheetWouldConvert(t *testing.T) {
+func TestEscapeCellPrefixesPhoneThatSpreadsheetWouldConvert(t *testing.T) {
 	t.Parallel()
 	for phone, expected := range map[string]string{
 		"07700900142":     "'07700900142",
@@ -36,13 +36,20 @@ func TestEscapeDigitsCellPrefixesPhoneThatSpreadsheetWouldConvert(t *testing.T) 
 		"(5550100)":       "'(5550100)",
 		"+44 7700 900142": "'+44 7700 900142",
 	} {
-		assert.Equal(t, expected, escapeDigitsCell(phone))
+		assert.Equal(t, expected, escapeCell(phone))
 	}
 }
 
-func TestEscapeDigitsCellKeepsPhoneThatSpreadsheetReadsAsText(t *testing.T) {
+func TestEscapeCellKeepsPhoneThatSpreadsheetReadsAsText(t *testing.T) {
 	t.Parallel()
 	for _, phone := range []string{"", "555-555-0100", "(555) 555-0100", "06 12 34 56 78"} {
-		assert.Equal(t, phone, escapeDigitsCell(phone))
+		assert.Equal(t, phone, escapeCell(phone))
+	}
+}
+
+func TestEscapeCellPrefixesTextThatSpreadsheetWouldReadAsDate(t *testing.T) {
+	t.Parallel()
+	for text, expected := range map[string]string{"8-12": "'8-12", "8-10-12": "'8-10-12", "2026-03": "'2026-03"} {
+		assert.Equal(t, expected, escapeCell(text))
 	}
 }

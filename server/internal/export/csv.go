@@ -78,13 +78,13 @@ func formatCell(property string, value any) (string, error) {
 			return "", err
 		}
 	}
-	switch {
-	case value == nil:
+	switch value := value.(type) {
+	case nil:
 		return "", nil
-	case property == "phone" || property == "glueBatch":
-		return escapeDigitsCell(fmt.Sprint(value)), nil
+	case string:
+		return escapeCell(value), nil
 	default:
-		return escapeCell(fmt.Sprint(value)), nil
+		return fmt.Sprint(value), nil
 	}
 }
 
