@@ -30,13 +30,13 @@ func main() {
 	flag.Parse()
 
 	log.SetFlags(0)
-	if err := run(*isTemporary); err != nil {
+	if err := runCommand(*isTemporary); err != nil {
 		// pgx reports each connection attempt on a line of its own.
 		log.Fatal(strings.Join(strings.Fields(err.Error()), " "))
 	}
 }
 
-func run(isTemporary bool) error {
+func runCommand(isTemporary bool) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 

@@ -18,7 +18,7 @@ func populateAccount(device *apitest.Device) string {
 	clientID, setID := device.CreateClientWithSet()
 	device.ApplyChanges(apitest.NewPatchTestCreate(clientID), apitest.NewSavedMapCreate())
 	purchase := apitest.Object{"billingProvider": "app_store", "receipt": "dev:active:" + device.User.ID}
-	device.Send(http.MethodPost, "/billing/verify", purchase).RequireStatus(http.StatusOK)
+	device.SendRequest(http.MethodPost, "/billing/verify", purchase).RequireStatus(http.StatusOK)
 	device.CreateExportURL()
 	return device.UploadPhoto(device.NewUpload(setID)).URL
 }
@@ -71,7 +71,7 @@ func TestAccountDeletionLeavesOtherAccountIntact(t *testing.T) {
 	require.NoError(t, server.RunJob("delete_objects"))
 
 	assert.Equal(t, expectedPage, bella.PullPage(""))
-	bella.Send(http.MethodGet, photoURL, nil).RequireStatus(http.StatusOK)
+	bella.SendRequest(http.MethodGet, photoURL, nil).RequireStatus(http.StatusOK)
 }
 
 func TestAccountDeletionEndsSessionOfOtherDevice(t *testing.T) {
@@ -81,7 +81,7 @@ func TestAccountDeletionEndsSessionOfOtherDevice(t *testing.T) {
 
 	server.SignIn("anna").DeleteAccount()
 
-	tablet.Send(http.MethodGet, "/sync", nil).RequireError(http.StatusUnauthorized, "unauthenticated")
+	tablet.SendRequest(http.MethodGet, "/sync", nil).RequireError(http.StatusUnauthorized, "unauthenticated")
 	tablet.SendRefresh().RequireError(http.StatusUnauthorized, "account_deleted")
 }
 

@@ -39,7 +39,7 @@ func TestSignInWithANewEmailKeepsTheAccount(t *testing.T) {
 	device := server.SignIn("anna")
 
 	var response openapi.SignInResponse
-	server.Send(http.MethodPost, "/auth/google", apitest.Object{"idToken": "dev:anna:new@example.com"}).Decode(&response)
+	server.SendRequest(http.MethodPost, "/auth/google", apitest.Object{"idToken": "dev:anna:new@example.com"}).Decode(&response)
 
 	assert.Equal(t, device.User.AccountID, response.User.AccountID)
 	assert.Equal(t, "new@example.com", response.User.Email)
@@ -51,7 +51,7 @@ func TestSignInWithAnotherSubjectsEmailCreatesAnotherAccount(t *testing.T) {
 	device := server.SignIn("anna")
 
 	var response openapi.SignInResponse
-	server.Send(http.MethodPost, "/auth/google", apitest.Object{"idToken": "dev:bea:anna@example.com"}).Decode(&response)
+	server.SendRequest(http.MethodPost, "/auth/google", apitest.Object{"idToken": "dev:bella:anna@example.com"}).Decode(&response)
 
 	assert.NotEqual(t, device.User.AccountID, response.User.AccountID)
 }
@@ -60,7 +60,7 @@ func TestSignInRejectsAnInvalidIDToken(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 
-	response := server.Send(http.MethodPost, "/auth/google", apitest.Object{"idToken": "invalid"})
+	response := server.SendRequest(http.MethodPost, "/auth/google", apitest.Object{"idToken": "invalid"})
 
 	response.RequireError(http.StatusUnauthorized, "unauthenticated")
 	assert.Equal(t, 0, server.CountRows("accounts"))
@@ -79,7 +79,7 @@ func TestSignInRejectsAMalformedBody(t *testing.T) {
 		"property in another case": `{"idToken": "a", "IDTOKEN": "dev:anna:anna@example.com"}`,
 	} {
 		t.Run(name, func(t *testing.T) {
-			response := apitest.NewClient(t, server.URL).Send(http.MethodPost, "/auth/google", []byte(body))
+			response := apitest.NewClient(t, server.URL).SendRequest(http.MethodPost, "/auth/google", []byte(body))
 
 			response.RequireError(http.StatusBadRequest, "invalid_request")
 		})
@@ -103,10 +103,10 @@ func TestSessionTokenExpiresAfter15Minutes(t *testing.T) {
 	device := server.SignIn("anna")
 
 	server.Clock.Advance(15*time.Minute - time.Second)
-	device.Send(http.MethodGet, "/sync", nil).RequireStatus(http.StatusOK)
+	device.SendRequest(http.MethodGet, "/sync", nil).RequireStatus(http.StatusOK)
 
 	server.Clock.Advance(time.Second)
-	device.Send(http.MethodGet, "/sync", nil).RequireError(http.StatusUnauthorized, "unauthenticated")
+	device.SendRequest(http.MethodGet, "/sync", nil).RequireError(http.StatusUnauthorized, "unauthenticated")
 }
 
 func TestSessionTokenWithAnotherSignatureIsRejected(t *testing.T) {
@@ -125,7 +125,7 @@ func TestSessionTokenWithAnotherSignatureIsRejected(t *testing.T) {
 			client.SessionToken, err = jwt.NewWithClaims(method, claims).SignedString(key)
 			require.NoError(t, err)
 
-			client.Send(http.MethodGet, "/sync", nil).RequireError(http.StatusUnauthorized, "unauthenticated")
+			client.SendRequest(http.MethodGet, "/sync", nil).RequireError(http.StatusUnauthorized, "unauthenticated")
 		})
 	}
 }
@@ -167,9 +167,9 @@ func TestSignOutRevokesBothTokens(t *testing.T) {
 	t.Parallel()
 	device := apitest.StartServer(t).SignIn("anna")
 
-	device.Send(http.MethodPost, "/auth/logout", nil).RequireStatus(http.StatusNoContent)
+	device.SendRequest(http.MethodPost, "/auth/logout", nil).RequireStatus(http.StatusNoContent)
 
-	device.Send(http.MethodGet, "/sync", nil).RequireError(http.StatusUnauthorized, "unauthenticated")
+	device.SendRequest(http.MethodGet, "/sync", nil).RequireError(http.StatusUnauthorized, "unauthenticated")
 	device.SendRefresh().RequireError(http.StatusUnauthorized, "unauthenticated")
 }
 
@@ -178,7 +178,7 @@ func TestSignOutKeepsOtherDevicesSignedIn(t *testing.T) {
 	server := apitest.StartServer(t)
 	deviceA, deviceB := server.SignIn("anna"), server.SignIn("anna")
 
-	deviceA.Send(http.MethodPost, "/auth/logout", nil).RequireStatus(http.StatusNoContent)
+	deviceA.SendRequest(http.MethodPost, "/auth/logout", nil).RequireStatus(http.StatusNoContent)
 
-	deviceB.Send(http.MethodGet, "/sync", nil).RequireStatus(http.StatusOK)
+	deviceB.SendRequest(http.MethodGet, "/sync", nil).RequireStatus(http.StatusOK)
 }

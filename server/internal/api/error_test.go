@@ -29,8 +29,8 @@ func TestUnknownRouteRespondsWithAnErrorObject(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 
-	server.Send(http.MethodGet, "/bookings", nil).RequireError(http.StatusNotFound, "route_not_found")
-	server.Send(http.MethodPut, "/sync", nil).RequireError(http.StatusNotFound, "route_not_found")
+	server.SendRequest(http.MethodGet, "/bookings", nil).RequireError(http.StatusNotFound, "route_not_found")
+	server.SendRequest(http.MethodPut, "/sync", nil).RequireError(http.StatusNotFound, "route_not_found")
 }
 
 func TestInternalErrorDoesNotRevealItsCause(t *testing.T) {
@@ -51,7 +51,7 @@ func TestPanicInAHandlerRespondsWithAnInternalError(t *testing.T) {
 		dependencies.IdentityVerifier = panickingVerifier{}
 	})
 
-	response := server.Send(http.MethodPost, "/auth/google", apitest.Object{"idToken": "dev:anna:anna@example.com"})
+	response := server.SendRequest(http.MethodPost, "/auth/google", apitest.Object{"idToken": "dev:anna:anna@example.com"})
 
 	response.RequireError(http.StatusInternalServerError, "internal_error")
 }
@@ -66,7 +66,7 @@ func TestLogHoldsNoRecordContentOrToken(t *testing.T) {
 	failClientWrites(server)
 
 	device.Do(device.NewPushRequest(apitest.NewClientCreate()))
-	server.Send(http.MethodGet, "/exports/an-export-token", nil)
+	server.SendRequest(http.MethodGet, "/exports/an-export-token", nil)
 	server.Stop()
 
 	assert.Contains(t, logOutput.String(), "always_fails")

@@ -64,12 +64,12 @@ func (h *handler) streamEvents(ctx context.Context, socket *websocket.Conn) erro
 
 	pings := time.Tick(pingInterval)
 	for {
-		var send func(*websocket.Conn) error
+		var sendFrame func(*websocket.Conn) error
 		select {
 		case <-changes:
-			send = sendEvent
+			sendFrame = sendEvent
 		case <-pings:
-			send = sendPing
+			sendFrame = sendPing
 		case <-h.Notifier.Done():
 			return errShuttingDown
 		case <-ctx.Done():
@@ -79,7 +79,7 @@ func (h *handler) streamEvents(ctx context.Context, socket *websocket.Conn) erro
 		if _, err := h.Auth.Authenticate(ctx, sessionToken); err != nil {
 			return err
 		}
-		if err := send(socket); err != nil {
+		if err := sendFrame(socket); err != nil {
 			return err
 		}
 	}

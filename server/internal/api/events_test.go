@@ -61,7 +61,7 @@ func TestSignOutClosesOnlyTheSocketOfItsSession(t *testing.T) {
 	deviceA, deviceB := server.SignIn("anna"), server.SignIn("anna")
 	socketA, socketB := deviceA.OpenSocket(), deviceB.OpenSocket()
 
-	deviceA.Send(http.MethodPost, "/auth/logout", nil).RequireStatus(http.StatusNoContent)
+	deviceA.SendRequest(http.MethodPost, "/auth/logout", nil).RequireStatus(http.StatusNoContent)
 
 	socketA.RequireClosed(4401)
 	deviceB.ApplyChanges(apitest.NewClientCreate())
@@ -71,5 +71,5 @@ func TestSignOutClosesOnlyTheSocketOfItsSession(t *testing.T) {
 func TestEventsRouteRejectsAPlainRequest(t *testing.T) {
 	t.Parallel()
 
-	apitest.StartServer(t).Send(http.MethodGet, "/sync/events", nil).RequireError(http.StatusBadRequest, "invalid_request")
+	apitest.StartServer(t).SendRequest(http.MethodGet, "/sync/events", nil).RequireError(http.StatusBadRequest, "invalid_request")
 }

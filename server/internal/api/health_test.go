@@ -14,16 +14,16 @@ func TestLivenessRespondsWithoutTheDatabase(t *testing.T) {
 
 	postgrestest.StartOutage(t, server.Config.Database.URL)
 
-	server.Send(http.MethodGet, "/healthz", nil).RequireStatus(http.StatusNoContent)
-	server.Send(http.MethodHead, "/healthz", nil).RequireStatus(http.StatusNoContent)
+	server.SendRequest(http.MethodGet, "/healthz", nil).RequireStatus(http.StatusNoContent)
+	server.SendRequest(http.MethodHead, "/healthz", nil).RequireStatus(http.StatusNoContent)
 }
 
 func TestReadinessFailsWithoutTheDatabase(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
-	server.Send(http.MethodGet, "/readyz", nil).RequireStatus(http.StatusNoContent)
+	server.SendRequest(http.MethodGet, "/readyz", nil).RequireStatus(http.StatusNoContent)
 
 	postgrestest.StartOutage(t, server.Config.Database.URL)
 
-	server.Send(http.MethodGet, "/readyz", nil).RequireError(http.StatusServiceUnavailable, "service_unavailable")
+	server.SendRequest(http.MethodGet, "/readyz", nil).RequireError(http.StatusServiceUnavailable, "service_unavailable")
 }

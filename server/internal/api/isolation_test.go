@@ -33,7 +33,7 @@ func TestOnlyThePublicRoutesRespondWithoutASession(t *testing.T) {
 	for routePattern, pathItem := range specification.Paths.Map() {
 		for method := range pathItem.Operations() {
 			path := strings.NewReplacer("{id}", uuid.NewString(), "{token}", "token").Replace(routePattern)
-			if server.Send(method, path, nil).StatusCode != http.StatusUnauthorized {
+			if server.SendRequest(method, path, nil).StatusCode != http.StatusUnauthorized {
 				publicRoutes = append(publicRoutes, method+" "+routePattern)
 			}
 		}
@@ -48,7 +48,7 @@ func TestOnlyThePublicRoutesRespondWithoutASession(t *testing.T) {
 func TestPullOmitsTheRecordsOfAnotherAccount(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
-	owner, otherDevice := server.SignIn("anna"), server.SignIn("bea")
+	owner, otherDevice := server.SignIn("anna"), server.SignIn("bella")
 	createRecordOfEachEntity(owner)
 
 	ownClientID := otherDevice.CreateRecord(apitest.NewClientCreate())
@@ -59,7 +59,7 @@ func TestPullOmitsTheRecordsOfAnotherAccount(t *testing.T) {
 func TestUpdateDoesNotFindTheRecordOfAnotherAccount(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
-	owner, otherDevice := server.SignIn("anna"), server.SignIn("bea")
+	owner, otherDevice := server.SignIn("anna"), server.SignIn("bella")
 
 	for _, change := range createRecordOfEachEntity(owner) {
 		results := otherDevice.PushChanges(apitest.NewUpdate(change.Entity, change.EntityID, "2026-09-14T10:00:00.000Z", nil))
@@ -73,7 +73,7 @@ func TestCreateDoesNotFindTheClientOfAnotherAccount(t *testing.T) {
 	server := apitest.StartServer(t)
 	clientID := server.SignIn("anna").CreateRecord(apitest.NewClientCreate())
 
-	results := server.SignIn("bea").PushChanges(apitest.NewLashSetCreate(clientID), apitest.NewPatchTestCreate(clientID))
+	results := server.SignIn("bella").PushChanges(apitest.NewLashSetCreate(clientID), apitest.NewPatchTestCreate(clientID))
 
 	assert.Equal(t, []string{"parent_not_found", "parent_not_found"}, apitest.ListOutcomes(results))
 }
@@ -81,11 +81,11 @@ func TestCreateDoesNotFindTheClientOfAnotherAccount(t *testing.T) {
 func TestAccountsMayUseTheSameChangeAndRecordIDs(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
-	owner, otherDevice := server.SignIn("anna"), server.SignIn("bea")
+	owner, otherDevice := server.SignIn("anna"), server.SignIn("bella")
 	client := apitest.NewClientCreate()
-	owner.ApplyChanges(client.With(apitest.Object{"notes": "Private"}))
+	owner.ApplyChanges(client.WithPayload(apitest.Object{"notes": "Private"}))
 
-	otherDevice.ApplyChanges(client.With(apitest.Object{"name": "Nina Ray"}))
+	otherDevice.ApplyChanges(client.WithPayload(apitest.Object{"name": "Nina Ray"}))
 
 	assert.Subset(t, owner.PullRecords()[client.EntityID], apitest.Object{"name": "Mara Vint", "notes": "Private"})
 	assert.Subset(t, otherDevice.PullRecords()[client.EntityID], apitest.Object{"name": "Nina Ray", "notes": nil})
@@ -94,7 +94,7 @@ func TestAccountsMayUseTheSameChangeAndRecordIDs(t *testing.T) {
 func TestDeleteChangeKeepsTheRecordOfAnotherAccount(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
-	owner, otherDevice := server.SignIn("anna"), server.SignIn("bea")
+	owner, otherDevice := server.SignIn("anna"), server.SignIn("bella")
 
 	for _, change := range createRecordOfEachEntity(owner) {
 		otherDevice.ApplyChanges(apitest.NewDelete(change.Entity, change.EntityID))
@@ -106,10 +106,10 @@ func TestDeleteChangeKeepsTheRecordOfAnotherAccount(t *testing.T) {
 func TestDeleteClientRouteNeitherDeletesNorRevealsTheRecordsOfAnotherAccount(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
-	owner, otherDevice := server.SignIn("anna"), server.SignIn("bea")
+	owner, otherDevice := server.SignIn("anna"), server.SignIn("bella")
 	clientID := createRecordOfEachEntity(owner)[0].EntityID
 
-	otherDevice.Send(http.MethodDelete, "/clients/"+clientID, nil).RequireStatus(http.StatusNoContent)
+	otherDevice.SendRequest(http.MethodDelete, "/clients/"+clientID, nil).RequireStatus(http.StatusNoContent)
 
 	assert.Len(t, listLiveRecordIDs(owner), 4)
 	assert.Len(t, otherDevice.PullRecords(), 1)
@@ -120,7 +120,7 @@ func TestRefreshTokenIsInvalidForAnotherAccount(t *testing.T) {
 	server := apitest.StartServer(t)
 	device := server.SignIn("anna")
 
-	device.User.AccountID = server.SignIn("bea").User.AccountID
+	device.User.AccountID = server.SignIn("bella").User.AccountID
 
 	device.SendRefresh().RequireError(http.StatusUnauthorized, "unauthenticated")
 }

@@ -97,7 +97,7 @@ func TestExportDoesNotScanTheClientsForEachSet(t *testing.T) {
 	device := server.SignIn("anna")
 	insertClientsWithSets(server, device)
 
-	server.Send(http.MethodGet, device.CreateExportURL(), nil).RequireStatus(http.StatusOK)
+	server.SendRequest(http.MethodGet, device.CreateExportURL(), nil).RequireStatus(http.StatusOK)
 
 	assert.Less(t, countRowsRead(t, server, "clients"), 20_000)
 }

@@ -59,8 +59,8 @@ func TestRequestsWithASessionAreLimitedByAccount(t *testing.T) {
 	server := apitest.StartServer(t, limitRequestsPerMinute(100, 1))
 	server.SignIn("anna").PullPage("")
 
-	server.SignIn("anna").Send(http.MethodGet, "/sync", nil).RequireError(http.StatusTooManyRequests, "rate_limited")
-	server.SignIn("bea").Send(http.MethodGet, "/sync", nil).RequireStatus(http.StatusOK)
+	server.SignIn("anna").SendRequest(http.MethodGet, "/sync", nil).RequireError(http.StatusTooManyRequests, "rate_limited")
+	server.SignIn("bella").SendRequest(http.MethodGet, "/sync", nil).RequireStatus(http.StatusOK)
 }
 
 func TestHealthChecksAreNotLimited(t *testing.T) {
@@ -68,6 +68,6 @@ func TestHealthChecksAreNotLimited(t *testing.T) {
 	server := apitest.StartServer(t, limitRequestsPerMinute(1, 1))
 
 	for range 3 {
-		server.Send(http.MethodGet, "/readyz", nil).RequireStatus(http.StatusNoContent)
+		server.SendRequest(http.MethodGet, "/readyz", nil).RequireStatus(http.StatusNoContent)
 	}
 }

@@ -71,7 +71,7 @@ func TestDeleteClientRouteSendsTombstonesToOtherDevices(t *testing.T) {
 	device.ApplyChanges(apitest.NewLashSetCreate(clientID))
 	cursor := device.PullPage("").Cursor
 
-	device.Send(http.MethodDelete, "/clients/"+clientID, nil).RequireStatus(http.StatusNoContent)
+	device.SendRequest(http.MethodDelete, "/clients/"+clientID, nil).RequireStatus(http.StatusNoContent)
 
 	page := device.PullPage(cursor)
 	require.Len(t, page.Records(), 2)
@@ -83,7 +83,7 @@ func TestDeleteClientRouteRejectsAMalformedID(t *testing.T) {
 	t.Parallel()
 	device := apitest.StartServer(t).SignIn("anna")
 
-	device.Send(http.MethodDelete, "/clients/mara", nil).RequireError(http.StatusBadRequest, "invalid_request")
+	device.SendRequest(http.MethodDelete, "/clients/mara", nil).RequireError(http.StatusBadRequest, "invalid_request")
 }
 
 func TestDeleteReachesAChildCreatedInTheSamePush(t *testing.T) {

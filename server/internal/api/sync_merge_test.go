@@ -30,7 +30,7 @@ func TestTwoEditsOfOneFieldAreDecidedByUpdatedAt(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 
-	for name, test := range map[string]struct{ firstUpdatedAt, secondUpdatedAt, expectedName string }{
+	for name, testCase := range map[string]struct{ firstUpdatedAt, secondUpdatedAt, expectedName string }{
 		"newer wins":           {"2026-09-14T10:00:00.000Z", "2026-09-14T10:00:00.001Z", "Second"},
 		"older loses":          {"2026-09-14T10:00:00.001Z", "2026-09-14T10:00:00.000Z", "First"},
 		"equal wins":           {"2026-09-14T10:00:00.000Z", "2026-09-14T10:00:00.000Z", "Second"},
@@ -40,10 +40,10 @@ func TestTwoEditsOfOneFieldAreDecidedByUpdatedAt(t *testing.T) {
 			device := apitest.NewClient(t, server.URL).SignIn(name)
 			clientID := device.CreateRecord(apitest.NewClientCreate())
 
-			device.ApplyChanges(apitest.NewUpdate("client", clientID, test.firstUpdatedAt, apitest.Object{"name": "First"}))
-			device.ApplyChanges(apitest.NewUpdate("client", clientID, test.secondUpdatedAt, apitest.Object{"name": "Second"}))
+			device.ApplyChanges(apitest.NewUpdate("client", clientID, testCase.firstUpdatedAt, apitest.Object{"name": "First"}))
+			device.ApplyChanges(apitest.NewUpdate("client", clientID, testCase.secondUpdatedAt, apitest.Object{"name": "Second"}))
 
-			assert.Equal(t, test.expectedName, device.PullRecords()[clientID]["name"])
+			assert.Equal(t, testCase.expectedName, device.PullRecords()[clientID]["name"])
 		})
 	}
 }
@@ -51,7 +51,7 @@ func TestTwoEditsOfOneFieldAreDecidedByUpdatedAt(t *testing.T) {
 func TestNullClearsAFieldAgainstAnOlderEdit(t *testing.T) {
 	t.Parallel()
 	device := apitest.StartServer(t).SignIn("anna")
-	clientID := device.CreateRecord(apitest.NewClientCreate().With(apitest.Object{"email": "mara@example.com"}))
+	clientID := device.CreateRecord(apitest.NewClientCreate().WithPayload(apitest.Object{"email": "mara@example.com"}))
 
 	device.ApplyChanges(apitest.NewUpdate("client", clientID, "2026-09-14T11:00:00.000Z", apitest.Object{"email": nil}))
 	device.ApplyChanges(apitest.NewUpdate("client", clientID, "2026-09-14T10:00:00.000Z", apitest.Object{"email": "m@example.com"}))
@@ -74,7 +74,7 @@ func TestEditOfASetKeepsItsOtherFields(t *testing.T) {
 	t.Parallel()
 	device := apitest.StartServer(t).SignIn("anna")
 	otherFields := apitest.Object{"date": "2026-03-08", "durationMin": 90.0, "map": apitest.Object{"zones": []any{}, "strokes": []any{}}}
-	lashSetID := device.CreateRecord(apitest.NewLashSetCreate(device.CreateRecord(apitest.NewClientCreate())).With(otherFields))
+	lashSetID := device.CreateRecord(apitest.NewLashSetCreate(device.CreateRecord(apitest.NewClientCreate())).WithPayload(otherFields))
 
 	device.ApplyChanges(apitest.NewUpdate("lashSet", lashSetID, "2026-09-14T10:00:00.000Z", apitest.Object{"glue": "Sky S+"}))
 
@@ -84,7 +84,7 @@ func TestEditOfASetKeepsItsOtherFields(t *testing.T) {
 func TestSecondCreateOfARecordMergesIntoIt(t *testing.T) {
 	t.Parallel()
 	device := apitest.StartServer(t).SignIn("anna")
-	clientID := device.CreateRecord(apitest.NewClientCreate().With(apitest.Object{"hasAllergy": true}))
+	clientID := device.CreateRecord(apitest.NewClientCreate().WithPayload(apitest.Object{"hasAllergy": true}))
 
 	device.ApplyChanges(apitest.NewUpdate("client", clientID, "2026-09-14T10:00:00.000Z",
 		apitest.Object{"createdAt": "2026-09-14T10:00:00.000Z", "name": "Mara V."}))
@@ -97,7 +97,7 @@ func TestFutureUpdatedAtIsClampedToTheServersClock(t *testing.T) {
 	t.Parallel()
 	device := apitest.StartServer(t).SignIn("anna")
 
-	clientID := device.CreateRecord(apitest.NewClientCreate().With(apitest.Object{"updatedAt": "2036-01-01T00:00:00.000Z"}))
+	clientID := device.CreateRecord(apitest.NewClientCreate().WithPayload(apitest.Object{"updatedAt": "2036-01-01T00:00:00.000Z"}))
 
 	assert.Equal(t, "2026-09-14T12:00:00.000Z", device.PullRecords()[clientID]["updatedAt"])
 }
@@ -119,7 +119,7 @@ func TestEditOfAPulledRecordWinsWhenTheServersClockIsBehindIt(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	device := server.SignIn("anna")
-	clientID := device.CreateRecord(apitest.NewClientCreate().With(apitest.Object{"updatedAt": "2026-09-14T12:00:00.000Z"}))
+	clientID := device.CreateRecord(apitest.NewClientCreate().WithPayload(apitest.Object{"updatedAt": "2026-09-14T12:00:00.000Z"}))
 	server.Clock.Advance(-time.Minute)
 
 	device.ApplyChanges(apitest.NewUpdate("client", clientID, "2026-09-14T12:00:00.001Z", apitest.Object{"name": "Later"}))

@@ -33,7 +33,7 @@ func TestPullResponseMatchesTheSpecification(t *testing.T) {
 	require.NoError(t, err)
 
 	var body any
-	device.Send(http.MethodGet, "/sync", nil).Decode(&body)
+	device.SendRequest(http.MethodGet, "/sync", nil).Decode(&body)
 
 	assert.NoError(t, specification.Validate("PullResponse", body))
 }
@@ -66,7 +66,7 @@ func TestPullReturnsAnOldEditThatWasPushedAfterTheCursor(t *testing.T) {
 	deviceB.ApplyChanges(apitest.NewClientCreate())
 	cursor := deviceB.PullPage("").Cursor
 
-	deviceA.ApplyChanges(apitest.NewClientCreate().With(apitest.Object{
+	deviceA.ApplyChanges(apitest.NewClientCreate().WithPayload(apitest.Object{
 		"name": "Added offline", "createdAt": "2026-09-07T09:00:00.000Z", "updatedAt": "2026-09-07T09:00:00.000Z",
 	}))
 
@@ -186,7 +186,7 @@ func TestPullRejectsAMalformedCursor(t *testing.T) {
 	device := apitest.StartServer(t).SignIn("anna")
 
 	for _, cursor := range []string{"abc", "-1", "1.5", "99999999999999999999"} {
-		device.Send(http.MethodGet, "/sync?since="+cursor, nil).RequireError(http.StatusBadRequest, "invalid_request")
+		device.SendRequest(http.MethodGet, "/sync?since="+cursor, nil).RequireError(http.StatusBadRequest, "invalid_request")
 	}
 }
 

@@ -66,7 +66,7 @@ func TestPushReplacesAnUnpairedSurrogate(t *testing.T) {
 	t.Parallel()
 	device := apitest.StartServer(t).SignIn("anna")
 
-	clientID := device.CreateRecord(apitest.NewClientCreate().With(apitest.Object{"notes": json.RawMessage(`"a\ud83db"`)}))
+	clientID := device.CreateRecord(apitest.NewClientCreate().WithPayload(apitest.Object{"notes": json.RawMessage(`"a\ud83db"`)}))
 
 	assert.Equal(t, "a\uFFFDb", device.PullRecords()[clientID]["notes"])
 }
@@ -147,7 +147,7 @@ func TestPushWithoutChangesHasNoResults(t *testing.T) {
 	t.Parallel()
 	device := apitest.StartServer(t).SignIn("anna")
 
-	response := device.Send(http.MethodPost, "/sync", []byte(`{"changes": []}`))
+	response := device.SendRequest(http.MethodPost, "/sync", []byte(`{"changes": []}`))
 
 	assert.JSONEq(t, `{"results": []}`, string(response.Body))
 }
@@ -157,7 +157,7 @@ func TestPushRejectsAMalformedBody(t *testing.T) {
 	device := apitest.StartServer(t).SignIn("anna")
 
 	for _, body := range []string{``, `[]`, `{}`, `{"changes": [`, `{"changes": [1]}`, `{"changes": {}}`} {
-		device.Send(http.MethodPost, "/sync", []byte(body)).RequireError(http.StatusBadRequest, "invalid_request")
+		device.SendRequest(http.MethodPost, "/sync", []byte(body)).RequireError(http.StatusBadRequest, "invalid_request")
 	}
 }
 
@@ -180,14 +180,14 @@ func TestPushAcceptsABodyOf2MB(t *testing.T) {
 	t.Parallel()
 	device := apitest.StartServer(t).SignIn("anna")
 
-	device.Send(http.MethodPost, "/sync", newPaddedPushBody(2<<20)).RequireStatus(http.StatusOK)
+	device.SendRequest(http.MethodPost, "/sync", newPaddedPushBody(2<<20)).RequireStatus(http.StatusOK)
 }
 
 func TestPushRejectsADeclaredLengthOver2MB(t *testing.T) {
 	t.Parallel()
 	device := apitest.StartServer(t).SignIn("anna")
 
-	response := device.Send(http.MethodPost, "/sync", newPaddedPushBody(2<<20+1))
+	response := device.SendRequest(http.MethodPost, "/sync", newPaddedPushBody(2<<20+1))
 
 	response.RequireError(http.StatusRequestEntityTooLarge, "payload_too_large")
 }

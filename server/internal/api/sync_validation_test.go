@@ -40,11 +40,11 @@ func newStrokes(strokeCount, pointCountPerStroke int) []any {
 }
 
 func newSavedMapWithZones(zones ...any) apitest.Change {
-	return apitest.NewSavedMapCreate().With(apitest.Object{"map": apitest.Object{"zones": zones, "strokes": []any{}}})
+	return apitest.NewSavedMapCreate().WithPayload(apitest.Object{"map": apitest.Object{"zones": zones, "strokes": []any{}}})
 }
 
 func newSavedMapWithStrokes(strokes ...any) apitest.Change {
-	return apitest.NewSavedMapCreate().With(apitest.Object{"map": apitest.Object{"zones": []any{}, "strokes": strokes}})
+	return apitest.NewSavedMapCreate().WithPayload(apitest.Object{"map": apitest.Object{"zones": []any{}, "strokes": strokes}})
 }
 
 func TestInvalidEnvelopeIsRejected(t *testing.T) {
@@ -68,11 +68,11 @@ func TestInvalidTimestampIsRejected(t *testing.T) {
 	client := apitest.NewClientCreate()
 
 	assertValidationFails(t, device, map[string]apitest.Change{
-		"null":        client.With(apitest.Object{"updatedAt": nil}),
-		"number":      client.With(apitest.Object{"updatedAt": 1789380000000}),
-		"not UTC":     client.With(apitest.Object{"updatedAt": "2026-09-14T10:00:00.000+02:00"}),
-		"leap second": client.With(apitest.Object{"updatedAt": "2016-12-31T23:59:60.000Z"}),
-		"year 0":      client.With(apitest.Object{"createdAt": "0000-01-01T00:00:00.000Z"}),
+		"null":        client.WithPayload(apitest.Object{"updatedAt": nil}),
+		"number":      client.WithPayload(apitest.Object{"updatedAt": 1789380000000}),
+		"not UTC":     client.WithPayload(apitest.Object{"updatedAt": "2026-09-14T10:00:00.000+02:00"}),
+		"leap second": client.WithPayload(apitest.Object{"updatedAt": "2016-12-31T23:59:60.000Z"}),
+		"year 0":      client.WithPayload(apitest.Object{"createdAt": "0000-01-01T00:00:00.000Z"}),
 	})
 }
 
@@ -83,18 +83,18 @@ func TestInvalidClientIsRejected(t *testing.T) {
 
 	assertValidationFails(t, device, map[string]apitest.Change{
 		"no name":                  apitest.NewCreate("client", apitest.Object{"phone": "07700 900123"}),
-		"null name":                client.With(apitest.Object{"name": nil}),
-		"blank name":               client.With(apitest.Object{"name": "  "}),
-		"phone of 6 characters":    client.With(apitest.Object{"phone": "123456"}),
-		"phone with dots":          client.With(apitest.Object{"phone": "555.555.0100"}),
-		"email without a domain":   client.With(apitest.Object{"email": "abc@"}),
-		"null hasAllergy":          client.With(apitest.Object{"hasAllergy": nil}),
-		"notes of 2001 characters": client.With(apitest.Object{"notes": strings.Repeat("a", 2001)}),
-		"notes with U+0000":        client.With(apitest.Object{"notes": "a\x00b"}),
-		"unknown eyeShape":         client.With(apitest.Object{"eyeShape": "square"}),
-		"unknown property":         client.With(apitest.Object{"lastSetAt": "2026-09-14"}),
-		"property in another case": client.With(apitest.Object{"Name": "Mara"}),
-		"metadata as a property":   client.With(apitest.Object{"accountId": uuid.NewString()}),
+		"null name":                client.WithPayload(apitest.Object{"name": nil}),
+		"blank name":               client.WithPayload(apitest.Object{"name": "  "}),
+		"phone of 6 characters":    client.WithPayload(apitest.Object{"phone": "123456"}),
+		"phone with dots":          client.WithPayload(apitest.Object{"phone": "555.555.0100"}),
+		"email without a domain":   client.WithPayload(apitest.Object{"email": "abc@"}),
+		"null hasAllergy":          client.WithPayload(apitest.Object{"hasAllergy": nil}),
+		"notes of 2001 characters": client.WithPayload(apitest.Object{"notes": strings.Repeat("a", 2001)}),
+		"notes with U+0000":        client.WithPayload(apitest.Object{"notes": "a\x00b"}),
+		"unknown eyeShape":         client.WithPayload(apitest.Object{"eyeShape": "square"}),
+		"unknown property":         client.WithPayload(apitest.Object{"lastSetAt": "2026-09-14"}),
+		"property in another case": client.WithPayload(apitest.Object{"Name": "Mara"}),
+		"metadata as a property":   client.WithPayload(apitest.Object{"accountId": uuid.NewString()}),
 	})
 }
 
@@ -107,15 +107,15 @@ func TestInvalidLashSetIsRejected(t *testing.T) {
 	assertValidationFails(t, device, map[string]apitest.Change{
 		"no clientId":            apitest.NewCreate("lashSet", apitest.Object{"date": "2026-09-14", "type": "lift"}),
 		"no type":                apitest.NewCreate("lashSet", apitest.Object{"clientId": clientID, "date": "2026-09-14"}),
-		"malformed clientId":     lashSet.With(apitest.Object{"clientId": "mara"}),
-		"30 February":            lashSet.With(apitest.Object{"date": "2026-02-30"}),
-		"date in year 0":         lashSet.With(apitest.Object{"date": "0000-01-01"}),
-		"timestamp as date":      lashSet.With(apitest.Object{"date": "2026-09-14T00:00:00.000Z"}),
-		"unknown type":           lashSet.With(apitest.Object{"type": "wispy"}),
-		"durationMin of 601":     lashSet.With(apitest.Object{"durationMin": 601}),
-		"fractional durationMin": lashSet.With(apitest.Object{"durationMin": 1.5}),
-		"negative percentage":    lashSet.With(apitest.Object{"retentionPercent": -1}),
-		"map without strokes":    lashSet.With(apitest.Object{"map": apitest.Object{"zones": []any{}}}),
+		"malformed clientId":     lashSet.WithPayload(apitest.Object{"clientId": "mara"}),
+		"30 February":            lashSet.WithPayload(apitest.Object{"date": "2026-02-30"}),
+		"date in year 0":         lashSet.WithPayload(apitest.Object{"date": "0000-01-01"}),
+		"timestamp as date":      lashSet.WithPayload(apitest.Object{"date": "2026-09-14T00:00:00.000Z"}),
+		"unknown type":           lashSet.WithPayload(apitest.Object{"type": "wispy"}),
+		"durationMin of 601":     lashSet.WithPayload(apitest.Object{"durationMin": 601}),
+		"fractional durationMin": lashSet.WithPayload(apitest.Object{"durationMin": 1.5}),
+		"negative percentage":    lashSet.WithPayload(apitest.Object{"retentionPercent": -1}),
+		"map without strokes":    lashSet.WithPayload(apitest.Object{"map": apitest.Object{"zones": []any{}}}),
 	})
 }
 
@@ -126,7 +126,7 @@ func TestInvalidPatchTestIsRejected(t *testing.T) {
 
 	assertValidationFails(t, device, map[string]apitest.Change{
 		"no result":      apitest.NewCreate("patchTest", apitest.Object{"clientId": clientID, "date": "2026-09-14"}),
-		"unknown result": apitest.NewPatchTestCreate(clientID).With(apitest.Object{"result": "safe"}),
+		"unknown result": apitest.NewPatchTestCreate(clientID).WithPayload(apitest.Object{"result": "safe"}),
 	})
 }
 
@@ -135,7 +135,7 @@ func TestInvalidMapIsRejected(t *testing.T) {
 	device := apitest.StartServer(t).SignIn("anna")
 
 	assertValidationFails(t, device, map[string]apitest.Change{
-		"null in a saved map":   apitest.NewSavedMapCreate().With(apitest.Object{"map": nil}),
+		"null in a saved map":   apitest.NewSavedMapCreate().WithPayload(apitest.Object{"map": nil}),
 		"null zone":             newSavedMapWithZones(nil),
 		"repeated zone":         newSavedMapWithZones(newZone(nil), newZone(apitest.Object{"lengthMm": 12})),
 		"zone 9":                newSavedMapWithZones(newZone(apitest.Object{"index": 9})),
@@ -188,7 +188,7 @@ func TestSetDateIsAcceptedOnceItBeginsAtUTCPlus14(t *testing.T) {
 	server := apitest.StartServer(t)
 	server.Clock.Advance(22*time.Hour - time.Second) // 2026-09-15T23:59:59 at UTC+14
 	device := server.SignIn("anna")
-	lashSet := apitest.NewLashSetCreate(device.CreateRecord(apitest.NewClientCreate())).With(apitest.Object{"date": "2026-09-16"})
+	lashSet := apitest.NewLashSetCreate(device.CreateRecord(apitest.NewClientCreate())).WithPayload(apitest.Object{"date": "2026-09-16"})
 	require.Equal(t, []string{"validation_failed"}, apitest.ListOutcomes(device.PushChanges(lashSet)))
 
 	server.Clock.Advance(time.Second)
@@ -202,7 +202,7 @@ func TestValidationErrorNamesTheFieldButNotItsValue(t *testing.T) {
 	device := apitest.StartServer(t).SignIn("anna")
 
 	for _, fieldName := range []string{"phone", "hasAllergy", "eyeShape", "allergyCheckedDate"} {
-		results := device.PushChanges(apitest.NewClientCreate().With(apitest.Object{fieldName: "confidential"}))
+		results := device.PushChanges(apitest.NewClientCreate().WithPayload(apitest.Object{fieldName: "confidential"}))
 
 		assert.Contains(t, results[0].Error.Message, fieldName)
 		assert.NotContains(t, results[0].Error.Message, "confidential")

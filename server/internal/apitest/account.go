@@ -10,12 +10,12 @@ import (
 func (d *Device) CreateExportURL() string {
 	d.tb.Helper()
 	var response openapi.CreateExportResponse
-	d.Send(http.MethodPost, "/account/exports", nil).Decode(&response)
+	d.SendRequest(http.MethodPost, "/account/exports", nil).Decode(&response)
 	return response.URL
 }
 
 // DeleteAccount deletes the device's account, and fails the test if the server refuses.
 func (d *Device) DeleteAccount() {
 	d.tb.Helper()
-	d.Send(http.MethodDelete, "/account", nil).RequireStatus(http.StatusNoContent)
+	d.SendRequest(http.MethodDelete, "/account", nil).RequireStatus(http.StatusNoContent)
 }

@@ -22,13 +22,13 @@ type Change struct {
 
 // NewCreate returns a change that creates a record with a new id, at 2026-09-14T09:00:00.000Z.
 func NewCreate(entity string, fields Object) Change {
-	return NewUpdate(entity, uuid.NewString(), createdAt, fields).With(Object{"createdAt": createdAt})
+	return NewUpdate(entity, uuid.NewString(), createdAt, fields).WithPayload(Object{"createdAt": createdAt})
 }
 
 // NewUpdate returns a change that sets fields at updatedAt.
 func NewUpdate(entity, entityID, updatedAt string, fields Object) Change {
 	change := Change{ID: uuid.NewString(), Entity: entity, EntityID: entityID, Op: "upsert"}
-	return change.With(Object{"updatedAt": updatedAt}).With(fields)
+	return change.WithPayload(Object{"updatedAt": updatedAt}).WithPayload(fields)
 }
 
 // NewDelete returns a change that deletes a record.
@@ -65,8 +65,8 @@ func NewChanges(changeCount int, newChange func() Change) []Change {
 	return changes
 }
 
-// With returns a copy of the change whose payload also has properties.
-func (c Change) With(properties Object) Change {
+// WithPayload returns a copy of the change whose payload also has properties.
+func (c Change) WithPayload(properties Object) Change {
 	payload := Object{}
 	maps.Copy(payload, c.Payload)
 	maps.Copy(payload, properties)

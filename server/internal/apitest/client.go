@@ -56,8 +56,8 @@ func (c *Client) NewRequest(method, path string, body any) *http.Request {
 	return request
 }
 
-// Send is Do for NewRequest(method, path, body).
-func (c *Client) Send(method, path string, body any) Response {
+// SendRequest is Do for NewRequest(method, path, body).
+func (c *Client) SendRequest(method, path string, body any) Response {
 	c.tb.Helper()
 	return c.Do(c.NewRequest(method, path, body))
 }

@@ -38,7 +38,7 @@ func (c *Client) SignIn(subject string) *Device {
 	c.tb.Helper()
 	var response openapi.SignInResponse
 	idToken := "dev:" + subject + ":" + subject + "@example.com"
-	c.Send(http.MethodPost, "/auth/google", Object{"idToken": idToken}).Decode(&response)
+	c.SendRequest(http.MethodPost, "/auth/google", Object{"idToken": idToken}).Decode(&response)
 
 	device := &Device{Client: *c, User: response.User, RefreshToken: response.RefreshToken}
 	device.SessionToken = response.SessionToken
@@ -48,7 +48,7 @@ func (c *Client) SignIn(subject string) *Device {
 // SendRefresh sends the device's refresh token, and returns the response.
 func (d *Device) SendRefresh() Response {
 	d.tb.Helper()
-	return d.Send(http.MethodPost, "/auth/refresh", Object{"accountId": d.User.AccountID, "refreshToken": d.RefreshToken})
+	return d.SendRequest(http.MethodPost, "/auth/refresh", Object{"accountId": d.User.AccountID, "refreshToken": d.RefreshToken})
 }
 
 // RefreshSession replaces the device's session token.
@@ -109,7 +109,7 @@ func (d *Device) PullPage(cursor string) Page {
 		path += "?since=" + cursor
 	}
 	var page Page
-	d.Send(http.MethodGet, path, nil).Decode(&page)
+	d.SendRequest(http.MethodGet, path, nil).Decode(&page)
 	return page
 }
 

@@ -83,7 +83,7 @@ func StartServer(tb testing.TB, options ...Option) *Server {
 	for _, applyOption := range options {
 		applyOption(&server.Config, &server.dependencies)
 	}
-	server.start(tb)
+	server.startApp(tb)
 	return server
 }
 
@@ -91,7 +91,7 @@ func StartServer(tb testing.TB, options ...Option) *Server {
 func (s *Server) StartReplica() *Server {
 	s.tb.Helper()
 	replica := *s
-	replica.start(s.tb)
+	replica.startApp(s.tb)
 	return &replica
 }
 
@@ -116,7 +116,7 @@ func (s *Server) RunStatement(sql string, args ...any) {
 	require.NoError(s.tb, err)
 }
 
-func (s *Server) start(tb testing.TB) {
+func (s *Server) startApp(tb testing.TB) {
 	tb.Helper()
 	listener, err := new(net.ListenConfig).Listen(tb.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(tb, err)

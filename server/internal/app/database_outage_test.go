@@ -44,7 +44,7 @@ func TestDatabaseOutageSignsNobodyOut(t *testing.T) {
 	device := server.SignIn("anna")
 
 	endOutage := postgrestest.StartOutage(t, server.Config.Database.URL)
-	device.Send(http.MethodGet, "/sync", nil).RequireError(http.StatusServiceUnavailable, "service_unavailable")
+	device.SendRequest(http.MethodGet, "/sync", nil).RequireError(http.StatusServiceUnavailable, "service_unavailable")
 	device.SendRefresh().RequireError(http.StatusServiceUnavailable, "service_unavailable")
 	endOutage()
 

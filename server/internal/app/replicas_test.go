@@ -40,7 +40,7 @@ func TestSignOutOnOneReplicaClosesTheSocketOnAnother(t *testing.T) {
 	socket := device.OpenSocket()
 
 	device.URL = server.StartReplica().URL
-	device.Send(http.MethodPost, "/auth/logout", nil).RequireStatus(http.StatusNoContent)
+	device.SendRequest(http.MethodPost, "/auth/logout", nil).RequireStatus(http.StatusNoContent)
 
 	socket.RequireClosed(4401)
 }

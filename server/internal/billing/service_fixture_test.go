@@ -106,7 +106,7 @@ func (f serviceFixture) runCheckJobAfter(elapsed time.Duration) error {
 }
 
 func sendReceipt(device *apitest.Device, receipt string) apitest.Response {
-	return device.Send(http.MethodPost, "/billing/verify", apitest.Object{"billingProvider": "google_play", "receipt": receipt})
+	return device.SendRequest(http.MethodPost, "/billing/verify", apitest.Object{"billingProvider": "google_play", "receipt": receipt})
 }
 
 func pullIsPro(device *apitest.Device) bool {

@@ -66,7 +66,7 @@ func TestUnknownProviderIsRejected(t *testing.T) {
 	t.Parallel()
 	request := apitest.Object{"billingProvider": "other_store", "receipt": "purchase-1"}
 
-	response := createServiceFixture(t).anna.Send(http.MethodPost, "/billing/verify", request)
+	response := createServiceFixture(t).anna.SendRequest(http.MethodPost, "/billing/verify", request)
 
 	response.RequireError(http.StatusBadRequest, "invalid_request")
 }

@@ -35,7 +35,7 @@ type recordsFile struct {
 // downloadFiles returns the content of each entry of the device's export, by path.
 func downloadFiles(t *testing.T, device *apitest.Device) map[string]string {
 	t.Helper()
-	response := device.Send(http.MethodGet, device.CreateExportURL(), nil)
+	response := device.SendRequest(http.MethodGet, device.CreateExportURL(), nil)
 	response.RequireStatus(http.StatusOK)
 	archive, err := zip.NewReader(bytes.NewReader(response.Body), int64(len(response.Body)))
 	require.NoError(t, err)
@@ -108,7 +108,7 @@ func TestSetsCSVHoldsEveryFieldWithClientNameAndZones(t *testing.T) {
 	t.Parallel()
 	anna := apitest.StartServer(t).SignIn("anna")
 	clientID := anna.CreateRecord(apitest.NewCreate("client", apitest.Object{"name": "@mara"}))
-	setID := anna.CreateRecord(apitest.NewLashSetCreate(clientID).With(apitest.Object{
+	setID := anna.CreateRecord(apitest.NewLashSetCreate(clientID).WithPayload(apitest.Object{
 		"styleName": "Wispy", "visitType": "infill", "map": lashMap, "products": "Primer", "glue": "Sky", "glueBatch": "00412",
 		"durationMin": 90, "retentionPercent": 0, "humidityPercent": 55, "notes": "-1 mm next time",
 	}))
@@ -125,7 +125,7 @@ func TestPatchTestsCSVHoldsEveryFieldWithClientName(t *testing.T) {
 	t.Parallel()
 	anna := apitest.StartServer(t).SignIn("anna")
 	clientID := anna.CreateRecord(apitest.NewClientCreate())
-	patchTestID := anna.CreateRecord(apitest.NewPatchTestCreate(clientID).With(apitest.Object{"productName": "Sky", "notes": "Left eye"}))
+	patchTestID := anna.CreateRecord(apitest.NewPatchTestCreate(clientID).WithPayload(apitest.Object{"productName": "Sky", "notes": "Left eye"}))
 
 	assert.Equal(t,
 		"\uFEFFid,client_id,client_name,date,result,product_name,notes,created_at,updated_at\r\n"+
@@ -136,10 +136,10 @@ func TestPatchTestsCSVHoldsEveryFieldWithClientName(t *testing.T) {
 func TestRecordsJSONHoldsEveryFieldThatSyncDoes(t *testing.T) {
 	t.Parallel()
 	anna := apitest.StartServer(t).SignIn("anna")
-	clientID := anna.CreateRecord(apitest.NewClientCreate().With(apitest.Object{"notes": "=1+1"}))
+	clientID := anna.CreateRecord(apitest.NewClientCreate().WithPayload(apitest.Object{"notes": "=1+1"}))
 	anna.ApplyChanges(
 		apitest.NewClientCreate(),
-		apitest.NewLashSetCreate(clientID).With(apitest.Object{"map": lashMap}),
+		apitest.NewLashSetCreate(clientID).WithPayload(apitest.Object{"map": lashMap}),
 		apitest.NewPatchTestCreate(clientID),
 		apitest.NewSavedMapCreate(),
 	)

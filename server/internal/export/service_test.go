@@ -17,7 +17,7 @@ func TestExportURLDownloadsNamedZIPWithoutSessionToken(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 
-	response := server.Send(http.MethodGet, server.SignIn("anna").CreateExportURL(), nil)
+	response := server.SendRequest(http.MethodGet, server.SignIn("anna").CreateExportURL(), nil)
 
 	response.RequireStatus(http.StatusOK)
 	assert.Equal(t, "application/zip", response.Header.Get("Content-Type"))
@@ -43,13 +43,13 @@ func TestExportURLIsValidFor5Minutes(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	exportURL := server.SignIn("anna").CreateExportURL()
-	server.Send(http.MethodGet, exportURL, nil).RequireStatus(http.StatusOK)
+	server.SendRequest(http.MethodGet, exportURL, nil).RequireStatus(http.StatusOK)
 
 	server.Clock.Advance(5*time.Minute - time.Second)
-	server.Send(http.MethodGet, exportURL, nil).RequireStatus(http.StatusOK)
+	server.SendRequest(http.MethodGet, exportURL, nil).RequireStatus(http.StatusOK)
 
 	server.Clock.Advance(time.Second)
-	server.Send(http.MethodGet, exportURL, nil).RequireError(http.StatusNotFound, "record_not_found")
+	server.SendRequest(http.MethodGet, exportURL, nil).RequireError(http.StatusNotFound, "record_not_found")
 }
 
 func TestUnknownExportTokenIsNotFound(t *testing.T) {
@@ -57,7 +57,7 @@ func TestUnknownExportTokenIsNotFound(t *testing.T) {
 	server := apitest.StartServer(t)
 	server.SignIn("anna").CreateExportURL()
 
-	server.Send(http.MethodGet, "/exports/UNKNOWN", nil).RequireError(http.StatusNotFound, "record_not_found")
+	server.SendRequest(http.MethodGet, "/exports/UNKNOWN", nil).RequireError(http.StatusNotFound, "record_not_found")
 }
 
 func TestJobDeletesOnlyExpiredExportTokens(t *testing.T) {
@@ -71,7 +71,7 @@ func TestJobDeletesOnlyExpiredExportTokens(t *testing.T) {
 	require.NoError(t, server.RunJob("delete_expired_export_tokens"))
 
 	assert.Equal(t, 1, server.CountRows("export_tokens"))
-	server.Send(http.MethodGet, validURL, nil).RequireStatus(http.StatusOK)
+	server.SendRequest(http.MethodGet, validURL, nil).RequireStatus(http.StatusOK)
 }
 
 func TestDownloadLeavesNoTemporaryFile(t *testing.T) {

@@ -19,7 +19,7 @@ func TestDownloadReturnsUploadedBytes(t *testing.T) {
 	upload := f.NewUpload(f.setID)
 	f.UploadPhoto(upload)
 
-	response := f.server.SignIn("anna").Send(http.MethodGet, "/photos/"+upload.ID, nil)
+	response := f.server.SignIn("anna").SendRequest(http.MethodGet, "/photos/"+upload.ID, nil)
 
 	response.RequireStatus(http.StatusOK)
 	assert.Equal(t, "image/jpeg", response.Header.Get("Content-Type"))
@@ -41,7 +41,7 @@ func TestThumbnailFitsLongSideOf400Pixels(t *testing.T) {
 			upload := f.NewUpload(f.setID)
 			upload.File = apitest.EncodeJPEG(t, testCase.photoSize.X, testCase.photoSize.Y)
 
-			response := f.Send(http.MethodGet, f.UploadPhoto(upload).URL+"?size=thumbnail", nil)
+			response := f.SendRequest(http.MethodGet, f.UploadPhoto(upload).URL+"?size=thumbnail", nil)
 
 			thumbnail, err := jpeg.Decode(bytes.NewReader(response.Body))
 			require.NoError(t, err)
@@ -55,7 +55,7 @@ func TestDownloadWithUnknownSizeIsRejected(t *testing.T) {
 	f := createFixture(t)
 	photo := f.UploadPhoto(f.NewUpload(f.setID))
 
-	f.Send(http.MethodGet, photo.URL+"?size=large", nil).RequireError(http.StatusBadRequest, "invalid_request")
+	f.SendRequest(http.MethodGet, photo.URL+"?size=large", nil).RequireError(http.StatusBadRequest, "invalid_request")
 }
 
 func TestPhotoOfAnotherAccountIsNotFound(t *testing.T) {
@@ -63,7 +63,7 @@ func TestPhotoOfAnotherAccountIsNotFound(t *testing.T) {
 	f := createFixture(t)
 	photo := f.UploadPhoto(f.NewUpload(f.setID))
 
-	f.server.SignIn("bella").Send(http.MethodGet, photo.URL, nil).RequireError(http.StatusNotFound, "record_not_found")
+	f.server.SignIn("bella").SendRequest(http.MethodGet, photo.URL, nil).RequireError(http.StatusNotFound, "record_not_found")
 }
 
 func TestUploadWithSameIDByAnotherAccountLeavesPhotoUnchanged(t *testing.T) {
@@ -76,7 +76,7 @@ func TestUploadWithSameIDByAnotherAccountLeavesPhotoUnchanged(t *testing.T) {
 
 	bella.UploadPhoto(apitest.Upload{ID: upload.ID, SetID: bellaSetID, Position: "0", File: apitest.EncodeJPEG(t, 10, 10)})
 
-	assert.Equal(t, upload.File, f.Send(http.MethodGet, photo.URL, nil).Body)
+	assert.Equal(t, upload.File, f.SendRequest(http.MethodGet, photo.URL, nil).Body)
 }
 
 func TestDeletedPhotoIsNotFoundBeforeItsFileIsRemoved(t *testing.T) {
@@ -85,7 +85,7 @@ func TestDeletedPhotoIsNotFoundBeforeItsFileIsRemoved(t *testing.T) {
 	photo := f.UploadPhoto(f.NewUpload(f.setID))
 	f.ApplyChanges(apitest.NewDelete("photo", photo.ID.String()))
 
-	f.Send(http.MethodGet, photo.URL, nil).RequireError(http.StatusNotFound, "record_not_found")
+	f.SendRequest(http.MethodGet, photo.URL, nil).RequireError(http.StatusNotFound, "record_not_found")
 }
 
 func TestDownloadDuringStorageOutageIsUnavailable(t *testing.T) {
@@ -94,5 +94,5 @@ func TestDownloadDuringStorageOutageIsUnavailable(t *testing.T) {
 	photo := f.UploadPhoto(f.NewUpload(f.setID))
 	f.server.Bucket.StartOutage()
 
-	f.Send(http.MethodGet, photo.URL, nil).RequireError(http.StatusServiceUnavailable, "service_unavailable")
+	f.SendRequest(http.MethodGet, photo.URL, nil).RequireError(http.StatusServiceUnavailable, "service_unavailable")
 }

@@ -157,5 +157,5 @@ func TestUploadDuringStorageOutageCanBeRepeatedLater(t *testing.T) {
 
 	result := f.UploadPhoto(upload)
 
-	assert.Equal(t, upload.File, f.Send(http.MethodGet, result.URL, nil).Body)
+	assert.Equal(t, upload.File, f.SendRequest(http.MethodGet, result.URL, nil).Body)
 }

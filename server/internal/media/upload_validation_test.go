@@ -81,7 +81,7 @@ func TestUploadWithInvalidPartNamesThatPart(t *testing.T) {
 func TestUploadThatIsNotMultipartIsRejected(t *testing.T) {
 	t.Parallel()
 
-	createFixture(t).Send(http.MethodPost, "/photos", apitest.Object{}).RequireError(http.StatusBadRequest, "invalid_request")
+	createFixture(t).SendRequest(http.MethodPost, "/photos", apitest.Object{}).RequireError(http.StatusBadRequest, "invalid_request")
 }
 
 func TestUploadAtBothSizeLimitsIsAccepted(t *testing.T) {

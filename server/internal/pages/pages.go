@@ -40,12 +40,12 @@ var publicPages = []page{
 // BuildHandlers renders each page once, and returns the handlers by path.
 func BuildHandlers(config Config) (map[string]http.Handler, error) {
 	handlers := make(map[string]http.Handler, len(publicPages))
-	for _, current := range publicPages {
-		html, err := renderPage(current, config)
+	for _, currentPage := range publicPages {
+		html, err := renderPage(currentPage, config)
 		if err != nil {
-			return nil, fmt.Errorf("render page %s: %w", current.Path, err)
+			return nil, fmt.Errorf("render page %s: %w", currentPage.Path, err)
 		}
-		handlers[current.Path] = http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		handlers[currentPage.Path] = http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 			writer.Header().Set("Content-Type", "text/html; charset=utf-8")
 			writer.Header().Set("Content-Security-Policy", contentSecurityPolicy)
 			http.ServeContent(writer, request, "", time.Time{}, bytes.NewReader(html))
@@ -54,15 +54,15 @@ func BuildHandlers(config Config) (map[string]http.Handler, error) {
 	return handlers, nil
 }
 
-func renderPage(current page, config Config) ([]byte, error) {
+func renderPage(currentPage page, config Config) ([]byte, error) {
 	layout, err := template.ParseFS(templateFiles,
-		"templates/layout.html", "templates/styles.css", "templates/logo.svg", "templates"+current.Path+".html")
+		"templates/layout.html", "templates/styles.css", "templates/logo.svg", "templates"+currentPage.Path+".html")
 	if err != nil {
 		return nil, err
 	}
 	var html bytes.Buffer
 	err = layout.Execute(&html, map[string]any{
-		"Current":        current,
+		"Current":        currentPage,
 		"Pages":          publicPages,
 		"SupportEmail":   config.SupportEmail,
 		"HeadingFontURL": template.URL("data:font/ttf;base64," + base64.StdEncoding.EncodeToString(headingFont)),

@@ -19,7 +19,7 @@ func TestPageIsPublicHTML(t *testing.T) {
 		t.Run(path, func(t *testing.T) {
 			t.Parallel()
 
-			response := apitest.StartServer(t).Send(http.MethodGet, path, nil)
+			response := apitest.StartServer(t).SendRequest(http.MethodGet, path, nil)
 
 			response.RequireStatus(http.StatusOK)
 			assert.Equal(t, "text/html; charset=utf-8", response.Header.Get("Content-Type"))
@@ -31,7 +31,7 @@ func TestPageIsPublicHTML(t *testing.T) {
 func TestDeletionPageLinksToConfiguredSupportAddress(t *testing.T) {
 	t.Parallel()
 
-	response := apitest.StartServer(t).Send(http.MethodGet, "/delete-account", nil)
+	response := apitest.StartServer(t).SendRequest(http.MethodGet, "/delete-account", nil)
 
 	assert.Contains(t, string(response.Body), `href="mailto:support@example.com"`)
 }
@@ -39,7 +39,7 @@ func TestDeletionPageLinksToConfiguredSupportAddress(t *testing.T) {
 func TestPageEmbedsHeadingFont(t *testing.T) {
 	t.Parallel()
 
-	response := apitest.StartServer(t).Send(http.MethodGet, "/terms", nil)
+	response := apitest.StartServer(t).SendRequest(http.MethodGet, "/terms", nil)
 
 	assert.Contains(t, string(response.Body), "url('data:font/ttf;base64,AAEAAA")
 }

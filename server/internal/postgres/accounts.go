@@ -26,6 +26,26 @@ func (q *Queries) UpsertAccount(ctx context.Context, subject, email string, now 
 		subject, email, now))
 }
 
+// HasAccount reports whether accountID was created and has not been deleted.
+func (q *Queries) HasAccount(ctx context.Context, accountID uuid.UUID) (bool, error) {
+	var hasAccount bool
+	err := q.conn.QueryRow(ctx, `SELECT EXISTS (SELECT FROM accounts WHERE id = $1)`, accountID).Scan(&hasAccount)
+	if err != nil {
+		return false, fmt.Errorf("look up account %s: %w", accountID, err)
+	}
+	return hasAccount, nil
+}
+
+// ListAccountIDsByEmail ignores letter case.
+func (q *Queries) ListAccountIDsByEmail(ctx context.Context, email string) ([]uuid.UUID, error) {
+	accountIDs, err := queryRows(ctx, q.conn, pgx.RowTo[uuid.UUID],
+		`SELECT id FROM accounts WHERE lower(email) = lower($1)`, email)
+	if err != nil {
+		return nil, fmt.Errorf("list accounts by email: %w", err)
+	}
+	return accountIDs, nil
+}
+
 // SaveProStatus updates tx.Account, and notifies the account's devices if isPro changed.
 func (tx *AccountTransaction) SaveProStatus(ctx context.Context, isPro bool, checkedAt time.Time) error {
 	_, err := tx.conn.Exec(ctx, `UPDATE accounts SET is_pro = $2, pro_checked_at = $3 WHERE id = $1`,

@@ -34,7 +34,7 @@ var upsertStatements = map[records.Entity]string{
 // ListRecords returns the records and tombstones, of any entity, whose id is in recordIDs.
 func (q *Queries) ListRecords(ctx context.Context, accountID uuid.UUID, recordIDs []uuid.UUID) ([]*records.Record, error) {
 	// OFFSET 0 keeps one index lookup per id. For "id = ANY($2)" with many ids, the planner scans the whole account.
-	found, err := queryRows(ctx, q.conn, pgx.RowToAddrOfStructByName[records.Record], `
+	storedRecords, err := queryRows(ctx, q.conn, pgx.RowToAddrOfStructByName[records.Record], `
 		SELECT `+metadataColumns+`, field_updated_at, CASE WHEN deleted_at IS NULL THEN fields END AS fields
 		FROM (SELECT DISTINCT unnest($2::uuid[])) AS record_ids (record_id),
 			LATERAL (SELECT * FROM `+allRecords+` WHERE account_id = $1 AND id = record_id OFFSET 0) AS record`,
@@ -42,7 +42,7 @@ func (q *Queries) ListRecords(ctx context.Context, accountID uuid.UUID, recordID
 	if err != nil {
 		return nil, fmt.Errorf("list records of account %s: %w", accountID, err)
 	}
-	return found, nil
+	return storedRecords, nil
 }
 
 // ListLiveChildren returns the metadata of the live records whose parent's id is in parentIDs.

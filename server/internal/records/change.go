@@ -29,7 +29,7 @@ type Change struct {
 	Fields map[string]any
 }
 
-// Creates reports whether the change creates a record of entity.
-func (c Change) Creates(entity Entity) bool {
+// CreatesEntity reports whether the change creates a record of entity.
+func (c Change) CreatesEntity(entity Entity) bool {
 	return c.Operation == OperationCreate && c.Key.Entity == entity
 }

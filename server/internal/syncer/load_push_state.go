@@ -97,7 +97,7 @@ func (s *pushState) loadDescendantsToDelete(
 func (s *pushState) loadFreePlanUsage(ctx context.Context, tx *postgres.AccountTransaction, changes []parsedChange) error {
 	var clientIDs []uuid.UUID
 	for _, change := range changes {
-		if change.Creates(records.EntityLashSet) && change.ParentID != nil {
+		if change.CreatesEntity(records.EntityLashSet) && change.ParentID != nil {
 			clientIDs = append(clientIDs, *change.ParentID)
 		}
 	}
@@ -105,7 +105,7 @@ func (s *pushState) loadFreePlanUsage(ctx context.Context, tx *postgres.AccountT
 		return err
 	}
 
-	if !slices.ContainsFunc(changes, func(change parsedChange) bool { return change.Creates(records.EntityClient) }) {
+	if !slices.ContainsFunc(changes, func(change parsedChange) bool { return change.CreatesEntity(records.EntityClient) }) {
 		return nil
 	}
 	// An account with more clients than maxCount stays over the limit even if every change deletes one.

@@ -17,9 +17,9 @@ import (
 // Proxy forwards TCP connections to a service, so that a test can cause an outage without stopping a shared server.
 type Proxy struct {
 	mutex sync.Mutex
-	// uptime is canceled for the length of an outage, which closes the connections that were accepted under it.
-	uptime       context.Context
-	cancelUptime context.CancelFunc
+	// forwardingCtx is canceled for the length of an outage, which closes the connections that were accepted under it.
+	forwardingCtx    context.Context
+	cancelForwarding context.CancelFunc
 }
 
 // startProxy returns the proxy, and serviceURL with the proxy's address as its host.
@@ -42,7 +42,7 @@ func startProxy(tb testing.TB, serviceURL string) (*Proxy, string) {
 			if err != nil {
 				return
 			}
-			go forwardConnection(proxy.getUptime(), connection, serviceAddress)
+			go forwardConnection(proxy.getForwardingContext(), connection, serviceAddress)
 		}
 	}()
 
@@ -54,40 +54,40 @@ func startProxy(tb testing.TB, serviceURL string) (*Proxy, string) {
 func (p *Proxy) StartOutage() {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
-	p.cancelUptime()
+	p.cancelForwarding()
 }
 
 // EndOutage forwards new connections again.
 func (p *Proxy) EndOutage() {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
-	p.uptime, p.cancelUptime = context.WithCancel(context.Background())
+	p.forwardingCtx, p.cancelForwarding = context.WithCancel(context.Background())
 }
 
-func (p *Proxy) getUptime() context.Context {
+func (p *Proxy) getForwardingContext() context.Context {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
-	return p.uptime
+	return p.forwardingCtx
 }
 
 // forwardConnection reports every failure in the way that a network does: the client's connection closes.
-func forwardConnection(uptime context.Context, client net.Conn, serviceAddress string) {
+func forwardConnection(ctx context.Context, client net.Conn, serviceAddress string) {
 	defer func() { _ = client.Close() }()
-	service, err := (&net.Dialer{}).DialContext(uptime, "tcp", serviceAddress)
+	service, err := (&net.Dialer{}).DialContext(ctx, "tcp", serviceAddress)
 	if err != nil {
 		return
 	}
 	defer func() { _ = service.Close() }()
 
-	forwarding, stopForwarding := context.WithCancel(uptime)
-	defer stopForwarding()
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
 	copyStream := func(destination, source net.Conn) {
-		defer stopForwarding()
+		defer cancel()
 		_, _ = io.Copy(destination, source)
 	}
 	go copyStream(service, client)
 	go copyStream(client, service)
-	<-forwarding.Done()
+	<-ctx.Done()
 }
 
 func listenOnLoopback(tb testing.TB) net.Listener {
