@@ -47,18 +47,15 @@ func runCommand(isTemporary bool) error {
 	if isTemporary {
 		return runTemporaryServer(ctx, config)
 	}
-	if err := createDatabase(ctx, config.DatabaseURL); err != nil {
-		return err
+	if err := database.CreateIfMissing(ctx, config.DatabaseURL); err != nil {
+		return wrapDatabaseError(err)
 	}
 	return runServer(ctx, config)
 }
 
 func runTemporaryServer(ctx context.Context, config devConfig) (err error) {
-	if config.DatabaseURL, err = database.NewTemporaryURL(config.DatabaseURL); err != nil {
-		return err
-	}
-	if err := createDatabase(ctx, config.DatabaseURL); err != nil {
-		return err
+	if config.DatabaseURL, err = database.CreateTemporary(ctx, config.DatabaseURL); err != nil {
+		return wrapDatabaseError(err)
 	}
 	defer func() { err = errors.Join(err, database.Drop(context.WithoutCancel(ctx), config.DatabaseURL)) }()
 
@@ -70,9 +67,6 @@ func runTemporaryServer(ctx context.Context, config devConfig) (err error) {
 	return runServer(ctx, config)
 }
 
-func createDatabase(ctx context.Context, databaseURL string) error {
-	if err := database.CreateIfMissing(ctx, databaseURL); err != nil {
-		return fmt.Errorf("set DATABASE_URL in .env to a running PostgreSQL server and a role that may create databases: %w", err)
-	}
-	return nil
+func wrapDatabaseError(err error) error {
+	return fmt.Errorf("set DATABASE_URL in .env to a running PostgreSQL server and a role that may create databases: %w", err)
 }

@@ -16,14 +16,14 @@ import (
 
 const maintenanceDatabaseName = "postgres"
 
-// NewTemporaryURL returns databaseURL with a random database name.
-func NewTemporaryURL(databaseURL string) (string, error) {
+// CreateTemporary creates a database with a random name on the server of databaseURL, and returns its URL.
+func CreateTemporary(ctx context.Context, databaseURL string) (string, error) {
 	parsedURL, err := url.Parse(databaseURL)
 	if err != nil || parsedURL.Scheme == "" {
 		return "", errors.New("DATABASE_URL must be a PostgreSQL URL, such as postgres:///lashfolio_dev")
 	}
 	parsedURL.Path = "/lashfolio_temporary_" + strings.ToLower(rand.Text())
-	return parsedURL.String(), nil
+	return parsedURL.String(), CreateIfMissing(ctx, parsedURL.String())
 }
 
 // CreateIfMissing creates the database that databaseURL names, unless it exists.

@@ -53,7 +53,7 @@ func (l *TableLock) WaitForBlockedWrite() {
 	}, waitTimeout, pollInterval)
 }
 
-// StartOutage ends every connection to the database, and refuses new ones until endOutage is called.
+// StartOutage ends every connection to the database, and refuses new ones until endOutage is called or the test ends.
 func StartOutage(tb testing.TB, databaseURL string) (endOutage func()) {
 	tb.Helper()
 	conn, err := pgx.Connect(tb.Context(), databaseURL)
@@ -69,7 +69,10 @@ func StartOutage(tb testing.TB, databaseURL string) (endOutage func()) {
 	require.NoError(tb, err)
 	require.NoError(tb, conn.Close(tb.Context()))
 
-	return func() {
-		require.NoError(tb, database.RunMaintenanceStatement(tb.Context(), databaseURL, "ALTER DATABASE %s ALLOW_CONNECTIONS true"))
-	}
+	endOutage = sync.OnceFunc(func() {
+		ctx := context.WithoutCancel(tb.Context())
+		require.NoError(tb, database.RunMaintenanceStatement(ctx, databaseURL, "ALTER DATABASE %s ALLOW_CONNECTIONS true"))
+	})
+	tb.Cleanup(endOutage)
+	return endOutage
 }

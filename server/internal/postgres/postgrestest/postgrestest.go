@@ -3,16 +3,14 @@ package postgrestest
 
 import (
 	"context"
-	"os"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
-	"lashfolio/server/dev/database"
 	"lashfolio/server/internal/postgres"
 )
 
-// CreateDatabase returns the URL of a migrated database that is dropped when the test ends.
+// CreateDatabase returns the URL of a migrated database that no other running test uses.
 func CreateDatabase(tb testing.TB) string {
 	tb.Helper()
 	databaseURL := CreateEmptyDatabase(tb)
@@ -23,10 +21,11 @@ func CreateDatabase(tb testing.TB) string {
 // CreateEmptyDatabase is CreateDatabase without the migrations.
 func CreateEmptyDatabase(tb testing.TB) string {
 	tb.Helper()
-	databaseURL, err := database.NewTemporaryURL(os.Getenv("DATABASE_URL"))
+	databaseURL, err := sharedPool.acquireDatabase(tb.Context())
 	require.NoError(tb, err)
-	require.NoError(tb, database.CreateIfMissing(tb.Context(), databaseURL))
-	tb.Cleanup(func() { require.NoError(tb, database.Drop(context.WithoutCancel(tb.Context()), databaseURL)) })
+	tb.Cleanup(func() {
+		require.NoError(tb, sharedPool.releaseDatabase(context.WithoutCancel(tb.Context()), databaseURL))
+	})
 	return databaseURL
 }
 
