@@ -48,9 +48,18 @@ func readBody(w http.ResponseWriter, r *http.Request, maxBytes int64) ([]byte, e
 }
 
 func (h *handler) writeJSON(w http.ResponseWriter, r *http.Request, status int, response any) {
+	body, err := json.Marshal(response)
+	if err != nil {
+		h.writeError(w, r, fmt.Errorf("encode %T: %w", response, err))
+		return
+	}
+	h.writeEncodedJSON(w, r, status, body)
+}
+
+func (h *handler) writeEncodedJSON(w http.ResponseWriter, r *http.Request, status int, body []byte) {
 	w.Header().Set("Content-Type", "application/json")
 	w.WriteHeader(status)
-	if err := json.NewEncoder(w).Encode(response); err != nil {
+	if _, err := w.Write(body); err != nil {
 		h.Logger.InfoContext(r.Context(), "response not delivered", "route", getRoutePattern(r), "error", err)
 	}
 }

@@ -6,7 +6,6 @@ import (
 
 	"lashfolio/server/internal/openapi"
 	"lashfolio/server/internal/records"
-	"lashfolio/server/internal/syncer"
 )
 
 func (h *handler) PullRecords(w http.ResponseWriter, r *http.Request, params openapi.PullRecordsParams) {
@@ -15,16 +14,12 @@ func (h *handler) PullRecords(w http.ResponseWriter, r *http.Request, params ope
 		h.writeError(w, r, err)
 		return
 	}
-	h.writeJSON(w, r, http.StatusOK, openapi.PullResponse{
-		Clients:    page.Documents[records.EntityClient],
-		LashSets:   page.Documents[records.EntityLashSet],
-		Photos:     page.Documents[records.EntityPhoto],
-		PatchTests: page.Documents[records.EntityPatchTest],
-		SavedMaps:  page.Documents[records.EntitySavedMap],
-		User:       convertAccount(page.Account),
-		Cursor:     syncer.FormatCursor(page),
-		HasMore:    page.HasMore(),
-	})
+	body, err := encodePullResponse(page)
+	if err != nil {
+		h.writeError(w, r, err)
+		return
+	}
+	h.writeEncodedJSON(w, r, http.StatusOK, body)
 }
 
 func (h *handler) PushChanges(w http.ResponseWriter, r *http.Request) {

@@ -13,10 +13,6 @@ import (
 // formatVersion increases when a reader of records.json must change.
 const formatVersion = 1
 
-var exportedEntities = []records.Entity{
-	records.EntityClient, records.EntityLashSet, records.EntityPatchTest, records.EntitySavedMap, records.EntityPhoto,
-}
-
 // writeRecordsJSON writes one object with an array for each entity, and one record on each line.
 func writeRecordsJSON(ctx context.Context, snapshot postgres.Snapshot, output io.Writer) error {
 	account := document{
@@ -27,7 +23,7 @@ func writeRecordsJSON(ctx context.Context, snapshot postgres.Snapshot, output io
 	if err := writeValue(output, fmt.Sprintf(`{"formatVersion":%d,"account":`, formatVersion), account); err != nil {
 		return err
 	}
-	for _, entity := range exportedEntities {
+	for _, entity := range records.Entities {
 		if err := writeArrayMember(ctx, snapshot, entity, output); err != nil {
 			return err
 		}
@@ -37,7 +33,7 @@ func writeRecordsJSON(ctx context.Context, snapshot postgres.Snapshot, output io
 }
 
 func writeArrayMember(ctx context.Context, snapshot postgres.Snapshot, entity records.Entity, output io.Writer) error {
-	if _, err := fmt.Fprintf(output, ",\n\"%ss\":[", entity); err != nil {
+	if _, err := fmt.Fprintf(output, ",\n%q:[", entity.PluralName()); err != nil {
 		return err
 	}
 	separator := "\n"

@@ -12,6 +12,14 @@ const (
 	EntityPhoto     Entity = "photo"
 )
 
+// Entities lists every Entity, each parent before its children.
+var Entities = []Entity{EntityClient, EntityLashSet, EntityPatchTest, EntitySavedMap, EntityPhoto}
+
+// PluralName returns the name of the entity's array in a pull response and in an export.
+func (e Entity) PluralName() string {
+	return string(e) + "s"
+}
+
 var parentEntities = map[Entity]Entity{
 	EntityLashSet:   EntityClient,
 	EntityPatchTest: EntityClient,

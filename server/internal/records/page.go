@@ -15,9 +15,10 @@ type Page struct {
 	Documents map[Entity][]json.RawMessage
 	// Revision is the cursor from which the next page continues.
 	Revision int64
+	// ByteCount is the total length of Documents.
+	ByteCount int
 
 	recordCount int
-	byteCount   int
 }
 
 // NewPage returns an empty page that starts after afterRevision.
@@ -26,13 +27,7 @@ func NewPage(account Account, afterRevision int64) *Page {
 	if afterRevision > account.Revision {
 		afterRevision = 0
 	}
-	return &Page{
-		Account:  account,
-		Revision: afterRevision,
-		Documents: map[Entity][]json.RawMessage{
-			EntityClient: {}, EntityLashSet: {}, EntityPatchTest: {}, EntitySavedMap: {}, EntityPhoto: {},
-		},
-	}
+	return &Page{Account: account, Revision: afterRevision, Documents: map[Entity][]json.RawMessage{}}
 }
 
 // HasMore reports whether the account has records after the page.
@@ -42,7 +37,7 @@ func (p *Page) HasMore() bool {
 
 // IsFull reports whether the page has reached MaxSyncPageItemCount or MaxSyncPageBytes.
 func (p *Page) IsFull() bool {
-	return p.recordCount >= MaxSyncPageItemCount || p.byteCount >= MaxSyncPageBytes
+	return p.recordCount >= MaxSyncPageItemCount || p.ByteCount >= MaxSyncPageBytes
 }
 
 // AddRecord appends the record that follows p.Revision. fields is a JSON object with at least one member.
@@ -54,7 +49,7 @@ func (p *Page) AddRecord(metadata Metadata, fields []byte) error {
 	p.Documents[metadata.Entity] = append(p.Documents[metadata.Entity], document)
 	p.Revision = metadata.Revision
 	p.recordCount++
-	p.byteCount += len(document)
+	p.ByteCount += len(document)
 	return nil
 }
 
