@@ -1,7 +1,8 @@
 import {useMemo, useRef, useState} from 'react';
 import {useAccount, usePlatform} from '../context';
-import {createImportPlan} from './plan/createImportPlan';
 import {readTableContacts} from './file/readTableContacts';
+import {createImportedId} from './plan/clientIds';
+import {createImportPlan} from './plan/createImportPlan';
 
 /**
  * What importing `source` would do with the current column matching, and the state of saving it.
@@ -30,7 +31,7 @@ export function useImportPlan({table, contacts}) {
       return;
     }
     isSavingRef.current = true;
-    const clients = entries.map(entry => entry.fields);
+    const clients = entries.map(({exportedId, fields}) => ({id: createImportedId(exportedId), ...fields}));
     const reportProgress = savedCount => setSaveState({status: 'saving', clients, savedCount});
     reportProgress(0);
     try {

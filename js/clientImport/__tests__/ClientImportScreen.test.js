@@ -1,16 +1,20 @@
-import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {createFakeFile} from '../../../dev/documentPicker.fake';
 import {pressButton, renderApp} from '../../../dev/testing/renderApp';
 
 const FOUR_CLIENTS = [{name: 'Ana'}, {name: 'Bea'}, {name: 'Cleo'}, {name: 'Dee'}];
 
-async function openFile(content, seedData) {
-  const app = await renderApp(seedData);
-  app.platform.documentPicker.setPickedFile(createFakeFile('clients.csv', content));
+async function chooseFile() {
   await pressButton('Settings');
   await pressButton(/^Import and export/);
   await pressButton('Import clients');
   await pressButton('Choose a file');
+}
+
+async function openFile(content, seedData) {
+  const app = await renderApp(seedData);
+  app.platform.documentPicker.setPickedFile(createFakeFile('clients.csv', content));
+  await chooseFile();
   return app;
 }
 
@@ -84,6 +88,19 @@ test('after a failed batch, only the unsaved clients remain to import', async ()
   await pressButton('See your clients');
 
   expect(await screen.findByRole('radio', {name: 'All 600'})).toBeOnTheScreen();
+});
+
+test('an exported client who was imported and renamed is not added again', async () => {
+  const {fakeApi} = await openFile('id,name\n11111111-1111-4111-8111-111111111111,Anna');
+  await pressButton('Import 1 client');
+  await pressButton('See your clients');
+  await waitForClientNames(fakeApi, ['Anna']);
+  await act(async () => fakeApi.putRecord('client', {id: fakeApi.listRecords('client')[0].id, name: 'Anna Berg'}));
+  await screen.findByText('Anna Berg');
+
+  await chooseFile();
+
+  expect(await screen.findByText('Skipped: already in your book.')).toBeOnTheScreen();
 });
 
 test('a workbook gets a message that says what to do', async () => {

@@ -14,7 +14,7 @@ const TITLE_PATTERNS = {
   ),
   email: /^((home|work|other|primary|secondary|contact)?e?mail(address)?|courriel|correo(electronico)?)$/,
   handle: /^((instagram|insta|ig|socials?|socialmedia)(handle|name|username|profile|url)?|handle)$/,
-  allergies: /all?erg(?!.*(test|date))|sensitivit/,
+  allergies: /all?erg(?!.*(test|date|checked|signed))|sensitivit/,
   hasAllergy: /^hasallerg(y|ies)$/,
   allergyCheckedDate: /^allergycheckeddate$/,
   preferences: /^(lash|style)?preferences?$/,

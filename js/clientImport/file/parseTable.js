@@ -12,6 +12,7 @@ import {matchTitle, matchUntitledColumns, matchValue} from './columnMatching';
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 32768;
+const ALLERGY_MENTION_PATTERN = /\ball?erg/i;
 
 // Exports keep a spreadsheet from evaluating a cell with a leading apostrophe, or by writing it as ="text".
 const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@\t\n']|[\d ()+-]+$)|^="([^"]*)"$/;
@@ -61,6 +62,11 @@ function parseRows(text, header) {
   return rows;
 }
 
+/** A column without a usual title is left out, unless that would lose an allergy. */
+function matchUnknownColumn(rows, columnIndex) {
+  return rows.some(row => ALLERGY_MENTION_PATTERN.test(row.cells[columnIndex] ?? '')) ? 'notes' : null;
+}
+
 function listColumns(titles, rows) {
   const columnCount = rows.reduce((maxCount, row) => Math.max(maxCount, row.cells.length), 0);
   const sampleCells = Array.from(
@@ -69,7 +75,12 @@ function listColumns(titles, rows) {
   );
   const fields = titles.length > 0 ? titles.map(matchTitle) : matchUntitledColumns(sampleCells);
   return sampleCells
-    .map((sampleCell, index) => ({index, title: titles[index] ?? '', sampleCell, field: fields[index] ?? null}))
+    .map((sampleCell, index) => ({
+      index,
+      title: titles[index] ?? '',
+      sampleCell,
+      field: fields[index] ?? matchUnknownColumn(rows, index),
+    }))
     .filter(column => column.sampleCell !== '');
 }
 

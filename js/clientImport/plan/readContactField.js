@@ -3,7 +3,7 @@ import {
   isSamePhone,
   isValidEmail,
   isValidPhone,
-  normalizeClientFields,
+  normalizeEmail,
   normalizeHandle,
   normalizePhone,
 } from '../../domain/clientFields';
@@ -35,7 +35,7 @@ const FIELD_RULES = {
     isSame: isSamePhone,
   },
   email: {
-    normalize: text => normalizeClientFields({email: text.replace(/^mailto:|^[^<@]*<([^<>]+)>$/i, '$1')}).email,
+    normalize: text => normalizeEmail(text.replace(/^mailto:|^[^<@]*<([^<>]+)>$/i, '$1')),
     isValid: isValidEmail,
     isSame: isSameText,
   },

@@ -65,3 +65,13 @@ test('keeps the allergen in the title of a yes/no column', async () => {
     {name: 'Mara', hasAllergy: true, allergyDetails: 'Latex allergy'},
   ]);
 });
+
+test('an unknown column that mentions an allergy goes into the notes', async () => {
+  expect(await listAddedClients('Name,Medical info\nMara,Allergic to latex')).toMatchObject([
+    {hasAllergy: true, notes: 'Medical info: Allergic to latex'},
+  ]);
+});
+
+test.each(['Allergies checked', 'Allergy form signed'])('"yes" under "%s" is not an allergy', async title => {
+  expect(await listAddedClients(`Name,${title}\nMara,yes`)).toEqual([{name: 'Mara'}]);
+});
