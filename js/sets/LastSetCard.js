@@ -21,15 +21,15 @@ function formatHeading(date, today) {
 /**
  * The first entry of a client's timeline, with what is needed before an infill.
  *
- * @param {{lashSet: object, photos?: object[], today: string, onPress: () => void}} props
+ * @param {{lashSet: object, photos: object[], today: string, onOpen: (lashSetId: string) => void}} props
  */
-export function LastSetCard({lashSet, photos = [], today, onPress}) {
+export function LastSetCard({lashSet, photos, today, onOpen}) {
   const {date, type, visitType, map, glue, durationMin} = lashSet;
   const mapSummary = map ? formatMapSummary(map) : strings.sets.noMap;
   const details = joinDetails([glue, durationMin > 0 && strings.sets.formatDuration(durationMin)]);
   const hiddenPhotoCount = photos.length - VISIBLE_PHOTO_COUNT;
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={() => onOpen(lashSet.id)} style={styles.card}>
       <View>
         <Text variant="label" color="primary">
           {formatHeading(date, today)}

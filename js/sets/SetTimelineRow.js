@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../components/Card';
 import {Text} from '../components/Text';
@@ -13,11 +14,11 @@ const PHOTO_SIZE = 48;
 /**
  * An earlier set in a client's timeline: date, style, map and first photo.
  *
- * @param {{lashSet: object, photos?: object[], today: string, onPress: () => void}} props
+ * @param {{lashSet: object, photos: object[], today: string, onOpen: (lashSetId: string) => void}} props
  */
-export function SetTimelineRow({lashSet, photos = [], today, onPress}) {
+export const SetTimelineRow = memo(function SetTimelineRow({lashSet, photos, today, onOpen}) {
   return (
-    <Card onPress={onPress} style={styles.row}>
+    <Card onPress={() => onOpen(lashSet.id)} style={styles.row}>
       <View style={styles.text}>
         <Text variant="caption" color="onSurfaceVariant">
           {joinDetails([formatShortDate(lashSet.date, today), getVisitTypeLabel(lashSet.visitType)])}
@@ -34,7 +35,7 @@ export function SetTimelineRow({lashSet, photos = [], today, onPress}) {
       {photos.length > 0 && <PhotoThumbnail photo={photos[0]} size={PHOTO_SIZE} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 66, paddingVertical: SPACING.sm},

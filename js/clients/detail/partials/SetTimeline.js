@@ -37,28 +37,25 @@ export function SetTimeline({client, onScroll, children}) {
   const [lastSet] = lashSets;
   const earlierSets = useMemo(() => lashSets.slice(1), [lashSets]);
 
-  const getSetProps = useCallback(
-    lashSet => ({
-      lashSet,
-      photos: photosBySetId.get(lashSet.id),
-      today,
-      onPress: () => navigation.navigate('SetDetail', {clientId, lashSetId: lashSet.id}),
-    }),
-    [photosBySetId, today, navigation, clientId],
+  const openSet = useCallback(
+    lashSetId => navigation.navigate('SetDetail', {clientId, lashSetId}),
+    [navigation, clientId],
   );
 
-  const renderRow = useCallback(
-    ({item}) => (
+  function getSetProps(lashSet) {
+    return {lashSet, photos: photosBySetId.get(lashSet.id), today, onOpen: openSet};
+  }
+
+  function renderRow({item}) {
+    return (
       <View style={styles.row}>
         <SetTimelineRow {...getSetProps(item)} />
       </View>
-    ),
-    [getSetProps],
-  );
+    );
+  }
 
   return (
     <FlatList
-      strictMode
       data={earlierSets}
       renderItem={renderRow}
       initialNumToRender={ROW_BATCH_SIZE}

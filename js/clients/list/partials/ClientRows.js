@@ -9,6 +9,8 @@ import {ClientRow} from './ClientRow';
 import {NEW_CLIENT_BUTTON_CLEARANCE} from './NewClientButton';
 import {SyncRefreshControl} from './SyncRefreshControl';
 
+// A keystroke renders every mounted row, so few stay in the recycle pool and none is drawn ahead while typing.
+const MAX_POOLED_ROW_COUNT = 1;
 const SCROLLING_DRAW_DISTANCE = 250;
 
 function ListFooter() {
@@ -26,7 +28,7 @@ function ListFooter() {
  * @param {string[]} props.terms The search terms. A change scrolls to the top.
  * @param {string} props.filterName A change scrolls to the top.
  * @param {string} props.today
- * @param {boolean} props.isTyping Skips the rows off screen, which each keystroke would render. A drag ends typing.
+ * @param {boolean} props.isTyping Whether the search field has the focus, which a drag removes.
  */
 export const ClientRows = memo(function ClientRows({entries, terms, filterName, today, isTyping}) {
   const navigation = useNavigation();
@@ -58,6 +60,7 @@ export const ClientRows = memo(function ClientRows({entries, terms, filterName, 
       keyExtractor={entry => entry.client.id}
       renderItem={renderRow}
       drawDistance={isTyping ? 0 : SCROLLING_DRAW_DISTANCE}
+      maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{disabled: true}}
