@@ -53,6 +53,16 @@ test('deleting the account signs out every device', async ({page, signIn, openSe
   await expect(secondPage.getByText('Your account and all its records have been deleted.')).toBeVisible();
 });
 
+test('a double tap on Delete account deletes nothing', async ({page, signIn}) => {
+  await signIn(SEED_DATA);
+  await getButton(page, 'Settings').click();
+
+  await getButton(page, 'Delete account').dblclick({delay: 150});
+
+  await expect(getButton(page, 'Delete account and all data')).toBeDisabled();
+  await expect(getButton(page, 'Keep account')).toBeEnabled();
+});
+
 test('export downloads a ZIP with the tables, the records and the photos', async ({page, signIn}) => {
   await signIn(SEED_DATA);
   await getButton(page, 'Settings').click();

@@ -17,7 +17,7 @@ export const photos = {
     failed: 'couldn’t upload',
     unavailable: 'not on this phone yet',
   },
-  upreadFailed: 'Couldn’t upload',
+  uploadFailed: 'Couldn’t upload',
   uploadErrors: {
     invalid_photo: 'This file is damaged. Delete it and add the photo again.',
     payload_too_large: 'This file is too large. Delete it and add the photo again.',

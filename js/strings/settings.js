@@ -11,8 +11,9 @@ export const settings = {
   acknowledgeDataLoss: 'I know this can’t be undone',
   signOut: {
     action: 'Sign out',
-    syncingTitle: 'Backing up first',
-    formatSyncingMessage: count => `${formatUnsynced(count)} yet. Keep Lashfolio open until that’s done.`,
+    syncingTitle: 'Backing up to sign out',
+    formatSyncingMessage: count =>
+      `${formatUnsynced(count)} yet. Wait a moment, or sign out now and lose ${count === 1 ? 'it' : 'them'}.`,
     warningTitle: 'Sign out and lose work?',
     formatWarningMessage: count =>
       `${formatUnsynced(count)}. Signing out deletes ${count === 1 ? 'it' : 'them'} for good.`,

@@ -87,6 +87,15 @@ test('"Back up now" retries a failed upload', async () => {
   expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
 });
 
+test('View opens a failed photo with its reason', async () => {
+  await renderWithFailedUpload();
+  await pressButton('Backup: Needs attention');
+
+  await pressButton('View');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^Couldn’t upload.*This set is full/);
+});
+
 test('a Retry that cannot be stored is reported', async () => {
   const {fakeStorage} = await renderWithFailedUpload();
   await pressButton('Backup: Needs attention');
