@@ -20,6 +20,22 @@ async function takePhotos(page, photoCount) {
   }
 }
 
+/** Wraps the camera's preview before the app copies its adapters, to publish its handler as `interruptCamera`. */
+function exposeInterruptionHandler() {
+  let platform;
+  Object.defineProperty(window, 'platform', {
+    get: () => platform,
+    set(value) {
+      platform = value;
+      const renderPreview = platform.camera.Preview;
+      platform.camera.Preview = props => {
+        window.interruptCamera = props.onInterruptionStarted;
+        return renderPreview(props);
+      };
+    },
+  });
+}
+
 test('camera and Photos card', async ({page, signIn}) => {
   await openClient(page, signIn, []);
   await getButton(page, 'New set').click();
@@ -51,6 +67,16 @@ test('unavailable camera', async ({page, signIn}) => {
     await captureScreen(page, `camera-${cameraState}`);
     await getButton(page, 'Back to the set').click();
   }
+});
+
+test('interrupted camera', async ({page, signIn}) => {
+  await page.addInitScript(exposeInterruptionHandler);
+  await openClient(page, signIn, []);
+  await getButton(page, 'New set').click();
+  await getButton(page, 'Camera').click();
+  await getButton(page, 'Take photo').waitFor();
+  await page.evaluate(() => window.interruptCamera());
+  await captureScreen(page, 'camera-interrupted');
 });
 
 test('viewer and Compare', async ({page, signIn}) => {
