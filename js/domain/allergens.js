@@ -1,5 +1,5 @@
 import {parseAllergyDetails} from './parseAllergyDetails';
-import {tokenizeProductText} from './productTokens';
+import {tokenizeProductList} from './productTokens';
 
 /** Words that a name can omit: "Ultra Bond" is "Ultra Bond glue". */
 const OPTIONAL_TOKENS = new Set(['glue', 'lash', 'oil', 'extract']);
@@ -12,7 +12,6 @@ const GENERIC_TOKENS = new Set([
 ]);
 
 const MIN_DISTINCTIVE_TOKEN_LENGTH = 3;
-const LIST_SEPARATOR_PATTERN = /[,;\n]| (?:and|[&+]) /i;
 
 function removeOptionalTokens(tokens) {
   return tokens.filter(token => !OPTIONAL_TOKENS.has(token));
@@ -29,7 +28,7 @@ function includesName(tokens, nameTokens) {
 
 // Allergy details are free text, so one distinctive word is a match: a missed warning costs more than a needless one.
 function includesAllergen(productTokens, allergen) {
-  const allergenTokens = tokenizeProductText(allergen);
+  const allergenTokens = tokenizeProductList(allergen).flat();
   const distinctiveTokens = allergenTokens.filter(
     token => token.length >= MIN_DISTINCTIVE_TOKEN_LENGTH && !GENERIC_TOKENS.has(token),
   );
@@ -47,10 +46,6 @@ function isSameProduct(usedTokens, testedTokens) {
   );
 }
 
-function tokenizeProductList(text) {
-  return text.split(LIST_SEPARATOR_PATTERN).map(tokenizeProductText);
-}
-
 /**
  * An empty result does not mean that the product is safe: labels omit ingredients.
  *
@@ -62,7 +57,7 @@ export function findMatchingAllergens(productText, client) {
   if (!client.hasAllergy || !client.allergyDetails) {
     return [];
   }
-  const productTokens = tokenizeProductText(productText);
+  const productTokens = tokenizeProductList(productText).flat();
   return parseAllergyDetails(client.allergyDetails).filter(allergen => includesAllergen(productTokens, allergen));
 }
 

@@ -24,6 +24,7 @@ const PREFIX_NEGATION_PATTERN = new RegExp(
 const SUFFIX_NEGATION_PATTERN = new RegExp(`\\b(?<!\\b(?:not|isnt) )${NEGATED_WORDS}[ \\u2010-\\u2013-]+free\\b`, 'g');
 
 const QUANTITY_PATTERN = /\b\d+ ?(ml|g)\b/g;
+const LIST_SEPARATOR_PATTERN = /[,;\n]| (?:and|[&+]) /;
 const WORD_PATTERN = /[\p{L}\p{N}_]+/gu;
 
 function replaceSynonyms(text) {
@@ -47,11 +48,13 @@ function removePluralSuffix(word) {
 
 /**
  * @param {string} text
- * @returns {string[]} For example, "Latex-free hydrogel strips" gives `no_latex`, `gelPad` and `strip`.
+ * @returns {string[][]} The tokens of each listed product. "Latex-free hydrogel" gives `no_latex` and `gelPad`.
  */
-export function tokenizeProductText(text) {
-  const words = markNegations(replaceSynonyms(text)).replace(QUANTITY_PATTERN, '').match(WORD_PATTERN) ?? [];
-  return words.map(removePluralSuffix);
+export function tokenizeProductList(text) {
+  return markNegations(replaceSynonyms(text))
+    .replace(QUANTITY_PATTERN, '')
+    .split(LIST_SEPARATOR_PATTERN)
+    .map(product => (product.match(WORD_PATTERN) ?? []).map(removePluralSuffix));
 }
 
 /**

@@ -149,6 +149,10 @@ describe('findMatchingReactions', () => {
     expect(findMatchingReactions('Latex free glue', [latexFreeReaction])).toEqual([latexFreeReaction]);
   });
 
+  test('does not match a negated list', () => {
+    expect(findMatchingReactions('Latex and formaldehyde free', [{...reaction, productName: 'Latex'}])).toEqual([]);
+  });
+
   test('ignores a passed test', () => {
     expect(findMatchingReactions('Ultra Bond glue', [{...reaction, result: 'passed'}])).toEqual([]);
   });
