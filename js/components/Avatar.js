@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AVATAR_COLORS, RADII} from '../theme';
 import {Text} from './Text';
@@ -21,7 +22,7 @@ function selectColor(id) {
  *
  * @param {{id: string, name: string, size?: number}} props
  */
-export function Avatar({id, name, size = 46}) {
+export const Avatar = memo(function Avatar({id, name, size = 46}) {
   return (
     <View aria-hidden style={[styles.avatar, {width: size, height: size, backgroundColor: selectColor(id)}]}>
       <Text variant="cardTitle" color="onAvatar" allowFontScaling={false} style={{fontSize: Math.round(size * 0.37)}}>
@@ -29,7 +30,7 @@ export function Avatar({id, name, size = 46}) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   avatar: {alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill},

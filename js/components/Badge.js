@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {RADII, SPACING, useTheme} from '../theme';
 import {Icon} from './Icon';
@@ -5,7 +6,7 @@ import {Text} from './Text';
 import {TONES} from './tones';
 
 /** @param {{label: string, tone?: import('./tones').Tone, icon?: string}} props */
-export function Badge({label, tone = 'primary', icon}) {
+export const Badge = memo(function Badge({label, tone = 'primary', icon}) {
   const {colors} = useTheme();
   const {background, foreground} = TONES[tone];
   return (
@@ -16,7 +17,7 @@ export function Badge({label, tone = 'primary', icon}) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

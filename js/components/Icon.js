@@ -1,4 +1,5 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons';
+import {memo} from 'react';
 import {useTheme} from '../theme';
 
 /**
@@ -9,7 +10,7 @@ import {useTheme} from '../theme';
  * @param {number} [props.size]
  * @param {string} [props.color] A color token of the theme.
  */
-export function Icon({name, size = 22, color = 'onSurface'}) {
+export const Icon = memo(function Icon({name, size = 22, color = 'onSurface'}) {
   const {colors} = useTheme();
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {Keyboard, ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {useReanimatedKeyboardAnimation} from 'react-native-keyboard-controller';
 import {Modal, Portal} from 'react-native-paper';
@@ -60,18 +60,25 @@ function SheetPanel({isVisible, title, icon, tone, children}) {
 export function Sheet({isVisible, onDismiss, ...panelProps}) {
   // On iOS Paper applies `maxWidth` to an inner view, which would leave the sheet off center on an iPad.
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const [hasOpened, setHasOpened] = useState(false);
   useHiddenBackground(isVisible);
 
   useEffect(() => {
     if (isVisible) {
       Keyboard.dismiss();
+      setHasOpened(true);
     }
   }, [isVisible]);
+
+  // A screen does not pay for the portal of a sheet that is never opened. Modal mounts hidden, so that it fades in.
+  if (!isVisible && !hasOpened) {
+    return null;
+  }
 
   return (
     <Portal>
       <Modal
-        visible={isVisible}
+        visible={isVisible && hasOpened}
         onDismiss={onDismiss}
         overlayAccessibilityLabel={strings.common.dismiss}
         style={styles.modal}

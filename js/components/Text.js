@@ -1,6 +1,5 @@
-import {StyleSheet} from 'react-native';
-import {Text as PaperText} from 'react-native-paper';
-import {useTheme} from '../theme';
+import {Text as NativeText, StyleSheet} from 'react-native';
+import {TEXT_VARIANTS, useTheme} from '../theme';
 
 /**
  * @param {object} props Also takes the props of React Native's `Text`.
@@ -10,15 +9,12 @@ import {useTheme} from '../theme';
  */
 export function Text({variant = 'body', color = 'onSurface', isCentered = false, style, ...textProps}) {
   const {colors} = useTheme();
-  return (
-    <PaperText
-      variant={variant}
-      style={[{color: colors[color]}, isCentered && styles.centered, style]}
-      {...textProps}
-    />
-  );
+  const alignmentStyle = isCentered ? styles.centered : styles.leading;
+  return <NativeText style={[styles[variant], alignmentStyle, {color: colors[color]}, style]} {...textProps} />;
 }
 
 const styles = StyleSheet.create({
+  ...TEXT_VARIANTS,
+  leading: {textAlign: 'left'},
   centered: {textAlign: 'center'},
 });

@@ -24,10 +24,11 @@ export function createTransaction(jsonStorage, cache) {
     if (loadedValues.has(key)) {
       return loadedValues.get(key);
     }
-    if (!cache.isCacheable(key)) {
+    const cachedValue = cache.get(key);
+    if (cachedValue === undefined && !cache.isCacheable(key)) {
       throw new Error(`get key ${key}: not loaded in this transaction`);
     }
-    return cache.get(key);
+    return cachedValue;
   }
 
   async function read(key) {

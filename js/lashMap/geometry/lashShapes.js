@@ -36,8 +36,19 @@ function createZonePath(zone) {
   return Array.from({length: LASH_COUNT_PER_ZONE}, (_, lashIndex) => createLashPath(zone, lashIndex)).join('');
 }
 
+// A technician reuses a few hundred zone values, and each map of a timeline would otherwise compute 112 lashes.
+const zonePathsByKey = new Map();
+
+function getZonePath(zone) {
+  const key = `${zone.eye} ${zone.index} ${zone.lengthMm} ${zone.curl} ${zone.thicknessMm}`;
+  if (!zonePathsByKey.has(key)) {
+    zonePathsByKey.set(key, createZonePath(zone));
+  }
+  return zonePathsByKey.get(key);
+}
+
 function createPathShapes(zones, fill) {
-  return zones.length === 0 ? [] : [{element: 'path', attributes: {d: zones.map(createZonePath).join(''), fill}}];
+  return zones.length === 0 ? [] : [{element: 'path', attributes: {d: zones.map(getZonePath).join(''), fill}}];
 }
 
 /** @returns {import('./canvas').Shape[]} One path for the filled zones of `eye`, and one for the others. */
