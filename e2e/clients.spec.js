@@ -163,3 +163,19 @@ test('pasted invisible characters and a name of 80 emoji save and sync', async (
 
   await expect(secondPage.getByText('Wears glasses', {exact: true})).toBeVisible();
 });
+
+test('a destructive confirmation ignores a tap while it opens', async ({page, signIn}) => {
+  await page.clock.install();
+  await signIn({clients: [{name: 'Mara Vint'}]});
+  await getButton(page, /Mara Vint/).click();
+  await getButton(page, 'Edit client').click();
+  await getButton(page, 'Delete client').scrollIntoViewIfNeeded();
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await getButton(page, 'Delete client').click();
+  await page.clock.runFor(250);
+
+  await getButton(page.getByRole('dialog'), 'Delete client').click({force: true});
+  await page.clock.runFor(1000);
+
+  await expect(page.getByRole('dialog', {name: 'Delete Mara Vint?'})).toBeVisible();
+});

@@ -5,6 +5,7 @@ import {Modal, Portal} from 'react-native-paper';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {strings} from '../strings';
 import {ANIMATION_DURATION_MS, MAX_CONTENT_WIDTH, RADII, SPACING, useTheme} from '../theme';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {IconTile} from './IconTile';
 import {useHiddenBackground} from './SheetBackground';
 import {Text} from './Text';
@@ -43,6 +44,7 @@ function SheetPanel({isVisible, title, icon, tone, children}) {
         </Text>
         {children}
       </ScrollView>
+      {tone === 'error' && <DoubleTapGuard />}
     </Animated.View>
   );
 }
