@@ -9,7 +9,7 @@ import {normalizeText} from '../../domain/text';
 
 export const SET_PROPERTIES = SCHEMAS.LashSetFields.properties;
 
-export function isTextField(fieldName) {
+function isTextField(fieldName) {
   return 'maxLength' in SET_PROPERTIES[fieldName];
 }
 
