@@ -1,7 +1,5 @@
 import {getViewBox} from '../lashMap/geometry/canvas';
-import {createEyeShapes} from '../lashMap/geometry/eyeShapes';
-import {createLabelShapes} from '../lashMap/geometry/labelShapes';
-import {createStrokeShape, filterStrokesByEye} from '../lashMap/geometry/strokeShapes';
+import {createMapShapes} from '../lashMap/geometry/mapShapes';
 import {EYES} from '../lashMap/zones';
 import {strings} from '../strings';
 import {html} from './html';
@@ -19,12 +17,8 @@ function renderShape({element, attributes, text}) {
  * @param {import('../lashMap/zones').LashMap} map
  * @returns {import('./html').HtmlFragment} Both eyes as inline SVG, from the same shapes as the screens.
  */
-export function renderMap({zones, strokes}) {
-  const shapes = EYES.flatMap(eye => [
-    ...createEyeShapes(zones, eye),
-    ...filterStrokesByEye(strokes, eye).map(createStrokeShape),
-    ...createLabelShapes(zones, eye, {variant: 'editor'}),
-  ]);
+export function renderMap(map) {
+  const shapes = createMapShapes(map, 'editor');
   return html`
     <figure>
       <svg viewBox="${getViewBox(EYES)}">${shapes.map(renderShape)}</svg>

@@ -5,8 +5,9 @@ import {strings} from '../strings';
 import {RADII, useTheme} from '../theme';
 import {formatMapSummary} from './formatMapSummary';
 import {CANVAS_HEIGHT, CANVAS_WIDTH, getViewBox} from './geometry/canvas';
+import {createMapShapes} from './geometry/mapShapes';
 import {CornerLabel} from './partials/CornerLabel';
-import {EyeLayers} from './partials/EyeLayers';
+import {renderShapes} from './partials/SvgShape';
 import {EMPTY_MAP, EYES} from './zones';
 
 /**
@@ -24,9 +25,7 @@ export const LashMapView = memo(({map, variant}) => {
       aria-label={strings.lashMap.describeMap(formatMapSummary(map))}
       style={[styles.canvas, {backgroundColor: colors.mapBackground}]}>
       <Svg aria-hidden width="100%" height="100%" viewBox={getViewBox(EYES)} style={StyleSheet.absoluteFill}>
-        {EYES.map(eye => (
-          <EyeLayers key={eye} map={map ?? EMPTY_MAP} eye={eye} labelVariant={isCard ? 'card' : undefined} />
-        ))}
+        {renderShapes(createMapShapes(map ?? EMPTY_MAP, isCard ? 'card' : undefined))}
       </Svg>
       {isCard && <CornerLabel corner="bottomLeft" text={strings.lashMap.eyeInitials.R} />}
       {isCard && <CornerLabel corner="bottomRight" text={strings.lashMap.eyeInitials.L} />}

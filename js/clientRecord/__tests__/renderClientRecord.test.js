@@ -51,7 +51,7 @@ test('lists the fields of each set', () => {
 
 test('draws a map with the geometry of the screens', () => {
   const map = applyPreset(null, 'cat', 'hybrid');
-  const lashShape = createEyeShapes(map.zones, 'L').at(-2);
+  const lashShape = createEyeShapes(map.zones, ['R', 'L']).at(-2);
   expect(renderRecord({lashSets: [{...LASH_SET, map}]})).toContain(`d="${lashShape.attributes.d}"`);
 });
 

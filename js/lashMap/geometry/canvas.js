@@ -7,7 +7,7 @@ import {ZONE_COUNT_PER_EYE} from '../zones';
 
 /**
  * @typedef {object} Shape An SVG element as plain data, which any renderer can draw.
- * @property {'path' | 'circle' | 'text'} element
+ * @property {'path' | 'text'} element
  * @property {Record<string, string | number>} attributes SVG attributes with camel-case names, in canvas coordinates.
  * @property {string} [text]
  */

@@ -12,38 +12,40 @@ function createLashLinePath(eye) {
   return `M${formatPathPoints([start], eye)}C${formatPathPoints(curvePoints, eye)}`;
 }
 
-function createLashLineShape(eye) {
-  const d = createLashLinePath(eye);
-  return {
-    element: 'path',
-    attributes: {d, fill: 'none', stroke: LASH_MAP_COLORS.lash, strokeWidth: 4, strokeLinecap: 'round'},
-  };
+function createOutlinePath(eye) {
+  return `${createLashLinePath(eye)}C${formatPathPoints(LOWER_LID, eye)}Z`;
 }
 
-function createEyeballShapes(eye) {
-  const {sclera, lowerLid, iris, irisOutline, lash} = LASH_MAP_COLORS;
-  const outlinePath = `${createLashLinePath(eye)}C${formatPathPoints(LOWER_LID, eye)}Z`;
+/** A circle, as two arcs. The offset from the center of the iris is in canvas coordinates, so it is not mirrored. */
+function createCirclePath(eye, {radius, offsetX = 0, offsetY = 0}) {
   const {x, y} = convertCellToCanvas(IRIS_CENTER, eye);
-  return [
-    {element: 'path', attributes: {d: outlinePath, fill: sclera, stroke: lowerLid, strokeWidth: 1.6}},
-    {element: 'circle', attributes: {cx: x, cy: y, r: 31, fill: iris, stroke: irisOutline, strokeWidth: 1.6}},
-    {element: 'circle', attributes: {cx: x, cy: y, r: 13, fill: lash}},
-    // The highlight is not mirrored, because both eyes reflect the same light.
-    {element: 'circle', attributes: {cx: x + 9, cy: y - 8, r: 5, fill: sclera}},
-  ];
+  const arc = `a${radius} ${radius} 0 1 0`;
+  return `M${x + offsetX - radius} ${y + offsetY}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
 }
 
 /**
+ * The eyes share each path, because every SVG element is a native view and a timeline mounts many maps.
+ *
  * @param {import('../zones').Zone[]} zones
- * @param {import('../zones').Eye} eye
+ * @param {import('../zones').Eye[]} eyes
  * @param {import('../zones').Selection} [selection] The zones to highlight.
  * @returns {import('./canvas').Shape[]} In drawing order. The wedges cover the top of the iris, so it needs no clipping.
  */
-export function createEyeShapes(zones, eye, selection) {
+export function createEyeShapes(zones, eyes, selection) {
+  const {sclera, lowerLid, iris, irisOutline, lash} = LASH_MAP_COLORS;
+
+  function createShape(createPath, style) {
+    return {element: 'path', attributes: {d: eyes.map(createPath).join(''), ...style}};
+  }
+
   return [
-    ...createEyeballShapes(eye),
-    ...createWedgeShapes(eye, selection),
-    ...createLashShapes(zones, eye),
-    createLashLineShape(eye),
+    createShape(createOutlinePath, {fill: sclera, stroke: lowerLid, strokeWidth: 1.6}),
+    createShape(eye => createCirclePath(eye, {radius: 31}), {fill: iris, stroke: irisOutline, strokeWidth: 1.6}),
+    createShape(eye => createCirclePath(eye, {radius: 13}), {fill: lash}),
+    // Both eyes reflect the same light.
+    createShape(eye => createCirclePath(eye, {radius: 5, offsetX: 9, offsetY: -8}), {fill: sclera}),
+    ...createWedgeShapes(eyes, selection),
+    ...createLashShapes(zones, eyes),
+    createShape(createLashLinePath, {fill: 'none', stroke: lash, strokeWidth: 4, strokeLinecap: 'round'}),
   ];
 }

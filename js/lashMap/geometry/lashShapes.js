@@ -51,10 +51,10 @@ function createPathShapes(zones, fill) {
   return zones.length === 0 ? [] : [{element: 'path', attributes: {d: zones.map(getZonePath).join(''), fill}}];
 }
 
-/** @returns {import('./canvas').Shape[]} One path for the filled zones of `eye`, and one for the others. */
-export function createLashShapes(zones, eye) {
-  const filledZones = zones.filter(zone => zone.eye === eye);
-  const unfilledZones = listZoneIds([eye])
+/** @returns {import('./canvas').Shape[]} One path for the filled zones of `eyes`, and one for the others. */
+export function createLashShapes(zones, eyes) {
+  const filledZones = zones.filter(zone => eyes.includes(zone.eye));
+  const unfilledZones = listZoneIds(eyes)
     .filter(zoneId => !findZone(filledZones, zoneId))
     .map(zoneId => ({...zoneId, ...UNFILLED_ZONE_VALUES}));
   return [

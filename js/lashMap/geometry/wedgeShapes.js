@@ -27,10 +27,10 @@ export function getWedgeColor(zoneId, selection) {
   return zoneId.index % 2 === 1 ? LASH_MAP_COLORS.oddZone : LASH_MAP_COLORS.evenZone;
 }
 
-/** @returns {import('./canvas').Shape[]} The wedges of `eye`, as one path for each color. */
-export function createWedgeShapes(eye, selection) {
+/** @returns {import('./canvas').Shape[]} The wedges of `eyes`, as one path for each color. */
+export function createWedgeShapes(eyes, selection) {
   const pathsByColor = new Map();
-  for (const wedge of WEDGES.filter(candidate => candidate.eye === eye)) {
+  for (const wedge of WEDGES.filter(candidate => eyes.includes(candidate.eye))) {
     const color = getWedgeColor(wedge, selection);
     pathsByColor.set(color, (pathsByColor.get(color) ?? '') + wedge.path);
   }

@@ -4,14 +4,10 @@ import {CANVAS_HEIGHT, CELL_WIDTH, getCellLeft} from '../geometry/canvas';
 import {createEyeShapes} from '../geometry/eyeShapes';
 import {createLabelShapes} from '../geometry/labelShapes';
 import {createStrokeShape, filterStrokesByEye} from '../geometry/strokeShapes';
-import {SvgShape} from './SvgShape';
-
-function renderShapes(shapes) {
-  return shapes.map((shape, shapeIndex) => <SvgShape key={shapeIndex} shape={shape} />);
-}
+import {renderShapes, SvgShape} from './SvgShape';
 
 // Each layer is memoized, so that an edit recomputes only the geometry that it changed.
-const EyeLayer = memo(({zones, eye, selection}) => renderShapes(createEyeShapes(zones, eye, selection)));
+const EyeLayer = memo(({zones, eye, selection}) => renderShapes(createEyeShapes(zones, [eye], selection)));
 const StrokeLayer = memo(({stroke}) => <SvgShape shape={createStrokeShape(stroke)} />);
 const LabelLayer = memo(({zones, eye, ...options}) => renderShapes(createLabelShapes(zones, eye, options)));
 

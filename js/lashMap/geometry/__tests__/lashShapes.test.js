@@ -5,7 +5,7 @@ import {createLashShapes} from '../lashShapes';
 /** Measures the first lash of the outermost zone, where the curl has its full effect. */
 function measureLash(zoneValues) {
   const zone = createZone({eye: 'L', index: 8, ...zoneValues});
-  const {d} = createLashShapes([zone], zone.eye).at(-1).attributes;
+  const {d} = createLashShapes([zone], [zone.eye]).at(-1).attributes;
   const [startX, startY, controlX, controlY, tipX, tipY, , , endX, endY] = d.match(/[\d.]+/g).map(Number);
   return {
     tipX,
@@ -16,8 +16,13 @@ function measureLash(zoneValues) {
 }
 
 test('the 56 lashes of a filled eye are one path', () => {
-  const shapes = createLashShapes(applyPreset(null, 'cat', 'classic').zones, 'L');
+  const shapes = createLashShapes(applyPreset(null, 'cat', 'classic').zones, ['L']);
   expect(shapes.map(shape => shape.attributes.d.match(/M/g).length)).toEqual([56]);
+});
+
+test('both eyes share one path', () => {
+  const shapes = createLashShapes(applyPreset(null, 'cat', 'classic').zones, ['R', 'L']);
+  expect(shapes.map(shape => shape.attributes.d.match(/M/g).length)).toEqual([112]);
 });
 
 test('a lash is 4.2 canvas units long for each millimeter', () => {
