@@ -27,6 +27,7 @@ export function createFakeStorage() {
     const values = databases.get(databaseName) ?? new Map();
     databases.set(databaseName, values);
     return {
+      getAllKeys: async () => [...values.keys()],
       async getMany(keys) {
         checkCall('getMany', keys);
         return Object.fromEntries(keys.map(key => [key, values.get(key) ?? null]));
@@ -65,9 +66,19 @@ export function createFakeStorage() {
     });
   }
 
+  /** Fails every read until `interceptCalls(null)`. */
+  function failReads() {
+    interceptCalls(({method}) => {
+      if (method === 'getMany') {
+        throw new Error(`${method}: injected failure`);
+      }
+    });
+  }
+
   return {
     createStorage,
     interceptCalls,
+    failReads,
     failNextRead: (skippedCallCount = 0) => failNextCall('getMany', skippedCallCount),
     failNextWrite: (skippedCallCount = 0) => failNextCall('setMany', skippedCallCount),
     /** @returns {Record<string, string>} The contents of all databases. */

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {LIMITS} from '../js/api/generated/constants';
 import {parsePhotoId} from '../js/domain/photoFileNames';
+import {compareNewestFirst} from '../js/store/ordering';
 import {readDeviceSnapshot, readServerSnapshot} from './snapshots';
 
 const FREE_LIMIT_BY_ENTITY = {client: LIMITS.freeClientCount, lashSet: LIMITS.freeSetCountPerClient};
@@ -67,9 +68,10 @@ function checkQueues(outcome, {store}) {
   queuedIds.forEach(id => assert.ok(isOverLimit(outcome, id), `record ${id} is queued and not over the limit`));
 }
 
-async function checkSummaries({store}) {
+async function checkTimelines({store}) {
   for (const client of store.getClients()) {
     const {lashSets} = await store.readClientRecords(client.id);
+    assert.deepEqual(lashSets, [...lashSets].sort(compareNewestFirst), `sets of client ${client.id} are out of order`);
     const {lashSetId, lastSetAt, styleName, setCount = 0} = store.getLastSetSummary(client.id) ?? {};
     assert.deepEqual(
       [lashSetId, lastSetAt, styleName, setCount],
@@ -108,6 +110,6 @@ export async function checkInvariants({devices, model}) {
     checkAgreement(outcome, deviceSnapshot);
     checkQueues(outcome, device);
     checkDeletedDataIsRemoved(outcome, device, deviceSnapshot);
-    await checkSummaries(device);
+    await checkTimelines(device);
   }
 }

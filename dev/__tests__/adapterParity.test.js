@@ -7,7 +7,13 @@ import {createFakeStorage} from '../storage.fake';
 import {createTestPlatform} from '../testing/createTestPlatform';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({
-  createAsyncStorage: () => ({getMany: async () => ({}), setMany() {}, removeMany() {}, clear() {}}),
+  createAsyncStorage: () => ({
+    getAllKeys: async () => [],
+    getMany: async () => ({}),
+    setMany() {},
+    removeMany() {},
+    clear() {},
+  }),
 }));
 jest.mock('@react-native-camera-roll/camera-roll', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));

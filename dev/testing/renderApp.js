@@ -1,3 +1,4 @@
+import {setTimeout} from 'node:timers/promises';
 import {act, configure, fireEvent, renderAsync, screen} from '@testing-library/react-native';
 import {App} from '../../js/App';
 import {createFakeApi} from '../api.fake';
@@ -57,4 +58,6 @@ export async function pressButton(name) {
   await act(async () => {
     fireEvent.press(button);
   });
+  // A navigation completes in the next animation frame, which is a zero timeout in Jest.
+  await act(() => setTimeout(0));
 }

@@ -36,7 +36,8 @@ export function enableStorageInterruptions(page) {
 /**
  * Makes the page's storage reject, or never answer, the calls of `method` that follow the first `skippedCallCount`.
  *
- * @param {{method: 'getMany' | 'setMany', skippedCallCount?: number, isStalled?: boolean}} interruption
+ * @param {{method: 'getMany' | 'setMany', skippedCallCount?: number, isStalled?: boolean} | null} interruption
+ *   Null ends the previous one.
  */
 export function interruptStorage(page, interruption) {
   return page.evaluate(value => {

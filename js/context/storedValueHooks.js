@@ -1,39 +1,59 @@
 // Hooks for the values that are read from storage on demand.
 import {useMemo} from 'react';
 import {RECENT_VALUES_KEY} from '../store/keys';
+import {createEmptyClientRecords} from '../store/recordReads';
+import {areClientRecordsStale} from '../store/storeEvent';
 import {useStoreQuery} from './useStoreQuery';
 
 const SAVED_MAPS_QUERY = {
+  key: 'savedMaps',
   initialValue: [],
   readValue: store => store.readSavedMaps(),
   isStale: event => event.changedTableNames.has('savedMap'),
 };
 
 const RECENT_VALUES_QUERY = {
+  key: 'recentValues',
   initialValue: {styleName: [], glue: [], products: []},
   readValue: store => store.readRecentValues(),
   isStale: event => event.changedTableNames.has(RECENT_VALUES_KEY),
 };
 
-function createClientRecordsQuery(clientId) {
+function createClientRecordsQuery(clientId, {requiredSetId, requiresAllSets}) {
+  function isSufficient(store, {lashSets}) {
+    if (lashSets.length === (store.getLastSetSummary(clientId)?.setCount ?? 0)) {
+      return true;
+    }
+    return !requiresAllSets && (!requiredSetId || lashSets.some(({id}) => id === requiredSetId));
+  }
+
   return {
-    initialValue: {lashSets: [], patchTests: [], photosBySetId: new Map()},
-    readValue: store => store.readClientRecords(clientId),
-    isStale: ({changedClientIds, changedParentIds}, {lashSets}) =>
-      changedClientIds.has(clientId) ||
-      changedParentIds.has(clientId) ||
-      lashSets.some(lashSet => changedParentIds.has(lashSet.id)),
+    key: `clientRecords:${clientId}:${requiredSetId}`,
+    initialValue: createEmptyClientRecords(),
+    getCachedValue(store) {
+      const recentRecords = store.getRecentRecords(clientId);
+      return recentRecords && isSufficient(store, recentRecords) ? recentRecords : undefined;
+    },
+    async readValue(store) {
+      const recentRecords = await store.readRecentRecords(clientId);
+      return isSufficient(store, recentRecords) ? recentRecords : store.readClientRecords(clientId);
+    },
+    isStale: (event, clientRecords) => areClientRecordsStale(event, clientId, clientRecords),
   };
 }
 
 /**
- * A client's sets and patch tests, newest first. `photosBySetId` has an array for every set.
+ * A client's patch tests and latest sets. Her earlier sets are read only when an option requires them.
  *
- * @returns {{status: 'loading'|'ready'|'failed', lashSets: object[], patchTests: object[],
- *   photosBySetId: Map<string, object[]>, retry: () => void}}
+ * @param {string} clientId
+ * @param {{requiredSetId?: string | null, requiresAllSets?: boolean}} [options]
+ * @returns {import('../store/recordReads').ClientRecords & {status: 'loading'|'ready'|'failed', retry: () => void}}
  */
-export function useClientRecords(clientId) {
-  const query = useMemo(() => createClientRecordsQuery(clientId), [clientId]);
+export function useClientRecords(clientId, {requiredSetId, requiresAllSets} = {}) {
+  const query = useMemo(
+    () => createClientRecordsQuery(clientId, {requiredSetId, requiresAllSets}),
+    [clientId, requiredSetId, requiresAllSets],
+  );
   const {status, value, retry} = useStoreQuery(query);
   return useMemo(() => ({status, ...value, retry}), [status, value, retry]);
 }

@@ -2,6 +2,6 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 
 /** Opens the AsyncStorage database named `databaseName`. Its `setMany` is atomic. */
 export function createStorage(databaseName) {
-  const {getMany, setMany, removeMany, clear} = createAsyncStorage(databaseName);
-  return {getMany, setMany, removeMany, clear};
+  const {getAllKeys, getMany, setMany, removeMany, clear} = createAsyncStorage(databaseName);
+  return {getAllKeys, getMany, setMany, removeMany, clear};
 }

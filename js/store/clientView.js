@@ -16,7 +16,11 @@ export function createClientView(cache, subscribe) {
   }
 
   storedClients.forEach(client => indexClient(client.id));
-  subscribe(event => event.changedClientIds.forEach(indexClient));
+  subscribe(({changedClientIds, changedTableNames}) => {
+    if (changedTableNames.has(CLIENT_TABLE.name)) {
+      changedClientIds.forEach(indexClient);
+    }
+  });
 
   return {
     getClient: clientId => liveClients.get(clientId),

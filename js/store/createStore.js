@@ -7,6 +7,7 @@ import {createRecord, deleteRecord, updateRecord} from './localEdits';
 import {getMetadata, savePreference, saveProStatus, updateMetadata} from './metadata';
 import {applyPulledPage} from './pulledPage';
 import {createQueueView} from './queueView';
+import {createRecentRecordsView} from './recentRecordsView';
 import {readRecentValues} from './recentValues';
 import {readClientRecords, readLiveRecord, readSavedMaps, readSetPhotos} from './recordReads';
 import {saveLashSet} from './saveLashSet';
@@ -56,6 +57,7 @@ export function createStore({database, getCurrentTime, deletePhotoFiles}) {
     // The views subscribe first, so they are current when any other subscriber runs.
     ...createClientView(cache, eventEmitter.subscribe),
     ...createUnsyncedView(cache, eventEmitter.subscribe),
+    ...createRecentRecordsView(runTransaction, eventEmitter.subscribe),
     ...createQueueView(cache),
     subscribe: eventEmitter.subscribe,
     subscribeToDiscardedWork: discardedWorkEmitter.subscribe,

@@ -8,6 +8,15 @@ const KEY_BATCH_SIZE = 500;
 export function createJsonStorage(storage) {
   const nullKeys = new Set();
 
+  /** @returns {Promise<string[]>} Every key. Its cost grows with the store, so only migrations use it. */
+  async function readKeys() {
+    try {
+      return await storage.getAllKeys();
+    } catch (error) {
+      throw new StoreError('storage_failed', `read all keys: ${error.message}`, error);
+    }
+  }
+
   /** @returns {Promise<Map<string, *>>} */
   async function readValues(keys) {
     const values = new Map();
@@ -53,5 +62,5 @@ export function createJsonStorage(storage) {
     }
   }
 
-  return {readValues, writeValues};
+  return {readKeys, readValues, writeValues};
 }

@@ -1,3 +1,4 @@
+import {addSetSortKeys} from './addSetSortKeys';
 import {METADATA_KEY} from './keys';
 import {StoreError} from './StoreError';
 
@@ -7,7 +8,7 @@ import {StoreError} from './StoreError';
  *
  * @type {Array<(jsonStorage: object) => Promise<void>>}
  */
-const MIGRATIONS = [];
+const MIGRATIONS = [addSetSortKeys];
 
 export const FORMAT_VERSION = MIGRATIONS.length + 1;
 

@@ -1,5 +1,5 @@
-import {getParentReference, readListedRecords, readLiveChildren} from './idLists';
-import {formatKey, SAVED_MAP_IDS_KEY} from './keys';
+import {getLiveSets, getParentReference, readListedRecords, readLiveChildren, readRecords} from './idLists';
+import {formatChildIdsKey, formatKey, SAVED_MAP_IDS_KEY} from './keys';
 import {compareByCreation, compareByPosition, compareNewestFirst} from './ordering';
 import {StoreError} from './StoreError';
 
@@ -35,11 +35,26 @@ export async function readOwnerIds(transaction, entity, record) {
   }
 }
 
-/** Reads a client's live sets and patch tests, newest first, and each set's photos in order. */
-export async function readClientRecords(transaction, clientId) {
-  const parentIds = (await readLiveRecord(transaction, 'client', clientId)) ? [clientId] : [];
-  const lashSets = (await readLiveChildren(transaction, 'lashSet', parentIds)).sort(compareNewestFirst);
-  const patchTests = (await readLiveChildren(transaction, 'patchTest', parentIds)).sort(compareNewestFirst);
+/**
+ * @typedef {object} ClientRecords A client's live records.
+ * @property {object[]} lashSets Newest first.
+ * @property {object[]} patchTests Newest first.
+ * @property {Map<string, object[]>} photosBySetId An array, in order, for each of `lashSets`.
+ */
+
+/** @returns {ClientRecords} */
+export function createEmptyClientRecords() {
+  return {lashSets: [], patchTests: [], photosBySetId: new Map()};
+}
+
+/** @returns {Promise<ClientRecords>} With only her latest `maxSetCount` sets. */
+export async function readClientRecords(transaction, clientId, maxSetCount = Infinity) {
+  if (!(await readLiveRecord(transaction, 'client', clientId))) {
+    return createEmptyClientRecords();
+  }
+  await transaction.load([formatChildIdsKey(clientId)]);
+  const lashSets = await readRecords(transaction, 'lashSet', getLiveSets(transaction, clientId, maxSetCount).latestIds);
+  const patchTests = (await readLiveChildren(transaction, 'patchTest', [clientId])).sort(compareNewestFirst);
   const photosBySetId = new Map(lashSets.map(lashSet => [lashSet.id, []]));
   const photos = await readLiveChildren(transaction, 'photo', [...photosBySetId.keys()]);
   photos.sort(compareByPosition).forEach(photo => photosBySetId.get(photo.setId).push(photo));

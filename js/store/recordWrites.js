@@ -1,4 +1,4 @@
-import {addToIdLists, removeFromIdList} from './idLists';
+import {putInIdLists, removeFromIdList} from './idLists';
 import {removeRow, setRow} from './indexedTable';
 import {CHANGE_TABLE, CLIENT_TABLE, formatChildIdsKey, formatKey, formatSummaryKey, UPLOAD_TABLE} from './keys';
 import {updateSummaries} from './summaries';
@@ -13,9 +13,9 @@ export async function putRecords(transaction, entity, records) {
     return;
   }
   records.forEach(record => transaction.set(formatKey(entity, record.id), record));
-  const addedIds = await addToIdLists(transaction, entity, records);
+  await putInIdLists(transaction, entity, records);
   if (entity === 'lashSet') {
-    await updateSummaries(transaction, records, addedIds);
+    await updateSummaries(transaction, records);
   }
 }
 

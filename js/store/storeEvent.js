@@ -35,3 +35,16 @@ export function createStoreEvent(writes) {
   });
   return event;
 }
+
+/**
+ * @param {StoreEvent} event
+ * @param {string} clientId
+ * @param {import('./recordReads').ClientRecords} clientRecords Read before `event`.
+ */
+export function areClientRecordsStale({changedClientIds, changedParentIds}, clientId, {lashSets}) {
+  return (
+    changedClientIds.has(clientId) ||
+    changedParentIds.has(clientId) ||
+    lashSets.some(lashSet => changedParentIds.has(lashSet.id))
+  );
+}

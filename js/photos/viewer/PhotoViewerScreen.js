@@ -5,7 +5,7 @@ import {SetPhotoViewer} from './SetPhotoViewer';
 
 export function PhotoViewerScreen({route}) {
   const {clientId, lashSetId, photoId} = route.params;
-  const {status, lashSets, photosBySetId, retry} = useClientRecords(clientId);
+  const {status, lashSets, photosBySetId, retry} = useClientRecords(clientId, {requiredSetId: lashSetId});
   const photos = photosBySetId.get(lashSetId) ?? [];
 
   return (

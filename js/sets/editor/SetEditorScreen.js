@@ -15,13 +15,14 @@ export function SetEditorScreen({route}) {
   const {clientId, lashSetId = null, repeatSetId, isDraftRestored} = route.params;
   const {store} = useAccount();
   const client = useClient(clientId);
-  const records = useClientRecords(clientId);
+  const sourceSetId = lashSetId ?? repeatSetId;
+  const records = useClientRecords(clientId, {requiredSetId: sourceSetId});
   const [conflictingDraft, setConflictingDraft] = useState(() => (isDraftRestored ? null : store.getDraft()));
   const [initialFields, setInitialFields] = useState(null);
 
   // Set once, so that the form stays mounted when a later read fails or the set is deleted.
   if (!initialFields && records.status === 'ready') {
-    const sourceSet = records.lashSets.find(({id}) => id === (lashSetId ?? repeatSetId));
+    const sourceSet = records.lashSets.find(({id}) => id === sourceSetId);
     if (!lashSetId) {
       setInitialFields(createInitialFields({lastSet: records.lashSets[0], repeatedSet: sourceSet, today: getToday()}));
     } else if (sourceSet) {

@@ -46,8 +46,9 @@ test('the latest patch test shows under the name', async () => {
 
 test('Retry loads the sets after a failed read', async () => {
   const {fakeStorage} = await renderApp({clients: [{name: 'Mara Vint', lashSets: [{glue: 'Swift Bond'}]}]});
-  fakeStorage.failNextRead();
+  fakeStorage.failReads();
   await pressButton(/^Mara Vint/);
+  fakeStorage.interceptCalls(null);
 
   await pressButton('Retry');
 

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {SetLimitHint} from '../../../billing/LimitHint';
 import {useToday} from '../../../components/useToday';
-import {useClientRecords} from '../../../context';
+import {useClientRecords, useLastSetSummary} from '../../../context';
 import {LastSetCard} from '../../../sets/LastSetCard';
 import {SetTimelineRow} from '../../../sets/SetTimelineRow';
 import {CONTENT_COLUMN_STYLE} from '../../../theme';
@@ -19,6 +19,9 @@ const CARD_GAP = 10;
 const ROW_BATCH_SIZE = 3;
 const MOUNTED_SCREEN_COUNT = 3;
 
+// The rest of a long history is read when the end of the latest sets is this many screens away.
+const READ_AHEAD_SCREEN_COUNT = 0.5;
+
 /**
  * The scrolling part of Client detail: the name, `children`, the last set's card, then the earlier sets, virtualized.
  * It reads the records itself, so that their arrival does not render the rest of the screen again.
@@ -30,11 +33,15 @@ const MOUNTED_SCREEN_COUNT = 3;
  */
 export function SetTimeline({client, onScroll, children}) {
   const clientId = client.id;
-  const clientRecords = useClientRecords(clientId);
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
+  const clientRecords = useClientRecords(clientId, {requiresAllSets: hasReachedEnd});
   const navigation = useNavigation();
   const today = useToday();
   const {status, lashSets, photosBySetId, retry} = clientRecords;
   const [lastSet] = lashSets;
+  const setCount = useLastSetSummary(clientId)?.setCount;
+  const hasUnreadSets = lashSets.length > 0 && lashSets.length < setCount;
+  const hasFailedAtEnd = status === 'failed' && hasReachedEnd && hasUnreadSets;
   const earlierSets = useMemo(() => lashSets.slice(1), [lashSets]);
 
   const openSet = useCallback(
@@ -63,16 +70,25 @@ export function SetTimeline({client, onScroll, children}) {
       windowSize={MOUNTED_SCREEN_COUNT}
       scrollEventThrottle={16}
       onScroll={event => onScroll(event.nativeEvent.contentOffset.y)}
+      onEndReachedThreshold={READ_AHEAD_SCREEN_COUNT}
+      onEndReached={hasUnreadSets ? () => setHasReachedEnd(true) : undefined}
       ListHeaderComponent={
         <View style={[styles.row, styles.header]}>
           <ClientTitle client={client} clientRecords={clientRecords} />
           {children}
-          {status === 'loading' && <LastSetSkeleton />}
-          {status === 'failed' && <ReadFailedNotice onRetry={retry} />}
+          {status === 'loading' && !lastSet && <LastSetSkeleton />}
+          {status === 'failed' && !hasFailedAtEnd && <ReadFailedNotice onRetry={retry} />}
           {status === 'ready' && !lastSet && <NoSetsCard />}
           {lastSet && <LastSetCard {...getSetProps(lastSet)} />}
           <SetLimitHint clientId={clientId} />
         </View>
+      }
+      ListFooterComponent={
+        hasFailedAtEnd ? (
+          <View style={styles.row}>
+            <ReadFailedNotice onRetry={retry} />
+          </View>
+        ) : null
       }
     />
   );

@@ -1,10 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import {memo, useCallback, useEffect, useRef} from 'react';
+import {memo, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ClientLimitHint} from '../../../billing/LimitHint';
 import {CONTENT_COLUMN_STYLE, SPACING} from '../../../theme';
+import {useOpenClient} from '../useOpenClient';
 import {ClientRow} from './ClientRow';
 import {NEW_CLIENT_BUTTON_CLEARANCE} from './NewClientButton';
 import {SyncRefreshControl} from './SyncRefreshControl';
@@ -31,14 +31,12 @@ function ListFooter() {
  * @param {boolean} props.isTyping Whether the search field has the focus, which a drag removes.
  */
 export const ClientRows = memo(function ClientRows({entries, terms, filterName, today, isTyping}) {
-  const navigation = useNavigation();
+  const openClient = useOpenClient();
   const listRef = useRef(null);
 
   useEffect(() => {
     listRef.current.scrollToOffset({offset: 0, animated: false});
   }, [terms, filterName]);
-
-  const openClient = useCallback(clientId => navigation.navigate('ClientDetail', {clientId}), [navigation]);
 
   function renderRow({item, index}) {
     return (

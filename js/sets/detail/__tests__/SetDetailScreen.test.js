@@ -85,10 +85,13 @@ test('says when another device deletes the set', async () => {
 });
 
 test('a failed read can be retried', async () => {
-  const {fakeStorage} = await renderSetDetail();
-  await pressButton('Back');
-  fakeStorage.failNextRead();
+  const {fakeStorage} = await renderApp({clients: [{name: 'Mara Vint', lashSets: [LASH_SET]}]});
+  await pressButton(/^Mara Vint/);
+  fakeStorage.failReads();
+  // An edit of the client drops her records from memory.
+  await pressButton('No known allergies');
   await pressButton(/^Last set/);
+  fakeStorage.interceptCalls(null);
   await pressButton('Retry');
   expect(await screen.findByText('Sheds early')).toBeOnTheScreen();
 });

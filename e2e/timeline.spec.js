@@ -1,0 +1,37 @@
+import {expect, getButton, test} from './support/fixtures';
+import {enableStorageInterruptions, interruptStorage} from './support/interruptStorage';
+import {LONG_TIMELINE_SEED_DATA, scrollTimelineTo} from './support/longTimeline';
+
+test.beforeEach(async ({page, signIn}) => {
+  await enableStorageInterruptions(page);
+  await signIn(LONG_TIMELINE_SEED_DATA);
+});
+
+test('the oldest of 40 sets is reached by scrolling, and opens', async ({page}) => {
+  await getButton(page, /^Mara Vint/).click();
+
+  await scrollTimelineTo(page, getButton(page, /Visit 1$/));
+  await getButton(page, /Visit 1$/).click();
+
+  await expect(page.getByRole('heading', {name: 'Visit 1', exact: true})).toBeVisible();
+});
+
+test('Retry at the end of the timeline reads the earlier sets', async ({page}) => {
+  await getButton(page, /^Mara Vint/).click();
+  await expect(getButton(page, /^Last set/)).toBeVisible();
+  await interruptStorage(page, {method: 'getMany'});
+  await scrollTimelineTo(page, getButton(page, 'Retry'));
+  await interruptStorage(page, null);
+
+  await getButton(page, 'Retry').click();
+
+  await expect(getButton(page, /Visit 26$/)).toBeVisible();
+});
+
+test('a client opens while storage does not answer', async ({page}) => {
+  await interruptStorage(page, {method: 'getMany', isStalled: true});
+
+  await getButton(page, /^Mara Vint/).click();
+
+  await expect(page.getByRole('heading', {name: 'Mara Vint'})).toBeVisible();
+});
