@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {Badge} from '../../../components/Badge';
 import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
 import {formatAge} from '../../../domain/dates';
 import {getSetTypeLabel, isInfillDue} from '../../../domain/setSummary';
 import {joinDetails} from '../../../sets/joinDetails';
@@ -41,39 +40,34 @@ export const ClientRow = memo(function ClientRow({entry, terms, today, isFirst, 
   ];
 
   return (
-    <CardSegment isFirst={isFirst} isLast={isLast}>
-      <Touchable
-        aria-label={labelParts.filter(Boolean).join(', ')}
-        onPress={() => onOpen(client.id)}
-        style={styles.row}>
-        <Avatar id={client.id} name={client.name} />
-        <View style={styles.text}>
-          <View style={styles.title}>
-            <HighlightedText segments={nameSegments} variant="rowTitle" numberOfLines={2} style={styles.name} />
-            {client.hasAllergy && <Badge label={strings.common.allergy.title} tone="allergy" icon="alert" />}
-          </View>
-          <HighlightedText segments={subtitleSegments} color="onSurfaceVariant" numberOfLines={1} />
-        </View>
-        {isDue && <Badge label={age} tone="warning" />}
-        {summary && !isDue && (
-          <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.5}>
-            {age}
-          </Text>
-        )}
-      </Touchable>
+    <CardSegment
+      isFirst={isFirst}
+      isLast={isLast}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => onOpen(client.id)}>
+      <Avatar id={client.id} name={client.name} />
+      <View style={styles.text}>
+        <HighlightedText segments={nameSegments} variant="rowTitle" numberOfLines={2} style={styles.name} />
+        {client.hasAllergy && <Badge label={strings.common.allergy.title} tone="allergy" icon="alert" />}
+        <HighlightedText
+          segments={subtitleSegments}
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          style={styles.subtitle}
+        />
+      </View>
+      {isDue && <Badge label={age} tone="warning" />}
+      {summary && !isDue && (
+        <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.5}>
+          {age}
+        </Text>
+      )}
     </CardSegment>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: 14,
-    paddingVertical: SPACING.md,
-  },
-  text: {flex: 1, gap: 2},
-  title: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: 2},
+  text: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: 2},
   name: {flexShrink: 1},
+  subtitle: {width: '100%'},
 });

@@ -63,11 +63,13 @@ export const ClientRows = memo(function ClientRows({entries, terms, filterName, 
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{disabled: true}}
       refreshControl={<SyncRefreshControl />}
+      contentContainerStyle={styles.content}
       ListFooterComponent={ListFooter}
     />
   );
 });
 
 const styles = StyleSheet.create({
-  footer: {...CONTENT_COLUMN_STYLE, paddingTop: SPACING.sm},
+  content: CONTENT_COLUMN_STYLE,
+  footer: {paddingTop: SPACING.sm},
 });
