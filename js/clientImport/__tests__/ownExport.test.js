@@ -49,6 +49,10 @@ test.each(['=1+1', '+1 mm', '- inner corner', '@anna', "'90s look"])('unescapes 
   expect(await listAddedClients(formatExport({notes: `'${notes}`}))).toEqual([{name: 'Anna', notes}]);
 });
 
+test.each(['8/12', '0.10', '2E10', 'MAR26', '5-Sep'])('unescapes the value %s', async notes => {
+  expect(await listAddedClients(formatExport({notes: `'${notes}`}))).toEqual([{name: 'Anna', notes}]);
+});
+
 test('keeps a handle that looks like a placeholder', async () => {
   expect(await listAddedClients(formatExport({handle: 'na'}))).toEqual([{name: 'Anna', handle: 'na'}]);
 });

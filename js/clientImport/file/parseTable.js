@@ -14,11 +14,15 @@ const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 32768;
 const ALLERGY_MENTION_PATTERN = /\ball?erg/i;
 
-// Exports keep a spreadsheet from evaluating a cell with a leading apostrophe, or by writing it as ="text".
-const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@\t\n']|[\d ()+-]+$)|^="([^"]*)"$/;
+// Exports keep a spreadsheet from evaluating or converting a cell with a leading apostrophe, or by writing ="text".
+const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@\t\n'])|^="([^"]*)"$/;
+const NUMBER_ESCAPE_PATTERN = /^'(?=[\d ().,/:%eE+-]+$)/;
+const MONTH_ESCAPE_PATTERN = /^'(?=([a-z]{3,9}[- /]?\d{1,4}|\d\d?[- /]?[a-z]{3,9}([- /]?\d{2,4})?)$)/i;
 
 function cleanCell(cell) {
-  return cell.trim().replace(FORMULA_ESCAPE_PATTERN, '$1').trim();
+  const text = cell.trim();
+  const isEscapedValue = NUMBER_ESCAPE_PATTERN.test(text) || MONTH_ESCAPE_PATTERN.test(text);
+  return (isEscapedValue ? text.slice(1) : text.replace(FORMULA_ESCAPE_PATTERN, '$1')).trim();
 }
 
 /** Returns the number of fields that `cells` name, or 0 when they cannot be a header row. */

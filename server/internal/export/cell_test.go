@@ -23,7 +23,7 @@ func TestEscapeCellPrefixesTextThatSpreadsheetWouldEvaluate(t *testing.T) {
 
 func TestEscapeCellKeepsOrdinaryText(t *testing.T) {
 	t.Parallel()
-	for _, value := range []string{"", "Mara Vint", "Łucja", "O'Connor", "a=b", "mara@example.com"} {
+	for _, value := range []string{"", "Mara Vint", "Łucja", "O'Connor", "a=b", "mara@example.com", "May", "mara26", "B-17"} {
 		assert.Equal(t, value, escapeCell(value))
 	}
 }
@@ -49,7 +49,22 @@ func TestEscapeCellKeepsPhoneThatSpreadsheetReadsAsText(t *testing.T) {
 
 func TestEscapeCellPrefixesTextThatSpreadsheetWouldReadAsDate(t *testing.T) {
 	t.Parallel()
-	for text, expected := range map[string]string{"8-12": "'8-12", "8-10-12": "'8-10-12", "2026-03": "'2026-03"} {
+	for text, expected := range map[string]string{
+		"8-12":    "'8-12",
+		"8-10-12": "'8-10-12",
+		"2026-03": "'2026-03",
+		"8/12":    "'8/12",
+		"1:2":     "'1:2",
+		"MAR26":   "'MAR26",
+		"5-Sep":   "'5-Sep",
+	} {
+		assert.Equal(t, expected, escapeCell(text))
+	}
+}
+
+func TestEscapeCellPrefixesTextThatSpreadsheetWouldReadAsNumber(t *testing.T) {
+	t.Parallel()
+	for text, expected := range map[string]string{"0.10": "'0.10", "0,07": "'0,07", "2E10": "'2E10", "50%": "'50%"} {
 		assert.Equal(t, expected, escapeCell(text))
 	}
 }
