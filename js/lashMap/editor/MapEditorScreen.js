@@ -12,6 +12,7 @@ import {EyeArea} from './partials/EyeArea';
 import {FreehandControls} from './partials/FreehandControls';
 import {PresetRow} from './partials/PresetRow';
 import {ZoneControls} from './partials/ZoneControls';
+import {useMapDraft} from './useMapDraft';
 import {useMapEditor} from './useMapEditor';
 
 const MODE_OPTIONS = Object.entries(strings.lashMap.editor.modes).map(([value, label]) => ({value, label}));
@@ -19,6 +20,8 @@ const MODE_OPTIONS = Object.entries(strings.lashMap.editor.modes).map(([value, l
 /** Edits `route.params.map`. Done returns it to the Set editor as `editedMap`, which is null for an empty map. */
 export function MapEditorScreen({navigation, route}) {
   const editor = useMapEditor(route.params.map ?? EMPTY_MAP, route.params.setType);
+  const editedMap = isMapEmpty(editor.map) ? null : editor.map;
+  useMapDraft(editedMap);
   const skipDiscardConfirmation = useDiscardConfirmation({
     isDirty: editor.isDirty,
     message: strings.lashMap.editor.discardMessage,
@@ -26,7 +29,7 @@ export function MapEditorScreen({navigation, route}) {
 
   function submitMap() {
     skipDiscardConfirmation();
-    navigation.popTo('SetEditor', {editedMap: isMapEmpty(editor.map) ? null : editor.map}, {merge: true});
+    navigation.popTo('SetEditor', {editedMap}, {merge: true});
   }
 
   return (

@@ -17,7 +17,8 @@ import {useDiscardDraft} from './useDiscardDraft';
  * @param {() => import('./formValues').FormValues} options.getUnsavedValues
  * @param {boolean} options.hasOtherChanges Whether there is unsaved work that the form's state does not show.
  * @param {{current: boolean}} options.hasStartedWriteRef While true, no draft is written: it would outlive the save.
- * @returns {{saveDraft: () => Promise<void>, skipDiscardConfirmation: () => void}}
+ * @returns {{saveDraft: () => Promise<void>, requestDraftSave: () => void, skipDiscardConfirmation: () => void}}
+ *   `saveDraft` rejects on a failure, and `requestDraftSave` shows it.
  */
 export function useSetDraft({form, clientId, lashSetId, getUnsavedValues, hasOtherChanges, hasStartedWriteRef}) {
   const navigation = useNavigation();
@@ -34,13 +35,21 @@ export function useSetDraft({form, clientId, lashSetId, getUnsavedValues, hasOth
     }
   }, [store, clientId, lashSetId, getUnsavedValues, hasStartedWriteRef]);
 
-  const {subscribe} = form;
-  useEffect(() => {
-    const handleChange = () => saveDraft().catch(error => showToast(getSaveErrorMessage(error)));
-    return subscribe({formState: {values: true}, callback: handleChange});
-  }, [subscribe, saveDraft, showToast]);
+  const requestDraftSave = useCallback(
+    () => saveDraft().catch(error => showToast(getSaveErrorMessage(error))),
+    [saveDraft, showToast],
+  );
 
-  // Undoing a change, or opening the camera without taking a photo, leaves a draft that holds nothing.
+  const {subscribe} = form;
+  useEffect(() => subscribe({formState: {values: true}, callback: requestDraftSave}), [subscribe, requestDraftSave]);
+
+  // The Map editor writes its map to the draft, and that map may have been discarded.
+  useEffect(
+    () => navigation.addListener('focus', () => store.getDraft() && requestDraftSave()),
+    [navigation, store, requestDraftSave],
+  );
+
+  // Undoing a change, or opening the camera or the Map editor to no effect, leaves a draft that holds nothing.
   useEffect(() => {
     return isDirty ? undefined : navigation.addListener('beforeRemove', discardDraft);
   }, [navigation, isDirty, discardDraft]);
@@ -51,5 +60,5 @@ export function useSetDraft({form, clientId, lashSetId, getUnsavedValues, hasOth
     onDiscard: discardDraft,
   });
 
-  return {saveDraft, skipDiscardConfirmation};
+  return {saveDraft, requestDraftSave, skipDiscardConfirmation};
 }

@@ -32,7 +32,7 @@ export function useSetForm({clientId, lashSetId, initialFields}) {
     [lashSetId, getValues, baseValues],
   );
 
-  const {saveDraft, skipDiscardConfirmation} = useSetDraft({
+  const {saveDraft, requestDraftSave, skipDiscardConfirmation} = useSetDraft({
     form,
     clientId,
     lashSetId,
@@ -65,6 +65,7 @@ export function useSetForm({clientId, lashSetId, initialFields}) {
     setIsImportingPhotos,
     writeError,
     saveDraft,
+    requestDraftSave,
     submitForm: form.handleSubmit(handleValidSubmit),
     closeEditor,
   };

@@ -211,6 +211,35 @@ describe('drafts', () => {
     await waitFor(() => expect(fakeStorage.getEntries()).not.toHaveProperty('draft'));
   });
 
+  async function chooseCatPreset() {
+    const app = await openNewSet();
+    await pressButton('Edit map');
+    fireEvent.press(await screen.findByRole('radio', {name: 'Cat'}));
+    await waitFor(() => expect(app.fakeStorage.getEntries().draft).toContain('"presetKey":"cat"'));
+    return app;
+  }
+
+  test('a map that was still being edited is restored', async () => {
+    const {restartApp} = await chooseCatPreset();
+
+    await restartApp();
+    await pressButton('Continue');
+
+    expect(await screen.findByRole('button', {name: 'Edit map'})).toHaveProp(
+      'accessibilityHint',
+      '8–14 mm · C, CC · 0.15',
+    );
+  });
+
+  test('a discarded map is removed from the draft', async () => {
+    const {fakeStorage} = await chooseCatPreset();
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    await waitFor(() => expect(fakeStorage.getEntries().draft).toContain('"map":null'));
+  });
+
   test('closing a restored draft asks before discarding it', async () => {
     await restartWithDraft();
     await pressButton('Continue');

@@ -10,8 +10,11 @@ import {LashMapView} from '../../../lashMap/LashMapView';
 import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
 
-/** Shows the form's map and opens the Map editor, which returns its result in the route param `editedMap`. */
-export const MapCard = memo(({control}) => {
+/**
+ * Shows the form's map and opens the Map editor, which returns its result in the route param `editedMap`. `onOpen`
+ * starts the draft to which the Map editor writes.
+ */
+export const MapCard = memo(({control, onOpen}) => {
   const navigation = useNavigation();
   const {editedMap} = useRoute().params;
   const {value: map, onChange} = useController({control, name: 'map'}).field;
@@ -23,11 +26,16 @@ export const MapCard = memo(({control}) => {
     }
   }, [editedMap, onChange]);
 
+  function openMapEditor() {
+    onOpen();
+    navigation.navigate('MapEditor', {map, setType});
+  }
+
   return (
     <Card
       aria-label={strings.sets.editor.editMap}
       accessibilityHint={formatMapSummary(map) ?? undefined}
-      onPress={() => navigation.navigate('MapEditor', {map, setType})}
+      onPress={openMapEditor}
       style={styles.card}>
       <View style={styles.header}>
         <Text variant="cardTitle" style={styles.title}>

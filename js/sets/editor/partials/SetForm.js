@@ -17,7 +17,16 @@ import {SafetyLines} from './SafetyLines';
 import {StyleFields} from './StyleFields';
 
 export function SetForm({client, records, lashSetId, initialFields}) {
-  const {form, isImportingPhotos, setIsImportingPhotos, writeError, saveDraft, submitForm, closeEditor} = useSetForm({
+  const {
+    form,
+    isImportingPhotos,
+    setIsImportingPhotos,
+    writeError,
+    saveDraft,
+    requestDraftSave,
+    submitForm,
+    closeEditor,
+  } = useSetForm({
     clientId: client.id,
     lashSetId,
     initialFields,
@@ -44,7 +53,7 @@ export function SetForm({client, records, lashSetId, initialFields}) {
       <ScrollContent>
         <SafetyLines client={client} patchTest={patchTests[0]} />
         <StyleFields form={form} recentValues={recentValues} savedDate={savedSet?.date} />
-        <MapCard control={control} />
+        <MapCard control={control} onOpen={requestDraftSave} />
         <SetPhotosField savedPhotos={savedPhotos} ensureDraft={saveDraft} onImportingChange={setIsImportingPhotos} />
         <ProductFields form={form} recentValues={recentValues} client={client} patchTests={patchTests} />
       </ScrollContent>
