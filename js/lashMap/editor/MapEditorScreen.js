@@ -21,7 +21,7 @@ const MODE_OPTIONS = Object.entries(strings.lashMap.editor.modes).map(([value, l
 export function MapEditorScreen({navigation, route}) {
   const editor = useMapEditor(route.params.map ?? EMPTY_MAP, route.params.setType);
   const editedMap = isMapEmpty(editor.map) ? null : editor.map;
-  useMapDraft(editedMap);
+  useMapDraft(editedMap, editor.isDirty);
   const skipDiscardConfirmation = useDiscardConfirmation({
     isDirty: editor.isDirty,
     message: strings.lashMap.editor.discardMessage,

@@ -1,5 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import {getSaveErrorMessage} from '../../components/getSaveErrorMessage';
 import {useToast} from '../../components/ToastProvider';
 import {useAccount} from '../../context';
@@ -12,10 +12,15 @@ const DEBOUNCE_DELAY_MS = 400;
  * writes its own map back when it has the focus again.
  *
  * @param {import('../zones').LashMap | null} map
+ * @param {boolean} isDirty Nothing is written before the first edit: the draft of a saved set holds only changes.
  */
-export function useMapDraft(map) {
+export function useMapDraft(map, isDirty) {
   const {store} = useAccount();
   const showToast = useToast();
+  const [hasBeenEdited, setHasBeenEdited] = useState(false);
+  if (isDirty && !hasBeenEdited) {
+    setHasBeenEdited(true);
+  }
 
   useFocusEffect(
     useCallback(() => {
@@ -25,8 +30,8 @@ export function useMapDraft(map) {
           .catch(error => showToast(getSaveErrorMessage(error)));
       }
 
-      const timeoutId = setTimeout(saveMap, DEBOUNCE_DELAY_MS);
+      const timeoutId = hasBeenEdited ? setTimeout(saveMap, DEBOUNCE_DELAY_MS) : undefined;
       return () => clearTimeout(timeoutId);
-    }, [store, showToast, map]),
+    }, [store, showToast, map, hasBeenEdited]),
   );
 }
