@@ -1,6 +1,6 @@
 import {expect, getButton, test} from './support/fixtures';
 import {enableStorageInterruptions, interruptStorage} from './support/interruptStorage';
-import {LONG_TIMELINE_SEED_DATA, scrollTimelineTo} from './support/longTimeline';
+import {LONG_TIMELINE_SEED_DATA, scrollTimelineTo, scrollToOldestSet} from './support/longTimeline';
 
 test.beforeEach(async ({page, signIn}) => {
   await enableStorageInterruptions(page);
@@ -8,10 +8,9 @@ test.beforeEach(async ({page, signIn}) => {
 });
 
 test('the oldest of 40 sets is reached by scrolling, and opens', async ({page}) => {
-  await getButton(page, /^Mara Vint/).click();
+  const oldestSetRow = await scrollToOldestSet(page);
 
-  await scrollTimelineTo(page, getButton(page, /Visit 1$/));
-  await getButton(page, /Visit 1$/).click();
+  await oldestSetRow.click();
 
   await expect(page.getByRole('heading', {name: 'Visit 1', exact: true})).toBeVisible();
 });

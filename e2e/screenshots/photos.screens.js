@@ -2,6 +2,7 @@ import {getDateDaysAgo} from '../../dev/seed/getDateDaysAgo';
 import {captureScreen} from '../support/captureScreen';
 import {expect, getButton, setOffline, test} from '../support/fixtures';
 import {enableStorageInterruptions, interruptStorage} from '../support/interruptStorage';
+import {LONG_TIMELINE_SEED_DATA, scrollToOldestSet} from '../support/longTimeline';
 
 const LASH_SETS = [
   {date: getDateDaysAgo(14), type: 'hybrid', styleName: 'Wispy cat', photoIndexes: [0, 1]},
@@ -103,11 +104,11 @@ test('viewer and Compare', async ({page, signIn}) => {
 
 test('viewer after a failed read', async ({page, signIn}) => {
   await enableStorageInterruptions(page);
-  await openClient(page, signIn, [LASH_SETS[0]]);
-  await getButton(page, /Last set/).click();
-  await getButton(page, 'Photo 1 of 2').waitFor();
+  await signIn(LONG_TIMELINE_SEED_DATA);
+  await (await scrollToOldestSet(page)).click();
+  await getButton(page, 'Photo 1 of 1').waitFor();
   await interruptStorage(page, {method: 'getMany'});
-  await getButton(page, 'Photo 1 of 2').click();
+  await getButton(page, 'Photo 1 of 1').click();
   await expect(page.getByText('Couldn’t open these photos')).toBeVisible();
   await captureScreen(page, 'photo-viewer-read-failed');
 });

@@ -3,6 +3,7 @@ import {applyPreset} from '../../js/lashMap/presets';
 import {captureScreen} from '../support/captureScreen';
 import {expect, getButton, test} from '../support/fixtures';
 import {enableStorageInterruptions, interruptStorage} from '../support/interruptStorage';
+import {LONG_TIMELINE_SEED_DATA, scrollToOldestSet} from '../support/longTimeline';
 import {getRadio, openLastSet} from '../support/lashMap';
 
 const CLIENT = {name: 'Mara Vint', hasAllergy: true, allergyDetails: 'Latex. Gel pads sting.'};
@@ -80,11 +81,10 @@ test('set detail after a deletion on another device', async ({page, signIn, open
 
 test('set detail after a failed read', async ({page, signIn}) => {
   await enableStorageInterruptions(page);
-  await signIn({clients: [{...CLIENT, lashSets: [LASH_SET]}]});
-  await getButton(page, /^Mara Vint/).click();
-  await getButton(page, /^Last set/).waitFor();
+  await signIn(LONG_TIMELINE_SEED_DATA);
+  const oldestSetRow = await scrollToOldestSet(page);
   await interruptStorage(page, {method: 'getMany'});
-  await getButton(page, /^Last set/).click();
+  await oldestSetRow.click();
   await expect(page.getByText('Couldn’t open this set')).toBeVisible();
   await captureScreen(page, 'set-detail-read-failed');
 });

@@ -1,7 +1,7 @@
 import {getDateDaysAgo} from '../../dev/seed/getDateDaysAgo';
 import {expect, getButton} from './fixtures';
 
-/** Mara Vint has 40 sets, from "Visit 1", her oldest, to "Visit 40". */
+/** Mara Vint has 40 sets, from "Visit 1", which is her oldest and has a photo, to "Visit 40". */
 export const LONG_TIMELINE_SEED_DATA = {
   isPro: true,
   clients: [
@@ -10,6 +10,7 @@ export const LONG_TIMELINE_SEED_DATA = {
       lashSets: Array.from({length: 40}, (_, setIndex) => ({
         date: getDateDaysAgo(21 * (40 - setIndex)),
         styleName: `Visit ${setIndex + 1}`,
+        photoIndexes: setIndex === 0 ? [0] : [],
       })),
     },
   ],
@@ -22,4 +23,12 @@ export async function scrollTimelineTo(page, locator) {
     await page.mouse.wheel(0, 400);
     await expect(locator).toBeInViewport({ratio: 1, timeout: 100});
   }).toPass({intervals: [0]});
+}
+
+/** Needs the Client list on screen. The set is not among those in memory, so opening it reads storage. */
+export async function scrollToOldestSet(page) {
+  const oldestSetRow = getButton(page, /Visit 1\b/);
+  await getButton(page, /^Mara Vint/).click();
+  await scrollTimelineTo(page, oldestSetRow);
+  return oldestSetRow;
 }

@@ -20,7 +20,7 @@ const RECENT_VALUES_QUERY = {
 };
 
 function createClientRecordsQuery(clientId, {requiredSetId, requiresAllSets}) {
-  function isSufficient(store, {lashSets}) {
+  function hasRequiredSets(store, {lashSets}) {
     if (lashSets.length === (store.getLastSetSummary(clientId)?.setCount ?? 0)) {
       return true;
     }
@@ -32,11 +32,11 @@ function createClientRecordsQuery(clientId, {requiredSetId, requiresAllSets}) {
     initialValue: createEmptyClientRecords(),
     getCachedValue(store) {
       const recentRecords = store.getRecentRecords(clientId);
-      return recentRecords && isSufficient(store, recentRecords) ? recentRecords : undefined;
+      return recentRecords && hasRequiredSets(store, recentRecords) ? recentRecords : undefined;
     },
     async readValue(store) {
       const recentRecords = await store.readRecentRecords(clientId);
-      return isSufficient(store, recentRecords) ? recentRecords : store.readClientRecords(clientId);
+      return hasRequiredSets(store, recentRecords) ? recentRecords : store.readClientRecords(clientId);
     },
     isStale: (event, clientRecords) => areClientRecordsStale(event, clientId, clientRecords),
   };

@@ -53,7 +53,7 @@ export async function removeFromIdList(transaction, entity, record) {
  *
  * @returns {{setCount: number, latestIds: string[]}} Of her live sets. At most `maxIdCount` ids, newest first.
  */
-export function getLiveSets(transaction, clientId, maxIdCount) {
+export function summarizeLiveSets(transaction, clientId, maxIdCount) {
   const entries = transaction.get(formatChildIdsKey(clientId))?.lashSet ?? [];
   const liveEntries = entries.filter(entry => entry.includes(' ')).sort();
   return {setCount: liveEntries.length, latestIds: liveEntries.slice(-maxIdCount).reverse().map(parseId)};

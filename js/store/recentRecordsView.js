@@ -1,7 +1,7 @@
 import {readClientRecords} from './recordReads';
 import {areClientRecordsStale} from './storeEvent';
 
-// More than fit on a tablet's screen.
+// Exceeds the number of timeline rows that a tablet shows at once.
 const RECENT_SET_COUNT = 14;
 
 /**

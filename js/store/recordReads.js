@@ -1,4 +1,4 @@
-import {getLiveSets, getParentReference, readListedRecords, readLiveChildren, readRecords} from './idLists';
+import {summarizeLiveSets, getParentReference, readListedRecords, readLiveChildren, readRecords} from './idLists';
 import {formatChildIdsKey, formatKey, SAVED_MAP_IDS_KEY} from './keys';
 import {compareByCreation, compareByPosition, compareNewestFirst} from './ordering';
 import {StoreError} from './StoreError';
@@ -53,7 +53,11 @@ export async function readClientRecords(transaction, clientId, maxSetCount = Inf
     return createEmptyClientRecords();
   }
   await transaction.load([formatChildIdsKey(clientId)]);
-  const lashSets = await readRecords(transaction, 'lashSet', getLiveSets(transaction, clientId, maxSetCount).latestIds);
+  const lashSets = await readRecords(
+    transaction,
+    'lashSet',
+    summarizeLiveSets(transaction, clientId, maxSetCount).latestIds,
+  );
   const patchTests = (await readLiveChildren(transaction, 'patchTest', [clientId])).sort(compareNewestFirst);
   const photosBySetId = new Map(lashSets.map(lashSet => [lashSet.id, []]));
   const photos = await readLiveChildren(transaction, 'photo', [...photosBySetId.keys()]);

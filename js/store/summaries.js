@@ -1,4 +1,4 @@
-import {getLiveSets} from './idLists';
+import {summarizeLiveSets} from './idLists';
 import {formatKey, formatSummaryKey} from './keys';
 
 /**
@@ -24,12 +24,12 @@ function createSummary(lastSet, setCount) {
 
 /** Rewrites the summaries of the clients of `lashSets`, after those sets and their id lists were written. */
 export async function updateSummaries(transaction, lashSets) {
-  const timelines = [...new Set(lashSets.map(lashSet => lashSet.clientId))].map(clientId => {
-    const {setCount, latestIds} = getLiveSets(transaction, clientId, 1);
+  const lastSetReferences = [...new Set(lashSets.map(lashSet => lashSet.clientId))].map(clientId => {
+    const {setCount, latestIds} = summarizeLiveSets(transaction, clientId, 1);
     return {clientId, setCount, lastSetKey: setCount > 0 ? formatKey('lashSet', latestIds[0]) : undefined};
   });
-  await transaction.load(timelines.map(timeline => timeline.lastSetKey).filter(Boolean));
-  for (const {clientId, setCount, lastSetKey} of timelines) {
+  await transaction.load(lastSetReferences.map(reference => reference.lastSetKey).filter(Boolean));
+  for (const {clientId, setCount, lastSetKey} of lastSetReferences) {
     transaction.set(formatSummaryKey(clientId), lastSetKey && createSummary(transaction.get(lastSetKey), setCount));
   }
 }

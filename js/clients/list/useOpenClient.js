@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useAccount} from '../../context';
 
-// A tap still feels immediate after this long.
+// 100 ms is the longest delay that users perceive as an immediate response.
 const PRELOAD_TIMEOUT_MS = 100;
 
 /** Resolves when `promise` settles, or after `timeoutMs`. */
@@ -28,7 +28,10 @@ export function useOpenClient() {
   return useCallback(
     async clientId => {
       await waitUntilSettled(store.readRecentRecords(clientId), PRELOAD_TIMEOUT_MS);
-      navigation.navigate('ClientDetail', {clientId});
+      // Another tap may have opened a screen during the read.
+      if (navigation.isFocused()) {
+        navigation.navigate('ClientDetail', {clientId});
+      }
     },
     [navigation, store],
   );

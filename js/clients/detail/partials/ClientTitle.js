@@ -27,7 +27,7 @@ export function ClientTitle({client, clientRecords}) {
   const patchTestText = latestPatchTest ? formatPatchTest(latestPatchTest) : noPatchTest;
   const captionParts = [
     summary && formatSetCount(summary.setCount),
-    clientRecords.status === 'ready' ? patchTestText : strings.clients.patchTests.title,
+    latestPatchTest || clientRecords.status === 'ready' ? patchTestText : strings.clients.patchTests.title,
   ];
   const captionColor = latestPatchTest?.result === 'reacted' ? 'error' : 'onSurfaceVariant';
 

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {SetLimitHint} from '../../../billing/LimitHint';
+import {LoadingState} from '../../../components/LoadingState';
 import {useToday} from '../../../components/useToday';
 import {useClientRecords, useLastSetSummary} from '../../../context';
 import {LastSetCard} from '../../../sets/LastSetCard';
@@ -41,7 +42,7 @@ export function SetTimeline({client, onScroll, children}) {
   const [lastSet] = lashSets;
   const setCount = useLastSetSummary(clientId)?.setCount;
   const hasUnreadSets = lashSets.length > 0 && lashSets.length < setCount;
-  const hasFailedAtEnd = status === 'failed' && hasReachedEnd && hasUnreadSets;
+  const isReadingEarlierSets = hasReachedEnd && hasUnreadSets;
   const earlierSets = useMemo(() => lashSets.slice(1), [lashSets]);
 
   const openSet = useCallback(
@@ -77,16 +78,16 @@ export function SetTimeline({client, onScroll, children}) {
           <ClientTitle client={client} clientRecords={clientRecords} />
           {children}
           {status === 'loading' && !lastSet && <LastSetSkeleton />}
-          {status === 'failed' && !hasFailedAtEnd && <ReadFailedNotice onRetry={retry} />}
+          {status === 'failed' && !isReadingEarlierSets && <ReadFailedNotice onRetry={retry} />}
           {status === 'ready' && !lastSet && <NoSetsCard />}
           {lastSet && <LastSetCard {...getSetProps(lastSet)} />}
           <SetLimitHint clientId={clientId} />
         </View>
       }
       ListFooterComponent={
-        hasFailedAtEnd ? (
+        isReadingEarlierSets ? (
           <View style={styles.row}>
-            <ReadFailedNotice onRetry={retry} />
+            {status === 'failed' ? <ReadFailedNotice onRetry={retry} /> : <LoadingState />}
           </View>
         ) : null
       }
