@@ -42,6 +42,10 @@ export async function loadTable(transaction, table) {
   return ids;
 }
 
+export function isTableEmpty(transaction, table) {
+  return !transaction.get(table.indexKey);
+}
+
 export function getRow(transaction, table, id) {
   return transaction.get(formatKey(table.name, id));
 }

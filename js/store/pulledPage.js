@@ -1,7 +1,7 @@
 import {splitIntoBatches} from '../utilities/splitIntoBatches';
 import {getRecordChanges} from './changeQueue';
-import {removeRow} from './indexedTable';
-import {formatKey, formatSummaryKey, UPLOAD_TABLE} from './keys';
+import {isTableEmpty, removeRow} from './indexedTable';
+import {CHANGE_TABLE, formatKey, formatSummaryKey, UPLOAD_TABLE} from './keys';
 import {getMetadata, updateMetadata} from './metadata';
 import {addRecentValues} from './recentValues';
 import {putRecords, RECORD_BATCH_SIZE} from './recordWrites';
@@ -27,6 +27,14 @@ function applyQueuedChange(record, {op, payload}) {
   };
 }
 
+function applyQueuedChanges(transaction, serverRecords) {
+  // The queue is empty during a first sync, where a lookup for each record is a measurable cost.
+  if (isTableEmpty(transaction, CHANGE_TABLE)) {
+    return serverRecords;
+  }
+  return serverRecords.map(record => getRecordChanges(transaction, record.id).reduce(applyQueuedChange, record));
+}
+
 /** A pulled photo is uploaded, even if the response to its upload was lost. Its file name exists only locally. */
 async function storePulledPhotos(transaction, photos) {
   await transaction.load(photos.map(photo => formatKey('photo', photo.id)));
@@ -40,9 +48,7 @@ async function storePulledPhotos(transaction, photos) {
 }
 
 async function storePulledRecords(transaction, entity, serverRecords) {
-  const records = serverRecords.map(record =>
-    getRecordChanges(transaction, record.id).reduce(applyQueuedChange, record),
-  );
+  const records = applyQueuedChanges(transaction, serverRecords);
   if (entity === 'photo') {
     await storePulledPhotos(transaction, records);
     return;
