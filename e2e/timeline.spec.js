@@ -15,6 +15,12 @@ test('the oldest of 40 sets is reached by scrolling, and opens', async ({page}) 
   await expect(page.getByRole('heading', {name: 'Visit 1', exact: true})).toBeVisible();
 });
 
+test('rows far from the screen are not mounted', async ({page}) => {
+  await scrollToOldestSet(page);
+
+  await expect(getButton(page, /Visit 30$/)).toHaveCount(0);
+});
+
 test('Retry at the end of the timeline reads the earlier sets', async ({page}) => {
   await getButton(page, /^Mara Vint/).click();
   await expect(getButton(page, /^Last set/)).toBeVisible();
