@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {compareStrings} from '../../js/store/ordering';
 import {syncInOrder} from '../devices';
 import {readDeviceSnapshot, readServerSnapshot} from '../snapshots';
 import {assertClientCounts, generateClientFields} from './fixtures';
@@ -28,7 +29,8 @@ export const cursorScenarios = [
       await deviceA.upgradeToPro();
       const clients = await deviceA.store.createClients(generateClientFields(1600));
       await deviceA.syncRecords();
-      // The first is edited before its page is read, and the second after.
+      // A first pull reads clients by id, so the first is edited before its page is read, and the second after.
+      clients.sort((left, right) => compareStrings(left.id, right.id));
       const editedClients = [clients[1400], clients[0]];
       async function pushEdits(client) {
         await deviceA.store.updateRecord('client', client.id, {notes: 'Edited during the pull'});

@@ -80,13 +80,29 @@ func TestPushDoesNotScanALargeAccount(t *testing.T) {
 	assert.Less(t, countRowsRead(t, server, "lash_sets"), 3000)
 }
 
-func TestPullDoesNotScanALargeAccount(t *testing.T) {
+func TestFirstPullReadsOnlyItsPagesOfALargeAccount(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	device := server.SignIn("anna")
+	// After five runs PostgreSQL caches a statement's plan, which it here chooses for an empty table.
+	for range 6 {
+		device.PullPage("")
+	}
 	insertLashSets(server, device)
 
-	device.PullPage("")
+	device.PullPage(device.PullPage("").Cursor)
+
+	assert.Less(t, countRowsRead(t, server, "lash_sets"), 1500)
+}
+
+func TestLaterPullDoesNotScanALargeAccount(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	device := server.SignIn("anna")
+	cursor := device.PullPage("").Cursor
+	insertLashSets(server, device)
+
+	device.PullPage(cursor)
 
 	assert.Less(t, countRowsRead(t, server, "lash_sets"), 1000)
 }

@@ -19,7 +19,7 @@ func encodePullResponse(page *records.Page) ([]byte, error) {
 		return nil, fmt.Errorf("encode user of account %s: %w", page.Account.ID, err)
 	}
 	body := make([]byte, 0, page.ByteCount+pullEnvelopeBytes)
-	body = fmt.Appendf(body, `{"user":%s,"cursor":%q,"hasMore":%t`, user, syncer.FormatCursor(page), page.HasMore())
+	body = fmt.Appendf(body, `{"user":%s,"cursor":%q,"hasMore":%t`, user, syncer.FormatCursor(page.Cursor), page.HasMore())
 	for _, entity := range records.Entities {
 		body = fmt.Appendf(body, `,%q:[`, entity.PluralName())
 		for index, document := range page.Documents[entity] {

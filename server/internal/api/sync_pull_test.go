@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -11,17 +12,6 @@ import (
 	"lashfolio/server/internal/openapi"
 	"lashfolio/server/internal/postgres/postgrestest"
 )
-
-func TestFirstPullOfANewAccountIsEmpty(t *testing.T) {
-	t.Parallel()
-	device := apitest.StartServer(t).SignIn("anna")
-
-	page := device.PullPage("")
-
-	assert.Empty(t, page.Records())
-	assert.False(t, page.HasMore)
-	assert.Equal(t, device.User, page.User)
-}
 
 func TestPullResponseMatchesTheSpecification(t *testing.T) {
 	t.Parallel()
@@ -100,14 +90,15 @@ func TestPullReturnsTheRecordOfARepeatedChange(t *testing.T) {
 	assert.Len(t, device.PullPage(cursor).Clients, 1)
 }
 
-func TestPageHolds500RecordsOfAllEntitiesInRevisionOrder(t *testing.T) {
+func TestLaterPullHolds500RecordsOfAllEntitiesInRevisionOrder(t *testing.T) {
 	t.Parallel()
 	device := apitest.StartServer(t).SignIn("anna")
+	cursor := device.PullPage("").Cursor
 	device.ApplyChanges(apitest.NewChanges(499, apitest.NewSavedMapCreate)...)
 	lastIDOfFirstPage := device.CreateRecord(apitest.NewClientCreate())
 	firstIDOfSecondPage := device.CreateRecord(apitest.NewSavedMapCreate())
 
-	firstPage := device.PullPage("")
+	firstPage := device.PullPage(cursor)
 	secondPage := device.PullPage(firstPage.Cursor)
 
 	require.Len(t, firstPage.Records(), 500)
@@ -184,8 +175,12 @@ func TestCursorAheadOfTheDatabaseRestartsFromTheFirstRecord(t *testing.T) {
 func TestPullRejectsAMalformedCursor(t *testing.T) {
 	t.Parallel()
 	device := apitest.StartServer(t).SignIn("anna")
+	groupID := uuid.NewString()
 
-	for _, cursor := range []string{"abc", "-1", "1.5", "99999999999999999999"} {
+	for _, cursor := range []string{
+		"abc", "-1", "1.5", "99999999999999999999",
+		"1_", "1_client_" + groupID, "1_invoice_" + groupID + "_1", "1_client_abc_1", "1_client_" + groupID + "_-1",
+	} {
 		device.SendRequest(http.MethodGet, "/sync?since="+cursor, nil).RequireError(http.StatusBadRequest, "invalid_request")
 	}
 }

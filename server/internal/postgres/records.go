@@ -12,13 +12,13 @@ import (
 )
 
 // allRecords is the five record tables as one relation. PostgreSQL pushes a query's conditions down to each table's
-// indexes, and builds the fields object only if the query selects it.
+// indexes, and builds the fields object only if the query selects it. group_id is the GroupID of a records.ScanKey.
 const allRecords = `(` +
 	selectClients + ` UNION ALL ` +
 	selectLashSets + ` UNION ALL ` +
 	selectPatchTests + ` UNION ALL ` +
 	selectSavedMaps + ` UNION ALL ` +
-	selectPhotos + `) AS records (account_id, ` + metadataColumns + `, field_updated_at, fields)`
+	selectPhotos + `) AS records (account_id, ` + metadataColumns + `, field_updated_at, group_id, fields)`
 
 const metadataColumns = `entity, id, parent_id, revision, created_at, updated_at, deleted_at`
 

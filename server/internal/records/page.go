@@ -11,28 +11,28 @@ import (
 // Page is one response to a pull.
 type Page struct {
 	Account Account
-	// Documents holds the API representation of each record, in revision order.
+	// Documents holds the API representation of each record.
 	Documents map[Entity][]json.RawMessage
-	// Revision is the cursor from which the next page continues.
-	Revision int64
+	// Cursor is the position from which the next page continues.
+	Cursor Cursor
 	// ByteCount is the total length of Documents.
 	ByteCount int
 
 	recordCount int
 }
 
-// NewPage returns an empty page that starts after afterRevision.
-func NewPage(account Account, afterRevision int64) *Page {
+// NewPage returns an empty page that starts after cursor, or starts a first pull if cursor is nil.
+func NewPage(account Account, cursor *Cursor) *Page {
 	// Only a database that was restored from a backup is behind a device. That device must read every record again.
-	if afterRevision > account.Revision {
-		afterRevision = 0
+	if cursor == nil || cursor.Revision > account.Revision {
+		cursor = &Cursor{Revision: account.Revision, ScanKey: &ScanKey{Entity: Entities[0]}}
 	}
-	return &Page{Account: account, Revision: afterRevision, Documents: map[Entity][]json.RawMessage{}}
+	return &Page{Account: account, Cursor: *cursor, Documents: map[Entity][]json.RawMessage{}}
 }
 
-// HasMore reports whether the account has records after the page.
+// HasMore reports whether the account can have records after the page.
 func (p *Page) HasMore() bool {
-	return p.Revision < p.Account.Revision
+	return p.Cursor.ScanKey != nil || p.Cursor.Revision < p.Account.Revision
 }
 
 // IsFull reports whether the page has reached MaxSyncPageItemCount or MaxSyncPageBytes.
@@ -40,17 +40,26 @@ func (p *Page) IsFull() bool {
 	return p.recordCount >= MaxSyncPageItemCount || p.ByteCount >= MaxSyncPageBytes
 }
 
-// AddRecord appends the record that follows p.Revision. fields is a JSON object with at least one member.
+// AddRecord appends the record that follows p.Cursor. fields is a JSON object with at least one member.
 func (p *Page) AddRecord(metadata Metadata, fields []byte) error {
 	document, err := encodeDocument(metadata, fields)
 	if err != nil {
 		return fmt.Errorf("encode %s %s: %w", metadata.Entity, metadata.ID, err)
 	}
 	p.Documents[metadata.Entity] = append(p.Documents[metadata.Entity], document)
-	p.Revision = metadata.Revision
+	p.Cursor = p.Cursor.moveAfter(metadata)
 	p.recordCount++
 	p.ByteCount += len(document)
 	return nil
+}
+
+// EndRange moves the cursor past the entity that is being scanned, or else past the account's last revision.
+func (p *Page) EndRange() {
+	if p.Cursor.ScanKey != nil {
+		p.Cursor = p.Cursor.moveToNextEntity()
+	} else {
+		p.Cursor.Revision = p.Account.Revision
+	}
 }
 
 type documentMetadata struct {
