@@ -27,17 +27,29 @@ function parseId(entry) {
   return entry.slice(entry.lastIndexOf(' ') + 1);
 }
 
+function groupEntriesByListKey(entity, records) {
+  const entriesByListKey = new Map();
+  for (const record of records) {
+    const listKey = getIdListKey(entity, record);
+    const entries = entriesByListKey.get(listKey) ?? [];
+    entries.push(formatEntry(entity, record));
+    entriesByListKey.set(listKey, entries);
+  }
+  return entriesByListKey;
+}
+
 /** Adds the entries of `records`, or replaces those that are listed. */
 export async function putInIdLists(transaction, entity, records) {
-  const listKeys = records.map(record => getIdListKey(entity, record));
-  await transaction.load(listKeys);
-  records.forEach((record, index) => {
-    const idList = transaction.get(listKeys[index]);
-    const entries = idList?.[entity] ?? [];
-    const entry = formatEntry(entity, record);
-    if (!entries.includes(entry)) {
-      const otherEntries = entries.filter(listedEntry => !listedEntry.endsWith(record.id));
-      transaction.set(listKeys[index], {...idList, [entity]: [...otherEntries, entry]});
+  const entriesByListKey = groupEntriesByListKey(entity, records);
+  await transaction.load([...entriesByListKey.keys()]);
+  entriesByListKey.forEach((entries, listKey) => {
+    const idList = transaction.get(listKey);
+    const listedEntries = idList?.[entity] ?? [];
+    const newEntries = entries.filter(entry => !listedEntries.includes(entry));
+    if (newEntries.length > 0) {
+      const newIds = new Set(newEntries.map(parseId));
+      const otherEntries = listedEntries.filter(entry => !newIds.has(parseId(entry)));
+      transaction.set(listKey, {...idList, [entity]: [...otherEntries, ...newEntries]});
     }
   });
 }
