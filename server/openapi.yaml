@@ -13,7 +13,9 @@ x-limits:
   photoCountPerSet: 12
   mapPointCount: 5000
   syncPageItemCount: 500
-  syncPageBytes: 524288
+  pushBatchBytes: 524288
+  # A page is gzipped and a push is not, so both take about the same time on a slow network.
+  pullPageBytes: 1048576
   pushBodyBytes: 2097152
   photoBytes: 10485760
   photoSidePixels: 4096
@@ -75,7 +77,7 @@ paths:
       description: |
         A first pull returns the clients, and then the other records grouped by parent. Records that change after it
         starts follow in revision order, as in every later pull, so a child can arrive before its parent. A page holds
-        at most `syncPageItemCount` records and ends with the record that reaches `syncPageBytes`. The last page can
+        at most `syncPageItemCount` records and ends with the record that reaches `pullPageBytes`. The last page can
         be empty.
       parameters:
         - name: since
@@ -92,7 +94,9 @@ paths:
     post:
       operationId: pushChanges
       summary: Apply changes in order, each with its own result
-      description: The body holds at most `syncPageItemCount` changes and `pushBodyBytes` bytes.
+      description: |
+        The body holds at most `syncPageItemCount` changes and `pushBodyBytes` bytes. The app ends a push with the
+        change that reaches `pushBatchBytes`.
       requestBody:
         required: true
         content:

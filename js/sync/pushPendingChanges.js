@@ -15,7 +15,7 @@ function takeBatch(store, changes, startIndex) {
   while (
     nextIndex < changes.length &&
     changesByRecordId.size < LIMITS.syncPageItemCount &&
-    jsonLength < LIMITS.syncPageBytes &&
+    jsonLength < LIMITS.pushBatchBytes &&
     !changesByRecordId.has(changes[nextIndex].entityId)
   ) {
     const change = changes[nextIndex++];

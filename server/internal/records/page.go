@@ -35,9 +35,9 @@ func (p *Page) HasMore() bool {
 	return p.Cursor.ScanKey != nil || p.Cursor.Revision < p.Account.Revision
 }
 
-// IsFull reports whether the page has reached MaxSyncPageItemCount or MaxSyncPageBytes.
+// IsFull reports whether the page has reached MaxSyncPageItemCount or MaxPullPageBytes.
 func (p *Page) IsFull() bool {
-	return p.recordCount >= MaxSyncPageItemCount || p.ByteCount >= MaxSyncPageBytes
+	return p.recordCount >= MaxSyncPageItemCount || p.ByteCount >= MaxPullPageBytes
 }
 
 // AddRecord appends the record that follows p.Cursor. fields is a JSON object with at least one member.
