@@ -9,7 +9,11 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lashfolio/server/internal/apitest"
+	"lashfolio/server/internal/records"
 )
+
+// multiChunkRecordCount is more than the server reads in one query, so it has to continue from a scan key.
+const multiChunkRecordCount = 105
 
 // createTwoPagesOfRecords creates a client with 600 sets, and returns the client's id and the ids of the sets.
 func createTwoPagesOfRecords(server *apitest.Server, device *apitest.Device) (clientID string, setIDs []string) {
@@ -19,10 +23,15 @@ func createTwoPagesOfRecords(server *apitest.Server, device *apitest.Device) (cl
 	for batch := range slices.Chunk(changes, 500) {
 		device.ApplyChanges(batch...)
 	}
-	for _, change := range changes {
-		setIDs = append(setIDs, change.EntityID)
+	return clientID, listEntityIDs(changes)
+}
+
+func listEntityIDs(changes []apitest.Change) []string {
+	entityIDs := make([]string, len(changes))
+	for index, change := range changes {
+		entityIDs[index] = change.EntityID
 	}
-	return clientID, setIDs
+	return entityIDs
 }
 
 func listValues(objects []apitest.Object, property string) []string {
@@ -54,6 +63,16 @@ func TestFirstPullStartsWithTheClients(t *testing.T) {
 	page := device.PullPage("")
 
 	assert.Contains(t, listValues(page.Clients, "id"), newestClientID)
+}
+
+func TestFirstPullReturnsPatchTestsBeforeSets(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	device := server.SignIn("anna")
+	clientID, _ := createTwoPagesOfRecords(server, device)
+	device.ApplyChanges(apitest.NewPatchTestCreate(clientID))
+
+	assert.Len(t, device.PullPage("").PatchTests, 1)
 }
 
 func TestFirstPullGroupsTheSetsOfEachClient(t *testing.T) {
@@ -106,13 +125,40 @@ func TestFirstPullReturnsARecordOnceIfItChangesBeforeItIsScanned(t *testing.T) {
 	assert.ElementsMatch(t, setIDs[499:], listValues(device.PullPage(cursor).LashSets, "id"))
 }
 
-func TestFirstPullReturnsATombstoneWithoutAParent(t *testing.T) {
+func TestFirstPullReturnsEachTombstoneWithoutAParentOnce(t *testing.T) {
 	t.Parallel()
 	device := apitest.StartServer(t).SignIn("anna")
-	unknownID := uuid.NewString()
-	device.ApplyChanges(apitest.NewDelete("lashSet", unknownID))
+	changes := apitest.NewChanges(multiChunkRecordCount, func() apitest.Change {
+		return apitest.NewDelete("lashSet", uuid.NewString())
+	})
+	device.ApplyChanges(changes...)
 
-	assert.Equal(t, []string{unknownID}, listValues(device.PullPage("").LashSets, "id"))
+	assert.ElementsMatch(t, listEntityIDs(changes), listValues(device.PullPage("").LashSets, "id"))
+}
+
+func TestFirstPullReturnsEachPatchTestOnce(t *testing.T) {
+	t.Parallel()
+	device := apitest.StartServer(t).SignIn("anna")
+	clientID := device.CreateRecord(apitest.NewClientCreate())
+	changes := apitest.NewChanges(multiChunkRecordCount, func() apitest.Change { return apitest.NewPatchTestCreate(clientID) })
+	device.ApplyChanges(changes...)
+
+	assert.Equal(t, listEntityIDs(changes), listValues(device.PullPage("").PatchTests, "id"))
+}
+
+func TestFirstPullReturnsEachPhotoOnce(t *testing.T) {
+	t.Parallel()
+	device := apitest.StartServer(t).SignIn("anna")
+	clientID := device.CreateRecord(apitest.NewClientCreate())
+	var photoIDs []string
+	for len(photoIDs) < multiChunkRecordCount {
+		setID := device.CreateRecord(apitest.NewLashSetCreate(clientID))
+		for range records.MaxPhotoCountPerSet {
+			photoIDs = append(photoIDs, device.UploadPhoto(device.NewUpload(setID)).ID.String())
+		}
+	}
+
+	assert.ElementsMatch(t, photoIDs, listValues(device.PullPage("").Photos, "id"))
 }
 
 func TestFirstPullReturnsARecordWithTheLowestID(t *testing.T) {

@@ -8,9 +8,9 @@ import (
 
 // Cursor is the position from which a pull continues.
 //
-// A first pull scans the records up to Revision by entity and parent, so that a device has every client first and
-// writes each parent's index once. A record that changes during the scan gets a greater revision, and follows the
-// scan in revision order like any later change.
+// A first pull scans the records up to Revision by entity and parent, so that a device writes each parent's index
+// once. A record that changes during the scan gets a greater revision, and follows the scan in revision order like
+// any later change.
 type Cursor struct {
 	Revision int64
 	// ScanKey is that of the last scanned record. It is nil once the scan is complete.

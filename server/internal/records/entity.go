@@ -12,8 +12,9 @@ const (
 	EntityPhoto     Entity = "photo"
 )
 
-// Entities lists every Entity, each parent before its children.
-var Entities = []Entity{EntityClient, EntityLashSet, EntityPatchTest, EntitySavedMap, EntityPhoto}
+// Entities lists every Entity, each parent before its children. A first pull follows this order, so it starts with
+// the two entities that a device's allergy warnings depend on.
+var Entities = []Entity{EntityClient, EntityPatchTest, EntitySavedMap, EntityLashSet, EntityPhoto}
 
 // PluralName returns the name of the entity's array in a pull response and in an export.
 func (e Entity) PluralName() string {
