@@ -231,4 +231,17 @@ test('interrupted first sync', async ({page, baseURL, email}) => {
   await submitSignIn(page, email);
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'client-list-first-sync-interrupted');
+
+  await getButton(page, /^Mara Vint/).click();
+  await expect(page.getByRole('heading', {name: 'Mara Vint'})).toBeVisible();
+  await captureScreen(page, 'client-detail-first-sync-interrupted');
+
+  await getButton(page, 'Patch tests').click();
+  await expect(page.getByText('Couldn’t get your book')).toBeVisible();
+  await captureScreen(page, 'patch-tests-first-sync-interrupted');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'New set').click();
+  await expect(getButton(page, 'Save set')).toBeVisible();
+  await captureScreen(page, 'set-editor-first-sync-interrupted');
 });

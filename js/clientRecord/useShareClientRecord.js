@@ -1,6 +1,6 @@
 import {useRef} from 'react';
 import {useToast} from '../components/ToastProvider';
-import {useAccount, usePlatform} from '../context';
+import {useAccount, useIsFirstSync, usePlatform} from '../context';
 import {getToday} from '../domain/dates';
 import {strings} from '../strings';
 import {formatRecordFileName} from './formatRecordFileName';
@@ -10,12 +10,13 @@ import {PAGE_LAYOUT} from './renderStyleSheet';
 /**
  * @param {string} clientId
  * @returns {() => Promise<void>} Prints the client's record to a PDF on the device, opens the share sheet and shows
- *   any failure.
+ *   any failure. It refuses during the first sync, when the record would be incomplete.
  */
 export function useShareClientRecord(clientId) {
   const {store} = useAccount();
   const {pdfPrinter, share} = usePlatform();
   const showToast = useToast();
+  const isFirstSync = useIsFirstSync();
   const isPrintingRef = useRef(false);
 
   async function printRecord(client) {
@@ -32,6 +33,10 @@ export function useShareClientRecord(clientId) {
 
   return async function shareClientRecord() {
     if (isPrintingRef.current) {
+      return;
+    }
+    if (isFirstSync) {
+      showToast(strings.clientRecord.incomplete);
       return;
     }
     showToast(strings.clientRecord.printing);

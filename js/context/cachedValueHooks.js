@@ -57,3 +57,8 @@ export function usePreference(name) {
 export function useSyncStatus() {
   return useStore(useAccount().syncEngine.statusStore);
 }
+
+/** Whether records may be missing because no pull has completed. The pull's progress does not cause a render. */
+export function useIsFirstSync() {
+  return useStore(useAccount().syncEngine.statusStore, syncStatus => syncStatus.isFirstSync);
+}

@@ -4,6 +4,7 @@ export {
   useClient,
   useClientCount,
   useDraft,
+  useIsFirstSync,
   useLastSetSummary,
   usePreference,
   useRejection,

@@ -12,5 +12,6 @@ export const clientRecord = {
   noSets: 'No sets recorded.',
   omissions: 'Photos and personal notes about the client are not part of this record.',
   printing: 'Preparing the client record…',
+  incomplete: 'Your book is still loading. Share this record once it’s all here.',
   failed: 'Couldn’t share the client record. Try again.',
 };

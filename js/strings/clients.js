@@ -19,8 +19,8 @@ export const clients = {
     settings: 'Settings',
     newClient: 'New client',
     noSets: 'No sets yet',
+    setsNotLoaded: 'History not loaded yet',
     infillDue: 'Infill due',
-    refreshFailed: 'Couldn’t reach your backup. Your work is saved on this phone.',
   },
   search: {
     label: 'Search clients',
@@ -45,14 +45,6 @@ export const clients = {
     message: 'A name is all you need. Add maps, photos and allergies as you go.',
     add: 'Add client',
     import: 'Import clients',
-  },
-  firstSync: {
-    title: 'Getting your book',
-    formatProgress: recordCount =>
-      recordCount === 0 ? 'Checking your backup…' : `${formatCount(recordCount, 'record')} on this phone so far`,
-    failedTitle: 'Couldn’t get your book',
-    failedMessage: 'Your backup is safe. Check your connection and try again.',
-    incompleteTitle: 'Part of your book is still to come',
   },
   form: {
     newTitle: 'New client',

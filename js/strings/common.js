@@ -1,3 +1,5 @@
+import {formatCount} from './formatCount';
+
 export const common = {
   appName: 'Lashfolio',
   back: 'Back',
@@ -28,5 +30,14 @@ export const common = {
     title: 'Something went wrong',
     message: 'Everything you saved is still on this phone.',
     action: 'Reopen Lashfolio',
+  },
+  refreshFailed: 'Couldn’t reach your backup. Your work is saved on this phone.',
+  firstSync: {
+    title: 'Getting your book',
+    formatProgress: recordCount =>
+      recordCount === 0 ? 'Checking your backup…' : `${formatCount(recordCount, 'record')} on this phone so far`,
+    failedTitle: 'Couldn’t get your book',
+    failedMessage: 'Your backup is safe. Check your connection and try again.',
+    incompleteTitle: 'Part of your book is still to come',
   },
 };

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {FirstSyncNotice} from '../../components/FirstSyncProgress';
 import {Screen} from '../../components/Screen';
 import {DraftNotice} from '../../sets/DraftNotice';
 import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
@@ -7,7 +8,6 @@ import {ClientListHeader} from './partials/ClientListHeader';
 import {ClientRows} from './partials/ClientRows';
 import {EmptyClientList} from './partials/EmptyClientList';
 import {FilterChips} from './partials/FilterChips';
-import {FirstSyncNotice} from './partials/FirstSyncProgress';
 import {MatchCount} from './partials/MatchCount';
 import {NewClientButton} from './partials/NewClientButton';
 import {SearchField} from './partials/SearchField';

@@ -1,6 +1,7 @@
 import {AllergyBanner} from '../../components/AllergyBanner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {FirstSyncNotice, FirstSyncState} from '../../components/FirstSyncProgress';
 import {Footer} from '../../components/Footer';
 import {ListCard} from '../../components/ListCard';
 import {LoadingState} from '../../components/LoadingState';
@@ -8,13 +9,14 @@ import {ReadFailedState} from '../../components/ReadFailedState';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollContent} from '../../components/ScrollContent';
-import {useClient, useClientRecords} from '../../context';
+import {useClient, useClientRecords, useIsFirstSync} from '../../context';
 import {strings} from '../../strings';
 import {DeletedClientScreen} from '../partials/DeletedClientScreen';
 import {PatchTestRow} from './partials/PatchTestRow';
 
 function PatchTestHistory({clientId, onOpen}) {
   const {status, patchTests, retry} = useClientRecords(clientId);
+  const isFirstSync = useIsFirstSync();
   if (status === 'loading') {
     return <LoadingState />;
   }
@@ -23,10 +25,11 @@ function PatchTestHistory({clientId, onOpen}) {
   }
   if (patchTests.length === 0) {
     const {emptyTitle, emptyMessage} = strings.clients.patchTests;
-    return <EmptyState icon="test-tube" title={emptyTitle} message={emptyMessage} />;
+    return isFirstSync ? <FirstSyncState /> : <EmptyState icon="test-tube" title={emptyTitle} message={emptyMessage} />;
   }
   return (
     <ScrollContent>
+      <FirstSyncNotice />
       <ListCard>
         {patchTests.map(patchTest => (
           <PatchTestRow key={patchTest.id} patchTest={patchTest} onPress={() => onOpen(patchTest.id)} />

@@ -3,7 +3,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
-import {useLastSetSummary} from '../../../context';
+import {useIsFirstSync, useLastSetSummary} from '../../../context';
 import {formatPatchTest} from '../../../domain/setSummary';
 import {joinDetails} from '../../../sets/joinDetails';
 import {strings} from '../../../strings';
@@ -22,12 +22,14 @@ const TOUCH_OVERLAP = MIN_TOUCH_SIZE - TEXT_VARIANTS.caption.lineHeight;
 export function ClientTitle({client, clientRecords}) {
   const navigation = useNavigation();
   const summary = useLastSetSummary(client.id);
+  const isFirstSync = useIsFirstSync();
+  const arePatchTestsKnown = clientRecords.status === 'ready' && !isFirstSync;
   const [latestPatchTest] = clientRecords.patchTests;
   const {formatSetCount, noPatchTest} = strings.clients.detail;
   const patchTestText = latestPatchTest ? formatPatchTest(latestPatchTest) : noPatchTest;
   const captionParts = [
     summary && formatSetCount(summary.setCount),
-    latestPatchTest || clientRecords.status === 'ready' ? patchTestText : strings.clients.patchTests.title,
+    latestPatchTest || arePatchTestsKnown ? patchTestText : strings.clients.patchTests.title,
   ];
   const captionColor = latestPatchTest?.result === 'reacted' ? 'error' : 'onSurfaceVariant';
 

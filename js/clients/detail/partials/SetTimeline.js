@@ -2,9 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {SetLimitHint} from '../../../billing/LimitHint';
+import {FirstSyncNotice} from '../../../components/FirstSyncProgress';
 import {LoadingState} from '../../../components/LoadingState';
 import {useToday} from '../../../components/useToday';
-import {useClientRecords, useLastSetSummary} from '../../../context';
+import {useClientRecords, useIsFirstSync, useLastSetSummary} from '../../../context';
 import {LastSetCard} from '../../../sets/LastSetCard';
 import {SetTimelineRow} from '../../../sets/SetTimelineRow';
 import {CONTENT_COLUMN_STYLE} from '../../../theme';
@@ -38,6 +39,7 @@ export function SetTimeline({client, onScroll, children}) {
   const clientRecords = useClientRecords(clientId, {requiresAllSets: hasReachedEnd});
   const navigation = useNavigation();
   const today = useToday();
+  const isFirstSync = useIsFirstSync();
   const {status, lashSets, photosBySetId, retry} = clientRecords;
   const [lastSet] = lashSets;
   const setCount = useLastSetSummary(clientId)?.setCount;
@@ -76,10 +78,11 @@ export function SetTimeline({client, onScroll, children}) {
       ListHeaderComponent={
         <View style={[styles.row, styles.header]}>
           <ClientTitle client={client} clientRecords={clientRecords} />
+          <FirstSyncNotice />
           {children}
           {status === 'loading' && !lastSet && <LastSetSkeleton />}
           {status === 'failed' && !isReadingEarlierSets && <ReadFailedNotice onRetry={retry} />}
-          {status === 'ready' && !lastSet && <NoSetsCard />}
+          {status === 'ready' && !lastSet && !isFirstSync && <NoSetsCard />}
           {lastSet && <LastSetCard {...getSetProps(lastSet)} />}
           <SetLimitHint clientId={clientId} />
         </View>

@@ -12,8 +12,11 @@ import {highlightMatches} from '../../search/highlightMatches';
 import {CardSegment} from './CardSegment';
 import {HighlightedText} from './HighlightedText';
 
-function formatLastSet(summary) {
-  return summary ? joinDetails([summary.styleName, getSetTypeLabel(summary.type)]) : strings.clients.list.noSets;
+function formatLastSet(summary, isFirstSync) {
+  if (summary) {
+    return joinDetails([summary.styleName, getSetTypeLabel(summary.type)]);
+  }
+  return isFirstSync ? strings.clients.list.setsNotLoaded : strings.clients.list.noSets;
 }
 
 /**
@@ -21,14 +24,15 @@ function formatLastSet(summary) {
  * @param {import('../../clientIndex').ClientEntry} props.entry
  * @param {string[]} props.terms The search terms to highlight.
  * @param {string} props.today
+ * @param {boolean} props.isFirstSync
  * @param {boolean} props.isFirst
  * @param {boolean} props.isLast
  * @param {(clientId: string) => void} props.onOpen
  */
-export const ClientRow = memo(function ClientRow({entry, terms, today, isFirst, isLast, onOpen}) {
+export const ClientRow = memo(function ClientRow({entry, terms, today, isFirstSync, isFirst, isLast, onOpen}) {
   const {client, summary} = entry;
   const {nameSegments, contactSegments} = highlightMatches(client, terms);
-  const subtitleSegments = contactSegments ?? [{text: formatLastSet(summary), isMatch: false}];
+  const subtitleSegments = contactSegments ?? [{text: formatLastSet(summary, isFirstSync), isMatch: false}];
   const age = summary && formatAge(summary.lastSetAt, today);
   const isDue = isInfillDue(summary, today);
   const labelParts = [

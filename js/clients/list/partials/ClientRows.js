@@ -3,6 +3,7 @@ import {memo, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ClientLimitHint} from '../../../billing/LimitHint';
+import {useIsFirstSync} from '../../../context';
 import {CONTENT_COLUMN_STYLE, SPACING} from '../../../theme';
 import {useOpenClient} from '../useOpenClient';
 import {ClientRow} from './ClientRow';
@@ -32,6 +33,7 @@ function ListFooter() {
  */
 export const ClientRows = memo(function ClientRows({entries, terms, filterName, today, isTyping}) {
   const openClient = useOpenClient();
+  const isFirstSync = useIsFirstSync();
   const listRef = useRef(null);
 
   useEffect(() => {
@@ -44,6 +46,7 @@ export const ClientRows = memo(function ClientRows({entries, terms, filterName, 
         entry={item}
         terms={terms}
         today={today}
+        isFirstSync={isFirstSync}
         isFirst={index === 0}
         isLast={index === entries.length - 1}
         onOpen={openClient}

@@ -3,11 +3,11 @@ import {useWindowDimensions} from 'react-native';
 import {useFreeLimits} from '../../../billing/useFreeLimits';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
-import {useSyncStatus} from '../../../context';
+import {FirstSyncState} from '../../../components/FirstSyncProgress';
+import {useIsFirstSync} from '../../../context';
 import {EyeIllustration} from '../../../lashMap/EyeIllustration';
 import {strings} from '../../../strings';
 import {getPrefillFromQuery} from '../../search/getPrefillFromQuery';
-import {FirstSyncState} from './FirstSyncProgress';
 import {SyncRefreshControl} from './SyncRefreshControl';
 
 const FILTER_ICONS = {infillDue: 'calendar-check-outline', allergies: 'alert-outline'};
@@ -61,7 +61,7 @@ function NoClientsState({onAddClient}) {
  */
 export function EmptyClientList({query, filterName, onClearFilter}) {
   const {openNewClientForm} = useFreeLimits();
-  const {isFirstSync} = useSyncStatus();
+  const isFirstSync = useIsFirstSync();
   if (query !== null) {
     return <NoMatchState query={query} onAddClient={openNewClientForm} />;
   }

@@ -1,6 +1,6 @@
 import {RefreshControl} from 'react-native';
+import {useManualSync} from '../../../components/useManualSync';
 import {useTheme} from '../../../theme';
-import {useManualSync} from '../useManualSync';
 
 /** Pull to refresh. On Android, the scroll view passes itself as `children`, with a `style`. */
 export function SyncRefreshControl(refreshControlProps) {

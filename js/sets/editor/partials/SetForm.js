@@ -1,5 +1,6 @@
 import {AllergyBanner} from '../../../components/AllergyBanner';
 import {Button} from '../../../components/Button';
+import {FirstSyncNotice} from '../../../components/FirstSyncProgress';
 import {Footer} from '../../../components/Footer';
 import {IconButton} from '../../../components/IconButton';
 import {Notice} from '../../../components/Notice';
@@ -51,6 +52,7 @@ export function SetForm({client, records, lashSetId, initialFields}) {
     <EditorScreen client={client} isNew={!savedSet} actions={deleteButton}>
       <AllergyBanner client={client} />
       <ScrollContent>
+        <FirstSyncNotice />
         <SafetyLines client={client} patchTest={patchTests[0]} />
         <StyleFields form={form} recentValues={recentValues} savedDate={savedSet?.date} />
         <MapCard control={control} onOpen={requestDraftSave} />

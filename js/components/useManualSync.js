@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useToast} from '../../components/ToastProvider';
-import {useAccount} from '../../context';
-import {strings} from '../../strings';
+import {useAccount} from '../context';
+import {strings} from '../strings';
+import {useToast} from './ToastProvider';
 
 /** A sync cycle that the user requested, by pull to refresh or Retry. A failure shows a toast. */
 export function useManualSync() {
@@ -14,7 +14,7 @@ export function useManualSync() {
     const hasSucceeded = await syncEngine.requestSync();
     setIsSyncing(false);
     if (!hasSucceeded) {
-      showToast(strings.clients.list.refreshFailed);
+      showToast(strings.common.refreshFailed);
     }
   }
 

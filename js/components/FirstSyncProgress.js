@@ -1,18 +1,18 @@
-import {Button} from '../../../components/Button';
-import {EmptyState} from '../../../components/EmptyState';
-import {LoadingState} from '../../../components/LoadingState';
-import {Notice} from '../../../components/Notice';
-import {useSyncStatus} from '../../../context';
-import {strings} from '../../../strings';
-import {useManualSync} from '../useManualSync';
+import {useSyncStatus} from '../context';
+import {strings} from '../strings';
+import {Button} from './Button';
+import {EmptyState} from './EmptyState';
+import {LoadingState} from './LoadingState';
+import {Notice} from './Notice';
+import {useManualSync} from './useManualSync';
 
-const {firstSync} = strings.clients;
+const {firstSync} = strings.common;
 
 function isInterrupted(syncStatus) {
   return syncStatus.hasFailed || syncStatus.state === 'offline';
 }
 
-/** Fills the screen while the first sync has delivered no client. */
+/** Fills the screen while the first sync has delivered none of its records. */
 export function FirstSyncState() {
   const syncStatus = useSyncStatus();
   const {isSyncing, startSync} = useManualSync();
@@ -26,7 +26,7 @@ export function FirstSyncState() {
   );
 }
 
-/** Marks the list as incomplete until the first sync ends, and then renders nothing. */
+/** Marks a screen as incomplete until the first sync ends, and then renders nothing. */
 export function FirstSyncNotice() {
   const syncStatus = useSyncStatus();
   const {isSyncing, startSync} = useManualSync();
