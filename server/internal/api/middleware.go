@@ -1,7 +1,6 @@
 package api
 
 import (
-	"compress/gzip"
 	"context"
 	"fmt"
 	"net/http"
@@ -11,7 +10,6 @@ import (
 
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
-	"github.com/klauspost/compress/gzhttp"
 )
 
 // requestTimeout is longer than the app's own 15 seconds.
@@ -37,16 +35,6 @@ func limitDuration(next http.Handler) http.Handler {
 		defer cancel()
 		next.ServeHTTP(w, r.WithContext(ctx))
 	})
-}
-
-// newCompressionMiddleware uses gzhttp because it takes a compressor only for a large body. chi's middleware holds
-// one, of about 1 MB, for the whole of each request.
-func newCompressionMiddleware() (func(http.Handler) http.Handler, error) {
-	wrap, err := gzhttp.NewWrapper(gzhttp.EnableZstd(false), gzhttp.CompressionLevel(gzip.BestSpeed))
-	if err != nil {
-		return nil, fmt.Errorf("configure response compression: %w", err)
-	}
-	return func(next http.Handler) http.Handler { return wrap(next) }, nil
 }
 
 func setDefaultHeaders(next http.Handler) http.Handler {
