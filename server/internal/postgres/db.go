@@ -80,3 +80,22 @@ func queryRows[T any](ctx context.Context, conn connection, scanRow pgx.RowToFun
 	}
 	return pgx.CollectRows(rows, scanRow)
 }
+
+// visitRows runs a query and calls visit for each row as it arrives.
+func visitRows[T any](ctx context.Context, conn connection, visit func(T) error, sql string, args ...any) error {
+	rows, err := conn.Query(ctx, sql, args...)
+	if err != nil {
+		return err
+	}
+	defer rows.Close()
+	for rows.Next() {
+		row, err := pgx.RowToStructByName[T](rows)
+		if err != nil {
+			return err
+		}
+		if err := visit(row); err != nil {
+			return err
+		}
+	}
+	return rows.Err()
+}

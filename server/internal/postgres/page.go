@@ -46,29 +46,31 @@ func (db *DB) ReadPage(ctx context.Context, accountID uuid.UUID, cursor *records
 	return page, nil
 }
 
+// appendChunk adds each record as it arrives, while PostgreSQL builds the next.
 func (q *Queries) appendChunk(ctx context.Context, page *records.Page) error {
-	chunk, err := q.readChunk(ctx, page.Account.ID, page.Cursor)
-	if err != nil {
-		return err
-	}
-	for _, record := range chunk {
+	addedCount := 0
+	err := q.visitChunk(ctx, page.Account.ID, page.Cursor, func(record encodedRecord) error {
 		if page.IsFull() {
 			return nil
 		}
-		if err := page.AddRecord(record.Metadata, record.Fields); err != nil {
-			return err
-		}
+		addedCount++
+		return page.AddRecord(record.Metadata, record.Fields)
+	})
+	if err != nil {
+		return err
 	}
-	if len(chunk) < chunkRecordCount {
+	if addedCount < chunkRecordCount && !page.IsFull() {
 		page.EndRange()
 	}
 	return nil
 }
 
-// readChunk returns the records that follow cursor. "revision > 0" is the condition of the indexes that order them.
-func (q *Queries) readChunk(ctx context.Context, accountID uuid.UUID, cursor records.Cursor) ([]encodedRecord, error) {
+// visitChunk visits the records that follow cursor. "revision > 0" is the condition of the indexes that order them.
+func (q *Queries) visitChunk(
+	ctx context.Context, accountID uuid.UUID, cursor records.Cursor, visit func(encodedRecord) error,
+) error {
 	if key := cursor.ScanKey; key != nil {
-		return queryRows(ctx, q.conn, pgx.RowToStructByName[encodedRecord], `
+		return visitRows(ctx, q.conn, visit, `
 			SELECT `+metadataColumns+`, fields FROM `+allRecords+`
 			WHERE account_id = $1 AND revision <= $2 AND revision > 0
 				AND entity = $3 AND (group_id, revision) > ($4, $5)
@@ -76,7 +78,7 @@ func (q *Queries) readChunk(ctx context.Context, accountID uuid.UUID, cursor rec
 			LIMIT $6`,
 			accountID, cursor.Revision, key.Entity, key.GroupID, key.Revision, chunkRecordCount)
 	}
-	return queryRows(ctx, q.conn, pgx.RowToStructByName[encodedRecord], `
+	return visitRows(ctx, q.conn, visit, `
 		SELECT `+metadataColumns+`, fields FROM `+allRecords+`
 		WHERE account_id = $1 AND revision > $2 AND revision > 0
 		ORDER BY revision

@@ -84,21 +84,3 @@ func (s Snapshot) VisitPhotos(ctx context.Context, visit func(SnapshotPhoto) err
 		ORDER BY set_date, set_id, position, photos.created_at`,
 		s.Account.ID)
 }
-
-func visitRows[T any](ctx context.Context, conn connection, visit func(T) error, sql string, args ...any) error {
-	rows, err := conn.Query(ctx, sql, args...)
-	if err != nil {
-		return err
-	}
-	defer rows.Close()
-	for rows.Next() {
-		row, err := pgx.RowToStructByName[T](rows)
-		if err != nil {
-			return err
-		}
-		if err := visit(row); err != nil {
-			return err
-		}
-	}
-	return rows.Err()
-}
