@@ -9,7 +9,7 @@ import (
 
 const selectClients = `
 	SELECT account_id, 'client'::text, id, NULL::uuid, revision, created_at, updated_at, deleted_at, field_updated_at,
-		id,
+		id AS group_id,
 		json_build_object(
 			'name', name, 'phone', phone, 'email', email, 'handle', handle,
 			'hasAllergy', coalesce(has_allergy, false), 'allergyDetails', allergy_details,

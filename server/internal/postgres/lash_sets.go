@@ -2,7 +2,7 @@ package postgres
 
 const selectLashSets = `
 	SELECT account_id, 'lashSet'::text, id, client_id, revision, created_at, updated_at, deleted_at, field_updated_at,
-		coalesce(client_id, id),
+		coalesce(client_id, id) AS group_id,
 		json_build_object(
 			'date', date, 'styleName', style_name, 'type', type, 'visitType', visit_type, 'products', products,
 			'glue', glue, 'glueBatch', glue_batch, 'durationMin', duration_min, 'retentionPercent', retention_percent,

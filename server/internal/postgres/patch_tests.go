@@ -2,7 +2,7 @@ package postgres
 
 const selectPatchTests = `
 	SELECT account_id, 'patchTest'::text, id, client_id, revision, created_at, updated_at, deleted_at, field_updated_at,
-		coalesce(client_id, id),
+		coalesce(client_id, id) AS group_id,
 		json_build_object('date', date, 'result', result, 'productName', product_name, 'notes', notes)
 	FROM patch_tests`
 

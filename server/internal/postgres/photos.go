@@ -3,7 +3,7 @@ package postgres
 // A photo is never edited, so it has no field timestamps.
 const selectPhotos = `
 	SELECT account_id, 'photo'::text, id, set_id, revision, created_at, updated_at, deleted_at, NULL::jsonb,
-		coalesce(set_id, id),
+		coalesce(set_id, id) AS group_id,
 		json_build_object(
 			'position', position, 'width', width, 'height', height, 'storageKey', storage_key,
 			'url', '/photos/' || id, 'uploadState', 'uploaded')

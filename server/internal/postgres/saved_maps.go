@@ -2,7 +2,7 @@ package postgres
 
 const selectSavedMaps = `
 	SELECT account_id, 'savedMap'::text, id, NULL::uuid, revision, created_at, updated_at, deleted_at, field_updated_at,
-		id,
+		id AS group_id,
 		json_build_object('name', name, 'map', map)
 	FROM saved_maps`
 
