@@ -6,19 +6,17 @@ import (
 	"github.com/stretchr/testify/assert"
 )
 
+// assertPrefixed checks that escapeCell puts an apostrophe before each of values.
+func assertPrefixed(t *testing.T, values ...string) {
+	t.Helper()
+	for _, value := range values {
+		assert.Equal(t, "'"+value, escapeCell(value))
+	}
+}
+
 func TestEscapeCellPrefixesTextThatSpreadsheetWouldEvaluate(t *testing.T) {
 	t.Parallel()
-	for value, expected := range map[string]string{
-		"=SUM(A1:A9)":   "'=SUM(A1:A9)",
-		"+1 mm outer":   "'+1 mm outer",
-		"- likes short": "'- likes short",
-		"@mara":         "'@mara",
-		"\t=1+1":        "'\t=1+1",
-		"\r=1+1":        "'\r=1+1",
-		"'Tia":          "''Tia",
-	} {
-		assert.Equal(t, expected, escapeCell(value))
-	}
+	assertPrefixed(t, "=SUM(A1:A9)", "+1 mm outer", "- likes short", "@mara", "\t=1+1", "\r=1+1", "'Tia")
 }
 
 func TestEscapeCellKeepsOrdinaryText(t *testing.T) {
@@ -30,14 +28,7 @@ func TestEscapeCellKeepsOrdinaryText(t *testing.T) {
 
 func TestEscapeCellPrefixesPhoneThatSpreadsheetWouldConvert(t *testing.T) {
 	t.Parallel()
-	for phone, expected := range map[string]string{
-		"07700900142":     "'07700900142",
-		"612 345 678":     "'612 345 678",
-		"(5550100)":       "'(5550100)",
-		"+44 7700 900142": "'+44 7700 900142",
-	} {
-		assert.Equal(t, expected, escapeCell(phone))
-	}
+	assertPrefixed(t, "07700900142", "612 345 678", "(5550100)", "+44 7700 900142")
 }
 
 func TestEscapeCellKeepsPhoneThatSpreadsheetReadsAsText(t *testing.T) {
@@ -49,22 +40,10 @@ func TestEscapeCellKeepsPhoneThatSpreadsheetReadsAsText(t *testing.T) {
 
 func TestEscapeCellPrefixesTextThatSpreadsheetWouldReadAsDate(t *testing.T) {
 	t.Parallel()
-	for text, expected := range map[string]string{
-		"8-12":    "'8-12",
-		"8-10-12": "'8-10-12",
-		"2026-03": "'2026-03",
-		"8/12":    "'8/12",
-		"1:2":     "'1:2",
-		"MAR26":   "'MAR26",
-		"5-Sep":   "'5-Sep",
-	} {
-		assert.Equal(t, expected, escapeCell(text))
-	}
+	assertPrefixed(t, "8-12", "8-10-12", "2026-03", "8/12", "1:2", "MAR26", "5-Sep")
 }
 
 func TestEscapeCellPrefixesTextThatSpreadsheetWouldReadAsNumber(t *testing.T) {
 	t.Parallel()
-	for text, expected := range map[string]string{"0.10": "'0.10", "0,07": "'0,07", "2E10": "'2E10", "50%": "'50%"} {
-		assert.Equal(t, expected, escapeCell(text))
-	}
+	assertPrefixed(t, "0.10", "0,07", "2E10", "50%")
 }
