@@ -1,14 +1,14 @@
 import {createWebSocket, httpTransport} from '../js/platform/network';
-import {browserAdapters} from './browserAdapters.fake';
-import {createBrowserDeviceAuthentication} from './browserDeviceAuthentication.fake';
-import {browserDocumentPicker} from './browserDocumentPicker.fake';
-import {createBrowserPhotoAdapters} from './browserPhotoAdapters.fake';
-import {browserRenderAdapters} from './browserRenderAdapters.fake';
-import {createFakeGoogleSignIn} from './googleSignIn.fake';
-import {readBlob} from './photos/browserPhotoFiles.fake';
-import {createSandboxBilling} from './sandboxBilling';
+import {browserAdapters} from './fakes/browserAdapters.fake';
+import {createBrowserDeviceAuthentication} from './fakes/browserDeviceAuthentication.fake';
+import {browserDocumentPicker} from './fakes/browserDocumentPicker.fake';
+import {createBrowserPhotoAdapters} from './fakes/browserPhotoAdapters.fake';
+import {browserRenderAdapters} from './fakes/browserRenderAdapters.fake';
+import {createFakeGoogleSignIn} from './fakes/googleSignIn.fake';
+import {readBlob} from './fakes/photos/browserPhotoFiles.fake';
+import {createSandboxBilling} from './fakes/sandboxBilling';
 import {SAMPLE_PHOTO_ASSETS} from './seed/samplePhotoAssets';
-import {createFakeSystemAdapters} from './systemAdapters.fake';
+import {createFakeSystemAdapters} from './fakes/systemAdapters.fake';
 
 function loadSamplePhoto(photoIndex) {
   return readBlob(SAMPLE_PHOTO_ASSETS[photoIndex]);

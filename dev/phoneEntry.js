@@ -5,8 +5,8 @@ import {AppRegistry, Image} from 'react-native';
 import {name as appName} from '../app.json';
 import {App} from '../js/App';
 import {createDeviceAdapters} from '../js/platform/deviceAdapters';
-import {createFakeGoogleSignIn} from './googleSignIn.fake';
-import {createSandboxBilling} from './sandboxBilling';
+import {createFakeGoogleSignIn} from './fakes/googleSignIn.fake';
+import {createSandboxBilling} from './fakes/sandboxBilling';
 import {SAMPLE_PHOTO_ASSETS} from './seed/samplePhotoAssets';
 
 const DEFAULT_API_URL = 'http://localhost:8080';

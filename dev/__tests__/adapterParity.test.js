@@ -1,9 +1,9 @@
 import {billing} from '../../js/platform/billing';
 import {createDeviceAdapters} from '../../js/platform/deviceAdapters';
 import {createGoogleSignIn} from '../../js/platform/googleSignIn';
-import {createFakeApi} from '../api.fake';
+import {createFakeApi} from '../fakes/api.fake';
 import {createPreviewPlatform} from '../createPreviewPlatform';
-import {createFakeStorage} from '../storage.fake';
+import {createFakeStorage} from '../fakes/storage.fake';
 import {createTestPlatform} from '../testing/createTestPlatform';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({

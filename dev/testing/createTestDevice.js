@@ -1,10 +1,10 @@
 import {createSessionManager} from '../../js/auth/sessionManager';
 import {createId} from '../../js/utilities/createId';
-import {createFakeAppState} from '../appState.fake';
-import {createFakeConnectivity} from '../connectivity.fake';
-import {createMemoryPhotoAdapters} from '../memoryPhotoAdapters.fake';
-import {createFakeStorage} from '../storage.fake';
-import {createFakeTokenStorage} from '../tokenStorage.fake';
+import {createFakeAppState} from '../fakes/appState.fake';
+import {createFakeConnectivity} from '../fakes/connectivity.fake';
+import {createMemoryPhotoAdapters} from '../fakes/memoryPhotoAdapters.fake';
+import {createFakeStorage} from '../fakes/storage.fake';
+import {createFakeTokenStorage} from '../fakes/tokenStorage.fake';
 
 /**
  * The app without its screens, on in-memory adapters. It runs in Jest and in plain Node.

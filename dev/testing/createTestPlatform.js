@@ -1,12 +1,12 @@
 import {createFakeBilling} from '../billing.fake';
 import {createDevIdToken} from '../createDevIdToken';
-import {createFakeDeviceAuthentication} from '../deviceAuthentication.fake';
-import {createFakeDocumentPicker} from '../documentPicker.fake';
-import {createMemoryPhotoAdapters} from '../memoryPhotoAdapters.fake';
-import {createFakePdfPrinter} from '../pdfPrinter.fake';
-import {createFakeSystemAdapters} from '../systemAdapters.fake';
-import {createFakeTokenStorage} from '../tokenStorage.fake';
-import {createFakeViewCapture} from '../viewCapture.fake';
+import {createFakeDeviceAuthentication} from '../fakes/deviceAuthentication.fake';
+import {createFakeDocumentPicker} from '../fakes/documentPicker.fake';
+import {createMemoryPhotoAdapters} from '../fakes/memoryPhotoAdapters.fake';
+import {createFakePdfPrinter} from '../fakes/pdfPrinter.fake';
+import {createFakeSystemAdapters} from '../fakes/systemAdapters.fake';
+import {createFakeTokenStorage} from '../fakes/tokenStorage.fake';
+import {createFakeViewCapture} from '../fakes/viewCapture.fake';
 
 export const TEST_ID_TOKEN = createDevIdToken('technician@example.com');
 

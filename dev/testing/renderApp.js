@@ -1,9 +1,9 @@
 import {setTimeout} from 'node:timers/promises';
 import {act, configure, fireEvent, renderAsync, screen} from '@testing-library/react-native';
 import {App} from '../../js/App';
-import {createFakeApi} from '../api.fake';
+import {createFakeApi} from '../fakes/api.fake';
 import {flattenSeedData} from '../seed/flattenSeedData';
-import {createFakeStorage} from '../storage.fake';
+import {createFakeStorage} from '../fakes/storage.fake';
 import {createTestPlatform, TEST_ID_TOKEN} from './createTestPlatform';
 
 const CONFIG = {apiUrl: 'https://api.example.com'};

@@ -1,4 +1,4 @@
-import {createFakeApi} from '../api.fake';
+import {createFakeApi} from '../fakes/api.fake';
 import {createTestDevice} from './createTestDevice';
 
 export const TEST_ID_TOKEN = 'dev:technician:technician@example.com';

@@ -1,5 +1,5 @@
 import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
-import {createFakeFile} from '../../../dev/documentPicker.fake';
+import {createFakeFile} from '../../../dev/fakes/documentPicker.fake';
 import {pressButton, renderApp} from '../../../dev/testing/renderApp';
 
 const FOUR_CLIENTS = [{name: 'Ana'}, {name: 'Bea'}, {name: 'Cleo'}, {name: 'Dee'}];

@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
-import {createFakeFile} from '../../../dev/documentPicker.fake';
+import {createFakeFile} from '../../../dev/fakes/documentPicker.fake';
 import {readImportFile} from '../file/readImportFile';
 import {readTableContacts} from '../file/readTableContacts';
 import {createImportPlan} from '../plan/createImportPlan';

@@ -1,5 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {createFakePdfPrinter} from '../../../dev/pdfPrinter.fake';
+import {createFakePdfPrinter} from '../../../dev/fakes/pdfPrinter.fake';
 import {pressButton, renderApp} from '../../../dev/testing/renderApp';
 
 async function shareRecord(pdfPrinter) {

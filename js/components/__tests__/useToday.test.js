@@ -1,5 +1,5 @@
 import {act, renderHook} from '@testing-library/react-native';
-import {createFakeAppState} from '../../../dev/appState.fake';
+import {createFakeAppState} from '../../../dev/fakes/appState.fake';
 import {AppProvider} from '../../context';
 import {useToday} from '../useToday';
 

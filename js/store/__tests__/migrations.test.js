@@ -1,4 +1,4 @@
-import {createFakeStorage} from '../../../dev/storage.fake';
+import {createFakeStorage} from '../../../dev/fakes/storage.fake';
 import {createJsonStorage} from '../jsonStorage';
 import {migrateStorage} from '../migrations';
 

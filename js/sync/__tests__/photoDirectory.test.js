@@ -1,4 +1,4 @@
-import {SAMPLE_PHOTO_BLOB} from '../../../dev/photos/memoryPhotoFiles.fake';
+import {SAMPLE_PHOTO_BLOB} from '../../../dev/fakes/photos/memoryPhotoFiles.fake';
 import {advanceTime, saveTestSet, startTestDevice} from '../../../dev/testing/startTestDevice';
 import {createPhotoDirectory} from '../photoDirectory';
 

@@ -1,5 +1,5 @@
 import iconv from 'iconv-lite';
-import {createFakeFile} from '../../../../dev/documentPicker.fake';
+import {createFakeFile} from '../../../../dev/fakes/documentPicker.fake';
 import {listAddedClients} from '../../__tests__/planImport';
 import {readImportFile} from '../readImportFile';
 

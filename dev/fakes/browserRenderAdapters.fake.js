@@ -1,5 +1,5 @@
 import {toPng} from 'html-to-image';
-import {FONT_URLS, FONT_WEIGHT_RANGE} from './loadPreviewFonts';
+import {FONT_URLS, FONT_WEIGHT_RANGE} from '../loadPreviewFonts';
 import {createFakePdfPrinter} from './pdfPrinter.fake';
 import {createFakeViewCapture} from './viewCapture.fake';
 

@@ -1,5 +1,5 @@
 import {useEffect, useImperativeHandle} from 'react';
-import {createEmitter} from '../js/utilities/createEmitter';
+import {createEmitter} from '../../js/utilities/createEmitter';
 import {createFakeCamera} from './photos/camera.fake';
 import {createMemoryPhotoFiles, SAMPLE_PHOTO_BLOB} from './photos/memoryPhotoFiles.fake';
 import {createFakePhotoLibrary} from './photos/photoLibrary.fake';

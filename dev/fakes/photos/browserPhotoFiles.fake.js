@@ -1,5 +1,5 @@
 import {createStore, delMany, entries, get, set} from 'idb-keyval';
-import {listPhotoFileNames} from '../../js/domain/photoFileNames';
+import {listPhotoFileNames} from '../../../js/domain/photoFileNames';
 
 export async function readBlob(uri) {
   const response = await fetch(uri);

@@ -1,4 +1,4 @@
-import {createEmitter} from '../js/utilities/createEmitter';
+import {createEmitter} from '../../js/utilities/createEmitter';
 
 export function createFakeBackButton() {
   const {subscribe, emit} = createEmitter();

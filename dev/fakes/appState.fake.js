@@ -1,4 +1,4 @@
-import {createEmitter} from '../js/utilities/createEmitter';
+import {createEmitter} from '../../js/utilities/createEmitter';
 
 /** `setState` takes 'active', 'inactive' or 'background'. */
 export function createFakeAppState() {

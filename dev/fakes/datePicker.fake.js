@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../js/components/Button';
-import {IconButton} from '../js/components/IconButton';
-import {Text} from '../js/components/Text';
+import {Button} from '../../js/components/Button';
+import {IconButton} from '../../js/components/IconButton';
+import {Text} from '../../js/components/Text';
 
 const DAY_WIDTH_PERCENT = 14.28;
 

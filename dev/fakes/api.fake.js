@@ -1,6 +1,6 @@
-import {createErrorResponse, routeRequest} from './fakeApi/routes';
-import {createFakeSessions} from './fakeApi/sessions';
-import {ABNORMAL_CLOSE_CODE, createFakeWebSocket} from './fakeApi/webSocket';
+import {createErrorResponse, routeRequest} from './api/routes';
+import {createFakeSessions} from './api/sessions';
+import {ABNORMAL_CLOSE_CODE, createFakeWebSocket} from './api/webSocket';
 
 /** @typedef {{route: string, params: object, body: *, sessionToken?: string}} FakeRequest `route` is like 'GET /sync'. */
 

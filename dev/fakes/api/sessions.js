@@ -1,4 +1,4 @@
-import {createId} from '../../js/utilities/createId';
+import {createId} from '../../../js/utilities/createId';
 import {createFakeAccount} from './account';
 
 /** The fake server's accounts and their tokens. */

@@ -1,4 +1,4 @@
-import {createEmitter} from '../js/utilities/createEmitter';
+import {createEmitter} from '../../js/utilities/createEmitter';
 
 /** Connectivity that starts online. Like NetInfo it is only a hint: `setOnline(false)` blocks no request. */
 export function createFakeConnectivity() {

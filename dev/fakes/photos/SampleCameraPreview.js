@@ -1,6 +1,6 @@
 import {useEffect, useImperativeHandle, useState} from 'react';
 import {Image, StyleSheet} from 'react-native';
-import {SAMPLE_PHOTO_ASSETS} from '../seed/samplePhotoAssets';
+import {SAMPLE_PHOTO_ASSETS} from '../../seed/samplePhotoAssets';
 
 /** A camera preview that shows a sample photo, and the next one after each capture. */
 export function SampleCameraPreview({ref, onStarted}) {

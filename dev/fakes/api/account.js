@@ -1,6 +1,6 @@
-import {LIMITS} from '../../js/api/generated/constants';
-import {createEmitter} from '../../js/utilities/createEmitter';
-import {createId} from '../../js/utilities/createId';
+import {LIMITS} from '../../../js/api/generated/constants';
+import {createEmitter} from '../../../js/utilities/createEmitter';
+import {createId} from '../../../js/utilities/createId';
 
 /** One account's records. The last write wins: the merge rules and the limits exist only on the real server. */
 export function createFakeAccount({subject, email}) {

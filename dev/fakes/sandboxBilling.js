@@ -1,6 +1,6 @@
 import {createStore, useStore} from 'zustand';
-import {MenuSheet} from '../js/components/MenuSheet';
-import {createFakeBilling} from './billing.fake';
+import {MenuSheet} from '../../js/components/MenuSheet';
+import {createFakeBilling} from '../billing.fake';
 
 const STATUS_KEY = 'status';
 
@@ -39,7 +39,7 @@ function listManagementChoices(fakeBilling, {state, receipt}) {
  * real purchase, a sandbox one belongs to the device and outlives a restart or a sign-out.
  *
  * @param {{createStorage: Function}} platform
- * @returns {{billing: import('../js/platform/billing').Billing, SandboxSheet: import('react').ComponentType}}
+ * @returns {{billing: import('../../js/platform/billing').Billing, SandboxSheet: import('react').ComponentType}}
  */
 export function createSandboxBilling({createStorage}) {
   const storage = createStorage('sandboxBilling');

@@ -1,4 +1,4 @@
-import {createId} from '../../js/utilities/createId';
+import {createId} from '../../../js/utilities/createId';
 
 const NO_CONTENT = {status: 204};
 

@@ -1,5 +1,5 @@
-import {Button} from '../js/components/Button';
-import {Sheet} from '../js/components/Sheet';
+import {Button} from '../../js/components/Button';
+import {Sheet} from '../../js/components/Sheet';
 import {createPrompt} from './createPrompt';
 
 /** Replaces the phone's biometric prompt with a sheet. The entry point renders `AuthenticationSheet`. */

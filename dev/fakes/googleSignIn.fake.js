@@ -1,7 +1,7 @@
 import {AccountChooser} from './AccountChooser';
-import {createDevIdToken} from './createDevIdToken';
+import {createDevIdToken} from '../createDevIdToken';
 import {createPrompt} from './createPrompt';
-import {seedAccount} from './seed/seedAccount';
+import {seedAccount} from '../seed/seedAccount';
 
 /**
  * Responds to the Google button with a chooser of test accounts. The entry point renders `SignInSheet`.
