@@ -3,32 +3,14 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo} from 'react';
 import {Easing} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
-import {billingScreens} from '../billing/screens';
 import {usePurchaseRecovery} from '../billing/usePurchaseRecovery';
-import {clientImportScreens} from '../clientImport/screens';
-import {clientScreens} from '../clients/screens';
-import {DiscardedWorkSheet} from '../components/DiscardedWorkSheet';
+import {DiscardedWorkSheet} from '../syncStatus/DiscardedWorkSheet';
 import {OverlayHost} from '../components/OverlayHost';
-import {lashMapScreens} from '../lashMap/screens';
-import {photoScreens} from '../photos/screens';
-import {setDetailScreens} from '../sets/detail/screens';
-import {setScreens} from '../sets/screens';
-import {settingsScreens} from '../settings/screens';
 import {ANIMATION_DURATION_MS, useTheme} from '../theme';
+import {ROUTES} from './routes';
 import {ScreenLayout} from './ScreenLayout';
 
 const Stack = createStackNavigator();
-
-const SCREENS = [
-  ...clientScreens,
-  ...setScreens,
-  ...setDetailScreens,
-  ...lashMapScreens,
-  ...photoScreens,
-  ...billingScreens,
-  ...clientImportScreens,
-  ...settingsScreens,
-];
 
 const TRANSITION = {animation: 'timing', config: {duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic)}};
 
@@ -47,7 +29,7 @@ function ScreenStack() {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator initialRouteName="ClientList" screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS}>
-      {SCREENS.map(({name, component, options}) => (
+      {ROUTES.map(({name, component, options}) => (
         <Stack.Screen
           key={name}
           name={name}

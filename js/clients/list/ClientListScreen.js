@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {FirstSyncNotice} from '../../components/FirstSyncProgress';
+import {FirstSyncNotice} from '../../syncStatus/FirstSyncProgress';
 import {Screen} from '../../components/Screen';
 import {DraftNotice} from '../../sets/DraftNotice';
 import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {Button} from '../../components/Button';
 import {LoadingState} from '../../components/LoadingState';
 import {Notice} from '../../components/Notice';
-import {RejectionNotice} from '../../components/RejectionNotice';
+import {RejectionNotice} from '../../syncStatus/RejectionNotice';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollContent} from '../../components/ScrollContent';

@@ -1,7 +1,7 @@
 import {AllergyBanner} from '../../components/AllergyBanner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {FirstSyncNotice, FirstSyncState} from '../../components/FirstSyncProgress';
+import {FirstSyncNotice, FirstSyncState} from '../../syncStatus/FirstSyncProgress';
 import {Footer} from '../../components/Footer';
 import {ListCard} from '../../components/ListCard';
 import {LoadingState} from '../../components/LoadingState';

@@ -1,5 +1,5 @@
 import {Notice} from '../../components/Notice';
-import {useUploadRetry} from '../../components/useUploadRetry';
+import {useUploadRetry} from '../../syncStatus/useUploadRetry';
 import {useUnsyncedItems} from '../../context';
 import {strings} from '../../strings';
 

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import {Card} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';
-import {SYNC_STATE_APPEARANCE} from '../../components/syncStateAppearance';
+import {SYNC_STATE_APPEARANCE} from '../../syncStatus/syncStateAppearance';
 import {Text} from '../../components/Text';
 import {useSyncStatus} from '../../context';
 import {formatLongDate, getToday, toCalendarDate} from '../../domain/dates';

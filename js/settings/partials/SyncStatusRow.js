@@ -1,5 +1,5 @@
 import {ListRow} from '../../components/ListRow';
-import {SYNC_STATE_APPEARANCE} from '../../components/syncStateAppearance';
+import {SYNC_STATE_APPEARANCE} from '../../syncStatus/syncStateAppearance';
 import {Text} from '../../components/Text';
 import {useSyncStatus} from '../../context';
 import {strings} from '../../strings';

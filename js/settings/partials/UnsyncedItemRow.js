@@ -6,7 +6,7 @@ import {Icon} from '../../components/Icon';
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
-import {useRecovery} from '../../components/useRecovery';
+import {useRecovery} from '../../syncStatus/useRecovery';
 import {useSavedMaps} from '../../context';
 import {SavedMapMenu} from '../../lashMap/savedMaps/SavedMapMenu';
 import {PhotoThumbnail} from '../../photos/PhotoThumbnail';

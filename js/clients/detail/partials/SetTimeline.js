@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {SetLimitHint} from '../../../billing/LimitHint';
-import {FirstSyncNotice} from '../../../components/FirstSyncProgress';
+import {FirstSyncNotice} from '../../../syncStatus/FirstSyncProgress';
 import {LoadingState} from '../../../components/LoadingState';
 import {useToday} from '../../../components/useToday';
 import {useClientRecords, useIsFirstSync, useLastSetSummary} from '../../../context';

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
-import {SyncStatusButton} from '../../../components/SyncStatusButton';
+import {SyncStatusButton} from '../../../syncStatus/SyncStatusButton';
 import {Text} from '../../../components/Text';
 import {strings} from '../../../strings';
 

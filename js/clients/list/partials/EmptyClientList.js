@@ -3,7 +3,7 @@ import {useWindowDimensions} from 'react-native';
 import {useFreeLimits} from '../../../billing/useFreeLimits';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
-import {FirstSyncState} from '../../../components/FirstSyncProgress';
+import {FirstSyncState} from '../../../syncStatus/FirstSyncProgress';
 import {useIsFirstSync} from '../../../context';
 import {EyeIllustration} from '../../../lashMap/EyeIllustration';
 import {strings} from '../../../strings';

@@ -1,5 +1,5 @@
 import {RefreshControl} from 'react-native';
-import {useManualSync} from '../../../components/useManualSync';
+import {useManualSync} from '../../../syncStatus/useManualSync';
 import {useTheme} from '../../../theme';
 
 /** Pull to refresh. On Android, the scroll view passes itself as `children`, with a `style`. */

@@ -3,7 +3,7 @@ import {useFreeLimits} from '../../../billing/useFreeLimits';
 import {AllergyBanner} from '../../../components/AllergyBanner';
 import {Button} from '../../../components/Button';
 import {Footer} from '../../../components/Footer';
-import {RejectionNotice} from '../../../components/RejectionNotice';
+import {RejectionNotice} from '../../../syncStatus/RejectionNotice';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {isExtensionSet} from '../../../domain/setSummary';
 import {isMapEmpty} from '../../../lashMap/zones';

@@ -1,6 +1,6 @@
 import {AllergyBanner} from '../../../components/AllergyBanner';
 import {Button} from '../../../components/Button';
-import {FirstSyncNotice} from '../../../components/FirstSyncProgress';
+import {FirstSyncNotice} from '../../../syncStatus/FirstSyncProgress';
 import {Footer} from '../../../components/Footer';
 import {IconButton} from '../../../components/IconButton';
 import {Notice} from '../../../components/Notice';

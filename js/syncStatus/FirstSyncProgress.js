@@ -1,9 +1,9 @@
 import {useSyncStatus} from '../context';
 import {strings} from '../strings';
-import {Button} from './Button';
-import {EmptyState} from './EmptyState';
-import {LoadingState} from './LoadingState';
-import {Notice} from './Notice';
+import {Button} from '../components/Button';
+import {EmptyState} from '../components/EmptyState';
+import {LoadingState} from '../components/LoadingState';
+import {Notice} from '../components/Notice';
 import {useManualSync} from './useManualSync';
 
 const {firstSync} = strings.common;

@@ -1,6 +1,6 @@
 import {useRejection, useUnsyncedItems} from '../context';
 import {strings} from '../strings';
-import {Notice} from './Notice';
+import {Notice} from '../components/Notice';
 import {useRecovery} from './useRecovery';
 
 function RecoveryNotice({item}) {

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useAccount} from '../context';
 import {strings} from '../strings';
-import {useToast} from './ToastProvider';
+import {useToast} from '../components/ToastProvider';
 
 /** A sync cycle that the user requested, by pull to refresh or Retry. A failure shows a toast. */
 export function useManualSync() {

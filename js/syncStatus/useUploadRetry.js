@@ -1,6 +1,6 @@
 import {useAccount} from '../context';
-import {getSaveErrorMessage} from './getSaveErrorMessage';
-import {useToast} from './ToastProvider';
+import {getSaveErrorMessage} from '../components/getSaveErrorMessage';
+import {useToast} from '../components/ToastProvider';
 
 /** @returns {(photoId: string) => Promise<void>} Retries a failed upload, or shows a toast when that cannot be stored. */
 export function useUploadRetry() {

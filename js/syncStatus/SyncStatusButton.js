@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSyncStatus} from '../context';
 import {strings} from '../strings';
-import {IconButton} from './IconButton';
+import {IconButton} from '../components/IconButton';
 import {SYNC_STATE_APPEARANCE} from './syncStateAppearance';
 
 export function SyncStatusButton() {

@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
 import {useAccount} from '../context';
 import {strings} from '../strings';
-import {Button} from './Button';
-import {Sheet} from './Sheet';
-import {Text} from './Text';
+import {Button} from '../components/Button';
+import {Sheet} from '../components/Sheet';
+import {Text} from '../components/Text';
 
 /** One pull can discard the work of several clients, so an open notice collects their names. */
 function addClientName(notice, clientName) {

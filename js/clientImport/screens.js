@@ -1,3 +1,0 @@
-import {ClientImportScreen} from './ClientImportScreen';
-
-export const clientImportScreens = [{name: 'ClientImport', component: ClientImportScreen}];

@@ -1,0 +1,39 @@
+import {PaywallScreen} from '../billing/PaywallScreen';
+import {ClientImportScreen} from '../clientImport/ClientImportScreen';
+import {ClientDetailScreen} from '../clients/detail/ClientDetailScreen';
+import {ClientFormScreen} from '../clients/form/ClientFormScreen';
+import {ClientListScreen} from '../clients/list/ClientListScreen';
+import {PatchTestFormScreen} from '../clients/patchTests/PatchTestFormScreen';
+import {PatchTestsScreen} from '../clients/patchTests/PatchTestsScreen';
+import {MapEditorScreen} from '../lashMap/editor/MapEditorScreen';
+import {CameraScreen} from '../photos/camera/CameraScreen';
+import {PhotoCompareScreen} from '../photos/compare/PhotoCompareScreen';
+import {PhotoViewerScreen} from '../photos/viewer/PhotoViewerScreen';
+import {SetDetailScreen} from '../sets/detail/SetDetailScreen';
+import {SetEditorScreen} from '../sets/editor/SetEditorScreen';
+import {ImportExportScreen} from '../settings/ImportExportScreen';
+import {SettingsScreen} from '../settings/SettingsScreen';
+import {SyncStatusScreen} from '../settings/SyncStatusScreen';
+
+/** Stack options of a screen that slides up and has a Close button. */
+const MODAL_OPTIONS = {animation: 'slide_from_bottom', gestureEnabled: false};
+
+/** Every screen of a signed-in account. A screen reaches another by its `name`. */
+export const ROUTES = [
+  {name: 'ClientList', component: ClientListScreen},
+  {name: 'ClientForm', component: ClientFormScreen, options: MODAL_OPTIONS},
+  {name: 'ClientDetail', component: ClientDetailScreen},
+  {name: 'PatchTests', component: PatchTestsScreen},
+  {name: 'PatchTestForm', component: PatchTestFormScreen, options: MODAL_OPTIONS},
+  {name: 'SetDetail', component: SetDetailScreen},
+  {name: 'SetEditor', component: SetEditorScreen, options: MODAL_OPTIONS},
+  {name: 'MapEditor', component: MapEditorScreen, options: MODAL_OPTIONS},
+  {name: 'Camera', component: CameraScreen, options: MODAL_OPTIONS},
+  {name: 'PhotoViewer', component: PhotoViewerScreen, options: MODAL_OPTIONS},
+  {name: 'PhotoCompare', component: PhotoCompareScreen, options: MODAL_OPTIONS},
+  {name: 'Paywall', component: PaywallScreen, options: MODAL_OPTIONS},
+  {name: 'Settings', component: SettingsScreen},
+  {name: 'SyncStatus', component: SyncStatusScreen},
+  {name: 'ImportExport', component: ImportExportScreen},
+  {name: 'ClientImport', component: ClientImportScreen},
+];

@@ -1,3 +1,0 @@
-import {SetDetailScreen} from './SetDetailScreen';
-
-export const setDetailScreens = [{name: 'SetDetail', component: SetDetailScreen}];

@@ -1,9 +1,0 @@
-import {ImportExportScreen} from './ImportExportScreen';
-import {SettingsScreen} from './SettingsScreen';
-import {SyncStatusScreen} from './SyncStatusScreen';
-
-export const settingsScreens = [
-  {name: 'Settings', component: SettingsScreen},
-  {name: 'SyncStatus', component: SyncStatusScreen},
-  {name: 'ImportExport', component: ImportExportScreen},
-];
