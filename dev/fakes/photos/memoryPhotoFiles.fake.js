@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {getPhotoFileName, listPhotoFileNames} from '../../../js/domain/photoFileNames';
 
-export const SAMPLE_PHOTO_BLOB = new Blob([readFileSync(path.join(__dirname, '../seed/photos/set-photo-1.jpg'))]);
+export const SAMPLE_PHOTO_BLOB = new Blob([readFileSync(path.join(__dirname, '../../seed/photos/set-photo-1.jpg'))]);
 const SAMPLE_PHOTO_SIZE = {width: 1200, height: 1200};
 
 export function createMemoryPhotoFiles() {
