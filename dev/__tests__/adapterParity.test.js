@@ -22,6 +22,7 @@ jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('@react-native-google-signin/google-signin', () => ({GoogleSignin: {configure() {}}}));
 jest.mock('axios', () => ({create() {}, getAdapter: () => () => {}}));
 jest.mock('expo', () => ({requireNativeModule() {}}));
+jest.mock('expo-clipboard', () => ({}));
 jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('expo-image-picker', () => ({}));
 jest.mock('expo-keep-awake', () => ({activateKeepAwakeAsync() {}, deactivateKeepAwake() {}}));

@@ -14,6 +14,7 @@ function clickLink(attributes) {
 
 /** The fakes that need a browser. AsyncStorage keeps its databases in IndexedDB, and sharing a file downloads it. */
 export const browserAdapters = {
+  clipboard: {copyText: text => navigator.clipboard.writeText(text)},
   createStorage: createAsyncStorage,
   tokenStorage,
   linking: {

@@ -10,13 +10,14 @@ import {createFakeViewCapture} from '../fakes/viewCapture.fake';
 
 export const TEST_ID_TOKEN = createDevIdToken('technician@example.com');
 
-/** Builds the adapters of a Jest test. The functions of `googleSignIn`, `linking` and `share` are Jest mocks. */
+/** Builds the adapters of a Jest test. `clipboard`, `googleSignIn`, `linking` and `share` consist of Jest mocks. */
 export function createTestPlatform({fakeApi, fakeStorage}) {
   const {httpTransport, createWebSocket} = fakeApi;
   return {
     ...createFakeSystemAdapters(),
     ...createMemoryPhotoAdapters({httpTransport}),
     billing: createFakeBilling(),
+    clipboard: {copyText: jest.fn().mockResolvedValue()},
     createStorage: fakeStorage.createStorage,
     createWebSocket,
     deviceAuthentication: createFakeDeviceAuthentication(),

@@ -1,5 +1,6 @@
 import {appState} from './appState';
 import {backButton} from './backButton';
+import {clipboard} from './clipboard';
 import {createConnectivity} from './connectivity';
 import {datePicker} from './datePicker';
 import {deviceAuthentication} from './deviceAuthentication';
@@ -28,6 +29,7 @@ export function createDeviceAdapters({apiUrl}) {
     ...photoAdapters,
     appState,
     backButton,
+    clipboard,
     connectivity: createConnectivity(apiUrl),
     createStorage,
     createWebSocket,
