@@ -16,6 +16,7 @@
         margin: 0;
         overflow: clip;
         min-width: 0;
+        user-select: none;
       }
     </style>
   </head>

@@ -1,9 +1,8 @@
 import {View} from 'react-native';
 import {strings} from '../strings';
-import {describeZone} from './describeZone';
 import {CornerLabel} from './partials/CornerLabel';
 import {EyeCard} from './partials/EyeCard';
-import {listZoneIds} from './zones';
+import {describeZone, listZoneIds} from './zones';
 
 /**
  * One read-only eye with large labels, at the width of the parent.

@@ -14,25 +14,25 @@ const CLASSIC_THICKNESS_MM = 0.15;
 
 export const PRESET_KEYS = Object.keys(PRESETS);
 
-/** @returns {number} The usual lash diameter for `setType`, in millimeters. */
-export function getDefaultThickness(setType) {
-  return THICKNESS_MM_BY_SET_TYPE[setType] ?? CLASSIC_THICKNESS_MM;
+/** @returns {number} The usual lash diameter for `lashSetType`, in millimeters. */
+export function getDefaultThickness(lashSetType) {
+  return THICKNESS_MM_BY_SET_TYPE[lashSetType] ?? CLASSIC_THICKNESS_MM;
 }
 
 /**
  * @param {import('./zones').LashMap | null} map
  * @param {string} presetKey One of `PRESET_KEYS`.
- * @param {string} setType Determines the thickness.
+ * @param {string} lashSetType Determines the thickness.
  * @returns {import('./zones').LashMap} Every zone filled from the preset, with the strokes of `map`.
  */
-export function applyPreset(map, presetKey, setType) {
+export function applyPreset(map, presetKey, lashSetType) {
   const {lengthsMm, curls} = PRESETS[presetKey];
   const zones = listZoneIds(EYES).map(({eye, index}) => ({
     eye,
     index,
     lengthMm: lengthsMm[index - 1],
     curl: curls[index - 1],
-    thicknessMm: getDefaultThickness(setType),
+    thicknessMm: getDefaultThickness(lashSetType),
   }));
   return {presetKey, zones, strokes: map?.strokes ?? []};
 }

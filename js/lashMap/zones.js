@@ -1,4 +1,5 @@
 import {SCHEMAS} from '../api/generated/constants';
+import {strings} from '../strings';
 
 /** @typedef {import('../api/generated/types').components['schemas']['LashMap']} LashMap */
 /** @typedef {LashMap['zones'][number]} Zone */
@@ -72,4 +73,14 @@ export function listDistinctValues(zones, property) {
 export function listDistinctCurls(zones) {
   const curls = [...new Set(zones.map(zone => zone.curl))];
   return curls.sort((first, second) => CURLS.indexOf(first) - CURLS.indexOf(second));
+}
+
+/**
+ * @param {Zone[]} zones
+ * @param {ZoneId} zoneId
+ * @returns {string} The eye, index and values of the zone, for screen readers.
+ */
+export function describeZone(zones, zoneId) {
+  const zone = findZone(zones, zoneId);
+  return zone ? strings.lashMap.describeZone(zone) : strings.lashMap.describeEmptyZone(zoneId);
 }

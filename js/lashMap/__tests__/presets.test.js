@@ -27,8 +27,8 @@ test.each([
   ['volume', 0.07],
   ['mega', 0.03],
   ['other', 0.15],
-])('a preset for a %s set is %d mm thick', (setType, expectedThickness) => {
-  expect(applyPreset(null, 'cat', setType).zones[0].thicknessMm).toBe(expectedThickness);
+])('a preset for a %s set is %d mm thick', (lashSetType, expectedThickness) => {
+  expect(applyPreset(null, 'cat', lashSetType).zones[0].thicknessMm).toBe(expectedThickness);
 });
 
 test('a preset keeps the strokes', () => {

@@ -1,7 +1,8 @@
+import {clamp} from 'es-toolkit';
 import isEqual from 'fast-deep-equal';
 import simplify from 'simplify-js';
 import {LIMITS, SCHEMAS} from '../../api/generated/constants';
-import {CANVAS_HEIGHT, CANVAS_WIDTH, CELL_WIDTH, clamp, getCellLeft} from '../geometry/canvas';
+import {CANVAS_HEIGHT, CANVAS_WIDTH, CELL_WIDTH, getCellLeft} from '../geometry/canvas';
 
 /** @typedef {{color: string, width: number}} StrokeStyle `width` is in canvas units. */
 

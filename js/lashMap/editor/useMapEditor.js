@@ -16,9 +16,9 @@ const DEFAULT_STROKE_STYLE = {color: STROKE_COLORS.pink, width: STROKE_WIDTHS.me
  * The state of the Map editor: the map with its undo history, the mode, the selection and the stroke style.
  *
  * @param {import('../zones').LashMap} initialMap
- * @param {string} setType
+ * @param {string} lashSetType
  */
-export function useMapEditor(initialMap, setType) {
+export function useMapEditor(initialMap, lashSetType) {
   const {haptics} = usePlatform();
   const [history, setHistory] = useState(() => createEditHistory(initialMap));
   const [mode, setMode] = useState('zones');
@@ -54,7 +54,7 @@ export function useMapEditor(initialMap, setType) {
     map: history.map,
     isDirty: !isEqual(history.map, initialMap),
     canUndo: history.previousMaps.length > 0,
-    setType,
+    lashSetType,
     mode,
     selection,
     strokeStyle,

@@ -1,5 +1,5 @@
+import {clamp} from 'es-toolkit';
 import {SCHEMAS} from '../../api/generated/constants';
-import {clamp} from '../geometry/canvas';
 import {getDefaultThickness} from '../presets';
 import {CURLS, EYES, findZone, isZoneInScope, listZoneIds} from '../zones';
 
@@ -8,7 +8,7 @@ import {CURLS, EYES, findZone, isZoneInScope, listZoneIds} from '../zones';
  * @property {import('../zones').Selection} selection
  * @property {'lengthMm' | 'curl' | 'thicknessMm'} property
  * @property {1 | -1} direction
- * @property {string} setType Determines the thickness of a zone that has no filled neighbor.
+ * @property {string} lashSetType Determines the thickness of a zone that has no filled neighbor.
  */
 
 const LENGTH_SCHEMA = SCHEMAS.LashMapZone.properties.lengthMm;
@@ -43,16 +43,16 @@ function findNearestFilledZone(zones, {eye, index}) {
     .sort((first, second) => getDistance(first) - getDistance(second) || first.index - second.index)[0];
 }
 
-function fillZone(zones, zoneId, setType) {
-  const defaultValues = {...DEFAULT_ZONE_VALUES, thicknessMm: getDefaultThickness(setType)};
+function fillZone(zones, zoneId, lashSetType) {
+  const defaultValues = {...DEFAULT_ZONE_VALUES, thicknessMm: getDefaultThickness(lashSetType)};
   return {...(findNearestFilledZone(zones, zoneId) ?? defaultValues), ...zoneId};
 }
 
 /** The first step on an empty zone only fills it. */
-function stepZone(zones, zoneId, {property, direction, setType}) {
+function stepZone(zones, zoneId, {property, direction, lashSetType}) {
   const zone = findZone(zones, zoneId);
   if (!zone) {
-    return fillZone(zones, zoneId, setType);
+    return fillZone(zones, zoneId, lashSetType);
   }
   return {...zone, [property]: STEP_FUNCTIONS[property](zone[property], direction)};
 }
@@ -71,14 +71,14 @@ function mergeZones(map, changedZones) {
  * @returns {import('../zones').LashMap}
  */
 export function applyZoneStep(map, step) {
-  const {selection, property, setType} = step;
+  const {selection, property, lashSetType} = step;
   const selectedValue = stepZone(map.zones, selection.zoneId, step)[property];
   const targetZoneIds = listZoneIds(EYES).filter(zoneId => isZoneInScope(zoneId, selection));
   const changedZones = targetZoneIds.map(zoneId => {
     if (property === 'lengthMm') {
       return stepZone(map.zones, zoneId, step);
     }
-    const zone = findZone(map.zones, zoneId) ?? fillZone(map.zones, zoneId, setType);
+    const zone = findZone(map.zones, zoneId) ?? fillZone(map.zones, zoneId, lashSetType);
     return {...zone, [property]: selectedValue};
   });
   return mergeZones(map, changedZones);

@@ -1,6 +1,6 @@
 import {ZONE_COUNT_PER_EYE} from '../zones';
 
-// The canvas shows the client from the front: her right eye in the first cell and her left eye in the second.
+// The canvas shows the client from the front: the right eye in the first cell and the left eye in the second.
 // Geometry is defined once, in the coordinates of the left eye's cell, and mirrored for the right eye.
 
 /** @typedef {{x: number, y: number}} Point */
@@ -29,10 +29,6 @@ export const LASH_LINE = [
 
 const FIRST_RAY = {curveParameter: 0.02, degrees: -44};
 const RAY_SPAN = {curveParameter: 0.97, degrees: 94};
-
-export function clamp(value, minimum, maximum) {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 /** @returns {number} The canvas x at which the cell of `eye` begins. */
 export function getCellLeft(eye) {

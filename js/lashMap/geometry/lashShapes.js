@@ -1,6 +1,7 @@
+import {clamp} from 'es-toolkit';
 import {LASH_MAP_COLORS} from '../../theme/lashMapColors';
 import {findZone, listZoneIds} from '../zones';
-import {clamp, formatPathPoints, getLashLinePosition, getRay, getRayPoint} from './canvas';
+import {formatPathPoints, getLashLinePosition, getRay, getRayPoint} from './canvas';
 
 const LASH_COUNT_PER_ZONE = 7;
 const CANVAS_UNITS_PER_MM = 4.2;

@@ -111,7 +111,7 @@ describe('freehand', () => {
     expect(countStrokes()).toBe(2);
   });
 
-  test('at the stroke limit the user is told and keeps what she drew', async () => {
+  test('at the stroke limit the user is told and the strokes are kept', async () => {
     await openFreehand(99);
     drawOnRightEye();
     expect(screen.getByText('No room for more lines')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import {createMap, createZone} from '../../__tests__/fixtures';
 import {applyZoneStep, copyEyeZones} from '../zoneEdits';
 
-const DEFAULT_STEP = {property: 'lengthMm', direction: 1, setType: 'classic'};
+const DEFAULT_STEP = {property: 'lengthMm', direction: 1, lashSetType: 'classic'};
 
 const THREE_ZONES = [
   createZone({eye: 'R', index: 1, lengthMm: 8, curl: 'C', thicknessMm: 0.07}),
@@ -66,7 +66,7 @@ describe('scopes', () => {
 
 describe('the first step on an empty zone', () => {
   test('fills it with 10 mm C and the thickness of the set type', () => {
-    expect(stepZones([], {setType: 'mega'})).toEqual([
+    expect(stepZones([], {lashSetType: 'mega'})).toEqual([
       {eye: 'R', index: 1, lengthMm: 10, curl: 'C', thicknessMm: 0.03},
     ]);
   });

@@ -1,4 +1,5 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {Text} from '../../../components/Text';
 import {useBottomInset} from '../../../components/useBottomInset';
 import {CONTENT_COLUMN_STYLE, RADII, SHADOWS, SPACING, useTheme} from '../../../theme';
 
@@ -15,6 +16,15 @@ export function ControlPanel({children}) {
         {children}
       </ScrollView>
     </View>
+  );
+}
+
+/** The heading of the control panel. It stays on one line with large text, to leave the height to the controls. */
+export function PanelTitle({style, children}) {
+  return (
+    <Text role="heading" variant="cardTitle" isCentered numberOfLines={1} adjustsFontSizeToFit style={style}>
+      {children}
+    </Text>
   );
 }
 

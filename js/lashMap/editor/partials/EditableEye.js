@@ -1,13 +1,28 @@
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
+import {Text} from '../../../components/Text';
 import {strings} from '../../../strings';
+import {RADII, SHADOWS, SPACING, useTheme} from '../../../theme';
 import {CornerLabel} from '../../partials/CornerLabel';
 import {EyeCard} from '../../partials/EyeCard';
 import {canAddStroke} from '../strokeEdits';
 import {copyEyeZones} from '../zoneEdits';
 import {DrawingOverlay} from './DrawingOverlay';
-import {EmptyMapHint} from './EmptyMapHint';
 import {ZoneOverlay} from './ZoneOverlay';
+
+/** Says how to begin, over the wedges of a map that has no filled zone. */
+function EmptyMapHint() {
+  const {colors} = useTheme();
+  return (
+    <Text
+      variant="label"
+      isCentered
+      maxFontSizeMultiplier={1.3}
+      style={[styles.hint, {backgroundColor: colors.surface}]}>
+      {strings.lashMap.editor.emptyHint}
+    </Text>
+  );
+}
 
 /**
  * @param {object} props
@@ -57,4 +72,13 @@ export function EditableEye({editor, eye, width, isOtherEyeHidden}) {
 
 const styles = StyleSheet.create({
   copyButton: {position: 'absolute', top: 0, right: 0},
+  hint: {
+    position: 'absolute',
+    top: '20%',
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    borderRadius: RADII.button,
+    boxShadow: SHADOWS.low,
+  },
 });

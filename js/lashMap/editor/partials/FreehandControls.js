@@ -6,7 +6,7 @@ import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
 import {canAddStroke, clearStrokes, STROKE_WIDTHS} from '../strokeEdits';
 import {ColorPicker} from './ColorPicker';
-import {PanelTitle} from './PanelTitle';
+import {PanelTitle} from './ControlPanel';
 
 const WIDTH_OPTIONS = Object.entries(STROKE_WIDTHS).map(([widthName, value]) => ({
   value,

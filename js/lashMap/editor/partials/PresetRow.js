@@ -16,7 +16,7 @@ import {applySavedMap, isSavedMapApplied, listMissingStrokes} from '../applySave
 export function PresetRow({editor}) {
   const savedMaps = useSavedMaps();
   const showToast = useToast();
-  const {map, setType} = editor;
+  const {map, lashSetType} = editor;
 
   function selectSavedMap(savedMap) {
     const editedMap = applySavedMap(map, savedMap);
@@ -33,7 +33,7 @@ export function PresetRow({editor}) {
           key={presetKey}
           label={strings.lashMap.presetNames[presetKey]}
           isSelected={map.presetKey === presetKey}
-          onPress={() => editor.editMap(currentMap => applyPreset(currentMap, presetKey, setType))}
+          onPress={() => editor.editMap(currentMap => applyPreset(currentMap, presetKey, lashSetType))}
         />
       ))}
       {savedMaps.map(savedMap => (

@@ -75,5 +75,5 @@ export function TouchSurface({eye, width, onStart, onMove, onEnd, ...viewProps})
 
 const styles = StyleSheet.create({
   // A child is never the target of a touch, so locationX is relative to this view.
-  surface: {pointerEvents: 'box-only', userSelect: 'none'},
+  surface: {pointerEvents: 'box-only'},
 });

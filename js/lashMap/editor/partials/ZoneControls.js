@@ -3,9 +3,9 @@ import {IconButton} from '../../../components/IconButton';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {strings} from '../../../strings';
 import {RADII, SPACING, useTheme} from '../../../theme';
-import {describeZone} from '../../describeZone';
+import {describeZone} from '../../zones';
 import {getAdjacentZoneId} from '../zoneSelection';
-import {PanelTitle} from './PanelTitle';
+import {PanelTitle} from './ControlPanel';
 import {ZoneStepper} from './ZoneStepper';
 
 // With larger text, three steppers do not fit side by side.

@@ -1,10 +1,9 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 import {strings} from '../../../strings';
 import {MIN_TOUCH_SIZE, RADII} from '../../../theme';
-import {describeZone} from '../../describeZone';
 import {CELL_WIDTH, getCellLeft} from '../../geometry/canvas';
 import {getLabelCenter} from '../../geometry/labelShapes';
-import {isSameZone} from '../../zones';
+import {describeZone, isSameZone} from '../../zones';
 import {findNearestZoneId, ZONE_IDS_IN_CANVAS_ORDER} from '../zoneSelection';
 import {TouchSurface} from './TouchSurface';
 

@@ -22,7 +22,7 @@ const VALUE_FORMATTERS = {
  * @param {boolean} props.isStacked The stepper has a line of its own, with the buttons beside the value.
  */
 export function ZoneStepper({editor, property, isStacked}) {
-  const {map, selection, setType} = editor;
+  const {map, selection, lashSetType} = editor;
   const {label, decrease, increase} = strings.lashMap.zones.steppers[property];
 
   function formatSelectedValue({zones}) {
@@ -31,7 +31,7 @@ export function ZoneStepper({editor, property, isStacked}) {
   }
 
   function getButtonProps(direction) {
-    const step = {selection, property, direction, setType};
+    const step = {selection, property, direction, lashSetType};
     const steppedMap = applyZoneStep(map, step);
     return {
       isDisabled: isEqual(steppedMap, map),
