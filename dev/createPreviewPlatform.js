@@ -1,3 +1,4 @@
+import {createLogger} from '../js/platform/logger';
 import {createWebSocket, httpTransport} from '../js/platform/network';
 import {browserAdapters} from './fakes/browserAdapters.fake';
 import {createBrowserDeviceAuthentication} from './fakes/browserDeviceAuthentication.fake';
@@ -35,6 +36,7 @@ export function createPreviewPlatform({apiUrl}) {
     documentPicker: browserDocumentPicker,
     googleSignIn,
     httpTransport,
+    logger: createLogger(browserAdapters.createStorage('errorLog')),
   };
 
   function FakeDialogs() {

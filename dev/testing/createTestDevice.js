@@ -2,6 +2,7 @@ import {createSessionManager} from '../../js/auth/sessionManager';
 import {createId} from '../../js/utilities/createId';
 import {createFakeAppState} from '../fakes/appState.fake';
 import {createFakeConnectivity} from '../fakes/connectivity.fake';
+import {createFakeLogger} from '../fakes/logger.fake';
 import {createMemoryPhotoAdapters} from '../fakes/memoryPhotoAdapters.fake';
 import {createFakeStorage} from '../fakes/storage.fake';
 import {createFakeTokenStorage} from '../fakes/tokenStorage.fake';
@@ -20,6 +21,7 @@ export function createTestDevice({httpTransport, createWebSocket, apiUrl, getCur
     createStorage: storage.createStorage,
     createWebSocket,
     httpTransport,
+    logger: createFakeLogger(),
     share: {deleteSharedFiles: async () => {}},
     tokenStorage: createFakeTokenStorage(),
   };

@@ -2,6 +2,7 @@ import {createFakeBilling} from '../billing.fake';
 import {createDevIdToken} from '../createDevIdToken';
 import {createFakeDeviceAuthentication} from '../fakes/deviceAuthentication.fake';
 import {createFakeDocumentPicker} from '../fakes/documentPicker.fake';
+import {createFakeLogger} from '../fakes/logger.fake';
 import {createMemoryPhotoAdapters} from '../fakes/memoryPhotoAdapters.fake';
 import {createFakePdfPrinter} from '../fakes/pdfPrinter.fake';
 import {createFakeSystemAdapters} from '../fakes/systemAdapters.fake';
@@ -24,6 +25,7 @@ export function createTestPlatform({fakeApi, fakeStorage}) {
     googleSignIn: {requestIdToken: jest.fn().mockResolvedValue(TEST_ID_TOKEN)},
     httpTransport,
     linking: {openUrl: jest.fn().mockResolvedValue(), openSettings: jest.fn().mockResolvedValue()},
+    logger: createFakeLogger(),
     pdfPrinter: createFakePdfPrinter(),
     share: {shareFile: jest.fn().mockResolvedValue(), deleteSharedFiles: jest.fn().mockResolvedValue()},
     tokenStorage: createFakeTokenStorage(),

@@ -1,3 +1,5 @@
+import {verifyLoggedErrors} from '../fakes/logger.fake';
+
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
@@ -7,3 +9,5 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated'),
   useReducedMotion: () => true,
 }));
+
+afterEach(verifyLoggedErrors);

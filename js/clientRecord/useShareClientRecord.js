@@ -1,5 +1,5 @@
-import {useRef} from 'react';
 import {useToast} from '../components/ToastProvider';
+import {useExclusiveAction} from '../components/useExclusiveAction';
 import {useAccount, useIsFirstSync, usePlatform} from '../context';
 import {getToday} from '../domain/dates';
 import {strings} from '../strings';
@@ -14,39 +14,34 @@ import {PAGE_LAYOUT} from './renderStyleSheet';
  */
 export function useShareClientRecord(clientId) {
   const {store} = useAccount();
-  const {pdfPrinter, share} = usePlatform();
+  const {logger, pdfPrinter, share} = usePlatform();
   const showToast = useToast();
   const isFirstSync = useIsFirstSync();
-  const isPrintingRef = useRef(false);
+  const {runExclusive} = useExclusiveAction();
 
   async function printRecord(client) {
-    isPrintingRef.current = true;
-    try {
-      const {lashSets, patchTests} = await store.readClientRecords(clientId);
-      const {fontDirectoryUrl} = pdfPrinter;
-      const recordHtml = renderClientRecord({client, lashSets, patchTests, today: getToday(), fontDirectoryUrl});
-      return await pdfPrinter.printToFile(recordHtml, PAGE_LAYOUT);
-    } finally {
-      isPrintingRef.current = false;
-    }
+    showToast(strings.clientRecord.printing);
+    const {lashSets, patchTests} = await store.readClientRecords(clientId);
+    const {fontDirectoryUrl} = pdfPrinter;
+    const recordHtml = renderClientRecord({client, lashSets, patchTests, today: getToday(), fontDirectoryUrl});
+    return pdfPrinter.printToFile(recordHtml, PAGE_LAYOUT);
   }
 
   return async function shareClientRecord() {
-    if (isPrintingRef.current) {
-      return;
-    }
     if (isFirstSync) {
       showToast(strings.clientRecord.incomplete);
       return;
     }
-    showToast(strings.clientRecord.printing);
     try {
       const client = store.getClient(clientId);
-      const uri = await printRecord(client);
-      await share
-        .shareFile({uri, mimeType: 'application/pdf', fileName: formatRecordFileName(client.name)})
-        .finally(() => pdfPrinter.deleteFile(uri));
-    } catch {
+      const uri = await runExclusive(() => printRecord(client));
+      if (uri) {
+        await share
+          .shareFile({uri, mimeType: 'application/pdf', fileName: formatRecordFileName(client.name)})
+          .finally(() => pdfPrinter.deleteFile(uri));
+      }
+    } catch (error) {
+      logger.logError('share client record', error);
       showToast(strings.clientRecord.failed);
     }
   };

@@ -4,12 +4,16 @@ import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 import {Screen} from './Screen';
 
-/** Shows the crash screen when a child throws while rendering. React has no hook for this. */
+/** Shows the crash screen when a child throws while rendering, and reports to the `logger` prop. */
 export class ErrorBoundary extends Component {
   state = {hasCrashed: false};
 
   static getDerivedStateFromError() {
     return {hasCrashed: true};
+  }
+
+  componentDidCatch(error) {
+    this.props.logger.logError('render', error);
   }
 
   render() {

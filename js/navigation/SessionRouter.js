@@ -40,7 +40,7 @@ function renderSession({status, account}) {
 
 /** Shows the part of the app that matches the session's status. */
 export function SessionRouter() {
-  const {splashScreen} = usePlatform();
+  const {logger, splashScreen} = usePlatform();
   const {dark} = useTheme();
   const session = useSession();
   const isLoading = session.status === 'loading';
@@ -54,7 +54,7 @@ export function SessionRouter() {
   return (
     <>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      <ErrorBoundary>{renderSession(session)}</ErrorBoundary>
+      <ErrorBoundary logger={logger}>{renderSession(session)}</ErrorBoundary>
     </>
   );
 }

@@ -8,6 +8,7 @@ import {documentPicker} from './documentPicker';
 import {haptics} from './haptics';
 import {keepAwake} from './keepAwake';
 import {linking} from './linking';
+import {createLogger} from './logger';
 import {createWebSocket, httpTransport} from './network';
 import {pdfPrinter} from './pdfPrinter';
 import {photoAdapters} from './photoAdapters';
@@ -39,6 +40,7 @@ export function createDeviceAdapters({apiUrl}) {
     httpTransport,
     keepAwake,
     linking,
+    logger: createLogger(createStorage('errorLog')),
     pdfPrinter,
     recentsPrivacy,
     share,

@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {createFakePdfPrinter} from '../../../dev/fakes/pdfPrinter.fake';
 import {pressButton, renderApp} from '../../../dev/testing/renderApp';
 
@@ -17,6 +18,7 @@ test('the temporary PDF is deleted after sharing', async () => {
 });
 
 test('a failure to print is shown', async () => {
+  expectLoggedError('share client record');
   await shareRecord(createFakePdfPrinter(() => Promise.reject(new Error('No space left on device'))));
   expect(await screen.findByText('Couldn’t share the client record. Try again.')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import {createFakeLogger, expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {ThemeProvider} from '../../theme';
 import {AllergyBanner} from '../AllergyBanner';
 import {Avatar} from '../Avatar';
@@ -49,8 +50,9 @@ describe('ErrorBoundary', () => {
     const Child = jest.fn(() => {
       throw new Error('Injected render failure');
     });
+    expectLoggedError('render');
     renderWithTheme(
-      <ErrorBoundary>
+      <ErrorBoundary logger={createFakeLogger()}>
         <Child />
       </ErrorBoundary>,
     );
