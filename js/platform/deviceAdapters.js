@@ -9,6 +9,7 @@ import {documentPicker} from './documentPicker';
 import {haptics} from './haptics';
 import {keepAwake} from './keepAwake';
 import {linking} from './linking';
+import {createLogger} from './logger';
 import {createWebSocket, httpTransport} from './network';
 import {pdfPrinter} from './pdfPrinter';
 import {photoAdapters} from './photoAdapters';
@@ -41,6 +42,7 @@ export function createDeviceAdapters({apiUrl}) {
     httpTransport,
     keepAwake,
     linking,
+    logger: createLogger(createStorage('errorLog')),
     pdfPrinter,
     recentsPrivacy,
     share,
