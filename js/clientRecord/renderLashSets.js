@@ -1,18 +1,16 @@
+import {partition} from 'es-toolkit';
 import {formatLongDate} from '../domain/dates';
 import {getSetTitle} from '../domain/setSummary';
 import {groupLengthsByCurlAndThickness} from '../lashMap/groupLengthsByCurlAndThickness';
 import {isMapEmpty} from '../lashMap/zones';
-import {listSetFields} from '../sets/detail/listSetFields';
+import {LASH_SET_FIELDS, listFieldValues, listSectionFields} from '../sets/lashSetFields';
 import {strings} from '../strings';
 import {html} from './html';
 import {renderFields} from './renderFields';
 import {renderMap} from './renderMap';
 
-const BADGE_FIELD_NAMES = ['type', 'visitType'];
-const FIELD_NAME_ROWS = [
-  ['glue', 'glueBatch', 'durationMin', 'retentionPercent', 'humidityPercent'],
-  ['products', 'notes'],
-];
+const BADGE_FIELDS = [LASH_SET_FIELDS.type, LASH_SET_FIELDS.visitType];
+const [PARAGRAPH_FIELDS, LINE_FIELDS] = partition(listSectionFields('products', 'figures', 'notes'), field => field.isMultiline);
 
 function renderMapWithLengths(map) {
   return html`<div class="map">${renderMap(map)} ${renderFields(groupLengthsByCurlAndThickness(map.zones))}</div>`;
@@ -24,16 +22,16 @@ function renderLashSet(lashSet) {
       <header>
         <time>${formatLongDate(lashSet.date)}</time>
         <h3>${getSetTitle(lashSet)}</h3>
-        ${listSetFields(lashSet, BADGE_FIELD_NAMES).map(({value}) => html`<span class="badge">${value}</span>`)}
+        ${listFieldValues(lashSet, BADGE_FIELDS).map(({value}) => html`<span class="badge">${value}</span>`)}
       </header>
       ${isMapEmpty(lashSet.map) ? null : renderMapWithLengths(lashSet.map)}
-      ${FIELD_NAME_ROWS.map(fieldNames => renderFields(listSetFields(lashSet, fieldNames)))}
+      ${[LINE_FIELDS, PARAGRAPH_FIELDS].map(fields => renderFields(listFieldValues(lashSet, fields)))}
     </article>
   `;
 }
 
 /**
- * @param {object[]} lashSets
+ * @param {import('../Types').LashSet[]} lashSets
  * @returns {import('./html').HtmlFragment}
  */
 export function renderLashSets(lashSets) {

@@ -10,6 +10,9 @@ import {PhotoThumbnail} from '../photos/PhotoThumbnail';
 import {strings} from '../strings';
 import {SPACING} from '../theme';
 import {joinDetails} from './joinDetails';
+import {formatFieldValue, LASH_SET_FIELDS} from './lashSetFields';
+
+/** @import {LashSet, Photo} from '../Types' */
 
 const VISIBLE_PHOTO_COUNT = 2;
 const PHOTO_SIZE = 56;
@@ -21,12 +24,12 @@ function formatHeading(date, today) {
 /**
  * The first entry of a client's timeline, with what is needed before an infill.
  *
- * @param {{lashSet: object, photos: object[], today: string, onOpen: (lashSetId: string) => void}} props
+ * @param {{lashSet: LashSet, photos: Photo[], today: string, onOpen: (lashSetId: string) => void}} props
  */
 export function LastSetCard({lashSet, photos, today, onOpen}) {
   const {date, type, visitType, map, glue, durationMin} = lashSet;
   const mapSummary = map ? formatMapSummary(map) : strings.sets.noMap;
-  const details = joinDetails([glue, durationMin > 0 && strings.sets.formatDuration(durationMin)]);
+  const details = joinDetails([glue, durationMin > 0 && formatFieldValue(LASH_SET_FIELDS.durationMin, durationMin)]);
   const hiddenPhotoCount = photos.length - VISIBLE_PHOTO_COUNT;
   return (
     <Card onPress={() => onOpen(lashSet.id)} style={styles.card}>

@@ -9,12 +9,14 @@ import {PhotoThumbnail} from '../photos/PhotoThumbnail';
 import {SPACING} from '../theme';
 import {joinDetails} from './joinDetails';
 
+/** @import {LashSet, Photo} from '../Types' */
+
 const PHOTO_SIZE = 48;
 
 /**
  * An earlier set in a client's timeline: date, style, map and first photo.
  *
- * @param {{lashSet: object, photos: object[], today: string, onOpen: (lashSetId: string) => void}} props
+ * @param {{lashSet: LashSet, photos: Photo[], today: string, onOpen: (lashSetId: string) => void}} props
  */
 export const SetTimelineRow = memo(function SetTimelineRow({lashSet, photos, today, onOpen}) {
   return (

@@ -6,8 +6,8 @@ import {formatLongDate} from '../domain/dates';
 import {strings} from '../strings';
 
 /**
- * @returns {(lashSet: object, photoCount: number) => Promise<boolean>} Asks, deletes the set and shows any failure.
- *   Resolves with whether the set was deleted.
+ * @returns {(lashSet: import('../Types').LashSet, photoCount: number) => Promise<boolean>} Asks, deletes the set and
+ *   shows any failure. Resolves with whether the set was deleted.
  */
 export function useDeleteLashSet() {
   const {store} = useAccount();

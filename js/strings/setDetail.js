@@ -9,7 +9,6 @@ export const setDetail = {
   fromBehind: 'From behind',
   trays: 'Trays',
   details: 'Details',
-  formatPercent: percent => `${percent}%`,
   noMap: {
     title: 'No lash map for this set',
     message: 'Add one to see its lengths and trays here.',

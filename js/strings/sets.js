@@ -20,7 +20,6 @@ export const sets = {
   },
   lastSet: 'Last set',
   noMap: 'No lash map',
-  formatDuration: durationMin => `${durationMin} min`,
   allergyCheck: {
     notChecked: 'Allergies not checked',
     confirm: 'No known allergies',
@@ -52,20 +51,6 @@ export const sets = {
     loadFailed: {title: 'Couldn’t open this set'},
     deleted: {title: 'No longer in your book', message: 'This set or its client was deleted on another device.'},
     backToClients: 'Back to clients',
-  },
-  fields: {
-    date: {label: 'Date'},
-    styleName: {label: 'Style name', placeholder: 'Name the look'},
-    visitType: {label: 'Visit type'},
-    type: {label: 'Set type'},
-    map: {label: 'Lash map'},
-    glue: {label: 'Glue', placeholder: 'Brand and name'},
-    durationMin: {label: 'Duration', unit: 'min'},
-    products: {label: 'Products used', placeholder: 'Lashes, primer, pads, tape'},
-    glueBatch: {label: 'Glue batch'},
-    humidityPercent: {label: 'Humidity', unit: '%'},
-    retentionPercent: {label: 'Retention', unit: '%'},
-    notes: {label: 'Notes', placeholder: 'What to remember next time'},
   },
   errors: {
     futureDate: 'Choose today or an earlier day.',

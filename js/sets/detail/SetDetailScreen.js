@@ -1,9 +1,31 @@
 import {useState} from 'react';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {LoadingState} from '../../components/LoadingState';
+import {ReadFailedState} from '../../components/ReadFailedState';
 import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
 import {useAutoClose} from '../../components/useAutoClose';
 import {useClient, useClientRecords} from '../../context';
-import {MissingSetState} from './partials/MissingSetState';
+import {strings} from '../../strings';
 import {SetDetailContent} from './partials/SetDetailContent';
+
+/** Shown without a set: it is loading, its read failed, or the read succeeded and it has been deleted. */
+function MissingSetState({status, onRetry, onBack}) {
+  const {deleted} = strings.setDetail;
+  return (
+    <>
+      <ScreenHeader />
+      {status === 'loading' && <LoadingState />}
+      {status === 'failed' && <ReadFailedState title={strings.sets.editor.loadFailed.title} onRetry={onRetry} />}
+      {status === 'ready' && (
+        <EmptyState icon="trash-can-outline" tone="neutral" title={deleted.title} message={deleted.message}>
+          <Button label={deleted.action} onPress={onBack} />
+        </EmptyState>
+      )}
+    </>
+  );
+}
 
 /** A read-only set, for reference during an appointment. */
 export function SetDetailScreen({navigation, route}) {

@@ -1,50 +1,62 @@
-import {SCHEMAS} from '../../api/generated/constants';
-import {normalizeText} from '../../domain/text';
+import {mapValues} from 'es-toolkit';
+import {getToday} from '../../domain/dates';
+import {createMaxLengthRule, normalizeText} from '../../domain/text';
+import {strings} from '../../strings';
+import {LASH_SET_FIELDS} from '../lashSetFields';
 
-/**
- * The fields of a set as the form holds them: text and numbers as typed, and the others as stored.
- *
- * @typedef {Object<string, *>} FormValues
- */
+/** @typedef {Object<string, *>} FormValues A set's fields: text and numbers as typed, and the others as stored. */
 
-export const SET_PROPERTIES = SCHEMAS.LashSetFields.properties;
-
-function isTextField(fieldName) {
-  return 'maxLength' in SET_PROPERTIES[fieldName];
+function isTextField(field) {
+  return 'maxLength' in field;
 }
 
-export function isIntegerField(fieldName) {
-  return 'maximum' in SET_PROPERTIES[fieldName];
-}
-
-function mapFields(getValue) {
-  return Object.fromEntries(Object.keys(SET_PROPERTIES).map(fieldName => [fieldName, getValue(fieldName)]));
+export function isIntegerField(field) {
+  return 'maximum' in field;
 }
 
 /**
- * @param {object} fields Any subset of a set's fields.
+ * @param {Partial<import('../../Types').LashSet>} fields
  * @returns {FormValues}
  */
 export function convertToFormValues(fields) {
-  return mapFields(fieldName => {
-    const value = fields[fieldName] ?? null;
-    return isTextField(fieldName) || isIntegerField(fieldName) ? String(value ?? '') : value;
+  return mapValues(LASH_SET_FIELDS, field => {
+    const value = fields[field.name] ?? null;
+    return isTextField(field) || isIntegerField(field) ? String(value ?? '') : value;
   });
-}
-
-function convertToField(fieldName, value) {
-  if (isIntegerField(fieldName)) {
-    return normalizeText(value) === null ? null : Number(value);
-  }
-  return isTextField(fieldName) ? normalizeText(value) : value;
 }
 
 /**
  * @param {FormValues} formValues Any subset of valid values.
- * @returns {object} The same fields in their stored form.
+ * @returns {Partial<import('../../Types').LashSet>} The same fields in their stored form.
  */
 export function convertToFields(formValues) {
-  return Object.fromEntries(
-    Object.entries(formValues).map(([fieldName, value]) => [fieldName, convertToField(fieldName, value)]),
-  );
+  return mapValues(formValues, (value, fieldName) => {
+    const field = LASH_SET_FIELDS[fieldName];
+    if (isIntegerField(field)) {
+      return normalizeText(value) === null ? null : Number(value);
+    }
+    return isTextField(field) ? normalizeText(value) : value;
+  });
+}
+
+function createIntegerRule({minimum, maximum}) {
+  return text => {
+    const digits = text.trim();
+    if (!/^\d*$/.test(digits)) {
+      return strings.sets.errors.notInteger;
+    }
+    const isValid = digits === '' || (Number(digits) >= minimum && Number(digits) <= maximum);
+    return isValid || strings.sets.errors.formatOutOfRange(minimum, maximum);
+  };
+}
+
+/** @returns The react-hook-form rules of the text or integer field `fieldName`. */
+export function createFieldRules(fieldName) {
+  const field = LASH_SET_FIELDS[fieldName];
+  return {validate: isIntegerField(field) ? createIntegerRule(field) : createMaxLengthRule(field.maxLength)};
+}
+
+/** @param {string} [savedDate] Stays valid when it was recorded in a time zone that is a day ahead. */
+export function createDateRules(savedDate) {
+  return {validate: date => date <= getToday() || date === savedDate || strings.sets.errors.futureDate};
 }

@@ -1,31 +1,21 @@
+import {partition} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
 import {strings} from '../../../strings';
 import {SPACING, useTheme} from '../../../theme';
-import {listSetFields} from '../listSetFields';
+import {listFieldValues, listSectionFields} from '../../lashSetFields';
 import {ValueList} from './ValueList';
 
-const ROW_FIELD_NAMES = [
-  'date',
-  'styleName',
-  'type',
-  'visitType',
-  'durationMin',
-  'retentionPercent',
-  'glue',
-  'glueBatch',
-  'humidityPercent',
-];
-const PARAGRAPH_FIELD_NAMES = ['products', 'notes'];
-
-/** @param {{lashSet: object}} props */
+/** @param {{lashSet: import('../../../Types').LashSet}} props */
 export function DetailsCard({lashSet}) {
   const {colors} = useTheme();
+  const values = listFieldValues(lashSet, listSectionFields('title', 'products', 'figures', 'notes'));
+  const [paragraphs, rows] = partition(values, field => field.isMultiline);
   return (
     <Card style={styles.card}>
-      <ValueList title={strings.setDetail.details} rows={listSetFields(lashSet, ROW_FIELD_NAMES)} />
-      {listSetFields(lashSet, PARAGRAPH_FIELD_NAMES).map(({label, value}) => (
+      <ValueList title={strings.setDetail.details} rows={rows} />
+      {paragraphs.map(({label, value}) => (
         <View key={label} style={[styles.paragraph, {borderColor: colors.outlineVariant}]}>
           <Text variant="label" color="onSurfaceVariant">
             {label}

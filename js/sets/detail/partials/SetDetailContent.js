@@ -1,22 +1,33 @@
-import {useNavigation} from '@react-navigation/native';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useCallback, useId} from 'react';
 import {useFreeLimits} from '../../../billing/useFreeLimits';
 import {AllergyBanner} from '../../../components/AllergyBanner';
 import {Button} from '../../../components/Button';
 import {Footer} from '../../../components/Footer';
 import {RejectionNotice} from '../../../syncStatus/RejectionNotice';
 import {ScrollContent} from '../../../components/ScrollContent';
+import {usePlatform} from '../../../context';
 import {isExtensionSet} from '../../../domain/setSummary';
 import {isMapEmpty} from '../../../lashMap/zones';
 import {PhotoGrid} from '../../../photos/PhotoGrid';
 import {strings} from '../../../strings';
 import {useDeleteLashSet} from '../../useDeleteLashSet';
-import {useKeepAwake} from '../useKeepAwake';
 import {DetailsCard} from './DetailsCard';
-import {MapSection} from './MapSection';
-import {NoMapCard} from './NoMapCard';
+import {MapSection, NoMapCard} from './MapSection';
 import {SetDetailHeader} from './SetDetailHeader';
 
-/** @param {{client: object, lashSet: object, photos: object[], onDeleted: () => void}} props */
+/** Keeps the display on while the calling screen is focused. */
+function useKeepAwake() {
+  const {keepAwake} = usePlatform();
+  const tag = useId();
+  useFocusEffect(
+    useCallback(() => {
+      keepAwake.activateTag(tag);
+      return () => keepAwake.deactivateTag(tag);
+    }, [keepAwake, tag]),
+  );
+}
+
 export function SetDetailContent({client, lashSet, photos, onDeleted}) {
   const navigation = useNavigation();
   const {openNewSetEditor} = useFreeLimits();

@@ -14,7 +14,6 @@ function formatSubtitle(client, {date, type, visitType}) {
   return joinDetails([client.name, formatShortDate(date, getToday()), visit]);
 }
 
-/** @param {{client: object, lashSet: object, onEdit: () => void, onDelete: () => void}} props */
 export function SetDetailHeader({client, lashSet, onEdit, onDelete}) {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [isShareVisible, setIsShareVisible] = useState(false);
@@ -54,7 +53,7 @@ export function SetDetailHeader({client, lashSet, onEdit, onDelete}) {
         <ShareMapSheet
           isVisible={isShareVisible}
           map={lashSet.map}
-          setType={lashSet.type}
+          lashSetType={lashSet.type}
           onDismiss={() => setIsShareVisible(false)}
         />
       )}

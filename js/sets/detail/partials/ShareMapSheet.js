@@ -1,17 +1,49 @@
 import {useRef, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ThemeProvider} from 'react-native-paper';
+import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {Logo} from '../../../components/Logo';
 import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {usePlatform} from '../../../context';
+import {getSetTypeLabel} from '../../../domain/setSummary';
+import {EyeDetailView} from '../../../lashMap/EyeDetailView';
+import {groupLengthsByCurlAndThickness} from '../../../lashMap/groupLengthsByCurlAndThickness';
+import {EYES} from '../../../lashMap/zones';
 import {strings} from '../../../strings';
-import {SPACING} from '../../../theme';
-import {SharedMapImage} from './SharedMapImage';
+import {LIGHT_THEME, SPACING} from '../../../theme';
+import {ValueList} from './ValueList';
 
 // The height that the sheet needs for its text and buttons. A preview that does not fit in the rest scrolls.
 const RESERVED_HEIGHT = 280;
+
+/** Always in the light theme. It receives no text of the set, because even a style name can identify the client. */
+function SharedMapImage({ref, map, lashSetType}) {
+  return (
+    <ThemeProvider theme={LIGHT_THEME}>
+      <View ref={ref} collapsable={false} style={styles.image}>
+        <View style={styles.header}>
+          <Logo size={32} color="primary" />
+          <Text variant="cardTitle" color="primary" style={styles.appName}>
+            {strings.common.appName}
+          </Text>
+          <Badge label={getSetTypeLabel(lashSetType)} />
+        </View>
+        {EYES.map(eye => (
+          <EyeDetailView key={eye} map={map} eye={eye} />
+        ))}
+        {map.zones.length > 0 && (
+          <View style={styles.lengthGroups}>
+            <ValueList title={strings.setDetail.trays} rows={groupLengthsByCurlAndThickness(map.zones)} />
+          </View>
+        )}
+      </View>
+    </ThemeProvider>
+  );
+}
 
 /**
  * Previews the image of a map and passes it to the system's share sheet.
@@ -19,10 +51,10 @@ const RESERVED_HEIGHT = 280;
  * @param {object} props
  * @param {boolean} props.isVisible
  * @param {import('../../../lashMap/zones').LashMap} props.map
- * @param {string} props.setType
+ * @param {string} props.lashSetType
  * @param {() => void} props.onDismiss
  */
-export function ShareMapSheet({isVisible, map, setType, onDismiss}) {
+export function ShareMapSheet({isVisible, map, lashSetType, onDismiss}) {
   const {viewCapture, share} = usePlatform();
   const maxPreviewHeight = useWindowDimensions().height - RESERVED_HEIGHT;
   const imageRef = useRef(null);
@@ -50,7 +82,7 @@ export function ShareMapSheet({isVisible, map, setType, onDismiss}) {
       <Text color="onSurfaceVariant">{message}</Text>
       <Card style={styles.preview}>
         <ScrollView nestedScrollEnabled tabIndex={0} alwaysBounceVertical={false} style={{maxHeight: maxPreviewHeight}}>
-          <SharedMapImage ref={imageRef} map={map} setType={setType} />
+          <SharedMapImage ref={imageRef} map={map} lashSetType={lashSetType} />
         </ScrollView>
       </Card>
       {status === 'failed' && <Notice message={failed} />}
@@ -72,4 +104,8 @@ const styles = StyleSheet.create({
   preview: {alignSelf: 'center', width: '100%', maxWidth: 360, paddingHorizontal: 0, paddingVertical: 0},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   action: {flexGrow: 1},
+  image: {gap: SPACING.sm, padding: SPACING.md, backgroundColor: LIGHT_THEME.colors.background},
+  header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  appName: {flex: 1},
+  lengthGroups: {padding: SPACING.xs},
 });

@@ -1,4 +1,4 @@
-import {createDateRules, createFieldRules} from '../fieldRules';
+import {createDateRules, createFieldRules} from '../formValues';
 
 test.each([
   ['durationMin', '', true],

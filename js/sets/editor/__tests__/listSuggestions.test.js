@@ -1,4 +1,4 @@
-import {listSuggestions} from '../listSuggestions';
+import {listSuggestions} from '../partials/Suggestions';
 
 const RECENT_VALUES = ['Wispy cat', 'Soft doll', 'Cat'];
 

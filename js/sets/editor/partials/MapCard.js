@@ -9,6 +9,7 @@ import {formatMapSummary} from '../../../lashMap/formatMapSummary';
 import {LashMapView} from '../../../lashMap/LashMapView';
 import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
+import {LASH_SET_FIELDS} from '../../lashSetFields';
 
 /**
  * Shows the form's map and opens the Map editor, which returns its result in the route param `editedMap`. `onOpen`
@@ -39,7 +40,7 @@ export const MapCard = memo(({control, onOpen}) => {
       style={styles.card}>
       <View style={styles.header}>
         <Text variant="cardTitle" style={styles.title}>
-          {strings.sets.fields.map.label}
+          {LASH_SET_FIELDS.map.label}
         </Text>
         <Icon name="pencil-outline" size={18} color="primary" />
         <Text variant="bodyStrong" color="primary">

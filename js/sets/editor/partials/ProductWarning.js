@@ -4,6 +4,7 @@ import {IconCaption} from '../../../components/IconCaption';
 import {Notice} from '../../../components/Notice';
 import {strings} from '../../../strings';
 import {joinDetails} from '../../joinDetails';
+import {LASH_SET_FIELDS} from '../../lashSetFields';
 import {listProductWarnings} from '../listProductWarnings';
 
 const PRODUCT_FIELD_NAMES = ['glue', 'products'];
@@ -22,7 +23,7 @@ export const ProductWarningSummary = memo(({control, client, patchTests}) => {
   const productTexts = useWatch({control, name: PRODUCT_FIELD_NAMES});
   const [summary] = PRODUCT_FIELD_NAMES.flatMap((name, fieldIndex) =>
     listProductWarnings(productTexts[fieldIndex], client, patchTests).map(warning =>
-      joinDetails([strings.sets.fields[name].label, warning]),
+      joinDetails([LASH_SET_FIELDS[name].label, warning]),
     ),
   );
   return summary ? <IconCaption icon="alert" color="error" text={summary} /> : null;

@@ -1,20 +1,21 @@
 import {FormTextField} from '../../../components/FormTextField';
-import {strings} from '../../../strings';
-import {createFieldRules} from '../fieldRules';
-import {isIntegerField} from '../formValues';
+import {LASH_SET_FIELDS} from '../../lashSetFields';
+import {createFieldRules, isIntegerField} from '../formValues';
 
-/** A text or integer field of a set, with its label, unit, keypad and rules. Takes the props of `FormTextField`. */
+/** The text or integer field `name` of a set, as its definition describes it. Takes the props of `FormTextField`. */
 export function SetTextField({name, ...fieldProps}) {
-  const {label, placeholder, unit} = strings.sets.fields[name];
+  const field = LASH_SET_FIELDS[name];
   return (
     <FormTextField
       name={name}
-      label={label}
-      placeholder={placeholder}
-      suffix={unit}
-      inputMode={isIntegerField(name) ? 'numeric' : 'text'}
+      label={field.label}
+      placeholder={field.placeholder}
+      suffix={field.unit}
+      multiline={field.isMultiline}
+      inputMode={isIntegerField(field) ? 'numeric' : 'text'}
       autoComplete="off"
       rules={createFieldRules(name)}
+      {...field.inputProps}
       {...fieldProps}
     />
   );

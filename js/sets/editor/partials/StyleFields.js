@@ -1,28 +1,50 @@
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {useController} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
+import {Chip} from '../../../components/Chip';
+import {ChipRow} from '../../../components/ChipRow';
 import {DateField} from '../../../components/DateField';
 import {SegmentedControl} from '../../../components/SegmentedControl';
-import {getVisitTypeLabel} from '../../../domain/setSummary';
-import {strings} from '../../../strings';
-import {createDateRules} from '../fieldRules';
-import {SET_PROPERTIES} from '../formValues';
+import {getSetTypeLabel, getVisitTypeLabel} from '../../../domain/setSummary';
+import {SPACING} from '../../../theme';
+import {LASH_SET_FIELDS} from '../../lashSetFields';
+import {createDateRules} from '../formValues';
 import {FieldRow} from './FieldRow';
 import {SetTextField} from './SetTextField';
 import {Suggestions} from './Suggestions';
-import {TypeChips} from './TypeChips';
 
-const VISIT_TYPE_OPTIONS = SET_PROPERTIES.visitType.enum.map(value => ({value, label: getVisitTypeLabel(value)}));
+const VISIT_TYPE_OPTIONS = LASH_SET_FIELDS.visitType.enum.map(value => ({value, label: getVisitTypeLabel(value)}));
+
+function TypeChips({control}) {
+  const {field} = useController({control, name: 'type'});
+  // A type from a newer release gets a chip too.
+  const [types] = useState(() => [...new Set([...LASH_SET_FIELDS.type.enum, field.value])]);
+
+  return (
+    <View style={styles.chips}>
+      <ChipRow isWrapped role="radiogroup" aria-label={LASH_SET_FIELDS.type.label}>
+        {types.map(type => (
+          <Chip
+            key={type}
+            label={getSetTypeLabel(type)}
+            isSelected={type === field.value}
+            onPress={() => field.onChange(type)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
 
 export const StyleFields = memo(({form, recentValues, savedDate}) => {
   const {control} = form;
   const date = useController({control, name: 'date', rules: createDateRules(savedDate)});
   const visitType = useController({control, name: 'visitType'});
-  const {fields} = strings.sets;
   return (
     <>
       <FieldRow widthRatios={[0, 1]}>
         <DateField
-          label={fields.date.label}
+          label={LASH_SET_FIELDS.date.label}
           value={date.field.value}
           error={date.fieldState.error?.message}
           onChange={date.field.onChange}
@@ -31,7 +53,7 @@ export const StyleFields = memo(({form, recentValues, savedDate}) => {
       </FieldRow>
       <Suggestions form={form} name="styleName" recentValues={recentValues} />
       <SegmentedControl
-        label={fields.visitType.label}
+        label={LASH_SET_FIELDS.visitType.label}
         options={VISIT_TYPE_OPTIONS}
         value={visitType.field.value}
         onChange={visitType.field.onChange}
@@ -39,4 +61,8 @@ export const StyleFields = memo(({form, recentValues, savedDate}) => {
       <TypeChips control={control} />
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  chips: {marginVertical: -SPACING.xs},
 });

@@ -2,8 +2,21 @@ import {useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
+import {foldText} from '../../../domain/text';
 import {SPACING} from '../../../theme';
-import {listSuggestions} from '../listSuggestions';
+
+/**
+ * @param {string[]} recentValues
+ * @param {string} typedText
+ * @returns {string[]} The recent values that complete `typedText`, or none once it is one of them.
+ */
+export function listSuggestions(recentValues, typedText) {
+  if (recentValues.includes(typedText.trim())) {
+    return [];
+  }
+  const query = foldText(typedText.trim());
+  return recentValues.filter(value => foldText(value).includes(query));
+}
 
 /** Chips that fill the field `name` with a recently used value. */
 export function Suggestions({form, name, recentValues}) {
