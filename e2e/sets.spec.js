@@ -39,7 +39,7 @@ test('an infill takes three taps and reaches another device', async ({page, sign
   await expect(lastSetCard).toContainText(CAT_MAP_SUMMARY);
 });
 
-test('a glue that names her allergen has a warning that does not block saving', async ({page, signIn}) => {
+test('a glue that names an allergen of the client has a warning that does not block saving', async ({page, signIn}) => {
   await signIn({clients: [{name: 'Mara Vint', hasAllergy: true, allergyDetails: 'Latex'}]});
   await getButton(page, /^Mara Vint/).click();
   await getButton(page, 'New set').click();

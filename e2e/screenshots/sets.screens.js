@@ -90,7 +90,7 @@ test('storage failures', async ({page, signIn}) => {
 
   await getButton(page, 'Close').click();
   await interruptStorage(page, {method: 'getMany'});
-  // An edit of the client drops her records from memory.
+  // An edit of the client drops the client's records from memory.
   await getButton(page, 'Edit client').click();
   await getTextField(page, 'Name').fill('Lucía Vega');
   await getButton(page, 'Save client').click();

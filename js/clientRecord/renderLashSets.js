@@ -10,7 +10,10 @@ import {renderFields} from './renderFields';
 import {renderMap} from './renderMap';
 
 const BADGE_FIELDS = [LASH_SET_FIELDS.type, LASH_SET_FIELDS.visitType];
-const [PARAGRAPH_FIELDS, LINE_FIELDS] = partition(listSectionFields('products', 'figures', 'notes'), field => field.isMultiline);
+const [PARAGRAPH_FIELDS, LINE_FIELDS] = partition(
+  listSectionFields('products', 'figures', 'notes'),
+  field => field.isMultiline,
+);
 
 function renderMapWithLengths(map) {
   return html`<div class="map">${renderMap(map)} ${renderFields(groupLengthsByCurlAndThickness(map.zones))}</div>`;

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {expectLoggedError} from '../../../../dev/fakes/logger.fake';
 import {pressButton, renderApp} from '../../../../dev/testing/renderApp';
 import {applyPreset} from '../../../lashMap/presets';
 
@@ -88,7 +89,7 @@ test('a failed read can be retried', async () => {
   const {fakeStorage} = await renderApp({clients: [{name: 'Mara Vint', lashSets: [LASH_SET]}]});
   await pressButton(/^Mara Vint/);
   fakeStorage.failReads();
-  // An edit of the client drops her records from memory.
+  // An edit of the client drops the client's records from memory.
   await pressButton('No known allergies');
   await pressButton(/^Last set/);
   fakeStorage.interceptCalls(null);
@@ -106,6 +107,7 @@ test('the shared image has the trays, without the name or the notes', async () =
 
 test('a failed share is shown', async () => {
   const {platform} = await renderSetDetail();
+  expectLoggedError('share map image');
   platform.share.shareFile.mockRejectedValue(new Error('No space left on device'));
   await openShareSheet();
   await pressButton('Share image');

@@ -55,7 +55,7 @@ function SharedMapImage({ref, map, lashSetType}) {
  * @param {() => void} props.onDismiss
  */
 export function ShareMapSheet({isVisible, map, lashSetType, onDismiss}) {
-  const {viewCapture, share} = usePlatform();
+  const {viewCapture, share, logger} = usePlatform();
   const maxPreviewHeight = useWindowDimensions().height - RESERVED_HEIGHT;
   const imageRef = useRef(null);
   const [status, setStatus] = useState('idle');
@@ -72,7 +72,8 @@ export function ShareMapSheet({isVisible, map, lashSetType, onDismiss}) {
       const uri = await viewCapture.captureView(imageRef.current);
       await share.shareFile({uri, mimeType: 'image/png', fileName}).finally(() => viewCapture.deleteFile(uri));
       closeSheet();
-    } catch {
+    } catch (error) {
+      logger.logError('share map image', error);
       setStatus('failed');
     }
   }

@@ -174,7 +174,7 @@ describe('allergies', () => {
     expect(await screen.findByText(/^Patch test/)).toHaveTextContent('Patch test passed 14 Sep 2026');
   });
 
-  test('a product that she reacted to has a warning', async () => {
+  test('a product that the client reacted to has a warning', async () => {
     await openNewSet({patchTests: [{date: '2026-09-14', result: 'reacted', productName: 'Aqua primer'}]});
 
     await typeText('Products used', 'Foam, aqua primer');

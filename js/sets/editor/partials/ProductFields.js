@@ -30,7 +30,12 @@ export const ProductFields = memo(({form, recentValues, client, patchTests}) => 
       {chunk(FIGURE_NAMES, FIGURE_WIDTH_RATIOS.length).map(names => (
         <FieldRow key={names[0]} widthRatios={FIGURE_WIDTH_RATIOS}>
           {names.map(name => (
-            <SetTextField key={name} control={control} name={name} {...getNextKeyProps(FIGURE_NAMES[FIGURE_NAMES.indexOf(name) + 1] ?? 'notes')} />
+            <SetTextField
+              key={name}
+              control={control}
+              name={name}
+              {...getNextKeyProps(FIGURE_NAMES[FIGURE_NAMES.indexOf(name) + 1] ?? 'notes')}
+            />
           ))}
         </FieldRow>
       ))}
