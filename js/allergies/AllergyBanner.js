@@ -1,0 +1,90 @@
+import {useState} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Icon} from '../components/Icon';
+import {Text} from '../components/Text';
+import {Touchable} from '../components/Touchable';
+import {isFlagged, listAllergyDetails} from '../domain/allergies';
+import {strings} from '../strings';
+import {CONTENT_COLUMN_STYLE, RADII, SPACING, useTheme} from '../theme';
+
+const MAX_WINDOW_HEIGHT_RATIO = 0.4;
+const MAX_LARGE_TEXT_LENGTH = 56;
+const MAX_COLLAPSED_LENGTH = 130;
+const COLLAPSED_PART_LENGTH = 55;
+
+/** Keeps both ends of `details`, because a new allergen is added at one of them. */
+function collapseDetails(details) {
+  const characters = Array.from(details.replace(/\s*\n\s*/g, ' · '));
+  if (characters.length <= MAX_COLLAPSED_LENGTH) {
+    return characters.join('');
+  }
+  const start = characters.slice(0, COLLAPSED_PART_LENGTH).join('');
+  const end = characters.slice(-COLLAPSED_PART_LENGTH).join('');
+  return `${start} … ${end}`;
+}
+
+/**
+ * Goes between a screen's header and its scrolling content. Renders nothing unless `client` is flagged.
+ *
+ * @param {{client: import('../Types').Client}} props
+ */
+export function AllergyBanner({client}) {
+  const {colors} = useTheme();
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
+  const {title, noDetails, showAll, showLess} = strings.allergies;
+  const detailsList = listAllergyDetails(client);
+  const fullText = detailsList.join('\n') || noDetails;
+  // A text that changes while the screen is open differs from `collapsedFullText`, so it shows whole.
+  const [collapsedFullText, setCollapsedFullText] = useState(fullText);
+  if (!isFlagged(client)) {
+    return null;
+  }
+
+  const isExpandable = detailsList.some(details => details.length > MAX_COLLAPSED_LENGTH);
+  const isExpanded = fullText !== collapsedFullText;
+  const Container = isExpandable ? Touchable : View;
+  const containerProps = isExpandable
+    ? {'aria-expanded': isExpanded, onPress: () => setCollapsedFullText(isExpanded ? fullText : null)}
+    : {accessible: true, role: 'note'};
+  return (
+    <View style={styles.container}>
+      <ScrollView alwaysBounceVertical={false} style={[styles.banner, {maxHeight, backgroundColor: colors.allergy}]}>
+        <Container aria-label={`${title}: ${fullText}`} style={styles.content} {...containerProps}>
+          <Icon name="alert" size={26} color="onAllergy" />
+          <View style={styles.text}>
+            <View style={styles.titleRow}>
+              <Text variant="label" color="onAllergy" style={styles.text}>
+                {title}
+              </Text>
+              {isExpandable && (
+                <>
+                  <Text variant="label" color="onAllergy">
+                    {isExpanded ? showLess : showAll}
+                  </Text>
+                  <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="onAllergy" />
+                </>
+              )}
+            </View>
+            <Text variant={fullText.length > MAX_LARGE_TEXT_LENGTH ? 'bodyStrong' : 'rowTitle'} color="onAllergy">
+              {isExpandable && isExpanded ? fullText : detailsList.map(collapseDetails).join('\n') || noDetails}
+            </Text>
+          </View>
+        </Container>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {...CONTENT_COLUMN_STYLE, paddingBottom: SPACING.xs},
+  banner: {flexGrow: 0, borderRadius: RADII.button},
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: 2},
+  text: {flex: 1},
+});
