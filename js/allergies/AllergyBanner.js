@@ -31,7 +31,8 @@ function collapseDetails(details) {
 export function AllergyBanner({client}) {
   const {colors} = useTheme();
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
-  const {title, noDetails, showAll, showLess} = strings.allergies;
+  const {title, noDetails} = strings.common.allergy;
+  const {showAll, showLess} = strings.allergies;
   const detailsList = listAllergyDetails(client);
   const fullText = detailsList.join('\n') || noDetails;
   // A text that changes while the screen is open differs from `collapsedFullText`, so it shows whole.

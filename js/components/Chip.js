@@ -2,18 +2,21 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {RADII, SPACING, useTheme} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
+import {TONES} from './tones';
+
+const PLAIN_COLORS = {background: 'surface', foreground: 'onSurface', border: 'outlineVariant'};
+const SELECTED_COLORS = {background: 'primary', foreground: 'onPrimary'};
 
 /**
  * A radio button when `isSelected` is given, and a plain button otherwise.
  *
- * @param {{label: string, icon?: string, isSelected?: boolean}} props Also takes the props of `Pressable`.
+ * @param {{label: string, icon?: string, isSelected?: boolean, tone?: import('./tones').Tone}} props Also takes the
+ *   props of `Pressable`.
  */
-export function Chip({label, icon, isSelected, ...pressableProps}) {
+export function Chip({label, icon, isSelected, tone, ...pressableProps}) {
   const {colors} = useTheme();
-  const foreground = isSelected ? 'onPrimary' : 'onSurface';
-  const colorStyle = isSelected
-    ? {backgroundColor: colors.primary, borderColor: colors.primary}
-    : {backgroundColor: colors.surface, borderColor: colors.outlineVariant};
+  const {background, foreground, border = background} = isSelected ? SELECTED_COLORS : (TONES[tone] ?? PLAIN_COLORS);
+  const colorStyle = {backgroundColor: colors[background], borderColor: colors[border]};
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'radio'}

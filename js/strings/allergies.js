@@ -1,6 +1,4 @@
 export const allergies = {
-  title: 'Allergy',
-  noDetails: 'No details recorded. Ask before you start.',
   showAll: 'Show all',
   showLess: 'Show less',
   warningTitles: {glue: 'Check this glue', products: 'Check these products'},

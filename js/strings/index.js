@@ -1,3 +1,4 @@
+import {allergies} from './allergies';
 import {appLock} from './appLock';
 import {auth} from './auth';
 import {billing} from './billing';
@@ -15,6 +16,7 @@ import {syncStatus} from './syncStatus';
 
 /** All text that the user sees, by feature. */
 export const strings = {
+  allergies,
   appLock,
   auth,
   billing,

@@ -22,7 +22,9 @@ const UNNAMED_GLUE_WORD_PATTERN = /^(glue|adhesive|\d*ml)$/;
  * @returns {string[]} The allergy details that another device wrote and that the user has not reviewed.
  */
 function listSupersededDetails({supersededValues}) {
-  return (supersededValues ?? []).filter(({field, value}) => field === 'allergyDetails' && value).map(({value}) => value);
+  return (supersededValues ?? [])
+    .filter(({field, value}) => field === 'allergyDetails' && value)
+    .map(({value}) => value);
 }
 
 /** @param {import('../../Types').Client} client */
