@@ -1,33 +1,29 @@
-import {addSetSortKeys} from './addSetSortKeys';
 import {METADATA_KEY} from './keys';
 import {StoreError} from './StoreError';
 
-/**
- * The function at index N converts format N + 1 to format N + 2. It must be idempotent: the new version is recorded
- * after it returns, so an interrupted migration runs again.
- *
- * @type {Array<(jsonStorage: object) => Promise<void>>}
- */
-const MIGRATIONS = [addSetSortKeys];
+export const FORMAT_VERSION = 2;
 
-export const FORMAT_VERSION = MIGRATIONS.length + 1;
+/**
+ * Each function converts the format of its key to the next one. It must be idempotent: the new version is recorded
+ * after it returns, so an interrupted migration runs again.
+ */
+const MIGRATIONS_BY_VERSION = {};
 
 async function readMetadata(jsonStorage) {
   return (await jsonStorage.readValues([METADATA_KEY])).get(METADATA_KEY);
 }
 
 /** Brings stored data to the latest format. Data in a newer format is refused with `unsupported_format`, unchanged. */
-export async function migrateStorage(jsonStorage, migrations = MIGRATIONS) {
-  const latestVersion = migrations.length + 1;
-  const storedVersion = (await readMetadata(jsonStorage))?.formatVersion ?? latestVersion;
-  if (storedVersion > latestVersion) {
+export async function migrateStorage(jsonStorage) {
+  const storedVersion = (await readMetadata(jsonStorage))?.formatVersion ?? FORMAT_VERSION;
+  if (storedVersion > FORMAT_VERSION) {
     throw new StoreError(
       'unsupported_format',
-      `open store: formatVersion ${storedVersion} is newer than the supported version ${latestVersion}`,
+      `open store: formatVersion ${storedVersion} is newer than the supported version ${FORMAT_VERSION}`,
     );
   }
-  for (let version = storedVersion; version < latestVersion; version++) {
-    await migrations[version - 1](jsonStorage);
+  for (let version = storedVersion; version < FORMAT_VERSION; version++) {
+    await MIGRATIONS_BY_VERSION[version](jsonStorage);
     const metadata = {...(await readMetadata(jsonStorage)), formatVersion: version + 1};
     await jsonStorage.writeValues(new Map([[METADATA_KEY, metadata]]));
   }

@@ -1,0 +1,92 @@
+import {mapValues} from 'es-toolkit';
+import {createFakeStorage} from '../../../dev/fakes/storage.fake';
+import {openStore} from '../openStore';
+// Every key of a store that the first release wrote, with its value parsed. It must never be edited.
+import FORMAT_2 from './fixtures/format2.json';
+
+const {accountId} = FORMAT_2.metadata.user;
+const [MARA_ID, NOOR_ID, , ZOE_ID] = FORMAT_2['clientIds:0'];
+const EARLY_SET_CLIENT_ID = '0b0e7a52-6f0c-4c55-9d3e-3a1f2b4c5d6e';
+
+async function createReleasedStorage() {
+  const storage = createFakeStorage();
+  await storage.createStorage(`account-${accountId}`).setMany(mapValues(FORMAT_2, value => JSON.stringify(value)));
+  return storage;
+}
+
+function openStorage({createStorage}) {
+  return openStore({platform: {createStorage}, accountId, getCurrentTime: Date.now});
+}
+
+describe('a store of format 2', () => {
+  let store;
+
+  beforeEach(async () => {
+    store = await openStorage(await createReleasedStorage());
+  });
+
+  test('has its user and preferences', () => {
+    expect(store.getUser().email).toBe('technician@example.com');
+    expect(store.getPreference('isMapRotated')).toBe(true);
+  });
+
+  test('has its live clients, unchanged', () => {
+    expect(store.getClients()).toEqual([MARA_ID, NOOR_ID, ZOE_ID].map(id => FORMAT_2[`client:${id}`]));
+  });
+
+  test('has the summary of a client’s live sets', () => {
+    expect(store.getLastSetSummary(MARA_ID)).toMatchObject({
+      lastSetAt: '2026-12-01',
+      styleName: 'Wispy cat',
+      setCount: 2,
+    });
+  });
+
+  test('has a client’s live sets, patch tests and photos', async () => {
+    const {lashSets, patchTests, photosBySetId} = await store.readClientRecords(MARA_ID);
+
+    expect(lashSets).toMatchObject([{styleName: 'Wispy cat', map: {presetKey: 'cat'}}, {styleName: 'Natural'}]);
+    expect(patchTests).toMatchObject([{result: 'passed', productName: 'Swift Bond'}]);
+    expect(photosBySetId.get(lashSets[0].id)).toMatchObject([{uploadState: 'uploaded'}]);
+  });
+
+  test('has its saved maps', async () => {
+    expect(await store.readSavedMaps()).toMatchObject([{name: 'Soft cat'}]);
+  });
+
+  test('suggests the recent glues', async () => {
+    expect((await store.readRecentValues()).glue).toEqual(['Swift Bond', 'Clear Hold']);
+  });
+
+  test('has its queued changes, unchanged and in sequence', () => {
+    const expectedChanges = FORMAT_2['pendingRecordIds:0'].flatMap(id => FORMAT_2[`pendingChanges:${id}`]);
+
+    expect(store.getPendingChanges()).toEqual(expectedChanges);
+  });
+
+  test('has the rejection of a change', () => {
+    expect(store.getRejection(ZOE_ID).code).toBe('free_limit_exceeded');
+  });
+
+  test('has its pending photo', () => {
+    const [photoId] = FORMAT_2['pendingUploadIds:0'];
+
+    expect(store.getPendingUploads()).toMatchObject([{photoId, fileName: `${photoId}.jpg`, uploadState: 'pending'}]);
+  });
+
+  test('has its draft', () => {
+    expect(store.getDraft()).toMatchObject(FORMAT_2.draft);
+  });
+
+  test('has a set that arrived before its client', async () => {
+    await store.createClients([{id: EARLY_SET_CLIENT_ID, name: 'Ida Berg'}]);
+
+    expect((await store.readClientRecords(EARLY_SET_CLIENT_ID)).lashSets).toMatchObject([{date: '2026-09-09'}]);
+  });
+
+  test('queues a new change after the stored ones', async () => {
+    await store.updateRecord('client', NOOR_ID, {notes: 'Wispy'});
+
+    expect(store.getPendingChanges().at(-1)).toMatchObject({entityId: NOOR_ID, sequence: 17});
+  });
+});
