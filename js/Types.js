@@ -1,0 +1,110 @@
+// The shapes that several directories share. The fields of a record are those of server/openapi.yaml.
+
+/** @typedef {import('./api/generated/types').components['schemas']} Schemas */
+
+/** @typedef {'client' | 'lashSet' | 'patchTest' | 'photo' | 'savedMap'} Entity */
+
+/**
+ * @typedef {object} LocalFields What the store adds to the server's version of a record.
+ * @property {boolean} [hasLocalEdit] True from a save until a pull replaces the record.
+ */
+
+/** @typedef {Schemas['User']} User */
+/** @typedef {Schemas['Client'] & LocalFields} Client */
+/** @typedef {Schemas['LashSet'] & LocalFields} LashSet */
+/** @typedef {Schemas['PatchTest'] & LocalFields} PatchTest */
+/** @typedef {Schemas['SavedMap'] & LocalFields} SavedMap */
+/** @typedef {Schemas['LashMap']} LashMap */
+/** @typedef {Schemas['Photo'] & {fileName?: string}} Photo `url` is null until the photo is uploaded. */
+/** @typedef {Client | LashSet | PatchTest | Photo | SavedMap} StoredRecord */
+
+/** @typedef {Record<string, *>} Fields Some of a record's fields, by name. */
+
+/** @typedef {{id: string, fileName: string, width: number, height: number}} PhotoFile A photo without a record yet. */
+
+/**
+ * @typedef {object} ClientRecords A client's live records.
+ * @property {LashSet[]} lashSets Newest first.
+ * @property {PatchTest[]} patchTests Newest first.
+ * @property {Map<string, Photo[]>} photosBySetId An array, in order, for each of `lashSets`.
+ */
+
+/**
+ * @typedef {object} LastSetSummary What the client list shows of a client's live sets.
+ * @property {string} lashSetId
+ * @property {string} lastSetAt The set's date, as YYYY-MM-DD.
+ * @property {string | null} styleName
+ * @property {string} type
+ * @property {string | null} visitType
+ * @property {number} setCount
+ */
+
+/**
+ * @typedef {object} Draft The unsaved state of the Set editor.
+ * @property {string} id Differs from that of every earlier draft, also of the same set.
+ * @property {string} clientId
+ * @property {string | null} lashSetId Null for a new set.
+ * @property {Fields} formValues As the form holds them. For a saved set, only the changed ones.
+ * @property {PhotoFile[]} addedPhotos
+ * @property {string[]} removedPhotoIds
+ */
+
+/**
+ * @typedef {object} PendingChange
+ * @property {string} id
+ * @property {number} sequence The order of changes across all records.
+ * @property {Entity} entity
+ * @property {string} entityId
+ * @property {'upsert' | 'delete'} op
+ * @property {Fields} payload `updatedAt` and the changed fields. A create also has `createdAt`.
+ * @property {number} attempts
+ * @property {{code: string, message: string}} [error] Why the server last rejected the change.
+ * @property {string} [clientId]
+ * @property {string} [lashSetId]
+ */
+
+/**
+ * @typedef {object} PendingUpload
+ * @property {string} photoId
+ * @property {string} setId
+ * @property {string} clientId
+ * @property {number} position
+ * @property {string} fileName
+ * @property {number} attempts
+ * @property {'pending' | 'failed'} uploadState
+ * @property {string | null} errorCode
+ */
+
+/**
+ * @typedef {object} UnsyncedItem A record with queued changes, or a photo that is not uploaded.
+ * @property {Entity} entity
+ * @property {string} recordId
+ * @property {'upsert' | 'delete' | 'upload'} op
+ * @property {string} [clientId] Absent for a saved map.
+ * @property {string} [clientName]
+ * @property {string} [lashSetId]
+ * @property {Photo} [photo] Present for an upload.
+ * @property {'pending' | 'rejected'} state
+ * @property {string | null} errorCode
+ */
+
+/**
+ * @typedef {object} StoreEvent What one transaction changed.
+ * @property {Set<string>} changedClientIds Clients that were added, edited or removed, or whose summary changed.
+ * @property {Set<string>} changedParentIds Records with an added, edited or removed child.
+ * @property {Set<string>} changedQueueIds Records whose queued changes or upload changed.
+ * @property {Set<string>} changedTableNames The table of a record is named after its entity.
+ */
+
+/** @typedef {Awaited<ReturnType<typeof import('./store/openStore').openStore>>} Store */
+/** @typedef {ReturnType<typeof import('./api/createApi').createApi>} Api */
+/** @typedef {{apiUrl: string}} Config */
+
+/**
+ * @typedef {ReturnType<typeof import('./platform/deviceAdapters').createDeviceAdapters> & {
+ *   googleSignIn: ReturnType<typeof import('./platform/googleSignIn').createGoogleSignIn>,
+ *   billing: import('./platform/billing').Billing,
+ * }} Platform The adapters that the entry point passes to `App`.
+ */
+
+export {};
