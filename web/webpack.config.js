@@ -8,7 +8,7 @@ const ROOT_DIRECTORY = path.join(__dirname, '..');
 
 // Libraries that publish JSX, or worklets that Babel must compile.
 const COMPILED_LIBRARIES =
-  /node_modules[\\/]react-native-(gesture-handler|keyboard-controller|reanimated|worklets)[\\/]lib[\\/]/;
+  /node_modules[\\/]react-native-(gesture-handler|keyboard-controller|reanimated|worklets|zoom-toolkit)[\\/]lib[\\/]/;
 
 // ES modules that also call require().
 const MIXED_MODULES = [/material-design-icons[\\/]/, /react-native-reanimated[\\/].*webUtils\.web\.js$/];

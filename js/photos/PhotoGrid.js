@@ -6,7 +6,7 @@ import {PhotoThumbnail} from './PhotoThumbnail';
 /**
  * A saved set's photos, each of which opens the viewer. Renders nothing for a set without photos.
  *
- * @param {{clientId: string, lashSetId: string, photos: object[]}} props
+ * @param {{clientId: string, lashSetId: string, photos: import('../Types').Photo[]}} props
  */
 export function PhotoGrid({clientId, lashSetId, photos}) {
   const navigation = useNavigation();

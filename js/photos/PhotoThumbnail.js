@@ -1,15 +1,18 @@
 import {Image, Pressable, StyleSheet, View} from 'react-native';
 import {Icon} from '../components/Icon';
 import {strings} from '../strings';
-import {RADII, useTheme} from '../theme';
-import {UploadBadge} from './partials/UploadBadge';
+import {RADII, SPACING, useTheme} from '../theme';
+import {PHOTO_COLORS} from '../theme/photoColors';
 import {usePhotoUri} from './usePhotoUri';
+
+const BADGE_ICONS = {pending: 'clock-outline', failed: 'alert-circle-outline'};
+const SMALL_SIZE = 60;
 
 /**
  * A square photo with its upload state, or a placeholder until it is on this device.
  *
  * @param {object} props With `onPress`, also takes the props of `Pressable`.
- * @param {{id: string, url?: string | null, uploadState?: string}} props.photo
+ * @param {import('../Types').Photo} props.photo
  * @param {number} props.size
  * @param {string} [props.label] The accessibility label, to which the state is appended.
  * @param {() => void} [props.onPress]
@@ -30,7 +33,11 @@ export function PhotoThumbnail({photo, size, label = strings.photos.photo, onPre
       {isUnavailable && (
         <Icon name={photo.url ? 'cloud-download-outline' : 'image-off-outline'} color="onSurfaceVariant" />
       )}
-      <UploadBadge uploadState={photo.uploadState} thumbnailSize={size} />
+      {BADGE_ICONS[photo.uploadState] && (
+        <View style={[styles.badge, photo.uploadState === 'failed' && {backgroundColor: colors.allergy}]}>
+          <Icon name={BADGE_ICONS[photo.uploadState]} size={size < SMALL_SIZE ? 13 : 17} color="onBrand" />
+        </View>
+      )}
     </>
   );
 
@@ -53,4 +60,12 @@ export function PhotoThumbnail({photo, size, label = strings.photos.photo, onPre
 const styles = StyleSheet.create({
   frame: {alignItems: 'center', justifyContent: 'center', borderRadius: RADII.photo, overflow: 'hidden'},
   pressed: {opacity: 0.7},
+  badge: {
+    position: 'absolute',
+    right: SPACING.xs,
+    bottom: SPACING.xs,
+    padding: 3,
+    borderRadius: RADII.pill,
+    backgroundColor: PHOTO_COLORS.scrim,
+  },
 });

@@ -3,7 +3,8 @@ import {useAccount, usePlatform} from '../context';
 import {getBackoffDelayMs} from '../sync/backoff';
 
 /**
- * Resolves a photo to a local file. A failed download is repeated on reconnect and with back-off.
+ * Resolves a photo to a local file. A failed download is repeated on reconnect and with back-off, and a download by
+ * any other caller is picked up.
  *
  * @param {{id: string, url?: string | null}} photo
  * @param {import('../domain/photoFileNames').PhotoVariant} variant
@@ -35,12 +36,15 @@ export function usePhotoUri({id, url}, variant) {
       return undefined;
     }
     const timer = setTimeout(startAttempt, getBackoffDelayMs(attemptCount));
-    const unsubscribe = connectivity.subscribe(isOnline => isOnline && startAttempt());
+    const unsubscribeFunctions = [
+      connectivity.subscribe(isOnline => isOnline && startAttempt()),
+      photoCache.subscribeToDownloads(photoId => photoId === id && startAttempt()),
+    ];
     return () => {
       clearTimeout(timer);
-      unsubscribe();
+      unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
     };
-  }, [isUnavailable, attemptCount, connectivity, startAttempt]);
+  }, [isUnavailable, attemptCount, connectivity, photoCache, id, startAttempt]);
 
   function retryDownload() {
     setResult(null);

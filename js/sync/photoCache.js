@@ -1,4 +1,5 @@
 import {getPhotoFileName} from '../domain/photoFileNames';
+import {createEmitter} from '../utilities/createEmitter';
 import {createPhotoDirectory} from './photoDirectory';
 import {createPhotoPrefetcher} from './photoPrefetch';
 import {createPhotoRequests} from './photoRequests';
@@ -19,6 +20,7 @@ export function createPhotoCache({store, api, platform, config}) {
   const prefetcher = createPhotoPrefetcher(store, photo => loadPhotoUri(photo, 'full'));
   const scheduler = createSyncScheduler(runCycle);
   const downloadsByFileName = new Map();
+  const downloadEmitter = createEmitter();
   let isEvictionDue = true;
   let unsubscribeFunctions = [];
 
@@ -40,6 +42,7 @@ export function createPhotoCache({store, api, platform, config}) {
     await directory.deleteFileIfOrphaned(fileName);
     isEvictionDue = true;
     scheduler.scheduleCycle(DEBOUNCE_DELAY_MS);
+    downloadEmitter.emit(photo.id);
     return directory.findFileUri(fileName);
   }
 
@@ -93,5 +96,5 @@ export function createPhotoCache({store, api, platform, config}) {
     scheduler.stop();
   }
 
-  return {start, stop, loadPhotoUri};
+  return {start, stop, loadPhotoUri, subscribeToDownloads: downloadEmitter.subscribe};
 }

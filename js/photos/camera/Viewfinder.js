@@ -1,16 +1,14 @@
+import {clamp} from 'es-toolkit';
 import {useRef, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {fitContainer} from 'react-native-zoom-toolkit';
 import {strings} from '../../strings';
 import {RADII, SPACING, useTheme} from '../../theme';
 import {OverlayLabel} from '../partials/OverlayLabel';
 import {useLayoutSize} from '../useLayoutSize';
-import {getFittedSize} from '../zoomGeometry';
 import {FocusRing, ShutterFlash, ThirdsGrid} from './ViewfinderOverlays';
 import {ZoomPresets} from './ZoomPresets';
-
-const PORTRAIT_SENSOR = {width: 3, height: 4};
-const LANDSCAPE_SENSOR = {width: 4, height: 3};
 
 /** Frames the preview in `children` at the photo's aspect ratio. A tap focuses and a pinch zooms. */
 export function Viewfinder({zoom, maxZoom, photoCount, statusMessage, onZoomChange, onFocus, children}) {
@@ -19,7 +17,7 @@ export function Viewfinder({zoom, maxZoom, photoCount, statusMessage, onZoomChan
   const [availableSize, handleLayout] = useLayoutSize();
   const [focusPoint, setFocusPoint] = useState(null);
   const pinchStartZoomRef = useRef(zoom);
-  const sensorSize = windowSize.width > windowSize.height ? LANDSCAPE_SENSOR : PORTRAIT_SENSOR;
+  const aspectRatio = windowSize.width > windowSize.height ? 4 / 3 : 3 / 4;
   const {camera} = strings.photos;
 
   const tap = Gesture.Tap()
@@ -36,12 +34,11 @@ export function Viewfinder({zoom, maxZoom, photoCount, statusMessage, onZoomChan
     .onStart(() => {
       pinchStartZoomRef.current = zoom;
     })
-    .onUpdate(({scale}) => onZoomChange(Math.max(1, Math.min(pinchStartZoomRef.current * scale, maxZoom))));
+    .onUpdate(({scale}) => onZoomChange(clamp(pinchStartZoomRef.current * scale, 1, maxZoom)));
 
   return (
     <View style={styles.container} onLayout={handleLayout}>
-      <View
-        style={[styles.frame, getFittedSize(sensorSize, availableSize, 'contain'), {backgroundColor: colors.surface}]}>
+      <View style={[styles.frame, fitContainer(aspectRatio, availableSize), {backgroundColor: colors.surface}]}>
         {children}
         <GestureDetector gesture={Gesture.Race(pinch, tap)}>
           <View accessible role="img" aria-label={camera.preview} style={StyleSheet.absoluteFill}>

@@ -1,17 +1,20 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {ResumableZoom} from 'react-native-zoom-toolkit';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {formatLongDate} from '../../domain/dates';
 import {getSetTitle} from '../../domain/setSummary';
 import {MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../../theme';
-import {FullPhoto} from '../partials/FullPhoto';
+import {FullPhoto, FullPhotoStatus, MAX_ZOOM_SCALE} from '../partials/FullPhoto';
+import {useLayoutSize} from '../useLayoutSize';
 
 /** One of the two compared photos, under a heading with its set's date that selects the pane. */
 export function ComparePane({candidate: {photo, lashSet}, label, isSelected, onSelect}) {
   const {colors} = useTheme();
-  const [isZoomed, setIsZoomed] = useState(false);
+  const [frameSize, handleLayout] = useLayoutSize();
+  const coverScale = Math.max(frameSize.width / photo.width, frameSize.height / photo.height);
+  const size = {width: photo.width * coverScale, height: photo.height * coverScale};
   const borderColor = isSelected ? colors.primary : colors.surface;
   return (
     <View style={[styles.pane, {borderColor, backgroundColor: colors.surface}]}>
@@ -27,7 +30,12 @@ export function ComparePane({candidate: {photo, lashSet}, label, isSelected, onS
           color={isSelected ? 'primary' : 'onSurfaceVariant'}
         />
       </Touchable>
-      <FullPhoto photo={photo} label={label} resizeMode="cover" isZoomed={isZoomed} onZoomChange={setIsZoomed} />
+      <View style={styles.frame} onLayout={handleLayout}>
+        <ResumableZoom maxScale={MAX_ZOOM_SCALE} style={StyleSheet.absoluteFill}>
+          <FullPhoto photo={photo} size={size} label={label} />
+        </ResumableZoom>
+        <FullPhotoStatus photo={photo} />
+      </View>
     </View>
   );
 }
@@ -42,4 +50,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
   },
   setTitle: {flex: 1},
+  frame: {flex: 1, overflow: 'hidden'},
 });

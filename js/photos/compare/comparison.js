@@ -1,4 +1,7 @@
-/** @typedef {{photo: object, lashSet: object, photoIndex: number}} Candidate `photoIndex` is within the set. */
+/**
+ * @typedef {{photo: import('../../Types').Photo, lashSet: import('../../Types').LashSet, photoIndex: number}} Candidate
+ *   `photoIndex` is within the set.
+ */
 
 /** @returns {Candidate[]} All photos of a client, oldest first. `lashSets` is newest first. */
 export function listCandidates(lashSets, photosBySetId) {

@@ -1,4 +1,4 @@
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, Image, PixelRatio, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
@@ -6,46 +6,65 @@ import {strings} from '../../strings';
 import {SPACING, useTheme} from '../../theme';
 import {usePhotoUri} from '../usePhotoUri';
 import {OverlayLabel} from './OverlayLabel';
-import {ZoomableImage} from './ZoomableImage';
 
-function UnavailablePhoto({isUploaded, canRetry, onRetry}) {
+export const MAX_ZOOM_SCALE = 4;
+
+/**
+ * A photo that stays sharp when it is zoomed. Its thumbnail shows until the full file is on this device.
+ *
+ * @param {{photo: import('../../Types').Photo, size: {width: number, height: number}, label: string}} props `size` has
+ *   the photo's aspect ratio.
+ */
+export function FullPhoto({photo, size, label, ...viewProps}) {
+  const full = usePhotoUri(photo, 'full');
+  const thumbnail = usePhotoUri(photo, 'thumbnail');
+  const uri = full.uri ?? thumbnail.uri;
+  if (!uri) {
+    return null;
+  }
+  // A file is decoded at its view's size. The view therefore has the file's size, and a transform fits it to `size`.
+  const width = photo.width / PixelRatio.get();
+  const height = photo.height / PixelRatio.get();
   return (
-    <View style={styles.unavailable}>
-      <Icon name={isUploaded ? 'cloud-download-outline' : 'image-off-outline'} size={36} color="onSurfaceVariant" />
-      <Text color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.25}>
-        {isUploaded ? strings.photos.viewer.unavailable : strings.photos.uploadErrors.file_missing}
-      </Text>
-      {isUploaded && canRetry && <Button label={strings.common.retry} variant="text" isCompact onPress={onRetry} />}
+    <View accessible role="img" aria-label={label} style={[styles.frame, size]} {...viewProps}>
+      <Image source={{uri}} fadeDuration={0} style={{width, height, transform: [{scale: size.width / width}]}} />
     </View>
   );
 }
 
 /**
- * A zoomable photo. Its thumbnail shows until the full file is on this device.
+ * Says why the full file of `photo` is not shown. It is a sibling of the zoom view, which takes all touches inside it.
  *
- * @param {object} props Also takes `label`, `resizeMode`, `isZoomed` and `onZoomChange` of `ZoomableImage`.
- * @param {object} props.photo
- * @param {boolean} [props.isOnScreen] A page outside the screen has no button that could take the focus.
+ * @param {{photo: import('../../Types').Photo}} props
  */
-export function FullPhoto({photo, isOnScreen = true, ...imageProps}) {
+export function FullPhotoStatus({photo}) {
   const {colors} = useTheme();
   const full = usePhotoUri(photo, 'full');
   const thumbnail = usePhotoUri(photo, 'thumbnail');
-  const uri = full.uri ?? thumbnail.uri;
-  const isLoading = !full.uri && !full.isUnavailable;
+  if (full.uri) {
+    return null;
+  }
   return (
-    <View style={styles.container}>
-      {uri && <ZoomableImage uri={uri} pixelSize={photo} {...imageProps} />}
-      {isLoading && <ActivityIndicator aria-label={strings.common.loading} size="large" color={colors.onSurface} />}
-      {full.isUnavailable && uri && <OverlayLabel text={strings.photos.viewer.previewOnly} />}
-      {full.isUnavailable && !uri && (
-        <UnavailablePhoto isUploaded={Boolean(photo.url)} canRetry={isOnScreen} onRetry={full.retryDownload} />
+    <View style={styles.status}>
+      {!full.isUnavailable && (
+        <ActivityIndicator aria-label={strings.common.loading} size="large" color={colors.onSurface} />
+      )}
+      {full.isUnavailable && thumbnail.uri && <OverlayLabel text={strings.photos.viewer.previewOnly} />}
+      {full.isUnavailable && !thumbnail.uri && (
+        <View style={styles.unavailable}>
+          <Icon name={photo.url ? 'cloud-download-outline' : 'image-off-outline'} size={36} color="onSurfaceVariant" />
+          <Text color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.25}>
+            {photo.url ? strings.photos.viewer.unavailable : strings.photos.uploadErrors.file_missing}
+          </Text>
+          {photo.url && <Button label={strings.common.retry} variant="text" isCompact onPress={full.retryDownload} />}
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  frame: {alignItems: 'center', justifyContent: 'center'},
+  status: {position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none'},
   unavailable: {alignItems: 'center', gap: SPACING.xs, maxWidth: 280},
 });

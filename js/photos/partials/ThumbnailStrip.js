@@ -13,7 +13,7 @@ const RING_INSET = RING_WIDTH * 2;
  *
  * @param {object} props
  * @param {string} props.label The accessibility label of the group.
- * @param {{photo: object, label: string, caption?: string}[]} props.items
+ * @param {{photo: import('../../Types').Photo, label: string, caption?: string}[]} props.items
  * @param {number} props.thumbnailSize
  * @param {number} props.selectedIndex
  * @param {(index: number) => void} props.onSelect

@@ -1,89 +1,62 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import Animated, {clamp, useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
-import {scheduleOnRN} from 'react-native-worklets';
+import {fitContainer, Gallery} from 'react-native-zoom-toolkit';
 import {ANIMATION_DURATION_MS, SPACING} from '../../theme';
-import {FullPhoto} from '../partials/FullPhoto';
+import {FullPhoto, FullPhotoStatus, MAX_ZOOM_SCALE} from '../partials/FullPhoto';
 import {useLayoutSize} from '../useLayoutSize';
-import {getSwipeTargetIndex} from './getSwipeTargetIndex';
 
-const PAGE_GAP = SPACING.lg;
-const SWIPE_ACTIVATION_DISTANCE = 12;
-const MAX_OVERSCROLL_RATIO = 0.15;
 const TIMING = {duration: ANIMATION_DURATION_MS};
 
-function Page({index, scrollPosition, pageWidth, isSelected, children}) {
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{translateX: (index - scrollPosition.value) * pageWidth}],
-  }));
-  return (
-    <Animated.View aria-hidden={!isSelected} style={[StyleSheet.absoluteFill, animatedStyle]}>
-      {children}
-    </Animated.View>
-  );
-}
-
 /**
- * Swipes between photos. Only the selected photo and its neighbors are mounted.
+ * Swipes between photos and zooms them. Only the selected photo and its neighbors are mounted. `Gallery` keeps the
+ * first `onSelect` that it receives, so the caller changes `key` when the list of photos changes.
  *
- * @param {{items: {photo: object, label: string}[], selectedIndex: number, onSelect: (index: number) => void}} props
+ * @param {object} props
+ * @param {{photo: import('../../Types').Photo, label: string}[]} props.items
+ * @param {number} props.selectedIndex
+ * @param {(index: number) => void} props.onSelect
  */
 export function PhotoPager({items, selectedIndex, onSelect}) {
-  const [{width}, handleLayout] = useLayoutSize();
-  const [isZoomed, setIsZoomed] = useState(false);
-  // In pages, so that it stays valid when the width changes.
-  const scrollPosition = useSharedValue(selectedIndex);
-  const selectedPhotoId = items[selectedIndex].photo.id;
-  const pageCount = items.length;
-  const pageWidth = width + PAGE_GAP;
+  const [frameSize, handleLayout] = useLayoutSize();
+  const galleryRef = useRef(null);
+  const galleryIndexRef = useRef(selectedIndex);
 
   useEffect(() => {
-    scrollPosition.value = withTiming(selectedIndex, TIMING);
-    setIsZoomed(false);
-  }, [scrollPosition, selectedIndex, selectedPhotoId]);
+    if (selectedIndex !== galleryIndexRef.current) {
+      galleryRef.current.setIndex(selectedIndex);
+    }
+  }, [selectedIndex]);
 
-  const swipe = Gesture.Pan()
-    .enabled(!isZoomed)
-    .maxPointers(1)
-    .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
-    .onChange(({changeX}) => {
-      const position = scrollPosition.value - changeX / pageWidth;
-      scrollPosition.value = clamp(position, -MAX_OVERSCROLL_RATIO, pageCount - 1 + MAX_OVERSCROLL_RATIO);
-    })
-    .onEnd(event => {
-      const targetIndex = getSwipeTargetIndex(event, {pageIndex: selectedIndex, pageCount, pageWidth});
-      scrollPosition.value = withTiming(targetIndex, TIMING);
-      scheduleOnRN(onSelect, targetIndex);
-    });
+  function handleIndexChange(index) {
+    galleryIndexRef.current = index;
+    onSelect(index);
+  }
+
+  function renderItem({photo, label}, index) {
+    const size = fitContainer(photo.width / photo.height, frameSize);
+    return <FullPhoto photo={photo} size={size} label={label} aria-hidden={index !== selectedIndex} />;
+  }
 
   return (
-    <GestureDetector gesture={swipe}>
-      <View style={styles.pager} onLayout={handleLayout}>
-        {items.map(
-          ({photo, label}, index) =>
-            Math.abs(index - selectedIndex) <= 1 && (
-              <Page
-                key={photo.id}
-                index={index}
-                scrollPosition={scrollPosition}
-                pageWidth={pageWidth}
-                isSelected={index === selectedIndex}>
-                <FullPhoto
-                  photo={photo}
-                  isOnScreen={index === selectedIndex}
-                  label={label}
-                  isZoomed={isZoomed && index === selectedIndex}
-                  onZoomChange={setIsZoomed}
-                />
-              </Page>
-            ),
-        )}
-      </View>
-    </GestureDetector>
+    <View style={styles.pager} onLayout={handleLayout}>
+      <Gallery
+        ref={galleryRef}
+        data={items}
+        keyExtractor={item => item.photo.id}
+        renderItem={renderItem}
+        initialIndex={selectedIndex}
+        windowSize={3}
+        gap={SPACING.lg}
+        maxScale={MAX_ZOOM_SCALE}
+        snapTimingConfig={TIMING}
+        tapOnEdgeToItem={false}
+        onIndexChange={handleIndexChange}
+      />
+      <FullPhotoStatus photo={items[selectedIndex].photo} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pager: {flex: 1, overflow: 'hidden'},
+  pager: {flex: 1},
 });
