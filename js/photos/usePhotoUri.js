@@ -12,7 +12,7 @@ import {getBackoffDelayMs} from '../sync/backoff';
  */
 export function usePhotoUri({id, url}, variant) {
   const {photoCache} = useAccount();
-  const {connectivity} = usePlatform();
+  const {connectivity, logger} = usePlatform();
   const [result, setResult] = useState(null);
   const [attemptCount, setAttemptCount] = useState(1);
   const uri = result?.id === id ? result.uri : null;
@@ -24,12 +24,12 @@ export function usePhotoUri({id, url}, variant) {
     let isCurrent = true;
     photoCache
       .loadPhotoUri({id, url}, variant)
-      .catch(() => null)
-      .then(loadedUri => isCurrent && setResult({id, uri: loadedUri}));
+      .catch(error => logger.logError('load photo', error))
+      .then(loadedUri => isCurrent && setResult({id, uri: loadedUri ?? null}));
     return () => {
       isCurrent = false;
     };
-  }, [photoCache, id, url, variant, attemptCount]);
+  }, [photoCache, logger, id, url, variant, attemptCount]);
 
   useEffect(() => {
     if (!isUnavailable) {

@@ -88,7 +88,10 @@ export function createPhotoCache({store, api, platform, config}) {
   function start() {
     unsubscribeFunctions = [store.subscribe(handleStoreEvent), platform.connectivity.subscribe(handleConnectivity)];
     // This runs only at launch, when no photo is being added. After a failure, eviction removes what is left.
-    Promise.allSettled([directory.deleteOrphanedFiles()]).then(scheduler.requestCycle);
+    directory
+      .deleteOrphanedFiles()
+      .catch(error => platform.logger.logError('delete orphaned photos', error))
+      .then(scheduler.requestCycle);
   }
 
   function stop() {

@@ -10,7 +10,7 @@ const MAX_PHOTO_COUNT = 400;
  * and a later run only those that changed.
  *
  * @param {import('../store/createStore').Store} store
- * @param {(photo: object) => Promise<unknown>} loadPhoto
+ * @param {(photo: import('../Types').Photo) => Promise<unknown>} loadPhoto
  */
 export function createPhotoPrefetcher(store, loadPhoto) {
   const queuedClientIds = new Set(store.getClients().map(client => client.id));

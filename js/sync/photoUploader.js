@@ -79,7 +79,9 @@ export function createPhotoUploader({store, api, platform, config, onUploadingCh
     if (isOnline) {
       // NetInfo reports an outage late, so attempts may have been counted while the device was already offline.
       const attemptedUploads = listPendingUploads().filter(upload => upload.attempts > 0);
-      await Promise.allSettled(attemptedUploads.map(({photoId}) => store.updateUpload(photoId, {attempts: 0})));
+      await Promise.all(attemptedUploads.map(({photoId}) => store.updateUpload(photoId, {attempts: 0}))).catch(error =>
+        platform.logger.logError('reset upload attempts', error),
+      );
       scheduler.requestCycle();
     }
   }

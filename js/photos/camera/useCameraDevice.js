@@ -12,14 +12,20 @@ async function requestDevice(camera) {
 /**
  * Finds the camera and asks for access to it.
  *
- * @returns {{status: 'loading' | 'ready' | 'missing' | 'denied' | 'failed', device?: object, loadDevice: () => void,
- *   reportFailure: () => void}}
+ * @returns {{status: 'loading' | 'ready' | 'missing' | 'denied' | 'failed', device?: {hasTorch: boolean, maxZoom: number},
+ *   loadDevice: () => void, reportFailure: (error: Error) => void}}
  */
 export function useCameraDevice() {
-  const {appState, camera} = usePlatform();
+  const {appState, camera, logger} = usePlatform();
   const [state, setState] = useState({status: 'loading'});
 
-  const reportFailure = useCallback(() => setState({status: 'failed'}), []);
+  const reportFailure = useCallback(
+    error => {
+      logger.logError('start camera', error);
+      setState({status: 'failed'});
+    },
+    [logger],
+  );
 
   const loadDevice = useCallback(() => {
     requestDevice(camera).then(setState, reportFailure);

@@ -7,7 +7,7 @@ import {strings} from '../../strings';
 
 /** Save, Share and Delete for one photo. `runningAction` is 'save', 'share' or null. */
 export function usePhotoActions(lashSet, photo) {
-  const {haptics, linking, photoLibrary, share} = usePlatform();
+  const {haptics, linking, logger, photoLibrary, share} = usePlatform();
   const {store, photoCache} = useAccount();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
@@ -16,9 +16,12 @@ export function usePhotoActions(lashSet, photo) {
 
   async function runWithFile(actionName, action, failureMessage) {
     setRunningAction(actionName);
-    const uri = await photoCache.loadPhotoUri(photo, 'full').catch(() => null);
+    const uri = await photoCache.loadPhotoUri(photo, 'full').catch(error => logger.logError('load photo', error));
     if (uri) {
-      await action(uri).catch(() => showToast(failureMessage));
+      await action(uri).catch(error => {
+        logger.logError(`${actionName} photo`, error);
+        showToast(failureMessage);
+      });
     } else {
       showToast(photo.url ? viewer.unavailable : strings.photos.uploadErrors.file_missing);
     }
