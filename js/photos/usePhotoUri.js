@@ -3,7 +3,8 @@ import {useAccount, usePlatform} from '../context';
 import {getBackoffDelayMs} from '../sync/backoff';
 
 /**
- * Resolves a photo to a local file. A failed download is repeated on reconnect and with back-off.
+ * Resolves a photo to a local file. A failed download is repeated on reconnect and with back-off, and a download by
+ * any other caller is picked up.
  *
  * @param {{id: string, url?: string | null}} photo
  * @param {import('../domain/photoFileNames').PhotoVariant} variant
@@ -11,7 +12,7 @@ import {getBackoffDelayMs} from '../sync/backoff';
  */
 export function usePhotoUri({id, url}, variant) {
   const {photoCache} = useAccount();
-  const {connectivity} = usePlatform();
+  const {connectivity, logger} = usePlatform();
   const [result, setResult] = useState(null);
   const [attemptCount, setAttemptCount] = useState(1);
   const uri = result?.id === id ? result.uri : null;
@@ -23,24 +24,27 @@ export function usePhotoUri({id, url}, variant) {
     let isCurrent = true;
     photoCache
       .loadPhotoUri({id, url}, variant)
-      .catch(() => null)
-      .then(loadedUri => isCurrent && setResult({id, uri: loadedUri}));
+      .catch(error => logger.logError('load photo', error))
+      .then(loadedUri => isCurrent && setResult({id, uri: loadedUri ?? null}));
     return () => {
       isCurrent = false;
     };
-  }, [photoCache, id, url, variant, attemptCount]);
+  }, [photoCache, logger, id, url, variant, attemptCount]);
 
   useEffect(() => {
     if (!isUnavailable) {
       return undefined;
     }
     const timer = setTimeout(startAttempt, getBackoffDelayMs(attemptCount));
-    const unsubscribe = connectivity.subscribe(isOnline => isOnline && startAttempt());
+    const unsubscribeFunctions = [
+      connectivity.subscribe(isOnline => isOnline && startAttempt()),
+      photoCache.subscribeToDownloads(photoId => photoId === id && startAttempt()),
+    ];
     return () => {
       clearTimeout(timer);
-      unsubscribe();
+      unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
     };
-  }, [isUnavailable, attemptCount, connectivity, startAttempt]);
+  }, [isUnavailable, attemptCount, connectivity, photoCache, id, startAttempt]);
 
   function retryDownload() {
     setResult(null);
