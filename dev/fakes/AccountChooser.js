@@ -4,7 +4,7 @@ import {ListCard} from '../../js/components/ListCard';
 import {ListRow} from '../../js/components/ListRow';
 import {Sheet} from '../../js/components/Sheet';
 import {TextField} from '../../js/components/TextField';
-import {isValidEmail} from '../../js/domain/clientFields';
+import {isValidEmail} from '../../js/domain/contactFields';
 import {createFreePlanSeedData, createStudioSeedData} from '../seed/seedData';
 
 // The state is inside the sheet's portal. From outside, each value would arrive a render late and move the cursor.

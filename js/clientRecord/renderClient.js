@@ -1,3 +1,4 @@
+import {listClientFields} from '../domain/clientFields';
 import {formatLongDate} from '../domain/dates';
 import {strings} from '../strings';
 import {html} from './html';
@@ -24,21 +25,12 @@ function renderAllergyCheck({allergyCheckedDate, allergyDetails}) {
 }
 
 /**
- * @param {object} client
+ * @param {import('../Types').Client} client
  * @returns {import('./html').HtmlFragment} Contact details, allergy status and preferences. `notes` stay private.
  */
 export function renderClient(client) {
-  const {fields, eyeShapes, lashConditions} = strings.clients;
-  const contactFields = [
-    {label: fields.phone, value: client.phone},
-    {label: fields.email, value: client.email},
-    {label: fields.handle, value: client.handle && `@${client.handle}`},
-  ];
-  const lashFields = [
-    {label: fields.eyeShape, value: eyeShapes[client.eyeShape] ?? client.eyeShape},
-    {label: fields.lashCondition, value: lashConditions[client.lashCondition] ?? client.lashCondition},
-    {label: fields.preferences, value: client.preferences},
-  ];
+  const contactFields = listClientFields(client, 'contact');
+  const lashFields = listClientFields(client, 'lashes');
   const allergyStatus = client.hasAllergy ? renderAllergyWarning(client) : renderAllergyCheck(client);
   return html`${allergyStatus} ${renderFields(contactFields)} ${renderFields(lashFields)}`;
 }

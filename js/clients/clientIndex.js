@@ -1,74 +1,82 @@
 import {foldText} from '../domain/text';
-import {compareEntries, findSortedIndex} from './clientOrder';
 import {createSearchIndex} from './search/searchIndex';
 
 /**
  * @typedef {object} ClientEntry
- * @property {import('../api/generated/types').components['schemas']['Client']} client
- * @property {object | undefined} summary The summary of her last set.
- * @property {string} lastSetAt Empty when she has no set.
+ * @property {import('../Types').Client} client
+ * @property {import('../Types').LastSetSummary | undefined} summary
+ * @property {string} lastSetAt Empty when the client has no set.
  * @property {string} foldedName
- * @property {number} documentId Her document in the search index.
+ * @property {string} document The client's text in the search index.
  */
+
+/** The order of the Client list: most recent set first, then by name. The id makes the order total. */
+function compareEntries(first, second) {
+  if (first.lastSetAt !== second.lastSetAt) {
+    return first.lastSetAt > second.lastSetAt ? -1 : 1;
+  }
+  if (first.foldedName !== second.foldedName) {
+    return first.foldedName < second.foldedName ? -1 : 1;
+  }
+  return first.client.id < second.client.id ? -1 : 1;
+}
+
+/** Merges two sorted arrays in one pass. Sorting their concatenation would compare far more often. */
+function mergeSortedEntries(entries, addedEntries) {
+  const mergedEntries = [];
+  let addedIndex = 0;
+  for (const entry of entries) {
+    while (addedIndex < addedEntries.length && compareEntries(addedEntries[addedIndex], entry) < 0) {
+      mergedEntries.push(addedEntries[addedIndex++]);
+    }
+    mergedEntries.push(entry);
+  }
+  return mergedEntries.concat(addedEntries.slice(addedIndex));
+}
 
 /**
  * Keeps the clients of `store` sorted and searchable for the lifetime of the store. A store event only records the
  * changed ids, and the next read moves those entries, so a save does no work that grows with the client count.
  *
- * @param {object} store
+ * @param {import('../Types').Store} store
  */
 export function createClientIndex(store) {
   const searchIndex = createSearchIndex();
-  const entriesByClientId = new Map();
   const staleClientIds = new Set();
-  let sortedEntries = store.getClients().map(registerClient).sort(compareEntries);
+  let sortedEntries = store.getClients().map(createEntry).sort(compareEntries);
 
   store.subscribe(({changedClientIds}) => changedClientIds.forEach(clientId => staleClientIds.add(clientId)));
 
-  function registerClient(client) {
+  function createEntry(client) {
     const summary = store.getLastSetSummary(client.id);
-    const entry = {
+    return {
       client,
       summary,
       lastSetAt: summary?.lastSetAt ?? '',
       foldedName: foldText(client.name),
-      documentId: searchIndex.indexClient(client),
+      document: searchIndex.indexClient(client),
     };
-    entriesByClientId.set(client.id, entry);
-    return entry;
-  }
-
-  function refreshEntry(clientId) {
-    const staleEntry = entriesByClientId.get(clientId);
-    if (staleEntry) {
-      sortedEntries.splice(findSortedIndex(sortedEntries, staleEntry), 1);
-      entriesByClientId.delete(clientId);
-    }
-    const client = store.getClient(clientId);
-    if (client) {
-      const entry = registerClient(client);
-      sortedEntries.splice(findSortedIndex(sortedEntries, entry), 0, entry);
-    }
   }
 
   /** @returns {ClientEntry[]} Every client, in list order. The array keeps its identity until a client changes. */
   function getEntries() {
     if (staleClientIds.size > 0) {
-      sortedEntries = sortedEntries.slice();
-      staleClientIds.forEach(refreshEntry);
+      const unchangedEntries = sortedEntries.filter(entry => !staleClientIds.has(entry.client.id));
+      const changedClients = [...staleClientIds].map(clientId => store.getClient(clientId)).filter(Boolean);
+      sortedEntries = mergeSortedEntries(unchangedEntries, changedClients.map(createEntry).sort(compareEntries));
       staleClientIds.clear();
     }
     return sortedEntries;
   }
 
   /**
-   * @param {ClientEntry[]} entries A result of `getEntries`.
+   * @param {ClientEntry[]} entries From `getEntries`.
    * @param {string[]} terms A result of `parseQuery`.
    * @returns {ClientEntry[]} The entries that contain every term, in the same order.
    */
   function searchEntries(entries, terms) {
-    const documentIds = searchIndex.findDocumentIds(terms);
-    return entries.filter(entry => documentIds.has(entry.documentId));
+    const isMatch = searchIndex.createMatcher(terms);
+    return entries.filter(entry => isMatch(entry.document));
   }
 
   return {getEntries, searchEntries};

@@ -1,98 +1,98 @@
+import {mapValues} from 'es-toolkit';
 import {SCHEMAS} from '../api/generated/constants';
-import {countCodePoints, FORMAT_CHARACTER_PATTERN, normalizeText} from './text';
-
-const CLIENT_PROPERTIES = SCHEMAS.ClientFields.properties;
-const PHONE_PATTERN = new RegExp(CLIENT_PROPERTIES.phone.pattern);
-const EMAIL_PATTERN = new RegExp(CLIENT_PROPERTIES.email.pattern);
-
-const MIN_NATIONAL_DIGIT_COUNT = 7;
-const MAX_COUNTRY_CODE_LENGTH = 3;
-
-const PHONE_SEPARATOR_PATTERN = /[./\u00B7\u2010-\u2015\u2212\uFF0D-\uFF0F]/g;
-const PROFILE_URL_PATTERN = /^(?:https?:\/\/[^/\s]+|(?:[\w-]+\.)+(?:com|net))\/(?:stories\/|_u\/)?([^/?#\s]+)/i;
-// The link of a post or of a numeric profile holds no handle, so it is kept whole.
-const NON_PROFILE_PATH_PATTERN = /\.com\/(?:p\/|reels?\/|share\/|profile\.php)/i;
+import {strings} from '../strings';
+import {isValidEmail, isValidPhone, normalizeEmail, normalizeHandle, normalizePhone} from './contactFields';
+import {createMaxLengthRule, FORMAT_CHARACTER_PATTERN, normalizeText} from './text';
 
 /**
- * Removes invisible format characters from `phone`, and converts its separators to plain spaces and hyphens.
- *
- * @param {string | null | undefined} phone
- * @returns {string | null}
+ * @typedef {object} ClientFieldDefinition
+ * @property {string} label
+ * @property {*} emptyValue What a form holds while the client has no value.
+ * @property {(formValue: *) => *} [normalize] Converts a form value to its stored form.
+ * @property {(storedValue: *) => true | string} [validate] Returns the error of a value other than null.
+ * @property {string} [requiredError] The error of a blank value. Without it the field is optional.
+ * @property {Record<string, string>} [optionLabels] The label of each value of an enumeration.
+ * @property {(storedValue: *) => string} [format] For display. The default is the value itself.
+ * @property {'contact' | 'lashes'} [printSection] Where the client record prints it. Without it the field is private.
  */
-export function normalizePhone(phone) {
-  return normalizeText(
-    phone?.replace(FORMAT_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').replace(PHONE_SEPARATOR_PATTERN, '-'),
-  );
+
+const {fields: labels, errors, eyeShapes, lashConditions} = strings.clients;
+
+function defineText(fieldName, overrides) {
+  const validate = createMaxLengthRule(SCHEMAS.ClientFields.properties[fieldName].maxLength);
+  return {label: labels[fieldName], emptyValue: '', normalize: normalizeText, validate, ...overrides};
 }
 
-/**
- * @param {string | null | undefined} handle With or without "@", or the URL of a profile.
- * @returns {string | null} The handle without "@".
- */
-export function normalizeHandle(handle) {
-  const text = normalizeText(handle?.replace(FORMAT_CHARACTER_PATTERN, '')) ?? '';
-  const handleInUrl = NON_PROFILE_PATH_PATTERN.test(text) ? undefined : text.match(PROFILE_URL_PATTERN)?.[1];
-  return normalizeText((handleInUrl ?? text).replace(/^@+/, ''));
+/** A value from a newer release is shown as stored. */
+function defineChoice(fieldName, optionLabels, overrides) {
+  const format = option => optionLabels[option] ?? option;
+  return {label: labels[fieldName], emptyValue: null, optionLabels, format, ...overrides};
 }
 
-/**
- * @param {string | null | undefined} email
- * @returns {string | null}
- */
-export function normalizeEmail(email) {
-  return normalizeText(email?.replace(FORMAT_CHARACTER_PATTERN, ''));
-}
-
-const FIELD_NORMALIZERS = {
-  name: normalizeText,
-  phone: normalizePhone,
-  email: normalizeEmail,
-  handle: normalizeHandle,
-  allergyDetails: normalizeText,
-  preferences: normalizeText,
-  notes: normalizeText,
+/** @type {Record<string, ClientFieldDefinition>} The fields that the user edits, in the order of the client record. */
+export const CLIENT_FIELDS = {
+  name: defineText('name', {requiredError: errors.nameRequired}),
+  hasAllergy: {label: labels.hasAllergy, emptyValue: false},
+  allergyDetails: defineText('allergyDetails'),
+  phone: defineText('phone', {
+    normalize: normalizePhone,
+    validate: phone => isValidPhone(phone) || errors.invalidPhone,
+    printSection: 'contact',
+  }),
+  email: defineText('email', {
+    normalize: normalizeEmail,
+    validate: email => isValidEmail(email) || errors.invalidEmail,
+    printSection: 'contact',
+  }),
+  handle: defineText('handle', {normalize: normalizeHandle, format: handle => `@${handle}`, printSection: 'contact'}),
+  eyeShape: defineChoice('eyeShape', eyeShapes, {printSection: 'lashes'}),
+  lashCondition: defineChoice('lashCondition', lashConditions, {printSection: 'lashes'}),
+  preferences: defineText('preferences', {printSection: 'lashes'}),
+  notes: defineText('notes'),
 };
 
-/**
- * @param {object} fields Any subset of a client's fields.
- * @returns {object} The same keys, with each text field in its stored form.
- */
-export function normalizeClientFields(fields) {
-  return Object.fromEntries(
-    Object.entries(fields).map(([fieldName, value]) => {
-      const normalizeValue = FIELD_NORMALIZERS[fieldName];
-      return [fieldName, normalizeValue ? normalizeValue(value) : value];
-    }),
-  );
-}
-
-/** @param {string} phone A result of `normalizePhone`. */
-export function isValidPhone(phone) {
-  return PHONE_PATTERN.test(phone) && /\d/.test(phone);
-}
-
-/** @param {string} email A result of `normalizeEmail`. */
-export function isValidEmail(email) {
-  return countCodePoints(email) <= CLIENT_PROPERTIES.email.maxLength && EMAIL_PATTERN.test(email);
+function normalizeField(formValue, fieldName) {
+  const {normalize} = CLIENT_FIELDS[fieldName];
+  return normalize ? normalize(formValue) : formValue;
 }
 
 /**
- * @param {string} phone
- * @returns {string} The digits of `phone` without leading zeros or a bracketed national zero, as in "+44 (0)20".
+ * @param {Record<string, *>} formValues Any subset of `CLIENT_FIELDS`.
+ * @returns {Partial<import('../Types').Client>} The same keys, with each value in its stored form.
  */
-export function getSignificantDigits(phone) {
-  return phone.replace(/\(0\)|\D/g, '').replace(/^0+/, '');
+export function normalizeClientFields(formValues) {
+  return mapValues(formValues, normalizeField);
 }
 
 /**
- * @param {string} firstPhone
- * @param {string} secondPhone
- * @returns {boolean} Whether both are one number, ignoring spacing, a national zero and an omitted country code.
+ * @param {Partial<import('../Types').Client>} [client] A saved client, or the prefilled fields of a new one.
+ * @returns {Record<string, *>} A form value for each of `CLIENT_FIELDS`.
  */
-export function isSamePhone(firstPhone, secondPhone) {
-  const [shorterDigits, longerDigits] = [firstPhone, secondPhone]
-    .map(getSignificantDigits)
-    .sort((first, second) => first.length - second.length);
-  const maxPrefixLength = shorterDigits.length >= MIN_NATIONAL_DIGIT_COUNT ? MAX_COUNTRY_CODE_LENGTH : 0;
-  return longerDigits.endsWith(shorterDigits) && longerDigits.length - shorterDigits.length <= maxPrefixLength;
+export function toClientFormValues(client = {}) {
+  return mapValues(CLIENT_FIELDS, ({emptyValue}, fieldName) => client[fieldName] ?? emptyValue);
+}
+
+/**
+ * @param {string} fieldName A key of `CLIENT_FIELDS` that is typed as text.
+ * @returns {{validate: (text: string) => true | string}} Rules for react-hook-form, which check the stored form.
+ */
+export function createClientFieldRules(fieldName) {
+  const {normalize, validate, requiredError} = CLIENT_FIELDS[fieldName];
+  return {
+    validate(text) {
+      const isBlank = normalize(text.replace(FORMAT_CHARACTER_PATTERN, '')) === null;
+      return isBlank ? (requiredError ?? true) : validate(normalize(text));
+    },
+  };
+}
+
+/**
+ * @param {import('../Types').Client} client
+ * @param {ClientFieldDefinition['printSection']} printSection
+ * @returns {{fieldName: string, label: string, value: string}[]} The fields of that section that have a value.
+ */
+export function listClientFields(client, printSection) {
+  return Object.entries(CLIENT_FIELDS)
+    .filter(([fieldName, field]) => field.printSection === printSection && (client[fieldName] ?? null) !== null)
+    .map(([fieldName, {label, format = String}]) => ({fieldName, label, value: format(client[fieldName])}));
 }

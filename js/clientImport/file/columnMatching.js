@@ -1,4 +1,4 @@
-import {isValidEmail, isValidPhone, normalizePhone} from '../../domain/clientFields';
+import {isValidEmail, isValidPhone, normalizePhone} from '../../domain/contactFields';
 import {foldText} from '../../domain/text';
 
 /** The usual column titles of each import field, in the form that `normalizeTitle` gives. */

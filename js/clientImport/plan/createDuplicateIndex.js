@@ -1,4 +1,4 @@
-import {getSignificantDigits, isSamePhone} from '../../domain/clientFields';
+import {getSignificantDigits, isSamePhone} from '../../domain/contactFields';
 import {foldText} from '../../domain/text';
 
 const PHONE_SUFFIX_LENGTH = 7;

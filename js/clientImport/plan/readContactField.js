@@ -6,7 +6,7 @@ import {
   normalizeEmail,
   normalizeHandle,
   normalizePhone,
-} from '../../domain/clientFields';
+} from '../../domain/contactFields';
 import {countCodePoints} from '../../domain/text';
 
 const PLACEHOLDER_PATTERN = /^([\s.?/–—-]*|0+|#?n\/?a|nan|no|none|null|unknown)$/i;

@@ -9,7 +9,6 @@ import {DeletedClientScreen} from '../partials/DeletedClientScreen';
 import {SaveFooter} from '../partials/SaveFooter';
 import {AllergyFields} from './partials/AllergyFields';
 import {ClientTextField} from './partials/ClientTextField';
-import {ContactFields} from './partials/ContactFields';
 import {DuplicateHint} from './partials/DuplicateHint';
 import {EyesAndLashesFields} from './partials/EyesAndLashesFields';
 import {useClientForm} from './useClientForm';
@@ -33,7 +32,23 @@ function ClientForm({client, initialValues}) {
         />
         {isNew && <DuplicateHint control={control} fieldName="name" />}
         <AllergyFields control={control} />
-        <ContactFields control={control} setFocus={setFocus} hasDuplicateHints={isNew} />
+        <ClientTextField control={control} name="phone" inputMode="tel" onSubmitEditing={() => setFocus('email')} />
+        {isNew && <DuplicateHint control={control} fieldName="phone" />}
+        <ClientTextField
+          control={control}
+          name="email"
+          inputMode="email"
+          autoCapitalize="none"
+          onSubmitEditing={() => setFocus('handle')}
+        />
+        {isNew && <DuplicateHint control={control} fieldName="email" />}
+        <ClientTextField
+          control={control}
+          name="handle"
+          prefix="@"
+          autoCapitalize="none"
+          onSubmitEditing={() => setFocus('preferences')}
+        />
         <ClientTextField control={control} name="preferences" multiline placeholder={form.preferencesPlaceholder} />
         <ClientTextField control={control} name="notes" multiline placeholder={form.notesPlaceholder} />
         <EyesAndLashesFields control={control} onExpand={() => scrollViewRef.current?.scrollToEnd()} />

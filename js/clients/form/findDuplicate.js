@@ -1,4 +1,5 @@
-import {getSignificantDigits, isSamePhone, isValidPhone, normalizeClientFields} from '../../domain/clientFields';
+import {normalizeClientFields} from '../../domain/clientFields';
+import {getSignificantDigits, isSamePhone, isValidPhone} from '../../domain/contactFields';
 import {foldText} from '../../domain/text';
 
 /** @typedef {'name' | 'phone' | 'email'} IdentifyingFieldName */
@@ -28,7 +29,7 @@ const MATCHER_FACTORIES = {name: createNameMatcher, phone: createPhoneMatcher, e
  * @param {import('../clientIndex').ClientEntry[]} entries
  * @param {IdentifyingFieldName} fieldName
  * @param {string} text The field's text, as typed.
- * @returns {object | undefined} The first client with the same value in that field.
+ * @returns {import('../../Types').Client | undefined} The first client with the same value in that field.
  */
 export function findDuplicate(entries, fieldName, text) {
   const value = normalizeClientFields({[fieldName]: text})[fieldName];

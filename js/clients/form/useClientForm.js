@@ -2,12 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useFreeLimits} from '../../billing/useFreeLimits';
 import {useConfirmation} from '../../components/ConfirmationProvider';
 import {useToast} from '../../components/ToastProvider';
-import {useAccount} from '../../context';
-import {normalizeClientFields} from '../../domain/clientFields';
+import {useAccount, usePlatform} from '../../context';
+import {normalizeClientFields, toClientFormValues} from '../../domain/clientFields';
 import {pickChangedFields} from '../../domain/pickChangedFields';
 import {strings} from '../../strings';
 import {useRecordForm} from '../useRecordForm';
-import {toClientFormValues} from './clientFormValues';
 
 function createDeleteConfirmation(client, {lashSets, patchTests, photosBySetId}) {
   const {deletion} = strings.clients;
@@ -25,10 +24,13 @@ function createDeleteConfirmation(client, {lashSets, patchTests, photosBySetId})
   };
 }
 
-/** @param {{client?: object, initialValues?: object}} options Without `client`, Save creates one. */
+/** @typedef {import('../../Types').Client} Client */
+
+/** @param {{client?: Client, initialValues?: Partial<Client>}} options Without `client`, Save creates one. */
 export function useClientForm({client, initialValues}) {
   const navigation = useNavigation();
   const {store} = useAccount();
+  const {logger} = usePlatform();
   const {checkClientLimit} = useFreeLimits();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
@@ -48,7 +50,7 @@ export function useClientForm({client, initialValues}) {
   async function updateClient(values) {
     const changedFields = pickChangedFields(normalizeClientFields(values), normalizeClientFields(savedValues));
     if (changedFields.hasAllergy === false) {
-      // A "No known allergies" answer predates the flag, so she has to be asked again.
+      // A "No known allergies" answer predates the flag, so the client has to be asked again.
       changedFields.allergyCheckedDate = null;
     }
     await writeAndClose(
@@ -61,7 +63,8 @@ export function useClientForm({client, initialValues}) {
     let clientRecords;
     try {
       clientRecords = await store.readClientRecords(client.id);
-    } catch {
+    } catch (error) {
+      logger.logError('count records before deleting a client', error);
       showToast(strings.clients.detail.readFailed);
       return;
     }

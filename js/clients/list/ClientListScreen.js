@@ -1,22 +1,48 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {FirstSyncNotice} from '../../syncStatus/FirstSyncProgress';
+import {Chip} from '../../components/Chip';
+import {ChipRow} from '../../components/ChipRow';
 import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {DraftNotice} from '../../sets/DraftNotice';
+import {strings} from '../../strings';
+import {FirstSyncNotice} from '../../syncStatus/FirstSyncProgress';
 import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
 import {ClientListHeader} from './partials/ClientListHeader';
 import {ClientRows} from './partials/ClientRows';
 import {EmptyClientList} from './partials/EmptyClientList';
-import {FilterChips} from './partials/FilterChips';
-import {MatchCount} from './partials/MatchCount';
 import {NewClientButton} from './partials/NewClientButton';
 import {SearchField} from './partials/SearchField';
 import {useClientList} from './useClientList';
 
+function FilterChips({entriesByFilter, selectedFilterName, onSelect}) {
+  return (
+    <ChipRow role="radiogroup" aria-label={strings.clients.filters.label}>
+      {Object.entries(entriesByFilter).map(([filterName, entries]) => (
+        <Chip
+          key={filterName}
+          label={`${strings.clients.filters.names[filterName]} ${entries.length}`}
+          isSelected={filterName === selectedFilterName}
+          onPress={() => onSelect(filterName)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+function MatchCount({matchCount}) {
+  const message = strings.clients.search.formatMatchCount(matchCount);
+  useAnnouncement(message);
+  return (
+    <Text variant="label" color="onSurfaceVariant" style={styles.matchCount}>
+      {message}
+    </Text>
+  );
+}
+
 export function ClientListScreen() {
   const {today, query, setQuery, terms, isSearching, filterName, setFilterName, entriesByFilter, visibleEntries} =
     useClientList();
-  const [isTyping, setIsTyping] = useState(false);
   const hasClients = entriesByFilter.all.length > 0;
   const hasRows = visibleEntries.length > 0;
 
@@ -24,7 +50,7 @@ export function ClientListScreen() {
     <Screen>
       <View style={styles.controls}>
         <ClientListHeader />
-        <SearchField query={query} onChange={setQuery} onFocusChange={setIsTyping} />
+        <SearchField query={query} onChange={setQuery} />
         {(hasClients || isSearching) && <FirstSyncNotice />}
         {!isSearching && <DraftNotice />}
         {!isSearching && hasClients && (
@@ -33,7 +59,7 @@ export function ClientListScreen() {
         {isSearching && hasRows && <MatchCount matchCount={visibleEntries.length} />}
       </View>
       {hasRows ? (
-        <ClientRows entries={visibleEntries} terms={terms} filterName={filterName} today={today} isTyping={isTyping} />
+        <ClientRows entries={visibleEntries} terms={terms} filterName={filterName} today={today} />
       ) : (
         <EmptyClientList
           query={isSearching ? query : null}
@@ -48,4 +74,5 @@ export function ClientListScreen() {
 
 const styles = StyleSheet.create({
   controls: {...CONTENT_COLUMN_STYLE, gap: SPACING.sm, paddingBottom: SPACING.sm},
+  matchCount: {marginTop: SPACING.sm},
 });

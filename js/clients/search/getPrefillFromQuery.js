@@ -1,4 +1,5 @@
-import {normalizeClientFields, normalizeHandle} from '../../domain/clientFields';
+import {normalizeClientFields} from '../../domain/clientFields';
+import {normalizeHandle} from '../../domain/contactFields';
 import {isPartialPhone} from './parseQuery';
 
 function inferFieldName(query) {
@@ -20,7 +21,7 @@ function inferFieldName(query) {
 
 /**
  * @param {string} query A search that found nobody.
- * @returns {object} The one field of a new client that `query` looks like.
+ * @returns {Partial<import('../../Types').Client>} The one field of a new client that `query` looks like.
  */
 export function getPrefillFromQuery(query) {
   return normalizeClientFields({[inferFieldName(query.trim())]: query});

@@ -1,4 +1,4 @@
-import {normalizePhone} from '../../domain/clientFields';
+import {normalizePhone} from '../../domain/contactFields';
 import {foldText, normalizeText} from '../../domain/text';
 import {getQueryDigits} from './phoneDigits';
 

@@ -1,4 +1,4 @@
-import {getSignificantDigits} from '../../domain/clientFields';
+import {getSignificantDigits} from '../../domain/contactFields';
 
 const INTERNATIONAL_PREFIX_PATTERN = /^\(?(?:\+|00)/;
 // E.164 country codes are prefix-free: the first digits determine whether a code has one, two or three.

@@ -5,6 +5,9 @@ import {getIndexedDigits} from './phoneDigits';
 // Documents and terms are already folded, and the list keeps its own order.
 const FUSE_OPTIONS = {useExtendedSearch: true, isCaseSensitive: true, shouldSort: false, ignoreFieldNorm: true};
 
+// A shorter term, such as "a" or "07", matches most clients, and Fuse's result for each of them would exceed a frame.
+const MIN_FUSE_TERM_LENGTH = 3;
+
 // Fuse's extended syntax has no escape for a straight double quote.
 function replaceDoubleQuotes(text) {
   return text.replace(/["“]/g, '”');
@@ -17,37 +20,42 @@ function createDocument({name, phone, email, handle}) {
 
 // A leading apostrophe makes a term an exact substring match, and "|" would mean OR.
 function createPattern(terms) {
-  return terms.map(term => `'${replaceDoubleQuotes(term).replace(/\|/g, '\\|')}`).join(' ');
+  return terms.map(term => `'${term.replace(/\|/g, '\\|')}`).join(' ');
 }
 
 /**
  * An append-only Fuse index, because Fuse renumbers every document on a removal. A client whose searchable fields
- * change gets a new document, and callers ignore the ids that they no longer hold.
+ * change gets a new document, and nothing refers to the old one.
  */
 export function createSearchIndex() {
   const fuse = new Fuse([], FUSE_OPTIONS);
-  const idsByDocument = new Map();
+  const indexedDocuments = new Set();
 
   /**
-   * @param {{name: string, phone?: string, email?: string, handle?: string}} client
-   * @returns {number} The id of the document with the searchable fields of `client`.
+   * @param {import('../../Types').Client} client
+   * @returns {string} The document with the searchable fields of `client`.
    */
   function indexClient(client) {
     const document = createDocument(client);
-    if (!idsByDocument.has(document)) {
-      idsByDocument.set(document, idsByDocument.size);
+    if (!indexedDocuments.has(document)) {
+      indexedDocuments.add(document);
       fuse.add(document);
     }
-    return idsByDocument.get(document);
+    return document;
   }
 
   /**
-   * @param {string[]} terms A result of `parseQuery`.
-   * @returns {Set<number>} The ids of the documents that contain every term.
+   * @param {string[]} queryTerms A result of `parseQuery`.
+   * @returns {(document: string) => boolean} Whether a result of `indexClient` contains every term.
    */
-  function findDocumentIds(terms) {
-    return new Set(fuse.search(createPattern(terms)).map(result => result.refIndex));
+  function createMatcher(queryTerms) {
+    const terms = queryTerms.map(replaceDoubleQuotes);
+    if (terms.every(term => term.length < MIN_FUSE_TERM_LENGTH)) {
+      return document => terms.every(term => document.includes(term));
+    }
+    const matchingDocuments = new Set(fuse.search(createPattern(terms)).map(result => result.item));
+    return document => matchingDocuments.has(document);
   }
 
-  return {indexClient, findDocumentIds};
+  return {indexClient, createMatcher};
 }

@@ -6,7 +6,7 @@ import {MenuSheet} from '../../../components/MenuSheet';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {strings} from '../../../strings';
 
-/** @param {{client: {id: string, name: string}, hasTitle: boolean}} props */
+/** @param {{client: import('../../../Types').Client, hasTitle: boolean}} props */
 export function ClientDetailHeader({client, hasTitle}) {
   const navigation = useNavigation();
   const shareClientRecord = useShareClientRecord(client.id);

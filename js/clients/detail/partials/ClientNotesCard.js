@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
-import {strings} from '../../../strings';
+import {CLIENT_FIELDS} from '../../../domain/clientFields';
 import {formatEyesAndLashes} from '../../formatEyesAndLashes';
 
 const COLLAPSED_LINE_COUNT = 2;
@@ -10,7 +10,7 @@ const COLLAPSED_LINE_COUNT = 2;
 /**
  * Preferences and notes, which expand on a tap, with eye shape and lash condition. Renders nothing when all are empty.
  *
- * @param {{client: object}} props
+ * @param {{client: import('../../../Types').Client}} props
  */
 export function ClientNotesCard({client}) {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -26,7 +26,7 @@ export function ClientNotesCard({client}) {
       {fieldNames.map(fieldName => (
         <View key={fieldName}>
           <Text variant="label" color="onSurfaceVariant">
-            {strings.clients.fields[fieldName]}
+            {CLIENT_FIELDS[fieldName].label}
           </Text>
           <Text numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>{client[fieldName]}</Text>
         </View>

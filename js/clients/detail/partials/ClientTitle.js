@@ -15,9 +15,9 @@ const MAX_HEADLINE_LENGTH = 22;
 const TOUCH_OVERLAP = MIN_TOUCH_SIZE - TEXT_VARIANTS.caption.lineHeight;
 
 /**
- * The client's name, with her set count and latest patch test, which opens the patch test history.
+ * The client's name, with the set count and latest patch test, which opens the patch test history.
  *
- * @param {{client: {id: string, name: string}, clientRecords: {status: string, patchTests: object[]}}} props
+ * @param {{client: import('../../../Types').Client, clientRecords: {status: string, patchTests: object[]}}} props
  */
 export function ClientTitle({client, clientRecords}) {
   const navigation = useNavigation();

@@ -12,7 +12,7 @@ const ACTION_ICONS = {call: 'phone-outline', text: 'message-outline', email: 'em
 // With less window width than this for each action, its label goes under its icon.
 const MIN_INLINE_ACTION_WIDTH = 90;
 
-/** @param {{client: object}} props */
+/** @param {{client: import('../../../Types').Client}} props */
 export function ContactActions({client}) {
   const {colors} = useTheme();
   const {width, fontScale} = useWindowDimensions();

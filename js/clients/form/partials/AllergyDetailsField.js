@@ -4,18 +4,19 @@ import {ChipRow} from '../../../components/ChipRow';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/TextField';
 import {useAnnouncement} from '../../../components/useAnnouncement';
+import {CLIENT_FIELDS, createClientFieldRules} from '../../../domain/clientFields';
 import {strings} from '../../../strings';
 import {appendAllergen, includesAllergen} from '../../allergyDetails';
-import {CLIENT_RULES} from '../clientFormValues';
 
 /**
  * While `hasAllergy` is on, it asks for missing details and offers the common allergens that are not named yet.
  *
- * @param {{control: object, hasAllergy: boolean, onFocusChange: (isFocused: boolean) => void}} props
+ * @param {{control: import('react-hook-form').Control, hasAllergy: boolean, onFocusChange: (isFocused: boolean) => void}} props
  */
 export function AllergyDetailsField({control, hasAllergy, onFocusChange}) {
-  const {field, fieldState} = useController({control, name: 'allergyDetails', rules: CLIENT_RULES.allergyDetails});
-  const {allergy, fields} = strings.clients;
+  const rules = createClientFieldRules('allergyDetails');
+  const {field, fieldState} = useController({control, name: 'allergyDetails', rules});
+  const {allergy} = strings.clients;
   const suggestedAllergens = allergy.commonAllergens.filter(allergen => !includesAllergen(field.value, allergen));
   const isPromptVisible = hasAllergy && field.value.trim() === '';
   useAnnouncement(isPromptVisible ? allergy.detailsPrompt : null);
@@ -24,7 +25,7 @@ export function AllergyDetailsField({control, hasAllergy, onFocusChange}) {
     <>
       <TextField
         ref={field.ref}
-        label={fields.allergyDetails}
+        label={CLIENT_FIELDS.allergyDetails.label}
         placeholder={allergy.detailsPlaceholder}
         multiline
         value={field.value}

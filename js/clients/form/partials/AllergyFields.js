@@ -7,6 +7,7 @@ import {Icon} from '../../../components/Icon';
 import {Switch} from '../../../components/Switch';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
+import {CLIENT_FIELDS} from '../../../domain/clientFields';
 import {strings} from '../../../strings';
 import {SPACING, useTheme} from '../../../theme';
 import {AllergyDetailsField} from './AllergyDetailsField';
@@ -14,7 +15,7 @@ import {AllergyDetailsField} from './AllergyDetailsField';
 /**
  * The allergy flag and its details. Details stay visible and editable after the flag is turned off.
  *
- * @param {{control: object}} props
+ * @param {{control: import('react-hook-form').Control}} props
  */
 export function AllergyFields({control}) {
   const {colors} = useTheme();
@@ -22,7 +23,8 @@ export function AllergyFields({control}) {
   const {value: hasAllergy, onChange: setHasAllergy} = useController({control, name: 'hasAllergy'}).field;
   const allergyDetails = useWatch({control, name: 'allergyDetails'});
   const [isEditingDetails, setIsEditingDetails] = useState(false);
-  const {allergy, fields} = strings.clients;
+  const {allergy} = strings.clients;
+  const {label} = CLIENT_FIELDS.hasAllergy;
 
   async function toggleFlag() {
     if (!hasAllergy || (await requestConfirmation({...allergy.turnOff, icon: 'alert', isDestructive: true}))) {
@@ -33,15 +35,10 @@ export function AllergyFields({control}) {
   return (
     <Card
       style={[styles.card, hasAllergy && {backgroundColor: colors.errorContainer, borderColor: colors.errorContainer}]}>
-      <Touchable
-        role="switch"
-        aria-label={fields.hasAllergy}
-        aria-checked={hasAllergy}
-        onPress={toggleFlag}
-        style={styles.toggle}>
+      <Touchable role="switch" aria-label={label} aria-checked={hasAllergy} onPress={toggleFlag} style={styles.toggle}>
         <Icon name={hasAllergy ? 'alert' : 'alert-outline'} color={hasAllergy ? 'error' : 'onSurfaceVariant'} />
         <Text variant="rowTitle" style={styles.label}>
-          {fields.hasAllergy}
+          {label}
         </Text>
         <Switch isOn={hasAllergy} color="allergy" />
       </Touchable>

@@ -9,13 +9,13 @@ import {findDuplicate} from '../findDuplicate';
 /**
  * Points to a saved client with the same value in `fieldName`. It never blocks Save.
  *
- * @param {{control: object, fieldName: import('../findDuplicate').IdentifyingFieldName}} props
+ * @param {{control: import('react-hook-form').Control, fieldName: import('../findDuplicate').IdentifyingFieldName}} props
  */
 export function DuplicateHint({control, fieldName}) {
   const navigation = useNavigation();
   const clientIndex = useClientIndex();
   const text = useWatch({control, name: fieldName});
-  // Looked up only when the text changes, so that the client whom Save creates is not her own duplicate.
+  // Looked up only when the text changes, so that the client whom Save creates is not reported as a duplicate.
   const duplicate = useMemo(
     () => findDuplicate(clientIndex.getEntries(), fieldName, text),
     [clientIndex, fieldName, text],

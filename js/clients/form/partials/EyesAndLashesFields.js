@@ -1,24 +1,24 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
-import {SCHEMAS} from '../../../api/generated/constants';
 import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
 import {Field} from '../../../components/Field';
 import {Icon} from '../../../components/Icon';
 import {ListCard} from '../../../components/ListCard';
 import {ListRow} from '../../../components/ListRow';
+import {CLIENT_FIELDS} from '../../../domain/clientFields';
 import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
 import {formatEyesAndLashes} from '../../formatEyesAndLashes';
 
 /** Pressing the selected chip clears the field. */
-function OptionalChoiceField({field, optionLabels}) {
-  const label = strings.clients.fields[field.name];
+function OptionalChoiceField({field}) {
+  const {label, optionLabels} = CLIENT_FIELDS[field.name];
   return (
     <Field label={label}>
       <ChipRow isWrapped role="radiogroup" aria-label={label}>
-        {SCHEMAS.ClientFields.properties[field.name].enum.map(option => (
+        {Object.keys(optionLabels).map(option => (
           <Chip
             key={option}
             label={optionLabels[option]}
@@ -31,12 +31,12 @@ function OptionalChoiceField({field, optionLabels}) {
   );
 }
 
-/** @param {{control: object, onExpand: () => void}} props `onExpand` runs once the options are laid out. */
+/** @param {{control: import('react-hook-form').Control, onExpand: () => void}} props `onExpand` runs once the options are laid out. */
 export function EyesAndLashesFields({control, onExpand}) {
   const [isExpanded, setIsExpanded] = useState(false);
   const eyeShapeField = useController({control, name: 'eyeShape'}).field;
   const lashConditionField = useController({control, name: 'lashCondition'}).field;
-  const {form, eyeShapes, lashConditions} = strings.clients;
+  const {form} = strings.clients;
   const summary = formatEyesAndLashes({eyeShape: eyeShapeField.value, lashCondition: lashConditionField.value});
 
   return (
@@ -51,8 +51,8 @@ export function EyesAndLashesFields({control, onExpand}) {
       />
       {isExpanded && (
         <View onLayout={onExpand} style={styles.fields}>
-          <OptionalChoiceField field={eyeShapeField} optionLabels={eyeShapes} />
-          <OptionalChoiceField field={lashConditionField} optionLabels={lashConditions} />
+          <OptionalChoiceField field={eyeShapeField} />
+          <OptionalChoiceField field={lashConditionField} />
         </View>
       )}
     </ListCard>

@@ -1,18 +1,14 @@
+import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import {memo, useEffect, useRef} from 'react';
+import {memo, useCallback, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ClientLimitHint} from '../../../billing/LimitHint';
 import {useIsFirstSync} from '../../../context';
 import {CONTENT_COLUMN_STYLE, SPACING} from '../../../theme';
-import {useOpenClient} from '../useOpenClient';
 import {ClientRow} from './ClientRow';
 import {NEW_CLIENT_BUTTON_CLEARANCE} from './NewClientButton';
 import {SyncRefreshControl} from './SyncRefreshControl';
-
-// A keystroke renders every mounted row, so few stay in the recycle pool and none is drawn ahead while typing.
-const MAX_POOLED_ROW_COUNT = 1;
-const SCROLLING_DRAW_DISTANCE = 250;
 
 function ListFooter() {
   const paddingBottom = useSafeAreaInsets().bottom + NEW_CLIENT_BUTTON_CLEARANCE;
@@ -29,10 +25,10 @@ function ListFooter() {
  * @param {string[]} props.terms The search terms. A change scrolls to the top.
  * @param {string} props.filterName A change scrolls to the top.
  * @param {string} props.today
- * @param {boolean} props.isTyping Whether the search field has the focus, which a drag removes.
  */
-export const ClientRows = memo(function ClientRows({entries, terms, filterName, today, isTyping}) {
-  const openClient = useOpenClient();
+export const ClientRows = memo(function ClientRows({entries, terms, filterName, today}) {
+  const navigation = useNavigation();
+  const openClient = useCallback(clientId => navigation.navigate('ClientDetail', {clientId}), [navigation]);
   const isFirstSync = useIsFirstSync();
   const listRef = useRef(null);
 
@@ -60,8 +56,6 @@ export const ClientRows = memo(function ClientRows({entries, terms, filterName, 
       data={entries}
       keyExtractor={entry => entry.client.id}
       renderItem={renderRow}
-      drawDistance={isTyping ? 0 : SCROLLING_DRAW_DISTANCE}
-      maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{disabled: true}}

@@ -8,8 +8,8 @@ import {RADII, SPACING, TEXT_VARIANTS, useTheme} from '../../../theme';
 // Longer than any searchable field.
 const MAX_QUERY_LENGTH = 300;
 
-/** @param {{query: string, onChange: (query: string) => void, onFocusChange: (isFocused: boolean) => void}} props */
-export function SearchField({query, onChange, onFocusChange}) {
+/** @param {{query: string, onChange: (query: string) => void}} props */
+export function SearchField({query, onChange}) {
   const {colors} = useTheme();
   const inputRef = useRef(null);
 
@@ -35,8 +35,6 @@ export function SearchField({query, onChange, onFocusChange}) {
         maxLength={MAX_QUERY_LENGTH}
         value={query}
         onChangeText={onChange}
-        onFocus={() => onFocusChange(true)}
-        onBlur={() => onFocusChange(false)}
         style={[styles.input, {color: colors.onSurface}]}
       />
       {query !== '' && (

@@ -4,14 +4,19 @@ import {createSearchIndex} from '../searchIndex';
 function isMatch(query, fields) {
   const searchIndex = createSearchIndex();
   searchIndex.indexClient({name: 'Another client'});
-  const documentId = searchIndex.indexClient({name: 'Mara Vint', ...fields});
-  return searchIndex.findDocumentIds(parseQuery(query)).has(documentId);
+  const document = searchIndex.indexClient({name: 'Mara Vint', ...fields});
+  return searchIndex.createMatcher(parseQuery(query))(document);
 }
 
 describe('names', () => {
   test('matches exact substrings only', () => {
     const names = ['Mara Vint', 'Nina', 'Davina', 'Vivian'];
     expect(names.filter(name => isMatch('vin', {name}))).toEqual(['Mara Vint', 'Davina']);
+  });
+
+  test('matches one or two characters', () => {
+    const names = ['Mara Vint', 'Nina', 'Davina'];
+    expect(names.filter(name => isMatch('vi t', {name}))).toEqual(['Mara Vint']);
   });
 
   test('matches words in any order', () => {

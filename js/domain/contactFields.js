@@ -1,0 +1,75 @@
+import {SCHEMAS} from '../api/generated/constants';
+import {countCodePoints, FORMAT_CHARACTER_PATTERN, normalizeText} from './text';
+
+const CLIENT_PROPERTIES = SCHEMAS.ClientFields.properties;
+const PHONE_PATTERN = new RegExp(CLIENT_PROPERTIES.phone.pattern);
+const EMAIL_PATTERN = new RegExp(CLIENT_PROPERTIES.email.pattern);
+
+const MIN_NATIONAL_DIGIT_COUNT = 7;
+const MAX_COUNTRY_CODE_LENGTH = 3;
+
+const PHONE_SEPARATOR_PATTERN = /[./\u00B7\u2010-\u2015\u2212\uFF0D-\uFF0F]/g;
+const PROFILE_URL_PATTERN = /^(?:https?:\/\/[^/\s]+|(?:[\w-]+\.)+(?:com|net))\/(?:stories\/|_u\/)?([^/?#\s]+)/i;
+// The link of a post or of a numeric profile holds no handle, so it is kept whole.
+const NON_PROFILE_PATH_PATTERN = /\.com\/(?:p\/|reels?\/|share\/|profile\.php)/i;
+
+/**
+ * Removes invisible format characters from `phone`, and converts its separators to plain spaces and hyphens.
+ *
+ * @param {string | null | undefined} phone
+ * @returns {string | null}
+ */
+export function normalizePhone(phone) {
+  return normalizeText(
+    phone?.replace(FORMAT_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').replace(PHONE_SEPARATOR_PATTERN, '-'),
+  );
+}
+
+/**
+ * @param {string | null | undefined} handle With or without "@", or the URL of a profile.
+ * @returns {string | null} The handle without "@".
+ */
+export function normalizeHandle(handle) {
+  const text = normalizeText(handle?.replace(FORMAT_CHARACTER_PATTERN, '')) ?? '';
+  const handleInUrl = NON_PROFILE_PATH_PATTERN.test(text) ? undefined : text.match(PROFILE_URL_PATTERN)?.[1];
+  return normalizeText((handleInUrl ?? text).replace(/^@+/, ''));
+}
+
+/**
+ * @param {string | null | undefined} email
+ * @returns {string | null}
+ */
+export function normalizeEmail(email) {
+  return normalizeText(email?.replace(FORMAT_CHARACTER_PATTERN, ''));
+}
+
+/** @param {string} phone A result of `normalizePhone`. */
+export function isValidPhone(phone) {
+  return PHONE_PATTERN.test(phone) && /\d/.test(phone);
+}
+
+/** @param {string} email A result of `normalizeEmail`. */
+export function isValidEmail(email) {
+  return countCodePoints(email) <= CLIENT_PROPERTIES.email.maxLength && EMAIL_PATTERN.test(email);
+}
+
+/**
+ * @param {string} phone
+ * @returns {string} The digits of `phone` without leading zeros or a bracketed national zero, as in "+44 (0)20".
+ */
+export function getSignificantDigits(phone) {
+  return phone.replace(/\(0\)|\D/g, '').replace(/^0+/, '');
+}
+
+/**
+ * @param {string} firstPhone
+ * @param {string} secondPhone
+ * @returns {boolean} Whether both are one number, ignoring spacing, a national zero and an omitted country code.
+ */
+export function isSamePhone(firstPhone, secondPhone) {
+  const [shorterDigits, longerDigits] = [firstPhone, secondPhone]
+    .map(getSignificantDigits)
+    .sort((first, second) => first.length - second.length);
+  const maxPrefixLength = shorterDigits.length >= MIN_NATIONAL_DIGIT_COUNT ? MAX_COUNTRY_CODE_LENGTH : 0;
+  return longerDigits.endsWith(shorterDigits) && longerDigits.length - shorterDigits.length <= maxPrefixLength;
+}
