@@ -29,6 +29,23 @@ const USER_INTERFACE = {
   message: 'This directory also runs in Node, without React Native.',
 };
 
+/** The directories of js/ by layer, highest first. A layer imports only from itself and from the layers after it. */
+const LAYERS = {
+  navigation: 'navigation',
+  feature: '{appLock,auth,billing,clientImport,clientRecord,clients,photos,recordSearch,sets,settings}',
+  sharedFeature: '{allergies,lashMap,syncStatus}',
+  components: 'components',
+  context: 'context',
+  sync: 'sync',
+  store: 'store',
+  base: '{api,domain,platform,strings,theme,utilities}',
+};
+const LAYER_NAMES = Object.keys(LAYERS);
+const LAYER_POLICIES = LAYER_NAMES.map((type, layerIndex) => ({
+  from: {element: {type}},
+  allow: {to: {element: {type: LAYER_NAMES.slice(layerIndex)}}},
+}));
+
 function restrictImports(...patterns) {
   return {'no-restricted-imports': ['error', {patterns}]};
 }
@@ -36,15 +53,26 @@ function restrictImports(...patterns) {
 module.exports = {
   root: true,
   extends: '@react-native',
-  plugins: ['import'],
+  plugins: ['boundaries', 'import'],
   env: {es2022: true},
   ignorePatterns: ['build/', '*.d.ts'],
-  settings: {'import/ignore': ['node_modules']},
+  settings: {
+    'boundaries/elements': LAYER_NAMES.map(type => ({type, pattern: `js/${LAYERS[type]}`})),
+    'import/ignore': ['node_modules'],
+  },
   rules: {
     'import/named': 'error',
     'import/no-cycle': ['error', {ignoreExternal: true}],
   },
   overrides: [
+    {
+      files: ['js/*/**'],
+      excludedFiles: ['**/__tests__/**'],
+      rules: {
+        'boundaries/dependencies': ['error', {default: 'disallow', policies: LAYER_POLICIES}],
+        'boundaries/no-unknown-files': 'error',
+      },
+    },
     {
       files: ['js/**'],
       excludedFiles: ['**/__tests__/**'],

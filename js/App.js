@@ -10,7 +10,7 @@ import {ThemeProvider} from './theme';
 
 /**
  * @param {object} props
- * @param {object} props.platform The adapters to the device, built by the entry point.
+ * @param {import('./Types').Platform} props.platform The adapters to the device, built by the entry point.
  * @param {{apiUrl: string}} props.config
  * @param {import('react').ReactNode} [props.children] Rendered above the app, inside its theme.
  */

@@ -7,16 +7,19 @@
     <link rel="icon" href="data:," />
     <title>Lashfolio</title>
     <style>
-      html,
-      body,
+      /* React Navigation scrolls the page instead of a screen's content when the app is the size of the body. */
       #root {
+        position: fixed;
+        inset: 0;
         display: flex;
-        flex: 1;
-        height: 100%;
-        margin: 0;
         overflow: clip;
-        min-width: 0;
         user-select: none;
+      }
+
+      /* The app draws its own focus ring around a field. */
+      input,
+      textarea {
+        outline: none;
       }
     </style>
   </head>

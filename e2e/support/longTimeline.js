@@ -1,7 +1,7 @@
 import {getDateDaysAgo} from '../../dev/seed/getDateDaysAgo';
 import {expect, getButton} from './fixtures';
 
-/** Mara Vint has 40 sets, from "Visit 1", which is her oldest and has a photo, to "Visit 40". */
+/** Mara Vint has 40 sets, from "Visit 1", which is the oldest and has a photo, to "Visit 40". */
 export const LONG_TIMELINE_SEED_DATA = {
   isPro: true,
   clients: [

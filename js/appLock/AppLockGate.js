@@ -1,6 +1,42 @@
-import {StyleSheet, View} from 'react-native';
-import {LockCover} from './LockCover';
+import {StatusBar, StyleSheet, View} from 'react-native';
+import {Button} from '../components/Button';
+import {Logo} from '../components/Logo';
+import {Text} from '../components/Text';
+import {strings} from '../strings';
+import {SPACING, useTheme} from '../theme';
 import {useAppLock} from './useAppLock';
+
+/**
+ * Covers the whole app. It shows only the logo unless the app is locked.
+ *
+ * @param {{isLocked: boolean, onUnlock: () => void}} props
+ */
+function LockCover({isLocked, onUnlock}) {
+  const {colors} = useTheme();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.cover, {backgroundColor: colors.brand}]}>
+      <StatusBar barStyle="light-content" />
+      <Logo size={120} />
+      {isLocked && (
+        <>
+          <Text role="heading" variant="headline" color="onBrand" isCentered>
+            {strings.appLock.lockedTitle}
+          </Text>
+          <Text color="onBrandVariant" isCentered style={styles.message}>
+            {strings.appLock.lockedMessage}
+          </Text>
+          <Button
+            label={strings.appLock.unlock}
+            icon="lock-open-outline"
+            variant="tonal"
+            onPress={onUnlock}
+            style={styles.button}
+          />
+        </>
+      )}
+    </View>
+  );
+}
 
 /** Hides `children` while the app is locked or in the app switcher. They stay mounted, so an open form keeps its input. */
 export function AppLockGate({children}) {
@@ -16,5 +52,8 @@ export function AppLockGate({children}) {
 }
 
 const styles = StyleSheet.create({
+  cover: {alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, padding: SPACING.xl},
+  message: {maxWidth: 260},
+  button: {minWidth: 200, marginTop: SPACING.xl},
   content: {flex: 1},
 });

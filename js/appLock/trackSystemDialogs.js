@@ -8,8 +8,8 @@ const DIALOG_FUNCTION_NAMES = {
 };
 
 /**
- * @param {object} platform
- * @returns {object} The same adapters, plus `isSystemDialogOpen()`.
+ * @param {import('../Types').Platform} platform
+ * @returns {import('../Types').Platform & {isSystemDialogOpen: () => boolean}}
  */
 export function trackSystemDialogs(platform) {
   let openDialogCount = 0;

@@ -1,18 +1,44 @@
+import {useState} from 'react';
 import {ScrollView, StatusBar, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {isConnectionError} from '../api/ApiError';
 import {LegalLinks} from '../components/LegalLinks';
 import {Logo} from '../components/Logo';
 import {Notice} from '../components/Notice';
 import {Screen} from '../components/Screen';
 import {Text} from '../components/Text';
-import {useSession} from '../context';
+import {usePlatform, useSession, useSessionManager} from '../context';
 import {strings} from '../strings';
 import {CONTENT_COLUMN_STYLE, RADII, SPACING, useTheme} from '../theme';
 import {GoogleButton} from './partials/GoogleButton';
 import {SampleSetCard} from './partials/SampleSetCard';
-import {useSignIn} from './useSignIn';
 
 const MIN_HEIGHT_FOR_ILLUSTRATION = 740;
+
+function useSignIn() {
+  const {googleSignIn, logger} = usePlatform();
+  const sessionManager = useSessionManager();
+  const [isSigningIn, setIsSigningIn] = useState(false);
+  const [errorMessage, setErrorMessage] = useState(null);
+
+  async function signIn() {
+    setIsSigningIn(true);
+    setErrorMessage(null);
+    try {
+      const idToken = await googleSignIn.requestIdToken();
+      if (idToken) {
+        await sessionManager.signIn(idToken);
+      }
+    } catch (error) {
+      logger.logError('sign in', error);
+      setErrorMessage(isConnectionError(error) ? strings.auth.connectionFailed : strings.auth.signInFailed);
+    } finally {
+      setIsSigningIn(false);
+    }
+  }
+
+  return {signIn, isSigningIn, errorMessage};
+}
 
 export function SignInScreen() {
   const {colors} = useTheme();

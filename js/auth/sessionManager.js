@@ -1,9 +1,9 @@
+import {retry} from 'es-toolkit';
 import {createStore} from 'zustand/vanilla';
 import {exchangeIdToken, revokeSession} from '../api/authRequests';
 import {createApi} from '../api/createApi';
 import {createHttpClient} from '../api/httpClient';
 import {deleteStore, openStore} from '../store/openStore';
-import {readStoredTokens} from './readStoredTokens';
 import {startAccount} from './startAccount';
 
 /**
@@ -17,13 +17,16 @@ import {startAccount} from './startAccount';
 /** @type {Session} */
 const INITIAL_SESSION = {status: 'loading', account: null, signOutReason: null, storageError: null};
 
+// The keychain can be unavailable for a moment at launch.
+const TOKEN_READ_RETRY = {retries: 3, delay: 150};
+
 /**
  * Owns the session: which account is open, and what happens to its local data when the session ends.
  *
- * @param {{platform: object, config: {apiUrl: string}, getCurrentTime?: () => number}} options
+ * @param {{platform: import('../Types').Platform, config: {apiUrl: string}, getCurrentTime?: () => number}} options
  */
 export function createSessionManager({platform, config, getCurrentTime = () => Date.now()}) {
-  const {tokenStorage} = platform;
+  const {logger, tokenStorage} = platform;
   const httpClient = createHttpClient({apiUrl: config.apiUrl, httpTransport: platform.httpTransport});
   const sessionStore = createStore(() => INITIAL_SESSION);
   let lastTransition = Promise.resolve();
@@ -45,6 +48,7 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
   }
 
   function reportStorageError(storageError) {
+    logger.logError('open or close account', storageError);
     setSession({status: 'storageFailed', storageError});
   }
 
@@ -89,7 +93,7 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
         return;
       }
       setSession({status: 'loading'});
-      const tokens = await readStoredTokens(tokenStorage);
+      const tokens = await retry(() => tokenStorage.readTokens(), TOKEN_READ_RETRY);
       if (tokens) {
         const store = await openStore({platform, accountId: tokens.accountId, getCurrentTime});
         if (store.getUser()) {
@@ -119,7 +123,7 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
   /** Deletes the account's local data, unsynced work included. The caller syncs and warns the user first. */
   function signOut() {
     // Sign-out does not wait for the network. A session that is not revoked expires, and its tokens are deleted here.
-    Promise.allSettled([revokeSession(httpClient, currentTokens)]);
+    revokeSession(httpClient, currentTokens).catch(error => logger.logError('revoke session', error));
     return endSession(getAccount(), null);
   }
 

@@ -1,3 +1,5 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../components/Button';
 import {Footer} from '../components/Footer';
@@ -6,19 +8,45 @@ import {Screen} from '../components/Screen';
 import {ScreenHeader} from '../components/ScreenHeader';
 import {ScrollContent} from '../components/ScrollContent';
 import {Text} from '../components/Text';
+import {useToast} from '../components/ToastProvider';
+import {usePlatform, useUser} from '../context';
 import {strings} from '../strings';
 import {SPACING} from '../theme';
 import {BuyButton} from './partials/BuyButton';
 import {OutcomeNotice} from './partials/OutcomeNotice';
 import {PaywallHero} from './partials/PaywallHero';
 import {PlanComparison} from './partials/PlanComparison';
-import {useCloseOnActivation} from './useCloseOnActivation';
 import {usePaywallState} from './usePaywallState';
 
 // In a shorter window, or with text enlarged in proportion, the terms scroll with the content and the logo is omitted.
 const MIN_FULL_LAYOUT_HEIGHT = 740;
 const TOP_ALIGNED_LAYOUT_HEIGHT = 844;
 const MAX_COLUMN_WIDTH = 480;
+
+/**
+ * Leaves the Paywall once the account has Pro, whether from a purchase, a late approval or another device.
+ *
+ * @param {{name: string, params?: object}} [nextRoute] The blocked route. Without one the Paywall only closes.
+ */
+function useCloseOnActivation(nextRoute) {
+  const navigation = useNavigation();
+  const {haptics} = usePlatform();
+  const {isPro} = useUser();
+  const showToast = useToast();
+
+  useEffect(() => {
+    if (!isPro || !navigation.isFocused()) {
+      return;
+    }
+    haptics.triggerSuccess();
+    showToast(strings.billing.activated);
+    if (nextRoute) {
+      navigation.replace(nextRoute.name, nextRoute.params);
+    } else {
+      navigation.goBack();
+    }
+  }, [haptics, isPro, navigation, nextRoute, showToast]);
+}
 
 function SubscriptionTerms() {
   return (

@@ -8,8 +8,7 @@ import {strings} from '../strings';
 import {SPACING, useTheme} from '../theme';
 import {OutcomeNotice} from './partials/OutcomeNotice';
 import {PlanSummary} from './partials/PlanSummary';
-import {useManageSubscription} from './useManageSubscription';
-import {usePurchaseActions} from './usePurchaseActions';
+import {useManageSubscription, usePurchaseActions} from './purchaseHooks';
 
 function RestoreRow() {
   const {colors} = useTheme();

@@ -1,7 +1,7 @@
 import {useEffect, useReducer, useState} from 'react';
 import {usePlatform} from '../context';
+import {usePurchaseActions} from './purchaseHooks';
 import {findUnfinishedOutcome, loadProduct} from './purchases';
-import {usePurchaseActions} from './usePurchaseActions';
 
 /**
  * @typedef {object} ProductState

@@ -63,8 +63,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     fontFamily: TEXT_VARIANTS.input.fontFamily,
     fontSize: TEXT_VARIANTS.input.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: {minHeight: 88, textAlignVertical: 'top'},
 });

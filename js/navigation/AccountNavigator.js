@@ -1,14 +1,13 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {DefaultTheme, NavigationContainer, useIsFocused} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo} from 'react';
-import {Easing} from 'react-native';
+import {Easing, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
-import {usePurchaseRecovery} from '../billing/usePurchaseRecovery';
-import {DiscardedWorkSheet} from '../syncStatus/DiscardedWorkSheet';
+import {usePurchaseRecovery} from '../billing/purchaseHooks';
 import {OverlayHost} from '../components/OverlayHost';
+import {DiscardedWorkSheet} from '../syncStatus/DiscardedWorkSheet';
 import {ANIMATION_DURATION_MS, useTheme} from '../theme';
 import {ROUTES} from './routes';
-import {ScreenLayout} from './ScreenLayout';
 
 const Stack = createStackNavigator();
 
@@ -16,10 +15,20 @@ const TRANSITION = {animation: 'timing', config: {duration: ANIMATION_DURATION_M
 
 const SCREEN_OPTIONS = {
   animation: 'slide_from_right',
-  cardStyle: {flex: 1},
   headerShown: false,
   transitionSpec: {open: TRANSITION, close: TRANSITION},
 };
+
+/** Covers a screen that is closing, so that the second tap of a double tap presses nothing on it. */
+function ScreenLayout({children}) {
+  const isFocused = useIsFocused();
+  return (
+    <>
+      {children}
+      {!isFocused && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    </>
+  );
+}
 
 function renderScreenLayout({children}) {
   return <ScreenLayout>{children}</ScreenLayout>;
@@ -50,7 +59,7 @@ export function AccountNavigator() {
     [dark, colors],
   );
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}}>
+    <NavigationContainer theme={navigationTheme}>
       <OverlayHost>
         <ScreenStack />
         <DiscardedWorkSheet />

@@ -2,14 +2,30 @@ import {useEffect} from 'react';
 import {StatusBar} from 'react-native';
 import {AppLockGate} from '../appLock/AppLockGate';
 import {SignInScreen} from '../auth/SignInScreen';
-import {StorageErrorScreen} from '../auth/StorageErrorScreen';
+import {Button} from '../components/Button';
+import {EmptyState} from '../components/EmptyState';
 import {ErrorBoundary} from '../components/ErrorBoundary';
 import {LoadingState} from '../components/LoadingState';
 import {OverlayHost} from '../components/OverlayHost';
 import {Screen} from '../components/Screen';
-import {AccountProvider, usePlatform, useSession} from '../context';
+import {AccountProvider, usePlatform, useSession, useSessionManager} from '../context';
+import {strings} from '../strings';
 import {useTheme} from '../theme';
 import {AccountNavigator} from './AccountNavigator';
+
+function StorageErrorScreen() {
+  const sessionManager = useSessionManager();
+  const {storageError} = useSession();
+  const errorStrings =
+    storageError.code === 'unsupported_format' ? strings.auth.updateRequired : strings.auth.storageFailed;
+  return (
+    <Screen>
+      <EmptyState icon="book-alert-outline" tone="warning" {...errorStrings}>
+        <Button label={strings.common.retry} icon="refresh" onPress={() => sessionManager.restoreSession()} />
+      </EmptyState>
+    </Screen>
+  );
+}
 
 function renderSession({status, account}) {
   switch (status) {

@@ -1,15 +1,42 @@
+import dayjs from 'dayjs';
 import {Button} from '../components/Button';
+import {Card} from '../components/Card';
 import {Footer} from '../components/Footer';
+import {IconTile} from '../components/IconTile';
 import {ListCard} from '../components/ListCard';
 import {ListRow} from '../components/ListRow';
+import {Text} from '../components/Text';
 import {useToast} from '../components/ToastProvider';
-import {useUnsyncedItems} from '../context';
+import {useSyncStatus, useUnsyncedItems} from '../context';
+import {formatLongDate, getToday, toCalendarDate} from '../domain/dates';
 import {strings} from '../strings';
+import {SYNC_STATE_APPEARANCE} from '../syncStatus/syncStateAppearance';
 import {groupUnsyncedItems} from './groupUnsyncedItems';
 import {SettingsLayout} from './partials/SettingsLayout';
-import {SyncStateCard} from './partials/SyncStateCard';
+import {SummaryRow} from './partials/SummaryRow';
 import {UnsyncedItemList} from './partials/UnsyncedItemList';
 import {useAccountSync} from './useAccountSync';
+
+function formatLastSyncTime(lastSyncAt) {
+  const date = toCalendarDate(new Date(lastSyncAt));
+  const time = dayjs(lastSyncAt).format('HH:mm');
+  return date === getToday()
+    ? strings.syncStatus.formatLastSyncToday(time)
+    : strings.syncStatus.formatLastSync(formatLongDate(date), time);
+}
+
+function SyncStateCard() {
+  const {state, lastSyncAt} = useSyncStatus();
+  const {title, message} = strings.syncStatus.states[state];
+  const caption = lastSyncAt ? `${message}\n${formatLastSyncTime(lastSyncAt)}` : message;
+  return (
+    <Card accessible aria-live="polite">
+      <SummaryRow leading={<IconTile {...SYNC_STATE_APPEARANCE[state]} />} caption={caption}>
+        <Text variant="rowTitle">{title}</Text>
+      </SummaryRow>
+    </Card>
+  );
+}
 
 function SyncFooter() {
   const {isSyncing, syncAccount} = useAccountSync();

@@ -1,3 +1,7 @@
+import {groupBy} from 'es-toolkit';
+
+/** @typedef {import('../Types').UnsyncedItem} UnsyncedItem */
+
 function isPendingUpload(item) {
   return item.op === 'upload' && item.state === 'pending';
 }
@@ -5,15 +9,10 @@ function isPendingUpload(item) {
 /**
  * Merges the pending uploads of each client into one item. A rejected upload stays separate, for its recovery action.
  *
- * @param {object[]} items The result of `useUnsyncedItems`.
- * @returns {object[]} The first item of each group, with the group's `count`.
+ * @param {UnsyncedItem[]} items
+ * @returns {(UnsyncedItem & {count: number})[]} The first item of each group, with the group's `count`.
  */
 export function groupUnsyncedItems(items) {
-  const groupsByKey = new Map();
-  for (const item of items) {
-    const key = isPendingUpload(item) ? `uploads:${item.clientId}` : item.recordId;
-    const group = groupsByKey.get(key) ?? {...item, count: 0};
-    groupsByKey.set(key, {...group, count: group.count + 1});
-  }
-  return [...groupsByKey.values()];
+  const groups = groupBy(items, item => (isPendingUpload(item) ? `uploads:${item.clientId}` : item.recordId));
+  return Object.values(groups).map(group => ({...group[0], count: group.length}));
 }

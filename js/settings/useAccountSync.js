@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useAccount} from '../context';
+import {useUploadRetry} from '../syncStatus/useUploadRetry';
 
 /**
  * `syncAccount` runs a sync cycle and then attempts every upload, failed ones included. It resolves with whether the
@@ -9,11 +10,12 @@ import {useAccount} from '../context';
  */
 export function useAccountSync() {
   const {store, syncEngine, photoUploader} = useAccount();
+  const retryUpload = useUploadRetry();
   const [isSyncing, setIsSyncing] = useState(false);
 
   async function uploadPhotos() {
     const failedUploads = store.getPendingUploads().filter(({uploadState}) => uploadState === 'failed');
-    await Promise.allSettled(failedUploads.map(({photoId}) => photoUploader.retryUpload(photoId)));
+    await Promise.all(failedUploads.map(({photoId}) => retryUpload(photoId)));
     await photoUploader.requestUploads();
   }
 

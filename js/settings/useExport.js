@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useConfirmation} from '../components/ConfirmationProvider';
 import {useOpenUrl} from '../components/useOpenUrl';
-import {useAccount, useConfig} from '../context';
+import {useAccount, useConfig, usePlatform} from '../context';
 import {strings} from '../strings';
 import {useAccountSync} from './useAccountSync';
 
@@ -12,6 +12,7 @@ const exportStrings = strings.settings.importExport;
 export function useExport() {
   const navigation = useNavigation();
   const {apiUrl} = useConfig();
+  const {logger} = usePlatform();
   const {api, store} = useAccount();
   const {isSyncing, syncAccount} = useAccountSync();
   const requestConfirmation = useConfirmation();
@@ -46,7 +47,8 @@ export function useExport() {
         await openExport();
       }
       setStatus('idle');
-    } catch {
+    } catch (error) {
+      logger.logError('create export', error);
       setStatus('failed');
     }
   }

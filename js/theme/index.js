@@ -8,6 +8,5 @@ export {
   RADII,
   SPACING,
 } from './metrics';
-export {ThemeProvider} from './ThemeProvider';
-export {DARK_THEME, LIGHT_THEME} from './themes';
+export {DARK_THEME, LIGHT_THEME, ThemeProvider} from './themes';
 export {FONT_FAMILIES, TEXT_VARIANTS} from './typography';

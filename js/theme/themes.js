@@ -1,4 +1,5 @@
-import {configureFonts, MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
+import {useColorScheme} from 'react-native';
+import {configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider} from 'react-native-paper';
 import {DARK_COLORS, FIXED_COLORS, LIGHT_COLORS} from './colors';
 import {FONT_FAMILIES, TEXT_VARIANTS} from './typography';
 
@@ -46,3 +47,9 @@ function createTheme(baseTheme, colors) {
 export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS);
 
 export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
+
+/** Provides the theme that matches the system's light or dark setting. */
+export function ThemeProvider({children}) {
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return <PaperProvider theme={theme}>{children}</PaperProvider>;
+}

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {pressButton, renderApp, renderSignedOutApp} from '../../../dev/testing/renderApp';
 
 test('an unreachable server shows a connection error', async () => {
@@ -11,6 +12,7 @@ test('an unreachable server shows a connection error', async () => {
 });
 
 test('Retry signs in after a failure', async () => {
+  expectLoggedError('sign in');
   const {fakeApi} = await renderSignedOutApp();
   fakeApi.failNextRequest('POST /auth/google', 503, 'service_unavailable');
   await pressButton('Sign in with Google');
@@ -40,6 +42,7 @@ test('an expired refresh token returns to Sign-in with the reason', async () => 
 });
 
 test('Retry opens the records after a failed read at launch', async () => {
+  expectLoggedError('open or close account');
   const {fakeStorage, restartApp} = await renderApp({clients: [{name: 'Mara Vint'}]});
   fakeStorage.failNextRead();
   await restartApp();

@@ -1,3 +1,4 @@
+import {expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {advanceTime, saveTestSet, startOfflineTestDevice, TEST_ID_TOKEN} from '../../../dev/testing/startTestDevice';
 
 const OTHER_ID_TOKEN = 'dev:other:other@example.com';
@@ -43,6 +44,7 @@ describe('launch', () => {
   });
 
   test('reports a keychain that keeps failing, instead of signing out', async () => {
+    expectLoggedError('open or close account');
     device.platform.tokenStorage.failNextReads(Infinity);
 
     await Promise.all([device.restartApp(), advanceTime(1000)]);
@@ -135,6 +137,7 @@ describe('sign-out', () => {
   });
 
   test('is completed by the next launch when it was interrupted', async () => {
+    expectLoggedError('open or close account');
     jest.spyOn(device.platform.photoFiles, 'deleteAccountFiles').mockRejectedValueOnce(new Error('interrupted'));
     await device.sessionManager.signOut();
 

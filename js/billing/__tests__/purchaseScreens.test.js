@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createFakeBilling} from '../../../dev/billing.fake';
+import {expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {pressButton, renderApp} from '../../../dev/testing/renderApp';
 import {BUY_LABEL, createClients} from './billingFixtures';
 
@@ -231,6 +232,7 @@ describe('the plan card', () => {
   });
 
   test('says when the subscription page cannot open', async () => {
+    expectLoggedError('manage subscription');
     const {platform} = await openSettings();
     platform.billing.setResponse('manage', 'failed');
 

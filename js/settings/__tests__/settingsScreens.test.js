@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {pressButton, renderApp} from '../../../dev/testing/renderApp';
 import {
   delayNextPush,
@@ -118,6 +119,7 @@ describe('Delete account', () => {
   });
 
   test('keeps the local records when the server does not confirm', async () => {
+    expectLoggedError('delete account');
     const {fakeApi, fakeStorage} = await renderApp({clients: [{name: 'Mara Vint'}]});
     fakeApi.failNextRequest('DELETE /account', 503, 'service_unavailable');
     await pressButton('Settings');

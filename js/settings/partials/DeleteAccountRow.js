@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useManageSubscription} from '../../billing/useManageSubscription';
+import {useManageSubscription} from '../../billing/purchaseHooks';
 import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
-import {useClientCount, useSessionManager} from '../../context';
+import {useClientCount, usePlatform, useSessionManager} from '../../context';
 import {strings} from '../../strings';
 import {DataLossButton} from './DataLossButton';
 
@@ -13,6 +13,7 @@ const deletionStrings = strings.settings.deleteAccount;
 
 export function DeleteAccountRow() {
   const manageSubscription = useManageSubscription();
+  const {logger} = usePlatform();
   const sessionManager = useSessionManager();
   const clientCount = useClientCount();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -35,7 +36,8 @@ export function DeleteAccountRow() {
     setIsDeleting(true);
     try {
       await sessionManager.deleteAccount();
-    } catch {
+    } catch (error) {
+      logger.logError('delete account', error);
       setErrorMessage(deletionStrings.failed);
       setIsDeleting(false);
     }

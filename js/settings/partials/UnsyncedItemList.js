@@ -1,12 +1,106 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {Avatar} from '../../components/Avatar';
+import {Button} from '../../components/Button';
+import {Icon} from '../../components/Icon';
+import {IconTile} from '../../components/IconTile';
 import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
+import {Text} from '../../components/Text';
+import {useSavedMaps} from '../../context';
+import {SavedMapMenu} from '../../lashMap/savedMaps/SavedMapMenu';
+import {PhotoThumbnail} from '../../photos/PhotoThumbnail';
 import {strings} from '../../strings';
-import {UnsyncedItemRow} from './UnsyncedItemRow';
+import {useRecovery} from '../../syncStatus/useRecovery';
+import {SPACING} from '../../theme';
+import {SummaryRow} from './SummaryRow';
 
 // An import can leave thousands of items in the queue.
 const MAX_ROW_COUNT = 30;
 
-/** @param {{title: string, items: object[]}} props `items` come from `groupUnsyncedItems`. */
+const IMAGE_SIZE = 46;
+
+const ENTITY_ICONS = {
+  client: 'account-outline',
+  lashSet: 'eye-outline',
+  patchTest: 'test-tube',
+  savedMap: 'bookmark-outline',
+  photo: 'image-multiple-outline',
+};
+
+function getItemTitle({entity, op, clientName, count}) {
+  return op === 'delete'
+    ? strings.syncStatus.deletedItems[entity]
+    : strings.syncStatus.itemFormatters[entity](clientName, count);
+}
+
+function ItemImage({item}) {
+  if (item.photo) {
+    return <PhotoThumbnail photo={item.photo} size={IMAGE_SIZE} />;
+  }
+  if (item.entity === 'client' && item.clientName) {
+    return <Avatar id={item.clientId} name={item.clientName} size={IMAGE_SIZE} />;
+  }
+  return <IconTile icon={ENTITY_ICONS[item.entity]} size={IMAGE_SIZE} />;
+}
+
+function PendingItemRow({item}) {
+  return (
+    <ListRow
+      icon={ENTITY_ICONS[item.entity]}
+      title={getItemTitle(item)}
+      trailing={<Icon name="clock-outline" color="onSurfaceVariant" />}
+    />
+  );
+}
+
+/** `title` and `action` replace the item's usual title and recovery action. */
+function RejectedItemRow({item, title = getItemTitle(item), action}) {
+  const {reason, recoveryAction} = useRecovery(item);
+  return (
+    <SummaryRow
+      leading={<ItemImage item={item} />}
+      caption={reason}
+      trailing={<Button variant="text" isCompact style={styles.recoveryButton} {...(action ?? recoveryAction)} />}
+      style={styles.rejectedRow}>
+      <Text variant="bodyStrong">{title}</Text>
+    </SummaryRow>
+  );
+}
+
+/** A saved map has no screen of its own, so it is renamed or deleted from here. */
+function RejectedSavedMapRow({item}) {
+  const savedMaps = useSavedMaps();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const savedMap = savedMaps.find(({id}) => id === item.recordId);
+  if (!savedMap) {
+    return <RejectedItemRow item={item} />;
+  }
+  return (
+    <>
+      <RejectedItemRow
+        item={item}
+        title={strings.syncStatus.formatSavedMapTitle(savedMap.name)}
+        action={{label: strings.syncStatus.recoveryActions.edit, onPress: () => setIsMenuVisible(true)}}
+      />
+      <SavedMapMenu
+        savedMap={savedMap}
+        savedMaps={savedMaps}
+        isVisible={isMenuVisible}
+        onDismiss={() => setIsMenuVisible(false)}
+      />
+    </>
+  );
+}
+
+function UnsyncedItemRow({item}) {
+  if (item.state === 'pending') {
+    return <PendingItemRow item={item} />;
+  }
+  return item.entity === 'savedMap' ? <RejectedSavedMapRow item={item} /> : <RejectedItemRow item={item} />;
+}
+
+/** @param {{title: string, items: ReturnType<import('../groupUnsyncedItems').groupUnsyncedItems>}} props */
 export function UnsyncedItemList({title, items}) {
   if (items.length === 0) {
     return null;
@@ -25,3 +119,8 @@ export function UnsyncedItemList({title, items}) {
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  rejectedRow: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  recoveryButton: {marginHorizontal: -SPACING.md},
+});
