@@ -45,6 +45,8 @@
  * @property {string} clientId
  * @property {string | null} lashSetId Null for a new set.
  * @property {Fields} formValues As the form holds them. For a saved set, only the changed ones.
+ * @property {Fields} [previousValues] What the form showed when the user first changed each field.
+ * @property {string} [mapName] The name of the preset or saved map that the map started from.
  * @property {PhotoFile[]} addedPhotos
  * @property {string[]} removedPhotoIds
  */

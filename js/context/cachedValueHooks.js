@@ -1,4 +1,5 @@
 // Hooks for the values that are held in memory. Each renders again only when its own value changes.
+import {pick} from 'es-toolkit';
 import {useCallback, useSyncExternalStore} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
@@ -27,9 +28,14 @@ export function useLastSetSummary(clientId) {
   return useCachedValue(store => store.getLastSetSummary(clientId));
 }
 
-/** @returns {import('../store/draft').Draft|null} */
+/** @returns {import('../Types').Draft|null} */
 export function useDraft() {
   return useCachedValue(store => store.getDraft());
+}
+
+/** @returns {Partial<Pick<import('../Types').Draft, 'addedPhotos' | 'removedPhotoIds'>>} */
+export function useDraftPhotos() {
+  return useCachedValue(useShallow(store => pick(store.getDraft() ?? {}, ['addedPhotos', 'removedPhotoIds'])));
 }
 
 /** @returns {{code: string, message: string}|undefined} Why the server rejected the record's queued change. */

@@ -4,6 +4,7 @@ export {
   useClient,
   useClientCount,
   useDraft,
+  useDraftPhotos,
   useIsFirstSync,
   useLastSetSummary,
   usePreference,

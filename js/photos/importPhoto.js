@@ -10,19 +10,15 @@ export function getTargetSize({width, height}) {
   return {width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale))};
 }
 
-function isSameDraft(draft, otherDraft) {
-  return Boolean(draft) && draft.clientId === otherDraft?.clientId && draft.lashSetId === otherDraft?.lashSetId;
-}
-
 /**
  * Resizes an image, stores it in the account's photo directory and adds it to the draft. Whatever the outcome, it
  * deletes `sourceUri` and leaves no file that the draft does not name.
  *
- * @param {{store: import('../store/createStore').Store, platform: object}} dependencies
+ * @param {{store: import('../Types').Store, platform: import('../Types').Platform}} dependencies
  * @param {string} sourceUri A temporary file from the camera or the picker.
- * @param {import('../store/draft').Draft} targetDraft The photo is dropped when this draft has been discarded.
+ * @param {string} draftId The photo is dropped when this draft has been discarded.
  */
-export async function importPhoto({store, platform: {imageConverter, photoFiles}}, sourceUri, targetDraft) {
+export async function importPhoto({store, platform: {imageConverter, photoFiles}}, sourceUri, draftId) {
   const {accountId} = store.getUser();
   const id = createId();
   const fileName = getPhotoFileName(id, 'full');
@@ -32,11 +28,7 @@ export async function importPhoto({store, platform: {imageConverter, photoFiles}
     const {uri, width, height} = await imageConverter.convertToJpeg(sourceUri, {quality: JPEG_QUALITY, getTargetSize});
     temporaryUris.push(uri);
     await photoFiles.moveTemporaryFile(uri, accountId, fileName);
-    const photo = {id, fileName, width, height};
-    const savedDraft = await store.updateDraft(draft =>
-      isSameDraft(draft, targetDraft) ? {...draft, addedPhotos: [...draft.addedPhotos, photo]} : draft,
-    );
-    isAdded = isSameDraft(savedDraft, targetDraft);
+    isAdded = await store.addDraftPhoto(draftId, {id, fileName, width, height});
   } finally {
     // A failed cleanup does not change the outcome: the system purges temporary files, and the cache orphaned ones.
     await Promise.allSettled([

@@ -3,7 +3,7 @@ import {useEffect, useRef, useState} from 'react';
 import {LIMITS} from '../api/generated/constants';
 import {getSaveErrorMessage} from '../components/getSaveErrorMessage';
 import {useToast} from '../components/ToastProvider';
-import {useAccount, useDraft, usePlatform} from '../context';
+import {useAccount, useDraftPhotos, usePlatform} from '../context';
 import {strings} from '../strings';
 import {importPhoto} from './importPhoto';
 
@@ -15,7 +15,7 @@ export function useSetPhotos({savedPhotos, ensureDraft, onImportingChange}) {
   const platform = usePlatform();
   const {store} = useAccount();
   const showToast = useToast();
-  const {addedPhotos = [], removedPhotoIds = []} = useDraft() ?? {};
+  const {addedPhotos = [], removedPhotoIds = []} = useDraftPhotos();
   const [importingCount, setImportingCount] = useState(0);
   const isAddingRef = useRef(false);
 
@@ -30,8 +30,9 @@ export function useSetPhotos({savedPhotos, ensureDraft, onImportingChange}) {
 
   async function runWithDraft(action) {
     try {
-      await ensureDraft();
-      await action();
+      if (await ensureDraft()) {
+        await action();
+      }
     } catch (error) {
       showToast(getSaveErrorMessage(error));
     }
@@ -48,12 +49,12 @@ export function useSetPhotos({savedPhotos, ensureDraft, onImportingChange}) {
   }
 
   /** Converts one photo at a time, which bounds the memory in use. */
-  async function importPhotos(sourceUris, draft) {
+  async function importPhotos(sourceUris, draftId) {
     let failureCount = 0;
     for (const [index, sourceUri] of sourceUris.entries()) {
       setImportingCount(sourceUris.length - index);
       try {
-        await importPhoto({store, platform}, sourceUri, draft);
+        await importPhoto({store, platform}, sourceUri, draftId);
       } catch {
         failureCount += 1;
       }
@@ -72,13 +73,13 @@ export function useSetPhotos({savedPhotos, ensureDraft, onImportingChange}) {
   }
 
   async function openPicker() {
-    const draft = store.getDraft();
+    const draftId = store.getDraft().id;
     // The picker closes before it has copied the selection, which takes a while for photos in the cloud.
     setImportingCount(1);
     try {
       const sourceUris = await platform.photoLibrary.pickPhotos(remainingCount);
       await discardExcessPhotos(sourceUris.slice(remainingCount));
-      await importPhotos(sourceUris.slice(0, remainingCount), draft);
+      await importPhotos(sourceUris.slice(0, remainingCount), draftId);
     } catch {
       showToast(strings.photos.field.pickerFailed);
     }
@@ -89,20 +90,11 @@ export function useSetPhotos({savedPhotos, ensureDraft, onImportingChange}) {
     navigation.navigate('Camera', {photoCount: photos.length});
   }
 
-  async function removeFromDraft(photo) {
-    if (addedPhotos.some(({id}) => id === photo.id)) {
-      await store.updateDraft(draft => ({...draft, addedPhotos: draft.addedPhotos.filter(({id}) => id !== photo.id)}));
-      await platform.photoFiles.deletePhotoFiles(store.getUser().accountId, [photo]);
-    } else {
-      await store.updateDraft(draft => ({...draft, removedPhotoIds: [...draft.removedPhotoIds, photo.id]}));
-    }
-  }
-
   return {
     photos,
     importingCount,
     addFromCamera: () => addPhotos(openCamera),
     addFromLibrary: () => addPhotos(openPicker),
-    removePhoto: photo => runWithDraft(() => removeFromDraft(photo)),
+    removePhoto: photo => runWithDraft(() => store.removeDraftPhoto(photo.id)),
   };
 }

@@ -2,7 +2,15 @@ import {createEmitter} from '../utilities/createEmitter';
 import {applyPushResults} from './changeQueue';
 import {createClientView} from './clientView';
 import {createClients} from './createClients';
-import {discardDraft, getDraft, hasDraftFor, updateDraft} from './draft';
+import {
+  addDraftPhoto,
+  discardDraft,
+  getDraft,
+  hasDraftFor,
+  removeDraftPhoto,
+  saveDraftMap,
+  saveDraftValues,
+} from './draft';
 import {createRecord, deleteRecord, updateRecord} from './localEdits';
 import {getMetadata, savePreference, saveProStatus, updateMetadata} from './metadata';
 import {applyPulledPage} from './pulledPage';
@@ -83,7 +91,10 @@ export function createStore({database, getCurrentTime, deletePhotoFiles}) {
     saveLashSet: edit => runEdit(saveLashSet, edit),
 
     getDraft: () => getDraft(cache),
-    updateDraft: bindTransaction(updateDraft),
+    saveDraftValues: bindTransaction(saveDraftValues),
+    saveDraftMap: bindTransaction(saveDraftMap),
+    addDraftPhoto: bindTransaction(addDraftPhoto),
+    removeDraftPhoto: photoId => removeDraftPhoto(context, photoId),
     discardDraft: () => runTransaction(transaction => discardDraft(transaction, deletePhotoFiles)),
 
     completeUpload: bindTransaction(completeUpload),

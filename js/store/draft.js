@@ -1,20 +1,23 @@
-import {DRAFT_KEY, formatKey} from './keys';
+// The store holds one draft. Only these functions change it.
+import {createId} from '../utilities/createId';
+import {DRAFT_KEY} from './keys';
 import {requireLiveRecord} from './recordReads';
-
-/**
- * @typedef {object} Draft The unsaved state of the Set editor, which adds properties of its own.
- * @property {string} clientId
- * @property {string|null} lashSetId
- * @property {Array<{id: string, fileName: string, width: number, height: number}>} addedPhotos
- * @property {string[]} removedPhotoIds
- */
+import {StoreError} from './StoreError';
 
 /**
  * @param {{get: (key: string) => *}} source A transaction or the cache.
- * @returns {Draft|null}
+ * @returns {import('../Types').Draft|null}
  */
 export function getDraft(source) {
   return source.get(DRAFT_KEY) ?? null;
+}
+
+function requireDraft(transaction) {
+  const draft = getDraft(transaction);
+  if (!draft) {
+    throw new StoreError('record_not_found', 'the draft is absent');
+  }
+  return draft;
 }
 
 /** Whether the draft belongs to the client or the set with `recordId`. */
@@ -23,25 +26,46 @@ export function hasDraftFor(source, recordId) {
   return draft?.clientId === recordId || draft?.lashSetId === recordId;
 }
 
-/** @param {(previousDraft: Draft|null) => Draft|null} getNextDraft */
-export async function updateDraft(transaction, getNextDraft) {
-  const draft = getNextDraft(getDraft(transaction));
-  if (draft) {
-    await requireLiveRecord(transaction, 'client', draft.clientId);
-    if (draft.lashSetId) {
-      await requireLiveRecord(transaction, 'lashSet', draft.lashSetId);
-    }
-    transaction.set(DRAFT_KEY, draft);
-  } else {
-    transaction.remove(DRAFT_KEY);
-  }
+/** Starts the draft, or replaces its form values. */
+export async function saveDraftValues(transaction, {clientId, lashSetId, formValues, previousValues}) {
+  await requireLiveRecord(transaction, lashSetId ? 'lashSet' : 'client', lashSetId ?? clientId);
+  const storedDraft = getDraft(transaction) ?? {id: createId(), addedPhotos: [], removedPhotoIds: []};
+  const draft = {...storedDraft, clientId, lashSetId, formValues, previousValues};
+  transaction.set(DRAFT_KEY, draft);
   return draft;
 }
 
-/** Files go first, because after an interruption only the draft names them. A saved photo keeps its file. */
+/** @param {string} [mapName] The name of the preset or saved map that `map` started from. */
+export function saveDraftMap(transaction, map, mapName) {
+  const draft = requireDraft(transaction);
+  transaction.set(DRAFT_KEY, {...draft, formValues: {...draft.formValues, map}, mapName});
+}
+
+/** @returns {boolean} False, and adds nothing, when the draft with `draftId` has been saved or discarded. */
+export function addDraftPhoto(transaction, draftId, photo) {
+  const draft = getDraft(transaction);
+  if (!draft || draft.id !== draftId) {
+    return false;
+  }
+  transaction.set(DRAFT_KEY, {...draft, addedPhotos: [...draft.addedPhotos, photo]});
+  return true;
+}
+
+/** An added photo is deleted at once, and a saved one when the set is saved. */
+export async function removeDraftPhoto({database, deletePhotoFiles}, photoId) {
+  const droppedPhotos = await database.runTransaction(transaction => {
+    const draft = requireDraft(transaction);
+    const addedPhotos = draft.addedPhotos.filter(photo => photo.id !== photoId);
+    const isSaved = addedPhotos.length === draft.addedPhotos.length;
+    const removedPhotoIds = isSaved ? [...draft.removedPhotoIds, photoId] : draft.removedPhotoIds;
+    transaction.set(DRAFT_KEY, {...draft, addedPhotos, removedPhotoIds});
+    return isSaved ? [] : [{id: photoId}];
+  });
+  await deletePhotoFiles(droppedPhotos);
+}
+
+/** Files go first, because after an interruption only the draft names them. */
 export async function discardDraft(transaction, deletePhotoFiles) {
-  const addedPhotos = getDraft(transaction)?.addedPhotos ?? [];
-  await transaction.load(addedPhotos.map(photo => formatKey('photo', photo.id)));
-  await deletePhotoFiles(addedPhotos.filter(photo => !transaction.get(formatKey('photo', photo.id))));
+  await deletePhotoFiles(getDraft(transaction)?.addedPhotos ?? []);
   transaction.remove(DRAFT_KEY);
 }

@@ -17,19 +17,23 @@ import {useMapEditor} from './useMapEditor';
 
 const MODE_OPTIONS = Object.entries(strings.lashMap.editor.modes).map(([value, label]) => ({value, label}));
 
-/** Edits `route.params.map`. Done returns it to the Set editor as `editedMap`, which is null for an empty map. */
+/** Edits `route.params.map`. The result reaches the Set editor through the draft, as null for an empty map. */
 export function MapEditorScreen({navigation, route}) {
-  const editor = useMapEditor(route.params.map ?? EMPTY_MAP, route.params.setType);
+  const {map: initialMap, lashSetType} = route.params;
+  const editor = useMapEditor(initialMap ?? EMPTY_MAP, lashSetType);
   const editedMap = isMapEmpty(editor.map) ? null : editor.map;
-  useMapDraft(editedMap, editor.isDirty);
+  const saveMap = useMapDraft(editedMap);
   const skipDiscardConfirmation = useDiscardConfirmation({
     isDirty: editor.isDirty,
     message: strings.lashMap.editor.discardMessage,
+    onDiscard: () => saveMap(initialMap),
   });
 
-  function submitMap() {
-    skipDiscardConfirmation();
-    navigation.popTo('SetEditor', {editedMap}, {merge: true});
+  async function submitMap() {
+    if (await saveMap(editedMap)) {
+      skipDiscardConfirmation();
+      navigation.popTo('SetEditor', undefined, {merge: true});
+    }
   }
 
   return (

@@ -1,37 +1,40 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {getSaveErrorMessage} from '../../components/getSaveErrorMessage';
 import {useToast} from '../../components/ToastProvider';
 import {useAccount} from '../../context';
 
-// A held stepper and a run of strokes write once.
-const DEBOUNCE_DELAY_MS = 400;
-
 /**
- * Writes the map to the Set editor's draft while it is edited, so that it survives the app being killed. The Set editor
- * writes its own map back when it has the focus again.
+ * Writes each new `map` to the draft, where it survives the app being killed and where the Set editor reads it. The
+ * first `map` is not written: the draft of a saved set holds only changes.
  *
- * @param {import('../zones').LashMap | null} map
- * @param {boolean} isDirty Nothing is written before the first edit: the draft of a saved set holds only changes.
+ * @param {import('../../Types').LashMap | null} map
+ * @returns {(map: import('../../Types').LashMap | null) => Promise<boolean>} Writes a map and shows any failure.
+ *   Resolves with whether it succeeded.
  */
-export function useMapDraft(map, isDirty) {
+export function useMapDraft(map) {
   const {store} = useAccount();
   const showToast = useToast();
-  const [hasBeenEdited, setHasBeenEdited] = useState(false);
-  if (isDirty && !hasBeenEdited) {
-    setHasBeenEdited(true);
-  }
+  const previousMapRef = useRef(map);
 
-  useFocusEffect(
-    useCallback(() => {
-      function saveMap() {
-        store
-          .updateDraft(draft => draft && {...draft, formValues: {...draft.formValues, map}})
-          .catch(error => showToast(getSaveErrorMessage(error)));
+  const saveMap = useCallback(
+    async savedMap => {
+      try {
+        await store.saveDraftMap(savedMap);
+        return true;
+      } catch (error) {
+        showToast(getSaveErrorMessage(error));
+        return false;
       }
-
-      const timeoutId = hasBeenEdited ? setTimeout(saveMap, DEBOUNCE_DELAY_MS) : undefined;
-      return () => clearTimeout(timeoutId);
-    }, [store, showToast, map, hasBeenEdited]),
+    },
+    [store, showToast],
   );
+
+  useEffect(() => {
+    if (map !== previousMapRef.current) {
+      previousMapRef.current = map;
+      saveMap(map);
+    }
+  }, [map, saveMap]);
+
+  return saveMap;
 }

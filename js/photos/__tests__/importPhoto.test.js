@@ -16,13 +16,13 @@ describe('importPhoto', () => {
 
   async function startDraft(name) {
     const client = await device.store.createRecord('client', {name});
-    return device.store.updateDraft(() => ({clientId: client.id, lashSetId: null, addedPhotos: []}));
+    return device.store.saveDraftValues({clientId: client.id, lashSetId: null, formValues: {}});
   }
 
   async function importImage(image = {}) {
     device.platform.photoLibrary.setSelection([image]);
     const [sourceUri] = await device.platform.photoLibrary.pickPhotos(1);
-    return importPhoto(device, sourceUri, draft);
+    return importPhoto(device, sourceUri, draft.id);
   }
 
   beforeEach(async () => {
@@ -64,8 +64,9 @@ describe('importPhoto', () => {
     expect(device.platform.photoFiles.listUris()).toEqual([]);
   });
 
-  test("never adds a photo to another client's draft", async () => {
-    await startDraft('Noor Haddad');
+  test('never adds a photo to the next draft, even of the same client', async () => {
+    await device.store.discardDraft();
+    await device.store.saveDraftValues({clientId: draft.clientId, lashSetId: null, formValues: {}});
     await importImage();
     expect(device.store.getDraft().addedPhotos).toEqual([]);
   });

@@ -51,7 +51,7 @@ export function usePhotoCapture(previewRef, initialPhotoCount) {
 
   function enqueueImport(sourceUri) {
     const previousImport = Promise.allSettled([lastImportRef.current]);
-    lastImportRef.current = previousImport.then(() => importPhoto({store, platform}, sourceUri, draft));
+    lastImportRef.current = previousImport.then(() => importPhoto({store, platform}, sourceUri, draft?.id));
     return lastImportRef.current;
   }
 

@@ -3,7 +3,7 @@ import {useCallback, useEffect} from 'react';
 import {getSaveErrorMessage} from '../../components/getSaveErrorMessage';
 import {useToast} from '../../components/ToastProvider';
 import {useDiscardConfirmation} from '../../components/useDiscardConfirmation';
-import {useAccount, useDraft} from '../../context';
+import {useAccount, useDraftPhotos} from '../../context';
 import {strings} from '../../strings';
 import {useDiscardDraft} from './useDiscardDraft';
 
@@ -17,37 +17,42 @@ import {useDiscardDraft} from './useDiscardDraft';
  * @param {() => import('./formValues').FormValues} options.getUnsavedValues
  * @param {boolean} options.hasOtherChanges Whether there is unsaved work that the form's state does not show.
  * @param {{current: boolean}} options.hasStartedWriteRef While true, no draft is written: it would outlive the save.
- * @returns {{saveDraft: () => Promise<void>, requestDraftSave: () => void, skipDiscardConfirmation: () => void}}
- *   `saveDraft` rejects on a failure, and `requestDraftSave` shows it.
+ * @returns {{saveDraft: () => Promise<boolean>, skipDiscardConfirmation: () => void}} `saveDraft` shows any failure,
+ *   and resolves with whether the draft is stored.
  */
 export function useSetDraft({form, clientId, lashSetId, getUnsavedValues, hasOtherChanges, hasStartedWriteRef}) {
   const navigation = useNavigation();
   const {store} = useAccount();
   const showToast = useToast();
   const discardDraft = useDiscardDraft();
-  const {addedPhotos = [], removedPhotoIds = []} = useDraft() ?? {};
+  const {addedPhotos = [], removedPhotoIds = []} = useDraftPhotos();
   const isDirty = form.formState.isDirty || hasOtherChanges || addedPhotos.length + removedPhotoIds.length > 0;
 
   const saveDraft = useCallback(async () => {
-    if (!hasStartedWriteRef.current) {
-      const formDraft = {clientId, lashSetId, formValues: getUnsavedValues()};
-      await store.updateDraft(draft => ({addedPhotos: [], removedPhotoIds: [], ...draft, ...formDraft}));
+    if (hasStartedWriteRef.current) {
+      return false;
     }
-  }, [store, clientId, lashSetId, getUnsavedValues, hasStartedWriteRef]);
+    try {
+      await store.saveDraftValues({clientId, lashSetId, formValues: getUnsavedValues()});
+      return true;
+    } catch (error) {
+      showToast(getSaveErrorMessage(error));
+      return false;
+    }
+  }, [store, showToast, clientId, lashSetId, getUnsavedValues, hasStartedWriteRef]);
 
-  const requestDraftSave = useCallback(
-    () => saveDraft().catch(error => showToast(getSaveErrorMessage(error))),
-    [saveDraft, showToast],
-  );
+  const {subscribe, setValue} = form;
+  useEffect(() => subscribe({formState: {values: true}, callback: saveDraft}), [subscribe, saveDraft]);
 
-  const {subscribe} = form;
-  useEffect(() => subscribe({formState: {values: true}, callback: requestDraftSave}), [subscribe, requestDraftSave]);
-
-  // The Map editor writes its map to the draft, and that map may have been discarded.
-  useEffect(
-    () => navigation.addListener('focus', () => store.getDraft() && requestDraftSave()),
-    [navigation, store, requestDraftSave],
-  );
+  // The Map editor writes its result to the draft.
+  useEffect(() => {
+    return navigation.addListener('focus', () => {
+      const map = store.getDraft()?.formValues.map;
+      if (map !== undefined) {
+        setValue('map', map, {shouldDirty: true});
+      }
+    });
+  }, [navigation, store, setValue]);
 
   // Undoing a change, or opening the camera or the Map editor to no effect, leaves a draft that holds nothing.
   useEffect(() => {
@@ -60,5 +65,5 @@ export function useSetDraft({form, clientId, lashSetId, getUnsavedValues, hasOth
     onDiscard: discardDraft,
   });
 
-  return {saveDraft, requestDraftSave, skipDiscardConfirmation};
+  return {saveDraft, skipDiscardConfirmation};
 }

@@ -32,7 +32,7 @@ export function useSetForm({clientId, lashSetId, initialFields}) {
     [lashSetId, getValues, baseValues],
   );
 
-  const {saveDraft, requestDraftSave, skipDiscardConfirmation} = useSetDraft({
+  const {saveDraft, skipDiscardConfirmation} = useSetDraft({
     form,
     clientId,
     lashSetId,
@@ -65,7 +65,6 @@ export function useSetForm({clientId, lashSetId, initialFields}) {
     setIsImportingPhotos,
     writeError,
     saveDraft,
-    requestDraftSave,
     submitForm: form.handleSubmit(handleValidSubmit),
     closeEditor,
   };

@@ -19,7 +19,8 @@ async function savePhotoFiles(photoCount) {
 
 async function addDraftPhotoFile() {
   const photo = device.createPhotoFile();
-  await device.store.updateDraft(() => ({clientId: client.id, lashSetId: null, addedPhotos: [photo]}));
+  const draft = await device.store.saveDraftValues({clientId: client.id, lashSetId: null, formValues: {}});
+  await device.store.addDraftPhoto(draft.id, photo);
   return photo.fileName;
 }
 

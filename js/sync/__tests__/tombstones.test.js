@@ -22,9 +22,9 @@ async function deleteClientOnServer() {
   await device.setOnline(true);
 }
 
-function saveDraft() {
-  const draft = {clientId: client.id, lashSetId: null, addedPhotos: [device.createPhotoFile()], removedPhotoIds: []};
-  return device.store.updateDraft(() => draft);
+async function saveDraft() {
+  const draft = await device.store.saveDraftValues({clientId: client.id, lashSetId: null, formValues: {}});
+  await device.store.addDraftPhoto(draft.id, device.createPhotoFile());
 }
 
 describe('when another device deletes a client with offline edits and a photo', () => {

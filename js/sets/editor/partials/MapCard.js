@@ -1,6 +1,6 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
-import {memo, useEffect} from 'react';
-import {useController, useWatch} from 'react-hook-form';
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
@@ -11,25 +11,15 @@ import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
 import {LASH_SET_FIELDS} from '../../lashSetFields';
 
-/**
- * Shows the form's map and opens the Map editor, which returns its result in the route param `editedMap`. `onOpen`
- * starts the draft to which the Map editor writes.
- */
-export const MapCard = memo(({control, onOpen}) => {
+/** Shows the form's map and opens the Map editor, once `ensureDraft` has started the draft to which that writes. */
+export const MapCard = memo(({control, ensureDraft}) => {
   const navigation = useNavigation();
-  const {editedMap} = useRoute().params;
-  const {value: map, onChange} = useController({control, name: 'map'}).field;
-  const setType = useWatch({control, name: 'type'});
+  const [map, lashSetType] = useWatch({control, name: ['map', 'type']});
 
-  useEffect(() => {
-    if (editedMap !== undefined) {
-      onChange(editedMap);
+  async function openMapEditor() {
+    if (await ensureDraft()) {
+      navigation.navigate('MapEditor', {map, lashSetType});
     }
-  }, [editedMap, onChange]);
-
-  function openMapEditor() {
-    onOpen();
-    navigation.navigate('MapEditor', {map, setType});
   }
 
   return (

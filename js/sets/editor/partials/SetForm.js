@@ -18,16 +18,7 @@ import {SafetyLines} from './SafetyLines';
 import {StyleFields} from './StyleFields';
 
 export function SetForm({client, records, lashSetId, initialFields}) {
-  const {
-    form,
-    isImportingPhotos,
-    setIsImportingPhotos,
-    writeError,
-    saveDraft,
-    requestDraftSave,
-    submitForm,
-    closeEditor,
-  } = useSetForm({
+  const {form, isImportingPhotos, setIsImportingPhotos, writeError, saveDraft, submitForm, closeEditor} = useSetForm({
     clientId: client.id,
     lashSetId,
     initialFields,
@@ -55,7 +46,7 @@ export function SetForm({client, records, lashSetId, initialFields}) {
         <FirstSyncNotice />
         <SafetyLines client={client} patchTest={patchTests[0]} />
         <StyleFields form={form} recentValues={recentValues} savedDate={savedSet?.date} />
-        <MapCard control={control} onOpen={requestDraftSave} />
+        <MapCard control={control} ensureDraft={saveDraft} />
         <SetPhotosField savedPhotos={savedPhotos} ensureDraft={saveDraft} onImportingChange={setIsImportingPhotos} />
         <ProductFields form={form} recentValues={recentValues} client={client} patchTests={patchTests} />
       </ScrollContent>
