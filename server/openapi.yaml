@@ -18,7 +18,7 @@ x-limits:
   pullPageBytes: 1048576
   pushBodyBytes: 2097152
   photoBytes: 10485760
-  photoSidePixels: 4096
+  photoSidePixels: 2048
 
 security:
   - sessionToken: []
@@ -206,7 +206,7 @@ paths:
       summary: Create a download URL for all of the account's data
       responses:
         '200':
-          description: A URL that is valid for 5 minutes.
+          description: A URL that is valid for 5 minutes, or until the session ends.
           content:
             application/json:
               schema: {$ref: '#/components/schemas/CreateExportResponse'}
@@ -222,6 +222,10 @@ paths:
           in: path
           required: true
           schema: {type: string}
+        - name: date
+          in: query
+          description: Today in the user's time zone, for the name of the file. The default is today in UTC.
+          schema: {type: string, format: date}
       responses:
         '200':
           description: A ZIP with `clients.csv`, `sets.csv`, `patch_tests.csv`, `records.json` and the photos.
@@ -695,7 +699,7 @@ components:
         file:
           type: string
           format: binary
-          description: A JPEG of at most `photoBytes` bytes and `photoSidePixels` pixels a side.
+          description: A baseline JPEG in YCbCr or grayscale, of at most `photoBytes` bytes and `photoSidePixels` pixels a side.
 
     UploadPhotoResponse:
       type: object

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"lashfolio/server/internal/mail"
+	"lashfolio/server/internal/media"
 	"lashfolio/server/internal/postgres"
 )
 
@@ -43,7 +44,7 @@ func NewService(db *postgres.DB, now func() time.Time) *Service {
 // DeleteAccount deletes every row of the account, and records the work for the jobs in the same transaction.
 func (s *Service) DeleteAccount(ctx context.Context, accountID uuid.UUID) error {
 	return s.db.RunWithAccountLock(ctx, accountID, func(tx *postgres.AccountTransaction) error {
-		if err := tx.ScheduleAccountObjectDeletions(ctx, accountID); err != nil {
+		if err := media.ScheduleAccountDeletion(ctx, tx.Queries, accountID); err != nil {
 			return err
 		}
 		confirmation := mail.Message{Recipient: tx.Account.Email, Subject: confirmationSubject, Body: confirmationBody}

@@ -2,6 +2,7 @@ package accounts_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -10,6 +11,7 @@ import (
 
 	"lashfolio/server/internal/accounts"
 	"lashfolio/server/internal/apitest"
+	"lashfolio/server/internal/media"
 	"lashfolio/server/internal/postgres/postgrestest"
 )
 
@@ -56,6 +58,19 @@ func TestAccountDeletionKeepsOnlyAccountID(t *testing.T) {
 	require.NoError(t, server.RunJob("send_mail"))
 
 	assert.Equal(t, map[string]int{"deleted_accounts": 1}, countRowsOfNonEmptyTables(t, server))
+	assert.Empty(t, server.Bucket.ListKeys(t))
+}
+
+func TestAccountDeletionRemovesObjectThatNoRowNames(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	anna := server.SignIn("anna")
+	key := "photos/" + anna.User.AccountID.String() + "/uploaded-after-backup.jpg"
+	require.NoError(t, media.NewS3Storage(server.Bucket.Config).PutObject(t.Context(), key, strings.NewReader("photo")))
+
+	anna.DeleteAccount()
+	require.NoError(t, server.RunJob("delete_objects"))
+
 	assert.Empty(t, server.Bucket.ListKeys(t))
 }
 

@@ -7,21 +7,21 @@ import (
 
 	"lashfolio/server/internal/openapi"
 	"lashfolio/server/internal/records"
+	"lashfolio/server/internal/tempfile"
 )
 
 func (h *handler) UploadPhoto(w http.ResponseWriter, r *http.Request) {
-	form, err := readUploadForm(w, r)
+	file, err := tempfile.Create()
 	if err != nil {
 		h.writeError(w, r, err)
 		return
 	}
-	defer h.releaseResource(r, form.RemoveAll)
-	upload, err := parseUploadForm(form)
+	defer h.releaseResource(r, file.Close)
+	upload, err := readUpload(w, r, file)
 	if err != nil {
 		h.writeError(w, r, err)
 		return
 	}
-	defer h.releaseResource(r, upload.File.Close)
 
 	storageKey, err := h.Media.UploadPhoto(r.Context(), getSession(r).AccountID, upload)
 	if err != nil {

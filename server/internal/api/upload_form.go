@@ -3,6 +3,7 @@ package api
 import (
 	"errors"
 	"fmt"
+	"io"
 	"io/fs"
 	"mime/multipart"
 	"net/http"
@@ -19,16 +20,25 @@ import (
 const (
 	// maxUploadBodyBytes allows for the form's other fields and its boundaries.
 	maxUploadBodyBytes = records.MaxPhotoBytes + 16<<10
-	// A file over maxUploadMemoryBytes waits for the decoder in a temporary file.
-	maxUploadMemoryBytes = 64 << 10
+	maxUploadPartCount = 16
+	maxFormValueBytes  = 256
 )
 
 var errPhotoTooLarge = records.Errorf(records.CodePayloadTooLarge, "file exceeds %d bytes", records.MaxPhotoBytes)
 
-// readUploadForm reads the whole body. The caller removes the form's temporary files.
-func readUploadForm(w http.ResponseWriter, r *http.Request) (*multipart.Form, error) {
+// uploadForm is a multipart body that has been read to its end.
+type uploadForm struct {
+	values url.Values
+	// file receives the part named "file". multipart.Reader.ReadForm would leave its own copy behind after a crash.
+	file          *os.File
+	fileByteCount int64
+	filePartCount int
+}
+
+// readUpload reads the whole body, and writes the photo to file.
+func readUpload(w http.ResponseWriter, r *http.Request, file *os.File) (media.Upload, error) {
 	if r.ContentLength > maxUploadBodyBytes {
-		return nil, errPhotoTooLarge
+		return media.Upload{}, errPhotoTooLarge
 	}
 	r.Body = uploadReader{
 		ReadCloser: http.MaxBytesReader(w, r.Body, maxUploadBodyBytes),
@@ -36,13 +46,41 @@ func readUploadForm(w http.ResponseWriter, r *http.Request) (*multipart.Form, er
 	}
 	reader, err := r.MultipartReader()
 	if err != nil {
-		return nil, records.Errorf(records.CodeInvalidRequest, "Content-Type must be multipart/form-data with a boundary")
+		return media.Upload{}, records.Errorf(records.CodeInvalidRequest, "Content-Type must be multipart/form-data with a boundary")
 	}
-	form, err := reader.ReadForm(maxUploadMemoryBytes)
-	if err != nil {
-		return nil, convertFormError(err)
+	form := &uploadForm{values: url.Values{}, file: file}
+	if err := form.readParts(reader); err != nil {
+		return media.Upload{}, convertFormError(err)
 	}
-	return form, nil
+	return form.parseUpload()
+}
+
+func (f *uploadForm) readParts(reader *multipart.Reader) error {
+	for range maxUploadPartCount {
+		part, err := reader.NextPart()
+		// NextPart wraps io.EOF when the body ends before its last boundary.
+		if err == io.EOF { //nolint:errorlint // Only the unwrapped value means a complete body.
+			return nil
+		}
+		if err != nil {
+			return err
+		}
+		if err := f.readPart(part); err != nil {
+			return err
+		}
+	}
+	return multipart.ErrMessageTooLarge
+}
+
+func (f *uploadForm) readPart(part *multipart.Part) (err error) {
+	if part.FormName() == "file" {
+		f.filePartCount++
+		f.fileByteCount, err = io.Copy(f.file, part)
+		return err
+	}
+	value, err := io.ReadAll(io.LimitReader(part, maxFormValueBytes))
+	f.values.Add(part.FormName(), string(value))
+	return err
 }
 
 // convertFormError keeps a stalled upload and a full disk apart from a bad request, which the app does not repeat.
@@ -56,32 +94,26 @@ func convertFormError(err error) error {
 	return records.Errorf(records.CodeInvalidRequest, "the multipart body is malformed or incomplete")
 }
 
-// parseUploadForm validates the fields of UploadPhotoRequest. The caller closes the upload's File.
-func parseUploadForm(form *multipart.Form) (media.Upload, error) {
-	values := url.Values(form.Value)
-	photoID, err := uuid.Parse(values.Get("id"))
+// parseUpload validates the fields of UploadPhotoRequest.
+func (f *uploadForm) parseUpload() (media.Upload, error) {
+	photoID, err := uuid.Parse(f.values.Get("id"))
 	if err != nil {
 		return media.Upload{}, records.Errorf(records.CodeInvalidRequest, "id must be a UUID")
 	}
-	setID, err := uuid.Parse(values.Get("setId"))
+	setID, err := uuid.Parse(f.values.Get("setId"))
 	if err != nil {
 		return media.Upload{}, records.Errorf(records.CodeInvalidRequest, "setId must be a UUID")
 	}
-	position, err := strconv.ParseInt(values.Get("position"), 10, 32)
+	position, err := strconv.ParseInt(f.values.Get("position"), 10, 32)
 	if err != nil || position < 0 {
 		return media.Upload{}, records.Errorf(records.CodeInvalidRequest, "position must be a non-negative 32-bit integer")
 	}
-
-	fileHeaders := form.File["file"]
-	if len(fileHeaders) != 1 {
-		return media.Upload{}, records.Errorf(records.CodeInvalidRequest, "file must be one part with a filename")
+	if f.filePartCount != 1 {
+		return media.Upload{}, records.Errorf(records.CodeInvalidRequest, "file must be exactly one part")
 	}
-	if fileHeaders[0].Size > records.MaxPhotoBytes {
+	if f.fileByteCount > records.MaxPhotoBytes {
 		return media.Upload{}, errPhotoTooLarge
 	}
-	file, err := fileHeaders[0].Open()
-	if err != nil {
-		return media.Upload{}, fmt.Errorf("open uploaded photo %s: %w", photoID, err)
-	}
+	file := io.NewSectionReader(f.file, 0, f.fileByteCount)
 	return media.Upload{PhotoID: photoID, SetID: setID, Position: int32(position), File: file}, nil
 }

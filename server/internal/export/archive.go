@@ -7,7 +7,6 @@ import (
 	"fmt"
 	"io"
 	"os"
-	"path/filepath"
 	"slices"
 	"time"
 
@@ -15,6 +14,7 @@ import (
 
 	"lashfolio/server/internal/media"
 	"lashfolio/server/internal/postgres"
+	"lashfolio/server/internal/tempfile"
 )
 
 // snapshotFile is a temporary file that is written from the database.
@@ -34,49 +34,51 @@ var (
 	photoListFile = snapshotFile{name: "photo_list.jsonl", write: writePhotoList}
 )
 
-// archive is one export in progress. directory holds its temporary files.
+// archive is one export in progress. filesByName holds the content of each snapshotFile.
 type archive struct {
-	directory string
-	storage   media.ObjectStorage
-	createdAt time.Time
+	filesByName map[string]*os.File
+	storage     media.ObjectStorage
+	createdAt   time.Time
 }
 
 // writeZIP streams the record files and then the photos. Only the ZIP's directory of entry names stays in memory.
 func (a *archive) writeZIP(ctx context.Context, output io.Writer) error {
 	zipWriter := zip.NewWriter(output)
 	for _, file := range recordFiles {
-		err := a.readFile(file, func(content io.Reader) error { return a.addEntry(zipWriter, file.name, content) })
-		if err != nil {
+		if err := a.addEntry(zipWriter, file.name, a.filesByName[file.name]); err != nil {
 			return fmt.Errorf("add %s: %w", file.name, err)
 		}
 	}
-	err := a.readFile(photoListFile, func(photoList io.Reader) error { return a.addPhotos(ctx, zipWriter, photoList) })
-	if err != nil {
+	if err := a.addPhotos(ctx, zipWriter, a.filesByName[photoListFile.name]); err != nil {
 		return fmt.Errorf("add photos: %w", err)
 	}
 	return zipWriter.Close()
 }
 
+// saveSnapshot leaves each file open at its start.
 func (a *archive) saveSnapshot(ctx context.Context, snapshot postgres.Snapshot) error {
 	for _, file := range append(slices.Clone(recordFiles), photoListFile) {
-		output, err := os.Create(filepath.Join(a.directory, file.name))
+		output, err := tempfile.Create()
 		if err != nil {
 			return err
 		}
+		a.filesByName[file.name] = output
 		buffer := bufio.NewWriter(output)
-		if err := errors.Join(file.write(ctx, snapshot, buffer), buffer.Flush(), output.Close()); err != nil {
+		if err := errors.Join(file.write(ctx, snapshot, buffer), buffer.Flush()); err != nil {
 			return fmt.Errorf("write %s: %w", file.name, err)
+		}
+		if _, err := output.Seek(0, io.SeekStart); err != nil {
+			return fmt.Errorf("rewind %s: %w", file.name, err)
 		}
 	}
 	return nil
 }
 
-func (a *archive) readFile(file snapshotFile, read func(content io.Reader) error) error {
-	input, err := os.Open(filepath.Join(a.directory, file.name))
-	if err != nil {
-		return err
+func (a *archive) closeFiles() (err error) {
+	for _, file := range a.filesByName {
+		err = errors.Join(err, file.Close())
 	}
-	return errors.Join(read(input), input.Close())
+	return err
 }
 
 func (a *archive) addEntry(zipWriter *zip.Writer, path string, content io.Reader) error {

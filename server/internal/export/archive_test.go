@@ -180,7 +180,7 @@ func TestPhotoThatIsNoLongerStoredIsReplacedByNotice(t *testing.T) {
 	anna := server.SignIn("anna")
 	_, setID := anna.CreateClientWithSet()
 	photo := anna.UploadPhoto(anna.NewUpload(setID))
-	require.NoError(t, media.NewS3Storage(server.Bucket.Config).DeleteObject(t.Context(), photo.StorageKey))
+	require.NoError(t, media.NewS3Storage(server.Bucket.Config).DeleteObjects(t.Context(), photo.StorageKey))
 
 	files := downloadFiles(t, anna)
 

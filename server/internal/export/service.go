@@ -38,11 +38,11 @@ func NewService(db *postgres.DB, storage media.ObjectStorage, now func() time.Ti
 	return &Service{db: db, storage: storage, snapshotSemaphore: semaphore.NewWeighted(maxSnapshotCount), now: now}
 }
 
-// CreateToken returns a token that is valid for tokenLifetime. It can be used more than once, because a browser and
-// its download manager each request the URL.
-func (s *Service) CreateToken(ctx context.Context, accountID uuid.UUID) (string, error) {
+// CreateToken returns a token that is valid for tokenLifetime, or until the session ends. It can be used more than
+// once, because a browser and its download manager each request the URL.
+func (s *Service) CreateToken(ctx context.Context, sessionID uuid.UUID) (string, error) {
 	token := rand.Text()
-	if err := s.db.CreateExportToken(ctx, accountID, records.HashToken(token), s.now().Add(tokenLifetime)); err != nil {
+	if err := s.db.CreateExportToken(ctx, sessionID, records.HashToken(token), s.now().Add(tokenLifetime)); err != nil {
 		return "", err
 	}
 	return token, nil
@@ -58,21 +58,21 @@ func (s *Service) GetAccountID(ctx context.Context, token string) (uuid.UUID, er
 	return s.db.GetExportAccountID(ctx, records.HashToken(token), s.now())
 }
 
-// BuildFileName returns the name under which a browser saves an archive that is written now.
-func (s *Service) BuildFileName() string {
-	return "lashfolio-" + s.now().UTC().Format(time.DateOnly) + ".zip"
+// BuildFileName returns the name under which a browser saves an archive. A nil userDate means today in UTC.
+func (s *Service) BuildFileName(userDate *time.Time) string {
+	date := s.now().UTC()
+	if userDate != nil {
+		date = *userDate
+	}
+	return "lashfolio-" + date.Format(time.DateOnly) + ".zip"
 }
 
 // WriteArchive streams the account's ZIP to output. It first copies the records to temporary files, so that a slow
 // download holds neither memory nor a database connection.
 func (s *Service) WriteArchive(ctx context.Context, accountID uuid.UUID, output io.Writer) (err error) {
-	directory, err := os.MkdirTemp("", "lashfolio-export-")
-	if err != nil {
-		return fmt.Errorf("create export directory: %w", err)
-	}
-	defer func() { err = errors.Join(err, os.RemoveAll(directory)) }()
+	accountArchive := &archive{filesByName: map[string]*os.File{}, storage: s.storage, createdAt: s.now()}
+	defer func() { err = errors.Join(err, accountArchive.closeFiles()) }()
 
-	accountArchive := &archive{directory: directory, storage: s.storage, createdAt: s.now()}
 	if err := s.copyRecords(ctx, accountID, accountArchive); err != nil {
 		return err
 	}

@@ -1,6 +1,7 @@
 package export_test
 
 import (
+	"context"
 	"net/http"
 	"os"
 	"testing"
@@ -11,6 +12,9 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lashfolio/server/internal/apitest"
+	"lashfolio/server/internal/app"
+	"lashfolio/server/internal/media"
+	"lashfolio/server/internal/postgres/postgrestest"
 )
 
 func TestExportURLDownloadsNamedZIPWithoutSessionToken(t *testing.T) {
@@ -74,15 +78,79 @@ func TestJobDeletesOnlyExpiredExportTokens(t *testing.T) {
 	server.SendRequest(http.MethodGet, validURL, nil).RequireStatus(http.StatusOK)
 }
 
-func TestDownloadLeavesNoTemporaryFile(t *testing.T) {
-	temporaryDirectory := t.TempDir()
-	t.Setenv("TMPDIR", temporaryDirectory)
+func TestFileNameHasUserDate(t *testing.T) {
+	t.Parallel()
 	server := apitest.StartServer(t)
 
-	downloadFiles(t, server.SignIn("anna"))
-	server.Stop()
+	response := server.SendRequest(http.MethodGet, server.SignIn("anna").CreateExportURL()+"?date=2026-09-15", nil)
 
-	entries, err := os.ReadDir(temporaryDirectory)
+	assert.Equal(t, "attachment; filename=lashfolio-2026-09-15.zip", response.Header.Get("Content-Disposition"))
+}
+
+func TestMalformedUserDateIsRejected(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+
+	response := server.SendRequest(http.MethodGet, server.SignIn("anna").CreateExportURL()+"?date=tomorrow", nil)
+
+	response.RequireError(http.StatusBadRequest, "invalid_request")
+}
+
+func TestExportURLEndsWithItsSession(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	phone, tablet := server.SignIn("anna"), server.SignIn("anna")
+	phoneURL, tabletURL := phone.CreateExportURL(), tablet.CreateExportURL()
+
+	phone.SendRequest(http.MethodPost, "/auth/logout", nil).RequireStatus(http.StatusNoContent)
+
+	server.SendRequest(http.MethodGet, phoneURL, nil).RequireError(http.StatusNotFound, "record_not_found")
+	server.SendRequest(http.MethodGet, tabletURL, nil).RequireStatus(http.StatusOK)
+}
+
+func TestExportCreatedDuringAccountDeletionIsUnauthenticated(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	anna := server.SignIn("anna")
+	deletion := postgrestest.HoldLocks(t, server.Config.Database.URL, "DELETE FROM accounts")
+	waitForResponse := anna.StartRequest(anna.NewRequest(http.MethodPost, "/account/exports", nil))
+	deletion.WaitForBlockedWrite()
+
+	deletion.Release()
+
+	response, err := waitForResponse()
 	require.NoError(t, err)
-	assert.Empty(t, entries)
+	response.RequireError(http.StatusUnauthorized, "unauthenticated")
+}
+
+// directoryListingStorage lists a directory when an export reaches its first photo.
+type directoryListingStorage struct {
+	media.ObjectStorage
+	directory string
+	listings  chan []os.DirEntry
+}
+
+func (s *directoryListingStorage) GetObject(ctx context.Context, key string) (media.Object, error) {
+	entries, err := os.ReadDir(s.directory)
+	if err != nil {
+		return media.Object{}, err
+	}
+	s.listings <- entries
+	return s.ObjectStorage.GetObject(ctx, key)
+}
+
+// This test is not parallel, because it sets TMPDIR. What the directory lists is what a killed server would leave.
+func TestRunningExportHasNoFileInTemporaryDirectory(t *testing.T) {
+	storage := &directoryListingStorage{directory: t.TempDir(), listings: make(chan []os.DirEntry, 1)}
+	t.Setenv("TMPDIR", storage.directory)
+	anna := apitest.StartServer(t, func(_ *app.Config, dependencies *app.Dependencies) {
+		storage.ObjectStorage = dependencies.ObjectStorage
+		dependencies.ObjectStorage = storage
+	}).SignIn("anna")
+	_, setID := anna.CreateClientWithSet()
+	anna.UploadPhoto(anna.NewUpload(setID))
+
+	downloadFiles(t, anna)
+
+	assert.Empty(t, <-storage.listings)
 }

@@ -4,6 +4,10 @@ import (
 	"context"
 	"errors"
 	"time"
+
+	"github.com/google/uuid"
+
+	"lashfolio/server/internal/postgres"
 )
 
 const (
@@ -11,8 +15,14 @@ const (
 	deletionBatchSize  = 20
 )
 
-// DeleteDueObjects removes the files of deleted photos and of uploads that never committed. A failure ends the run
-// after the current batch, and its key is due again after deletionRetryDelay.
+// ScheduleAccountDeletion makes every object under the account's prefix due, in the transaction of queries. That
+// includes objects which no row names, such as those uploaded after a database backup that was later restored.
+func ScheduleAccountDeletion(ctx context.Context, queries *postgres.Queries, accountID uuid.UUID) error {
+	return queries.ScheduleObjectDeletion(ctx, buildAccountPrefix(accountID), 0)
+}
+
+// DeleteDueObjects removes the files of deleted photos, of deleted accounts and of uploads that never committed. A
+// failure ends the run after the current batch, and its key is due again after deletionRetryDelay.
 func (s *Service) DeleteDueObjects(ctx context.Context) error {
 	for {
 		storageKeys, err := s.db.ClaimDueObjectDeletions(ctx, deletionRetryDelay, deletionBatchSize)
@@ -25,11 +35,10 @@ func (s *Service) DeleteDueObjects(ctx context.Context) error {
 	}
 }
 
+// deleteObjects takes an account's prefix, or a photo's key, which without its extension also prefixes the thumbnail.
 func (s *Service) deleteObjects(ctx context.Context, storageKey string) error {
-	for _, key := range []string{storageKey, buildThumbnailKey(storageKey)} {
-		if err := s.storage.DeleteObject(ctx, key); err != nil {
-			return err
-		}
+	if err := s.storage.DeleteObjects(ctx, trimExtension(storageKey)); err != nil {
+		return err
 	}
 	return s.db.UnscheduleObjectDeletion(ctx, storageKey)
 }

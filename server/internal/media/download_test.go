@@ -32,7 +32,7 @@ func TestThumbnailFitsLongSideOf400Pixels(t *testing.T) {
 		"landscape":      {image.Pt(2048, 1536), image.Pt(400, 300)},
 		"portrait":       {image.Pt(600, 800), image.Pt(300, 400)},
 		"never enlarged": {image.Pt(320, 240), image.Pt(320, 240)},
-		"one pixel high": {image.Pt(4096, 1), image.Pt(400, 1)},
+		"one pixel high": {image.Pt(2048, 1), image.Pt(400, 1)},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {

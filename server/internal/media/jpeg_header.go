@@ -1,6 +1,7 @@
 package media
 
 import (
+	"bufio"
 	"encoding/binary"
 	"image"
 	"image/color"
@@ -10,18 +11,9 @@ import (
 	"lashfolio/server/internal/records"
 )
 
-// What package jpeg and encodeThumbnail allocate. A sample is one color component of one pixel.
-const (
-	baselineBytesPerSample = 1
-	// A progressive file also keeps a 32-bit coefficient for each sample until its last scan.
-	progressiveBytesPerSample = 5
-	// The samples of an RGB or CMYK file are copied to a second image.
-	conversionBytesPerPixel = 4
-	thumbnailBytesPerPixel  = 2
-)
-
 const (
 	markerBytes = 2
+	lengthBytes = 2
 
 	baselineFrameMarker     = 0xFFC0
 	huffmanTableMarker      = 0xFFC4
@@ -29,55 +21,37 @@ const (
 	commentMarker           = 0xFFFE
 )
 
-type jpegHeader struct {
-	size       image.Point
-	colorModel color.Model
-	isBaseline bool
-}
-
-// readJPEGHeader fails with CodeInvalidPhoto unless file starts as a JPEG within MaxPhotoSidePixels.
-func readJPEGHeader(file io.ReaderAt) (jpegHeader, error) {
+// readJPEGSize fails with CodeInvalidPhoto unless file starts as the kind of JPEG that the app sends. A progressive,
+// RGB or CMYK file of the same size takes up to five times the memory to decode.
+func readJPEGSize(file io.ReaderAt) (image.Point, error) {
 	config, err := jpeg.DecodeConfig(io.NewSectionReader(file, 0, records.MaxPhotoBytes))
 	if err != nil {
-		return jpegHeader{}, records.Errorf(records.CodeInvalidPhoto, "file is not a JPEG: %v", err)
+		return image.Point{}, records.Errorf(records.CodeInvalidPhoto, "file is not a JPEG: %v", err)
 	}
 	size := image.Pt(config.Width, config.Height)
 	if min(size.X, size.Y) < 1 || getLongSide(size) > records.MaxPhotoSidePixels {
-		return jpegHeader{}, records.Errorf(records.CodeInvalidPhoto,
+		return image.Point{}, records.Errorf(records.CodeInvalidPhoto,
 			"file is %d × %d pixels; each side must be 1 to %d", size.X, size.Y, records.MaxPhotoSidePixels)
 	}
-	return jpegHeader{size: size, colorModel: config.ColorModel, isBaseline: isBaselineJPEG(file)}, nil
-}
-
-// estimateDecodingBytes assumes a color file without chroma subsampling.
-func (h jpegHeader) estimateDecodingBytes() int64 {
-	bytesPerSample := progressiveBytesPerSample
-	if h.isBaseline {
-		bytesPerSample = baselineBytesPerSample
+	if !isBaselineJPEG(file) || (config.ColorModel != color.YCbCrModel && config.ColorModel != color.GrayModel) {
+		return image.Point{}, records.Errorf(records.CodeInvalidPhoto, "file must be a baseline JPEG in YCbCr or grayscale")
 	}
-	bytesPerPixel := thumbnailBytesPerPixel
-	switch h.colorModel {
-	case color.CMYKModel:
-		bytesPerPixel += 4*bytesPerSample + conversionBytesPerPixel
-	case color.RGBAModel:
-		bytesPerPixel += 3*bytesPerSample + conversionBytesPerPixel
-	default:
-		bytesPerPixel += 3 * bytesPerSample
-	}
-	return int64(h.size.X * h.size.Y * bytesPerPixel)
+	return size, nil
 }
 
 // isBaselineJPEG skips table and metadata segments to the frame header, whose type jpeg.DecodeConfig does not report.
 func isBaselineJPEG(file io.ReaderAt) bool {
+	reader := bufio.NewReader(io.NewSectionReader(file, markerBytes, records.MaxPhotoBytes))
 	var segment struct{ Marker, Length uint16 }
-	for offset := int64(markerBytes); ; offset += markerBytes + int64(segment.Length) {
-		if binary.Read(io.NewSectionReader(file, offset, records.MaxPhotoBytes), binary.BigEndian, &segment) != nil {
-			return false
-		}
+	for binary.Read(reader, binary.BigEndian, &segment) == nil {
 		if !isTableOrMetadataMarker(segment.Marker) {
 			return segment.Marker == baselineFrameMarker
 		}
+		if _, err := reader.Discard(int(segment.Length) - lengthBytes); err != nil {
+			return false
+		}
 	}
+	return false
 }
 
 func isTableOrMetadataMarker(marker uint16) bool {

@@ -14,7 +14,8 @@ import (
 	"github.com/aws/aws-sdk-go-v2/service/s3/types"
 )
 
-const s3ResponseTimeout = 10 * time.Second
+// s3ReadTimeout ends a request when S3 sends nothing, before the headers or within the body.
+const s3ReadTimeout = 10 * time.Second
 
 // ErrObjectNotFound means that no object has the requested key.
 var ErrObjectNotFound = errors.New("object not found")
@@ -30,8 +31,8 @@ type ObjectStorage interface {
 	PutObject(ctx context.Context, key string, body io.ReadSeeker) error
 	// GetObject returns ErrObjectNotFound for an unknown key.
 	GetObject(ctx context.Context, key string) (Object, error)
-	// DeleteObject succeeds for an unknown key.
-	DeleteObject(ctx context.Context, key string) error
+	// DeleteObjects removes every object whose key starts with prefix, and succeeds if there is none.
+	DeleteObjects(ctx context.Context, prefix string) error
 }
 
 // S3Config locates an existing bucket. Endpoint is empty for Amazon S3, and the base URL of any other S3 server.
@@ -50,8 +51,9 @@ func NewS3Client(config S3Config) *s3.Client {
 		Credentials: aws.CredentialsProviderFunc(func(context.Context) (aws.Credentials, error) {
 			return aws.Credentials{AccessKeyID: config.AccessKeyID, SecretAccessKey: config.SecretAccessKey}, nil
 		}),
-		HTTPClient: awshttp.NewBuildableClient().WithTransportOptions(func(transport *http.Transport) {
-			transport.ResponseHeaderTimeout = s3ResponseTimeout
+		HTTPClient: awshttp.NewBuildableClient().WithReadTimeout(s3ReadTimeout).WithTransportOptions(func(transport *http.Transport) {
+			// The read timeout also runs while a connection is idle, which shortens it for the next request.
+			transport.IdleConnTimeout = s3ReadTimeout / 2
 		}),
 		// Several S3-compatible servers reject the checksums that the SDK adds by default.
 		RequestChecksumCalculation: aws.RequestChecksumCalculationWhenRequired,
@@ -96,10 +98,19 @@ func (s *S3Storage) GetObject(ctx context.Context, key string) (Object, error) {
 	return Object{Body: output.Body, SizeBytes: aws.ToInt64(output.ContentLength)}, nil
 }
 
-// DeleteObject removes one object. The batch call needs a checksum on which S3-compatible servers disagree.
-func (s *S3Storage) DeleteObject(ctx context.Context, key string) error {
-	if _, err := s.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: &s.bucket, Key: &key}); err != nil {
-		return fmt.Errorf("delete object %s: %w", key, err)
+// DeleteObjects removes the objects one by one. The batch call needs a checksum on which S3-compatible servers disagree.
+func (s *S3Storage) DeleteObjects(ctx context.Context, prefix string) error {
+	paginator := s3.NewListObjectsV2Paginator(s.client, &s3.ListObjectsV2Input{Bucket: &s.bucket, Prefix: &prefix})
+	for paginator.HasMorePages() {
+		page, err := paginator.NextPage(ctx)
+		if err != nil {
+			return fmt.Errorf("list objects with prefix %s: %w", prefix, err)
+		}
+		for _, object := range page.Contents {
+			if _, err := s.client.DeleteObject(ctx, &s3.DeleteObjectInput{Bucket: &s.bucket, Key: object.Key}); err != nil {
+				return fmt.Errorf("delete object %s: %w", *object.Key, err)
+			}
+		}
 	}
 	return nil
 }

@@ -2,6 +2,8 @@ package media_test
 
 import (
 	"io"
+	"net/http"
+	"net/http/httptest"
 	"strings"
 	"testing"
 
@@ -47,21 +49,40 @@ func TestS3StorageDoesNotReportOutageAsUnknownKey(t *testing.T) {
 	require.NotErrorIs(t, err, media.ErrObjectNotFound)
 }
 
-func TestS3StorageDeletesOnlyNamedObject(t *testing.T) {
+func TestS3StorageDeletesOnlyObjectsWithPrefix(t *testing.T) {
 	t.Parallel()
 	bucket := testservices.CreateBucket(t)
 	storage := media.NewS3Storage(bucket.Config)
 	require.NoError(t, storage.PutObject(t.Context(), "photos/a.jpg", strings.NewReader("a")))
+	require.NoError(t, storage.PutObject(t.Context(), "photos/a.thumbnail.jpg", strings.NewReader("a")))
 	require.NoError(t, storage.PutObject(t.Context(), "photos/b.jpg", strings.NewReader("b")))
 
-	require.NoError(t, storage.DeleteObject(t.Context(), "photos/a.jpg"))
+	require.NoError(t, storage.DeleteObjects(t.Context(), "photos/a"))
 
 	assert.Equal(t, []string{"photos/b.jpg"}, bucket.ListKeys(t))
 }
 
-func TestS3StorageAcceptsDeletionOfUnknownKey(t *testing.T) {
+func TestS3StorageAcceptsDeletionOfUnknownPrefix(t *testing.T) {
 	t.Parallel()
 	storage := media.NewS3Storage(testservices.CreateBucket(t).Config)
 
-	require.NoError(t, storage.DeleteObject(t.Context(), "photos/unknown.jpg"))
+	require.NoError(t, storage.DeleteObjects(t.Context(), "photos/unknown/"))
+}
+
+func TestS3StorageTimesOutWhenBodyStalls(t *testing.T) {
+	t.Parallel()
+	stallingServer := httptest.NewServer(http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		w.Header().Set("Content-Length", "7")
+		assert.NoError(t, http.NewResponseController(w).Flush())
+		<-r.Context().Done()
+	}))
+	t.Cleanup(stallingServer.Close)
+	config := media.S3Config{Endpoint: stallingServer.URL, Region: "local", Bucket: "test", AccessKeyID: "test", SecretAccessKey: "test"}
+	object, err := media.NewS3Storage(config).GetObject(t.Context(), "photos/a.jpg")
+	require.NoError(t, err)
+
+	_, err = io.ReadAll(object.Body)
+
+	require.NoError(t, object.Body.Close())
+	require.ErrorContains(t, err, "timeout")
 }

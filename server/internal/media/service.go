@@ -67,7 +67,11 @@ func findRecord(ctx context.Context, queries *postgres.Queries, accountID uuid.U
 
 // createStorageKey is unique to one upload attempt, so removing a failed attempt's object cannot affect another's.
 func createStorageKey(accountID uuid.UUID) string {
-	return fmt.Sprintf("photos/%s/%s.jpg", accountID, uuid.New())
+	return buildAccountPrefix(accountID) + uuid.NewString() + ".jpg"
+}
+
+func buildAccountPrefix(accountID uuid.UUID) string {
+	return fmt.Sprintf("photos/%s/", accountID)
 }
 
 func getStorageKey(livePhoto *records.Record) string {
@@ -75,5 +79,9 @@ func getStorageKey(livePhoto *records.Record) string {
 }
 
 func buildThumbnailKey(storageKey string) string {
-	return strings.TrimSuffix(storageKey, ".jpg") + ".thumbnail.jpg"
+	return trimExtension(storageKey) + ".thumbnail.jpg"
+}
+
+func trimExtension(storageKey string) string {
+	return strings.TrimSuffix(storageKey, ".jpg")
 }

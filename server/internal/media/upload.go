@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"image"
 	"io"
-	"mime/multipart"
 	"time"
 
 	"github.com/google/uuid"
@@ -26,7 +25,7 @@ type Upload struct {
 	PhotoID  uuid.UUID
 	SetID    uuid.UUID
 	Position int32
-	File     multipart.File
+	File     *io.SectionReader
 }
 
 // UploadPhoto adds a photo to its set and returns its storage key. A repeated PhotoID returns the first upload's key.

@@ -7,17 +7,23 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 
 	"lashfolio/server/internal/records"
 )
 
-// CreateExportToken lets the token with tokenHash download the account's export until expiresAt.
-func (q *Queries) CreateExportToken(ctx context.Context, accountID uuid.UUID, tokenHash []byte, expiresAt time.Time) error {
-	_, err := q.conn.Exec(ctx, `INSERT INTO export_tokens (account_id, token_hash, expires_at) VALUES ($1, $2, $3)`,
-		accountID, tokenHash, expiresAt)
+// CreateExportToken lets the token with tokenHash download an export until expiresAt, or until the session ends. It
+// fails with CodeUnauthenticated if the session has ended already.
+func (q *Queries) CreateExportToken(ctx context.Context, sessionID uuid.UUID, tokenHash []byte, expiresAt time.Time) error {
+	_, err := q.conn.Exec(ctx, `INSERT INTO export_tokens (session_id, token_hash, expires_at) VALUES ($1, $2, $3)`,
+		sessionID, tokenHash, expiresAt)
+	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok && pgError.Code == pgerrcode.ForeignKeyViolation {
+		return records.Errorf(records.CodeUnauthenticated, "the session has ended")
+	}
 	if err != nil {
-		return fmt.Errorf("create export token of account %s: %w", accountID, err)
+		return fmt.Errorf("create export token of session %s: %w", sessionID, err)
 	}
 	return nil
 }
@@ -25,7 +31,9 @@ func (q *Queries) CreateExportToken(ctx context.Context, accountID uuid.UUID, to
 // GetExportAccountID fails with CodeRecordNotFound unless the token with tokenHash is valid at now.
 func (q *Queries) GetExportAccountID(ctx context.Context, tokenHash []byte, now time.Time) (uuid.UUID, error) {
 	var accountID uuid.UUID
-	err := q.conn.QueryRow(ctx, `SELECT account_id FROM export_tokens WHERE token_hash = $1 AND expires_at > $2`,
+	err := q.conn.QueryRow(ctx, `
+		SELECT account_id FROM export_tokens JOIN sessions ON sessions.id = session_id
+		WHERE token_hash = $1 AND export_tokens.expires_at > $2`,
 		tokenHash, now).Scan(&accountID)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return uuid.Nil, records.Errorf(records.CodeRecordNotFound, "the export URL is unknown or expired; export again")

@@ -5,28 +5,16 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 )
 
-// ScheduleObjectDeletion makes storageKey due after delay. This table uses the database's clock throughout.
+// ScheduleObjectDeletion makes storageKey, or an account's key prefix, due after delay. This table uses the database's
+// clock throughout.
 func (q *Queries) ScheduleObjectDeletion(ctx context.Context, storageKey string, delay time.Duration) error {
 	_, err := q.conn.Exec(ctx, `INSERT INTO object_deletions (storage_key, delete_after) VALUES ($1, now() + $2)`,
 		storageKey, delay)
 	if err != nil {
 		return fmt.Errorf("schedule deletion of object %s: %w", storageKey, err)
-	}
-	return nil
-}
-
-// ScheduleAccountObjectDeletions makes the object of each of the account's photos due now.
-func (q *Queries) ScheduleAccountObjectDeletions(ctx context.Context, accountID uuid.UUID) error {
-	_, err := q.conn.Exec(ctx, `
-		INSERT INTO object_deletions (storage_key)
-		SELECT storage_key FROM photos WHERE account_id = $1 AND deleted_at IS NULL`,
-		accountID)
-	if err != nil {
-		return fmt.Errorf("schedule deletion of the objects of account %s: %w", accountID, err)
 	}
 	return nil
 }

@@ -2,6 +2,7 @@ package postgrestest
 
 import (
 	"context"
+	"errors"
 	"sync"
 	"testing"
 	"time"
@@ -18,30 +19,42 @@ const (
 	pollInterval = 5 * time.Millisecond
 )
 
-// TableLock stops every transaction at its first write to one table.
-type TableLock struct {
-	// Release lets the transactions continue. It also runs when the test ends.
+// Lock is an open transaction on a connection of its own, whose locks stop other transactions.
+type Lock struct {
+	// Release commits, which lets the other transactions continue. It also runs when the test ends.
 	Release func()
 
 	tb   testing.TB
 	conn *pgx.Conn
 }
 
-// LockTable takes a TableLock on a connection of its own.
-func LockTable(tb testing.TB, databaseURL, table string) *TableLock {
+// LockTable stops every transaction at its first write to table.
+func LockTable(tb testing.TB, databaseURL, table string) *Lock {
+	tb.Helper()
+	return HoldLocks(tb, databaseURL, "LOCK "+pgx.Identifier{table}.Sanitize()+" IN SHARE MODE")
+}
+
+// HoldLocks runs statement, and keeps its transaction open.
+func HoldLocks(tb testing.TB, databaseURL, statement string) *Lock {
 	tb.Helper()
 	conn, err := pgx.Connect(tb.Context(), databaseURL)
 	require.NoError(tb, err)
-	release := sync.OnceFunc(func() { assert.NoError(tb, conn.Close(context.WithoutCancel(tb.Context()))) })
+	release := sync.OnceFunc(func() {
+		ctx := context.WithoutCancel(tb.Context())
+		// StartOutage may have ended the connection, and its locks with it.
+		if _, err := conn.Exec(ctx, "COMMIT"); !conn.IsClosed() {
+			assert.NoError(tb, errors.Join(err, conn.Close(ctx)))
+		}
+	})
 	tb.Cleanup(release)
 
-	_, err = conn.Exec(tb.Context(), "BEGIN; LOCK "+pgx.Identifier{table}.Sanitize()+" IN SHARE MODE")
+	_, err = conn.Exec(tb.Context(), "BEGIN; "+statement)
 	require.NoError(tb, err)
-	return &TableLock{Release: release, tb: tb, conn: conn}
+	return &Lock{Release: release, tb: tb, conn: conn}
 }
 
 // WaitForBlockedWrite returns once a transaction is waiting for the lock.
-func (l *TableLock) WaitForBlockedWrite() {
+func (l *Lock) WaitForBlockedWrite() {
 	l.tb.Helper()
 	require.EventuallyWithT(l.tb, func(collector *assert.CollectT) {
 		var isBlocking bool
@@ -60,7 +73,7 @@ func StartOutage(tb testing.TB, databaseURL string) (endOutage func()) {
 	require.NoError(tb, err)
 	require.NoError(tb, database.RunMaintenanceStatement(tb.Context(), databaseURL, "ALTER DATABASE %s ALLOW_CONNECTIONS false"))
 
-	// A transaction that waits for a TableLock ends first, or it could commit when the lock's connection ends.
+	// A transaction that waits for a Lock ends first, or it could commit when the lock's connection ends.
 	_, err = conn.Exec(tb.Context(), `
 		SELECT pg_terminate_backend(pid, $1) FROM pg_stat_activity
 		WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()
