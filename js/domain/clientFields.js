@@ -65,10 +65,10 @@ export function normalizeClientFields(formValues) {
 }
 
 /**
- * @param {Partial<import('../Types').Client>} [client] A saved client, or the prefilled fields of a new one.
+ * @param {Partial<import('../Types').Client>} client A saved client, or the prefilled fields of a new one.
  * @returns {Record<string, *>} A form value for each of `CLIENT_FIELDS`.
  */
-export function toClientFormValues(client = {}) {
+export function toClientFormValues(client) {
   return mapValues(CLIENT_FIELDS, ({emptyValue}, fieldName) => client[fieldName] ?? emptyValue);
 }
 

@@ -79,6 +79,17 @@ export const clients = {
     wide_set: 'Wide-set',
   },
   lashConditions: {fine: 'Fine', average: 'Average', strong: 'Strong', sparse: 'Sparse', damaged: 'Damaged'},
+  healthConditions: {
+    contact_lenses: 'Contact lenses',
+    glasses: 'Glasses',
+    dry_eyes: 'Dry eyes',
+    watery_eyes: 'Watery eyes',
+    eye_surgery: 'Eye surgery',
+    eye_infection: 'Eye infection',
+    pregnant: 'Pregnant',
+    medication: 'Medication',
+  },
+  formatMinorAge: ageYears => `Under 18 (age ${ageYears})`,
   formatEyeShape: eyeShapeLabel => `${eyeShapeLabel} eyes`,
   formatLashCondition: lashConditionLabel => `${lashConditionLabel} lashes`,
   errors: {
@@ -107,6 +118,13 @@ export const clients = {
       email: clientName => `${clientName} has this email too.`,
     },
     open: 'Open',
+  },
+  picker: {
+    noOtherClients: 'There is no other client in your book yet.',
+    formatMore: clientCount => `Search to find ${formatCount(clientCount, 'more client')}.`,
+  },
+  archive: {
+    badge: 'Archived',
   },
   deletion: {
     action: 'Delete client',

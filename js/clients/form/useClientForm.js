@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {useFreeLimits} from '../../billing/useFreeLimits';
 import {useConfirmation} from '../../components/ConfirmationProvider';
 import {useToast} from '../../components/ToastProvider';
 import {useAccount, usePlatform} from '../../context';
 import {normalizeClientFields, toClientFormValues} from '../../domain/clientFields';
-import {pickChangedFields} from '../../domain/pickChangedFields';
 import {strings} from '../../strings';
 import {useRecordForm} from '../useRecordForm';
 
@@ -34,8 +34,19 @@ export function useClientForm({client, initialValues}) {
   const {checkClientLimit} = useFreeLimits();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
-  const savedValues = toClientFormValues(client ?? initialValues);
-  const {control, handleSubmit, setFocus, writeError, writeAndClose} = useRecordForm(savedValues);
+  const {control, handleSubmit, setFocus, setValue, writeError, saveChanges, writeAndClose} = useRecordForm({
+    entity: 'client',
+    record: client ?? initialValues ?? {},
+    toFormValues: toClientFormValues,
+    toFields: normalizeClientFields,
+  });
+
+  // The user turned the flag off for the details on screen, so details that arrive later turn it on again.
+  useEffect(() => {
+    if (client?.hasAllergy) {
+      setValue('hasAllergy', true);
+    }
+  }, [client?.hasAllergy, client?.allergyDetails, setValue]);
 
   async function createClient(values) {
     // A tap on the closing form must not count the client that it just created against the limit.
@@ -47,14 +58,11 @@ export function useClientForm({client, initialValues}) {
     }
   }
 
-  async function updateClient(values) {
-    const changedFields = pickChangedFields(normalizeClientFields(values), normalizeClientFields(savedValues));
-    if (changedFields.hasAllergy === false) {
-      // A "No known allergies" answer predates the flag, so the client has to be asked again.
-      changedFields.allergyCheckedDate = null;
-    }
+  async function updateClient({hasAllergy}) {
+    // A "No known allergies" answer predates the flag, so the client has to be asked again.
+    const extraFields = client.hasAllergy && !hasAllergy ? {allergyCheckedDate: null} : {};
     await writeAndClose(
-      () => store.updateRecord('client', client.id, changedFields),
+      () => saveChanges(extraFields),
       () => navigation.goBack(),
     );
   }

@@ -12,7 +12,7 @@ import {ClientListHeader} from './partials/ClientListHeader';
 import {ClientRows} from './partials/ClientRows';
 import {EmptyClientList} from './partials/EmptyClientList';
 import {NewClientButton} from './partials/NewClientButton';
-import {SearchField} from './partials/SearchField';
+import {SearchField} from '../search/SearchField';
 import {useClientList} from './useClientList';
 
 function FilterChips({entriesByFilter, selectedFilterName, onSelect}) {

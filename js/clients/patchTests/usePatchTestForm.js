@@ -2,13 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {useConfirmation} from '../../components/ConfirmationProvider';
 import {useAccount} from '../../context';
 import {getToday} from '../../domain/dates';
-import {pickChangedFields} from '../../domain/pickChangedFields';
 import {normalizeText} from '../../domain/text';
 import {strings} from '../../strings';
 import {useRecordForm} from '../useRecordForm';
 import {useAllergyOffer} from './useAllergyOffer';
 
-function toFormValues({date = getToday(), result = 'pending', productName, notes} = {}) {
+function toFormValues({date = getToday(), result = 'pending', productName, notes}) {
   return {date, result, productName: productName ?? '', notes: notes ?? ''};
 }
 
@@ -22,12 +21,15 @@ export function usePatchTestForm({clientId, patchTest}) {
   const {store} = useAccount();
   const requestConfirmation = useConfirmation();
   const offerAllergyFlag = useAllergyOffer(clientId);
-  const {control, handleSubmit, setFocus, writeError, writeAndClose} = useRecordForm(toFormValues(patchTest));
+  const {control, handleSubmit, setFocus, writeError, saveChanges, writeAndClose} = useRecordForm({
+    entity: 'patchTest',
+    record: patchTest ?? {},
+    toFormValues,
+    toFields: toStoredFields,
+  });
 
   function writePatchTest(fields) {
-    return patchTest
-      ? store.updateRecord('patchTest', patchTest.id, pickChangedFields(fields, toStoredFields(patchTest)))
-      : store.createRecord('patchTest', {clientId, ...fields});
+    return patchTest ? saveChanges() : store.createRecord('patchTest', {clientId, ...fields});
   }
 
   async function closeAfterSave({result, productName}) {

@@ -198,6 +198,17 @@ describe('allergy flag', () => {
     await expectServerClient(fakeApi, {hasAllergy: false, allergyDetails: 'Latex'});
   });
 
+  test('comes on again when other details arrive after it was turned off', async () => {
+    const {fakeApi} = await openEditClient({hasAllergy: true, allergyDetails: 'Latex'});
+    await toggleAllergyFlag();
+    await pressButton('Turn off warning');
+
+    await act(async () => fakeApi.putRecord('client', {id: CLIENT_ID, allergyDetails: 'Latex, tape'}));
+
+    await screen.findByDisplayValue('Latex, tape');
+    expect(await screen.findByRole('switch', {name: 'Has an allergy'})).toBeChecked();
+  });
+
   test('turning it off does not restore an earlier "No known allergies"', async () => {
     await openEditClient({hasAllergy: true, allergyCheckedDate: '2026-01-05'});
     await toggleAllergyFlag();

@@ -10,7 +10,7 @@ import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
 import {highlightMatches} from '../../search/highlightMatches';
 import {CardSegment} from './CardSegment';
-import {HighlightedText} from './HighlightedText';
+import {HighlightedText} from '../../search/HighlightedText';
 
 function formatLastSet(summary, isFirstSync) {
   if (summary) {

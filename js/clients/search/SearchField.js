@@ -1,15 +1,15 @@
 import {useRef} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {Icon} from '../../../components/Icon';
-import {IconButton} from '../../../components/IconButton';
-import {strings} from '../../../strings';
-import {RADII, SPACING, TEXT_VARIANTS, useTheme} from '../../../theme';
+import {Icon} from '../../components/Icon';
+import {IconButton} from '../../components/IconButton';
+import {strings} from '../../strings';
+import {RADII, SPACING, TEXT_VARIANTS, useTheme} from '../../theme';
 
 // Longer than any searchable field.
 const MAX_QUERY_LENGTH = 300;
 
-/** @param {{query: string, onChange: (query: string) => void}} props */
-export function SearchField({query, onChange}) {
+/** @param {{query: string, onChange: (query: string) => void}} props Also takes the props of `TextInput`. */
+export function SearchField({query, onChange, ...inputProps}) {
   const {colors} = useTheme();
   const inputRef = useRef(null);
 
@@ -36,6 +36,7 @@ export function SearchField({query, onChange}) {
         value={query}
         onChangeText={onChange}
         style={[styles.input, {color: colors.onSurface}]}
+        {...inputProps}
       />
       {query !== '' && (
         <IconButton

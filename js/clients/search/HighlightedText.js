@@ -1,8 +1,8 @@
 import {Text as NestedText} from 'react-native';
-import {Text} from '../../../components/Text';
-import {useTheme} from '../../../theme';
+import {Text} from '../../components/Text';
+import {useTheme} from '../../theme';
 
-/** @param {{segments: import('../../search/highlightMatches').TextSegment[]}} props Also takes the props of `Text`. */
+/** @param {{segments: import('./highlightMatches').TextSegment[]}} props Also takes the props of `Text`. */
 export function HighlightedText({segments, ...textProps}) {
   const {colors} = useTheme();
   const matchStyle = {color: colors.onPrimaryContainer, backgroundColor: colors.primaryContainer};
