@@ -4,6 +4,7 @@ import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {trackSystemDialogs} from './appLock/trackSystemDialogs';
 import {createSessionManager} from './auth/sessionManager';
+import {DoubleTapGuard} from './components/DoubleTapGuard';
 import {AppProvider} from './context';
 import {SessionRouter} from './navigation/SessionRouter';
 import {ThemeProvider} from './theme';
@@ -30,10 +31,12 @@ export function App({platform, config, children}) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <AppProvider platform={trackedPlatform} config={config} sessionManager={sessionManager}>
-            <ThemeProvider>
-              <SessionRouter />
-              {children}
-            </ThemeProvider>
+            <DoubleTapGuard>
+              <ThemeProvider>
+                <SessionRouter />
+                {children}
+              </ThemeProvider>
+            </DoubleTapGuard>
           </AppProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -21,6 +21,11 @@
       textarea {
         outline: none;
       }
+
+      /* A multiline field grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

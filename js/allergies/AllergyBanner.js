@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Icon} from '../components/Icon';
+import {useColumnStyle} from '../components/Screen';
 import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
 import {isFlagged, listAllergyDetails} from '../domain/allergies';
 import {strings} from '../strings';
-import {CONTENT_COLUMN_STYLE, RADII, SPACING, useTheme} from '../theme';
+import {RADII, SPACING, useTheme} from '../theme';
 
 const MAX_WINDOW_HEIGHT_RATIO = 0.4;
 const MAX_LARGE_TEXT_LENGTH = 56;
@@ -30,6 +31,7 @@ function collapseDetails(details) {
  */
 export function AllergyBanner({client}) {
   const {colors} = useTheme();
+  const columnStyle = useColumnStyle();
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
   const {title, noDetails} = strings.common.allergy;
   const {showAll, showLess} = strings.allergies;
@@ -48,7 +50,7 @@ export function AllergyBanner({client}) {
     ? {'aria-expanded': isExpanded, onPress: () => setCollapsedFullText(isExpanded ? fullText : null)}
     : {accessible: true, role: 'note'};
   return (
-    <View style={styles.container}>
+    <View style={[columnStyle, styles.container]}>
       <ScrollView alwaysBounceVertical={false} style={[styles.banner, {maxHeight, backgroundColor: colors.allergy}]}>
         <Container aria-label={`${title}: ${fullText}`} style={styles.content} {...containerProps}>
           <Icon name="alert" size={26} color="onAllergy" />
@@ -77,7 +79,7 @@ export function AllergyBanner({client}) {
 }
 
 const styles = StyleSheet.create({
-  container: {...CONTENT_COLUMN_STYLE, paddingBottom: SPACING.xs},
+  container: {paddingBottom: SPACING.xs},
   banner: {flexGrow: 0, borderRadius: RADII.button},
   content: {
     flexDirection: 'row',

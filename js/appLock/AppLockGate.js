@@ -1,5 +1,6 @@
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {Button} from '../components/Button';
+import {useDoubleTapGuard} from '../components/DoubleTapGuard';
 import {Logo} from '../components/Logo';
 import {Text} from '../components/Text';
 import {strings} from '../strings';
@@ -41,6 +42,7 @@ function LockCover({isLocked, onUnlock}) {
 /** Hides `children` while the app is locked or in the app switcher. They stay mounted, so an open form keeps its input. */
 export function AppLockGate({children}) {
   const {isLocked, isCovered, requestUnlock} = useAppLock();
+  useDoubleTapGuard(isLocked);
   return (
     <>
       <View aria-hidden={isCovered} collapsable={false} style={styles.content}>

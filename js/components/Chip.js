@@ -1,5 +1,5 @@
 import {Pressable, StyleSheet, View} from 'react-native';
-import {RADII, SPACING, useTheme} from '../theme';
+import {MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {TONES} from './tones';
@@ -10,10 +10,10 @@ const SELECTED_COLORS = {background: 'primary', foreground: 'onPrimary'};
 /**
  * A radio button when `isSelected` is given, and a plain button otherwise.
  *
- * @param {{label: string, icon?: string, isSelected?: boolean, tone?: import('./tones').Tone}} props Also takes the
- *   props of `Pressable`.
+ * @param {{label: string, icon?: string, isSelected?: boolean, isCompact?: boolean, tone?: import('./tones').Tone}} props
+ *   Compact chips share the width of their row. Also takes the props of `Pressable`.
  */
-export function Chip({label, icon, isSelected, tone, ...pressableProps}) {
+export function Chip({label, icon, isSelected, isCompact, tone, ...pressableProps}) {
   const {colors} = useTheme();
   const {background, foreground, border = background} = isSelected ? SELECTED_COLORS : (TONES[tone] ?? PLAIN_COLORS);
   const colorStyle = {backgroundColor: colors[background], borderColor: colors[border]};
@@ -22,11 +22,11 @@ export function Chip({label, icon, isSelected, tone, ...pressableProps}) {
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={isSelected}
-      style={({pressed}) => [styles.touchTarget, pressed && styles.pressed]}
+      style={({pressed}) => [styles.touchTarget, isCompact && styles.compactTouchTarget, pressed && styles.pressed]}
       {...pressableProps}>
-      <View style={[styles.chip, colorStyle]}>
+      <View style={[styles.chip, isCompact && styles.compactChip, colorStyle]}>
         {icon && <Icon name={icon} size={16} color={foreground} />}
-        <Text variant="chip" color={foreground} numberOfLines={1} style={styles.label}>
+        <Text variant={isCompact ? 'label' : 'chip'} color={foreground} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -36,6 +36,7 @@ export function Chip({label, icon, isSelected, tone, ...pressableProps}) {
 
 const styles = StyleSheet.create({
   touchTarget: {maxWidth: 280, paddingVertical: SPACING.xs},
+  compactTouchTarget: {flexGrow: 1, minWidth: MIN_TOUCH_SIZE},
   pressed: {opacity: 0.6},
   chip: {
     flexDirection: 'row',
@@ -46,5 +47,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.pill,
   },
+  compactChip: {justifyContent: 'center', paddingHorizontal: 6},
   label: {flexShrink: 1},
 });

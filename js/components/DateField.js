@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {usePlatform} from '../context';
-import {formatLongDate, getToday, toCalendarDate} from '../domain/dates';
+import {formatLongDate, toCalendarDate} from '../domain/dates';
 import {strings} from '../strings';
 import {SPACING, useTheme} from '../theme';
 import {Button} from './Button';
@@ -12,6 +12,7 @@ import {Sheet} from './Sheet';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {useInputFrameStyle} from './useInputFrameStyle';
+import {useToday} from './useToday';
 
 /**
  * Picks a calendar date no later than today.
@@ -25,9 +26,10 @@ import {useInputFrameStyle} from './useInputFrameStyle';
 export function DateField({label, value, onChange, error, style}) {
   const {Picker, isDialog} = usePlatform().datePicker;
   const {colors} = useTheme();
+  const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const frameStyle = useInputFrameStyle({isFocused: isOpen, hasError: Boolean(error)});
-  const formattedValue = value === getToday() ? strings.dates.today : formatLongDate(value);
+  const formattedValue = value === today ? strings.dates.today : formatLongDate(value);
 
   function closePicker() {
     setIsOpen(false);

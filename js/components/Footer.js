@@ -1,22 +1,26 @@
 import {StyleSheet, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
-import {CONTENT_COLUMN_STYLE, SPACING, useTheme} from '../theme';
+import {SPACING, useTheme} from '../theme';
+import {useDoubleTapGuard} from './DoubleTapGuard';
+import {useColumnStyle} from './Screen';
 import {useBottomInset} from './useBottomInset';
 
 /** Holds a screen's main actions within thumb reach, above the keyboard. `style` applies to the column of children. */
 export function Footer({style, children}) {
   const {colors} = useTheme();
   const paddingBottom = useBottomInset(SPACING.md);
+  const columnStyle = useColumnStyle();
+  useDoubleTapGuard();
   return (
     <KeyboardStickyView
       offset={{opened: paddingBottom}}
       style={[styles.footer, {paddingBottom, backgroundColor: colors.surface, borderColor: colors.outlineVariant}]}>
-      <View style={[styles.content, style]}>{children}</View>
+      <View style={[columnStyle, styles.content, style]}>{children}</View>
     </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
   footer: {borderTopWidth: 1},
-  content: {...CONTENT_COLUMN_STYLE, gap: SPACING.sm, paddingVertical: SPACING.md},
+  content: {gap: SPACING.sm, paddingVertical: SPACING.md},
 });

@@ -1,13 +1,21 @@
-import {StyleSheet, View} from 'react-native';
+import {createContext, useContext} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useTheme} from '../theme';
+import {CONTENT_COLUMN_STYLE, SPACING, useTheme} from '../theme';
+
+const MIN_TABLET_WIDTH = 700;
+const WIDE_COLUMN_STYLE = {width: '100%', paddingHorizontal: SPACING.xl};
+
+const ColumnStyleContext = createContext(CONTENT_COLUMN_STYLE);
 
 /**
  * The root of a screen, inside the top and side safe areas. `Footer` and `ScrollContent` apply the bottom one.
  *
- * @param {{color?: string, children: import('react').ReactNode}} props `color` is the token of the background.
+ * @param {object} props
+ * @param {string} [props.color] The token of the background.
+ * @param {boolean} [props.isWide] Whether the header, the content and the footer span the window instead of a column.
  */
-export function Screen({color = 'background', children}) {
+export function Screen({color = 'background', isWide = false, children}) {
   const {colors} = useTheme();
   const {top, left, right} = useSafeAreaInsets();
   return (
@@ -16,9 +24,18 @@ export function Screen({color = 'background', children}) {
         styles.screen,
         {paddingTop: top, paddingLeft: left, paddingRight: right, backgroundColor: colors[color]},
       ]}>
-      {children}
+      <ColumnStyleContext value={isWide ? WIDE_COLUMN_STYLE : CONTENT_COLUMN_STYLE}>{children}</ColumnStyleContext>
     </View>
   );
+}
+
+/** @returns {import('react-native').ViewStyle} The width and side margins of the enclosing `Screen`'s content. */
+export function useColumnStyle() {
+  return useContext(ColumnStyleContext);
+}
+
+export function useIsTablet() {
+  return useWindowDimensions().width >= MIN_TABLET_WIDTH;
 }
 
 const styles = StyleSheet.create({

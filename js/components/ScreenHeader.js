@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {strings} from '../strings';
-import {CONTENT_COLUMN_STYLE, MIN_TOUCH_SIZE, SPACING} from '../theme';
+import {MIN_TOUCH_SIZE, SPACING} from '../theme';
 import {IconButton} from './IconButton';
+import {useColumnStyle} from './Screen';
 import {Text} from './Text';
 
 /**
@@ -15,8 +16,9 @@ import {Text} from './Text';
  */
 export function ScreenHeader({isModal = false, title, subtitle, actions, children}) {
   const navigation = useNavigation();
+  const columnStyle = useColumnStyle();
   return (
-    <View style={styles.header}>
+    <View style={[columnStyle, styles.header]}>
       <IconButton
         icon={isModal ? 'close' : 'arrow-left'}
         label={isModal ? strings.common.close : strings.common.back}
@@ -42,7 +44,6 @@ export function ScreenHeader({isModal = false, title, subtitle, actions, childre
 
 const styles = StyleSheet.create({
   header: {
-    ...CONTENT_COLUMN_STYLE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

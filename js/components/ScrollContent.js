@@ -2,7 +2,8 @@ import {createContext, useContext, useImperativeHandle, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {CONTENT_COLUMN_STYLE, SPACING} from '../theme';
+import {SPACING} from '../theme';
+import {useColumnStyle} from './Screen';
 
 // The distance from the keyboard to the focused field: the Footer, plus the error or suggestions under the field.
 const FOCUSED_FIELD_OFFSET = 148;
@@ -12,6 +13,7 @@ const ScrollViewRefContext = createContext(null);
 /** A screen's scrolling column, which keeps the focused field above the keyboard. Takes the props of `ScrollView`. */
 export function ScrollContent({ref, contentContainerStyle, ...scrollViewProps}) {
   const {bottom} = useSafeAreaInsets();
+  const columnStyle = useColumnStyle();
   const scrollViewRef = useRef(null);
   useImperativeHandle(ref, () => scrollViewRef.current);
   return (
@@ -20,7 +22,12 @@ export function ScrollContent({ref, contentContainerStyle, ...scrollViewProps}) 
         ref={scrollViewRef}
         bottomOffset={FOCUSED_FIELD_OFFSET}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, {paddingBottom: bottom + SPACING.lg}, contentContainerStyle]}
+        contentContainerStyle={[
+          columnStyle,
+          styles.content,
+          {paddingBottom: bottom + SPACING.lg},
+          contentContainerStyle,
+        ]}
         {...scrollViewProps}
       />
     </ScrollViewRefContext>
@@ -34,5 +41,5 @@ export function useScrollToFocusedField() {
 }
 
 const styles = StyleSheet.create({
-  content: {...CONTENT_COLUMN_STYLE, flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.sm},
+  content: {flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.sm},
 });

@@ -1,10 +1,11 @@
 import {useEffect, useState} from 'react';
-import {Keyboard, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Keyboard, ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {useReanimatedKeyboardAnimation} from 'react-native-keyboard-controller';
 import {Modal, Portal} from 'react-native-paper';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {strings} from '../strings';
 import {ANIMATION_DURATION_MS, MAX_CONTENT_WIDTH, RADII, SPACING, useTheme} from '../theme';
+import {useDoubleTapGuard} from './DoubleTapGuard';
 import {IconTile} from './IconTile';
 import {useHiddenBackground} from './SheetBackground';
 import {Text} from './Text';
@@ -12,25 +13,12 @@ import {useBottomInset} from './useBottomInset';
 
 const SLIDE_DISTANCE = 120;
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
-
-/** Covers its parent briefly after mounting, so that the second tap of a double tap presses nothing there. */
-function DoubleTapGuard() {
-  const [isActive, setIsActive] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  return isActive ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
-}
-
 function SheetPanel({isVisible, title, icon, tone, children}) {
   const {colors} = useTheme();
   const bottomInset = useBottomInset(SPACING.xl);
   const keyboard = useReanimatedKeyboardAnimation();
   const translateY = useSharedValue(SLIDE_DISTANCE);
+  useDoubleTapGuard(title);
 
   useEffect(() => {
     translateY.value = withTiming(isVisible ? 0 : SLIDE_DISTANCE, {duration: ANIMATION_DURATION_MS});
@@ -57,7 +45,6 @@ function SheetPanel({isVisible, title, icon, tone, children}) {
         </Text>
         {children}
       </ScrollView>
-      {tone === 'error' && <DoubleTapGuard />}
     </Animated.View>
   );
 }

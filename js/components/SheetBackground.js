@@ -1,5 +1,6 @@
 import {createContext, useContext, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useDoubleTapGuard} from './DoubleTapGuard';
 
 const SetOpenSheetCountContext = createContext(() => {});
 
@@ -7,6 +8,7 @@ const SetOpenSheetCountContext = createContext(() => {});
 export function SheetBackground({children}) {
   const [openSheetCount, setOpenSheetCount] = useState(0);
   const isHidden = openSheetCount > 0;
+  useDoubleTapGuard(openSheetCount);
   return (
     <SetOpenSheetCountContext value={setOpenSheetCount}>
       <View

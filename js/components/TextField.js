@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     fontFamily: TEXT_VARIANTS.input.fontFamily,
     fontSize: TEXT_VARIANTS.input.fontSize,
   },
-  multiline: {minHeight: 88, textAlignVertical: 'top'},
+  multiline: {textAlignVertical: 'top'},
 });

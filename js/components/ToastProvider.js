@@ -1,5 +1,5 @@
 import {createContext, useCallback, useContext, useState} from 'react';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Portal, Snackbar} from 'react-native-paper';
 import {MAX_CONTENT_WIDTH, RADII, SPACING} from '../theme';
@@ -13,6 +13,8 @@ function Toast({message, onDismiss}) {
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
   return (
     <Portal>
+{/* On iOS Paper applies the Snackbar's pointerEvents only to an inner view, so its outer view would take taps. */}
+<View pointerEvents="none" style={StyleSheet.absoluteFill}>
       <Snackbar
         visible
         duration={TOAST_DURATION_MS}
@@ -21,7 +23,7 @@ function Toast({message, onDismiss}) {
         style={styles.toast}
         wrapperStyle={[styles.wrapper, {bottom: keyboardHeight + FOOTER_CLEARANCE}]}>
         {message}
-      </Snackbar>
+      </Snackbar></View>
     </Portal>
   );
 }

@@ -4,6 +4,7 @@ import {useMemo} from 'react';
 import {Easing, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {usePurchaseRecovery} from '../billing/purchaseHooks';
+import {useDoubleTapGuard} from '../components/DoubleTapGuard';
 import {OverlayHost} from '../components/OverlayHost';
 import {DiscardedWorkSheet} from '../syncStatus/DiscardedWorkSheet';
 import {ANIMATION_DURATION_MS, useTheme} from '../theme';
@@ -19,9 +20,10 @@ const SCREEN_OPTIONS = {
   transitionSpec: {open: TRANSITION, close: TRANSITION},
 };
 
-/** Covers a screen that is closing, so that the second tap of a double tap presses nothing on it. */
+/** Covers a screen that is closing, so that nothing on it can be pressed during the transition. */
 function ScreenLayout({children}) {
   const isFocused = useIsFocused();
+  useDoubleTapGuard(isFocused);
   return (
     <>
       {children}

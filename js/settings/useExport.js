@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useConfirmation} from '../components/ConfirmationProvider';
 import {useOpenUrl} from '../components/useOpenUrl';
 import {useAccount, useConfig, usePlatform} from '../context';
+import {getToday} from '../domain/dates';
 import {strings} from '../strings';
 import {useAccountSync} from './useAccountSync';
 
@@ -32,7 +33,7 @@ export function useExport() {
     const unsyncedCount = store.getUnsyncedCount();
     if (unsyncedCount === 0 || (await confirmIncompleteExport(unsyncedCount))) {
       const {url} = await api.createExport();
-      await openUrl(apiUrl + url);
+      await openUrl(`${apiUrl}${url}?date=${getToday()}`);
     }
   }
 

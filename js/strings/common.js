@@ -10,6 +10,8 @@ export const common = {
   loading: 'Loading',
   more: 'More',
   retry: 'Retry',
+  showAll: 'Show all',
+  showLess: 'Show less',
   privacyPolicy: 'Privacy policy',
   terms: 'Terms',
   linkFailed: 'This phone couldn’t open that link.',

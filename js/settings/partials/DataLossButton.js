@@ -8,8 +8,7 @@ import {strings} from '../../strings';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme';
 
 /**
- * A destructive button that a checkbox enables. Its sheet opens over the row that was tapped, where the second tap of
- * a double tap would otherwise press it.
+ * A destructive button that a checkbox enables, for a loss that cannot be undone.
  *
  * @param {{label: string, isLoading?: boolean, onPress: () => void}} props
  */
