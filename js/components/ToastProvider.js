@@ -13,17 +13,18 @@ function Toast({message, onDismiss}) {
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
   return (
     <Portal>
-{/* On iOS Paper applies the Snackbar's pointerEvents only to an inner view, so its outer view would take taps. */}
-<View pointerEvents="none" style={StyleSheet.absoluteFill}>
-      <Snackbar
-        visible
-        duration={TOAST_DURATION_MS}
-        onDismiss={onDismiss}
-        pointerEvents="none"
-        style={styles.toast}
-        wrapperStyle={[styles.wrapper, {bottom: keyboardHeight + FOOTER_CLEARANCE}]}>
-        {message}
-      </Snackbar></View>
+      {/* On iOS Paper applies the Snackbar's pointerEvents only to an inner view, so its outer view would take taps. */}
+      <View pointerEvents="none" style={StyleSheet.absoluteFill}>
+        <Snackbar
+          visible
+          duration={TOAST_DURATION_MS}
+          onDismiss={onDismiss}
+          pointerEvents="none"
+          style={styles.toast}
+          wrapperStyle={[styles.wrapper, {bottom: keyboardHeight + FOOTER_CLEARANCE}]}>
+          {message}
+        </Snackbar>
+      </View>
     </Portal>
   );
 }
