@@ -10,6 +10,7 @@ import (
 	"lashfolio/server/internal/apitest"
 	"lashfolio/server/internal/app"
 	"lashfolio/server/internal/postgres/postgrestest"
+	"lashfolio/server/internal/testservices"
 )
 
 // useOneConnection leaves the pool no stale connection after one failed request.
@@ -49,4 +50,21 @@ func TestDatabaseOutageSignsNobodyOut(t *testing.T) {
 	endOutage()
 
 	device.SendRefresh().RequireStatus(http.StatusOK)
+}
+
+func TestSilentConnectionsAreReplacedAfterFailover(t *testing.T) {
+	t.Parallel()
+	var proxy *testservices.Proxy
+	server := apitest.StartServer(t, useOneConnection, func(config *app.Config, _ *app.Dependencies) {
+		proxy, config.Database.URL = testservices.StartDatabaseProxy(t, config.Database.URL)
+	})
+	device := server.SignIn("anna")
+	socket := device.OpenSocket()
+
+	proxy.FailOver()
+
+	// The event follows the listener's reconnection, and the socket's session check through the pool.
+	socket.RequireEvent()
+	device.ApplyChanges(apitest.NewClientCreate())
+	socket.RequireEvent()
 }

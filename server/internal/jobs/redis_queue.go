@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"net/url"
 	"time"
 
 	"github.com/hibiken/asynq"
@@ -31,12 +32,26 @@ type RedisQueue struct {
 
 // NewRedisQueue validates config. It opens no connection.
 func NewRedisQueue(config RedisConfig, logger *slog.Logger) (*RedisQueue, error) {
-	connectionOptions, err := asynq.ParseRedisURI(config.URL)
+	connectionOptions, err := parseRedisURL(config.URL)
 	if err != nil {
 		// The parser's error quotes the URL, which can hold a password.
-		return nil, errors.New("REDIS_URL must have the form redis[s]://[:password@]host:port[/database]")
+		return nil, errors.New("REDIS_URL must have the form redis[s]://[[user]:password@]host:port[/database]")
 	}
 	return &RedisQueue{connectionOptions: connectionOptions, name: config.QueueName, logger: logger}, nil
+}
+
+// parseRedisURL adds the user name, which asynq's parser drops.
+func parseRedisURL(redisURL string) (asynq.RedisConnOpt, error) {
+	parsedURL, err := url.Parse(redisURL)
+	if err != nil {
+		return nil, err
+	}
+	options, err := asynq.ParseRedisURI(redisURL)
+	if clientOptions, ok := options.(asynq.RedisClientOpt); ok {
+		clientOptions.Username = parsedURL.User.Username()
+		return clientOptions, err
+	}
+	return options, err
 }
 
 // StartJobs succeeds while Redis is down, and the jobs start when it is back. stopJobs waits briefly for running jobs.

@@ -8,6 +8,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/alicebob/miniredis/v2"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -95,6 +96,17 @@ func TestRedisQueueResumesAfterRedisOutage(t *testing.T) {
 	queue.EndOutage()
 
 	waitForCount(t, runCount, runCountDuringOutage+1)
+}
+
+func TestRedisQueueAuthenticatesWithUserName(t *testing.T) {
+	t.Parallel()
+	redisServer := miniredis.RunT(t)
+	redisServer.RequireUserAuth("lashfolio", "hunter2")
+	config := jobs.RedisConfig{URL: "redis://lashfolio:hunter2@" + redisServer.Addr(), QueueName: "test"}
+
+	runCount, _ := startCountingJob(t, config, nil)
+
+	waitForCount(t, runCount, 1)
 }
 
 func TestNewRedisQueueErrorOmitsRedisPassword(t *testing.T) {

@@ -25,7 +25,7 @@ type Mailer interface {
 }
 
 // SMTPConfig locates the mail server. Security is "starttls", "tls" or, for a relay on a trusted network, "none".
-// An empty Username means no authentication.
+// An empty Username means no authentication, which "none" requires.
 type SMTPConfig struct {
 	Host     string `env:"SMTP_HOST,notEmpty"`
 	Port     int    `env:"SMTP_PORT" envDefault:"587"`
@@ -55,6 +55,9 @@ func NewSMTPMailer(config SMTPConfig) (*SMTPMailer, error) {
 	case "tls":
 		options = append(options, gomail.WithSSL())
 	case "none":
+		if config.Username != "" {
+			return nil, errors.New("SMTP_USERNAME needs SMTP_SECURITY starttls or tls, so that the password is encrypted")
+		}
 		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
 	default:
 		return nil, fmt.Errorf("SMTP_SECURITY is %q, expected starttls, tls or none", config.Security)
@@ -86,11 +89,12 @@ func (m *SMTPMailer) SendMessage(ctx context.Context, message Message) error {
 	}
 
 	err := m.client.DialAndSendWithContext(ctx, email)
+	// The server may close the connection once it has accepted the message, which fails the commands that follow.
+	if email.IsDelivered() {
+		return nil
+	}
 	if sendError, ok := errors.AsType[*gomail.SendError](err); ok {
 		return fmt.Errorf("send mail: %s: SMTP status %d", sendError.Reason, sendError.ErrorCode())
 	}
-	if err != nil {
-		return fmt.Errorf("send mail: %w", err)
-	}
-	return nil
+	return fmt.Errorf("send mail: %w", err)
 }

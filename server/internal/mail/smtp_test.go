@@ -85,3 +85,23 @@ func TestNewSMTPMailerRejectsInvalidSender(t *testing.T) {
 
 	require.ErrorContains(t, err, "MAIL_FROM")
 }
+
+func TestSMTPMailerSucceedsWhenServerClosesAfterAcceptingMessage(t *testing.T) {
+	t.Parallel()
+	server := testservices.StartSMTPServer(t)
+	server.ShouldCloseAfterData.Store(true)
+
+	require.NoError(t, sendGreeting(t, server.Config, "zoe@example.com"))
+
+	assert.Len(t, server.GetMessages(), 1)
+}
+
+func TestNewSMTPMailerRejectsUsernameWithoutEncryption(t *testing.T) {
+	t.Parallel()
+	config := testservices.StartSMTPServer(t).Config
+	config.Username = "lashfolio"
+
+	_, err := mail.NewSMTPMailer(config)
+
+	require.ErrorContains(t, err, "SMTP_USERNAME needs SMTP_SECURITY starttls or tls")
+}

@@ -2,16 +2,25 @@
 package postgres
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
 	"io"
 	"net"
+	"time"
 
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
+)
+
+// After a failover, the old server's connections stay open and never answer. A request pings each idle connection in
+// turn, so pingTimeout times the size of the pool must stay below the app's timeout of 15 seconds.
+const (
+	pingTimeout    = 500 * time.Millisecond
+	connectTimeout = 5 * time.Second
 )
 
 // Config locates the database and sizes the connection pool.
@@ -46,11 +55,23 @@ func Open(ctx context.Context, config Config) (*DB, error) {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	poolConfig.MaxConns = config.MaxConnections
+	poolConfig.PingTimeout = cmp.Or(poolConfig.PingTimeout, pingTimeout)
+	poolConfig.ConnConfig.ConnectTimeout = cmp.Or(poolConfig.ConnConfig.ConnectTimeout, connectTimeout)
+	poolConfig.BeforeClose = closeFailedSocket
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create a pool of %d connections: %w", config.MaxConnections, err)
 	}
 	return &DB{Queries: Queries{conn: pool}, pool: pool}, nil
+}
+
+// closeFailedSocket frees the pool slot of a failed connection, which pgx would hold for 15 seconds while it waits for a
+// silent server to close its side.
+func closeFailedSocket(conn *pgx.Conn) {
+	if conn.IsClosed() {
+		// The only possible error is that pgx closed the socket first.
+		_ = conn.PgConn().Conn().Close()
+	}
 }
 
 // Close waits for running statements and closes every connection.

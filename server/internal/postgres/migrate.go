@@ -1,6 +1,7 @@
 package postgres
 
 import (
+	"context"
 	"database/sql"
 	"errors"
 	"fmt"
@@ -15,19 +16,20 @@ import (
 )
 
 // Migrate applies the migrations that the database lacks. It holds an advisory lock, so replicas may call it together.
+// Each migration commits with its version, so the next call completes one that was interrupted.
 func Migrate(databaseURL string) error {
 	config, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
 		return fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	db := stdlib.OpenDB(*config)
-	if err := errors.Join(applyMigrations(db), db.Close()); err != nil {
+	if err := errors.Join(applyMigrations(context.Background(), db), db.Close()); err != nil {
 		return fmt.Errorf("migrate database %s: %w", config.Database, err)
 	}
 	return nil
 }
 
-func applyMigrations(db *sql.DB) (err error) {
+func applyMigrations(ctx context.Context, db *sql.DB) (err error) {
 	source, err := iofs.New(migrations.Files, ".")
 	if err != nil {
 		return err
@@ -38,7 +40,10 @@ func applyMigrations(db *sql.DB) (err error) {
 	}
 	defer func() { err = errors.Join(err, driver.Close()) }()
 
-	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", driver)
+	if err := repairDirtyVersion(ctx, db, driver); err != nil {
+		return fmt.Errorf("repair the dirty version: %w", err)
+	}
+	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", &atomicDriver{Driver: driver})
 	if err != nil {
 		return err
 	}

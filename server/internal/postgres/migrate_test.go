@@ -1,6 +1,7 @@
 package postgres_test
 
 import (
+	"fmt"
 	"io/fs"
 	"slices"
 	"testing"
@@ -27,6 +28,87 @@ func TestReplicasCanMigrateTogether(t *testing.T) {
 	assert.NoError(t, replicas.Wait())
 }
 
+// createDatabaseAtVersion applies the first appliedCount migrations, and records version as the first release did.
+func createDatabaseAtVersion(t *testing.T, appliedCount, version int, isDirty bool) (databaseURL string, pool *pgxpool.Pool) {
+	t.Helper()
+	databaseURL = postgrestest.CreateEmptyDatabase(t)
+	pool, err := pgxpool.New(t.Context(), databaseURL)
+	require.NoError(t, err)
+	t.Cleanup(pool.Close)
+	fileNames, err := fs.Glob(migrations.Files, "*.up.sql")
+	require.NoError(t, err)
+	for _, fileName := range fileNames[:appliedCount] {
+		runMigrationFile(t, pool, fileName)
+	}
+	_, err = pool.Exec(t.Context(), fmt.Sprintf(`
+		CREATE TABLE schema_migrations (version bigint PRIMARY KEY, dirty boolean NOT NULL);
+		INSERT INTO schema_migrations VALUES (%d, %t)`, version, isDirty))
+	require.NoError(t, err)
+	return databaseURL, pool
+}
+
+func runMigrationFile(t *testing.T, pool *pgxpool.Pool, fileName string) {
+	t.Helper()
+	statements, err := migrations.Files.ReadFile(fileName)
+	require.NoError(t, err)
+	_, err = pool.Exec(t.Context(), string(statements))
+	require.NoError(t, err, fileName)
+}
+
+func requireLatestVersion(t *testing.T, pool *pgxpool.Pool) {
+	t.Helper()
+	fileNames, err := fs.Glob(migrations.Files, "*.up.sql")
+	require.NoError(t, err)
+	var version int
+	require.NoError(t, pool.QueryRow(t.Context(), "SELECT version FROM schema_migrations WHERE NOT dirty").Scan(&version))
+	require.Len(t, fileNames, version)
+}
+
+func TestInterruptedMigrationIsCompletedByNextStart(t *testing.T) {
+	t.Parallel()
+	for name, lockedTable := range map[string]string{"at its start": "export_tokens", "before its version is saved": "schema_migrations"} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			databaseURL, pool := createDatabaseAtVersion(t, 7, 7, false)
+			lock := postgrestest.LockTable(t, databaseURL, lockedTable)
+			var firstStart errgroup.Group
+			firstStart.Go(func() error { return postgres.Migrate(databaseURL) })
+			lock.WaitForBlockedWrite()
+			endOutage := postgrestest.StartOutage(t, databaseURL)
+			require.Error(t, firstStart.Wait())
+			endOutage()
+			pool.Reset()
+
+			require.NoError(t, postgres.Migrate(databaseURL))
+
+			requireLatestVersion(t, pool)
+		})
+	}
+}
+
+func TestVersionThatFirstReleaseLeftDirtyIsRepaired(t *testing.T) {
+	t.Parallel()
+	for version := 1; version <= 7; version++ {
+		for outcome, appliedCount := range map[string]int{"rolled back": version - 1, "committed": version} {
+			t.Run(fmt.Sprintf("migration %d %s", version, outcome), func(t *testing.T) {
+				t.Parallel()
+				databaseURL, pool := createDatabaseAtVersion(t, appliedCount, version, true)
+
+				require.NoError(t, postgres.Migrate(databaseURL))
+
+				requireLatestVersion(t, pool)
+			})
+		}
+	}
+}
+
+func TestSchemaNewerThanBinaryIsRefused(t *testing.T) {
+	t.Parallel()
+	databaseURL, _ := createDatabaseAtVersion(t, 0, 9999, false)
+
+	require.ErrorContains(t, postgres.Migrate(databaseURL), "version 9999")
+}
+
 func TestDownMigrationsDropEveryTable(t *testing.T) {
 	t.Parallel()
 	pool, err := pgxpool.New(t.Context(), postgrestest.CreateDatabase(t))
@@ -36,10 +118,7 @@ func TestDownMigrationsDropEveryTable(t *testing.T) {
 	require.NoError(t, err)
 
 	for _, fileName := range slices.Backward(fileNames) {
-		statements, err := migrations.Files.ReadFile(fileName)
-		require.NoError(t, err)
-		_, err = pool.Exec(t.Context(), string(statements))
-		require.NoError(t, err, fileName)
+		runMigrationFile(t, pool, fileName)
 	}
 
 	var tableNames []string

@@ -4,14 +4,19 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 )
 
 const (
 	listenForAccountChanges = `LISTEN account_changed`
 	notifyAccountChanged    = `SELECT pg_notify('account_changed', $1::uuid::text)`
+
+	// listenerPingInterval is how long the listener takes silence for a lack of changes.
+	listenerPingInterval = 5 * time.Second
 )
 
 // NotifyAccountChanged tells every replica, when the transaction commits, that the account's records, Pro status or
@@ -39,7 +44,7 @@ func (db *DB) ListenForAccountChanges(
 	}
 	onListening()
 	for {
-		notification, err := conn.WaitForNotification(ctx)
+		notification, err := waitForNotification(ctx, conn)
 		if err != nil {
 			return fmt.Errorf("wait for a notification: %w", err)
 		}
@@ -48,5 +53,23 @@ func (db *DB) ListenForAccountChanges(
 			return fmt.Errorf("parse the notification's account id: %w", err)
 		}
 		onChange(accountID)
+	}
+}
+
+// waitForNotification pings the server while nothing arrives, because a connection can go silent without closing.
+func waitForNotification(ctx context.Context, conn *pgx.Conn) (*pgconn.Notification, error) {
+	for {
+		waitCtx, cancelWait := context.WithTimeout(ctx, listenerPingInterval)
+		notification, err := conn.WaitForNotification(waitCtx)
+		cancelWait()
+		if !pgconn.Timeout(err) || ctx.Err() != nil {
+			return notification, err
+		}
+		pingCtx, cancelPing := context.WithTimeout(ctx, listenerPingInterval)
+		err = conn.Ping(pingCtx)
+		cancelPing()
+		if err != nil {
+			return nil, err
+		}
 	}
 }

@@ -1,4 +1,5 @@
-// Package testservices gives tests an S3 bucket, a job queue and an SMTP server, each over a real connection.
+// Package testservices gives tests an S3 bucket, a job queue, an SMTP server and a proxy to PostgreSQL, each over a
+// real connection.
 //
 // S3 and Redis run in the test process unless TEST_S3_ENDPOINT or TEST_REDIS_URL names a server.
 package testservices
@@ -9,8 +10,10 @@ import (
 	"net"
 	"net/url"
 	"sync"
+	"sync/atomic"
 	"testing"
 
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/stretchr/testify/require"
 )
 
@@ -20,6 +23,8 @@ type Proxy struct {
 	// forwardingCtx is canceled for the length of an outage, which closes the connections that were accepted under it.
 	forwardingCtx    context.Context
 	cancelForwarding context.CancelFunc
+	// failoverCount lets a connection tell whether it was accepted before the latest failover.
+	failoverCount atomic.Int64
 }
 
 // startProxy returns the proxy, and serviceURL with the proxy's address as its host.
@@ -27,7 +32,24 @@ func startProxy(tb testing.TB, serviceURL string) (*Proxy, string) {
 	tb.Helper()
 	parsedURL, err := url.Parse(serviceURL)
 	require.NoError(tb, err)
-	serviceAddress := parsedURL.Host
+	proxy, proxyAddress := startProxyToAddress(tb, "tcp", parsedURL.Host)
+	parsedURL.Host = proxyAddress.String()
+	return proxy, parsedURL.String()
+}
+
+// StartDatabaseProxy returns the proxy, and a URL that reaches the database at databaseURL through it.
+func StartDatabaseProxy(tb testing.TB, databaseURL string) (*Proxy, string) {
+	tb.Helper()
+	config, err := pgconn.ParseConfig(databaseURL)
+	require.NoError(tb, err)
+	network, address := pgconn.NetworkAddress(config.Host, config.Port)
+	proxy, proxyAddress := startProxyToAddress(tb, network, address)
+	proxyURL := url.URL{Scheme: "postgres", User: url.UserPassword(config.User, config.Password), Host: proxyAddress.String(), Path: config.Database}
+	return proxy, proxyURL.String()
+}
+
+func startProxyToAddress(tb testing.TB, network, address string) (*Proxy, net.Addr) {
+	tb.Helper()
 	listener := listenOnLoopback(tb)
 
 	proxy := &Proxy{}
@@ -42,12 +64,15 @@ func startProxy(tb testing.TB, serviceURL string) (*Proxy, string) {
 			if err != nil {
 				return
 			}
-			go forwardConnection(proxy.getForwardingContext(), connection, serviceAddress)
+			go proxy.forwardConnection(proxy.getForwardingContext(), connection, network, address)
 		}
 	}()
+	return proxy, listener.Addr()
+}
 
-	parsedURL.Host = listener.Addr().String()
-	return proxy, parsedURL.String()
+// FailOver leaves the open connections open and drops all their data. New connections work.
+func (p *Proxy) FailOver() {
+	p.failoverCount.Add(1)
 }
 
 // StartOutage closes the open connections, and each new one until EndOutage.
@@ -71,9 +96,11 @@ func (p *Proxy) getForwardingContext() context.Context {
 }
 
 // forwardConnection reports every failure in the way that a network does: the client's connection closes.
-func forwardConnection(ctx context.Context, client net.Conn, serviceAddress string) {
+func (p *Proxy) forwardConnection(ctx context.Context, client net.Conn, network, address string) {
+	initialFailoverCount := p.failoverCount.Load()
+	isSilent := func() bool { return p.failoverCount.Load() != initialFailoverCount }
 	defer func() { _ = client.Close() }()
-	service, err := (&net.Dialer{}).DialContext(ctx, "tcp", serviceAddress)
+	service, err := (&net.Dialer{}).DialContext(ctx, network, address)
 	if err != nil {
 		return
 	}
@@ -83,11 +110,23 @@ func forwardConnection(ctx context.Context, client net.Conn, serviceAddress stri
 	defer cancel()
 	copyStream := func(destination, source net.Conn) {
 		defer cancel()
-		_, _ = io.Copy(destination, source)
+		_, _ = io.Copy(silenceableWriter{destination: destination, isSilent: isSilent}, source)
 	}
 	go copyStream(service, client)
 	go copyStream(client, service)
 	<-ctx.Done()
+}
+
+type silenceableWriter struct {
+	destination io.Writer
+	isSilent    func() bool
+}
+
+func (w silenceableWriter) Write(data []byte) (int, error) {
+	if w.isSilent() {
+		return len(data), nil
+	}
+	return w.destination.Write(data)
 }
 
 func listenOnLoopback(tb testing.TB) net.Listener {

@@ -3,6 +3,7 @@ package testservices
 import (
 	"io"
 	"mime/quotedprintable"
+	"net"
 	netmail "net/mail"
 	"net/netip"
 	"slices"
@@ -29,6 +30,8 @@ type SMTPServer struct {
 	Config mail.SMTPConfig
 	// IsRejecting makes the server reject every recipient with a reply that quotes the address.
 	IsRejecting atomic.Bool
+	// ShouldCloseAfterData makes the server close the connection as soon as it has accepted a message.
+	ShouldCloseAfterData atomic.Bool
 
 	mutex    sync.Mutex
 	messages []ReceivedMessage
@@ -47,7 +50,9 @@ func StartSMTPServer(tb testing.TB) *SMTPServer {
 		From:     "Lashfolio <hello@example.com>",
 	}}
 
-	backend := smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &smtpSession{server: server}, nil })
+	backend := smtp.BackendFunc(func(conn *smtp.Conn) (smtp.Session, error) {
+		return &smtpSession{server: server, connection: conn.Conn()}, nil
+	})
 	// Serve returns only when the listener closes.
 	go func() { _ = smtp.NewServer(backend).Serve(listener) }()
 	return server
@@ -61,8 +66,9 @@ func (s *SMTPServer) GetMessages() []ReceivedMessage {
 }
 
 type smtpSession struct {
-	server  *SMTPServer
-	message ReceivedMessage
+	server     *SMTPServer
+	connection net.Conn
+	message    ReceivedMessage
 }
 
 func (s *smtpSession) Mail(sender string, _ *smtp.MailOptions) error {
@@ -95,6 +101,12 @@ func (s *smtpSession) Data(reader io.Reader) error {
 	return nil
 }
 
-func (s *smtpSession) Reset() { s.message = ReceivedMessage{} }
+// Reset also runs right after the reply to a message's data.
+func (s *smtpSession) Reset() {
+	if s.message.Body != "" && s.server.ShouldCloseAfterData.Load() {
+		_ = s.connection.Close()
+	}
+	s.message = ReceivedMessage{}
+}
 
 func (*smtpSession) Logout() error { return nil }
