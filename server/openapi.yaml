@@ -7,6 +7,11 @@ info:
     account is treated as one that does not exist. String lengths count Unicode code points, and no string may contain
     U+0000. `npm run generate:api` generates the server's routes and the app's types and constants from this file.
 
+    On each replica an account may run `concurrentPushCount` pushes, `concurrentPullCount` pulls,
+    `concurrentUploadCount` uploads and `concurrentExportCount` export downloads at once. Its running pushes also share
+    `pushBodyBytes`, of which each takes at least a quarter. A request past one of these limits is refused at once with
+    `rate_limited` and has no effect: repeat it after `Retry-After`.
+
 x-limits:
   freeClientCount: 5
   freeSetCountPerClient: 10
@@ -17,8 +22,13 @@ x-limits:
   # A page is gzipped and a push is not, so both take about the same time on a slow network.
   pullPageBytes: 1048576
   pushBodyBytes: 2097152
+  pushObjectCount: 50000
   photoBytes: 10485760
   photoSidePixels: 2048
+  concurrentPushCount: 4
+  concurrentPullCount: 8
+  concurrentUploadCount: 2
+  concurrentExportCount: 2
 
 security:
   - sessionToken: []
@@ -95,8 +105,9 @@ paths:
       operationId: pushChanges
       summary: Apply changes in order, each with its own result
       description: |
-        The body holds at most `syncPageItemCount` changes and `pushBodyBytes` bytes. The app ends a push with the
-        change that reaches `pushBatchBytes`.
+        The body holds at most `syncPageItemCount` changes, `pushBodyBytes` bytes and `pushObjectCount` JSON objects.
+        A larger one fails with `payload_too_large` and applies nothing: send its changes in smaller pushes. The app
+        ends a push with the change that reaches `pushBatchBytes`.
       requestBody:
         required: true
         content:

@@ -7,6 +7,7 @@ import (
 	"net/http"
 
 	"github.com/go-chi/chi/v5"
+	"golang.org/x/sync/semaphore"
 
 	"lashfolio/server/internal/accounts"
 	"lashfolio/server/internal/auth"
@@ -48,11 +49,17 @@ type Services struct {
 // handler implements openapi.ServerInterface.
 type handler struct {
 	Services
+	limiters           accountLimiters
+	pushBytesSemaphore *semaphore.Weighted
 }
 
 // NewRouter returns the handler of all routes.
 func NewRouter(config Config, services Services) (http.Handler, error) {
-	h := &handler{Services: services}
+	h := &handler{
+		Services:           services,
+		limiters:           newAccountLimiters(),
+		pushBytesSemaphore: semaphore.NewWeighted(maxDecodedPushBytes),
+	}
 	compressResponses, err := newCompressionMiddleware()
 	if err != nil {
 		return nil, err
@@ -73,6 +80,7 @@ func NewRouter(config Config, services Services) (http.Handler, error) {
 			skipForStreams(compressResponses),
 			h.authenticate,
 			h.limitRate(config),
+			h.limitConcurrency,
 		),
 		ErrorHandlerFunc: h.rejectInvalidParameter,
 	})

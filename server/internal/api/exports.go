@@ -23,6 +23,12 @@ func (h *handler) DownloadExport(w http.ResponseWriter, r *http.Request, token s
 		h.writeError(w, r, err)
 		return
 	}
+	release, err := h.limiters.exports.admitRequest(w, accountID, 1)
+	if err != nil {
+		h.writeError(w, r, err)
+		return
+	}
+	defer release()
 
 	var userDate *time.Time
 	if params.Date != nil {

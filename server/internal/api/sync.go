@@ -23,22 +23,35 @@ func (h *handler) PullRecords(w http.ResponseWriter, r *http.Request, params ope
 }
 
 func (h *handler) PushChanges(w http.ResponseWriter, r *http.Request) {
-	changes, err := decodeChanges(w, r)
+	results, err := h.applyPush(w, r)
 	if err != nil {
 		h.writeError(w, r, err)
 		return
 	}
+	h.writeJSON(w, r, http.StatusOK, openapi.PushResponse{Results: results})
+}
+
+// applyPush returns before the response is written, so that a slow client holds none of the memory for decoding.
+func (h *handler) applyPush(w http.ResponseWriter, r *http.Request) ([]openapi.ChangeResult, error) {
+	body, release, err := h.readPushBody(w, r)
+	if err != nil {
+		return nil, err
+	}
+	defer release()
+	changes, err := decodeChanges(body)
+	if err != nil {
+		return nil, err
+	}
 	rejections, err := h.Syncer.PushChanges(r.Context(), getSession(r).AccountID, changes)
 	if err != nil {
-		h.writeError(w, r, err)
-		return
+		return nil, err
 	}
 
 	results := make([]openapi.ChangeResult, len(changes))
 	for index, change := range changes {
 		results[index] = newChangeResult(change, rejections[index])
 	}
-	h.writeJSON(w, r, http.StatusOK, openapi.PushResponse{Results: results})
+	return results, nil
 }
 
 func (h *handler) DeleteClient(w http.ResponseWriter, r *http.Request, clientID openapi.RecordID) {
@@ -51,11 +64,7 @@ func (h *handler) DeleteClient(w http.ResponseWriter, r *http.Request, clientID 
 }
 
 // decodeChanges leaves the validation of each change to the syncer, so that an invalid one does not fail the request.
-func decodeChanges(w http.ResponseWriter, r *http.Request) ([]map[string]any, error) {
-	body, err := readBody(w, r, records.MaxPushBodyBytes)
-	if err != nil {
-		return nil, err
-	}
+func decodeChanges(body []byte) ([]map[string]any, error) {
 	var request openapi.PushRequest
 	if err := json.Unmarshal(body, &request); err != nil || request.Changes == nil {
 		return nil, records.Errorf(records.CodeInvalidRequest, "the body must be JSON with an array of objects in changes")

@@ -3,6 +3,7 @@ package apitest
 import (
 	"net/http"
 	"slices"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -65,13 +66,17 @@ func (d *Device) NewPushRequest(changes ...Change) *http.Request {
 	return d.NewRequest(http.MethodPost, "/sync", Object{"changes": changes})
 }
 
-// StartPush pushes changes in the background. The returned function waits for their results.
+// StartPush pushes changes in the background. The returned function waits for their results, and like the app
+// repeats a push that the server refused because of the account's other pushes.
 func (d *Device) StartPush(changes ...Change) (waitForResults func() []openapi.ChangeResult) {
 	d.tb.Helper()
 	waitForResponse := d.StartRequest(d.NewPushRequest(changes...))
 	return func() []openapi.ChangeResult {
 		d.tb.Helper()
 		response, err := waitForResponse()
+		for deadline := time.Now().Add(Timeout); response.StatusCode == http.StatusTooManyRequests && time.Now().Before(deadline); {
+			response, err = d.TryRequest(d.NewPushRequest(changes...))
+		}
 		require.NoError(d.tb, err)
 		var body openapi.PushResponse
 		response.Decode(&body)

@@ -20,8 +20,8 @@ import (
 
 const (
 	tokenLifetime = 5 * time.Minute
-	// maxSnapshotCount limits the database connections that exports take from sync.
-	maxSnapshotCount = 2
+	// maxSnapshotCount limits the database connections that exports take from sync. One account can take half.
+	maxSnapshotCount = 2 * records.MaxConcurrentExportCount
 	snapshotTimeout  = 2 * time.Minute
 )
 
