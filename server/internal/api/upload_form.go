@@ -59,7 +59,7 @@ func (f *uploadForm) readParts(reader *multipart.Reader) error {
 	for range maxUploadPartCount {
 		part, err := reader.NextPart()
 		// NextPart wraps io.EOF when the body ends before its last boundary.
-		if err == io.EOF { //nolint:errorlint // Only the unwrapped value means a complete body.
+		if err == io.EOF {
 			return nil
 		}
 		if err != nil {
