@@ -5,7 +5,7 @@ import {expect, getButton, test, waitUntilSynced} from './support/fixtures';
 // The page's clock can only be paused at a time that it has not reached.
 const CLOCK_PAUSE_DELAY_MS = 5000;
 
-const CAT_MAP_SUMMARY = '8–14 mm · C, CC · 0.07';
+const CAT_MAP_SUMMARY = '8–14 · C, CC · 0.07';
 const LAST_SET = {
   date: getDateDaysAgo(14),
   styleName: 'Wispy cat',

@@ -1,7 +1,7 @@
 import {partition} from 'es-toolkit';
 import {formatLongDate} from '../domain/dates';
 import {getSetTitle} from '../domain/setSummary';
-import {groupLengthsByCurlAndThickness} from '../lashMap/groupLengthsByCurlAndThickness';
+import {listTrays} from '../lashMap/trays';
 import {isMapEmpty} from '../lashMap/zones';
 import {LASH_SET_FIELDS, listFieldValues, listSectionFields} from '../sets/lashSetFields';
 import {strings} from '../strings';
@@ -16,7 +16,10 @@ const [PARAGRAPH_FIELDS, LINE_FIELDS] = partition(
 );
 
 function renderMapWithLengths(map) {
-  return html`<div class="map">${renderMap(map)} ${renderFields(groupLengthsByCurlAndThickness(map.zones))}</div>`;
+  const trayFields = listTrays(map).flatMap(({name, groups}) =>
+    groups.map(({label, value}) => ({label: `${name} · ${label}`, value: strings.lashMap.formatMillimeters(value)})),
+  );
+  return html`<div class="map">${renderMap(map)} ${renderFields(trayFields)}</div>`;
 }
 
 function renderLashSet(lashSet) {

@@ -2,6 +2,7 @@ import {getViewBox} from '../lashMap/geometry/canvas';
 import {createMapShapes} from '../lashMap/geometry/mapShapes';
 import {EYES} from '../lashMap/zones';
 import {strings} from '../strings';
+import {LIGHT_MAP_COLORS} from '../theme/lashMapColors';
 import {html} from './html';
 
 function renderAttribute([name, value]) {
@@ -9,8 +10,8 @@ function renderAttribute([name, value]) {
   return html` ${hyphenatedName}="${value}"`;
 }
 
-function renderShape({element, attributes, text}) {
-  return html`<${element} ${Object.entries(attributes).map(renderAttribute)}>${text}</${element}>`;
+function renderShape({element, attributes, text, children = []}) {
+  return html`<${element} ${Object.entries(attributes).map(renderAttribute)}>${text}${children.map(renderShape)}</${element}>`;
 }
 
 /**
@@ -18,7 +19,7 @@ function renderShape({element, attributes, text}) {
  * @returns {import('./html').HtmlFragment} Both eyes as inline SVG, from the same shapes as the screens.
  */
 export function renderMap(map) {
-  const shapes = createMapShapes(map, 'editor');
+  const shapes = createMapShapes(map, {variant: 'detail', colors: LIGHT_MAP_COLORS});
   return html`
     <figure>
       <svg viewBox="${getViewBox(EYES)}">${shapes.map(renderShape)}</svg>

@@ -1,5 +1,5 @@
 import {LIGHT_COLORS as colors} from '../theme/colors';
-import {LASH_MAP_COLORS} from '../theme/lashMapColors';
+import {LIGHT_MAP_COLORS} from '../theme/lashMapColors';
 import {FONT_FAMILIES} from '../theme/typography';
 
 /** A4, in points. */
@@ -52,9 +52,9 @@ const ELEMENT_RULES = `
   .map { display: flex; align-items: center; gap: 14pt; margin-top: 6pt; }
   .map dl { flex: 1; flex-direction: column; margin: 0; }
   .map dl > div { padding: 0; }
-  figure { position: relative; width: 75%; border-radius: 8pt; background: ${colors.mapBackground}; }
+  figure { position: relative; width: 75%; border-radius: 8pt; background: ${LIGHT_MAP_COLORS.background}; }
   figcaption { position: absolute; inset: auto 6pt 2pt; display: flex; justify-content: space-between; }
-  figcaption { font-size: 7pt; color: ${LASH_MAP_COLORS.secondaryLabel}; }
+  figcaption { font-size: 7pt; color: ${LIGHT_MAP_COLORS.secondaryLabel}; }
   svg { display: block; }
 `;
 

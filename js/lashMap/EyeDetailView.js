@@ -1,6 +1,5 @@
 import {View} from 'react-native';
 import {strings} from '../strings';
-import {CornerLabel} from './partials/CornerLabel';
 import {EyeCard} from './partials/EyeCard';
 import {describeZone, listZoneIds} from './zones';
 
@@ -16,9 +15,7 @@ export function EyeDetailView({map, eye, isRotated}) {
   const zoneDescriptions = listZoneIds([eye]).map(zoneId => describeZone(map.zones, zoneId));
   return (
     <View accessible role="img" aria-label={zoneDescriptions.join('. ')}>
-      <EyeCard map={map} eye={eye} labelVariant="detail" isRotated={isRotated}>
-        <CornerLabel isPrimary corner={isRotated ? 'topLeft' : 'bottomLeft'} text={strings.lashMap.eyeNames[eye]} />
-      </EyeCard>
+      <EyeCard map={map} eye={eye} title={strings.lashMap.eyeNames[eye]} variant="detail" isMirrored={isRotated} />
     </View>
   );
 }

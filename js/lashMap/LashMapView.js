@@ -1,13 +1,15 @@
+import {compact} from 'es-toolkit';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {strings} from '../strings';
-import {RADII, useTheme} from '../theme';
-import {formatMapSummary} from './formatMapSummary';
+import {RADII} from '../theme';
+import {formatLayerSummary, formatMapSummary} from './formatMapSummary';
 import {CANVAS_HEIGHT, CANVAS_WIDTH, getViewBox} from './geometry/canvas';
 import {createMapShapes} from './geometry/mapShapes';
 import {CornerLabel} from './partials/CornerLabel';
-import {renderShapes} from './partials/SvgShape';
+import {renderShapes} from './partials/renderShapes';
+import {useMapColors} from './partials/useMapColors';
 import {EMPTY_MAP, EYES} from './zones';
 
 /**
@@ -16,16 +18,17 @@ import {EMPTY_MAP, EYES} from './zones';
  * @type {import('react').FC<{map: import('./zones').LashMap | null, variant: 'card' | 'thumbnail'}>}
  */
 export const LashMapView = memo(({map, variant}) => {
-  const {colors} = useTheme();
+  const colors = useMapColors();
+  const summaries = compact([formatMapSummary(map), formatLayerSummary(map)]);
   const isCard = variant === 'card';
   return (
     <View
       accessible
       role="img"
-      aria-label={strings.lashMap.describeMap(formatMapSummary(map))}
-      style={[styles.canvas, {backgroundColor: colors.mapBackground}]}>
+      aria-label={strings.lashMap.describeMap(summaries.join(' · '))}
+      style={[styles.canvas, {backgroundColor: colors.background}]}>
       <Svg aria-hidden width="100%" height="100%" viewBox={getViewBox(EYES)} style={StyleSheet.absoluteFill}>
-        {renderShapes(createMapShapes(map ?? EMPTY_MAP, isCard ? 'card' : undefined))}
+        {renderShapes(createMapShapes(map ?? EMPTY_MAP, {variant, colors}))}
       </Svg>
       {isCard && <CornerLabel corner="bottomLeft" text={strings.lashMap.eyeInitials.R} />}
       {isCard && <CornerLabel corner="bottomRight" text={strings.lashMap.eyeInitials.L} />}

@@ -1,4 +1,4 @@
-import {EYES, listZoneIds} from './zones';
+import {EMPTY_MAP, EYES, listZoneIds} from './zones';
 
 // Each list runs from zone 1, the inner corner, to zone 8.
 const PRESETS = {
@@ -23,7 +23,7 @@ export function getDefaultThickness(lashSetType) {
  * @param {import('./zones').LashMap | null} map
  * @param {string} presetKey One of `PRESET_KEYS`.
  * @param {string} lashSetType Determines the thickness.
- * @returns {import('./zones').LashMap} Every zone filled from the preset, with the strokes of `map`.
+ * @returns {import('./zones').LashMap} Every zone filled from the preset, with the layers and strokes of `map`.
  */
 export function applyPreset(map, presetKey, lashSetType) {
   const {lengthsMm, curls} = PRESETS[presetKey];
@@ -34,5 +34,5 @@ export function applyPreset(map, presetKey, lashSetType) {
     curl: curls[index - 1],
     thicknessMm: getDefaultThickness(lashSetType),
   }));
-  return {presetKey, zones, strokes: map?.strokes ?? []};
+  return {...EMPTY_MAP, ...map, presetKey, zones};
 }

@@ -1,3 +1,4 @@
+import {pickBy} from 'es-toolkit';
 import {SCHEMAS} from '../api/generated/constants';
 import {strings} from '../strings';
 
@@ -14,6 +15,9 @@ export const EYES = ['R', 'L'];
 export const CURLS = SCHEMAS.LashMapZone.properties.curl.enum;
 
 export const ZONE_COUNT_PER_EYE = SCHEMAS.LashMapZone.properties.index.maximum;
+
+/** The optional properties of a map. Each applies to both eyes. */
+export const LAYER_KEYS = ['fanSize', 'spikes', 'classics', 'accent', 'bottom'];
 
 /** @type {LashMap} */
 export const EMPTY_MAP = {presetKey: null, zones: [], strokes: []};
@@ -45,14 +49,34 @@ export function isZoneInScope(zoneId, selection) {
   }
 }
 
+/** @returns {boolean} Whether two zones have the same length, curl and thickness, or are both empty. */
+export function hasSameValues(firstZone, secondZone) {
+  return ['lengthMm', 'curl', 'thicknessMm'].every(property => firstZone?.[property] === secondZone?.[property]);
+}
+
+/** @returns {(Zone | undefined)[]} The eight zones of `eye` from the inner corner, with undefined for an empty one. */
+export function listEyeZones(zones, eye) {
+  return listZoneIds([eye]).map(zoneId => findZone(zones, zoneId));
+}
+
 /** @returns {Zone | undefined} Undefined when the zone is not filled. */
 export function findZone(zones, zoneId) {
   return zones.find(zone => isSameZone(zone, zoneId));
 }
 
+/** @returns {Pick<LashMap, 'fanSize' | 'spikes' | 'classics' | 'accent' | 'bottom'>} The layers that are on. */
+export function pickLayers(map) {
+  return pickBy(map, (value, key) => LAYER_KEYS.includes(key) && Boolean(value));
+}
+
+/** @returns {boolean} Whether the base lashes of the zone at `index` have the color of `accent`. */
+export function isInAccent(index, accent) {
+  return Boolean(accent) && index >= accent.startIndex && index <= accent.endIndex;
+}
+
 /** @param {LashMap | null | undefined} map */
 export function isMapEmpty(map) {
-  return !map || (map.zones.length === 0 && map.strokes.length === 0);
+  return !map || (map.zones.length === 0 && map.strokes.length === 0 && LAYER_KEYS.every(key => !map[key]));
 }
 
 /** @returns {string} Two decimals, as printed on a lash tray: "0.10". */

@@ -1,16 +1,55 @@
 const EYE_NAMES = {R: 'Right eye', L: 'Left eye'};
 
+const ACCENT_COLORS = {
+  brown: 'Brown',
+  purple: 'Purple',
+  blue: 'Blue',
+  green: 'Green',
+  pink: 'Pink',
+  red: 'Red',
+  white: 'White',
+};
+
+function describeIndexes({startIndex, endIndex}) {
+  return startIndex === endIndex ? `zone ${startIndex}` : `zones ${startIndex} to ${endIndex}`;
+}
+
+function describeValues({lengthMm, curl, thicknessMm}) {
+  return `${lengthMm} mm, ${curl} curl, ${thicknessMm} mm thick`;
+}
+
 export const lashMap = {
   title: 'Lash map',
   eyeNames: EYE_NAMES,
+  bothEyes: 'Both eyes',
   eyeInitials: {R: 'R', L: 'L'},
   innerCorner: 'Inner',
   outerCorner: 'Outer',
   formatMillimeters: value => `${value} mm`,
   describeMap: summary => (summary ? `Lash map: ${summary}` : 'Lash map'),
-  describeZone: ({eye, index, lengthMm, curl, thicknessMm}) =>
-    `${EYE_NAMES[eye]}, zone ${index}, ${lengthMm} mm, ${curl} curl, ${thicknessMm} mm thick`,
+  describeZone: zone => `${EYE_NAMES[zone.eye]}, zone ${zone.index}, ${describeValues(zone)}`,
+  describeSection: section => `${describeIndexes(section)}, ${section.zone ? describeValues(section.zone) : 'empty'}`,
   describeEmptyZone: ({eye, index}) => `${EYE_NAMES[eye]}, zone ${index}, empty`,
+  trays: 'Trays',
+  layers: {
+    formatFanSize: fanSize => (fanSize ? `${fanSize}D` : '1:1'),
+    formatFans: fanSize => `${fanSize}D fans`,
+    singles: 'Lashes',
+    formatSpikeCount: count => `${count} spikes`,
+    classics: 'Classics',
+    bottom: 'Bottom',
+    bottomLashes: 'Bottom lashes',
+    accentColors: ACCENT_COLORS,
+    formatAccent: (colorName, fanSize) => (fanSize ? `${colorName} ${fanSize}D` : colorName),
+    descriptions: {
+      fanSize: fanSize => `${fanSize}D fans`,
+      spikes: ({count, extraLengthMm, curl, thicknessMm}) =>
+        `${count} spikes, ${extraLengthMm} mm longer, ${curl} curl, ${thicknessMm} mm thick`,
+      classics: ({thicknessMm}) => `Classics, ${thicknessMm} mm thick`,
+      accent: accent => `${ACCENT_COLORS[accent.color] ?? accent.color} lashes, ${describeIndexes(accent)}`,
+      bottom: bottom => `Bottom lashes, ${describeValues(bottom)}`,
+    },
+  },
   presetNames: {natural: 'Natural', doll: 'Doll', cat: 'Cat', squirrel: 'Squirrel', open_eye: 'Open eye'},
   editor: {
     mode: 'Editing mode',

@@ -17,7 +17,6 @@ export const LIGHT_COLORS = {
   errorContainer: '#FCE9E9',
   warning: '#7A4E00',
   warningContainer: '#FBEFD5',
-  mapBackground: '#FFFCF9',
   backdrop: 'rgba(14, 21, 20, 0.6)',
 };
 
@@ -40,7 +39,6 @@ export const DARK_COLORS = {
   errorContainer: '#47191C',
   warning: '#F2C879',
   warningContainer: '#3A2D10',
-  mapBackground: '#EFE8E2',
   backdrop: 'rgba(0, 0, 0, 0.7)',
 };
 

@@ -1,21 +1,4 @@
-/** The lash map is drawn on the light `mapBackground` in both themes, so these colors do not follow the theme. */
-export const LASH_MAP_COLORS = {
-  lash: '#241B19',
-  unfilledLash: '#C9B2A5',
-  lowerLid: '#C9B2A5',
-  sclera: '#FFFFFF',
-  iris: '#A9CBC7',
-  irisOutline: '#6E9D98',
-  oddZone: '#F6E9E1',
-  evenZone: '#F1DFD4',
-  selectedZone: '#8FDEDA',
-  scopeZone: '#CDEDEA',
-  zoneGap: '#FFFCF9',
-  label: '#14201F',
-  secondaryLabel: '#755545',
-  selectedSecondaryLabel: '#064444',
-};
-
+/** The values that a stroke stores. */
 export const STROKE_COLORS = {
   black: '#241B19',
   teal: '#0B8A8A',
@@ -23,4 +6,70 @@ export const STROKE_COLORS = {
   purple: '#6B46C9',
   orange: '#C96A12',
   blue: '#2563C9',
+};
+
+/** @typedef {typeof LIGHT_MAP_COLORS} MapColors */
+
+/** Shared images and the PDF use these in both themes. */
+export const LIGHT_MAP_COLORS = {
+  background: '#FFFCF9',
+  oddWedge: '#F8EEE7',
+  evenWedge: '#F2E3D9',
+  selectedWedge: '#A8E3DF',
+  lash: '#241B19',
+  unfilledLash: '#BFA392',
+  sclera: '#FFFFFF',
+  lid: '#E9CFC0',
+  iris: '#DCC6B8',
+  outline: '#BFA392',
+  label: '#14201F',
+  secondaryLabel: '#76594B',
+  selectedSecondaryLabel: '#064444',
+  accents: {
+    brown: '#96572B',
+    purple: '#8040CF',
+    blue: '#1F66D6',
+    green: '#15874F',
+    pink: '#DE3F94',
+    red: '#C9372C',
+    // White would be invisible on the wedges, so it is drawn as silver.
+    white: '#9DA3AE',
+  },
+  /** Replacements for stored stroke colors. */
+  strokes: {},
+};
+
+/** @type {MapColors} */
+export const DARK_MAP_COLORS = {
+  background: '#182221',
+  oddWedge: '#222E2C',
+  evenWedge: '#2A3735',
+  selectedWedge: '#1C5A58',
+  lash: '#F3E7DF',
+  unfilledLash: '#6B7C79',
+  sclera: '#1E2928',
+  lid: '#3C4A47',
+  iris: '#3C4A47',
+  outline: '#566663',
+  label: '#EDF2F1',
+  secondaryLabel: '#B9C7C4',
+  selectedSecondaryLabel: '#BFF0ED',
+  accents: {
+    brown: '#C98A57',
+    purple: '#B488F5',
+    blue: '#6AA8FF',
+    green: '#52CC8E',
+    pink: '#FF85C2',
+    red: '#FF7466',
+    // The other lashes are already near white.
+    white: '#B4BDCC',
+  },
+  strokes: {
+    [STROKE_COLORS.black]: '#F3E7DF',
+    [STROKE_COLORS.teal]: '#45CFCF',
+    [STROKE_COLORS.pink]: '#F57CBF',
+    [STROKE_COLORS.purple]: '#AE93F7',
+    [STROKE_COLORS.orange]: '#F2A04F',
+    [STROKE_COLORS.blue]: '#74A7F7',
+  },
 };

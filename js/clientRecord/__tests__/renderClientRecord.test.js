@@ -1,5 +1,6 @@
-import {createEyeShapes} from '../../lashMap/geometry/eyeShapes';
+import {createLashShapes} from '../../lashMap/geometry/lashShapes';
 import {applyPreset} from '../../lashMap/presets';
+import {LIGHT_MAP_COLORS} from '../../theme/lashMapColors';
 import {renderClientRecord} from '../renderClientRecord';
 
 const MARKUP = '"></style></title><script>alert(1)</script>';
@@ -51,8 +52,15 @@ test('lists the fields of each set', () => {
 
 test('draws a map with the geometry of the screens', () => {
   const map = applyPreset(null, 'cat', 'hybrid');
-  const lashShape = createEyeShapes(map.zones, ['R', 'L']).at(-2);
+  const [lashShape] = createLashShapes(map, 'L', {variant: 'detail', colors: LIGHT_MAP_COLORS});
   expect(renderRecord({lashSets: [{...LASH_SET, map}]})).toContain(`d="${lashShape.attributes.d}"`);
+});
+
+test('lists the layers of a map', () => {
+  const map = {...applyPreset(null, 'doll', 'hybrid'), fanSize: 4, classics: {thicknessMm: 0.15}};
+  expect(renderRecordText({lashSets: [{...LASH_SET, map}]})).toContain(
+    '4D fans · CC · 0.07 9, 10, 11, 12, 13 mm Classics · CC · 0.15 9, 10, 11, 12, 13 mm',
+  );
 });
 
 test('says when there is no history', () => {

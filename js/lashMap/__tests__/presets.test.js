@@ -1,6 +1,6 @@
 import {SCHEMAS} from '../../api/generated/constants';
 import {applyPreset, PRESET_KEYS} from '../presets';
-import {createMap, createStrokes} from './fixtures';
+import {ALL_LAYERS, createMap, createStrokes} from './fixtures';
 
 function joinValues(map, eye, property) {
   const eyeZones = map.zones.filter(zone => zone.eye === eye);
@@ -34,6 +34,10 @@ test.each([
 test('a preset keeps the strokes', () => {
   const strokes = createStrokes(2);
   expect(applyPreset(createMap({strokes}), 'doll', 'classic').strokes).toEqual(strokes);
+});
+
+test('a preset keeps the layers', () => {
+  expect(applyPreset(createMap(ALL_LAYERS), 'doll', 'classic')).toMatchObject(ALL_LAYERS);
 });
 
 test('the presets are those that the API accepts', () => {

@@ -1,15 +1,15 @@
-import {clamp} from 'es-toolkit';
+import {clamp, round} from 'es-toolkit';
 import isEqual from 'fast-deep-equal';
 import simplify from 'simplify-js';
 import {LIMITS, SCHEMAS} from '../../api/generated/constants';
 import {CANVAS_HEIGHT, CANVAS_WIDTH, CELL_WIDTH, getCellLeft} from '../geometry/canvas';
+import {COORDINATE_DECIMAL_COUNT} from '../geometry/strokeShapes';
 
 /** @typedef {{color: string, width: number}} StrokeStyle `width` is in canvas units. */
 
 export const STROKE_WIDTHS = {fine: 2, medium: 3, bold: 6};
 
 const MAX_STROKE_COUNT = SCHEMAS.LashMap.properties.strokes.maxItems;
-const COORDINATE_DECIMAL_COUNT = 4;
 
 // In canvas units, well under the finest stroke width.
 const SIMPLIFY_TOLERANCE = 0.5;
@@ -39,7 +39,7 @@ function smoothPoints(points) {
 }
 
 function normalizePoint({x, y}) {
-  return [x / CANVAS_WIDTH, y / CANVAS_HEIGHT].map(ratio => Number(ratio.toFixed(COORDINATE_DECIMAL_COUNT)));
+  return [x / CANVAS_WIDTH, y / CANVAS_HEIGHT].map(ratio => round(ratio, COORDINATE_DECIMAL_COUNT));
 }
 
 /**

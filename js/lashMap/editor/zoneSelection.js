@@ -15,8 +15,8 @@ export function getAdjacentZoneId(zoneId, direction) {
 }
 
 function measureDistanceToRay(point, ray) {
-  const {origin, direction} = ray;
-  const projection = (point.x - origin.x) * direction.x + (point.y - origin.y) * direction.y;
+  const {origin, radians} = ray;
+  const projection = (point.x - origin.x) * Math.sin(radians) - (point.y - origin.y) * Math.cos(radians);
   const closestPoint = getRayPoint(ray, Math.max(projection, 0));
   return Math.hypot(point.x - closestPoint.x, point.y - closestPoint.y);
 }

@@ -1,51 +1,67 @@
-import {LASH_MAP_COLORS} from '../../theme/lashMapColors';
-import {convertCellToCanvas, formatPathPoints, LASH_LINE} from './canvas';
+import {createPathShape, getCellTransform} from './canvas';
 import {createLashShapes} from './lashShapes';
+import {listSections} from './sections';
 import {createWedgeShapes} from './wedgeShapes';
 
-// A cubic Bézier curve from the end of the lash line back to its start.
-const LOWER_LID = [{x: 240, y: 198}, {x: 138, y: 204}, LASH_LINE[0]];
-const IRIS_CENTER = {x: 182, y: 153};
+const LASH_LINE_PATH = 'M92 170C122 116 224 104 272 160';
+const OPEN_EYE_PATH = `${LASH_LINE_PATH}C236 194 138 198 92 170Z`;
+const LID_SHADOW_PATH = `${LASH_LINE_PATH}C222 120 128 130 92 170Z`;
+const CLOSED_LID_PATH = `${LASH_LINE_PATH}C262 220 104 226 92 170Z`;
+const CREASE_PATH = 'M108 178C140 203 226 198 258 170';
+const LINER_PATH = 'M90 173C120 111 226 98 275 162C224 107 124 117 90 173Z';
 
-function createLashLinePath(eye) {
-  const [start, ...curvePoints] = LASH_LINE;
-  return `M${formatPathPoints([start], eye)}C${formatPathPoints(curvePoints, eye)}`;
-}
-
-function createOutlinePath(eye) {
-  return `${createLashLinePath(eye)}C${formatPathPoints(LOWER_LID, eye)}Z`;
-}
-
-/** A circle, as two arcs. The offset from the center of the iris is in canvas coordinates, so it is not mirrored. */
-function createCirclePath(eye, {radius, offsetX = 0, offsetY = 0}) {
-  const {x, y} = convertCellToCanvas(IRIS_CENTER, eye);
+function createCirclePath(radius) {
   const arc = `a${radius} ${radius} 0 1 0`;
-  return `M${x + offsetX - radius} ${y + offsetY}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
+  return `M${182 - radius} 148${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
+}
+
+/** The wedges cover the top of the iris, so it needs no clipping. */
+function createOpenEyeShapes({variant, colors}) {
+  const isThumbnail = variant === 'thumbnail';
+  const outlineWidth = isThumbnail ? 2.6 : 1.3;
+  const shapes = [
+    createPathShape(OPEN_EYE_PATH, {fill: colors.sclera, stroke: colors.outline, strokeWidth: outlineWidth}),
+    createPathShape(createCirclePath(33), {fill: colors.iris}),
+    createPathShape(createCirclePath(13), {fill: colors.outline}),
+  ];
+  return isThumbnail
+    ? shapes
+    : [...shapes, createPathShape(LID_SHADOW_PATH, {fill: colors.outline, fillOpacity: 0.22})];
+}
+
+function createClosedLidShapes({colors, gradientId}) {
+  const createStop = (offset, stopOpacity) => ({
+    element: 'stop',
+    attributes: {offset, stopColor: colors.lid, stopOpacity},
+  });
+  const gradient = {
+    element: 'radialGradient',
+    attributes: {id: gradientId, cx: '50%', cy: '0%', fx: '50%', fy: '0%', r: '100%'},
+    children: [createStop(0, 1), createStop(0.55, 0.55), createStop(0.95, 0)],
+  };
+  return [
+    {element: 'defs', children: [gradient]},
+    createPathShape(CLOSED_LID_PATH, {fill: `url(#${gradientId})`}),
+    createPathShape(CREASE_PATH, {fill: 'none', stroke: colors.outline, strokeWidth: 1.3, strokeLinecap: 'round'}),
+  ];
 }
 
 /**
- * The eyes share each path, because every SVG element is a native view and a timeline mounts many maps.
- *
- * @param {import('../zones').Zone[]} zones
- * @param {import('../zones').Eye[]} eyes
- * @param {import('../zones').Selection} [selection] The zones to highlight.
- * @returns {import('./canvas').Shape[]} In drawing order. The wedges cover the top of the iris, so it needs no clipping.
+ * @param {Omit<import('../zones').LashMap, 'strokes'>} map
+ * @param {import('../zones').Eye} eye
+ * @param {import('./canvas').DrawingOptions} options
+ * @returns {import('./canvas').Shape} The eye with its wedges and lashes, without labels and strokes.
  */
-export function createEyeShapes(zones, eyes, selection) {
-  const {sclera, lowerLid, iris, irisOutline, lash} = LASH_MAP_COLORS;
-
-  function createShape(createPath, style) {
-    return {element: 'path', attributes: {d: eyes.map(createPath).join(''), ...style}};
-  }
-
-  return [
-    createShape(createOutlinePath, {fill: sclera, stroke: lowerLid, strokeWidth: 1.6}),
-    createShape(eye => createCirclePath(eye, {radius: 31}), {fill: iris, stroke: irisOutline, strokeWidth: 1.6}),
-    createShape(eye => createCirclePath(eye, {radius: 13}), {fill: lash}),
-    // Both eyes reflect the same light.
-    createShape(eye => createCirclePath(eye, {radius: 5, offsetX: 9, offsetY: -8}), {fill: sclera}),
-    ...createWedgeShapes(eyes, selection),
-    ...createLashShapes(zones, eyes),
-    createShape(createLashLinePath, {fill: 'none', stroke: lash, strokeWidth: 4, strokeLinecap: 'round'}),
-  ];
+export function createEyeShape(map, eye, options) {
+  const {variant, colors, isMirrored} = options;
+  return {
+    element: 'g',
+    attributes: {transform: getCellTransform(eye, isMirrored)},
+    children: [
+      ...(isMirrored ? createClosedLidShapes(options) : createOpenEyeShapes(options)),
+      ...createWedgeShapes(listSections(map.zones, eye, variant), options),
+      ...createLashShapes(map, eye, options),
+      createPathShape(LINER_PATH, {fill: colors.lash, stroke: colors.lash, strokeWidth: 1.2, strokeLinejoin: 'round'}),
+    ],
+  };
 }

@@ -1,72 +1,51 @@
-import {LASH_MAP_COLORS} from '../../theme/lashMapColors';
 import {FONT_FAMILIES} from '../../theme/typography';
-import {formatThickness, isSameZone, listDistinctValues} from '../zones';
-import {
-  CANVAS_HEIGHT,
-  CELL_WIDTH,
-  convertCellToCanvas,
-  getCellLeft,
-  getLashLinePosition,
-  getRay,
-  getRayPoint,
-} from './canvas';
-import {getWedgeColor} from './wedgeShapes';
-
-/** @typedef {keyof typeof LABEL_FONT_SIZES} LabelVariant */
+import {formatThickness, listDistinctValues} from '../zones';
+import {convertCellToCanvas, getRay, getRayPoint} from './canvas';
+import {getMiddlePosition, getWedgeColor, listSections} from './sections';
 
 // A length such as "12.5" is smaller, so that it fits its wedge. A variant without a curl size shows lengths only.
-const LABEL_FONT_SIZES = {
+const FONT_SIZES_BY_VARIANT = {
   card: {length: 24, decimalLength: 18},
-  editor: {length: 16, decimalLength: 15, curl: 11, thickness: 10},
-  detail: {length: 19, decimalLength: 16, curl: 12, thickness: 10},
+  editor: {length: 17, decimalLength: 15, curl: 11, thickness: 10},
+  detail: {length: 19, decimalLength: 16, curl: 11.5, thickness: 10},
 };
 
 // On iOS, SVG text without a weight gets the regular face of its family.
 const BOLD_FONT = {fontFamily: FONT_FAMILIES.bold, fontWeight: '700'};
 const SEMI_BOLD_FONT = {fontFamily: FONT_FAMILIES.semiBold, fontWeight: '600'};
 
-const LABEL_DISTANCE = 82;
+const LABEL_DISTANCE = 84;
 const LINE_GAP = 4;
 const CAP_HEIGHT_RATIO = 0.73;
 
 // A label with a thickness line is taller, so it sits closer to the eye and leans with its wedge.
-const TALL_LABEL_DISTANCE = 79;
+const TALL_LABEL_DISTANCE = 80;
 const TALL_LABEL_SLANT_RATIO = 0.4;
 
 // Lashes of this length can reach the label, which then gets an outline in the color of its wedge.
-const MIN_OUTLINED_LENGTH_MM = 13;
-const OUTLINE_WIDTH = 4;
+const MIN_OUTLINED_LENGTH_MM = 16;
+const OUTLINE_WIDTH = 3;
 
-/** @returns {import('./canvas').Point} The canvas point on which the label of a zone is centered. */
-export function getLabelCenter({eye, index}, distance = LABEL_DISTANCE) {
-  return convertCellToCanvas(getRayPoint(getRay(getLashLinePosition(index, 0.5)), distance), eye);
+function getSectionPoint(section, eye, distance, isMirrored) {
+  return convertCellToCanvas(getRayPoint(getRay(getMiddlePosition(section)), distance), eye, isMirrored);
 }
 
-/** @returns {number} The change in canvas x for each unit of y along the middle ray of a zone. */
-function getRaySlant(zoneId) {
-  const start = getLabelCenter(zoneId, 0);
-  const end = getLabelCenter(zoneId);
-  return (end.x - start.x) / (end.y - start.y);
+/** @returns {import('./canvas').Point} The canvas point on which the editor centers the label of a zone. */
+export function getLabelCenter({eye, index}) {
+  return getSectionPoint({startIndex: index, endIndex: index}, eye, LABEL_DISTANCE);
 }
 
-function rotateInCell({x, y}, eye) {
-  return {x: 2 * getCellLeft(eye) + CELL_WIDTH - x, y: CANVAS_HEIGHT - y};
-}
-
-function createLines({lengthMm, curl, thicknessMm}, {fontSizes, hasThickness, isSelected}) {
+function createLines({lengthMm, curl, thicknessMm}, {fontSizes, hasThickness, colors, isSelected}) {
   const lengthLine = {
     text: String(lengthMm),
-    fill: LASH_MAP_COLORS.label,
+    fill: colors.label,
     ...BOLD_FONT,
     fontSize: Number.isInteger(lengthMm) ? fontSizes.length : fontSizes.decimalLength,
   };
   if (!fontSizes.curl) {
     return [lengthLine];
   }
-  const secondaryStyle = {
-    fill: isSelected ? LASH_MAP_COLORS.selectedSecondaryLabel : LASH_MAP_COLORS.secondaryLabel,
-    ...SEMI_BOLD_FONT,
-  };
+  const secondaryStyle = {fill: isSelected ? colors.selectedSecondaryLabel : colors.secondaryLabel, ...SEMI_BOLD_FONT};
   const curlLine = {...secondaryStyle, text: curl, fontSize: fontSizes.curl};
   const thicknessLine = {...secondaryStyle, text: formatThickness(thicknessMm), fontSize: fontSizes.thickness};
   return hasThickness ? [lengthLine, curlLine, thicknessLine] : [lengthLine, curlLine];
@@ -93,30 +72,34 @@ function createOutline(textShape, color) {
 }
 
 /**
- * @param {import('../zones').Zone[]} zones Of the whole map: thickness is shown when it varies among them.
+ * @param {Omit<import('../zones').LashMap, 'strokes'>} map Thickness is shown when it varies among all its zones.
  * @param {import('../zones').Eye} eye
- * @param {object} options
- * @param {LabelVariant} options.variant
- * @param {boolean} [options.isRotated] Positions the labels, upright, for an eye that is rotated 180° in its cell.
- * @param {import('../zones').Selection} [options.selection]
- * @returns {import('./canvas').Shape[]}
+ * @param {import('./canvas').DrawingOptions} options
+ * @returns {import('./canvas').Shape[]} Upright text in canvas coordinates. A thumbnail has none.
  */
-export function createLabelShapes(zones, eye, {variant, isRotated, selection}) {
-  const fontSizes = LABEL_FONT_SIZES[variant];
+export function createLabelShapes({zones, spikes}, eye, options) {
+  const {variant, colors, isMirrored, selectedIndexes} = options;
+  const fontSizes = FONT_SIZES_BY_VARIANT[variant];
+  if (!fontSizes) {
+    return [];
+  }
   const hasThickness = Boolean(fontSizes.thickness) && listDistinctValues(zones, 'thicknessMm').length > 1;
 
-  function createLabel(zone) {
-    const isSelected = selection && isSameZone(zone, selection.zoneId);
-    const lines = createLines(zone, {fontSizes, hasThickness, isSelected});
-    const center = getLabelCenter(zone, hasThickness ? TALL_LABEL_DISTANCE : LABEL_DISTANCE);
-    const slant = hasThickness ? TALL_LABEL_SLANT_RATIO * getRaySlant(zone) : 0;
-    const textShapes = stackLines(lines, isRotated ? rotateInCell(center, eye) : center, slant);
-    if (zone.lengthMm < MIN_OUTLINED_LENGTH_MM) {
+  function createLabel(section, sectionIndex) {
+    const isSelected = selectedIndexes?.includes(section.startIndex);
+    const lines = createLines(section.zone, {fontSizes, hasThickness, colors, isSelected});
+    const root = getSectionPoint(section, eye, 0, isMirrored);
+    const center = getSectionPoint(section, eye, hasThickness ? TALL_LABEL_DISTANCE : LABEL_DISTANCE, isMirrored);
+    const slant = hasThickness ? (TALL_LABEL_SLANT_RATIO * (center.x - root.x)) / (center.y - root.y) : 0;
+    const textShapes = stackLines(lines, center, slant);
+    if (section.zone.lengthMm + (spikes?.extraLengthMm ?? 0) < MIN_OUTLINED_LENGTH_MM) {
       return textShapes;
     }
-    const outlineColor = getWedgeColor(zone, selection);
+    const outlineColor = getWedgeColor(section, sectionIndex, options);
     return [...textShapes.map(textShape => createOutline(textShape, outlineColor)), ...textShapes];
   }
 
-  return zones.filter(zone => zone.eye === eye).flatMap(createLabel);
+  return listSections(zones, eye, variant).flatMap((section, index) =>
+    section.zone ? createLabel(section, index) : [],
+  );
 }

@@ -1,14 +1,17 @@
 import {EYES} from '../zones';
-import {createEyeShapes} from './eyeShapes';
+import {createEyeShape} from './eyeShapes';
 import {createLabelShapes} from './labelShapes';
 import {createStrokeShape} from './strokeShapes';
 
 /**
  * @param {import('../zones').LashMap} map
- * @param {import('./labelShapes').LabelVariant} [labelVariant] No labels are drawn without it.
- * @returns {import('./canvas').Shape[]} Both eyes, in drawing order.
+ * @param {Pick<import('./canvas').DrawingOptions, 'variant' | 'colors'>} options
+ * @returns {import('./canvas').Shape[]} Both eyes from the front, in drawing order.
  */
-export function createMapShapes({zones, strokes}, labelVariant) {
-  const labelShapes = labelVariant ? EYES.flatMap(eye => createLabelShapes(zones, eye, {variant: labelVariant})) : [];
-  return [...createEyeShapes(zones, EYES), ...strokes.map(createStrokeShape), ...labelShapes];
+export function createMapShapes(map, options) {
+  return [
+    ...EYES.map(eye => createEyeShape(map, eye, options)),
+    ...map.strokes.map(stroke => createStrokeShape(stroke, options.colors)),
+    ...EYES.flatMap(eye => createLabelShapes(map, eye, options)),
+  ];
 }

@@ -1,41 +1,41 @@
-import {LASH_MAP_COLORS} from '../../theme/lashMapColors';
-import {EYES, isSameZone, isZoneInScope, listZoneIds} from '../zones';
-import {formatPathPoints, getLashLinePosition, getRay, getRayPoint, ZONE_DEPTH} from './canvas';
+import {groupBy, range} from 'es-toolkit';
+import {ZONE_COUNT_PER_EYE} from '../zones';
+import {createPathShape, getRay, getRayPoint, ZONE_DEPTH} from './canvas';
+import {getWedgeColor} from './sections';
 
 const GAP_WIDTH = 2;
 
-// The curved edges of a wedge are sampled at these fractions of its width.
-const EDGE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
+// The curved edges of the wedges are sampled at this many points in each zone.
+const SAMPLE_COUNT_PER_ZONE = 4;
+const SAMPLE_COUNT = SAMPLE_COUNT_PER_ZONE * ZONE_COUNT_PER_EYE;
 
-function createWedgePath({eye, index}) {
-  const rays = EDGE_FRACTIONS.map(fraction => getRay(getLashLinePosition(index, fraction)));
-  const topEdge = rays.map(ray => getRayPoint(ray, ZONE_DEPTH));
-  const bottomEdge = rays.map(ray => ray.origin).reverse();
-  return `M${formatPathPoints([...topEdge, ...bottomEdge], eye)}Z`;
+function sampleEdge(distance) {
+  return range(SAMPLE_COUNT + 1).map(sampleIndex => {
+    const {x, y} = getRayPoint(getRay(sampleIndex / SAMPLE_COUNT), distance);
+    return `${x.toFixed(1)} ${y.toFixed(1)}`;
+  });
 }
 
-const WEDGES = listZoneIds(EYES).map(zoneId => ({...zoneId, path: createWedgePath(zoneId)}));
+const TOP_EDGE = sampleEdge(ZONE_DEPTH);
+const BOTTOM_EDGE = sampleEdge(0);
+
+function createWedgePath({startIndex, endIndex}) {
+  const sliceEdge = edge => edge.slice((startIndex - 1) * SAMPLE_COUNT_PER_ZONE, endIndex * SAMPLE_COUNT_PER_ZONE + 1);
+  return `M${[...sliceEdge(TOP_EDGE), ...sliceEdge(BOTTOM_EDGE).reverse()].join(' ')}Z`;
+}
 
 /**
- * @param {import('../zones').ZoneId} zoneId
- * @param {import('../zones').Selection} [selection]
+ * @param {import('./sections').Section[]} sections
+ * @param {import('./canvas').DrawingOptions} options
+ * @returns {import('./canvas').Shape[]} One path for each color, in cell coordinates.
  */
-export function getWedgeColor(zoneId, selection) {
-  if (selection && isZoneInScope(zoneId, selection)) {
-    return isSameZone(zoneId, selection.zoneId) ? LASH_MAP_COLORS.selectedZone : LASH_MAP_COLORS.scopeZone;
-  }
-  return zoneId.index % 2 === 1 ? LASH_MAP_COLORS.oddZone : LASH_MAP_COLORS.evenZone;
-}
-
-/** @returns {import('./canvas').Shape[]} The wedges of `eyes`, as one path for each color. */
-export function createWedgeShapes(eyes, selection) {
-  const pathsByColor = new Map();
-  for (const wedge of WEDGES.filter(candidate => eyes.includes(candidate.eye))) {
-    const color = getWedgeColor(wedge, selection);
-    pathsByColor.set(color, (pathsByColor.get(color) ?? '') + wedge.path);
-  }
-  return Array.from(pathsByColor, ([color, path]) => ({
-    element: 'path',
-    attributes: {d: path, fill: color, stroke: LASH_MAP_COLORS.zoneGap, strokeWidth: GAP_WIDTH},
-  }));
+export function createWedgeShapes(sections, options) {
+  const wedges = sections.map((section, index) => ({section, color: getWedgeColor(section, index, options)}));
+  return Object.entries(groupBy(wedges, wedge => wedge.color)).map(([fill, colorWedges]) =>
+    createPathShape(colorWedges.map(wedge => createWedgePath(wedge.section)).join(''), {
+      fill,
+      stroke: options.colors.background,
+      strokeWidth: GAP_WIDTH,
+    }),
+  );
 }

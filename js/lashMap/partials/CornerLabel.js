@@ -1,28 +1,29 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Text} from '../../components/Text';
 import {FONT_FAMILIES, SPACING} from '../../theme';
-import {LASH_MAP_COLORS} from '../../theme/lashMapColors';
+import {useMapColors} from './useMapColors';
 
 /**
  * A caption in a corner of a map drawing. Like the drawing, it does not grow with the system's text size.
  *
- * @param {{corner: 'topLeft' | 'bottomLeft' | 'bottomRight', text: string, isPrimary?: boolean}} props
+ * @type {import('react').FC<{corner: 'topLeft' | 'bottomLeft' | 'bottomRight', text: string, isPrimary?: boolean}>}
  */
-export function CornerLabel({corner, text, isPrimary}) {
+export const CornerLabel = memo(({corner, text, isPrimary}) => {
+  const {label, secondaryLabel} = useMapColors();
   return (
     <Text
       aria-hidden
       variant="badge"
       allowFontScaling={false}
-      style={[styles.label, styles[corner], isPrimary && styles.primary]}>
+      style={[styles.label, styles[corner], {color: isPrimary ? label : secondaryLabel}]}>
       {text}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  label: {position: 'absolute', fontFamily: FONT_FAMILIES.semiBold, color: LASH_MAP_COLORS.secondaryLabel},
-  primary: {color: LASH_MAP_COLORS.label},
+  label: {position: 'absolute', fontFamily: FONT_FAMILIES.semiBold},
   topLeft: {top: SPACING.sm, left: SPACING.md},
   bottomLeft: {bottom: 6, left: SPACING.md},
   bottomRight: {bottom: 6, right: SPACING.md},

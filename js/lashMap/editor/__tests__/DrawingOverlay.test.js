@@ -1,4 +1,5 @@
 import {render, screen} from '@testing-library/react-native';
+import {LIGHT_MAP_COLORS} from '../../../theme/lashMapColors';
 import {createStrokeShape} from '../../geometry/strokeShapes';
 import {DrawingOverlay} from '../partials/DrawingOverlay';
 import {drawStroke, fireTouch} from './touchEvents';
@@ -59,7 +60,10 @@ test('a stroke stays in the half where it began', () => {
 test('a single tap is a dot', () => {
   const {surface, strokes} = renderOverlay();
   drawStroke(surface, [START]);
-  expect(createStrokeShape(strokes[0]).attributes).toMatchObject({d: 'M72,21h0.01', strokeLinecap: 'round'});
+  expect(createStrokeShape(strokes[0], LIGHT_MAP_COLORS).attributes).toMatchObject({
+    d: 'M72,21h0.01',
+    strokeLinecap: 'round',
+  });
 });
 
 test('move events without movement add no points', () => {

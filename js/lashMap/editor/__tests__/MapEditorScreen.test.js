@@ -1,7 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Path} from 'react-native-svg';
 import {pressButton, renderApp} from '../../../../dev/testing/renderApp';
 import {createMap, createStrokes, createZone} from '../../__tests__/fixtures';
-import {SvgShape} from '../../partials/SvgShape';
 import {drawStroke} from './touchEvents';
 
 const STROKE_POINTS = [
@@ -31,12 +31,12 @@ function getRadio(name) {
 
 function listShapes() {
   return getEyeArea()
-    .findAllByType(SvgShape)
-    .map(node => node.props.shape);
+    .findAllByType(Path)
+    .map(node => node.props);
 }
 
 function countStrokes() {
-  return listShapes().filter(shape => shape.attributes.stroke === '#C2338A').length;
+  return listShapes().filter(shape => shape.stroke === '#C2338A').length;
 }
 
 function drawOnRightEye() {
@@ -97,7 +97,7 @@ describe('freehand', () => {
 
   test('drawing stroke 51 does not render the eyes or the 50 finished strokes again', async () => {
     await openFreehand(50);
-    // A layer creates new shape objects whenever it renders.
+    // A path gets a new props object whenever it renders.
     const previousShapes = new Set(listShapes());
     drawOnRightEye();
     expect(listShapes().filter(shape => !previousShapes.has(shape))).toHaveLength(1);

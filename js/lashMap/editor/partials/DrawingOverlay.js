@@ -3,14 +3,16 @@ import Svg from 'react-native-svg';
 import {strings} from '../../../strings';
 import {getViewBox} from '../../geometry/canvas';
 import {createLineShape} from '../../geometry/strokeShapes';
-import {SvgShape} from '../../partials/SvgShape';
+import {renderShapes} from '../../partials/renderShapes';
+import {useMapColors} from '../../partials/useMapColors';
 import {extendLiveStroke, listLiveStrokePoints, startLiveStroke} from '../liveStroke';
 import {clampToCell, createStroke} from '../strokeEdits';
 import {TouchSurface} from './TouchSurface';
 
-const StrokeSegment = memo(({path, strokeStyle}) =>
-  path === '' ? null : <SvgShape shape={createLineShape(path, strokeStyle)} />,
-);
+const StrokeSegment = memo(({path, strokeStyle}) => {
+  const colors = useMapColors();
+  return path === '' ? null : renderShapes([createLineShape(path, strokeStyle, colors)]);
+});
 
 /**
  * Draws the stroke under the finger. It has its own state and its own SVG, so a move repaints nothing else.

@@ -3,8 +3,8 @@ import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {strings} from '../../../strings';
 import {RADII, SHADOWS, SPACING, useTheme} from '../../../theme';
-import {CornerLabel} from '../../partials/CornerLabel';
 import {EyeCard} from '../../partials/EyeCard';
+import {isZoneInScope, listZoneIds} from '../../zones';
 import {canAddStroke} from '../strokeEdits';
 import {copyEyeZones} from '../zoneEdits';
 import {DrawingOverlay} from './DrawingOverlay';
@@ -33,7 +33,7 @@ function EmptyMapHint() {
  */
 export function EditableEye({editor, eye, width, isOtherEyeHidden}) {
   const {map, selection} = editor;
-  const {eyeNames, innerCorner, outerCorner} = strings.lashMap;
+  const {eyeNames} = strings.lashMap;
   const isZoneMode = editor.mode === 'zones';
   const hasHint = isZoneMode && map.zones.length === 0 && selection.zoneId.eye === eye;
 
@@ -46,10 +46,18 @@ export function EditableEye({editor, eye, width, isOtherEyeHidden}) {
 
   return (
     <View style={{width}}>
-      <EyeCard map={map} eye={eye} labelVariant="editor" selection={isZoneMode ? selection : undefined}>
-        <CornerLabel isPrimary corner="topLeft" text={eyeNames[eye]} />
-        <CornerLabel corner="bottomLeft" text={eye === 'R' ? outerCorner : innerCorner} />
-        <CornerLabel corner="bottomRight" text={eye === 'R' ? innerCorner : outerCorner} />
+      <EyeCard
+        map={map}
+        eye={eye}
+        title={eyeNames[eye]}
+        variant="editor"
+        selectedIndexes={
+          isZoneMode
+            ? listZoneIds([eye])
+                .filter(zoneId => isZoneInScope(zoneId, selection))
+                .map(zoneId => zoneId.index)
+            : undefined
+        }>
         {hasHint && <EmptyMapHint />}
         {isZoneMode && <ZoneOverlay editor={editor} eye={eye} width={width} />}
         {isZoneMode && (

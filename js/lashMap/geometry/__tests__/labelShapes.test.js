@@ -1,8 +1,13 @@
-import {createZone} from '../../__tests__/fixtures';
+import {LIGHT_MAP_COLORS} from '../../../theme/lashMapColors';
+import {createZone, createZones} from '../../__tests__/fixtures';
 import {createLabelShapes} from '../labelShapes';
 
+function createLabels(zones, options) {
+  return createLabelShapes({zones}, 'R', {colors: LIGHT_MAP_COLORS, ...options});
+}
+
 function listTexts(zones, variant) {
-  return createLabelShapes(zones, 'R', {variant}).map(shape => shape.text);
+  return createLabels(zones, {variant}).map(shape => shape.text);
 }
 
 test('a label has the length and the curl', () => {
@@ -13,17 +18,16 @@ test('thickness joins the label when it varies anywhere in the map', () => {
   expect(listTexts([createZone(), createZone({eye: 'L', thicknessMm: 0.1})], 'editor')).toEqual(['10', 'C', '0.07']);
 });
 
-test('a card shows lengths only', () => {
-  expect(listTexts([createZone(), createZone({eye: 'L', thicknessMm: 0.1})], 'card')).toEqual(['10']);
+test('a card shows one length for each section', () => {
+  expect(listTexts(createZones([9, 9, 10, 12, 12, 13, 11, 11]), 'card')).toEqual(['9', '10', '12', '13', '11']);
 });
 
-test('rotation moves the outer zone of the right eye from the left edge to the right', () => {
+test('a thumbnail has no labels', () => {
+  expect(listTexts([createZone()], 'thumbnail')).toEqual([]);
+});
+
+test('from behind, the outer zone of the right eye moves from the left edge to the right, at the same height', () => {
   const zones = [createZone({index: 8})];
-  expect(createLabelShapes(zones, 'R', {variant: 'card'})[0].attributes.x).toBe(42);
-  expect(createLabelShapes(zones, 'R', {variant: 'card', isRotated: true})[0].attributes.x).toBe(318);
-});
-
-test('a rotated label keeps the length above the curl', () => {
-  const [lengthShape, curlShape] = createLabelShapes([createZone()], 'R', {variant: 'detail', isRotated: true});
-  expect(lengthShape.attributes.y).toBeLessThan(curlShape.attributes.y);
+  expect(createLabels(zones, {variant: 'card'})[0].attributes).toMatchObject({x: 40, y: 98});
+  expect(createLabels(zones, {variant: 'card', isMirrored: true})[0].attributes).toMatchObject({x: 320, y: 98});
 });

@@ -227,7 +227,7 @@ describe('drafts', () => {
 
     expect(await screen.findByRole('button', {name: 'Edit map'})).toHaveProp(
       'accessibilityHint',
-      '8–14 mm · C, CC · 0.15',
+      '8–14 · C, CC · 0.15',
     );
   });
 

@@ -1,0 +1,49 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Card} from '../components/Card';
+import {Text} from '../components/Text';
+import {strings} from '../strings';
+import {SPACING} from '../theme';
+import {listTrays} from './trays';
+
+// At the default text size, the width of the longest name, "Purple 10D".
+const NAME_WIDTH = 84;
+
+/**
+ * Lists the lashes to lay out for a map. It renders nothing for a map that needs none.
+ *
+ * @param {{map: import('./zones').LashMap, style?: import('react-native').ViewStyle}} props
+ */
+export function TraysCard({map, style}) {
+  const minWidth = NAME_WIDTH * useWindowDimensions().fontScale;
+  const trays = listTrays(map);
+  if (trays.length === 0) {
+    return null;
+  }
+  return (
+    <Card style={[styles.card, style]}>
+      <Text role="heading" variant="cardTitle">
+        {strings.lashMap.trays}
+      </Text>
+      {trays.flatMap(({name, groups}) =>
+        groups.map(({label, value}, groupIndex) => (
+          <View key={`${name} ${label}`} accessible style={styles.row}>
+            <Text variant="bodyStrong" style={{minWidth}}>
+              {groupIndex === 0 ? name : ''}
+            </Text>
+            <Text color="onSurfaceVariant">{label}</Text>
+            <Text variant="bodyStrong" style={styles.lengths}>
+              {value}
+            </Text>
+          </View>
+        )),
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.xs},
+  // Lengths that do not fit beside their tray move under it.
+  row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs},
+  lengths: {flexGrow: 1, maxWidth: '100%', paddingLeft: SPACING.xs, textAlign: 'right'},
+});
