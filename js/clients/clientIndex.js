@@ -7,7 +7,7 @@ import {createSearchIndex} from './search/searchIndex';
  * @property {import('../Types').LastSetSummary | undefined} summary
  * @property {string} lastSetAt Empty when the client has no set.
  * @property {string} foldedName
- * @property {string} document The client's text in the search index.
+ * @property {import('./search/searchIndex').SearchDocument} document
  */
 
 /** The order of the Client list: most recent set first, then by name. The id makes the order total. */

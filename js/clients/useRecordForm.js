@@ -42,5 +42,5 @@ export function useRecordForm({entity, record, toFormValues, toFields}) {
     });
   }
 
-  return {...form, writeError, saveChanges, writeAndClose};
+  return {...form, getChanges, skipDiscardConfirmation, writeError, saveChanges, writeAndClose};
 }

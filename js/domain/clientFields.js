@@ -1,7 +1,8 @@
 import {mapValues} from 'es-toolkit';
 import {SCHEMAS} from '../api/generated/constants';
 import {strings} from '../strings';
-import {isValidEmail, isValidPhone, normalizeEmail, normalizeHandle, normalizePhone} from './contactFields';
+import {isValidEmail, isValidPhone, normalizeEmail, normalizePhone} from './contactFields';
+import {formatHandle, isNonProfileLink, normalizeHandle} from './socialProfiles';
 import {createMaxLengthRule, FORMAT_CHARACTER_PATTERN, normalizeText} from './text';
 
 /**
@@ -18,8 +19,12 @@ import {createMaxLengthRule, FORMAT_CHARACTER_PATTERN, normalizeText} from './te
 
 const {fields: labels, errors, eyeShapes, lashConditions} = strings.clients;
 
+function createLengthRule(fieldName) {
+  return createMaxLengthRule(SCHEMAS.ClientFields.properties[fieldName].maxLength);
+}
+
 function defineText(fieldName, overrides) {
-  const validate = createMaxLengthRule(SCHEMAS.ClientFields.properties[fieldName].maxLength);
+  const validate = createLengthRule(fieldName);
   return {label: labels[fieldName], emptyValue: '', normalize: normalizeText, validate, ...overrides};
 }
 
@@ -44,7 +49,12 @@ export const CLIENT_FIELDS = {
     validate: email => isValidEmail(email) || errors.invalidEmail,
     printSection: 'contact',
   }),
-  handle: defineText('handle', {normalize: normalizeHandle, format: handle => `@${handle}`, printSection: 'contact'}),
+  handle: defineText('handle', {
+    normalize: normalizeHandle,
+    validate: handle => (isNonProfileLink(handle) ? errors.notProfileLink : createLengthRule('handle')(handle)),
+    format: formatHandle,
+    printSection: 'contact',
+  }),
   eyeShape: defineChoice('eyeShape', eyeShapes, {printSection: 'lashes'}),
   lashCondition: defineChoice('lashCondition', lashConditions, {printSection: 'lashes'}),
   preferences: defineText('preferences', {printSection: 'lashes'}),
@@ -74,12 +84,16 @@ export function toClientFormValues(client) {
 
 /**
  * @param {string} fieldName A key of `CLIENT_FIELDS` that is typed as text.
+ * @param {import('../Types').Client} [savedClient] Its value stays valid, so that it never blocks an edit of another field.
  * @returns {{validate: (text: string) => true | string}} Rules for react-hook-form, which check the stored form.
  */
-export function createClientFieldRules(fieldName) {
+export function createClientFieldRules(fieldName, savedClient) {
   const {normalize, validate, requiredError} = CLIENT_FIELDS[fieldName];
   return {
     validate(text) {
+      if (normalize(text) === savedClient?.[fieldName]) {
+        return true;
+      }
       const isBlank = normalize(text.replace(FORMAT_CHARACTER_PATTERN, '')) === null;
       return isBlank ? (requiredError ?? true) : validate(normalize(text));
     },

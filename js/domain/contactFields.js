@@ -1,6 +1,8 @@
 import {SCHEMAS} from '../api/generated/constants';
 import {countCodePoints, FORMAT_CHARACTER_PATTERN, normalizeText} from './text';
 
+export {normalizeHandle} from './socialProfiles';
+
 const CLIENT_PROPERTIES = SCHEMAS.ClientFields.properties;
 const PHONE_PATTERN = new RegExp(CLIENT_PROPERTIES.phone.pattern);
 const EMAIL_PATTERN = new RegExp(CLIENT_PROPERTIES.email.pattern);
@@ -9,9 +11,6 @@ const MIN_NATIONAL_DIGIT_COUNT = 7;
 const MAX_COUNTRY_CODE_LENGTH = 3;
 
 const PHONE_SEPARATOR_PATTERN = /[./\u00B7\u2010-\u2015\u2212\uFF0D-\uFF0F]/g;
-const PROFILE_URL_PATTERN = /^(?:https?:\/\/[^/\s]+|(?:[\w-]+\.)+(?:com|net))\/(?:stories\/|_u\/)?([^/?#\s]+)/i;
-// The link of a post or of a numeric profile holds no handle, so it is kept whole.
-const NON_PROFILE_PATH_PATTERN = /\.com\/(?:p\/|reels?\/|share\/|profile\.php)/i;
 
 /**
  * Removes invisible format characters from `phone`, and converts its separators to plain spaces and hyphens.
@@ -23,16 +22,6 @@ export function normalizePhone(phone) {
   return normalizeText(
     phone?.replace(FORMAT_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').replace(PHONE_SEPARATOR_PATTERN, '-'),
   );
-}
-
-/**
- * @param {string | null | undefined} handle With or without "@", or the URL of a profile.
- * @returns {string | null} The handle without "@".
- */
-export function normalizeHandle(handle) {
-  const text = normalizeText(handle?.replace(FORMAT_CHARACTER_PATTERN, '')) ?? '';
-  const handleInUrl = NON_PROFILE_PATH_PATTERN.test(text) ? undefined : text.match(PROFILE_URL_PATTERN)?.[1];
-  return normalizeText((handleInUrl ?? text).replace(/^@+/, ''));
 }
 
 /**

@@ -21,6 +21,7 @@ export const clients = {
     noSets: 'No sets yet',
     setsNotLoaded: 'History not loaded yet',
     infillDue: 'Infill due',
+    formatDayCount: dayCount => formatCount(dayCount, 'day'),
   },
   search: {
     label: 'Search clients',
@@ -33,9 +34,17 @@ export const clients = {
   },
   filters: {
     label: 'Filter clients',
-    names: {all: 'All', infillDue: 'Infill due', allergies: 'Allergies'},
-    showAll: 'Show all clients',
+    names: {
+      all: 'All',
+      infillDue: 'Infill due',
+      allergies: 'Allergies',
+      patchTestPending: 'Patch test pending',
+      lapsed: 'Lapsed',
+      archived: 'Archived',
+    },
+    show: {all: 'Show all clients', archived: 'Show archived clients'},
     empty: {
+      all: {title: 'Everyone is archived', message: 'Restore a client from her page, or add a new one.'},
       infillDue: {title: 'No infills due', message: 'Clients show here 2 to 4 weeks after their last set.'},
       allergies: {title: 'No allergies flagged', message: 'Clients show here when you turn on “Has an allergy”.'},
     },
@@ -96,6 +105,7 @@ export const clients = {
     nameRequired: 'Enter a name',
     invalidPhone: 'Enter 7 to 20 characters: digits, spaces, +, - or ( )',
     invalidEmail: 'Enter an email like name@example.com',
+    notProfileLink: 'This link isn’t to a profile. Paste her profile’s link, or type her handle.',
     formatTooLong: (maxLength, excessLength) =>
       `Keep this to ${formatCount(maxLength, 'character')}. It’s ${excessLength} over.`,
   },

@@ -1,6 +1,5 @@
+import {getProfileUrl} from '../../domain/socialProfiles';
 import {getDigits} from '../search/phoneDigits';
-
-const PROFILE_BASE_URL = 'https://www.instagram.com/';
 
 function getDialString(phone) {
   return /^[^\d]*\+/.test(phone) ? `+${getDigits(phone)}` : getDigits(phone);
@@ -16,6 +15,6 @@ export function getContactUrls({phone, email, handle}) {
   return {
     ...(phone && {call: `tel:${getDialString(phone)}`, text: `sms:${getDialString(phone)}`}),
     ...(email && {email: `mailto:${email.split('@').map(encodeURIComponent).join('@')}`}),
-    ...(handle && {profile: `${PROFILE_BASE_URL}${encodeURIComponent(handle)}`}),
+    ...(handle && {profile: getProfileUrl(handle)}),
   };
 }

@@ -1,9 +1,11 @@
 import {useRef, useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollContent} from '../../components/ScrollContent';
 import {useClient} from '../../context';
+import {isLink} from '../../domain/socialProfiles';
 import {strings} from '../../strings';
 import {DeletedClientScreen} from '../partials/DeletedClientScreen';
 import {SaveFooter} from '../partials/SaveFooter';
@@ -14,7 +16,11 @@ import {EyesAndLashesFields} from './partials/EyesAndLashesFields';
 import {useClientForm} from './useClientForm';
 
 function ClientForm({client, initialValues}) {
-  const {control, setFocus, writeError, saveClient, deleteClient} = useClientForm({client, initialValues});
+  const {control, setFocus, writeError, saveClient, openDuplicate, deleteClient} = useClientForm({
+    client,
+    initialValues,
+  });
+  const isHandleLink = useWatch({control, name: 'handle', compute: isLink});
   const scrollViewRef = useRef(null);
   const {form} = strings.clients;
   const isNew = !client;
@@ -30,10 +36,10 @@ function ClientForm({client, initialValues}) {
           autoCapitalize="words"
           onSubmitEditing={() => setFocus('phone')}
         />
-        {isNew && <DuplicateHint control={control} fieldName="name" />}
+        {isNew && <DuplicateHint control={control} onOpen={openDuplicate} fieldName="name" />}
         <AllergyFields control={control} />
         <ClientTextField control={control} name="phone" inputMode="tel" onSubmitEditing={() => setFocus('email')} />
-        {isNew && <DuplicateHint control={control} fieldName="phone" />}
+        {isNew && <DuplicateHint control={control} onOpen={openDuplicate} fieldName="phone" />}
         <ClientTextField
           control={control}
           name="email"
@@ -41,11 +47,12 @@ function ClientForm({client, initialValues}) {
           autoCapitalize="none"
           onSubmitEditing={() => setFocus('handle')}
         />
-        {isNew && <DuplicateHint control={control} fieldName="email" />}
+        {isNew && <DuplicateHint control={control} onOpen={openDuplicate} fieldName="email" />}
         <ClientTextField
           control={control}
           name="handle"
-          prefix="@"
+          savedClient={client}
+          prefix={isHandleLink ? undefined : '@'}
           autoCapitalize="none"
           onSubmitEditing={() => setFocus('preferences')}
         />

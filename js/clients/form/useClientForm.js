@@ -34,7 +34,17 @@ export function useClientForm({client, initialValues}) {
   const {checkClientLimit} = useFreeLimits();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
-  const {control, handleSubmit, setFocus, setValue, writeError, saveChanges, writeAndClose} = useRecordForm({
+  const {
+    control,
+    handleSubmit,
+    setFocus,
+    setValue,
+    getChanges,
+    skipDiscardConfirmation,
+    writeError,
+    saveChanges,
+    writeAndClose,
+  } = useRecordForm({
     entity: 'client',
     record: client ?? initialValues ?? {},
     toFormValues: toClientFormValues,
@@ -67,6 +77,14 @@ export function useClientForm({client, initialValues}) {
     );
   }
 
+  /** Leaves the form, so that no half-filled copy of the client stays under the client's page. */
+  function openDuplicate(clientId, matchedFieldName) {
+    if (Object.keys(getChanges().changedValues).every(fieldName => fieldName === matchedFieldName)) {
+      skipDiscardConfirmation();
+    }
+    navigation.replace('ClientDetail', {clientId});
+  }
+
   async function deleteClient() {
     let clientRecords;
     try {
@@ -84,5 +102,12 @@ export function useClientForm({client, initialValues}) {
     }
   }
 
-  return {control, setFocus, writeError, saveClient: handleSubmit(client ? updateClient : createClient), deleteClient};
+  return {
+    control,
+    setFocus,
+    writeError,
+    saveClient: handleSubmit(client ? updateClient : createClient),
+    openDuplicate,
+    deleteClient,
+  };
 }

@@ -41,9 +41,18 @@ function MatchCount({matchCount}) {
 }
 
 export function ClientListScreen() {
-  const {today, query, setQuery, terms, isSearching, filterName, setFilterName, entriesByFilter, visibleEntries} =
-    useClientList();
-  const hasClients = entriesByFilter.all.length > 0;
+  const {
+    today,
+    hasClients,
+    query,
+    setQuery,
+    terms,
+    isSearching,
+    filterName,
+    setFilterName,
+    entriesByFilter,
+    visibleEntries,
+  } = useClientList();
   const hasRows = visibleEntries.length > 0;
 
   return (
@@ -63,8 +72,8 @@ export function ClientListScreen() {
       ) : (
         <EmptyClientList
           query={isSearching ? query : null}
-          filterName={hasClients ? filterName : 'all'}
-          onClearFilter={() => setFilterName('all')}
+          filterName={hasClients ? filterName : null}
+          onSelectFilter={setFilterName}
         />
       )}
       <NewClientButton />

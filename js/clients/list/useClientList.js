@@ -22,23 +22,36 @@ function useEntriesWhileFocused(getEntries) {
   return entries;
 }
 
-/** The query and filter of the Client list, and the entries that they select. A search ignores the filter. */
+/** The query and filter of the Client list, and the entries that they select. A search covers every client. */
 export function useClientList() {
   const {getEntries, searchEntries} = useClientIndex();
   const entries = useEntriesWhileFocused(getEntries);
   const today = useToday();
   const [query, setQuery] = useState('');
-  const [filterName, setFilterName] = useState('all');
+  const [chosenFilterName, setFilterName] = useState('all');
 
   // Not deferred: FlashList resizes its layouts during render, and throws when that render is interrupted.
   const trimmedQuery = query.trim();
   const terms = useMemo(() => parseQuery(trimmedQuery), [trimmedQuery]);
   const isSearching = terms.length > 0;
   const entriesByFilter = useMemo(() => groupEntriesByFilter(entries, today), [entries, today]);
+  const filterName = chosenFilterName in entriesByFilter ? chosenFilterName : 'all';
   const visibleEntries = useMemo(
-    () => (isSearching ? searchEntries(entriesByFilter.all, terms) : entriesByFilter[filterName]),
-    [isSearching, searchEntries, entriesByFilter, terms, filterName],
+    () => (isSearching ? searchEntries(entries, terms) : entriesByFilter[filterName]),
+    [isSearching, searchEntries, entries, entriesByFilter, terms, filterName],
   );
 
-  return {today, query, setQuery, terms, isSearching, filterName, setFilterName, entriesByFilter, visibleEntries};
+  const hasClients = entries.length > 0;
+  return {
+    today,
+    hasClients,
+    query,
+    setQuery,
+    terms,
+    isSearching,
+    filterName,
+    setFilterName,
+    entriesByFilter,
+    visibleEntries,
+  };
 }

@@ -60,7 +60,5 @@ const styles = StyleSheet.create({
     paddingRight: 0,
     fontFamily: TEXT_VARIANTS.input.fontFamily,
     fontSize: TEXT_VARIANTS.input.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

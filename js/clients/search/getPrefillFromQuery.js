@@ -1,5 +1,5 @@
 import {normalizeClientFields} from '../../domain/clientFields';
-import {normalizeHandle} from '../../domain/contactFields';
+import {isLink} from '../../domain/socialProfiles';
 import {isPartialPhone} from './parseQuery';
 
 function inferFieldName(query) {
@@ -9,8 +9,7 @@ function inferFieldName(query) {
   if (/\s/.test(query)) {
     return 'name';
   }
-  const isProfileUrl = query.includes('/') && normalizeHandle(query) !== query;
-  if (query.startsWith('@') || isProfileUrl) {
+  if (query.startsWith('@') || isLink(query)) {
     return 'handle';
   }
   if (query.includes('@')) {

@@ -1,4 +1,5 @@
-import {foldText} from '../../domain/text';
+import {getUsername} from '../../domain/socialProfiles';
+import {foldSearchText} from './parseQuery';
 import {getDigits, getIndexedDigits, maskBracketedZero} from './phoneDigits';
 
 /** @typedef {{text: string, isMatch: boolean}} TextSegment */
@@ -34,7 +35,7 @@ function splitIntoSegments(characters, matchedIndexes) {
 function highlightText(text, terms) {
   // NFC keeps an accent in the same character as its letter.
   const characters = Array.from(text.normalize('NFC'));
-  return splitIntoSegments(characters, findMatchedIndexes(characters.map(foldText), terms));
+  return splitIntoSegments(characters, findMatchedIndexes(characters.map(foldSearchText), terms));
 }
 
 function highlightPhone(phone, terms) {
@@ -45,14 +46,16 @@ function highlightPhone(phone, terms) {
 }
 
 function highlightContact({name, phone, email, handle}, terms) {
-  const contactTerm = terms.find(term => !foldText(name).includes(term));
+  const contactTerm = terms.find(term => !foldSearchText(name).includes(term));
   if (contactTerm === undefined) {
     return null;
   }
   if (phone && getIndexedDigits(phone).some(digits => digits.includes(contactTerm))) {
     return highlightPhone(phone, terms);
   }
-  const contactText = [handle && `@${handle}`, email].find(text => text && foldText(text).includes(contactTerm));
+  const contactText = [handle && `@${getUsername(handle)}`, email].find(
+    text => text && foldSearchText(text).includes(contactTerm),
+  );
   return contactText ? highlightText(contactText, terms) : null;
 }
 

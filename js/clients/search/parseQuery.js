@@ -1,9 +1,10 @@
 import {normalizePhone} from '../../domain/contactFields';
+import {getUsername, isLink} from '../../domain/socialProfiles';
 import {foldText, normalizeText} from '../../domain/text';
 import {getQueryDigits} from './phoneDigits';
 
-// "+" and "(" alone are the start of a phone number that has no digits yet.
-const IGNORED_PREFIX_PATTERN = /^@+|^[+(]+$/;
+// The start of a handle or a phone number that has nothing else yet.
+const IGNORED_TERM_PATTERN = /^[@+(]*$/;
 
 /**
  * @param {string} text
@@ -11,6 +12,22 @@ const IGNORED_PREFIX_PATTERN = /^@+|^[+(]+$/;
  */
 export function isPartialPhone(text) {
   return /\d/.test(text) && /^[\d +()-]+$/.test(normalizePhone(text));
+}
+
+/**
+ * @param {string} text A searchable field.
+ * @returns {string} The form in which terms are looked up. It has no hyphens, so that "jiwoo" finds "Ji-woo".
+ */
+export function foldSearchText(text) {
+  return foldText(text).replace(/[-\u2010]/g, '');
+}
+
+/**
+ * @param {string} term
+ * @returns {boolean} Whether `term` can match in the domain of an email. Otherwise "lou" would find all of icloud.com.
+ */
+export function isAddressTerm(term) {
+  return /[@.]/.test(term);
 }
 
 function joinPhoneGroups(words) {
@@ -28,11 +45,13 @@ function joinPhoneGroups(words) {
 
 /**
  * @param {string} query The text of the search field.
- * @returns {string[]} The folded terms that a client must all contain. A spaced phone number is one term.
+ * @returns {string[]} The folded terms that a client must all contain. A spaced phone number is one term, and the
+ *   link of a profile stands for its handle.
  */
 export function parseQuery(query) {
-  const words = foldText(normalizeText(query) ?? '').split(/[\s,]+/);
+  const text = normalizeText(query) ?? '';
+  const words = foldText(isLink(text) ? `@${getUsername(text)}` : text).split(/[\s,\u2010-]+/);
   return joinPhoneGroups(words)
-    .map(word => (isPartialPhone(word) ? getQueryDigits(word) : word.replace(IGNORED_PREFIX_PATTERN, '')))
-    .filter(term => term !== '');
+    .map(word => (isPartialPhone(word) ? getQueryDigits(word) : word))
+    .filter(term => !IGNORED_TERM_PATTERN.test(term));
 }

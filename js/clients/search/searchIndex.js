@@ -1,6 +1,13 @@
 import Fuse from 'fuse.js';
-import {foldText} from '../../domain/text';
+import {getUsername} from '../../domain/socialProfiles';
+import {foldSearchText, isAddressTerm} from './parseQuery';
 import {getIndexedDigits} from './phoneDigits';
+
+/**
+ * @typedef {object} SearchDocument
+ * @property {string} text The folded name, handle and phone, and the email up to its domain.
+ * @property {string} email The whole folded email.
+ */
 
 // Documents and terms are already folded, and the list keeps its own order.
 const FUSE_OPTIONS = {useExtendedSearch: true, isCaseSensitive: true, shouldSort: false, ignoreFieldNorm: true};
@@ -14,8 +21,13 @@ function replaceDoubleQuotes(text) {
 }
 
 function createDocument({name, phone, email, handle}) {
-  const phoneDigits = phone ? getIndexedDigits(phone).join(' ') : '';
-  return replaceDoubleQuotes(foldText([name, handle, email, phoneDigits].join(' ')));
+  const parts = [
+    name,
+    handle && `@${getUsername(handle)}`,
+    email?.split('@')[0],
+    phone && getIndexedDigits(phone).join(' '),
+  ];
+  return {text: replaceDoubleQuotes(foldSearchText(parts.join(' '))), email: email ? foldSearchText(email) : ''};
 }
 
 // A leading apostrophe makes a term an exact substring match, and "|" would mean OR.
@@ -29,32 +41,35 @@ function createPattern(terms) {
  */
 export function createSearchIndex() {
   const fuse = new Fuse([], FUSE_OPTIONS);
-  const indexedDocuments = new Set();
+  const indexedTexts = new Set();
 
   /**
    * @param {import('../../Types').Client} client
-   * @returns {string} The document with the searchable fields of `client`.
+   * @returns {SearchDocument}
    */
   function indexClient(client) {
     const document = createDocument(client);
-    if (!indexedDocuments.has(document)) {
-      indexedDocuments.add(document);
-      fuse.add(document);
+    if (!indexedTexts.has(document.text)) {
+      indexedTexts.add(document.text);
+      fuse.add(document.text);
     }
     return document;
   }
 
   /**
    * @param {string[]} queryTerms A result of `parseQuery`.
-   * @returns {(document: string) => boolean} Whether a result of `indexClient` contains every term.
+   * @returns {(document: SearchDocument) => boolean} Whether a result of `indexClient` contains every term.
    */
   function createMatcher(queryTerms) {
     const terms = queryTerms.map(replaceDoubleQuotes);
-    if (terms.every(term => term.length < MIN_FUSE_TERM_LENGTH)) {
-      return document => terms.every(term => document.includes(term));
+    if (terms.some(isAddressTerm)) {
+      return ({text, email}) => terms.every(term => text.includes(term) || email.includes(term));
     }
-    const matchingDocuments = new Set(fuse.search(createPattern(terms)).map(result => result.item));
-    return document => matchingDocuments.has(document);
+    if (terms.every(term => term.length < MIN_FUSE_TERM_LENGTH)) {
+      return ({text}) => terms.every(term => text.includes(term));
+    }
+    const matchingTexts = new Set(fuse.search(createPattern(terms)).map(result => result.item));
+    return ({text}) => matchingTexts.has(text);
   }
 
   return {indexClient, createMatcher};

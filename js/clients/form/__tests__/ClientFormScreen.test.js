@@ -68,6 +68,11 @@ describe('Quick add', () => {
     ['Name', 'Enter a name', ' \u200B'],
     ['Name', 'Keep this to 80 characters. It’s 1 over.', 'a'.repeat(81)],
     ['Phone', 'Enter 7 to 20 characters: digits, spaces, +, - or ( )', '555'],
+    [
+      'Social handle',
+      'This link isn’t to a profile. Paste her profile’s link, or type her handle.',
+      'instagram.com/p/Cx1',
+    ],
     ['Notes', 'Keep this to 2,000 characters. It’s 1 over.', 'a'.repeat(2001)],
   ])('%s shows the error "%s"', async (label, expectedError, text) => {
     await openQuickAdd();
@@ -125,6 +130,30 @@ describe('Quick add', () => {
     await typeText(label, text);
 
     expect(screen.getByText(expectedHint)).toBeVisible();
+  });
+
+  test('deleting a duplicate that was opened from the form returns to the list', async () => {
+    await openQuickAdd({clients: [{name: 'Mara Vint'}]});
+    await typeText('Name', 'Mara Vint');
+    await pressButton('Open');
+    await pressButton('Edit client');
+    await pressButton('Delete client');
+
+    await act(async () =>
+      fireEvent.press(within(screen.getByLabelText('Delete Mara Vint?')).getByText('Delete client')),
+    );
+
+    expect(await screen.findByText('No clients yet')).toBeVisible();
+  });
+
+  test('opening a duplicate asks before discarding other typed text', async () => {
+    await openQuickAdd({clients: [{name: 'Mara Vint'}]});
+    await typeText('Name', 'Mara Vint');
+    await typeText('Notes', 'Wears glasses');
+
+    await pressButton('Open');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('a duplicate name does not block Save', async () => {
@@ -263,6 +292,15 @@ describe('Edit client', () => {
     await pressButton('Save client');
 
     expect(screen.getByText('Enter an email like name@example.com')).toBeVisible();
+  });
+
+  test('a saved link to a post does not block another change', async () => {
+    const {fakeApi} = await openEditClient({handle: 'https://www.instagram.com/p/Cx1'});
+    await typeText('Notes', 'Wears glasses');
+
+    await pressButton('Save client');
+
+    await expectServerClient(fakeApi, {notes: 'Wears glasses'});
   });
 
   test('Save reports that another device deleted the client', async () => {

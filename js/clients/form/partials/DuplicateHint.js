@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
 import {Notice} from '../../../components/Notice';
@@ -9,10 +8,12 @@ import {findDuplicate} from '../findDuplicate';
 /**
  * Points to a saved client with the same value in `fieldName`. It never blocks Save.
  *
- * @param {{control: import('react-hook-form').Control, fieldName: import('../findDuplicate').IdentifyingFieldName}} props
+ * @param {object} props
+ * @param {import('react-hook-form').Control} props.control
+ * @param {import('../findDuplicate').IdentifyingFieldName} props.fieldName
+ * @param {(clientId: string, fieldName: string) => void} props.onOpen
  */
-export function DuplicateHint({control, fieldName}) {
-  const navigation = useNavigation();
+export function DuplicateHint({control, fieldName, onOpen}) {
   const clientIndex = useClientIndex();
   const text = useWatch({control, name: fieldName});
   // Looked up only when the text changes, so that the client whom Save creates is not reported as a duplicate.
@@ -29,7 +30,7 @@ export function DuplicateHint({control, fieldName}) {
       tone="primary"
       icon="account-multiple-outline"
       message={formatMessage[fieldName](duplicate.name)}
-      action={{label: open, onPress: () => navigation.push('ClientDetail', {clientId: duplicate.id})}}
+      action={{label: open, onPress: () => onOpen(duplicate.id, fieldName)}}
     />
   );
 }

@@ -42,6 +42,12 @@ describe('filters', () => {
     expect(queryRow('Mara Vint')).toBeNull();
   });
 
+  test('Infill due shows the age in days', () => {
+    selectFilter('Infill due 1');
+
+    expect(screen.getByText('21 days')).toBeVisible();
+  });
+
   test('Allergies keeps the flagged clients', () => {
     selectFilter('Allergies 1');
 
@@ -56,6 +62,15 @@ describe('filters', () => {
 
     expect(queryRow('Davina Cole')).toBeVisible();
   });
+});
+
+test('a search finds an archived client, marked', async () => {
+  await renderApp({clients: [MARA, {...DAVINA, isArchived: true}]});
+  expect(queryRow('Davina Cole')).toBeNull();
+
+  typeQuery('cole');
+
+  expect(screen.getByRole('button', {name: 'Davina Cole, Archived, Classic, 3 wk ago'})).toBeVisible();
 });
 
 test('the "No match" shortcut prefills Quick add', async () => {

@@ -3,7 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {Badge} from '../../../components/Badge';
 import {Text} from '../../../components/Text';
-import {formatAge} from '../../../domain/dates';
+import {isFlagged} from '../../../domain/allergies';
+import {countDaysBetween, formatAge} from '../../../domain/dates';
 import {getSetTypeLabel, isInfillDue} from '../../../domain/setSummary';
 import {joinDetails} from '../../../sets/joinDetails';
 import {strings} from '../../../strings';
@@ -19,25 +20,41 @@ function formatLastSet(summary, isFirstSync) {
   return isFirstSync ? strings.clients.list.setsNotLoaded : strings.clients.list.noSets;
 }
 
+function formatDayCount(date, today) {
+  return strings.clients.list.formatDayCount(countDaysBetween(date, today));
+}
+
 /**
  * @param {object} props
  * @param {import('../../clientIndex').ClientEntry} props.entry
  * @param {string[]} props.terms The search terms to highlight.
  * @param {string} props.today
+ * @param {boolean} props.isAgeInDays
  * @param {boolean} props.isFirstSync
  * @param {boolean} props.isFirst
  * @param {boolean} props.isLast
  * @param {(clientId: string) => void} props.onOpen
  */
-export const ClientRow = memo(function ClientRow({entry, terms, today, isFirstSync, isFirst, isLast, onOpen}) {
+export const ClientRow = memo(function ClientRow({
+  entry,
+  terms,
+  today,
+  isAgeInDays,
+  isFirstSync,
+  isFirst,
+  isLast,
+  onOpen,
+}) {
   const {client, summary} = entry;
   const {nameSegments, contactSegments} = highlightMatches(client, terms);
   const subtitleSegments = contactSegments ?? [{text: formatLastSet(summary, isFirstSync), isMatch: false}];
-  const age = summary && formatAge(summary.lastSetAt, today);
-  const isDue = isInfillDue(summary, today);
+  const age = summary && (isAgeInDays ? formatDayCount : formatAge)(summary.lastSetAt, today);
+  const hasAllergy = isFlagged(client);
+  const isDue = !client.isArchived && isInfillDue(summary, today);
   const labelParts = [
     client.name,
-    client.hasAllergy && strings.common.allergy.title,
+    hasAllergy && strings.common.allergy.title,
+    client.isArchived && strings.clients.archive.badge,
     subtitleSegments.map(segment => segment.text).join(''),
     age,
     isDue && strings.clients.list.infillDue,
@@ -52,7 +69,8 @@ export const ClientRow = memo(function ClientRow({entry, terms, today, isFirstSy
       <Avatar id={client.id} name={client.name} />
       <View style={styles.text}>
         <HighlightedText segments={nameSegments} variant="rowTitle" numberOfLines={2} style={styles.name} />
-        {client.hasAllergy && <Badge label={strings.common.allergy.title} tone="allergy" icon="alert" />}
+        {hasAllergy && <Badge label={strings.common.allergy.title} tone="allergy" icon="alert" />}
+        {client.isArchived && <Badge label={strings.clients.archive.badge} tone="neutral" icon="archive-outline" />}
         <HighlightedText
           segments={subtitleSegments}
           color="onSurfaceVariant"

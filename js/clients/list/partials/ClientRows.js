@@ -42,6 +42,7 @@ export const ClientRows = memo(function ClientRows({entries, terms, filterName, 
         entry={item}
         terms={terms}
         today={today}
+        isAgeInDays={filterName === 'infillDue' && terms.length === 0}
         isFirstSync={isFirstSync}
         isFirst={index === 0}
         isLast={index === entries.length - 1}

@@ -10,7 +10,7 @@ import {strings} from '../../../strings';
 import {getPrefillFromQuery} from '../../search/getPrefillFromQuery';
 import {SyncRefreshControl} from './SyncRefreshControl';
 
-const FILTER_ICONS = {infillDue: 'calendar-check-outline', allergies: 'alert-outline'};
+const FILTER_ICONS = {all: 'archive-outline', infillDue: 'calendar-check-outline', allergies: 'alert-outline'};
 const MAX_QUOTED_QUERY_LENGTH = 24;
 const MAX_ILLUSTRATION_WIDTH = 250;
 const ILLUSTRATION_WINDOW_HEIGHT_RATIO = 0.29;
@@ -56,19 +56,24 @@ function NoClientsState({onAddClient}) {
  *
  * @param {object} props
  * @param {string | null} props.query Null when no search is active.
- * @param {import('../clientFilters').FilterName} props.filterName
- * @param {() => void} props.onClearFilter
+ * @param {import('../clientFilters').FilterName | null} props.filterName Null when there is no client.
+ * @param {(filterName: import('../clientFilters').FilterName) => void} props.onSelectFilter
  */
-export function EmptyClientList({query, filterName, onClearFilter}) {
+export function EmptyClientList({query, filterName, onSelectFilter}) {
   const {openNewClientForm} = useFreeLimits();
   const isFirstSync = useIsFirstSync();
   if (query !== null) {
     return <NoMatchState query={query} onAddClient={openNewClientForm} />;
   }
-  if (filterName !== 'all') {
+  if (filterName !== null) {
+    const nextFilterName = filterName === 'all' ? 'archived' : 'all';
     return (
       <RefreshableState icon={FILTER_ICONS[filterName]} {...strings.clients.filters.empty[filterName]}>
-        <Button label={strings.clients.filters.showAll} variant="tonal" onPress={onClearFilter} />
+        <Button
+          label={strings.clients.filters.show[nextFilterName]}
+          variant="tonal"
+          onPress={() => onSelectFilter(nextFilterName)}
+        />
       </RefreshableState>
     );
   }

@@ -14,6 +14,7 @@ test.each([
   ['rke', 'Lærke', 'Læ[rke]'],
   ['ocon', 'O’Connor', '[O’Con]nor'],
   ['zoe', 'Zoe\u0308 Laurent', '[Zoë] Laurent'],
+  ['jiwoo', 'Ji-woo Park', '[Ji-woo] Park'],
   ['mara', '💅 Mara', '💅 [Mara]'],
 ])('"%s" highlights %s as %s', (query, name, expectedText) => {
   expect(formatSegments(highlightMatches({name}, parseQuery(query)).nameSegments)).toBe(expectedText);
@@ -21,7 +22,7 @@ test.each([
 
 test.each([
   ['vin', '@[vin]tage.tess'],
-  ['tess example', 'tm@[example].com'],
+  ['tess @example', 'tm[@example].com'],
   ['07700 9001', '+44 [7700 9001]42'],
   ['7700', '+44 [7700] 900142'],
   ['0142', '+44 7700 90[0142]'],

@@ -38,6 +38,9 @@ describe('names', () => {
     ['bjorn', 'Bjørn'],
     ['weiss', 'Weiß'],
     ['laerke', 'Lærke'],
+    ['jiwoo', 'Ji-woo'],
+    ['ji-woo', 'Jiwoo'],
+    ['anne-marie', 'Anne Marie'],
   ])('"%s" finds %s', (query, name) => {
     expect(isMatch(query, {name})).toBe(true);
   });
@@ -53,7 +56,27 @@ describe('emails and handles', () => {
     expect(isMatch('lashes@exa', {email: 'Lashes@example.com'})).toBe(true);
   });
 
-  test('ignores a leading "@"', () => {
+  test.each(['lou', 'co', 'icloud'])('"%s" does not match in the domain of an email', query => {
+    expect(isMatch(query, {email: 'alex@icloud.com'})).toBe(false);
+  });
+
+  test.each(['alex', '@icl', 'icloud.com'])('"%s" finds alex@icloud.com', query => {
+    expect(isMatch(query, {email: 'alex@icloud.com'})).toBe(true);
+  });
+
+  test.each([
+    ['https://www.instagram.com/wispy.days/?igsh=abc', 'wispy.days'],
+    ['https://www.tiktok.com/@wispy.days', 'tiktok.com/@wispy.days'],
+    ['@wispy', 'snapchat.com/add/wispy-days'],
+  ])('"%s" finds the handle %s', (query, handle) => {
+    expect(isMatch(query, {handle})).toBe(true);
+  });
+
+  test('does not match in the network of a handle', () => {
+    expect(isMatch('cha', {handle: 'snapchat.com/add/wispy'})).toBe(false);
+  });
+
+  test('matches a handle with a leading "@"', () => {
     expect(isMatch('@wispy', {handle: 'wispy.days'})).toBe(true);
   });
 
