@@ -5,6 +5,10 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 import {convertUriToPath} from './filePaths';
 
 const SCOPED_STORAGE_API_LEVEL = 29;
+const PHOTO_PICKER_API_LEVEL = 33;
+const NO_SELECTION_LIMIT = 0;
+// Expo gives a refusal by the system no error code of its own.
+const PERMISSION_ERROR_PATTERN = /SecurityException|permission/i;
 
 const androidLibrary = {
   async requestSavePermission() {
@@ -45,24 +49,41 @@ function getSystemLibrary() {
   return Platform.OS === 'android' ? androidLibrary : iosLibrary;
 }
 
+/**
+ * Older Android versions can show a file chooser that has no limit, and the library would then drop the extra photos
+ * without a word.
+ */
+function getSelectionLimit(maxCount) {
+  return Platform.OS === 'android' && Platform.Version < PHOTO_PICKER_API_LEVEL ? NO_SELECTION_LIMIT : maxCount;
+}
+
 export const photoLibrary = {
   /**
-   * Opens the system picker, which needs no permission.
+   * Opens the system picker, which asks for no permission. Rejects with the code 'permission_denied' when the system
+   * refuses access nevertheless, as a device policy can.
    *
    * @param {number} maxCount At least 1.
-   * @returns {Promise<string[]>} The URIs of temporary copies; empty when the user cancels.
+   * @returns {Promise<string[]>} The URIs of temporary copies; empty when the user cancels. There are more than
+   *   `maxCount` when the picker cannot enforce it.
    */
   async pickPhotos(maxCount) {
-    const {canceled, assets} = await launchImageLibraryAsync({
-      mediaTypes: ['images'],
-      allowsMultipleSelection: maxCount > 1,
-      selectionLimit: maxCount,
-      orderedSelection: true,
-      shouldDownloadFromNetwork: true,
-      // iOS then transcodes HDR HEIC, which the image manipulator can reject.
-      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
-    });
-    return canceled ? [] : assets.map(asset => asset.uri);
+    try {
+      const {canceled, assets} = await launchImageLibraryAsync({
+        mediaTypes: ['images'],
+        allowsMultipleSelection: maxCount > 1,
+        selectionLimit: getSelectionLimit(maxCount),
+        orderedSelection: true,
+        shouldDownloadFromNetwork: true,
+        // iOS then transcodes HDR HEIC, which the image manipulator can reject.
+        preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+      });
+      return canceled ? [] : assets.map(asset => asset.uri);
+    } catch (error) {
+      if (PERMISSION_ERROR_PATTERN.test(error.message)) {
+        throw Object.assign(new Error('pick photos: access is denied', {cause: error}), {code: 'permission_denied'});
+      }
+      throw error;
+    }
   },
 
   requestSavePermission: () => getSystemLibrary().requestSavePermission(),

@@ -35,6 +35,31 @@ test('pickPhotos returns no URIs when the user cancels', async () => {
 });
 
 test.each([
+  {apiLevel: 32, expectedLimit: 0},
+  {apiLevel: 33, expectedLimit: 5},
+])('pickPhotos(5) has the selection limit $expectedLimit on API level $apiLevel', async ({apiLevel, expectedLimit}) => {
+  mockAndroid(apiLevel);
+  launchImageLibraryAsync.mockResolvedValue({canceled: true, assets: null});
+
+  await photoLibrary.pickPhotos(5);
+
+  expect(launchImageLibraryAsync.mock.lastCall[0].selectionLimit).toBe(expectedLimit);
+});
+
+test('pickPhotos reports a refusal by the system as permission_denied', async () => {
+  launchImageLibraryAsync.mockRejectedValue(new Error('Caused by: java.lang.SecurityException: no access to URI'));
+
+  await expect(photoLibrary.pickPhotos(12)).rejects.toMatchObject({code: 'permission_denied'});
+});
+
+test('pickPhotos passes any other error on', async () => {
+  const error = new Error('Failed to read picked image');
+  launchImageLibraryAsync.mockRejectedValue(error);
+
+  await expect(photoLibrary.pickPhotos(12)).rejects.toBe(error);
+});
+
+test.each([
   ['granted', true],
   ['limited', true],
   ['blocked', false],

@@ -29,3 +29,16 @@ test('deletes the copy of the previous share', async () => {
 
   expect(fs.unlink).toHaveBeenCalledWith('/cache/share');
 });
+
+test('a dismissed share sheet is not a failure', async () => {
+  await share.shareFile(FILE);
+
+  expect(Share.open.mock.lastCall[0].failOnCancel).toBe(false);
+});
+
+test('opens no share sheet when the copy fails', async () => {
+  fs.cp.mockRejectedValueOnce(new Error('No space left on device'));
+
+  await expect(share.shareFile(FILE)).rejects.toThrow('No space left on device');
+  expect(Share.open).not.toHaveBeenCalled();
+});
