@@ -54,13 +54,15 @@
     android:label="@string/app_name"
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="${usesCleartextTraffic}">
-    <!-- singleTop, because singleTask cancels a purchase when the user returns from a banking app. -->
+    <!--
+      singleTop, because singleTask cancels a purchase when the user returns from a banking app.
+      configChanges lists every change, because the photo picker fails in a recreated activity (expo/expo#50386).
+    -->
     <activity
       android:name=".MainActivity"
-      android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+      android:configChanges="assetsPaths|colorMode|density|fontScale|fontWeightAdjustment|grammaticalGender|keyboard|keyboardHidden|layoutDirection|locale|mcc|mnc|navigation|orientation|screenLayout|screenSize|smallestScreenSize|touchscreen|uiMode"
       android:exported="true"
       android:launchMode="singleTop"
-      android:screenOrientation="portrait"
       android:theme="@style/BootTheme"
       android:windowSoftInputMode="adjustResize">
       <intent-filter>
