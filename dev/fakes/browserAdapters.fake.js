@@ -23,6 +23,7 @@ export const browserAdapters = {
   },
   share: {
     shareFile: async ({uri, fileName}) => clickLink({href: uri, download: fileName}),
+    shareText: async text => clickLink({href: `data:,${encodeURIComponent(text)}`, download: 'shared.txt'}),
     async deleteSharedFiles() {},
   },
 };

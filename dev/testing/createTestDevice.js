@@ -1,5 +1,6 @@
 import {createSessionManager} from '../../js/auth/sessionManager';
 import {createId} from '../../js/utilities/createId';
+import {createFakeBilling} from '../billing.fake';
 import {createFakeAppState} from '../fakes/appState.fake';
 import {createFakeConnectivity} from '../fakes/connectivity.fake';
 import {createFakeLogger} from '../fakes/logger.fake';
@@ -17,6 +18,7 @@ export function createTestDevice({httpTransport, createWebSocket, apiUrl, getCur
   const platform = {
     ...createMemoryPhotoAdapters({httpTransport}),
     appState: createFakeAppState(),
+    billing: createFakeBilling(),
     connectivity: createFakeConnectivity(),
     createStorage: storage.createStorage,
     createWebSocket,

@@ -28,7 +28,11 @@ export function createTestPlatform({fakeApi, fakeStorage}) {
     linking: {openUrl: jest.fn().mockResolvedValue(), openSettings: jest.fn().mockResolvedValue()},
     logger: createFakeLogger(),
     pdfPrinter: createFakePdfPrinter(),
-    share: {shareFile: jest.fn().mockResolvedValue(), deleteSharedFiles: jest.fn().mockResolvedValue()},
+    share: {
+      shareText: jest.fn().mockResolvedValue(),
+      shareFile: jest.fn().mockResolvedValue(),
+      deleteSharedFiles: jest.fn().mockResolvedValue(),
+    },
     tokenStorage: createFakeTokenStorage(),
     viewCapture: createFakeViewCapture(),
   };

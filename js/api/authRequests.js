@@ -16,3 +16,16 @@ export async function revokeSession(httpClient, tokens) {
   const sessionToken = await requestSessionToken(httpClient, tokens);
   await httpClient.sendRequest({method: 'POST', url: '/auth/logout', sessionToken});
 }
+
+/** Needs no session: a refresh with an invalid token fails with `account_deleted` when the account was deleted. */
+export async function isAccountDeleted(httpClient, accountId) {
+  try {
+    await requestSessionToken(httpClient, {accountId, refreshToken: 'expired'});
+    return false;
+  } catch (error) {
+    if (error.status !== 401) {
+      throw error;
+    }
+    return error.code === 'account_deleted';
+  }
+}

@@ -11,6 +11,7 @@ import {usePlatform, useSession, useSessionManager} from '../context';
 import {strings} from '../strings';
 import {CONTENT_COLUMN_STYLE, RADII, SPACING, useTheme} from '../theme';
 import {GoogleButton} from './partials/GoogleButton';
+import {KeptStoreNotice} from './partials/KeptStoreNotice';
 import {SampleSetCard} from './partials/SampleSetCard';
 
 const MIN_HEIGHT_FOR_ILLUSTRATION = 740;
@@ -44,7 +45,7 @@ export function SignInScreen() {
   const {colors} = useTheme();
   const {height, fontScale} = useWindowDimensions();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.sm);
-  const {signOutReason} = useSession();
+  const {keptStores, signOutReason} = useSession();
   const {signIn, isSigningIn, errorMessage} = useSignIn();
 
   return (
@@ -61,13 +62,16 @@ export function SignInScreen() {
               {strings.auth.tagline}
             </Text>
           </View>
-          {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && <SampleSetCard />}
+          {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && keptStores.length === 0 && <SampleSetCard />}
         </View>
         <View style={[styles.panel, {paddingBottom, backgroundColor: colors.surface}]}>
           {errorMessage && <Notice message={errorMessage} action={{label: strings.common.retry, onPress: signIn}} />}
           {signOutReason && !errorMessage && (
             <Notice tone="primary" icon="information-outline" message={strings.auth.signOutReasons[signOutReason]} />
           )}
+          {keptStores.map(keptStore => (
+            <KeptStoreNotice key={keptStore.accountId} keptStore={keptStore} />
+          ))}
           <GoogleButton isLoading={isSigningIn} onPress={signIn} />
           <View>
             <Text variant="caption" color="onSurfaceVariant" isCentered>

@@ -1,24 +1,36 @@
 import {retry} from 'es-toolkit';
 import {createStore} from 'zustand/vanilla';
-import {exchangeIdToken, revokeSession} from '../api/authRequests';
+import {exchangeIdToken, isAccountDeleted, revokeSession} from '../api/authRequests';
 import {createApi} from '../api/createApi';
 import {createHttpClient} from '../api/httpClient';
 import {deleteStore, openStore} from '../store/openStore';
+import {openSignedOutAccounts} from './signedOutAccounts';
 import {startAccount} from './startAccount';
+
+/** @typedef {{accountId: string, email: string, hasUnsyncedWork: boolean}} KeptStore Left by an expired session. */
 
 /**
  * @typedef {object} Session
  * @property {'loading'|'signedOut'|'signedIn'|'storageFailed'} status
  * @property {import('./startAccount').Account|null} account
- * @property {'sessionExpired'|'accountDeleted'|null} signOutReason
+ * @property {'sessionExpired'|'sessionExpiredBeforeDeletion'|'accountDeleted'|null} signOutReason
+ * @property {KeptStore[]} keptStores Empty unless `status` is 'signedOut'.
  * @property {Error|null} storageError Its `code` is `unsupported_format` when a newer release wrote the data.
  */
 
 /** @type {Session} */
-const INITIAL_SESSION = {status: 'loading', account: null, signOutReason: null, storageError: null};
+const INITIAL_SESSION = {status: 'loading', account: null, signOutReason: null, keptStores: [], storageError: null};
 
 // The keychain can be unavailable for a moment at launch.
 const TOKEN_READ_RETRY = {retries: 3, delay: 150};
+
+/** The preferences that outlast a sign-out. */
+const RETAINED_PREFERENCE_NAMES = ['isAppLockEnabled', 'studioName'];
+
+function getRetainedPreferences(store) {
+  const entries = RETAINED_PREFERENCE_NAMES.map(name => [name, store.getPreference(name)]);
+  return Object.fromEntries(entries.filter(([, value]) => value));
+}
 
 /**
  * Owns the session: which account is open, and what happens to its local data when the session ends.
@@ -29,6 +41,7 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
   const {logger, tokenStorage} = platform;
   const httpClient = createHttpClient({apiUrl: config.apiUrl, httpTransport: platform.httpTransport});
   const sessionStore = createStore(() => INITIAL_SESSION);
+  const signedOutAccounts = openSignedOutAccounts(platform);
   let lastTransition = Promise.resolve();
   let currentTokens = null;
 
@@ -63,26 +76,35 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
     }
   }
 
-  /** The tokens go last: the next launch finds tokens without a store, and finishes an interrupted deletion. */
+  async function showSignIn(signOutReason) {
+    setSession({status: 'signedOut', signOutReason, keptStores: await signedOutAccounts.listKeptStores()});
+  }
+
   async function deleteLocalData(accountId) {
     await deleteStore(platform, accountId);
     await platform.photoFiles.deleteAccountFiles(accountId);
     await platform.share.deleteSharedFiles();
-    await tokenStorage.clearTokens();
   }
 
+  /** The tokens go last: the next launch finds tokens without a store, and finishes an interrupted deletion. */
   function endSession(account, signOutReason) {
     return runTransition(async () => {
       if (!account || account !== getAccount()) {
         return;
       }
       await account.stop();
+      const {store} = account;
+      const {accountId, email} = store.getUser();
+      const preferences = signOutReason === 'accountDeleted' ? {} : getRetainedPreferences(store);
       if (signOutReason === 'sessionExpired') {
-        await tokenStorage.clearTokens();
+        const hasUnsyncedWork = store.hasUnsyncedItems() || store.getDraft() !== null;
+        await signedOutAccounts.saveAccount(accountId, {preferences, keptStore: {email, hasUnsyncedWork}});
       } else {
-        await deleteLocalData(currentTokens.accountId);
+        await signedOutAccounts.saveAccount(accountId, {preferences});
+        await deleteLocalData(accountId);
       }
-      setSession({status: 'signedOut', signOutReason});
+      await tokenStorage.clearTokens();
+      await showSignIn(signOutReason);
     }).catch(reportStorageError);
   }
 
@@ -102,8 +124,9 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
         }
         // On iOS the keychain outlives an uninstall.
         await deleteLocalData(tokens.accountId);
+        await tokenStorage.clearTokens();
       }
-      setSession({status: 'signedOut'});
+      await showSignIn(null);
     }).catch(reportStorageError);
   }
 
@@ -115,7 +138,11 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
       await getAccount()?.stop();
       const store = await openStore({platform, accountId: user.accountId, getCurrentTime});
       await store.saveUser(user);
+      for (const [name, value] of Object.entries(await signedOutAccounts.readPreferences(user.accountId))) {
+        await store.savePreference(name, value);
+      }
       await tokenStorage.saveTokens(tokens);
+      await signedOutAccounts.deleteAccount(user.accountId);
       beginSession(store, tokens);
     });
   }
@@ -127,17 +154,55 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
     return endSession(getAccount(), null);
   }
 
-  /** Deletes the local data only after the server has confirmed. Otherwise it rejects with an ApiError. */
+  /** Deletes the local data only after the server has confirmed. Rejects with an ApiError unless the session ends. */
   async function deleteAccount() {
     const account = getAccount();
     try {
       await account.api.deleteAccount();
     } catch (error) {
-      if (error.code !== 'account_deleted') {
+      // A rejected refresh has started the transition that ends the session.
+      await lastTransition;
+      if (getAccount()) {
         throw error;
       }
+      if (error.code !== 'account_deleted') {
+        sessionStore.setState({signOutReason: 'sessionExpiredBeforeDeletion'});
+      }
+      return;
     }
     await endSession(account, 'accountDeleted');
+  }
+
+  /** @param {'accountDeleted'|null} signOutReason */
+  function deleteKeptStore(accountId, signOutReason) {
+    return runTransition(async () => {
+      if (accountId === getAccount()?.store.getUser().accountId) {
+        return;
+      }
+      const preferences = signOutReason ? {} : await signedOutAccounts.readPreferences(accountId);
+      await deleteLocalData(accountId);
+      await signedOutAccounts.saveAccount(accountId, {preferences});
+      if (sessionStore.getState().status === 'signedOut') {
+        await showSignIn(signOutReason);
+      }
+    });
+  }
+
+  function removeKeptStore(accountId) {
+    return deleteKeptStore(accountId, null).catch(reportStorageError);
+  }
+
+  /** Removes the kept store of each account that has since been deleted. Never rejects. */
+  async function removeDeletedAccounts() {
+    try {
+      for (const {accountId} of await signedOutAccounts.listKeptStores()) {
+        if (await isAccountDeleted(httpClient, accountId)) {
+          await deleteKeptStore(accountId, 'accountDeleted');
+        }
+      }
+    } catch (error) {
+      logger.logError('check kept accounts', error);
+    }
   }
 
   /** Stops all background work and keeps the stored data, which `restoreSession` can open again. */
@@ -148,5 +213,15 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
     });
   }
 
-  return {sessionStore, getSession: sessionStore.getState, restoreSession, signIn, signOut, deleteAccount, dispose};
+  return {
+    sessionStore,
+    getSession: sessionStore.getState,
+    restoreSession,
+    signIn,
+    signOut,
+    deleteAccount,
+    removeKeptStore,
+    removeDeletedAccounts,
+    dispose,
+  };
 }

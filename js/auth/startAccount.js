@@ -1,3 +1,4 @@
+import {createPurchaseRecovery} from '../billing/purchaseRecovery';
 import {createPhotoCache} from '../sync/photoCache';
 import {createPhotoUploader} from '../sync/photoUploader';
 import {createSyncEngine} from '../sync/syncEngine';
@@ -9,6 +10,7 @@ import {createSyncEngine} from '../sync/syncEngine';
  * @property {ReturnType<typeof createSyncEngine>} syncEngine
  * @property {ReturnType<typeof createPhotoUploader>} photoUploader
  * @property {ReturnType<typeof createPhotoCache>} photoCache
+ * @property {ReturnType<typeof createPurchaseRecovery>} purchaseRecovery
  * @property {() => Promise<void>} stop Resolves when nothing can write to the store any more.
  */
 
@@ -17,7 +19,8 @@ export function startAccount({store, api, platform, config}) {
   const syncEngine = createSyncEngine({store, api, platform, config});
   const photoUploader = createPhotoUploader({store, api, platform, config, onUploadingChange: syncEngine.setUploading});
   const photoCache = createPhotoCache({store, api, platform, config});
-  const services = [syncEngine, photoUploader, photoCache];
+  const purchaseRecovery = createPurchaseRecovery({store, api, platform});
+  const services = [syncEngine, photoUploader, photoCache, purchaseRecovery];
   services.forEach(service => service.start());
 
   function stop() {
@@ -26,5 +29,5 @@ export function startAccount({store, api, platform, config}) {
     return store.close();
   }
 
-  return {store, api, syncEngine, photoUploader, photoCache, stop};
+  return {store, api, syncEngine, photoUploader, photoCache, purchaseRecovery, stop};
 }

@@ -1,42 +1,14 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useState} from 'react';
+import {useStore} from 'zustand';
 import {useToast} from '../components/ToastProvider';
 import {useExclusiveAction} from '../components/useExclusiveAction';
 import {useAccount, usePlatform} from '../context';
 import {strings} from '../strings';
-import {buyPro, recoverPurchase, restorePro} from './purchases';
+import {buyPro, isUnfinished, restorePro} from './purchases';
 
-const ACTIONS = {buy: buyPro, restore: restorePro, verify: recoverPurchase};
+/** @typedef {'buy' | 'restore' | 'verify'} ActionName */
 
-/** @returns {import('./purchases').PurchaseServices} */
-function usePurchaseServices() {
-  const {billing} = usePlatform();
-  const {api, store} = useAccount();
-  return useMemo(() => ({billing, api, store}), [billing, api, store]);
-}
-
-/**
- * Verifies a paid but unverified purchase at launch, on reconnect, in the foreground and after an app store event.
- * A failed attempt shows nothing, because the next of those events repeats it.
- */
-export function usePurchaseRecovery() {
-  const {appState, connectivity} = usePlatform();
-  const services = usePurchaseServices();
-
-  useEffect(() => {
-    // Attempts run in sequence, so simultaneous events verify a purchase once.
-    let lastAttempt = recoverPurchase(services);
-    function enqueueAttempt() {
-      lastAttempt = lastAttempt.then(() => recoverPurchase(services));
-    }
-
-    const unsubscribers = [
-      services.billing.subscribe(enqueueAttempt),
-      connectivity.subscribe(isOnline => isOnline && enqueueAttempt()),
-      appState.subscribe(state => state === 'active' && enqueueAttempt()),
-    ];
-    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
-  }, [appState, connectivity, services]);
-}
+const STORE_ACTIONS = {buy: buyPro, restore: restorePro};
 
 /** @returns {() => Promise<void>} Opens the app store's subscription page, or shows a toast when that fails. */
 export function useManageSubscription() {
@@ -49,23 +21,39 @@ export function useManageSubscription() {
     });
 }
 
+/** @returns {import('./purchases').PurchaseOutcome | null} The state of a payment that has not activated Pro. */
+export function usePaymentOutcome() {
+  return useStore(useAccount().purchaseRecovery.paymentStore, state => state.outcome);
+}
+
 /**
  * Runs one billing action at a time.
  *
- * @param {(outcome: import('./purchases').PurchaseOutcome) => void} onComplete
- * @returns {{runningAction: keyof ACTIONS | null, runAction: (actionName: keyof ACTIONS) => Promise<void>}}
+ * @param {(outcome: import('./purchases').PurchaseOutcome | null) => void} onComplete Receives null for an outcome
+ *   that `usePaymentOutcome` reports.
+ * @returns {{runningAction: ActionName | null, runAction: (actionName: ActionName) => Promise<void>}}
  */
 export function usePurchaseActions(onComplete) {
-  const services = usePurchaseServices();
-  const [runningAction, setRunningAction] = useState(null);
+  const {billing, logger} = usePlatform();
+  const {api, store, purchaseRecovery} = useAccount();
   const {runExclusive} = useExclusiveAction();
+  const [runningAction, setRunningAction] = useState(null);
+
+  async function performAction(actionName) {
+    if (actionName === 'verify') {
+      await purchaseRecovery.requestCheck();
+      return null;
+    }
+    const outcome = await STORE_ACTIONS[actionName]({billing, api, store, logger});
+    purchaseRecovery.reportOutcome(outcome);
+    return isUnfinished(outcome) ? null : outcome;
+  }
 
   function runAction(actionName) {
     return runExclusive(async () => {
       setRunningAction(actionName);
-      const outcome = await ACTIONS[actionName](services);
+      onComplete(await performAction(actionName));
       setRunningAction(null);
-      onComplete(outcome);
     });
   }
 

@@ -1,13 +1,14 @@
 /**
  * @typedef {'activated' | 'canceled' | 'pending' | 'unverified' | 'offline' | 'unavailable' | 'failed' | 'timeout' |
- *   'invalidReceipt' | 'notSubscribed' | 'ownedByAnotherAccount'} PurchaseOutcome
+ *   'invalidReceipt' | 'notApproved' | 'notSubscribed' | 'ownedByAnotherAccount'} PurchaseOutcome
  */
 
 /**
  * @typedef {object} PurchaseServices
  * @property {import('../platform/billing').Billing} billing
- * @property {{verifyPurchase: Function}} api
- * @property {{getUser: Function, saveProStatus: Function}} store
+ * @property {import('../Types').Api} api
+ * @property {import('../Types').Store} store
+ * @property {import('../Types').Platform['logger']} logger
  */
 
 const QUERY_TIMEOUT_MS = 15_000;
@@ -34,11 +35,14 @@ function applyTimeout(promise, timeoutMs) {
   });
 }
 
-function getBillingErrorOutcome(error) {
+function reportBillingError({logger}, error) {
+  if (error.code !== 'canceled') {
+    logger.logError('buy or restore', error);
+  }
   return OUTCOMES_BY_BILLING_ERROR[error.code] ?? 'failed';
 }
 
-async function verifyStatus({billing, api, store}, {state, billingProvider, receipt}) {
+async function verifyStatus({billing, api, store, logger}, {state, billingProvider, receipt}) {
   if (state !== 'purchased') {
     return state === 'pending' ? 'pending' : 'notSubscribed';
   }
@@ -49,31 +53,25 @@ async function verifyStatus({billing, api, store}, {state, billingProvider, rece
     await billing.finishPurchase();
     return proStatus.isPro ? 'activated' : 'notSubscribed';
   } catch (error) {
+    logger.logError('verify purchase', error);
     return OUTCOMES_BY_API_ERROR[error.code] ?? 'unverified';
   }
 }
 
-/**
- * @param {import('../platform/billing').Billing} billing
- * @returns {Promise<{displayPrice: string} | {failure: 'offline' | 'unavailable'}>} Never rejects.
- */
-export function loadProduct(billing) {
-  return applyTimeout(billing.getProduct(), QUERY_TIMEOUT_MS).catch(error => ({
-    failure: error.code === 'network_error' ? 'offline' : 'unavailable',
-  }));
+/** Whether `outcome` leaves a payment that may still activate Pro. */
+export function isUnfinished(outcome) {
+  return outcome === 'pending' || outcome === 'unverified';
 }
 
 /**
- * @param {import('../platform/billing').Billing} billing
- * @returns {Promise<'pending' | 'unverified' | null>} The outcome of an earlier purchase that has not finished. Null
- *   when there is none, or when the status cannot be read.
+ * @param {Pick<PurchaseServices, 'billing' | 'logger'>} services
+ * @returns {Promise<{displayPrice: string} | {failure: 'offline' | 'unavailable'}>} Never rejects.
  */
-export async function findUnfinishedOutcome(billing) {
-  const {state, isFinished} = await billing.getStatus().catch(() => ({state: 'none'}));
-  if (state === 'pending') {
-    return 'pending';
-  }
-  return state === 'purchased' && !isFinished ? 'unverified' : null;
+export function loadProduct({billing, logger}) {
+  return applyTimeout(billing.getProduct(), QUERY_TIMEOUT_MS).catch(error => {
+    logger.logError('load product', error);
+    return {failure: error.code === 'network_error' ? 'offline' : 'unavailable'};
+  });
 }
 
 /**
@@ -86,7 +84,7 @@ export async function buyPro(services) {
   const {accountId} = services.store.getUser();
   const outcome = await applyTimeout(services.billing.purchase(accountId), PROMPT_TIMEOUT_MS).then(
     status => verifyStatus(services, status),
-    getBillingErrorOutcome,
+    error => reportBillingError(services, error),
   );
   return outcome === 'notSubscribed' ? 'failed' : outcome;
 }
@@ -100,7 +98,7 @@ export async function buyPro(services) {
 export function restorePro(services) {
   return applyTimeout(services.billing.restore(), PROMPT_TIMEOUT_MS).then(
     status => verifyStatus(services, status),
-    getBillingErrorOutcome,
+    error => reportBillingError(services, error),
   );
 }
 
@@ -108,11 +106,14 @@ export function restorePro(services) {
  * Has the server verify a purchase that is paid but has not activated Pro. Never prompts.
  *
  * @param {PurchaseServices} services
- * @returns {Promise<PurchaseOutcome>} Never rejects.
+ * @returns {Promise<PurchaseOutcome | null>} Null when the app store's status cannot be read. Never rejects.
  */
 export function recoverPurchase(services) {
   return applyTimeout(services.billing.getStatus(), QUERY_TIMEOUT_MS).then(
     status => (status.isFinished && services.store.getUser().isPro ? 'activated' : verifyStatus(services, status)),
-    () => 'unverified',
+    error => {
+      services.logger.logError('read purchase status', error);
+      return null;
+    },
   );
 }

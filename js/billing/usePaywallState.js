@@ -1,7 +1,7 @@
 import {useEffect, useReducer, useState} from 'react';
 import {usePlatform} from '../context';
-import {usePurchaseActions} from './purchaseHooks';
-import {findUnfinishedOutcome, loadProduct} from './purchases';
+import {usePaymentOutcome, usePurchaseActions} from './purchaseHooks';
+import {isUnfinished, loadProduct} from './purchases';
 
 /**
  * @typedef {object} ProductState
@@ -13,28 +13,29 @@ import {findUnfinishedOutcome, loadProduct} from './purchases';
 
 /** @returns {ProductState} */
 function useProduct() {
-  const {billing} = usePlatform();
+  const {billing, logger} = usePlatform();
   const [result, setResult] = useState(null);
   const [reloadCount, reloadProduct] = useReducer(count => count + 1, 0);
 
   useEffect(() => {
     let isCurrent = true;
     setResult(null);
-    loadProduct(billing).then(nextResult => isCurrent && setResult(nextResult));
+    loadProduct({billing, logger}).then(nextResult => isCurrent && setResult(nextResult));
     return () => {
       isCurrent = false;
     };
-  }, [billing, reloadCount]);
+  }, [billing, logger, reloadCount]);
 
   return {...result, isLoading: result === null, reloadProduct};
 }
 
 /**
- * `outcome` is what the Paywall has to explain, if anything: the last action's outcome, being offline, or the product's
- * failure. Connectivity is only a hint, so being offline disables no action.
+ * `outcome` is what the Paywall has to explain, if anything: an unfinished payment, the last action's outcome, being
+ * offline, or the product's failure. Connectivity is only a hint, so being offline disables no action.
  */
 export function usePaywallState() {
-  const {billing, connectivity} = usePlatform();
+  const {connectivity} = usePlatform();
+  const paymentOutcome = usePaymentOutcome();
   const product = useProduct();
   const {reloadProduct} = product;
   const [isOnline, setIsOnline] = useState(true);
@@ -42,10 +43,6 @@ export function usePaywallState() {
   const {runningAction, runAction} = usePurchaseActions(outcome =>
     setActionOutcome(outcome === 'activated' ? null : outcome),
   );
-
-  useEffect(() => {
-    findUnfinishedOutcome(billing).then(unfinishedOutcome => setActionOutcome(outcome => outcome ?? unfinishedOutcome));
-  }, [billing]);
 
   useEffect(
     () =>
@@ -59,5 +56,6 @@ export function usePaywallState() {
     [connectivity, reloadProduct],
   );
 
-  return {product, outcome: actionOutcome ?? (isOnline ? product.failure : 'offline'), runningAction, runAction};
+  const lastOutcome = isUnfinished(paymentOutcome) ? paymentOutcome : (actionOutcome ?? paymentOutcome);
+  return {product, outcome: lastOutcome ?? (isOnline ? product.failure : 'offline'), runningAction, runAction};
 }

@@ -3,7 +3,6 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo} from 'react';
 import {Easing, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
-import {usePurchaseRecovery} from '../billing/purchaseHooks';
 import {useDoubleTapGuard} from '../components/DoubleTapGuard';
 import {OverlayHost} from '../components/OverlayHost';
 import {DiscardedWorkSheet} from '../syncStatus/DiscardedWorkSheet';
@@ -54,7 +53,6 @@ function ScreenStack() {
 
 /** The screens of a signed-in account. */
 export function AccountNavigator() {
-  usePurchaseRecovery();
   const {dark, colors} = useTheme();
   const navigationTheme = useMemo(
     () => ({...DefaultTheme, dark, colors: {...DefaultTheme.colors, background: colors.background}}),

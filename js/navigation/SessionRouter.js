@@ -54,12 +54,30 @@ function renderSession({status, account}) {
   }
 }
 
+/** Asks the server about the kept stores when `sessionStatus` changes, in the foreground and on reconnect. */
+function useDeletedAccountCheck(sessionStatus) {
+  const {appState, connectivity} = usePlatform();
+  const {removeDeletedAccounts} = useSessionManager();
+  useEffect(() => {
+    if (sessionStatus !== 'signedIn' && sessionStatus !== 'signedOut') {
+      return;
+    }
+    removeDeletedAccounts();
+    const unsubscribeFunctions = [
+      appState.subscribe(state => state === 'active' && removeDeletedAccounts()),
+      connectivity.subscribe(isOnline => isOnline && removeDeletedAccounts()),
+    ];
+    return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+  }, [appState, connectivity, removeDeletedAccounts, sessionStatus]);
+}
+
 /** Shows the part of the app that matches the session's status. */
 export function SessionRouter() {
   const {logger, splashScreen} = usePlatform();
   const {dark} = useTheme();
   const session = useSession();
   const isLoading = session.status === 'loading';
+  useDeletedAccountCheck(session.status);
 
   useEffect(() => {
     if (!isLoading) {

@@ -23,4 +23,8 @@ async function shareFile({uri, mimeType, fileName}) {
   await Share.open({url, type: mimeType, failOnCancel: false});
 }
 
-export const share = {shareFile, deleteSharedFiles};
+async function shareText(message) {
+  await Share.open({message, failOnCancel: false});
+}
+
+export const share = {shareFile, shareText, deleteSharedFiles};

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {AppLockRow} from '../appLock/AppLockRow';
 import {PlanCard} from '../billing/PlanCard';
 import {Avatar} from '../components/Avatar';
@@ -7,12 +7,15 @@ import {LegalLinks} from '../components/LegalLinks';
 import {ListCard} from '../components/ListCard';
 import {ListRow} from '../components/ListRow';
 import {Text} from '../components/Text';
+import {useToast} from '../components/ToastProvider';
+import {useExclusiveAction} from '../components/useExclusiveAction';
 import {usePlatform, useSyncStatus, useUser} from '../context';
 import {strings} from '../strings';
 import {SYNC_STATE_APPEARANCE} from '../syncStatus/syncStateAppearance';
 import {DeleteAccountRow} from './partials/DeleteAccountRow';
 import {SettingsLayout} from './partials/SettingsLayout';
 import {SignOutRow} from './partials/SignOutRow';
+import {StudioNameRow} from './partials/StudioNameRow';
 import {SummaryRow} from './partials/SummaryRow';
 
 function AccountCard() {
@@ -42,8 +45,37 @@ function SyncStatusRow({onPress}) {
   );
 }
 
-export function SettingsScreen({navigation}) {
+function useVersionText() {
   const {deviceInfo} = usePlatform();
+  return strings.settings.formatVersion(deviceInfo.getVersion(), deviceInfo.getBuildNumber());
+}
+
+function ErrorLogRow() {
+  const {logger, share} = usePlatform();
+  const showToast = useToast();
+  const versionText = useVersionText();
+  const {runExclusive} = useExclusiveAction();
+  const {title, description, empty, failed} = strings.settings.errorLog;
+
+  async function shareLog() {
+    try {
+      const log = await logger.readLog();
+      if (log) {
+        await share.shareText(`${versionText}, ${Platform.OS} ${Platform.Version}\n\n${log}`);
+      } else {
+        showToast(empty);
+      }
+    } catch (error) {
+      logger.logError('share error log', error);
+      showToast(failed);
+    }
+  }
+
+  return <ListRow icon="lifebuoy" title={title} description={description} onPress={() => runExclusive(shareLog)} />;
+}
+
+export function SettingsScreen({navigation}) {
+  const versionText = useVersionText();
   return (
     <SettingsLayout title={strings.settings.title}>
       <AccountCard />
@@ -57,15 +89,17 @@ export function SettingsScreen({navigation}) {
           onPress={() => navigation.navigate('ImportExport')}
         />
         <AppLockRow />
+        <StudioNameRow />
       </ListCard>
       <ListCard>
+        <ErrorLogRow />
         <SignOutRow />
         <DeleteAccountRow />
       </ListCard>
       <View>
         <LegalLinks />
         <Text variant="caption" color="onSurfaceVariant" isCentered>
-          {strings.settings.formatVersion(deviceInfo.getVersion(), deviceInfo.getBuildNumber())}
+          {versionText}
         </Text>
       </View>
     </SettingsLayout>

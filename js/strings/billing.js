@@ -60,11 +60,15 @@ export const billing = {
     canceled: {title: 'Cancelled', message: 'You haven’t been charged.'},
     pending: {
       title: 'Your payment needs approval',
-      message: 'Pro turns on by itself once it goes through. You can close this and carry on.',
+      message: 'Pro turns on by itself once it goes through. You can carry on in the meantime.',
+    },
+    notApproved: {
+      title: 'Your payment hasn’t been approved',
+      message: 'If it’s approved later, Pro turns on by itself. If it was declined, you can buy again.',
     },
     unverified: {
       title: 'You’ve paid, but Pro isn’t on yet',
-      message: 'We couldn’t confirm it just now and will try again when you reconnect. You won’t pay twice.',
+      message: 'We couldn’t confirm it just now and will keep trying. You won’t pay twice.',
     },
     offline: {title: 'You’re offline', message: 'Connect to the internet to buy or restore Pro.'},
     unavailable: {

@@ -12,6 +12,7 @@ export const common = {
   retry: 'Retry',
   showAll: 'Show all',
   showLess: 'Show less',
+  acknowledgeDataLoss: 'I know this can’t be undone',
   privacyPolicy: 'Privacy policy',
   terms: 'Terms',
   linkFailed: 'This phone couldn’t open that link.',

@@ -8,7 +8,19 @@ export const settings = {
   title: 'Settings',
   signedInWithGoogle: 'Signed in with Google',
   formatVersion: (version, buildNumber) => `Lashfolio ${version} (${buildNumber})`,
-  acknowledgeDataLoss: 'I know this can’t be undone',
+  studioName: {
+    title: 'Studio name',
+    emptyDescription: 'Shown on what you share',
+    explanation: 'It appears on the client records and pictures that you share from this phone.',
+    label: 'Name',
+    save: 'Save name',
+  },
+  errorLog: {
+    title: 'Share error log',
+    description: 'For support. It holds no client details.',
+    empty: 'No errors have been logged on this phone.',
+    failed: 'Couldn’t share the error log. Try again.',
+  },
   signOut: {
     action: 'Sign out',
     syncingTitle: 'Backing up to sign out',

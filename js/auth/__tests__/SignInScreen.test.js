@@ -31,12 +31,36 @@ test('canceling the Google dialog shows no error', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-test('an expired refresh token returns to Sign-in with the reason', async () => {
-  const {fakeApi, platform} = await renderApp();
-  fakeApi.expireSessionTokens();
-  fakeApi.expireRefreshTokens();
+async function renderExpiredSession() {
+  const app = await renderApp({clients: [{name: 'Mara Vint'}]});
+  app.fakeApi.expireRefreshTokens();
+  await act(async () => app.platform.appState.setState('active'));
+  await screen.findByText('Book kept on this phone');
+  return app;
+}
 
-  await act(async () => platform.appState.setState('active'));
+test('Remove deletes the kept records', async () => {
+  const {fakeStorage} = await renderExpiredSession();
+
+  await pressButton('Remove');
+  await pressButton('Remove from this phone');
+
+  expect(screen.queryByText('Book kept on this phone')).toBeNull();
+  expect(fakeStorage.getEntries()).toEqual({});
+});
+
+test('a launch removes the kept records of a deleted account', async () => {
+  const {fakeApi, fakeStorage, restartApp} = await renderExpiredSession();
+  fakeApi.deleteAccount();
+
+  await restartApp();
+
+  await screen.findByText('Your account and all its records have been deleted.');
+  expect(fakeStorage.getEntries()).toEqual({});
+});
+
+test('an expired refresh token returns to Sign-in with the reason', async () => {
+  await renderExpiredSession();
 
   expect(await screen.findByText('Please sign in again. Your work is still saved on this phone.')).toBeVisible();
 });

@@ -104,6 +104,43 @@ describe('after the refresh token expires', () => {
     expect(device.store.getUnsyncedCount()).toBe(3);
   });
 
+  test('the kept store is listed after a restart', async () => {
+    await device.restartApp();
+
+    expect(getSession().keptStores).toMatchObject([{email: 'technician@example.com', hasUnsyncedWork: true}]);
+  });
+
+  test('the kept store stays while its account exists', async () => {
+    await device.sessionManager.removeDeletedAccounts();
+
+    expect(getSession().keptStores).toHaveLength(1);
+  });
+
+  test('the kept store is removed once its account is deleted', async () => {
+    device.fakeApi.deleteAccount();
+
+    await device.sessionManager.removeDeletedAccounts();
+
+    expect(getSession()).toMatchObject({signOutReason: 'accountDeleted', keptStores: []});
+    expect(await readLocalData()).toEqual(NO_LOCAL_DATA);
+  });
+
+  test('the kept store of a deleted account is removed while a new account is signed in', async () => {
+    device.fakeApi.deleteAccount();
+    await device.sessionManager.signIn(TEST_ID_TOKEN);
+
+    await device.sessionManager.removeDeletedAccounts();
+
+    expect(JSON.stringify(device.storage.getEntries())).not.toContain('Mara Vint');
+    expect(getSession().status).toBe('signedIn');
+  });
+
+  test('the kept store can be removed by hand', async () => {
+    await device.sessionManager.removeKeptStore(getSession().keptStores[0].accountId);
+
+    expect(await readLocalData()).toEqual(NO_LOCAL_DATA);
+  });
+
   test('a failed sign-in rejects and stays signed out', async () => {
     await expect(device.sessionManager.signIn('unsigned')).rejects.toMatchObject({status: 401});
 
@@ -158,7 +195,51 @@ describe('sign-out', () => {
   });
 });
 
+describe('App lock', () => {
+  beforeEach(() => device.store.savePreference('isAppLockEnabled', true));
+
+  async function signIn(idToken) {
+    device.fakeApi.setReachable(true);
+    await device.sessionManager.signIn(idToken);
+  }
+
+  test('is still on after sign-out and sign-in', async () => {
+    await device.sessionManager.signOut();
+
+    await signIn(TEST_ID_TOKEN);
+
+    expect(device.store.getPreference('isAppLockEnabled')).toBe(true);
+  });
+
+  test('is still on after the kept store is removed by hand', async () => {
+    device.fakeApi.expireRefreshTokens();
+    await device.setOnline(true);
+    await device.sessionManager.removeKeptStore(getSession().keptStores[0].accountId);
+
+    await signIn(TEST_ID_TOKEN);
+
+    expect(device.store.getPreference('isAppLockEnabled')).toBe(true);
+  });
+
+  test('does not apply to another account', async () => {
+    await device.sessionManager.signOut();
+
+    await signIn(OTHER_ID_TOKEN);
+
+    expect(device.store.getPreference('isAppLockEnabled')).toBeUndefined();
+  });
+});
+
 describe('account deletion', () => {
+  test('with an expired session reports that nothing was deleted', async () => {
+    device.fakeApi.expireRefreshTokens();
+    device.fakeApi.setReachable(true);
+
+    await device.sessionManager.deleteAccount();
+
+    expect(getSession()).toMatchObject({status: 'signedOut', signOutReason: 'sessionExpiredBeforeDeletion'});
+  });
+
   test('deletes the local data once the server confirms', async () => {
     device.fakeApi.setReachable(true);
 

@@ -34,6 +34,7 @@ describe('the Paywall', () => {
   });
 
   test('loads an unavailable product again on request', async () => {
+    expectLoggedError('load product');
     const billing = createFakeBilling();
     billing.setResponse('getProduct', 'unavailable');
     await openPaywall(billing);
@@ -69,10 +70,11 @@ describe('the Paywall', () => {
   });
 
   test.each([
-    ['canceled', 'You haven’t been charged.'],
-    ['failed', 'That didn’t go through'],
-    ['timeout', 'The store took too long to answer'],
-  ])('explains a %s purchase and allows another attempt', async (response, expectedText) => {
+    ['canceled', 'You haven’t been charged.', []],
+    ['failed', 'That didn’t go through', ['buy or restore']],
+    ['timeout', 'The store took too long to answer', []],
+  ])('explains a %s purchase and allows another attempt', async (response, expectedText, loggedOperations) => {
+    loggedOperations.forEach(expectLoggedError);
     const {billing} = await openPaywall();
     billing.setResponse('purchase', response);
 
@@ -107,6 +109,17 @@ describe('the Paywall', () => {
     expect(await screen.findByRole('button', {name: 'Save client'})).toBeOnTheScreen();
   });
 
+  test('offers Buy again when a pending payment is declined', async () => {
+    const {billing} = await openPaywall();
+    billing.setResponse('purchase', 'pending');
+    await pressButton(BUY_LABEL);
+
+    await act(async () => billing.emitStatus({state: 'none'}));
+
+    expect(await screen.findByText('Your payment hasn’t been approved')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: BUY_LABEL})).toBeEnabled();
+  });
+
   test('still waits for approval when it is opened again', async () => {
     const {billing} = await openPaywall();
     billing.setResponse('purchase', 'pending');
@@ -119,6 +132,7 @@ describe('the Paywall', () => {
   });
 
   test('explains a purchase that belongs to another account', async () => {
+    expectLoggedError('verify purchase');
     const {fakeApi} = await openPaywall();
     fakeApi.failNextRequest(VERIFY_ROUTE, 409, 'purchase_owned_by_another_account');
 
@@ -146,6 +160,7 @@ describe('the Paywall', () => {
 
 describe('a paid but unverified purchase', () => {
   async function buyWithoutVerification() {
+    expectLoggedError('verify purchase');
     const app = await openPaywall();
     app.fakeApi.failNextRequest(VERIFY_ROUTE, 503, 'service_unavailable');
     await pressButton(BUY_LABEL);
@@ -170,6 +185,15 @@ describe('a paid but unverified purchase', () => {
     await pressButton('New client');
 
     expect(await screen.findByRole('button', {name: 'Turn on Pro'})).toBeOnTheScreen();
+  });
+
+  test('is shown in Settings after the Paywall is closed', async () => {
+    await buyWithoutVerification();
+    await pressButton('Close');
+
+    await pressButton('Settings');
+
+    expect(await screen.findByText('You’ve paid, but Pro isn’t on yet')).toBeOnTheScreen();
   });
 
   test('is verified at the next launch', async () => {

@@ -1,4 +1,5 @@
 import {createFakeBilling} from '../../../dev/billing.fake';
+import {expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {advanceTime, startTestDevice} from '../../../dev/testing/startTestDevice';
 import {buyPro, loadProduct, recoverPurchase, restorePro} from '../purchases';
 
@@ -11,28 +12,29 @@ let services;
 beforeEach(async () => {
   device = await startTestDevice();
   billing = createFakeBilling();
-  services = {billing, api: device.account.api, store: device.store};
+  services = {billing, api: device.account.api, store: device.store, logger: device.platform.logger};
 });
 
 describe('loadProduct', () => {
   test('returns the localized price', async () => {
-    expect(await loadProduct(billing)).toEqual({displayPrice: '£4.99'});
+    expect(await loadProduct(services)).toEqual({displayPrice: '£4.99'});
   });
 
   test.each([
-    ['network_error', 'offline'],
-    ['unavailable', 'unavailable'],
-    ['failed', 'unavailable'],
-  ])('reports the error %s as %s', async (errorCode, expectedFailure) => {
+    ['network_error', 'offline', []],
+    ['unavailable', 'unavailable', ['load product']],
+    ['failed', 'unavailable', ['load product']],
+  ])('reports the error %s as %s', async (errorCode, expectedFailure, loggedOperations) => {
+    loggedOperations.forEach(expectLoggedError);
     billing.setResponse('getProduct', errorCode);
 
-    expect(await loadProduct(billing)).toEqual({failure: expectedFailure});
+    expect(await loadProduct(services)).toEqual({failure: expectedFailure});
   });
 
   test('fails after 15 s without a response', async () => {
     billing.setResponse('getProduct', 'no_response');
 
-    const result = loadProduct(billing);
+    const result = loadProduct(services);
     await advanceTime(15_000);
 
     expect(await result).toEqual({failure: 'unavailable'});
@@ -60,13 +62,14 @@ describe('buyPro', () => {
   });
 
   test.each([
-    ['canceled', 'canceled'],
-    ['pending', 'pending'],
-    ['failed', 'failed'],
-    ['timeout', 'timeout'],
-    ['network_error', 'offline'],
-    ['unavailable', 'unavailable'],
-  ])('stays on the free plan when the billing response is %s', async (response, expectedOutcome) => {
+    ['canceled', 'canceled', []],
+    ['pending', 'pending', []],
+    ['failed', 'failed', ['buy or restore']],
+    ['timeout', 'timeout', []],
+    ['network_error', 'offline', []],
+    ['unavailable', 'unavailable', ['buy or restore']],
+  ])('stays on the free plan when the billing response is %s', async (response, expectedOutcome, loggedOperations) => {
+    loggedOperations.forEach(expectLoggedError);
     billing.setResponse('purchase', response);
 
     expect(await buyPro(services)).toBe(expectedOutcome);
@@ -87,6 +90,7 @@ describe('buyPro', () => {
     [409, 'purchase_owned_by_another_account', 'ownedByAnotherAccount'],
     [503, 'service_unavailable', 'unverified'],
   ])('leaves the purchase unfinished when the server responds %i %s', async (status, errorCode, expectedOutcome) => {
+    expectLoggedError('verify purchase');
     device.fakeApi.failNextRequest(VERIFY_ROUTE, status, errorCode);
 
     expect(await buyPro(services)).toBe(expectedOutcome);

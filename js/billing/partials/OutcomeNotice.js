@@ -6,6 +6,7 @@ import {strings} from '../../strings';
 const APPEARANCES = {
   canceled: {tone: 'neutral', icon: 'information-outline'},
   notSubscribed: {tone: 'neutral', icon: 'information-outline'},
+  notApproved: {tone: 'neutral', icon: 'information-outline'},
   pending: {tone: 'primary', icon: 'clock-outline'},
   unverified: {tone: 'warning', icon: 'clock-outline'},
   offline: {tone: 'warning', icon: 'cloud-off-outline'},

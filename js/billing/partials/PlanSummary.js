@@ -7,6 +7,8 @@ import {Text} from '../../components/Text';
 import {useClientCount, useUser} from '../../context';
 import {strings} from '../../strings';
 import {SPACING} from '../../theme';
+import {usePaymentOutcome} from '../purchaseHooks';
+import {OutcomeNotice} from './OutcomeNotice';
 import {UsageMeter} from './UsageMeter';
 
 const {plan, usage} = strings.billing;
@@ -31,6 +33,7 @@ export function PlanSummary() {
   const navigation = useNavigation();
   const {isPro} = useUser();
   const clientCount = useClientCount();
+  const paymentOutcome = usePaymentOutcome();
 
   if (isPro) {
     return (
@@ -52,6 +55,7 @@ export function PlanSummary() {
         />
       </PlanHeading>
       <UsageMeter usedCount={clientCount} limitCount={LIMITS.freeClientCount} />
+      {paymentOutcome && <OutcomeNotice outcome={paymentOutcome} />}
       {clientCount > LIMITS.freeClientCount && (
         <Text variant="caption" color="onSurfaceVariant">
           {plan.overLimit}

@@ -42,3 +42,9 @@ test('opens no share sheet when the copy fails', async () => {
   await expect(share.shareFile(FILE)).rejects.toThrow('No space left on device');
   expect(Share.open).not.toHaveBeenCalled();
 });
+
+test('shares text as the message', async () => {
+  await share.shareText('Error log');
+
+  expect(Share.open).toHaveBeenCalledWith({message: 'Error log', failOnCancel: false});
+});

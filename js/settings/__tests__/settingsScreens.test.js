@@ -169,3 +169,52 @@ describe('export', () => {
     expect(await screen.findByText('Export without your latest work?')).toBeOnTheScreen();
   });
 });
+
+describe('Studio name', () => {
+  async function enterStudioName(name) {
+    await pressButton('Settings');
+    await pressButton(/^Studio name/);
+    fireEvent.changeText(await screen.findByLabelText('Name'), name);
+    await pressButton('Save name');
+  }
+
+  test('is kept after a restart', async () => {
+    const {restartApp} = await renderApp();
+    await enterStudioName(' Wren Lashes ');
+
+    await restartApp();
+    await pressButton('Settings');
+
+    expect(await screen.findByText('Wren Lashes')).toBeOnTheScreen();
+  });
+
+  test('over 60 characters shows an error', async () => {
+    await renderApp();
+
+    await enterStudioName('a'.repeat(61));
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Keep this to 60 characters. It’s 1 over.');
+  });
+});
+
+describe('Share error log', () => {
+  test('shares the app version and the entries', async () => {
+    expectLoggedError('upload photo');
+    const {platform} = await renderApp();
+    await platform.logger.logError('upload photo', new TypeError('Mara Vint'));
+    await pressButton('Settings');
+
+    await pressButton(/^Share error log/);
+
+    expect(platform.share.shareText.mock.lastCall[0]).toMatch(/^Lashfolio 1.0.0 \(1\).*upload photo: TypeError/s);
+  });
+
+  test('says when the log is empty', async () => {
+    await renderApp();
+    await pressButton('Settings');
+
+    await pressButton(/^Share error log/);
+
+    expect(await screen.findByText('No errors have been logged on this phone.')).toBeOnTheScreen();
+  });
+});

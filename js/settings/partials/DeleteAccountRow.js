@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {useManageSubscription} from '../../billing/purchaseHooks';
 import {Button} from '../../components/Button';
+import {DataLossButton} from '../../components/DataLossButton';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {useClientCount, usePlatform, useSessionManager} from '../../context';
 import {strings} from '../../strings';
-import {DataLossButton} from './DataLossButton';
 
 const deletionStrings = strings.settings.deleteAccount;
 

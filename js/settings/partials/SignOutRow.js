@@ -1,12 +1,12 @@
 import {useEffect, useState} from 'react';
 import {Button} from '../../components/Button';
+import {DataLossButton} from '../../components/DataLossButton';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {useDraft, useSessionManager, useUnsyncedItems} from '../../context';
 import {strings} from '../../strings';
 import {useAccountSync} from '../useAccountSync';
-import {DataLossButton} from './DataLossButton';
 
 const signOutStrings = strings.settings.signOut;
 const SYNCING_SHEET_PROPS = {title: signOutStrings.syncingTitle, icon: 'cloud-sync-outline', tone: 'primary'};

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
-import {Icon} from '../../components/Icon';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
-import {strings} from '../../strings';
-import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme';
+import {strings} from '../strings';
+import {MIN_TOUCH_SIZE, RADII, SPACING} from '../theme';
+import {Button} from './Button';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
 
 /**
  * A destructive button that a checkbox enables, for a loss that cannot be undone.
@@ -27,7 +27,7 @@ export function DataLossButton({label, isLoading, onPress}) {
           color={isAcknowledged ? 'error' : 'onSurfaceVariant'}
           size={24}
         />
-        <Text style={styles.label}>{strings.settings.acknowledgeDataLoss}</Text>
+        <Text style={styles.label}>{strings.common.acknowledgeDataLoss}</Text>
       </Touchable>
       <Button
         label={label}
