@@ -19,7 +19,8 @@ const SMALL_SIZE = 60;
  */
 export function PhotoThumbnail({photo, size, label = strings.photos.photo, onPress, ...pressableProps}) {
   const {colors} = useTheme();
-  const {uri, isUnavailable} = usePhotoUri(photo, 'thumbnail');
+  const {uri, failureMessage} = usePhotoUri(photo, 'thumbnail');
+  const isUnavailable = Boolean(failureMessage);
   const {thumbnailStates} = strings.photos;
   const stateLabel = thumbnailStates[photo.uploadState] ?? (isUnavailable ? thumbnailStates.unavailable : null);
   const fullLabel = stateLabel ? `${label}, ${stateLabel}` : label;

@@ -1,38 +1,45 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useAccount, usePlatform} from '../context';
+import {strings} from '../strings';
 import {getBackoffDelayMs} from '../sync/backoff';
+import {describeDownloadError} from './describeTransferError';
 
 /**
- * Resolves a photo to a local file. A failed download is repeated on reconnect and with back-off, and a download by
- * any other caller is picked up.
+ * Resolves a photo to a local file. A failed download is repeated on reconnect and with back-off, and a download by any
+ * other caller is picked up.
  *
  * @param {{id: string, url?: string | null}} photo
  * @param {import('../domain/photoFileNames').PhotoVariant} variant
- * @returns {{uri: string | null, isUnavailable: boolean, retryDownload: () => void}} While loading, both values are falsy.
+ * @returns {{uri?: string, failureMessage?: string, retryDownload: () => void}} While loading, it has neither value.
  */
 export function usePhotoUri({id, url}, variant) {
   const {photoCache} = useAccount();
   const {connectivity, logger} = usePlatform();
   const [result, setResult] = useState(null);
   const [attemptCount, setAttemptCount] = useState(1);
-  const uri = result?.id === id ? result.uri : null;
-  const isUnavailable = result?.id === id && !uri;
+  const {uri, failureMessage} = result?.id === id ? result : {uri: photoCache.getKnownUri({id}, variant)};
 
   const startAttempt = useCallback(() => setAttemptCount(count => count + 1), []);
 
   useEffect(() => {
-    let isCurrent = true;
-    photoCache
-      .loadPhotoUri({id, url}, variant)
-      .catch(error => logger.logError('load photo', error))
-      .then(loadedUri => isCurrent && setResult({id, uri: loadedUri ?? null}));
-    return () => {
-      isCurrent = false;
-    };
+    const controller = new AbortController();
+
+    async function loadResult() {
+      try {
+        const loadedUri = await photoCache.loadPhotoUri({id, url}, variant, controller.signal);
+        return loadedUri ? {id, uri: loadedUri} : {id, failureMessage: strings.photos.uploadErrors.file_missing};
+      } catch (error) {
+        logger.logError('load photo', error);
+        return {id, failureMessage: describeDownloadError(error)};
+      }
+    }
+
+    loadResult().then(loadedResult => !controller.signal.aborted && setResult(loadedResult));
+    return () => controller.abort();
   }, [photoCache, logger, id, url, variant, attemptCount]);
 
   useEffect(() => {
-    if (!isUnavailable) {
+    if (!failureMessage) {
       return undefined;
     }
     const timer = setTimeout(startAttempt, getBackoffDelayMs(attemptCount));
@@ -44,12 +51,12 @@ export function usePhotoUri({id, url}, variant) {
       clearTimeout(timer);
       unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
     };
-  }, [isUnavailable, attemptCount, connectivity, photoCache, id, startAttempt]);
+  }, [failureMessage, attemptCount, connectivity, photoCache, id, startAttempt]);
 
   function retryDownload() {
-    setResult(null);
+    setResult({id});
     startAttempt();
   }
 
-  return {uri, isUnavailable, retryDownload};
+  return {uri, failureMessage, retryDownload};
 }

@@ -1,9 +1,14 @@
 import {Platform} from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
+import uuid from 'react-native-uuid';
 import {listPhotoFileNames} from '../domain/photoFileNames';
 import {convertPathToUri, convertUriToPath, deletePathIfPresent} from './filePaths';
 
 const {fs} = ReactNativeBlobUtil;
+
+// The bytes FF D8 FF, with which every JPEG starts.
+const JPEG_SIGNATURE_BASE64 = '/9j/';
+const JPEG_SIGNATURE_BYTE_COUNT = 3;
 
 function getDirectoryPath(accountId) {
   return `${fs.dirs.DocumentDir}/photos/${accountId}`;
@@ -51,6 +56,17 @@ export const photoFiles = {
   async findFileUri(accountId, fileName) {
     const path = getFilePath(accountId, fileName);
     return (await fs.exists(path)) ? convertPathToUri(path) : null;
+  },
+
+  /** blob-util reads only whole files, so the first bytes are copied to a file of their own. */
+  async isJpegFile(uri) {
+    const signaturePath = `${fs.dirs.CacheDir}/${uuid.v4()}.signature`;
+    try {
+      await fs.slice(convertUriToPath(uri), signaturePath, 0, JPEG_SIGNATURE_BYTE_COUNT);
+      return (await fs.readFile(signaturePath, 'base64')) === JPEG_SIGNATURE_BASE64;
+    } finally {
+      await deletePathIfPresent(signaturePath);
+    }
   },
 
   async moveTemporaryFile(temporaryUri, accountId, fileName) {

@@ -18,11 +18,26 @@ export const photos = {
     unavailable: 'not on this phone yet',
   },
   uploadFailed: 'Couldn’t upload',
+  formatUploadFailure: count => (count === 1 ? 'Couldn’t upload' : `Couldn’t upload ${count} photos`),
   uploadErrors: {
     invalid_photo: 'This file is damaged. Delete it and add the photo again.',
     payload_too_large: 'This file is too large. Delete it and add the photo again.',
-    photo_limit_exceeded: 'This set is full. Delete another photo, then retry.',
+    photo_limit_exceeded: 'There’s no room for more photos. Delete another one, and this uploads by itself.',
     file_missing: 'The file is no longer on this phone.',
+  },
+  transientUploadErrors: {
+    server_error: 'The server isn’t taking photos right now. Still saved on this phone.',
+    network_error: 'The server can’t be reached. Still saved on this phone.',
+    timeout: 'The connection is too slow. Still saved on this phone.',
+    storage_failed: 'This phone’s storage failed. Free up some space and retry.',
+  },
+  downloadErrors: {
+    server_error: 'The server couldn’t send this photo just now.',
+    network_error: 'Not on this phone yet, and the server can’t be reached.',
+    timeout: 'The connection is too slow to download this photo.',
+    invalid_response: 'The network sent something else instead of the photo. This Wi-Fi may need a sign-in.',
+    record_not_found: 'The server doesn’t have this photo.',
+    storage_failed: 'This photo couldn’t be stored. Free up some space on this phone.',
   },
   field: {
     camera: 'Camera',
@@ -70,9 +85,7 @@ export const photos = {
     shareFailed: 'Couldn’t share this photo. Try again.',
     formatFileName: date => `Lashes-${date}.jpg`,
     pending: 'Saved on this phone, waiting to upload',
-    storedLocally: 'It’s still saved on this phone.',
-    previewOnly: 'Connect to see it in full quality',
-    unavailable: 'Not on this phone yet. It downloads when you’re back online.',
+    previewOnly: 'Showing a preview',
     readFailed: 'Couldn’t open these photos',
     saveDenied: {
       title: 'Allow saving to your library',

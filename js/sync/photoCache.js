@@ -1,3 +1,4 @@
+import {Semaphore} from 'es-toolkit';
 import {getPhotoFileName} from '../domain/photoFileNames';
 import {createEmitter} from '../utilities/createEmitter';
 import {createPhotoDirectory} from './photoDirectory';
@@ -6,6 +7,7 @@ import {createPhotoRequests} from './photoRequests';
 import {createSyncScheduler} from './syncScheduler';
 
 const MAX_CACHE_BYTES = 500 * 1024 * 1024;
+const MAX_CONCURRENT_DOWNLOAD_COUNT = 6;
 const DEBOUNCE_DELAY_MS = 1000;
 
 /**
@@ -20,6 +22,7 @@ export function createPhotoCache({store, api, platform, config}) {
   const prefetcher = createPhotoPrefetcher(store, photo => loadPhotoUri(photo, 'full'));
   const scheduler = createSyncScheduler(runCycle);
   const downloadsByFileName = new Map();
+  const downloadSemaphore = new Semaphore(MAX_CONCURRENT_DOWNLOAD_COUNT);
   const downloadEmitter = createEmitter();
   let isEvictionDue = true;
   let unsubscribeFunctions = [];
@@ -34,7 +37,7 @@ export function createPhotoCache({store, api, platform, config}) {
 
   async function findOrDownloadFile(photo, variant, fileName) {
     const storedUri = await findPhotoUri(photo, variant);
-    if (storedUri || !photo.url) {
+    if (storedUri) {
       return storedUri;
     }
     await photoRequests.downloadPhoto(photo, variant);
@@ -56,18 +59,38 @@ export function createPhotoCache({store, api, platform, config}) {
     return !uri && variant === 'thumbnail' ? findPhotoUri(photo, 'full') : uri;
   }
 
-  /**
-   * Like `findPhotoUri`, but downloads a missing file. Concurrent calls share one download.
-   *
-   * @returns {Promise<string | null>} Null when there is nothing to download. Rejects when the download fails.
-   */
-  function loadPhotoUri(photo, variant) {
+  /** @returns {string | undefined} The last result of `findPhotoUri`, with which a view can render at once. */
+  function getKnownUri(photo, variant) {
+    const uri = directory.getKnownUri(getPhotoFileName(photo.id, variant));
+    return !uri && variant === 'thumbnail' ? getKnownUri(photo, 'full') : uri;
+  }
+
+  function shareDownload(photo, variant) {
     const fileName = getPhotoFileName(photo.id, variant);
     if (!downloadsByFileName.has(fileName)) {
       const download = findOrDownloadFile(photo, variant, fileName).finally(() => downloadsByFileName.delete(fileName));
       downloadsByFileName.set(fileName, download);
     }
     return downloadsByFileName.get(fileName);
+  }
+
+  /**
+   * Like `findPhotoUri`, but downloads a missing file. Concurrent calls share one download.
+   *
+   * @param {AbortSignal} [signal] Cancels a download that has not started, such as that of a row that scrolled away.
+   * @returns {Promise<string | null>} Null when there is nothing to download. Rejects when the download fails.
+   */
+  async function loadPhotoUri(photo, variant, signal) {
+    const storedUri = await findPhotoUri(photo, variant);
+    if (storedUri || !photo.url) {
+      return storedUri;
+    }
+    await downloadSemaphore.acquire();
+    try {
+      return signal?.aborted ? null : await shareDownload(photo, variant);
+    } finally {
+      downloadSemaphore.release();
+    }
   }
 
   function handleStoreEvent(event) {
@@ -99,5 +122,5 @@ export function createPhotoCache({store, api, platform, config}) {
     scheduler.stop();
   }
 
-  return {start, stop, loadPhotoUri, subscribeToDownloads: downloadEmitter.subscribe};
+  return {start, stop, getKnownUri, loadPhotoUri, subscribeToDownloads: downloadEmitter.subscribe};
 }

@@ -10,6 +10,7 @@ const ORPHAN_CHECK_FILE_COUNT = 50;
 export function createPhotoDirectory({store, photoFiles, maxByteCount}) {
   const {accountId} = store.getUser();
   const accessTimesByFileName = new Map();
+  const verifiedUrisByFileName = new Map();
 
   function getDraftPhotoIds() {
     return (store.getDraft()?.addedPhotos ?? []).map(photo => photo.id);
@@ -19,17 +20,35 @@ export function createPhotoDirectory({store, photoFiles, maxByteCount}) {
     return accessTimesByFileName.get(fileName) ?? modifiedAt;
   }
 
-  /** Counts as an access, which delays the file's eviction. */
-  function findFileUri(fileName) {
+  async function deleteFiles(fileNames) {
+    fileNames.forEach(fileName => verifiedUrisByFileName.delete(fileName));
+    await photoFiles.deleteFiles(accountId, fileNames);
+  }
+
+  /**
+   * Counts as an access, which delays the file's eviction. A file that is no JPEG is deleted and reported as missing:
+   * version 1.0 stored the sign-in pages of Wi-Fi networks as photos.
+   */
+  async function findFileUri(fileName) {
     accessTimesByFileName.set(fileName, Date.now());
-    return photoFiles.findFileUri(accountId, fileName);
+    const uri = await photoFiles.findFileUri(accountId, fileName);
+    if (!uri) {
+      verifiedUrisByFileName.delete(fileName);
+      return null;
+    }
+    if (!verifiedUrisByFileName.has(fileName) && !(await photoFiles.isJpegFile(uri))) {
+      await deleteFiles([fileName]);
+      return null;
+    }
+    verifiedUrisByFileName.set(fileName, uri);
+    return uri;
   }
 
   async function deleteFileIfOrphaned(fileName) {
     const photoId = parsePhotoId(fileName);
     // The draft is checked first: a save moves a photo from the draft to the records, and never back.
     if (!getDraftPhotoIds().includes(photoId) && !(await store.readRecord('photo', photoId))) {
-      await photoFiles.deleteFiles(accountId, [fileName]);
+      await deleteFiles([fileName]);
     }
   }
 
@@ -57,8 +76,14 @@ export function createPhotoDirectory({store, photoFiles, maxByteCount}) {
         evictedFileNames.push(fileName);
       }
     }
-    await photoFiles.deleteFiles(accountId, evictedFileNames);
+    await deleteFiles(evictedFileNames);
   }
 
-  return {findFileUri, deleteFileIfOrphaned, deleteOrphanedFiles, evictFiles};
+  return {
+    getKnownUri: fileName => verifiedUrisByFileName.get(fileName),
+    findFileUri,
+    deleteFileIfOrphaned,
+    deleteOrphanedFiles,
+    evictFiles,
+  };
 }

@@ -49,14 +49,15 @@ export function createPhotoRequests({accountId, api, platform, config}) {
     return api.runWithSessionToken(async sessionToken => {
       const {status, body} = await runTransfer(photoTransfer.uploadFile, request, sessionToken);
       const result = parseBody(body);
-      if (status !== 200 || !result) {
-        throw new ApiError({status, code: result?.error?.code, message: `upload photo ${photoId}: status ${status}`});
+      if (status !== 200 || !result?.url) {
+        const code = (status < 500 && result?.error?.code) || 'server_error';
+        throw new ApiError({status, code, message: `upload photo ${photoId}: status ${status}`});
       }
       return {storageKey: result.storageKey, url: result.url};
     });
   }
 
-  /** Stores the photo in the account's directory. Only a complete file ever arrives there. */
+  /** Stores the photo in the account's directory. Only a complete JPEG ever arrives there. */
   async function downloadPhoto(photo, variant) {
     const url = config.apiUrl + photo.url + (variant === 'thumbnail' ? '?size=thumbnail' : '');
     const temporaryUris = [];
@@ -65,7 +66,15 @@ export function createPhotoRequests({accountId, api, platform, config}) {
         const {status, temporaryUri} = await runTransfer(photoTransfer.downloadFile, {url}, sessionToken);
         temporaryUris.push(temporaryUri);
         if (status !== 200) {
-          throw new ApiError({status, message: `download photo ${photo.id}: status ${status}`});
+          const code = status === 404 ? 'record_not_found' : 'server_error';
+          throw new ApiError({status, code, message: `download photo ${photo.id}: status ${status}`});
+        }
+        if (!(await photoFiles.isJpegFile(temporaryUri))) {
+          throw new ApiError({
+            status,
+            code: 'invalid_response',
+            message: `download photo ${photo.id}: body is no JPEG`,
+          });
         }
         return temporaryUri;
       });

@@ -27,7 +27,7 @@ export function createPhotoUploader({store, api, platform, config, onUploadingCh
 
   /** @returns {Promise<boolean>} False when the cycle must back off. */
   async function handleUploadError({photoId, attempts}, error) {
-    const errorCode = error.code ?? null;
+    const errorCode = error.code ?? 'storage_failed';
     if (errorCode === 'record_deleted') {
       await store.discardUpload(photoId);
       return true;
@@ -36,8 +36,8 @@ export function createPhotoUploader({store, api, platform, config, onUploadingCh
       await store.updateUpload(photoId, {attempts: attempts + 1, uploadState: 'failed', errorCode});
       return true;
     }
-    // Being offline or signed out uses no attempt.
-    const isCounted = error.status ? error.status !== 401 : isOnline;
+    // Being offline, signed out or rate limited uses no attempt.
+    const isCounted = error.status ? ![401, 429].includes(error.status) : isOnline;
     if (isCounted) {
       const uploadState = attempts < MAX_RETRY_COUNT ? 'pending' : 'failed';
       await store.updateUpload(photoId, {attempts: attempts + 1, uploadState, errorCode});
@@ -79,9 +79,9 @@ export function createPhotoUploader({store, api, platform, config, onUploadingCh
     if (isOnline) {
       // NetInfo reports an outage late, so attempts may have been counted while the device was already offline.
       const attemptedUploads = listPendingUploads().filter(upload => upload.attempts > 0);
-      await Promise.all(attemptedUploads.map(({photoId}) => store.updateUpload(photoId, {attempts: 0}))).catch(error =>
-        platform.logger.logError('reset upload attempts', error),
-      );
+      await Promise.all(
+        attemptedUploads.map(({photoId}) => store.updateUpload(photoId, {attempts: 0, errorCode: null})),
+      ).catch(error => platform.logger.logError('reset upload attempts', error));
       scheduler.requestCycle();
     }
   }
@@ -107,7 +107,7 @@ export function createPhotoUploader({store, api, platform, config, onUploadingCh
     scheduler.stop();
   }
 
-  /** Makes a failed upload pending again, with all its retries. */
+  /** Sends a failed or delayed upload now, with all its retries. */
   async function retryUpload(photoId) {
     await store.updateUpload(photoId, {attempts: 0, uploadState: 'pending', errorCode: null});
     scheduler.requestCycle();

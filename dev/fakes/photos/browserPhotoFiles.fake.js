@@ -1,5 +1,6 @@
 import {createStore, delMany, entries, get, set} from 'idb-keyval';
 import {listPhotoFileNames} from '../../../js/domain/photoFileNames';
+import {isJpegBlob} from './isJpegBlob';
 
 export async function readBlob(uri) {
   const response = await fetch(uri);
@@ -35,6 +36,8 @@ export function createBrowserPhotoFiles() {
       }
       return objectUrlsByFileName.get(fileName);
     },
+
+    isJpegFile: async uri => isJpegBlob(await readBlob(uri)),
 
     async moveTemporaryFile(temporaryUri, accountId, fileName) {
       await set([accountId, fileName], {blob: await readBlob(temporaryUri), modifiedAt: Date.now()}, database);

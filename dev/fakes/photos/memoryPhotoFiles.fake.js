@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {getPhotoFileName, listPhotoFileNames} from '../../../js/domain/photoFileNames';
+import {isJpegBlob} from './isJpegBlob';
 
 export const SAMPLE_PHOTO_BLOB = new Blob([readFileSync(path.join(__dirname, '../../seed/photos/set-photo-1.jpg'))]);
 const SAMPLE_PHOTO_SIZE = {width: 1200, height: 1200};
@@ -44,6 +45,8 @@ export function createMemoryPhotoFiles() {
       const uri = getDirectoryUri(accountId) + fileName;
       return filesByUri.has(uri) ? uri : null;
     },
+
+    isJpegFile: async uri => isJpegBlob(await readBlob(uri)),
 
     async moveTemporaryFile(temporaryUri, accountId, fileName) {
       writeFile(getDirectoryUri(accountId) + fileName, await readBlob(temporaryUri));

@@ -269,7 +269,7 @@ describe('viewer', () => {
     await pressButton('Save set');
     await pressButton(/Last set/);
     await pressButton('Photo 1 of 1, couldn’t upload');
-    expect(await screen.findByText(/This set is full/)).toBeOnTheScreen();
+    expect(await screen.findByText(/no room for more photos/)).toBeOnTheScreen();
     await pressButton('Retry');
     await waitFor(() => expect(fakeApi.listRecords('photo')).toHaveLength(1));
   });

@@ -1,11 +1,11 @@
 import {ActivityIndicator, Image, PixelRatio, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
+import {Notice} from '../../components/Notice';
 import {Text} from '../../components/Text';
 import {strings} from '../../strings';
-import {SPACING, useTheme} from '../../theme';
+import {CONTENT_COLUMN_STYLE, SPACING, useTheme} from '../../theme';
 import {usePhotoUri} from '../usePhotoUri';
-import {OverlayLabel} from './OverlayLabel';
 
 export const MAX_ZOOM_SCALE = 4;
 
@@ -44,19 +44,33 @@ export function FullPhotoStatus({photo}) {
   if (full.uri) {
     return null;
   }
+  if (!full.failureMessage) {
+    return (
+      <View style={styles.status}>
+        <ActivityIndicator aria-label={strings.common.loading} size="large" color={colors.onSurface} />
+      </View>
+    );
+  }
+  const retryAction = photo.url ? {label: strings.common.retry, onPress: full.retryDownload} : undefined;
   return (
     <View style={styles.status}>
-      {!full.isUnavailable && (
-        <ActivityIndicator aria-label={strings.common.loading} size="large" color={colors.onSurface} />
-      )}
-      {full.isUnavailable && thumbnail.uri && <OverlayLabel text={strings.photos.viewer.previewOnly} />}
-      {full.isUnavailable && !thumbnail.uri && (
+      {thumbnail.uri ? (
+        <View style={styles.previewNotice}>
+          <Notice
+            tone="neutral"
+            icon="cloud-download-outline"
+            title={strings.photos.viewer.previewOnly}
+            message={full.failureMessage}
+            action={retryAction}
+          />
+        </View>
+      ) : (
         <View style={styles.unavailable}>
           <Icon name={photo.url ? 'cloud-download-outline' : 'image-off-outline'} size={36} color="onSurfaceVariant" />
           <Text color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.25}>
-            {photo.url ? strings.photos.viewer.unavailable : strings.photos.uploadErrors.file_missing}
+            {full.failureMessage}
           </Text>
-          {photo.url && <Button label={strings.common.retry} variant="text" isCompact onPress={full.retryDownload} />}
+          {retryAction && <Button variant="text" isCompact {...retryAction} />}
         </View>
       )}
     </View>
@@ -66,5 +80,6 @@ export function FullPhotoStatus({photo}) {
 const styles = StyleSheet.create({
   frame: {alignItems: 'center', justifyContent: 'center'},
   status: {position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none'},
+  previewNotice: {...CONTENT_COLUMN_STYLE, position: 'absolute', top: SPACING.sm},
   unavailable: {alignItems: 'center', gap: SPACING.xs, maxWidth: 280},
 });

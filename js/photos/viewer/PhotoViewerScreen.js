@@ -9,9 +9,9 @@ import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
 import {BlackScreen} from '../partials/BlackScreen';
 import {RecordsPlaceholder} from '../partials/RecordsPlaceholder';
 import {ThumbnailStrip} from '../partials/ThumbnailStrip';
+import {UploadNotice} from '../partials/UploadNotice';
 import {PhotoPager} from './PhotoPager';
 import {PhotoToolbar} from './PhotoToolbar';
-import {UploadNotice} from './UploadNotice';
 
 /** Follows a photo by id while the list changes. Once it is deleted, the photo at its last index is selected. */
 function useSelectedIndex(photos, initialPhotoId) {
@@ -43,7 +43,7 @@ function SetPhotoViewer({lashSet, photos, initialPhotoId}) {
           onSelect={selectIndex}
         />
         <View style={styles.notice}>
-          <UploadNotice photoId={photos[selectedIndex].id} />
+          <UploadNotice photos={[photos[selectedIndex]]} isPendingShown />
         </View>
       </View>
       {photos.length > 1 && (

@@ -23,7 +23,7 @@ export function usePhotoActions(lashSet, photo) {
         showToast(failureMessage);
       });
     } else {
-      showToast(photo.url ? viewer.unavailable : strings.photos.uploadErrors.file_missing);
+      showToast(strings.photos.uploadErrors.file_missing);
     }
     setRunningAction(null);
   }

@@ -2,7 +2,16 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 import {photoFiles} from '../photoFiles';
 
 jest.mock('react-native-blob-util', () => ({
-  fs: {dirs: {}, exists: jest.fn(), lstat: jest.fn(), mkdir: jest.fn(), mv: jest.fn(), unlink: jest.fn()},
+  fs: {
+    dirs: {},
+    exists: jest.fn(),
+    lstat: jest.fn(),
+    mkdir: jest.fn(),
+    mv: jest.fn(),
+    readFile: jest.fn(),
+    slice: jest.fn(),
+    unlink: jest.fn(),
+  },
   ios: {excludeFromBackupKey: jest.fn()},
 }));
 
@@ -26,6 +35,15 @@ test('moves a file into a directory that already exists', async () => {
   fs.mkdir.mockRejectedValueOnce({code: 'EEXIST'});
   await photoFiles.moveTemporaryFile('file:///app/Caches/Image%201.jpg', 'account', 'photo.jpg');
   expect(fs.mv).toHaveBeenCalledWith('/app/Caches/Image 1.jpg', '/app/Documents/photos/account/photo.jpg');
+});
+
+test.each([
+  ['a JPEG', '/9j/', true],
+  ['an HTML page', 'PGh0', false],
+])('recognizes %s by its first three bytes', async (_description, firstBytes, isJpeg) => {
+  fs.readFile.mockResolvedValue(firstBytes);
+  expect(await photoFiles.isJpegFile('file:///app/photo.jpg')).toBe(isJpeg);
+  expect(fs.slice).toHaveBeenCalledWith('/app/photo.jpg', fs.unlink.mock.calls[0][0], 0, 3);
 });
 
 test('lists sizes and times as numbers', async () => {

@@ -64,6 +64,45 @@ test('an error response is not stored as the photo', async () => {
   expect(listFileNames()).toEqual([]);
 });
 
+function respondWithHtmlOnce() {
+  const {photoFiles, photoTransfer} = device.platform;
+  const temporaryUri = photoFiles.createTemporaryFile(new Blob(['<html>Wi-Fi sign-in</html>']));
+  jest.spyOn(photoTransfer, 'downloadFile').mockResolvedValueOnce({status: 200, temporaryUri});
+}
+
+test('a 200 response with HTML is refused', async () => {
+  const [photo] = await createRemotePhotos(OLD_DATE);
+  respondWithHtmlOnce();
+  await expect(loadPhotoUri(photo)).rejects.toMatchObject({code: 'invalid_response'});
+  expect(listFileNames()).toEqual([]);
+});
+
+test('a cached file with HTML is downloaded again', async () => {
+  const [photo] = await createRemotePhotos(OLD_DATE);
+  const {photoFiles} = device.platform;
+  const htmlUri = photoFiles.createTemporaryFile(new Blob(['<html>Wi-Fi sign-in</html>']));
+  await photoFiles.moveTemporaryFile(htmlUri, device.store.getUser().accountId, `${photo.id}.jpg`);
+  await device.restartApp();
+  expect(await photoFiles.isJpegFile(await loadPhotoUri(photo))).toBe(true);
+});
+
+test('a load that is aborted before its download starts sends no request', async () => {
+  const [photo] = await createRemotePhotos(OLD_DATE);
+  const controller = new AbortController();
+  const load = device.account.photoCache.loadPhotoUri(photo, 'thumbnail', controller.signal);
+  controller.abort();
+  await load;
+  expect(device.fakeApi.listRequests(getDownloadRoute(photo))).toEqual([]);
+});
+
+test('at most 6 downloads run at once', async () => {
+  const photos = await createRemotePhotos(...Array(8).fill(OLD_DATE));
+  const downloadFile = jest.spyOn(device.platform.photoTransfer, 'downloadFile').mockReturnValue(new Promise(() => {}));
+  photos.forEach(photo => loadPhotoUri(photo));
+  await advanceTime();
+  expect(downloadFile).toHaveBeenCalledTimes(6);
+});
+
 test('a photo that is deleted during its download leaves no file', async () => {
   const [photo] = await createRemotePhotos(OLD_DATE);
   const deliverResponse = device.delayNextResponse(getDownloadRoute(photo));

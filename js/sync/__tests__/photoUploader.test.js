@@ -119,6 +119,22 @@ describe('retries', () => {
     expect(await readUploadState(photo)).toBe('uploaded');
   });
 
+  test('the first failure stores its reason', async () => {
+    await savePhotos();
+    failUploads(1, 503, 'service_unavailable');
+    await device.setOnline(true);
+    expect(device.store.getPendingUploads()).toMatchObject([{uploadState: 'pending', errorCode: 'server_error'}]);
+  });
+
+  test('a 429 is retried without using an attempt', async () => {
+    const [photo] = await savePhotos();
+    failUploads(8, 429, 'rate_limited');
+    await device.setOnline(true);
+    expect(device.store.getPendingUploads()).toMatchObject([{attempts: 0, errorCode: null}]);
+    await advanceTime(TEN_MINUTES_MS);
+    expect(await readUploadState(photo)).toBe('uploaded');
+  });
+
   test('time offline uses no attempts', async () => {
     await savePhotos();
     failUploads(1, 503, 'service_unavailable');

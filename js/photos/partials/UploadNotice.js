@@ -1,0 +1,35 @@
+import {Notice} from '../../components/Notice';
+import {useUnsyncedItems} from '../../context';
+import {strings} from '../../strings';
+import {useUploadRetry} from '../../syncStatus/useUploadRetry';
+import {describeUploadError} from '../describeTransferError';
+
+/**
+ * Says why some of `photos` are not uploaded, with Retry, from the first failed attempt on.
+ *
+ * @param {{photos: {id: string}[], isPendingShown?: boolean}} props `isPendingShown` also explains a photo that only waits.
+ */
+export function UploadNotice({photos, isPendingShown = false}) {
+  const retryUpload = useUploadRetry();
+  const allUploads = useUnsyncedItems().filter(item => item.op === 'upload');
+  const uploads = allUploads.filter(upload => photos.some(photo => photo.id === upload.recordId));
+  if (uploads.length === 0) {
+    return null;
+  }
+
+  // Photos go one at a time, so the failure of another pending photo is also what delays these.
+  const failure =
+    uploads.find(upload => upload.errorCode) ??
+    allUploads.find(upload => upload.state === 'pending' && upload.errorCode);
+  if (!failure) {
+    return isPendingShown && <Notice tone="neutral" icon="clock-outline" message={strings.photos.viewer.pending} />;
+  }
+  return (
+    <Notice
+      tone={failure.state === 'pending' ? 'warning' : 'error'}
+      title={strings.photos.formatUploadFailure(uploads.length)}
+      message={describeUploadError(failure)}
+      action={{label: strings.common.retry, onPress: () => uploads.forEach(upload => retryUpload(upload.recordId))}}
+    />
+  );
+}
