@@ -1,3 +1,4 @@
+import {SAMPLE_PHOTO_BLOB} from '../photos/memoryPhotoFiles.fake';
 import {createId} from '../../../js/utilities/createId';
 
 const NO_CONTENT = {status: 204};
@@ -74,7 +75,7 @@ function uploadPhoto({photoFiles}, {account, body}) {
 function downloadPhoto({photoFiles}, {account, resourceId}) {
   const photo = account.getRecord(resourceId);
   return photo && !photo.deletedAt
-    ? createResponse(photoFiles.get(resourceId))
+    ? createResponse(photoFiles.get(resourceId) ?? SAMPLE_PHOTO_BLOB)
     : createErrorResponse(404, 'record_not_found');
 }
 

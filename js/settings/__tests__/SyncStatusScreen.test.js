@@ -93,7 +93,7 @@ test('View opens a failed photo with its reason', async () => {
 
   await pressButton('View');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/^Couldn’t upload.*This set is full/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^Couldn’t upload.*no room for more photos/);
 });
 
 test('a Retry that cannot be stored is reported', async () => {
