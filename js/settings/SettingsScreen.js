@@ -11,7 +11,7 @@ import {useToast} from '../components/ToastProvider';
 import {useExclusiveAction} from '../components/useExclusiveAction';
 import {usePlatform, useSyncStatus, useUser} from '../context';
 import {strings} from '../strings';
-import {SYNC_STATE_APPEARANCE} from '../syncStatus/syncStateAppearance';
+import {describeSyncStatus} from '../syncStatus/describeSyncStatus';
 import {DeleteAccountRow} from './partials/DeleteAccountRow';
 import {SettingsLayout} from './partials/SettingsLayout';
 import {SignOutRow} from './partials/SignOutRow';
@@ -33,12 +33,12 @@ function AccountCard() {
 
 /** @param {{onPress: () => void}} props */
 function SyncStatusRow({onPress}) {
-  const {state} = useSyncStatus();
+  const {icon, summary} = describeSyncStatus(useSyncStatus());
   return (
     <ListRow
-      icon={SYNC_STATE_APPEARANCE[state].icon}
+      icon={icon}
       title={strings.syncStatus.title}
-      trailing={<Text color="onSurfaceVariant">{strings.syncStatus.states[state].summary}</Text>}
+      trailing={<Text color="onSurfaceVariant">{summary}</Text>}
       hasChevron
       onPress={onPress}
     />

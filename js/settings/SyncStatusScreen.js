@@ -1,4 +1,5 @@
-import dayjs from 'dayjs';
+import {useNavigation} from '@react-navigation/native';
+import {partition} from 'es-toolkit';
 import {Button} from '../components/Button';
 import {Card} from '../components/Card';
 import {Footer} from '../components/Footer';
@@ -7,34 +8,42 @@ import {ListCard} from '../components/ListCard';
 import {ListRow} from '../components/ListRow';
 import {Text} from '../components/Text';
 import {useToast} from '../components/ToastProvider';
-import {useSyncStatus, useUnsyncedItems} from '../context';
-import {formatLongDate, getToday, toCalendarDate} from '../domain/dates';
+import {useClient, useDraft, useSyncStatus, useUnsyncedItems} from '../context';
+import {getDraftRouteParams} from '../sets/getDraftRouteParams';
 import {strings} from '../strings';
-import {SYNC_STATE_APPEARANCE} from '../syncStatus/syncStateAppearance';
+import {describeSyncStatus} from '../syncStatus/describeSyncStatus';
 import {groupUnsyncedItems} from './groupUnsyncedItems';
 import {SettingsLayout} from './partials/SettingsLayout';
-import {SummaryRow} from './partials/SummaryRow';
+import {ActionRow, SummaryRow} from './partials/SummaryRow';
 import {UnsyncedItemList} from './partials/UnsyncedItemList';
 import {useAccountSync} from './useAccountSync';
 
-function formatLastSyncTime(lastSyncAt) {
-  const date = toCalendarDate(new Date(lastSyncAt));
-  const time = dayjs(lastSyncAt).format('HH:mm');
-  return date === getToday()
-    ? strings.syncStatus.formatLastSyncToday(time)
-    : strings.syncStatus.formatLastSync(formatLongDate(date), time);
-}
-
 function SyncStateCard() {
-  const {state, lastSyncAt} = useSyncStatus();
-  const {title, message} = strings.syncStatus.states[state];
-  const caption = lastSyncAt ? `${message}\n${formatLastSyncTime(lastSyncAt)}` : message;
+  const {icon, tone, title, message, lastSuccess} = describeSyncStatus(useSyncStatus());
+  const caption = lastSuccess ? `${message}\n${lastSuccess}` : message;
   return (
     <Card accessible aria-live="polite">
-      <SummaryRow leading={<IconTile {...SYNC_STATE_APPEARANCE[state]} />} caption={caption}>
+      <SummaryRow leading={<IconTile icon={icon} tone={tone} />} caption={caption}>
         <Text variant="rowTitle">{title}</Text>
       </SummaryRow>
     </Card>
+  );
+}
+
+/** @param {{draft: import('../Types').Draft}} props */
+function DraftCard({draft}) {
+  const navigation = useNavigation();
+  const client = useClient(draft.clientId);
+  const {heading, formatTitle, formatCaption, action} = strings.syncStatus.draft;
+  return (
+    <ListCard title={heading}>
+      <ActionRow
+        leading={<IconTile icon="pencil-outline" tone="neutral" />}
+        title={formatTitle(client?.name)}
+        caption={formatCaption(draft.addedPhotos.length)}
+        action={{label: action, onPress: () => navigation.navigate('SetEditor', getDraftRouteParams(draft))}}
+      />
+    </ListCard>
   );
 }
 
@@ -67,19 +76,21 @@ function SyncExplanation() {
 }
 
 export function SyncStatusScreen() {
-  const items = groupUnsyncedItems(useUnsyncedItems());
+  const draft = useDraft();
+  const [failedItems, waitingItems] = partition(groupUnsyncedItems(useUnsyncedItems()), item => item.errorCode);
   return (
     <SettingsLayout title={strings.syncStatus.title} footer={<SyncFooter />}>
       <SyncStateCard />
       <UnsyncedItemList
         title={strings.syncStatus.rejectedHeading}
-        items={items.filter(item => item.state === 'rejected')}
+        items={failedItems}
       />
       <UnsyncedItemList
         title={strings.syncStatus.pendingHeading}
-        items={items.filter(item => item.state === 'pending')}
+        items={waitingItems}
       />
-      {items.length === 0 && <SyncExplanation />}
+      {draft && <DraftCard draft={draft} />}
+      {failedItems.length + waitingItems.length === 0 && !draft && <SyncExplanation />}
     </SettingsLayout>
   );
 }

@@ -1,18 +1,21 @@
 import {groupBy} from 'es-toolkit';
 
-/** @typedef {import('../Types').UnsyncedItem} UnsyncedItem */
+/** @typedef {import('../Types').UnsyncedItem & {recordIds: string[]}} ItemGroup */
 
-function isPendingUpload(item) {
-  return item.op === 'upload' && item.state === 'pending';
+function getGroupKey({entity, recordId, op, state, clientId}) {
+  return op === 'upload' && state === 'pending' ? `${entity}:${clientId}` : recordId;
 }
 
 /**
- * Merges the pending uploads of each client into one item. A rejected upload stays separate, for its recovery action.
+ * Merges the pending uploads of each client into one item, which has the first `errorCode` among them. A rejected
+ * upload stays separate, for its recovery action.
  *
- * @param {UnsyncedItem[]} items
- * @returns {(UnsyncedItem & {count: number})[]} The first item of each group, with the group's `count`.
+ * @param {import('../Types').UnsyncedItem[]} items
+ * @returns {ItemGroup[]}
  */
 export function groupUnsyncedItems(items) {
-  const groups = groupBy(items, item => (isPendingUpload(item) ? `uploads:${item.clientId}` : item.recordId));
-  return Object.values(groups).map(group => ({...group[0], count: group.length}));
+  return Object.values(groupBy(items, getGroupKey)).map(group => ({
+    ...(group.find(item => item.errorCode) ?? group[0]),
+    recordIds: group.map(item => item.recordId),
+  }));
 }

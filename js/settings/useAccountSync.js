@@ -14,7 +14,7 @@ export function useAccountSync() {
   const [isSyncing, setIsSyncing] = useState(false);
 
   async function uploadPhotos() {
-    const failedUploads = store.getPendingUploads().filter(({uploadState}) => uploadState === 'failed');
+    const failedUploads = store.getPendingUploads().filter(upload => upload.errorCode);
     await Promise.all(failedUploads.map(({photoId}) => retryUpload(photoId)));
     await photoUploader.requestUploads();
   }

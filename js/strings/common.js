@@ -34,13 +34,13 @@ export const common = {
     message: 'Everything you saved is still on this phone.',
     action: 'Reopen Lashfolio',
   },
-  refreshFailed: 'Couldn’t reach your backup. Your work is saved on this phone.',
   firstSync: {
     title: 'Getting your book',
     formatProgress: recordCount =>
       recordCount === 0 ? 'Checking your backup…' : `${formatCount(recordCount, 'record')} on this phone so far`,
     failedTitle: 'Couldn’t get your book',
     failedMessage: 'Your backup is safe. Check your connection and try again.',
+    formatFailure: reason => `${reason}. Your backup is safe.`,
     incompleteTitle: 'Part of your book is still to come',
   },
 };

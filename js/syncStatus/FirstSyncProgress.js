@@ -1,15 +1,21 @@
-import {useSyncStatus} from '../context';
-import {strings} from '../strings';
 import {Button} from '../components/Button';
 import {EmptyState} from '../components/EmptyState';
 import {LoadingState} from '../components/LoadingState';
 import {Notice} from '../components/Notice';
+import {useSyncStatus} from '../context';
+import {strings} from '../strings';
+import {describeSyncStatus} from './describeSyncStatus';
 import {useManualSync} from './useManualSync';
 
 const {firstSync} = strings.common;
 
 function isInterrupted(syncStatus) {
-  return syncStatus.hasFailed || syncStatus.state === 'offline';
+  return syncStatus.failureReason !== null || syncStatus.state === 'offline';
+}
+
+function describeInterruption(syncStatus) {
+  const isFailed = syncStatus.state === 'failed';
+  return isFailed ? firstSync.formatFailure(describeSyncStatus(syncStatus).title) : firstSync.failedMessage;
 }
 
 /** Fills the screen while the first sync has delivered none of its records. */
@@ -20,7 +26,7 @@ export function FirstSyncState() {
     return <LoadingState title={firstSync.title} message={firstSync.formatProgress(syncStatus.pulledRecordCount)} />;
   }
   return (
-    <EmptyState icon="cloud-off-outline" tone="warning" title={firstSync.failedTitle} message={firstSync.failedMessage}>
+    <EmptyState icon="cloud-off-outline" tone="warning" title={firstSync.failedTitle} message={describeInterruption(syncStatus)}>
       <Button label={strings.common.retry} icon="refresh" onPress={startSync} />
     </EmptyState>
   );
@@ -42,7 +48,7 @@ export function FirstSyncNotice() {
       icon="cloud-off-outline"
       tone="warning"
       title={firstSync.incompleteTitle}
-      message={firstSync.failedMessage}
+      message={describeInterruption(syncStatus)}
       action={{label: strings.common.retry, onPress: startSync}}
     />
   );

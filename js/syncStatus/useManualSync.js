@@ -14,7 +14,7 @@ export function useManualSync() {
     const hasSucceeded = await syncEngine.requestSync();
     setIsSyncing(false);
     if (!hasSucceeded) {
-      showToast(strings.common.refreshFailed);
+      showToast(strings.syncStatus.syncFailed);
     }
   }
 

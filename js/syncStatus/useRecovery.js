@@ -52,10 +52,11 @@ function describeRejection(item) {
 }
 
 /**
- * @param {import('../Types').UnsyncedItem} item A rejected item.
+ * @param {import('../Types').UnsyncedItem} item An item with an `errorCode`.
+ * @param {string[]} [recordIds] The uploads that Retry sends again.
  * @returns {{reason: string, recoveryAction: {label: string, onPress: () => void}}}
  */
-export function useRecovery(item) {
+export function useRecovery(item, recordIds = [item.recordId]) {
   const navigation = useNavigation();
   const {syncEngine} = useAccount();
   const retryUpload = useUploadRetry();
@@ -65,7 +66,7 @@ export function useRecovery(item) {
     if (recoveryAction.routeName) {
       navigation.navigate(recoveryAction.routeName, recoveryAction.params);
     } else if (item.op === 'upload') {
-      retryUpload(item.recordId);
+      recordIds.forEach(retryUpload);
     } else {
       syncEngine.requestSync();
     }

@@ -1,6 +1,12 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {range} from 'es-toolkit';
 import {pressButton, renderApp} from '../../../dev/testing/renderApp';
 import {renderWithFailedUpload, renderWithPendingClient, renderWithRejectedClient, setOnline} from './unsyncedWork';
+
+/** Fails more requests than the retries of one test send. */
+function failRequests(fakeApi, route) {
+  range(20).forEach(() => fakeApi.failNextRequest(route, 503, 'service_unavailable'));
+}
 
 test('lists a pending client while offline', async () => {
   await renderWithPendingClient();
@@ -19,6 +25,43 @@ test('"Back up now" syncs although connectivity reports offline', async () => {
   await pressButton('Back up now');
 
   expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
+});
+
+test('the list shows a failed sync with the last success', async () => {
+  const {fakeApi, platform} = await renderApp();
+  failRequests(fakeApi, 'GET /sync');
+
+  await act(async () => platform.appState.setState('active'));
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^The backup server has a problem.*Last backed up today/);
+  expect(screen.getByRole('button', {name: 'Backup: Failed'})).toBeOnTheScreen();
+});
+
+test('a failing upload shows its reason and Retry, and claims a backup only of the rest', async () => {
+  const {fakeApi} = await renderApp({clients: [{name: 'Mara Vint'}]});
+  failRequests(fakeApi, 'POST /photos');
+
+  for (const buttonName of [/Mara Vint/, 'New set', 'Library', 'Save set', 'Back', 'Backup: Failed']) {
+    await pressButton(buttonName);
+  }
+
+  expect(await screen.findByText(/^The server isn’t taking photos/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
+  expect(screen.queryByText(/Last backed up/)).toBeNull();
+});
+
+test('lists an unfinished set with its photo', async () => {
+  const {restartApp} = await renderApp({clients: [{name: 'Mara Vint'}]});
+  for (const buttonName of [/Mara Vint/, 'New set', 'Library']) {
+    await pressButton(buttonName);
+  }
+  await screen.findByText('1 of 12');
+  await restartApp();
+
+  await pressButton('Backup: Unfinished set');
+
+  expect(await screen.findByText('Unfinished set for Mara Vint')).toBeOnTheScreen();
+  expect(screen.getByText('1 photo · Save it to back it up')).toBeOnTheScreen();
 });
 
 test('a client over the free limit shows the reason on her own screen', async () => {

@@ -5,7 +5,7 @@ function createUpload(recordId, fields) {
 }
 
 function getCounts(items) {
-  return groupUnsyncedItems(items).map(group => group.count);
+  return groupUnsyncedItems(items).map(group => group.recordIds.length);
 }
 
 test('pending uploads of one client form one group', () => {
@@ -18,4 +18,10 @@ test('pending uploads of different clients stay separate', () => {
 
 test('a rejected upload stays separate', () => {
   expect(getCounts([createUpload('photo-1'), createUpload('photo-2', {state: 'rejected'})])).toEqual([1, 1]);
+});
+
+test('a group has the error of its failing upload', () => {
+  const [group] = groupUnsyncedItems([createUpload('photo-1'), createUpload('photo-2', {errorCode: 'server_error'})]);
+
+  expect(group.errorCode).toBe('server_error');
 });

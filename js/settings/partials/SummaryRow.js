@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
 import {Text} from '../../components/Text';
 import {SPACING} from '../../theme';
 
@@ -26,7 +27,22 @@ export function SummaryRow({leading, children, caption, trailing, style}) {
   );
 }
 
+/** A row of a `ListCard` with one text button. `action` is its `label` and `onPress`. */
+export function ActionRow({leading, title, caption, action}) {
+  return (
+    <SummaryRow
+      leading={leading}
+      caption={caption}
+      trailing={<Button variant="text" isCompact style={styles.action} {...action} />}
+      style={styles.actionRow}>
+      <Text variant="bodyStrong">{title}</Text>
+    </SummaryRow>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   text: {flex: 1},
+  actionRow: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  action: {marginHorizontal: -SPACING.md},
 });

@@ -1,24 +1,20 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {Avatar} from '../../components/Avatar';
-import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {IconTile} from '../../components/IconTile';
 import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
-import {Text} from '../../components/Text';
 import {useSavedMaps} from '../../context';
 import {SavedMapMenu} from '../../lashMap/savedMaps/SavedMapMenu';
 import {PhotoThumbnail} from '../../photos/PhotoThumbnail';
 import {strings} from '../../strings';
 import {useRecovery} from '../../syncStatus/useRecovery';
-import {SPACING} from '../../theme';
-import {SummaryRow} from './SummaryRow';
+import {ActionRow} from './SummaryRow';
 
 // An import can leave thousands of items in the queue.
 const MAX_ROW_COUNT = 30;
 
-const IMAGE_SIZE = 46;
+const IMAGE_SIZE = 44;
 
 const ENTITY_ICONS = {
   client: 'account-outline',
@@ -28,10 +24,10 @@ const ENTITY_ICONS = {
   photo: 'image-multiple-outline',
 };
 
-function getItemTitle({entity, op, clientName, count}) {
+function getItemTitle({entity, op, clientName, recordIds}) {
   return op === 'delete'
     ? strings.syncStatus.deletedItems[entity]
-    : strings.syncStatus.itemFormatters[entity](clientName, count);
+    : strings.syncStatus.itemFormatters[entity](clientName, recordIds.length);
 }
 
 function ItemImage({item}) {
@@ -56,16 +52,8 @@ function PendingItemRow({item}) {
 
 /** `title` and `action` replace the item's usual title and recovery action. */
 function RejectedItemRow({item, title = getItemTitle(item), action}) {
-  const {reason, recoveryAction} = useRecovery(item);
-  return (
-    <SummaryRow
-      leading={<ItemImage item={item} />}
-      caption={reason}
-      trailing={<Button variant="text" isCompact style={styles.recoveryButton} {...(action ?? recoveryAction)} />}
-      style={styles.rejectedRow}>
-      <Text variant="bodyStrong">{title}</Text>
-    </SummaryRow>
-  );
+  const {reason, recoveryAction} = useRecovery(item, item.recordIds);
+  return <ActionRow leading={<ItemImage item={item} />} title={title} caption={reason} action={action ?? recoveryAction} />;
 }
 
 /** A saved map has no screen of its own, so it is renamed or deleted from here. */
@@ -94,13 +82,13 @@ function RejectedSavedMapRow({item}) {
 }
 
 function UnsyncedItemRow({item}) {
-  if (item.state === 'pending') {
+  if (!item.errorCode) {
     return <PendingItemRow item={item} />;
   }
   return item.entity === 'savedMap' ? <RejectedSavedMapRow item={item} /> : <RejectedItemRow item={item} />;
 }
 
-/** @param {{title: string, items: ReturnType<import('../groupUnsyncedItems').groupUnsyncedItems>}} props */
+/** @param {{title: string, items: import('../groupUnsyncedItems').ItemGroup[]}} props */
 export function UnsyncedItemList({title, items}) {
   if (items.length === 0) {
     return null;
@@ -119,8 +107,3 @@ export function UnsyncedItemList({title, items}) {
     </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  rejectedRow: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
-  recoveryButton: {marginHorizontal: -SPACING.md},
-});

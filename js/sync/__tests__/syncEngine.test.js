@@ -127,16 +127,16 @@ describe('the status', () => {
 
     await requestSync();
 
-    expect(getStatus()).toMatchObject({state: 'offline', hasFailed: true});
+    expect(getStatus()).toMatchObject({state: 'offline', failureReason: 'connection'});
   });
 
-  test('is pending when a server error left a change queued', async () => {
+  test('is failed when a server error left a change queued', async () => {
     device.fakeApi.failNextRequest('POST /sync', 500, 'internal_error');
 
     await device.store.createRecord('client', {name: 'Mara Vint'});
     await advanceTime();
 
-    expect(getStatus()).toMatchObject({state: 'pending', hasFailed: true});
+    expect(getStatus()).toMatchObject({state: 'failed', failureReason: 'server'});
   });
 
   describe('during a photo upload', () => {
@@ -153,12 +153,12 @@ describe('the status', () => {
       expect(getStatus().state).toBe('syncing');
     });
 
-    test('becomes pending when the next upload backs off', async () => {
+    test('becomes failed when the next upload backs off', async () => {
       device.fakeApi.failNextRequest('POST /photos', 503, 'service_unavailable');
 
       await deliverResponse();
 
-      expect(getStatus().state).toBe('pending');
+      expect(getStatus().state).toBe('failed');
     });
   });
 
@@ -168,7 +168,7 @@ describe('the status', () => {
     await device.store.createRecord('client', {name: 'Mara Vint'});
     await advanceTime();
 
-    expect(getStatus()).toMatchObject({state: 'rejected', hasFailed: false});
+    expect(getStatus()).toMatchObject({state: 'rejected', failureReason: null});
   });
 
   test('reports the progress of a first sync', async () => {
