@@ -2,7 +2,15 @@ import {useCallback, useEffect, useState} from 'react';
 import {useAccount, usePlatform} from '../context';
 import {strings} from '../strings';
 import {getBackoffDelayMs} from '../sync/backoff';
-import {describeDownloadError} from './describeTransferError';
+
+/**
+ * @param {Error & {code?: string}} error The rejection of `photoCache.loadPhotoUri`.
+ * @returns {string} The reason, in the user's words.
+ */
+function describeDownloadError({code, status}) {
+  const {downloadErrors} = strings.photos;
+  return downloadErrors[code] ?? (status ? downloadErrors.server_error : downloadErrors.storage_failed);
+}
 
 /**
  * Resolves a photo to a local file. A failed download is repeated on reconnect and with back-off, and a download by any

@@ -81,14 +81,8 @@ export function SyncStatusScreen() {
   return (
     <SettingsLayout title={strings.syncStatus.title} footer={<SyncFooter />}>
       <SyncStateCard />
-      <UnsyncedItemList
-        title={strings.syncStatus.rejectedHeading}
-        items={failedItems}
-      />
-      <UnsyncedItemList
-        title={strings.syncStatus.pendingHeading}
-        items={waitingItems}
-      />
+      <UnsyncedItemList title={strings.syncStatus.rejectedHeading} items={failedItems} />
+      <UnsyncedItemList title={strings.syncStatus.pendingHeading} items={waitingItems} />
       {draft && <DraftCard draft={draft} />}
       {failedItems.length + waitingItems.length === 0 && !draft && <SyncExplanation />}
     </SettingsLayout>

@@ -17,7 +17,6 @@ export const photos = {
     failed: 'couldn’t upload',
     unavailable: 'not on this phone yet',
   },
-  uploadFailed: 'Couldn’t upload',
   formatUploadFailure: count => (count === 1 ? 'Couldn’t upload' : `Couldn’t upload ${count} photos`),
   uploadErrors: {
     invalid_photo: 'This file is damaged. Delete it and add the photo again.',

@@ -13,7 +13,11 @@ export const syncStatus = {
     syncing: {summary: 'Backing up', title: 'Backing up', message: 'You can keep working.'},
     offline: {summary: 'Offline', title: 'You’re offline', message: 'New work is saved on this phone.'},
     pending: {summary: 'Waiting', title: 'Waiting to back up', message: 'Your work is saved on this phone.'},
-    draft: {summary: 'Unfinished set', title: 'One set isn’t saved yet', message: 'It’s only on this phone until you save it.'},
+    draft: {
+      summary: 'Unfinished set',
+      title: 'One set isn’t saved yet',
+      message: 'It’s only on this phone until you save it.',
+    },
     failed: {summary: 'Failed'},
     rejected: {
       summary: 'Needs attention',
@@ -27,7 +31,10 @@ export const syncStatus = {
     busy: {title: 'The backup server is busy', message: 'Lashfolio will try again in a moment.'},
     storage: {title: 'This phone’s storage failed', message: 'Free up some space, and Lashfolio will try again.'},
     upload: {title: 'Photos aren’t backing up', message: 'They’re still saved on this phone.'},
-    unknown: {title: 'Backup isn’t working', message: 'Update Lashfolio. If this goes on, share the error log from Settings.'},
+    unknown: {
+      title: 'Backup isn’t working',
+      message: 'Update Lashfolio. If this goes on, share the error log from Settings.',
+    },
   },
   formatMoment: (date, time) => (date ? `on ${date} at ${time}` : `today at ${time}`),
   formatLastSync: moment => `Last backed up ${moment}.`,
@@ -36,7 +43,8 @@ export const syncStatus = {
   draft: {
     heading: 'Only on this phone',
     formatTitle: clientName => `Unfinished set for ${clientName}`,
-    formatCaption: photoCount => photoCount > 0 ? `${formatCount(photoCount, 'photo')} · Save it to back it up` : 'Save it to back it up',
+    formatCaption: photoCount =>
+      photoCount > 0 ? `${formatCount(photoCount, 'photo')} · Save it to back it up` : 'Save it to back it up',
     action: 'Continue',
   },
   syncNow: 'Back up now',

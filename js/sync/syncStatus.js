@@ -33,7 +33,9 @@ function deriveFailureReason(store, {isOnline, error}) {
   if (error) {
     return classifyError(error);
   }
-  return store.getPendingUploads().some(upload => upload.uploadState === 'pending' && upload.errorCode) ? 'upload' : null;
+  return store.getPendingUploads().some(upload => upload.uploadState === 'pending' && upload.errorCode)
+    ? 'upload'
+    : null;
 }
 
 function deriveState(store, {isSyncing, isUploading, isOnline}, failureReason) {

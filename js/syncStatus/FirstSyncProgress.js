@@ -26,7 +26,11 @@ export function FirstSyncState() {
     return <LoadingState title={firstSync.title} message={firstSync.formatProgress(syncStatus.pulledRecordCount)} />;
   }
   return (
-    <EmptyState icon="cloud-off-outline" tone="warning" title={firstSync.failedTitle} message={describeInterruption(syncStatus)}>
+    <EmptyState
+      icon="cloud-off-outline"
+      tone="warning"
+      title={firstSync.failedTitle}
+      message={describeInterruption(syncStatus)}>
       <Button label={strings.common.retry} icon="refresh" onPress={startSync} />
     </EmptyState>
   );

@@ -37,3 +37,12 @@ export function describeSyncStatus({state, failureReason, lastSyncAt, hasUnsynce
     lastSuccess: lastSyncAt && formatLastSuccess(formatMoment(lastSyncAt)),
   };
 }
+
+/**
+ * @param {{errorCode: string | null}} upload A pending or failed upload whose last attempt failed.
+ * @returns {string} The reason, in the user's words.
+ */
+export function describeUploadError({errorCode}) {
+  const {uploadErrors, transientUploadErrors} = strings.photos;
+  return uploadErrors[errorCode] ?? transientUploadErrors[errorCode] ?? transientUploadErrors.server_error;
+}

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useAccount} from '../context';
 import {strings} from '../strings';
+import {describeUploadError} from './describeSyncStatus';
 import {useUploadRetry} from './useUploadRetry';
 
 const {reasons, recoveryActions} = strings.syncStatus;
@@ -30,9 +31,12 @@ function createViewPhotoAction({recordId, clientId, lashSetId}) {
  *   a route is a retry.
  */
 function describeRejection(item) {
-  const uploadError = item.op === 'upload' && strings.photos.uploadErrors[item.errorCode];
-  if (uploadError) {
-    return {reason: uploadError, recoveryAction: createViewPhotoAction(item)};
+  if (item.op === 'upload') {
+    const isPermanent = item.errorCode in strings.photos.uploadErrors;
+    return {
+      reason: describeUploadError(item),
+      recoveryAction: isPermanent ? createViewPhotoAction(item) : RETRY_ACTION,
+    };
   }
   switch (item.errorCode) {
     case 'free_limit_exceeded':
@@ -44,10 +48,7 @@ function describeRejection(item) {
     case 'parent_not_found':
       return {reason: reasons.parentNotSynced, recoveryAction: RETRY_ACTION};
     default:
-      return {
-        reason: item.op === 'upload' ? strings.photos.uploadFailed : reasons.unknown,
-        recoveryAction: RETRY_ACTION,
-      };
+      return {reason: reasons.unknown, recoveryAction: RETRY_ACTION};
   }
 }
 

@@ -1,8 +1,8 @@
 import {Notice} from '../../components/Notice';
 import {useUnsyncedItems} from '../../context';
 import {strings} from '../../strings';
+import {describeUploadError} from '../../syncStatus/describeSyncStatus';
 import {useUploadRetry} from '../../syncStatus/useUploadRetry';
-import {describeUploadError} from '../describeTransferError';
 
 /**
  * Says why some of `photos` are not uploaded, with Retry, from the first failed attempt on.

@@ -53,7 +53,9 @@ function PendingItemRow({item}) {
 /** `title` and `action` replace the item's usual title and recovery action. */
 function RejectedItemRow({item, title = getItemTitle(item), action}) {
   const {reason, recoveryAction} = useRecovery(item, item.recordIds);
-  return <ActionRow leading={<ItemImage item={item} />} title={title} caption={reason} action={action ?? recoveryAction} />;
+  return (
+    <ActionRow leading={<ItemImage item={item} />} title={title} caption={reason} action={action ?? recoveryAction} />
+  );
 }
 
 /** A saved map has no screen of its own, so it is renamed or deleted from here. */

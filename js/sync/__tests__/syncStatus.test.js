@@ -1,4 +1,3 @@
-import {expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {advanceTime, saveTestSet, startTestDevice} from '../../../dev/testing/startTestDevice';
 
 let device;

@@ -100,7 +100,7 @@ test('a failed refresh says that the work is safe', async () => {
 
   await pullToRefresh();
 
-  expect(screen.getByText('Couldn’t reach your backup. Your work is saved on this phone.')).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t back up. Lashfolio will keep trying.')).toBeOnTheScreen();
 });
 
 describe('first sync', () => {
