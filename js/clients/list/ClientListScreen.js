@@ -7,13 +7,12 @@ import {useAnnouncement} from '../../components/useAnnouncement';
 import {DraftNotice} from '../../sets/DraftNotice';
 import {strings} from '../../strings';
 import {FirstSyncNotice} from '../../syncStatus/FirstSyncProgress';
-import {SyncFailureNotice} from '../../syncStatus/SyncStatusButton';
 import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
-import {SearchField} from '../search/SearchField';
 import {ClientListHeader} from './partials/ClientListHeader';
 import {ClientRows} from './partials/ClientRows';
 import {EmptyClientList} from './partials/EmptyClientList';
 import {NewClientButton} from './partials/NewClientButton';
+import {SearchField} from '../search/SearchField';
 import {useClientList} from './useClientList';
 
 function FilterChips({entriesByFilter, selectedFilterName, onSelect}) {
@@ -62,7 +61,6 @@ export function ClientListScreen() {
         <ClientListHeader />
         <SearchField query={query} onChange={setQuery} />
         {(hasClients || isSearching) && <FirstSyncNotice />}
-        {!isSearching && <SyncFailureNotice />}
         {!isSearching && <DraftNotice />}
         {!isSearching && hasClients && (
           <FilterChips entriesByFilter={entriesByFilter} selectedFilterName={filterName} onSelect={setFilterName} />
