@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {LIMITS} from '../js/api/generated/constants';
 import {parsePhotoId} from '../js/domain/photoFileNames';
-import {compareNewestFirst} from '../js/store/ordering';
+import {compareNewestFirst} from '../js/domain/ordering';
 import {readDeviceSnapshot, readServerSnapshot} from './snapshots';
 
 const FREE_LIMIT_BY_ENTITY = {client: LIMITS.freeClientCount, lashSet: LIMITS.freeSetCountPerClient};

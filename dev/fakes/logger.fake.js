@@ -12,7 +12,9 @@ export function createFakeLogger() {
   return {
     ...logger,
     logError(operation, error) {
-      if (!isConnectionError(error)) {
+      // The store logs each failure of its storage, and a test expects the ones that it injects.
+      const isInjected = operation === 'access storage' && error.cause.isInjected;
+      if (!isConnectionError(error) && !isInjected) {
         loggedErrors.set(operation, error);
       }
       return logger.logError(operation, error);

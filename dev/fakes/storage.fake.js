@@ -20,7 +20,11 @@ export function createFakeStorage() {
     if (keys.length > MAX_KEY_COUNT) {
       throw new Error(`${method}: ${keys.length} keys exceed the limit of ${MAX_KEY_COUNT}`);
     }
-    interceptor?.({method, keys});
+    try {
+      interceptor?.({method, keys});
+    } catch (error) {
+      throw Object.assign(error, {isInjected: true});
+    }
   }
 
   function createStorage(databaseName) {

@@ -17,3 +17,8 @@ export class ApiError extends Error {
 export function isConnectionError(error) {
   return error?.code === 'network_error' || error?.code === 'timeout';
 }
+
+/** Whether `error` means that the user signed out or that the session expired. */
+export function isSessionEndError(error) {
+  return error.code === 'session_closed' || error.status === 401;
+}

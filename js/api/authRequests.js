@@ -1,6 +1,6 @@
 /** @typedef {{accountId: string, sessionToken: string, refreshToken: string}} Tokens */
 
-/** @returns {Promise<{sessionToken: string, refreshToken: string, user: object}>} */
+/** @returns {Promise<{sessionToken: string, refreshToken: string, user: import('../Types').User}>} */
 export function exchangeIdToken(httpClient, idToken) {
   return httpClient.sendRequest({method: 'POST', url: '/auth/google', data: {idToken}});
 }

@@ -1,7 +1,5 @@
 import {createTokenSession} from './tokenSession';
 
-/** @typedef {ReturnType<typeof createApi>} Api */
-
 /**
  * Creates the client for one account's authenticated routes. Failures reject with an ApiError.
  *

@@ -4,7 +4,8 @@ import {requestSessionToken} from './authRequests';
 /**
  * @typedef {object} TokenSessionOptions
  * @property {import('./httpClient').HttpClient} httpClient
- * @property {{saveTokens: Function}} tokenStorage
+ * @property {import('../Types').Platform['tokenStorage']} tokenStorage
+ * @property {import('../Types').Platform['logger']} logger
  * @property {import('./authRequests').Tokens} tokens
  * @property {(error: ApiError) => void} onRefreshRejected Called when `/auth/refresh` responds with 401.
  */
@@ -14,7 +15,7 @@ import {requestSessionToken} from './authRequests';
  *
  * @param {TokenSessionOptions} options
  */
-export function createTokenSession({httpClient, tokenStorage, tokens, onRefreshRejected}) {
+export function createTokenSession({httpClient, tokenStorage, logger, tokens, onRefreshRejected}) {
   let {sessionToken} = tokens;
   let pendingRefresh = null;
   let closeError = null;
@@ -43,7 +44,7 @@ export function createTokenSession({httpClient, tokenStorage, tokens, onRefreshR
       throw error;
     }
     // If the keychain refuses the token, the only cost is another refresh at the next launch.
-    await Promise.allSettled([tokenStorage.saveTokens({...tokens, sessionToken})]);
+    await tokenStorage.saveTokens({...tokens, sessionToken}).catch(error => logger.logError('save tokens', error));
   }
 
   /**

@@ -53,7 +53,7 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
   }
 
   function beginSession(store, tokens) {
-    const api = createApi({httpClient, tokenStorage, tokens, onRefreshRejected});
+    const api = createApi({httpClient, tokenStorage, logger: platform.logger, tokens, onRefreshRejected});
     const account = startAccount({store, api, platform, config});
     currentTokens = tokens;
     setSession({status: 'signedIn', account});

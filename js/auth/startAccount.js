@@ -4,7 +4,7 @@ import {createSyncEngine} from '../sync/syncEngine';
 
 /**
  * @typedef {object} Account The services of the signed-in account.
- * @property {import('../store/createStore').Store} store
+ * @property {import('../Types').Store} store
  * @property {import('../api/createApi').Api} api
  * @property {ReturnType<typeof createSyncEngine>} syncEngine
  * @property {ReturnType<typeof createPhotoUploader>} photoUploader

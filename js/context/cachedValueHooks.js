@@ -23,7 +23,7 @@ export function useClientCount() {
   return useCachedValue(store => store.getClientCount());
 }
 
-/** @returns {import('../store/summaries').LastSetSummary|undefined} */
+/** @returns {import('../Types').LastSetSummary|undefined} */
 export function useLastSetSummary(clientId) {
   return useCachedValue(store => store.getLastSetSummary(clientId));
 }
@@ -43,7 +43,7 @@ export function useRejection(recordId) {
   return useCachedValue(useShallow(store => store.getRejection(recordId)));
 }
 
-/** @returns {import('../store/unsyncedView').UnsyncedItem[]} */
+/** @returns {import('../Types').UnsyncedItem[]} */
 export function useUnsyncedItems() {
   return useCachedValue(store => store.getUnsyncedItems());
 }

@@ -1,64 +1,102 @@
 // Hooks for the values that are read from storage on demand.
-import {useMemo} from 'react';
-import {RECENT_VALUES_KEY} from '../store/keys';
-import {createEmptyClientRecords} from '../store/recordReads';
-import {areClientRecordsStale} from '../store/storeEvent';
-import {useStoreQuery} from './useStoreQuery';
+import {useCallback, useEffect, useMemo, useState} from 'react';
+import {createEmptyClientRecords} from '../store/records/recordReads';
+import {useAccount} from './AccountProvider';
+
+/**
+ * @template T
+ * @typedef {object} StoreQuery
+ * @property {T} initialValue
+ * @property {(store: import('../Types').Store) => Promise<T>} readValue
+ * @property {(event: import('../Types').StoreEvent, value: T) => boolean} isStale
+ */
 
 const SAVED_MAPS_QUERY = {
-  key: 'savedMaps',
   initialValue: [],
   readValue: store => store.readSavedMaps(),
   isStale: event => event.changedTableNames.has('savedMap'),
 };
 
 const RECENT_VALUES_QUERY = {
-  key: 'recentValues',
   initialValue: {styleName: [], glue: [], products: []},
   readValue: store => store.readRecentValues(),
-  isStale: event => event.changedTableNames.has(RECENT_VALUES_KEY),
+  isStale: event => event.changedClientIds.size > 0,
 };
 
-function createClientRecordsQuery(clientId, {requiredSetId, requiresAllSets}) {
-  function hasRequiredSets(store, {lashSets}) {
-    if (lashSets.length === (store.getLastSetSummary(clientId)?.setCount ?? 0)) {
-      return true;
-    }
-    return !requiresAllSets && (!requiredSetId || lashSets.some(({id}) => id === requiredSetId));
-  }
-
+function createClientRecordsQuery(clientId) {
   return {
-    key: `clientRecords:${clientId}:${requiredSetId}`,
     initialValue: createEmptyClientRecords(),
-    getCachedValue(store) {
-      const recentRecords = store.getRecentRecords(clientId);
-      return recentRecords && hasRequiredSets(store, recentRecords) ? recentRecords : undefined;
-    },
-    async readValue(store) {
-      const recentRecords = await store.readRecentRecords(clientId);
-      return hasRequiredSets(store, recentRecords) ? recentRecords : store.readClientRecords(clientId);
-    },
-    isStale: (event, clientRecords) => areClientRecordsStale(event, clientId, clientRecords),
+    readValue: store => store.readClientRecords(clientId),
+    isStale: ({changedClientIds, changedParentIds}, {lashSets}) =>
+      changedClientIds.has(clientId) ||
+      changedParentIds.has(clientId) ||
+      lashSets.some(lashSet => changedParentIds.has(lashSet.id)),
   };
 }
 
 /**
- * A client's patch tests and latest sets. Her earlier sets are read only when an option requires them.
+ * Reads a value from storage, and again whenever a store event makes it stale. The previous value stays on screen
+ * during a later read, and after a failed one.
+ *
+ * @template T
+ * @param {StoreQuery<T>} query Must keep its identity between renders.
+ * @returns {{status: 'loading'|'ready'|'failed', value: T, retry: () => void}}
+ */
+function useStoreQuery(query) {
+  const {store} = useAccount();
+  const [result, setResult] = useState(null);
+  const [retryCount, setRetryCount] = useState(0);
+
+  useEffect(() => {
+    let isMounted = true;
+    let value = query.initialValue;
+
+    // The store runs reads and writes in order, so `value` is current when the next event arrives.
+    async function refreshValue() {
+      try {
+        value = await query.readValue(store);
+        showResult({status: 'ready', value});
+      } catch {
+        // The store has logged the failure.
+        showResult({status: 'failed'});
+      }
+    }
+
+    function showResult(fields) {
+      if (isMounted) {
+        setResult(previous => ({...(previous?.query === query && previous), query, ...fields}));
+      }
+    }
+
+    refreshValue();
+    const unsubscribe = store.subscribe(event => query.isStale(event, value) && refreshValue());
+    return () => {
+      isMounted = false;
+      unsubscribe();
+    };
+  }, [store, query, retryCount]);
+
+  const retry = useCallback(() => {
+    setResult(previous => ({...previous, status: 'loading'}));
+    setRetryCount(count => count + 1);
+  }, []);
+
+  const {status = 'loading', value = query.initialValue} = result?.query === query ? result : {};
+  return {status, value, retry};
+}
+
+/**
+ * A client's whole history.
  *
  * @param {string} clientId
- * @param {{requiredSetId?: string | null, requiresAllSets?: boolean}} [options]
- * @returns {import('../store/recordReads').ClientRecords & {status: 'loading'|'ready'|'failed', retry: () => void}}
+ * @returns {import('../Types').ClientRecords & {status: 'loading'|'ready'|'failed', retry: () => void}}
  */
-export function useClientRecords(clientId, {requiredSetId, requiresAllSets} = {}) {
-  const query = useMemo(
-    () => createClientRecordsQuery(clientId, {requiredSetId, requiresAllSets}),
-    [clientId, requiredSetId, requiresAllSets],
-  );
-  const {status, value, retry} = useStoreQuery(query);
+export function useClientRecords(clientId) {
+  const {status, value, retry} = useStoreQuery(useMemo(() => createClientRecordsQuery(clientId), [clientId]));
   return useMemo(() => ({status, ...value, retry}), [status, value, retry]);
 }
 
-/** The saved maps, oldest first. */
+/** @returns {import('../Types').SavedMap[]} Oldest first. */
 export function useSavedMaps() {
   return useStoreQuery(SAVED_MAPS_QUERY).value;
 }

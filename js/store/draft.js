@@ -1,15 +1,15 @@
 // The store holds one draft. Only these functions change it.
 import {createId} from '../utilities/createId';
-import {DRAFT_KEY} from './keys';
-import {requireLiveRecord} from './recordReads';
+import {requireLiveRecord} from './records/recordReads';
+import {DRAFT_KEY} from './schema';
 import {StoreError} from './StoreError';
 
 /**
- * @param {{get: (key: string) => *}} source A transaction or the cache.
+ * @param {{getValue: (key: string) => *}} source A transaction or the database.
  * @returns {import('../Types').Draft|null}
  */
 export function getDraft(source) {
-  return source.get(DRAFT_KEY) ?? null;
+  return source.getValue(DRAFT_KEY) ?? null;
 }
 
 function requireDraft(transaction) {
@@ -31,14 +31,14 @@ export async function saveDraftValues(transaction, {clientId, lashSetId, formVal
   await requireLiveRecord(transaction, lashSetId ? 'lashSet' : 'client', lashSetId ?? clientId);
   const storedDraft = getDraft(transaction) ?? {id: createId(), addedPhotos: [], removedPhotoIds: []};
   const draft = {...storedDraft, clientId, lashSetId, formValues, previousValues};
-  transaction.set(DRAFT_KEY, draft);
+  transaction.setValue(DRAFT_KEY, draft);
   return draft;
 }
 
 /** @param {string} [mapName] The name of the preset or saved map that `map` started from. */
 export function saveDraftMap(transaction, map, mapName) {
   const draft = requireDraft(transaction);
-  transaction.set(DRAFT_KEY, {...draft, formValues: {...draft.formValues, map}, mapName});
+  transaction.setValue(DRAFT_KEY, {...draft, formValues: {...draft.formValues, map}, mapName});
 }
 
 /** @returns {boolean} False, and adds nothing, when the draft with `draftId` has been saved or discarded. */
@@ -47,7 +47,7 @@ export function addDraftPhoto(transaction, draftId, photo) {
   if (!draft || draft.id !== draftId) {
     return false;
   }
-  transaction.set(DRAFT_KEY, {...draft, addedPhotos: [...draft.addedPhotos, photo]});
+  transaction.setValue(DRAFT_KEY, {...draft, addedPhotos: [...draft.addedPhotos, photo]});
   return true;
 }
 
@@ -58,14 +58,22 @@ export async function removeDraftPhoto({database, deletePhotoFiles}, photoId) {
     const addedPhotos = draft.addedPhotos.filter(photo => photo.id !== photoId);
     const isSaved = addedPhotos.length === draft.addedPhotos.length;
     const removedPhotoIds = isSaved ? [...draft.removedPhotoIds, photoId] : draft.removedPhotoIds;
-    transaction.set(DRAFT_KEY, {...draft, addedPhotos, removedPhotoIds});
+    transaction.setValue(DRAFT_KEY, {...draft, addedPhotos, removedPhotoIds});
     return isSaved ? [] : [{id: photoId}];
   });
   await deletePhotoFiles(droppedPhotos);
 }
 
+/** Ends the draft of the set that `transaction` saves. The draft of another set is still unsaved work. */
+export function completeDraft(transaction, {clientId, lashSetId}) {
+  const draft = getDraft(transaction);
+  if (draft && (lashSetId ? draft.lashSetId === lashSetId : !draft.lashSetId && draft.clientId === clientId)) {
+    transaction.setValue(DRAFT_KEY, undefined);
+  }
+}
+
 /** Files go first, because after an interruption only the draft names them. */
 export async function discardDraft(transaction, deletePhotoFiles) {
   await deletePhotoFiles(getDraft(transaction)?.addedPhotos ?? []);
-  transaction.remove(DRAFT_KEY);
+  transaction.setValue(DRAFT_KEY, undefined);
 }

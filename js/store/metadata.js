@@ -1,5 +1,5 @@
-import {METADATA_KEY} from './keys';
-import {FORMAT_VERSION} from './migrations';
+import {FORMAT_VERSION} from './migrations/migrateStorage';
+import {METADATA_KEY} from './schema';
 
 const INITIAL_METADATA = {
   formatVersion: FORMAT_VERSION,
@@ -10,13 +10,13 @@ const INITIAL_METADATA = {
   preferences: {},
 };
 
-/** @param {{get: (key: string) => *}} source A transaction or the cache. */
+/** @param {{getValue: (key: string) => *}} source A transaction or the database. */
 export function getMetadata(source) {
-  return source.get(METADATA_KEY) ?? INITIAL_METADATA;
+  return source.getValue(METADATA_KEY) ?? INITIAL_METADATA;
 }
 
 export function updateMetadata(transaction, fields) {
-  transaction.set(METADATA_KEY, {...getMetadata(transaction), ...fields});
+  transaction.setValue(METADATA_KEY, {...getMetadata(transaction), ...fields});
 }
 
 export function saveProStatus(transaction, {isPro, checkedAt}) {

@@ -1,42 +1,126 @@
-import {createStore} from './createStore';
-import {createDatabase} from './database';
-import {loadTable} from './indexedTable';
-import {createJsonStorage} from './jsonStorage';
-import {
-  CHANGE_TABLE,
-  CLIENT_TABLE,
-  DRAFT_KEY,
-  formatSummaryKey,
-  INDEXED_TABLES,
-  METADATA_KEY,
-  UPLOAD_TABLE,
-} from './keys';
-import {migrateStorage} from './migrations';
+import {createEmitter} from '../utilities/createEmitter';
+import {addDraftPhoto, discardDraft, getDraft, removeDraftPhoto, saveDraftMap, saveDraftValues} from './draft';
+import {openDatabase} from './engine/database';
+import {createJsonStorage} from './engine/jsonStorage';
+import {getMetadata, savePreference, saveProStatus, updateMetadata} from './metadata';
+import {migrateStorage} from './migrations/migrateStorage';
+import {applyPushResults} from './queues/changeQueue';
+import {completeUpload, updateUpload} from './queues/uploadQueue';
+import {createClients, createRecord, deleteRecord, updateRecord} from './records/localEdits';
+import {applyPulledPage} from './records/pulledPage';
+import {readRecentValues} from './records/recentValues';
+import {readClientRecords, readLiveRecord, readSavedMaps, readSetPhotos} from './records/recordReads';
+import {saveLashSet} from './records/saveLashSet';
+import {applyTombstones} from './records/tombstones';
+import {CHANGE_TABLE, CHILDREN_TABLE, SCHEMA, SUMMARY_TABLE, UPLOAD_TABLE} from './schema';
+import {createClientView} from './views/clientView';
+import {createQueueView} from './views/queueView';
+import {createUnsyncedView} from './views/unsyncedView';
+
+/**
+ * @typedef {object} StoreContext What an operation of several transactions needs.
+ * @property {import('./engine/database').Database} database
+ * @property {() => number} getCurrentTime
+ * @property {(photos: Array<{id: string}>) => Promise<void>} deletePhotoFiles
+ * @property {(work: import('./records/tombstones').DiscardedWork) => void} reportDiscardedWork
+ */
+
+/** @returns {import('../Types').StoreEvent} */
+function createStoreEvent(writtenRows) {
+  const collectIds = (...tableNames) =>
+    new Set(tableNames.flatMap(tableName => Array.from(writtenRows.get(tableName)?.keys() ?? [])));
+  return {
+    changedClientIds: collectIds('client', SUMMARY_TABLE),
+    changedParentIds: collectIds(CHILDREN_TABLE),
+    changedQueueIds: collectIds(CHANGE_TABLE, UPLOAD_TABLE),
+    changedTableNames: new Set(writtenRows.keys()),
+  };
+}
+
+/**
+ * The store's public interface. A `get` function is synchronous and reads memory. All other reads and writes return a
+ * promise, which rejects with a StoreError.
+ */
+function createStore({database, getCurrentTime, deletePhotoFiles}) {
+  const {runTransaction} = database;
+  const eventEmitter = createEmitter();
+  const discardedWorkEmitter = createEmitter();
+  const context = {database, getCurrentTime, deletePhotoFiles, reportDiscardedWork: discardedWorkEmitter.emit};
+  database.subscribeToCommits(writtenRows => eventEmitter.emit(createStoreEvent(writtenRows)));
+
+  const {listClientIdsByLastSet, ...clientView} = createClientView(database, eventEmitter.subscribe);
+
+  /** Turns `operation(transaction, ...parameters)` into a function of `parameters` that runs in its own transaction. */
+  function bindTransaction(operation) {
+    return (...parameters) => runTransaction(transaction => operation(transaction, ...parameters));
+  }
+
+  function runEdit(operation, edit) {
+    return runTransaction(transaction => operation(transaction, {...edit, now: getCurrentTime()}));
+  }
+
+  return {
+    // The views subscribe first, so they are current when any other subscriber runs.
+    ...clientView,
+    ...createUnsyncedView(database, eventEmitter.subscribe),
+    ...createQueueView(database),
+    subscribe: eventEmitter.subscribe,
+    subscribeToDiscardedWork: discardedWorkEmitter.subscribe,
+    close: database.close,
+
+    getUser: () => getMetadata(database).user,
+    saveUser: user => runTransaction(transaction => updateMetadata(transaction, {user})),
+    saveProStatus: bindTransaction(saveProStatus),
+    getPreference: name => getMetadata(database).preferences[name],
+    savePreference: bindTransaction(savePreference),
+
+    readRecord: bindTransaction(readLiveRecord),
+    readClientRecords: bindTransaction(readClientRecords),
+    readSetPhotos: bindTransaction(readSetPhotos),
+    readSavedMaps: bindTransaction(readSavedMaps),
+    readRecentValues: () => runTransaction(transaction => readRecentValues(transaction, listClientIdsByLastSet())),
+
+    createRecord: (entity, fields) => runEdit(createRecord, {entity, fields}),
+    updateRecord: (entity, id, fields) => runEdit(updateRecord, {entity, id, fields}),
+    deleteRecord: (entity, id) => runEdit(deleteRecord, {entity, id, deletePhotoFiles}),
+    createClients: (fieldsList, onProgress) => createClients(context, fieldsList, onProgress),
+    /** @param {import('./records/saveLashSet').LashSetEdit} edit */
+    saveLashSet: edit => runEdit(saveLashSet, edit),
+
+    getDraft: () => getDraft(database),
+    saveDraftValues: bindTransaction(saveDraftValues),
+    saveDraftMap: bindTransaction(saveDraftMap),
+    addDraftPhoto: bindTransaction(addDraftPhoto),
+    removeDraftPhoto: photoId => removeDraftPhoto(context, photoId),
+    discardDraft: () => runTransaction(transaction => discardDraft(transaction, deletePhotoFiles)),
+
+    completeUpload: bindTransaction(completeUpload),
+    updateUpload: bindTransaction(updateUpload),
+    /** Removes a photo that the server reports as deleted, with its file. */
+    discardUpload: photoId =>
+      applyTombstones(context, 'photo', [{id: photoId, deletedAt: new Date(getCurrentTime()).toISOString()}]),
+
+    getCursor: () => getMetadata(database).cursor,
+    getLastSyncAt: () => getMetadata(database).lastSyncAt,
+    getLastSequence: () => getMetadata(database).lastSequence,
+    applyPushResults: bindTransaction(applyPushResults),
+    applyPulledPage: (page, pullState) => applyPulledPage(context, page, pullState),
+  };
+}
 
 function openStorage(platform, accountId) {
   return platform.createStorage(`account-${accountId}`);
 }
 
-/** Reads what the client list and sync need. None of it grows with the number of sets. */
-async function loadLaunchKeys(transaction) {
-  await transaction.load([METADATA_KEY, DRAFT_KEY, ...INDEXED_TABLES.map(table => table.indexKey)]);
-  const clientIds = await loadTable(transaction, CLIENT_TABLE);
-  await transaction.load(clientIds.map(formatSummaryKey));
-  await loadTable(transaction, CHANGE_TABLE);
-  await loadTable(transaction, UPLOAD_TABLE);
-}
-
 /**
  * Opens an account's store. Its user is null when this device holds no data for the account.
  *
- * @param {{platform: object, accountId: string, getCurrentTime: () => number}} options
- * @returns {Promise<import('./createStore').Store>}
+ * @param {{platform: import('../Types').Platform, accountId: string, getCurrentTime: () => number}} options
  */
 export async function openStore({platform, accountId, getCurrentTime}) {
-  const jsonStorage = createJsonStorage(openStorage(platform, accountId));
+  const jsonStorage = createJsonStorage(openStorage(platform, accountId), platform.logger);
   await migrateStorage(jsonStorage);
-  const database = createDatabase(jsonStorage);
-  await database.runTransaction(loadLaunchKeys);
+  const database = await openDatabase(jsonStorage, SCHEMA);
 
   async function deletePhotoFiles(photos) {
     if (photos.length > 0) {

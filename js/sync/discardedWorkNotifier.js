@@ -16,7 +16,7 @@ export function createDiscardedWorkNotifier() {
   }
 
   return {
-    /** @param {import('../store/tombstones').DiscardedWork} work */
+    /** @param {import('../store/records/tombstones').DiscardedWork} work */
     reportWork(work) {
       if (!reportedClientIds.has(work.clientId)) {
         reportedClientIds.add(work.clientId);

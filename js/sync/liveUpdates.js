@@ -54,6 +54,7 @@ export function createLiveUpdates({api, platform, config, onRecordsChanged}) {
     try {
       await api.runWithSessionToken(sessionToken => receiveMessages(sessionToken, signal));
     } catch {
+      // A failed session or connection is reported by the sync cycle.
       if (!signal.aborted) {
         abortController = null;
         reconnectTimer = setTimeout(connect, getBackoffDelayMs(++failureCount));

@@ -5,7 +5,7 @@ const ORPHAN_CHECK_FILE_COUNT = 50;
 /**
  * Keeps an account's photo directory within `maxByteCount` and free of files that no photo owns.
  *
- * @param {{store: import('../store/createStore').Store, photoFiles: import('../Types').Platform['photoFiles'], maxByteCount: number}} options
+ * @param {{store: import('../Types').Store, photoFiles: import('../Types').Platform['photoFiles'], maxByteCount: number}} options
  */
 export function createPhotoDirectory({store, photoFiles, maxByteCount}) {
   const {accountId} = store.getUser();

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import {compareStrings} from '../store/ordering';
+import {compareStrings} from '../domain/ordering';
 
 const MAX_SET_AGE_DAYS = 60;
 // With about 600 KB a photo, the prefetched files fill half of the cache and so never evict each other.
@@ -9,7 +9,7 @@ const MAX_PHOTO_COUNT = 400;
  * Downloads the photos of each recent client's last set, so that they open offline. Its first run covers every client,
  * and a later run only those that changed.
  *
- * @param {import('../store/createStore').Store} store
+ * @param {import('../Types').Store} store
  * @param {(photo: import('../Types').Photo) => Promise<unknown>} loadPhoto
  */
 export function createPhotoPrefetcher(store, loadPhoto) {
@@ -17,7 +17,7 @@ export function createPhotoPrefetcher(store, loadPhoto) {
   const queuedPhotoIds = new Set();
   const clientIdsBySetId = new Map();
 
-  /** @param {import('../store/storeEvent').StoreEvent} event */
+  /** @param {import('../Types').StoreEvent} event */
   function enqueueChangedClients({changedClientIds, changedParentIds}) {
     changedClientIds.forEach(clientId => queuedClientIds.add(clientId));
     changedParentIds.forEach(parentId => {
@@ -27,7 +27,7 @@ export function createPhotoPrefetcher(store, loadPhoto) {
     });
   }
 
-  /** @returns {Array<{clientId: string, summary: import('../store/summaries').LastSetSummary}>} Newest set first. */
+  /** @returns {Array<{clientId: string, summary: import('../Types').LastSetSummary}>} Newest set first. */
   function dequeueRecentClients() {
     const earliestDate = dayjs().subtract(MAX_SET_AGE_DAYS, 'day').format('YYYY-MM-DD');
     const clients = [...queuedClientIds].map(clientId => ({clientId, summary: store.getLastSetSummary(clientId)}));

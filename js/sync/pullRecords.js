@@ -1,11 +1,15 @@
-function countLiveRecords({clients, lashSets, patchTests, photos, savedMaps}) {
-  return [clients, lashSets, patchTests, photos, savedMaps].flat().filter(record => !record.deletedAt).length;
+import {ENTITIES} from '../domain/entities';
+
+function countLiveRecords(page) {
+  return Object.values(ENTITIES)
+    .flatMap(({pageProperty}) => page[pageProperty])
+    .filter(record => !record.deletedAt).length;
 }
 
 /**
  * Pulls and stores every page after the store's cursor. Each page downloads while the one before it is stored.
  *
- * @param {{store: object, api: object}} account
+ * @param {{store: import('../Types').Store, api: import('../Types').Api}} account
  * @param {(pulledRecordCount: number) => void} onProgress
  */
 export async function pullRecords({store, api}, onProgress) {

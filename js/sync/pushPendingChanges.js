@@ -41,7 +41,7 @@ async function pushBatch({store, api}, batch) {
 /**
  * Sends each change that is queued and not blocked once, in sequence.
  *
- * @param {{store: object, api: object}} account
+ * @param {{store: import('../Types').Store, api: import('../Types').Api}} account
  * @param {{onDeleteApplied: () => void}} listeners
  */
 export async function pushPendingChanges({store, api}, {onDeleteApplied}) {

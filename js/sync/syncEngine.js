@@ -1,3 +1,5 @@
+import {isSessionEndError} from '../api/ApiError';
+import {StoreError} from '../store/StoreError';
 import {createDiscardedWorkNotifier} from './discardedWorkNotifier';
 import {createLiveUpdates} from './liveUpdates';
 import {pullRecords} from './pullRecords';
@@ -10,10 +12,10 @@ import {createSyncStatus} from './syncStatus';
  * again after `stop`.
  *
  * @param {object} dependencies
- * @param {import('../store/createStore').Store} dependencies.store
- * @param {import('../api/createApi').Api} dependencies.api
- * @param {{appState: object, connectivity: object, createWebSocket: Function}} dependencies.platform
- * @param {{apiUrl: string}} dependencies.config
+ * @param {import('../Types').Store} dependencies.store
+ * @param {import('../Types').Api} dependencies.api
+ * @param {import('../Types').Platform} dependencies.platform
+ * @param {import('../Types').Config} dependencies.config
  */
 export function createSyncEngine({store, api, platform, config}) {
   const status = createSyncStatus(store);
@@ -31,6 +33,10 @@ export function createSyncEngine({store, api, platform, config}) {
       await pushPendingChanges({store, api}, {onDeleteApplied: scheduler.requestCycle});
       await pullRecords({store, api}, pulledRecordCount => status.updateActivity({pulledRecordCount}));
     } catch (error) {
+      // The store logs its own failures.
+      if (!(error instanceof StoreError || isSessionEndError(error))) {
+        platform.logger.logError('sync records', error);
+      }
       status.updateActivity({isSyncing: false, error});
       return false;
     }

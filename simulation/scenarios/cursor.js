@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {compareStrings} from '../../js/store/ordering';
+import {compareStrings} from '../../js/domain/ordering';
 import {syncInOrder} from '../devices';
 import {readDeviceSnapshot, readServerSnapshot} from '../snapshots';
 import {assertClientCounts, generateClientFields} from './fixtures';

@@ -1,3 +1,4 @@
+import {expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {advanceTime, startTestDevice} from '../../../dev/testing/startTestDevice';
 
 let device;
@@ -48,6 +49,7 @@ describe('with an expired session token', () => {
   });
 
   test('the request succeeds when the keychain refuses the refreshed token', async () => {
+    expectLoggedError('save tokens');
     jest.spyOn(device.platform.tokenStorage, 'saveTokens').mockRejectedValueOnce(new Error('injected failure'));
 
     await expect(api.createExport()).resolves.toHaveProperty('url');

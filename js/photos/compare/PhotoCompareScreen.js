@@ -10,7 +10,7 @@ import {PhotoComparison} from './PhotoComparison';
 export function PhotoCompareScreen({route}) {
   const {clientId, photoId} = route.params;
   const client = useClient(clientId);
-  const {status, lashSets, photosBySetId, retry} = useClientRecords(clientId, {requiresAllSets: true});
+  const {status, lashSets, photosBySetId, retry} = useClientRecords(clientId);
   const candidates = listCandidates(lashSets, photosBySetId);
 
   if (candidates.length === 0) {

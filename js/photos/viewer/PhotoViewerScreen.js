@@ -62,7 +62,7 @@ function SetPhotoViewer({lashSet, photos, initialPhotoId}) {
 
 export function PhotoViewerScreen({route}) {
   const {clientId, lashSetId, photoId} = route.params;
-  const {status, lashSets, photosBySetId, retry} = useClientRecords(clientId, {requiredSetId: lashSetId});
+  const {status, lashSets, photosBySetId, retry} = useClientRecords(clientId);
   const photos = photosBySetId.get(lashSetId) ?? [];
 
   return (

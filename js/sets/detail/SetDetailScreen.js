@@ -31,7 +31,7 @@ function MissingSetState({status, onRetry, onBack}) {
 export function SetDetailScreen({navigation, route}) {
   const {clientId, lashSetId} = route.params;
   const client = useClient(clientId);
-  const {status, lashSets, photosBySetId, retry} = useClientRecords(clientId, {requiredSetId: lashSetId});
+  const {status, lashSets, photosBySetId, retry} = useClientRecords(clientId);
   const [isDeletedLocally, setIsDeletedLocally] = useState(false);
   const lashSet = lashSets.find(({id}) => id === lashSetId);
   // Client detail, which is below this screen, explains that the client was deleted.

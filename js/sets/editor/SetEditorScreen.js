@@ -16,7 +16,7 @@ export function SetEditorScreen({route}) {
   const {store} = useAccount();
   const client = useClient(clientId);
   const sourceSetId = lashSetId ?? repeatSetId;
-  const records = useClientRecords(clientId, {requiredSetId: sourceSetId});
+  const records = useClientRecords(clientId);
   const [conflictingDraft, setConflictingDraft] = useState(() => (isDraftRestored ? null : store.getDraft()));
   const [initialFields, setInitialFields] = useState(null);
 

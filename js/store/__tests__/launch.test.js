@@ -1,3 +1,4 @@
+import {expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {saveTestSet, startOfflineTestDevice, startTestDevice} from '../../../dev/testing/startTestDevice';
 
 async function listCalledKeys(device, method, operation) {
@@ -19,21 +20,10 @@ test('launch reads no set, photo, patch test or saved map', async () => {
 
   const readKeys = await listCalledKeys(device, 'getMany', device.restartApp);
 
-  expect(new Set(readKeys)).toEqual(
-    new Set([
-      'metadata',
-      'draft',
-      'clientIds',
-      'clientIds:0',
-      `client:${client.id}`,
-      `lastSetSummary:${client.id}`,
-      'pendingRecordIds',
-      'pendingUploadIds',
-    ]),
-  );
+  expect(new Set(readKeys)).toEqual(new Set(['metadata', 'draft', 'pageCounts', 'clientPage:0', 'summaryPage:0']));
 });
 
-test('a create after 1,050 queued clients writes only the last page of each index', async () => {
+test('a create after 1,050 queued clients writes only the last page of each table', async () => {
   const device = await startOfflineTestDevice();
   await device.store.createClients(Array.from({length: 1050}, () => ({name: 'Mara Vint'})));
 
@@ -41,7 +31,7 @@ test('a create after 1,050 queued clients writes only the last page of each inde
     device.store.createRecord('client', {name: 'Noor'}),
   );
 
-  expect(writtenKeys.filter(key => key.includes('Ids'))).toEqual(['clientIds:10', 'pendingRecordIds:10']);
+  expect(writtenKeys.filter(key => key.includes('Page'))).toEqual(['clientPage:52', 'changePage:1050']);
 });
 
 test('a preference is read at launch', async () => {
@@ -61,6 +51,7 @@ describe('when a read fails at launch', () => {
     device = await startOfflineTestDevice();
     await device.store.createRecord('client', {name: 'Mara Vint'});
     storedEntries = device.storage.getEntries();
+    expectLoggedError('open or close account');
     device.storage.failNextRead(2);
     await device.restartApp();
   });

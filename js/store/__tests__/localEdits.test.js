@@ -69,9 +69,7 @@ test('an edit writes the record and its change in one call', async () => {
 
   await device.store.updateRecord('client', client.id, {notes: 'Wispy'});
 
-  expect(calls).toEqual([
-    {method: 'setMany', keys: [`client:${client.id}`, 'metadata', `pendingChanges:${client.id}`]},
-  ]);
+  expect(calls).toEqual([{method: 'setMany', keys: ['clientPage:0', 'changePage:0', 'metadata']}]);
 });
 
 test('a failed write rejects and changes neither the record nor the queue', async () => {

@@ -1,4 +1,5 @@
-import {mapValues} from 'es-toolkit';
+import {mapValues, omit, uniq} from 'es-toolkit';
+import {createFakeLogger} from '../../../dev/fakes/logger.fake';
 import {createFakeStorage} from '../../../dev/fakes/storage.fake';
 import {openStore} from '../openStore';
 // Every key of a store that the first release wrote, with its value parsed. It must never be edited.
@@ -15,7 +16,7 @@ async function createReleasedStorage() {
 }
 
 function openStorage({createStorage}) {
-  return openStore({platform: {createStorage}, accountId, getCurrentTime: Date.now});
+  return openStore({platform: {createStorage, logger: createFakeLogger()}, accountId, getCurrentTime: Date.now});
 }
 
 describe('a store of format 2', () => {
@@ -89,4 +90,63 @@ describe('a store of format 2', () => {
 
     expect(store.getPendingChanges().at(-1)).toMatchObject({entityId: NOOR_ID, sequence: 17});
   });
+});
+
+/** The id that the migration gives the draft is random. */
+function getEntriesWithoutDraftId(storage) {
+  const entries = storage.getEntries();
+  return {...entries, draft: omit(JSON.parse(entries.draft), ['id'])};
+}
+
+test('a migration that is interrupted at any write gives the same store on the next launch', async () => {
+  const expectedStorage = await createReleasedStorage();
+  let writeCount = 0;
+  expectedStorage.interceptCalls(({method}) => method !== 'getMany' && writeCount++);
+  await openStorage(expectedStorage);
+
+  for (let completedCount = 0; completedCount < writeCount; completedCount++) {
+    const storage = await createReleasedStorage();
+    let remainingCount = completedCount;
+    storage.interceptCalls(({method}) => {
+      if (method !== 'getMany' && remainingCount-- <= 0) {
+        throw new Error('the app was killed');
+      }
+    });
+    await expect(openStorage(storage)).rejects.toMatchObject({code: 'storage_failed'});
+    storage.interceptCalls(null);
+
+    await openStorage(storage);
+
+    expect(getEntriesWithoutDraftId(storage)).toEqual(getEntriesWithoutDraftId(expectedStorage));
+  }
+});
+
+test('the migration leaves no key that format 3 does not use', async () => {
+  const storage = await createReleasedStorage();
+
+  await openStorage(storage);
+
+  expect(uniq(Object.keys(storage.getEntries()).map(key => key.split(':')[0])).sort()).toEqual([
+    'changePage',
+    'children',
+    'clientPage',
+    'draft',
+    'lashSet',
+    'metadata',
+    'pageCounts',
+    'patchTest',
+    'photo',
+    'savedMap',
+    'summaryPage',
+    'uploadPage',
+  ]);
+});
+
+test('a newer format is refused and left unchanged', async () => {
+  const storage = createFakeStorage();
+  await storage.createStorage(`account-${accountId}`).setMany({metadata: '{"formatVersion":99}'});
+
+  await expect(openStorage(storage)).rejects.toMatchObject({code: 'unsupported_format'});
+
+  expect(storage.getEntries()).toEqual({metadata: '{"formatVersion":99}'});
 });

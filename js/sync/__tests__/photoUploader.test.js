@@ -1,3 +1,4 @@
+import {expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {advanceTime, saveTestSet, startOfflineTestDevice} from '../../../dev/testing/startTestDevice';
 
 const UPLOAD_ROUTE = 'POST /photos';
@@ -54,6 +55,7 @@ test('waits while the set is not on the server', async () => {
 test('waits for the delete of a photo that it replaces', async () => {
   const [photo] = await savePhotos();
   await device.setOnline(true);
+  expectLoggedError('sync records');
   device.fakeApi.failNextRequest('POST /sync', 503, 'service_unavailable');
   const addedPhotos = [device.createPhotoFile()];
   await device.store.saveLashSet({lashSetId: photo.setId, fields: {}, addedPhotos, removedPhotoIds: [photo.id]});

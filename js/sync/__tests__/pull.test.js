@@ -1,3 +1,4 @@
+import {expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {advanceTime, saveTestSet, startOfflineTestDevice, startTestDevice} from '../../../dev/testing/startTestDevice';
 
 const CLIENT_ID = '0b0e7a52-6f0c-4c55-9d3e-3a1f2b4c5d6e';
@@ -68,7 +69,7 @@ describe('a pull of 1,200 clients', () => {
   });
 
   test('does not advance the cursor past a page that was not stored', async () => {
-    const failingKey = `client:${device.fakeApi.listRecords('client')[700].id}`;
+    const failingKey = 'clientPage:35';
     device.storage.interceptCalls(({keys}) => {
       if (keys.includes(failingKey)) {
         throw new Error('injected failure');
@@ -82,6 +83,7 @@ describe('a pull of 1,200 clients', () => {
 
   test('keeps the stored pages when a later request fails', async () => {
     device.fakeApi.interceptNextRequest('GET /sync', respond => respond());
+    expectLoggedError('sync records');
     device.fakeApi.failNextRequest('GET /sync', 503, 'service_unavailable');
 
     expect(await device.account.syncEngine.requestSync()).toBe(false);
@@ -90,7 +92,7 @@ describe('a pull of 1,200 clients', () => {
   });
 
   test('resumes after a restart between two writes', async () => {
-    device.storage.failNextWrite(6);
+    device.storage.failNextWrite(3);
     await device.account.syncEngine.requestSync();
 
     await device.restartApp();

@@ -1,3 +1,4 @@
+import {expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {advanceTime, saveTestSet, startOfflineTestDevice} from '../../../dev/testing/startTestDevice';
 
 const LONG_NAME = 'M'.repeat(81);
@@ -59,6 +60,7 @@ test('a push stops near 512 KB', async () => {
 
 test('a failed request keeps the change and counts an attempt', async () => {
   await createClient('Mara');
+  expectLoggedError('sync records');
   device.fakeApi.failNextRequest('POST /sync', 503, 'service_unavailable');
 
   await requestSync();

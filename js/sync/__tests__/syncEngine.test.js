@@ -1,3 +1,4 @@
+import {expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {advanceTime, saveTestSet, startTestDevice, TEST_ID_TOKEN} from '../../../dev/testing/startTestDevice';
 
 let device;
@@ -82,6 +83,7 @@ test('requests that are made during a cycle share the next one', async () => {
 });
 
 test('the queue drains after one 503 without a further edit', async () => {
+  expectLoggedError('sync records');
   device.fakeApi.failNextRequest('POST /sync', 503, 'service_unavailable');
   await device.store.createRecord('client', {name: 'Mara Vint'});
 
@@ -131,6 +133,7 @@ describe('the status', () => {
   });
 
   test('is pending when a server error left a change queued', async () => {
+    expectLoggedError('sync records');
     device.fakeApi.failNextRequest('POST /sync', 500, 'internal_error');
 
     await device.store.createRecord('client', {name: 'Mara Vint'});

@@ -27,7 +27,7 @@ const CARD_GAP = 10;
  */
 export function SetTimeline({client, onScroll, children}) {
   const clientId = client.id;
-  const clientRecords = useClientRecords(clientId, {requiresAllSets: true});
+  const clientRecords = useClientRecords(clientId);
   const navigation = useNavigation();
   const today = useToday();
   const isFirstSync = useIsFirstSync();

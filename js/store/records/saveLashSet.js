@@ -1,17 +1,15 @@
-import {readChildren} from './idLists';
-import {DRAFT_KEY} from './keys';
+import {completeDraft} from '../draft';
+import {enqueueUpload} from '../queues/uploadQueue';
 import {createRecord, deleteRecord, updateRecord} from './localEdits';
-import {addRecentValues} from './recentValues';
-import {readLiveRecord} from './recordReads';
+import {readChildren, readLiveRecord} from './recordReads';
 import {putRecords} from './recordWrites';
-import {enqueueUpload} from './uploadQueue';
 
 /**
  * @typedef {object} LashSetEdit
  * @property {string|null} lashSetId Null for a new set.
  * @property {string} clientId
- * @property {object} fields For an existing set, only the changed fields.
- * @property {Array<{id: string, fileName: string, width: number, height: number}>} [addedPhotos]
+ * @property {import('../../Types').Fields} fields For an existing set, only the changed fields.
+ * @property {import('../../Types').PhotoFile[]} [addedPhotos]
  * @property {string[]} [removedPhotoIds]
  */
 
@@ -45,9 +43,9 @@ async function removePhotos(transaction, photoIds, now) {
 }
 
 /**
- * Saves a set with its photos, clears the draft and updates the recent values.
+ * Saves a set with its photos, and ends its draft.
  *
- * @param {import('./transaction').Transaction} transaction
+ * @param {import('../engine/transaction').Transaction} transaction
  * @param {LashSetEdit & {now: number}} edit
  */
 export async function saveLashSet(transaction, edit) {
@@ -56,13 +54,9 @@ export async function saveLashSet(transaction, edit) {
     ? await updateRecord(transaction, {entity: 'lashSet', id: lashSetId, fields, now})
     : await createRecord(transaction, {entity: 'lashSet', fields: {...fields, clientId}, now});
   await removePhotos(transaction, removedPhotoIds, now);
-  await addPhotos(transaction, lashSet, addedPhotos, now);
-  await addRecentValues(transaction, [lashSet]);
-
-  // The draft of another set is still unsaved work.
-  const draft = transaction.get(DRAFT_KEY);
-  if (draft?.clientId === lashSet.clientId && (draft.lashSetId ?? null) === (lashSetId ?? null)) {
-    transaction.remove(DRAFT_KEY);
+  if (addedPhotos.length > 0) {
+    await addPhotos(transaction, lashSet, addedPhotos, now);
   }
+  completeDraft(transaction, edit);
   return lashSet;
 }

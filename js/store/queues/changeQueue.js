@@ -1,29 +1,11 @@
-import {createId} from '../utilities/createId';
-import {getRow, removeRow, setRow} from './indexedTable';
-import {CHANGE_TABLE} from './keys';
-import {getMetadata, updateMetadata} from './metadata';
-import {readOwnerIds} from './recordReads';
+import {createId} from '../../utilities/createId';
+import {getMetadata, updateMetadata} from '../metadata';
+import {readOwnerIds} from '../records/recordReads';
+import {CHANGE_TABLE} from '../schema';
 
-/**
- * @typedef {object} PendingChange
- * @property {string} id
- * @property {number} sequence The order of changes across all records.
- * @property {string} entity
- * @property {string} entityId
- * @property {'upsert'|'delete'} op
- * @property {object} payload `updatedAt` and the changed fields. A create also has `createdAt`.
- * @property {number} attempts
- * @property {{code: string, message: string}} [error] Why the server last rejected the change.
- * @property {string} [clientId]
- * @property {string} [lashSetId]
- */
-
-/**
- * @param {{get: (key: string) => *}} source A transaction or the cache.
- * @returns {PendingChange[]} The record's queued changes, oldest first.
- */
-export function getRecordChanges(source, recordId) {
-  return getRow(source, CHANGE_TABLE, recordId) ?? [];
+/** @returns {import('../../Types').PendingChange[]} The record's queued changes, oldest first. */
+export function getRecordChanges(transaction, recordId) {
+  return transaction.getRow(CHANGE_TABLE, recordId) ?? [];
 }
 
 export function hasInvalidChange(transaction, recordId) {
@@ -32,9 +14,9 @@ export function hasInvalidChange(transaction, recordId) {
 
 function setRecordChanges(transaction, recordId, changes) {
   if (changes.length > 0) {
-    setRow(transaction, CHANGE_TABLE, recordId, changes);
+    transaction.setRow(CHANGE_TABLE, recordId, changes);
   } else {
-    removeRow(transaction, CHANGE_TABLE, recordId);
+    transaction.removeRow(CHANGE_TABLE, recordId);
   }
 }
 
@@ -71,7 +53,7 @@ function recordAttempt(transaction, {id, entityId}, error) {
 /**
  * Dequeues the applied `sentChanges` and counts an attempt for the others.
  *
- * @param {Array<{id: string, status: string, error?: object}>} results Empty when the request failed.
+ * @param {Array<import('../../Types').Schemas['ChangeResult']>} results Empty when the request failed.
  */
 export function applyPushResults(transaction, sentChanges, results) {
   const resultsById = new Map(results.map(result => [result.id, result]));

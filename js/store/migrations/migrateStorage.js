@@ -1,16 +1,17 @@
-import {METADATA_KEY} from './keys';
-import {StoreError} from './StoreError';
+import {METADATA_KEY} from '../schema';
+import {StoreError} from '../StoreError';
+import {migrateFormat2} from './migrateFormat2';
 
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 
 /**
  * Each function converts the format of its key to the next one. It must be idempotent: the new version is recorded
  * after it returns, so an interrupted migration runs again.
  */
-const MIGRATIONS_BY_VERSION = {};
+const MIGRATIONS_BY_VERSION = {2: migrateFormat2};
 
 async function readMetadata(jsonStorage) {
-  return (await jsonStorage.readValues([METADATA_KEY])).get(METADATA_KEY);
+  return (await jsonStorage.readValues([METADATA_KEY]))[0];
 }
 
 /** Brings stored data to the latest format. Data in a newer format is refused with `unsupported_format`, unchanged. */

@@ -1,17 +1,4 @@
-import {CHANGE_TABLE, CLIENT_TABLE, UPLOAD_TABLE} from './keys';
-
-/**
- * @typedef {object} UnsyncedItem A record with queued changes, or a photo that is not uploaded.
- * @property {string} entity
- * @property {string} recordId
- * @property {'upsert'|'delete'|'upload'} op
- * @property {string} [clientId] Absent for a saved map.
- * @property {string} [clientName]
- * @property {string} [lashSetId]
- * @property {object} [photo] Present for an upload.
- * @property {'pending'|'rejected'} state
- * @property {string|null} errorCode
- */
+import {CHANGE_TABLE, UPLOAD_TABLE} from '../schema';
 
 /** A queued delete supersedes the rejected edits before it. */
 function findRejection(changes) {
@@ -33,27 +20,27 @@ function describeUpload({photoId, setId, clientId, position, fileName, uploadSta
 }
 
 /** Synchronous reads of the unsynced work that the user sees. `subscribe` delivers the store's events. */
-export function createUnsyncedView(cache, subscribe) {
-  const clients = cache.getTable(CLIENT_TABLE.name);
-  const changesByRecordId = cache.getTable(CHANGE_TABLE.name);
-  const uploads = cache.getTable(UPLOAD_TABLE.name);
+export function createUnsyncedView(database, subscribe) {
+  const clients = database.getTable('client');
+  const changeLists = database.getTable(CHANGE_TABLE);
+  const uploads = database.getTable(UPLOAD_TABLE);
   const rejectedRecordIds = new Set();
   let memoizedItems = null;
 
   /** Returns undefined for the records of a deleted client, whose own delete stands for them. */
   function getItem(recordId) {
-    const changes = changesByRecordId.get(recordId);
-    const upload = uploads.get(recordId);
+    const changes = changeLists.getRow(recordId);
+    const upload = uploads.getRow(recordId);
     if (!changes && !upload) {
       return undefined;
     }
     const item = changes ? describeChanges(changes) : describeUpload(upload);
-    const client = clients.get(item.clientId);
+    const client = clients.getRow(item.clientId);
     return client?.deletedAt && item.entity !== 'client' ? undefined : {...item, clientName: client?.name};
   }
 
   function listRecordIds() {
-    return [...changesByRecordId.keys(), ...uploads.keys()];
+    return [...changeLists.listIds(), ...uploads.listIds()];
   }
 
   function indexRejection(recordId) {
@@ -64,7 +51,7 @@ export function createUnsyncedView(cache, subscribe) {
     }
   }
 
-  /** @returns {UnsyncedItem[]} The same array until the store changes. */
+  /** @returns {import('../../Types').UnsyncedItem[]} The same array until the store changes. */
   function getUnsyncedItems() {
     memoizedItems ??= listRecordIds().map(getItem).filter(Boolean);
     return memoizedItems;
@@ -88,11 +75,11 @@ export function createUnsyncedView(cache, subscribe) {
   return {
     getUnsyncedItems,
     getUnsyncedCount: () => getUnsyncedItems().length,
-    hasUnsyncedItems: () => changesByRecordId.size + uploads.size > 0,
+    hasUnsyncedItems: () => changeLists.getRowCount() + uploads.getRowCount() > 0,
     hasRejectedItems,
     /** @returns {{code: string, message: string}|undefined} */
     getRejection(recordId) {
-      const changes = changesByRecordId.get(recordId);
+      const changes = changeLists.getRow(recordId);
       return changes && findRejection(changes);
     },
   };

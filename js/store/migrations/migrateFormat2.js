@@ -1,0 +1,92 @@
+// A migration spells out its keys and shapes, so that a later format cannot change what it writes.
+import {chunk} from 'es-toolkit';
+import {createId} from '../../utilities/createId';
+
+const BATCH_SIZE = 100;
+const PARENT_ID_FIELDS = {lashSet: 'clientId', patchTest: 'clientId', photo: 'setId', savedMap: null};
+const OBSOLETE_KEY_PATTERN =
+  /^(client|clientIds|lastSetSummary|childIds|savedMapIds|recentValues|pending(Changes|RecordIds|Upload|UploadIds))(:|$)/;
+
+async function writeEntries(jsonStorage, entries) {
+  for (const batch of chunk(entries, BATCH_SIZE)) {
+    await jsonStorage.writeValues(new Map(batch));
+  }
+}
+
+/** @returns {Promise<Array<[string, *]>>} The `[id, row]` pairs at `keys`. */
+async function readRows(jsonStorage, keys) {
+  const rows = await jsonStorage.readValues(keys);
+  return rows.flatMap((row, index) => (row ? [[keys[index].split(':')[1], row]] : []));
+}
+
+/** Reads a table in the order of its id index. */
+async function readIndexedRows(jsonStorage, tableName, indexKey) {
+  const [pageCount = 0] = await jsonStorage.readValues([indexKey]);
+  const idPages = await jsonStorage.readValues(Array.from({length: pageCount}, (_, index) => `${indexKey}:${index}`));
+  return readRows(
+    jsonStorage,
+    idPages.flat().map(id => `${tableName}:${id}`),
+  );
+}
+
+/** Sets, patch tests, photos and saved maps keep their keys. They are read in batches, to list them by parent. */
+async function readChildLists(jsonStorage, keys) {
+  const childLists = {};
+  for (const [entity, idField] of Object.entries(PARENT_ID_FIELDS)) {
+    for (const batch of chunk(
+      keys.filter(key => key.startsWith(`${entity}:`)),
+      BATCH_SIZE,
+    )) {
+      for (const [id, record] of await readRows(jsonStorage, batch)) {
+        const {date, createdAt, deletedAt} = record;
+        const childList = (childLists[`children:${idField ? record[idField] : 'account'}`] ??= {});
+        (childList[entity] ??= []).push({id, date, createdAt, isDeleted: deletedAt ? true : undefined});
+      }
+    }
+  }
+  return childLists;
+}
+
+async function writeFormat3(jsonStorage, keys) {
+  await writeEntries(jsonStorage, Object.entries(await readChildLists(jsonStorage, keys)));
+
+  const pagesByTableName = {
+    client: chunk(await readIndexedRows(jsonStorage, 'client', 'clientIds'), 20),
+    summary: chunk(
+      await readRows(
+        jsonStorage,
+        keys.filter(key => key.startsWith('lastSetSummary:')),
+      ),
+      20,
+    ),
+    change: chunk(await readIndexedRows(jsonStorage, 'pendingChanges', 'pendingRecordIds'), 1),
+    upload: chunk(await readIndexedRows(jsonStorage, 'pendingUpload', 'pendingUploadIds'), 20),
+  };
+  const pageCounts = {};
+  for (const [tableName, pages] of Object.entries(pagesByTableName)) {
+    await writeEntries(
+      jsonStorage,
+      pages.map((page, pageIndex) => [`${tableName}Page:${pageIndex}`, page]),
+    );
+    pageCounts[tableName] = pages.length;
+  }
+
+  const [draft] = await jsonStorage.readValues(['draft']);
+  await writeEntries(jsonStorage, Object.entries({pageCounts, draft: draft && {...draft, id: createId()}}));
+}
+
+/**
+ * Format 2 to 3. `pageCounts` is written last of the new keys, and the old keys are removed only once it exists.
+ *
+ * @param {import('../engine/jsonStorage').JsonStorage} jsonStorage
+ */
+export async function migrateFormat2(jsonStorage) {
+  const keys = await jsonStorage.readKeys();
+  if (!keys.includes('pageCounts')) {
+    await writeFormat3(jsonStorage, keys);
+  }
+  await writeEntries(
+    jsonStorage,
+    keys.filter(key => OBSOLETE_KEY_PATTERN.test(key)).map(key => [key, undefined]),
+  );
+}

@@ -1,0 +1,24 @@
+// Suggestions are read from the live sets and never stored, so they hold no text that was deleted or corrected.
+import {compact, uniq} from 'es-toolkit';
+import {compareNewestFirst} from '../../domain/ordering';
+import {CHILDREN_TABLE} from '../schema';
+import {getLiveChildEntries} from './childLists';
+import {listIds} from './recordReads';
+
+const RECENT_SET_COUNT = 50;
+const MAX_VALUE_COUNT = 8;
+
+/**
+ * @param {string[]} clientIds The live clients, most recently seen first.
+ * @returns {Promise<{styleName: string[], glue: string[], products: string[]}>} Most recent first.
+ */
+export async function readRecentValues(transaction, clientIds) {
+  const recentClientIds = clientIds.slice(0, RECENT_SET_COUNT);
+  await transaction.loadRows({[CHILDREN_TABLE]: recentClientIds});
+  const entries = recentClientIds
+    .flatMap(id => getLiveChildEntries(transaction, 'lashSet', id))
+    .sort(compareNewestFirst);
+  const lashSets = await transaction.readRows('lashSet', listIds(entries.slice(0, RECENT_SET_COUNT)));
+  const listValues = fieldName => uniq(compact(lashSets.map(lashSet => lashSet[fieldName]))).slice(0, MAX_VALUE_COUNT);
+  return {styleName: listValues('styleName'), glue: listValues('glue'), products: listValues('products')};
+}
