@@ -1,6 +1,7 @@
 // Generates js/api/generated from server/openapi.yaml: the types that JSDoc names and the constants that the app reads.
 import {mkdir, readFile, writeFile} from 'node:fs/promises';
 import {fileURLToPath} from 'node:url';
+import {mapValues, pick, pickBy, upperFirst} from 'es-toolkit';
 import generateTypes, {astToString} from 'openapi-typescript';
 import {format, resolveConfig} from 'prettier';
 import {parse} from 'yaml';
@@ -8,15 +9,8 @@ import {parse} from 'yaml';
 const SPECIFICATION_URL = new URL('../server/openapi.yaml', import.meta.url);
 const OUTPUT_DIRECTORY_URL = new URL('../js/api/generated/', import.meta.url);
 const HEADER = '// Generated from server/openapi.yaml by `npm run generate:api`. Do not edit.\n\n';
-const SCHEMA_NAMES = [
-  'ClientFields',
-  'LashSetFields',
-  'PatchTestFields',
-  'SavedMapFields',
-  'LashMap',
-  'LashMapZone',
-  'LashMapStroke',
-];
+// The fields of each entity, such as ClientFields, and the objects that a field can hold.
+const SCHEMA_NAME_PATTERN = /Fields$|^LashMap|^Lift$|^Tint$/;
 const CONSTRAINT_KEYWORDS = [
   'enum',
   'maximum',
@@ -29,21 +23,29 @@ const CONSTRAINT_KEYWORDS = [
 ];
 
 function selectConstraints(property) {
-  return Object.fromEntries(Object.entries(property).filter(([keyword]) => CONSTRAINT_KEYWORDS.includes(keyword)));
+  return {...pick(property, CONSTRAINT_KEYWORDS), items: property.items?.enum && selectConstraints(property.items)};
 }
 
-function selectPropertyConstraints(schema) {
-  const entries = Object.entries(schema.properties).map(([name, property]) => [name, selectConstraints(property)]);
-  return {properties: Object.fromEntries(entries)};
+/** @returns {Record<string, string[]>} The names of the fields with `x-reviewable`, by entity. */
+function selectReviewableFields(schemas) {
+  return Object.fromEntries(
+    schemas.Change.properties.entity.enum.map(entity => {
+      const properties = schemas[`${upperFirst(entity)}Fields`]?.properties ?? {};
+      return [entity, Object.keys(pickBy(properties, property => property['x-reviewable']))];
+    }),
+  );
 }
 
 function generateConstants(specification) {
-  const schemas = Object.fromEntries(
-    SCHEMA_NAMES.map(name => [name, selectPropertyConstraints(specification.components.schemas[name])]),
+  const {schemas} = specification.components;
+  const constraints = mapValues(
+    pickBy(schemas, (schema, name) => SCHEMA_NAME_PATTERN.test(name)),
+    schema => ({properties: mapValues(schema.properties, selectConstraints)}),
   );
   return [
     `export const LIMITS = ${JSON.stringify(specification['x-limits'])};`,
-    `export const SCHEMAS = ${JSON.stringify(schemas)};`,
+    `export const SCHEMAS = ${JSON.stringify(constraints)};`,
+    `export const REVIEWABLE_FIELDS = ${JSON.stringify(selectReviewableFields(schemas))};`,
   ].join('\n\n');
 }
 

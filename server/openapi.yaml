@@ -16,6 +16,14 @@ x-limits:
   freeClientCount: 5
   freeSetCountPerClient: 10
   photoCountPerSet: 12
+  formPhotoCountPerClient: 12
+  # These three apply to every plan, and are far above real use. Past one, a change fails with `record_limit_exceeded`.
+  savedMapCount: 200
+  patchTestCountPerClient: 200
+  # Deletes of ids that the account never had, and creates under a deleted client. Each leaves a tombstone.
+  unknownDeleteCount: 10000
+  supersededValueBytes: 262144
+  resolvedValueCount: 20
   mapPointCount: 5000
   syncPageItemCount: 500
   pushBatchBytes: 524288
@@ -85,10 +93,14 @@ paths:
       operationId: pullRecords
       summary: Read the records that changed after a cursor
       description: |
-        A first pull returns clients, patch tests, saved maps, sets and photos in that order, with children grouped by
-        parent. Records that change after it starts follow in revision order, as in every later pull, so a child can
-        arrive before its parent. A page holds at most `syncPageItemCount` records and ends with the record that
-        reaches `pullPageBytes`. The last page can be empty.
+        A first pull returns clients, patch tests, saved maps, sets, photos and form photos in that order, with children
+        grouped by parent. Records that change after it starts follow in revision order, as in every later pull, so a
+        child can arrive before its parent. A page holds at most `syncPageItemCount` records and ends with the record
+        whose values reach `pullPageBytes`. The last page can be empty.
+
+        A cursor that the server cannot locate, because the database was restored from a backup or because an earlier
+        release issued it, starts a full pull with `isHistoryLost`. That pull can be older than the device's records,
+        so the device first sends them again: see `lostCursor` in `PushRequest`.
       parameters:
         - name: since
           in: query
@@ -108,6 +120,23 @@ paths:
         The body holds at most `syncPageItemCount` changes, `pushBodyBytes` bytes and `pushObjectCount` JSON objects.
         A larger one fails with `payload_too_large` and applies nothing: send its changes in smaller pushes. The app
         ends a push with the change that reaches `pushBatchBytes`.
+
+        **Concurrent edits.** The newest `updatedAt` wins each field. In a field with `x-reviewable`, the losing value
+        stays in the record's `supersededValues` until a change reviews it, unless the winner's `previousValues` shows
+        that its author saw it. A change that would take them past `supersededValueBytes` is rejected with
+        `review_required`, and applies after a review.
+
+        **Allergies.** Send `hasAllergy` and `allergyDetails` together. When a change and its record disagree on the
+        flag, the flagged side wins both fields whatever the timestamps. The exception is a change that turns the flag
+        off while seeing it: its `previousValues` has the flag and the current details, and no allergy details are
+        superseded. Without `previousValues`, its `allergyDetails` must be the current ones or empty.
+
+        **Moves.** An upsert with another `clientId` moves a set, a patch test or a form photo, within the limits of
+        that client. A move to a deleted client is ignored, and the rest of the change is applied.
+
+        **Rejections.** A change is rejected with `validation_failed`, `record_not_found`, `parent_not_found`,
+        `free_limit_exceeded`, `photo_limit_exceeded`, `record_limit_exceeded`, `review_required` or `delete_outdated`.
+        Any change to a deleted record is applied and alters nothing.
       requestBody:
         required: true
         content:
@@ -137,7 +166,7 @@ paths:
   /clients/{id}:
     delete:
       operationId: deleteClient
-      summary: Delete a client with her sets, patch tests and photos, as a `delete` change does
+      summary: Delete a client with its sets, patch tests and photos, as a `delete` change does
       parameters:
         - $ref: '#/components/parameters/RecordId'
       responses:
@@ -148,11 +177,11 @@ paths:
   /photos:
     post:
       operationId: uploadPhoto
-      summary: Add a JPEG to a set
+      summary: Add a JPEG to a set as a photo, or to a client as a form photo
       description: |
         A repeated upload returns the first result. Fails with `invalid_photo`, `payload_too_large`,
-        `photo_limit_exceeded`, `parent_not_found` (the set is not on the server) or `record_deleted` (the photo or its
-        set is deleted).
+        `photo_limit_exceeded`, `parent_not_found` (the set or client is not on the server) or `record_deleted` (the
+        photo or its parent is deleted).
       requestBody:
         required: true
         content:
@@ -169,7 +198,7 @@ paths:
   /photos/{id}:
     get:
       operationId: getPhoto
-      summary: Download a photo
+      summary: Download a photo or a form photo
       parameters:
         - $ref: '#/components/parameters/RecordId'
         - name: size
@@ -302,7 +331,7 @@ components:
         | 400 | `invalid_request`, `validation_failed`, `invalid_photo`, `invalid_receipt` |
         | 401 | `unauthenticated`, `account_deleted` |
         | 404 | `record_not_found`, `parent_not_found`, `route_not_found` |
-        | 409 | `free_limit_exceeded`, `photo_limit_exceeded`, `purchase_owned_by_another_account` |
+        | 409 | `free_limit_exceeded`, `photo_limit_exceeded`, `record_limit_exceeded`, `review_required`, `delete_outdated`, `history_lost`, `purchase_owned_by_another_account` |
         | 410 | `record_deleted` |
         | 413 | `payload_too_large` |
         | 429 | `rate_limited` |
@@ -320,6 +349,10 @@ components:
         - route_not_found
         - free_limit_exceeded
         - photo_limit_exceeded
+        - record_limit_exceeded
+        - review_required
+        - delete_outdated
+        - history_lost
         - purchase_owned_by_another_account
         - record_deleted
         - payload_too_large
@@ -390,20 +423,43 @@ components:
     ClientFields:
       type: object
       properties:
-        name: {type: string, minLength: 1, maxLength: 80, pattern: '\S'}
+        name:
+          type: string
+          description: The pattern needs one visible character. In JavaScript it takes the `u` flag.
+          minLength: 1
+          maxLength: 80
+          pattern: &visibleCharacter '[^\p{Z}\p{Cc}\p{Cf}\p{M}\u115F\u1160\u2800\u3164\uFFA0]'
         phone: {type: string, nullable: true, minLength: 7, maxLength: 20, pattern: '^[0-9 +()-]{7,20}$'}
         email: {type: string, nullable: true, maxLength: 254, pattern: '^[^\s@]+@[^\s@]+\.[^\s@]+$'}
-        handle: {type: string, nullable: true, maxLength: 64, description: Without the leading "@".}
-        hasAllergy: {type: boolean}
-        allergyDetails: {type: string, nullable: true, maxLength: 500}
+        handle:
+          type: string
+          nullable: true
+          maxLength: 64
+          description: An Instagram name without its "@", or a short link such as `tiktok.com/@mara`.
+        hasAllergy: {type: boolean, default: false}
+        allergyDetails: {type: string, nullable: true, maxLength: 500, x-reviewable: true}
         allergyCheckedDate: {type: string, nullable: true, format: date}
-        preferences: {type: string, nullable: true, maxLength: 1000}
-        notes: {type: string, nullable: true, maxLength: 2000}
+        preferences: {type: string, nullable: true, maxLength: 1000, x-reviewable: true}
+        notes: {type: string, nullable: true, maxLength: 2000, x-reviewable: true}
         eyeShape:
           type: string
           nullable: true
           enum: [almond, round, hooded, monolid, upturned, downturned, deep_set, close_set, wide_set]
         lashCondition: {type: string, nullable: true, enum: [fine, average, strong, sparse, damaged]}
+        healthConditions:
+          type: array
+          nullable: true
+          uniqueItems: true
+          maxItems: 8
+          items:
+            type: string
+            enum: [contact_lenses, glasses, dry_eyes, watery_eyes, eye_surgery, eye_infection, pregnant, medication]
+          x-reviewable: true
+        healthDetails: {type: string, nullable: true, maxLength: 1000, x-reviewable: true}
+        birthDate: {type: string, nullable: true, format: date}
+        consentDate: {type: string, nullable: true, format: date}
+        hasPhotoConsent: {type: boolean, nullable: true, description: Null until the client has been asked.}
+        isArchived: {type: boolean, nullable: true, description: An archived client counts toward the free limit.}
 
     LashSetFields:
       type: object
@@ -412,17 +468,32 @@ components:
         styleName: {type: string, nullable: true, maxLength: 80}
         type: {type: string, enum: [classic, hybrid, volume, mega, lift, other]}
         visitType: {type: string, nullable: true, enum: [full, infill, removal]}
-        products: {type: string, nullable: true, maxLength: 500}
+        products: {type: string, nullable: true, maxLength: 500, x-reviewable: true}
         glue: {type: string, nullable: true, maxLength: 120}
         glueBatch: {type: string, nullable: true, maxLength: 40}
         durationMin: {type: integer, nullable: true, minimum: 0, maximum: 600}
         retentionPercent: {type: integer, nullable: true, minimum: 0, maximum: 100}
         humidityPercent: {type: integer, nullable: true, minimum: 0, maximum: 100}
-        notes: {type: string, nullable: true, maxLength: 2000}
-        map:
-          nullable: true
-          allOf:
-            - $ref: '#/components/schemas/LashMap'
+        notes: {type: string, nullable: true, maxLength: 2000, x-reviewable: true}
+        map: {nullable: true, allOf: [$ref: '#/components/schemas/LashMap'], x-reviewable: true}
+        reactionDetails: {type: string, nullable: true, maxLength: 500, x-reviewable: true}
+        lift: {nullable: true, allOf: [$ref: '#/components/schemas/Lift'], x-reviewable: true}
+        tint: {nullable: true, allOf: [$ref: '#/components/schemas/Tint'], x-reviewable: true}
+
+    Lift:
+      type: object
+      additionalProperties: false
+      properties:
+        shieldSize: {type: string, nullable: true, maxLength: 20}
+        liftingDurationMin: {type: integer, nullable: true, minimum: 0, maximum: 60}
+        settingDurationMin: {type: integer, nullable: true, minimum: 0, maximum: 60}
+
+    Tint:
+      type: object
+      additionalProperties: false
+      properties:
+        shade: {type: string, nullable: true, maxLength: 40}
+        durationMin: {type: integer, nullable: true, minimum: 0, maximum: 60}
 
     PatchTestFields:
       type: object
@@ -430,17 +501,19 @@ components:
         date: {type: string, format: date}
         result: {type: string, enum: [pending, passed, reacted, declined]}
         productName: {type: string, nullable: true, maxLength: 120}
-        notes: {type: string, nullable: true, maxLength: 500}
+        notes: {type: string, nullable: true, maxLength: 500, x-reviewable: true}
 
     SavedMapFields:
       type: object
       properties:
-        name: {type: string, minLength: 1, maxLength: 40, pattern: '\S'}
-        map: {$ref: '#/components/schemas/LashMap'}
+        name: {type: string, minLength: 1, maxLength: 40, pattern: *visibleCharacter}
+        map: {allOf: [$ref: '#/components/schemas/LashMap'], x-reviewable: true}
 
     LashMap:
       type: object
-      description: Zones are unique by eye and index, and the strokes hold at most `mapPointCount` points in all.
+      description: |
+        Zones are unique by eye and index, and the strokes hold at most `mapPointCount` points in all. The layers, from
+        `fanSize` to `bottom`, apply to both eyes, and are off when absent or null.
       additionalProperties: false
       required: [zones, strokes]
       properties:
@@ -453,6 +526,11 @@ components:
           type: array
           maxItems: 100
           items: {$ref: '#/components/schemas/LashMapStroke'}
+        fanSize: {type: integer, nullable: true, minimum: 2, maximum: 20, description: Extensions per natural lash.}
+        spikes: {nullable: true, allOf: [$ref: '#/components/schemas/LashMapSpikes']}
+        classics: {nullable: true, allOf: [$ref: '#/components/schemas/LashMapClassics']}
+        accent: {nullable: true, allOf: [$ref: '#/components/schemas/LashMapAccent']}
+        bottom: {nullable: true, allOf: [$ref: '#/components/schemas/LashMapBottom']}
 
     LashMapZone:
       type: object
@@ -460,10 +538,47 @@ components:
       required: [eye, index, lengthMm, curl, thicknessMm]
       properties:
         eye: {type: string, enum: [L, R], description: The client's own left or right.}
-        index: {type: integer, minimum: 1, maximum: 8, description: 1 is the inner corner.}
+        index: &zoneIndex {type: integer, minimum: 1, maximum: 8, description: 1 is the inner corner.}
         lengthMm: {type: number, format: double, minimum: 6, maximum: 18, multipleOf: 0.5}
-        curl: {type: string, enum: [J, B, C, CC, D, DD, L, M]}
-        thicknessMm: {type: number, format: double, minimum: 0.03, maximum: 0.25}
+        curl: &curl {type: string, enum: [J, B, C, CC, D, DD, L, M]}
+        thicknessMm: &thicknessMm {type: number, format: double, minimum: 0.03, maximum: 0.25}
+
+    LashMapSpikes:
+      type: object
+      additionalProperties: false
+      required: [count, extraLengthMm, curl, thicknessMm]
+      properties:
+        count: {type: integer, minimum: 3, maximum: 12, description: On each eye.}
+        extraLengthMm: {type: number, format: double, minimum: 1, maximum: 5, multipleOf: 0.5}
+        curl: *curl
+        thicknessMm: *thicknessMm
+
+    LashMapClassics:
+      type: object
+      description: The single lashes of a hybrid set, at the lengths and curls of the zones.
+      additionalProperties: false
+      required: [thicknessMm]
+      properties:
+        thicknessMm: *thicknessMm
+
+    LashMapAccent:
+      type: object
+      description: Colored lashes in the zones from `startIndex` to `endIndex`, which is not the lower of the two.
+      additionalProperties: false
+      required: [color, startIndex, endIndex]
+      properties:
+        color: {type: string, enum: [brown, purple, blue, green, pink, red, white]}
+        startIndex: *zoneIndex
+        endIndex: *zoneIndex
+
+    LashMapBottom:
+      type: object
+      additionalProperties: false
+      required: [lengthMm, curl, thicknessMm]
+      properties:
+        lengthMm: {type: number, format: double, minimum: 4, maximum: 9, multipleOf: 0.5}
+        curl: *curl
+        thicknessMm: *thicknessMm
 
     LashMapStroke:
       type: object
@@ -486,7 +601,44 @@ components:
       type: object
       required: [clientId]
       properties:
-        clientId: {type: string, format: uuid, description: Set on create and never changed.}
+        clientId: {type: string, format: uuid}
+
+    ClientMove:
+      type: object
+      properties:
+        clientId: {type: string, format: uuid, description: Moves the record to this client.}
+
+    SupersededValue:
+      type: object
+      description: A value that lost to an edit whose author had not seen it.
+      additionalProperties: false
+      required: [id, field, value, updatedAt]
+      properties:
+        id: {type: string, description: Opaque.}
+        field: {type: string}
+        value: {description: A value of `field`. It is never null or empty.}
+        updatedAt: {$ref: '#/components/schemas/Timestamp'}
+
+    ValueIds:
+      type: array
+      maxItems: 1000
+      items: {type: string, pattern: '^[ -~]{1,64}$'}
+
+    MergeState:
+      type: object
+      description: Each property is absent when empty. A device keeps them with its record, for a `restore` change.
+      properties:
+        supersededValues:
+          type: array
+          maxItems: 1000
+          items: {$ref: '#/components/schemas/SupersededValue'}
+        fieldUpdatedAt:
+          type: object
+          description: When each field was last edited, unless that is `createdAt`. A device adds its own edits.
+          additionalProperties: {$ref: '#/components/schemas/Timestamp'}
+        resolvedValueIds:
+          description: The last `resolvedValueCount` values that a user saw and then replaced or reviewed.
+          allOf: [$ref: '#/components/schemas/ValueIds']
 
     UpdateTimestamps:
       type: object
@@ -522,6 +674,7 @@ components:
     LashSetUpdate:
       allOf:
         - $ref: '#/components/schemas/UpdateTimestamps'
+        - $ref: '#/components/schemas/ClientMove'
         - $ref: '#/components/schemas/LashSetFields'
 
     PatchTestCreate:
@@ -534,6 +687,7 @@ components:
     PatchTestUpdate:
       allOf:
         - $ref: '#/components/schemas/UpdateTimestamps'
+        - $ref: '#/components/schemas/ClientMove'
         - $ref: '#/components/schemas/PatchTestFields'
 
     SavedMapCreate:
@@ -547,22 +701,79 @@ components:
         - $ref: '#/components/schemas/UpdateTimestamps'
         - $ref: '#/components/schemas/SavedMapFields'
 
+    FormPhotoUpdate:
+      allOf:
+        - $ref: '#/components/schemas/UpdateTimestamps'
+        - $ref: '#/components/schemas/ClientMove'
+
+    ClientRestore:
+      allOf:
+        - $ref: '#/components/schemas/ClientCreate'
+        - $ref: '#/components/schemas/MergeState'
+
+    LashSetRestore:
+      allOf:
+        - $ref: '#/components/schemas/LashSetCreate'
+        - $ref: '#/components/schemas/MergeState'
+
+    PatchTestRestore:
+      allOf:
+        - $ref: '#/components/schemas/PatchTestCreate'
+        - $ref: '#/components/schemas/MergeState'
+
+    SavedMapRestore:
+      allOf:
+        - $ref: '#/components/schemas/SavedMapCreate'
+        - $ref: '#/components/schemas/MergeState'
+
+    PhotoRestore:
+      allOf:
+        - $ref: '#/components/schemas/CreateTimestamps'
+
+    FormPhotoRestore:
+      allOf:
+        - $ref: '#/components/schemas/CreateTimestamps'
+        - $ref: '#/components/schemas/ClientReference'
+        - $ref: '#/components/schemas/MergeState'
+
     Change:
       type: object
       required: [id, entity, entityId, op]
       properties:
         id: {type: string, format: uuid, description: A change that repeats an applied id alters nothing.}
-        entity: {type: string, enum: [client, lashSet, patchTest, savedMap, photo]}
+        entity: {type: string, enum: [client, lashSet, patchTest, savedMap, photo, formPhoto]}
         entityId: {type: string, format: uuid, description: In lowercase.}
-        op: {type: string, enum: [upsert, delete], description: A photo takes `delete` only.}
+        op:
+          type: string
+          enum: [upsert, delete, restore]
+          description: |
+            A `restore` sends a whole record again. It creates a missing record, and merges into an existing one the
+            fields in its `fieldUpdatedAt`, each with its own timestamp. Only an upload creates a photo or a form photo,
+            so the restore of a missing one is rejected with `record_not_found`.
         payload:
           type: object
           nullable: true
           additionalProperties: true
           description: |
-            An upsert with `createdAt` must match its entity's create schema, such as `ClientCreate`, and any other
-            upsert the update schema. A property that the schema does not list is rejected, and `null` clears a
-            field. The payload of a delete is ignored.
+            An upsert with `createdAt` must match its entity's create schema, such as `ClientCreate`, any other upsert
+            the update schema, and a restore the restore schema. A property that the schema does not list is rejected,
+            and `null` clears a field. The payload of a delete is ignored.
+        previousValues:
+          type: object
+          additionalProperties: true
+          description: |
+            In an update, what its author saw in each field of the payload. A field that has its previous value is not
+            edited, and a superseded value that is a previous value counts as reviewed. An update without this property
+            is taken to have seen each value that it replaces, except `allergyDetails`.
+        reviewedValueIds:
+          description: In an upsert, the superseded values to remove. An unknown id is ignored.
+          allOf: [$ref: '#/components/schemas/ValueIds']
+        unmodifiedSince:
+          description: |
+            In a delete: if the record or a live descendant has a later `updatedAt`, the delete is rejected with
+            `delete_outdated` and is not to be sent again. A device sends the time of the delete, or the latest
+            timestamp that it holds under the record if its clock is behind that.
+          allOf: [$ref: '#/components/schemas/Timestamp']
 
     ChangeResult:
       type: object
@@ -580,12 +791,27 @@ components:
           type: array
           description: Each item is validated by itself, so an invalid one is rejected and the others are applied.
           items: {$ref: '#/components/schemas/Change'}
-          x-go-type: '[]map[string]any'
+          x-go-type: '[]json.RawMessage'
+        cursor:
+          type: string
+          description: If the server cannot locate it, the push fails with `history_lost` and applies nothing.
+          x-go-type-skip-optional-pointer: true
+        lostCursor:
+          type: string
+          description: |
+            The cursor that could not be located, in place of `cursor`, while a device sends a `restore` change for each
+            record that the server had accepted. If the server issued it, those changes are exempt from the free limits.
+          x-go-type-skip-optional-pointer: true
 
     PushResponse:
       type: object
-      required: [results]
+      required: [results, cursor]
       properties:
+        cursor:
+          type: string
+          description: |
+            The position of the request's `cursor`, or the start of a first pull, in a history that includes this push.
+            A device that keeps it learns of a restore that discards the push, even if it has not pulled since.
         results:
           type: array
           items: {$ref: '#/components/schemas/ChangeResult'}
@@ -603,12 +829,14 @@ components:
       required: [name, hasAllergy]
       allOf:
         - $ref: '#/components/schemas/RecordMetadata'
+        - $ref: '#/components/schemas/MergeState'
         - $ref: '#/components/schemas/ClientFields'
 
     LashSet:
       required: [date, type]
       allOf:
         - $ref: '#/components/schemas/RecordMetadata'
+        - $ref: '#/components/schemas/MergeState'
         - $ref: '#/components/schemas/ClientReference'
         - $ref: '#/components/schemas/LashSetFields'
 
@@ -616,6 +844,7 @@ components:
       required: [date, result]
       allOf:
         - $ref: '#/components/schemas/RecordMetadata'
+        - $ref: '#/components/schemas/MergeState'
         - $ref: '#/components/schemas/ClientReference'
         - $ref: '#/components/schemas/PatchTestFields'
 
@@ -623,24 +852,39 @@ components:
       required: [name, map]
       allOf:
         - $ref: '#/components/schemas/RecordMetadata'
+        - $ref: '#/components/schemas/MergeState'
         - $ref: '#/components/schemas/SavedMapFields'
+
+    PhotoFile:
+      type: object
+      required: [position, width, height, storageKey, url, uploadState]
+      properties:
+        position: {type: integer, description: Two photos of one parent can share a position.}
+        width: {type: integer}
+        height: {type: integer}
+        storageKey: {type: string}
+        url: {type: string, description: A path on this server that needs the session token.}
+        uploadState:
+          type: string
+          enum: [pending, uploaded, failed]
+          description: Always `uploaded` in a response.
 
     Photo:
       allOf:
         - $ref: '#/components/schemas/RecordMetadata'
+        - $ref: '#/components/schemas/PhotoFile'
         - type: object
-          required: [setId, position, width, height, storageKey, url, uploadState]
+          required: [setId]
           properties:
             setId: {type: string, format: uuid}
-            position: {type: integer, description: Two photos of a set can share a position.}
-            width: {type: integer}
-            height: {type: integer}
-            storageKey: {type: string}
-            url: {type: string, description: A path on this server that needs the session token.}
-            uploadState:
-              type: string
-              enum: [pending, uploaded, failed]
-              description: Always `uploaded` in a response.
+
+    FormPhoto:
+      description: A photo of a client's signed form or paper card.
+      allOf:
+        - $ref: '#/components/schemas/RecordMetadata'
+        - $ref: '#/components/schemas/MergeState'
+        - $ref: '#/components/schemas/ClientReference'
+        - $ref: '#/components/schemas/PhotoFile'
 
     Tombstone:
       type: object
@@ -657,36 +901,36 @@ components:
 
     PullResponse:
       type: object
-      required: [clients, lashSets, photos, patchTests, savedMaps, user, cursor, hasMore]
+      required: [clients, lashSets, photos, formPhotos, patchTests, savedMaps, user, cursor, hasMore, isHistoryLost]
       properties:
         clients:
           type: array
           items:
             anyOf: [{$ref: '#/components/schemas/Client'}, {$ref: '#/components/schemas/Tombstone'}]
-          x-go-type: '[]json.RawMessage'
         lashSets:
           type: array
           items:
             anyOf: [{$ref: '#/components/schemas/LashSet'}, {$ref: '#/components/schemas/Tombstone'}]
-          x-go-type: '[]json.RawMessage'
         photos:
           type: array
           items:
             anyOf: [{$ref: '#/components/schemas/Photo'}, {$ref: '#/components/schemas/Tombstone'}]
-          x-go-type: '[]json.RawMessage'
+        formPhotos:
+          type: array
+          items:
+            anyOf: [{$ref: '#/components/schemas/FormPhoto'}, {$ref: '#/components/schemas/Tombstone'}]
         patchTests:
           type: array
           items:
             anyOf: [{$ref: '#/components/schemas/PatchTest'}, {$ref: '#/components/schemas/Tombstone'}]
-          x-go-type: '[]json.RawMessage'
         savedMaps:
           type: array
           items:
             anyOf: [{$ref: '#/components/schemas/SavedMap'}, {$ref: '#/components/schemas/Tombstone'}]
-          x-go-type: '[]json.RawMessage'
         user: {$ref: '#/components/schemas/User'}
         cursor: {type: string, description: Opaque.}
         hasMore: {type: boolean}
+        isHistoryLost: {type: boolean, description: True on the first page after a cursor that could not be located.}
 
     SubscribeMessage:
       type: object
@@ -702,11 +946,16 @@ components:
 
     UploadPhotoRequest:
       type: object
-      required: [id, setId, position, file]
+      description: It has exactly one of `setId` and `clientId`.
+      required: [id, position, file]
       properties:
         id: {type: string, format: uuid}
         setId: {type: string, format: uuid}
+        clientId: {type: string, format: uuid}
         position: {type: integer, format: int32, minimum: 0}
+        createdAt:
+          description: When the device added the photo. The default, and the latest, is the time of the upload.
+          allOf: [$ref: '#/components/schemas/Timestamp']
         file:
           type: string
           format: binary

@@ -101,7 +101,7 @@ func TestThirdConcurrentUploadIsRefused(t *testing.T) {
 }
 
 // readLockStatement stops each pull and export at its first read of a record.
-const readLockStatement = "LOCK clients IN ACCESS EXCLUSIVE MODE"
+const readLockStatement = "LOCK records IN ACCESS EXCLUSIVE MODE"
 
 func TestGetPastConcurrencyLimitIsRefused(t *testing.T) {
 	t.Parallel()

@@ -16,7 +16,7 @@ import (
 
 // failClientWrites makes PostgreSQL refuse each new client, with an error whose detail quotes the row.
 func failClientWrites(server *apitest.Server) {
-	server.RunStatement("ALTER TABLE clients ADD CONSTRAINT always_fails CHECK (false)")
+	server.RunStatement("ALTER TABLE records ADD CONSTRAINT always_fails CHECK (false)")
 }
 
 type panickingVerifier struct{}

@@ -11,14 +11,15 @@ import (
 	"lashfolio/server/internal/apitest"
 )
 
-// insertLashSets gives a new client of the device's account 20,000 sets, without reading lash_sets. The planner's
+// insertLashSets gives a new client of the device's account 20,000 sets, without reading records. The planner's
 // statistics do not learn of them.
 func insertLashSets(server *apitest.Server, device *apitest.Device) {
-	server.RunStatement("ALTER TABLE lash_sets SET (autovacuum_enabled = false)")
+	server.RunStatement("ALTER TABLE records SET (autovacuum_enabled = false)")
 	server.RunStatement(`
 		WITH account AS (UPDATE accounts SET revision = revision + 20000 RETURNING id, revision)
-		INSERT INTO lash_sets (account_id, id, client_id, revision, created_at, updated_at, field_updated_at, date, type)
-		SELECT id, gen_random_uuid(), $1, generate_series(revision - 19999, revision), now(), now(), '{}', '2026-09-14', 'lift'
+		INSERT INTO records (account_id, entity, id, parent_id, revision, created_at, updated_at, merge_state, fields)
+		SELECT id, 'lashSet', gen_random_uuid(), $1, generate_series(revision - 19999, revision), now(), now(), '{}',
+			'{"date": "2026-09-14", "type": "lift"}'
 		FROM account`,
 		device.CreateRecord(apitest.NewClientCreate()))
 }
@@ -28,33 +29,34 @@ func insertLashSets(server *apitest.Server, device *apitest.Device) {
 func insertClientsWithSets(server *apitest.Server, device *apitest.Device) {
 	const insertClients = `
 		WITH client AS (
-			INSERT INTO clients (account_id, id, revision, created_at, updated_at, field_updated_at, name)
-			SELECT id, gen_random_uuid(), 2 * generate_series(1, $2::integer), now(), now(), '{}', 'Mara Vint'
+			INSERT INTO records (account_id, entity, id, revision, created_at, updated_at, merge_state, fields)
+			SELECT id, 'client', gen_random_uuid(), 2 * generate_series(1, $2::integer), now(), now(), '{}', '{"name": "Mara"}'
 			FROM accounts WHERE email = $1
 			RETURNING account_id, id, revision)
-		INSERT INTO lash_sets (account_id, id, client_id, revision, created_at, updated_at, field_updated_at, date, type)
-		SELECT account_id, gen_random_uuid(), id, revision + 1, now(), now(), '{}', '2026-09-14', 'lift' FROM client`
+		INSERT INTO records (account_id, entity, id, parent_id, revision, created_at, updated_at, merge_state, fields)
+		SELECT account_id, 'lashSet', gen_random_uuid(), id, revision + 1, now(), now(), '{}',
+			'{"date": "2026-09-14", "type": "lift"}'
+		FROM client`
 	server.RunStatement(`
-		ALTER TABLE clients SET (autovacuum_enabled = false);
-		ALTER TABLE lash_sets SET (autovacuum_enabled = false);
+		ALTER TABLE records SET (autovacuum_enabled = false);
 		INSERT INTO accounts (subject, email, pro_checked_at, created_at)
 		SELECT generate_series(1, 1000), 'other@example.com', now(), now()`)
 	server.RunStatement(insertClients, "other@example.com", 1)
-	server.RunStatement("ANALYZE clients, lash_sets")
+	server.RunStatement("ANALYZE records")
 	server.RunStatement(insertClients, device.User.Email, 1000)
 }
 
 // countRowsRead stops the server, because a connection reports its statistics when it ends.
-func countRowsRead(t *testing.T, server *apitest.Server, table string) (rowCount int) {
+func countRowsRead(t *testing.T, server *apitest.Server) (rowCount int) {
 	t.Helper()
 	server.Stop()
 	require.EventuallyWithT(t, func(collector *assert.CollectT) {
 		require.NoError(collector, server.Pool.QueryRow(t.Context(), `
-			SELECT seq_tup_read + (SELECT sum(idx_tup_read) FROM pg_stat_user_indexes WHERE relname = $1)
+			SELECT seq_tup_read + (SELECT sum(idx_tup_read) FROM pg_stat_user_indexes WHERE relname = 'records')
 			FROM pg_stat_user_tables
-			WHERE relname = $1 AND NOT EXISTS (
-				SELECT FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid())`,
-			table).Scan(&rowCount))
+			WHERE relname = 'records' AND NOT EXISTS (
+				SELECT FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid())`).
+			Scan(&rowCount))
 	}, apitest.Timeout, 5*time.Millisecond)
 	return rowCount
 }
@@ -77,7 +79,7 @@ func TestPushDoesNotScanALargeAccount(t *testing.T) {
 
 	pushLashSetsAndDeleteTheirClient(300)
 
-	assert.Less(t, countRowsRead(t, server, "lash_sets"), 3000)
+	assert.Less(t, countRowsRead(t, server), 3000)
 }
 
 func TestFirstPullReadsOnlyItsPagesOfALargeAccount(t *testing.T) {
@@ -92,7 +94,7 @@ func TestFirstPullReadsOnlyItsPagesOfALargeAccount(t *testing.T) {
 
 	device.PullPage(device.PullPage("").Cursor)
 
-	assert.Less(t, countRowsRead(t, server, "lash_sets"), 1500)
+	assert.Less(t, countRowsRead(t, server), 1500)
 }
 
 func TestLaterPullDoesNotScanALargeAccount(t *testing.T) {
@@ -104,7 +106,7 @@ func TestLaterPullDoesNotScanALargeAccount(t *testing.T) {
 
 	device.PullPage(cursor)
 
-	assert.Less(t, countRowsRead(t, server, "lash_sets"), 1000)
+	assert.Less(t, countRowsRead(t, server), 1000)
 }
 
 func TestExportDoesNotScanTheClientsForEachSet(t *testing.T) {
@@ -115,7 +117,7 @@ func TestExportDoesNotScanTheClientsForEachSet(t *testing.T) {
 
 	server.SendRequest(http.MethodGet, device.CreateExportURL(), nil).RequireStatus(http.StatusOK)
 
-	assert.Less(t, countRowsRead(t, server, "clients"), 20_000)
+	assert.Less(t, countRowsRead(t, server), 20_000)
 }
 
 func TestAccountDeletionDoesNotScanTheSetsForEachClient(t *testing.T) {
@@ -126,5 +128,5 @@ func TestAccountDeletionDoesNotScanTheSetsForEachClient(t *testing.T) {
 
 	device.DeleteAccount()
 
-	assert.Less(t, countRowsRead(t, server, "lash_sets"), 20_000)
+	assert.Less(t, countRowsRead(t, server), 20_000)
 }

@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"strconv"
 
+	"lashfolio/server/internal/media"
 	"lashfolio/server/internal/openapi"
 	"lashfolio/server/internal/records"
 	"lashfolio/server/internal/tempfile"
@@ -29,9 +30,9 @@ func (h *handler) UploadPhoto(w http.ResponseWriter, r *http.Request) {
 		return
 	}
 	h.writeJSON(w, r, http.StatusOK, openapi.UploadPhotoResponse{
-		ID:         upload.PhotoID,
+		ID:         upload.ID,
 		StorageKey: storageKey,
-		URL:        "/photos/" + upload.PhotoID.String(),
+		URL:        media.BuildPhotoURL(upload.ID),
 	})
 }
 

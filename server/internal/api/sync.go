@@ -6,6 +6,7 @@ import (
 
 	"lashfolio/server/internal/openapi"
 	"lashfolio/server/internal/records"
+	"lashfolio/server/internal/syncer"
 )
 
 func (h *handler) PullRecords(w http.ResponseWriter, r *http.Request, params openapi.PullRecordsParams) {
@@ -14,44 +15,47 @@ func (h *handler) PullRecords(w http.ResponseWriter, r *http.Request, params ope
 		h.writeError(w, r, err)
 		return
 	}
-	body, err := encodePullResponse(page)
-	if err != nil {
-		h.writeError(w, r, err)
-		return
+	response := map[string]any{
+		"user":          convertAccount(page.Account),
+		"cursor":        h.Syncer.FormatCursor(page.Account.ID, page.Cursor),
+		"hasMore":       page.HasMore(),
+		"isHistoryLost": page.IsHistoryLost,
 	}
-	h.writeEncodedJSON(w, r, http.StatusOK, body)
+	for entity, documents := range page.Documents {
+		response[entity.PluralName()] = documents
+	}
+	h.writeJSON(w, r, http.StatusOK, response)
 }
 
 func (h *handler) PushChanges(w http.ResponseWriter, r *http.Request) {
-	results, err := h.applyPush(w, r)
+	result, err := h.applyPush(w, r)
 	if err != nil {
 		h.writeError(w, r, err)
 		return
 	}
-	h.writeJSON(w, r, http.StatusOK, openapi.PushResponse{Results: results})
+	response := openapi.PushResponse{
+		Cursor:  h.Syncer.FormatCursor(getSession(r).AccountID, result.Cursor),
+		Results: make([]openapi.ChangeResult, len(result.Changes)),
+	}
+	for index, changeResult := range result.Changes {
+		response.Results[index] = convertChangeResult(changeResult)
+	}
+	h.writeJSON(w, r, http.StatusOK, response)
 }
 
 // applyPush returns before the response is written, so that a slow client holds none of the memory for decoding.
-func (h *handler) applyPush(w http.ResponseWriter, r *http.Request) ([]openapi.ChangeResult, error) {
+func (h *handler) applyPush(w http.ResponseWriter, r *http.Request) (syncer.PushResult, error) {
 	body, release, err := h.readPushBody(w, r)
 	if err != nil {
-		return nil, err
+		return syncer.PushResult{}, err
 	}
 	defer release()
-	changes, err := decodeChanges(body)
-	if err != nil {
-		return nil, err
+	// The syncer validates each change, so that an invalid one does not fail the request.
+	var request openapi.PushRequest
+	if err := json.Unmarshal(body, &request); err != nil || request.Changes == nil {
+		return syncer.PushResult{}, records.Errorf(records.CodeInvalidRequest, "the body does not match PushRequest")
 	}
-	rejections, err := h.Syncer.PushChanges(r.Context(), getSession(r).AccountID, changes)
-	if err != nil {
-		return nil, err
-	}
-
-	results := make([]openapi.ChangeResult, len(changes))
-	for index, change := range changes {
-		results[index] = newChangeResult(change, rejections[index])
-	}
-	return results, nil
+	return h.Syncer.PushChanges(r.Context(), getSession(r).AccountID, request)
 }
 
 func (h *handler) DeleteClient(w http.ResponseWriter, r *http.Request, clientID openapi.RecordID) {
@@ -63,23 +67,13 @@ func (h *handler) DeleteClient(w http.ResponseWriter, r *http.Request, clientID 
 	w.WriteHeader(http.StatusNoContent)
 }
 
-// decodeChanges leaves the validation of each change to the syncer, so that an invalid one does not fail the request.
-func decodeChanges(body []byte) ([]map[string]any, error) {
-	var request openapi.PushRequest
-	if err := json.Unmarshal(body, &request); err != nil || request.Changes == nil {
-		return nil, records.Errorf(records.CodeInvalidRequest, "the body must be JSON with an array of objects in changes")
-	}
-	return request.Changes, nil
-}
-
-func newChangeResult(change map[string]any, rejection error) openapi.ChangeResult {
-	changeID, _ := change["id"].(string)
-	if rejection != nil {
+func convertChangeResult(result syncer.ChangeResult) openapi.ChangeResult {
+	if result.Rejection != nil {
 		return openapi.ChangeResult{
-			ID:     changeID,
+			ID:     result.ChangeID,
 			Status: openapi.ChangeResultStatusRejected,
-			Error:  new(convertError(rejection)),
+			Error:  new(convertError(result.Rejection)),
 		}
 	}
-	return openapi.ChangeResult{ID: changeID, Status: openapi.ChangeResultStatusApplied}
+	return openapi.ChangeResult{ID: result.ChangeID, Status: openapi.ChangeResultStatusApplied}
 }

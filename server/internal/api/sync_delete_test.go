@@ -47,11 +47,11 @@ func TestDeleteRemovesTheFieldsFromTheDatabase(t *testing.T) {
 	device.ApplyChanges(apitest.NewDelete("client", device.CreateRecord(apitest.NewClientCreate())))
 
 	var row string
-	require.NoError(t, server.Pool.QueryRow(t.Context(), "SELECT clients::text FROM clients").Scan(&row))
+	require.NoError(t, server.Pool.QueryRow(t.Context(), "SELECT records::text FROM records").Scan(&row))
 	assert.NotContains(t, row, "Mara")
 }
 
-func TestDeletingAClientDeletesOnlyHerChildren(t *testing.T) {
+func TestDeletingAClientDeletesOnlyItsChildren(t *testing.T) {
 	t.Parallel()
 	device := apitest.StartServer(t).SignIn("anna")
 	clientID := device.CreateRecord(apitest.NewClientCreate())
@@ -130,7 +130,7 @@ func TestDeletingAnUnknownIDLeavesATombstone(t *testing.T) {
 	t.Parallel()
 	device := apitest.StartServer(t).SignIn("anna")
 
-	for _, entity := range []string{"client", "lashSet", "patchTest", "savedMap", "photo"} {
+	for _, entity := range []string{"client", "lashSet", "patchTest", "savedMap", "photo", "formPhoto"} {
 		recordID := uuid.NewString()
 
 		device.ApplyChanges(apitest.NewDelete(entity, recordID))

@@ -173,13 +173,13 @@ func TestFirstPullReturnsARecordWithTheLowestID(t *testing.T) {
 
 func TestFirstPullThatFillsItsPageEndsWithAnEmptyPage(t *testing.T) {
 	t.Parallel()
-	device := apitest.StartServer(t).SignIn("anna")
-	device.ApplyChanges(apitest.NewChanges(500, apitest.NewSavedMapCreate)...)
+	device := apitest.StartServer(t).SignInAsPro("anna")
+	device.ApplyChanges(apitest.NewChanges(500, apitest.NewClientCreate)...)
 
 	firstPage := device.PullPage("")
 	secondPage := device.PullPage(firstPage.Cursor)
 
-	require.Len(t, firstPage.SavedMaps, 500)
+	require.Len(t, firstPage.Clients, 500)
 	assert.Empty(t, secondPage.Records())
 	assert.False(t, secondPage.HasMore)
 }

@@ -154,6 +154,6 @@ func TestConcurrentPushesCannotExceedTheLimits(t *testing.T) {
 	}
 
 	assert.Equal(t, map[string]int{"applied": 14, "free_limit_exceeded": 34}, outcomeCounts)
-	assert.Equal(t, 5, server.CountRows("clients"))
-	assert.Equal(t, 10, server.CountRows("lash_sets"))
+	assert.Equal(t, 5, server.CountRecords("client"))
+	assert.Equal(t, 10, server.CountRecords("lashSet"))
 }

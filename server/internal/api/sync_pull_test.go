@@ -19,6 +19,8 @@ func TestPullResponseMatchesTheSpecification(t *testing.T) {
 	clientID := device.CreateRecord(apitest.NewClientCreate())
 	device.ApplyChanges(apitest.NewLashSetCreate(clientID), apitest.NewPatchTestCreate(clientID), apitest.NewSavedMapCreate())
 	device.ApplyChanges(apitest.NewDelete("lashSet", device.CreateRecord(apitest.NewLashSetCreate(clientID))))
+	device.UploadPhoto(device.NewFormPhotoUpload(clientID))
+	supersedeText(device, clientID, "notes", "Wispy")
 	specification, err := openapi.LoadSpecification()
 	require.NoError(t, err)
 
@@ -92,20 +94,20 @@ func TestPullReturnsTheRecordOfARepeatedChange(t *testing.T) {
 
 func TestLaterPullHolds500RecordsOfAllEntitiesInRevisionOrder(t *testing.T) {
 	t.Parallel()
-	device := apitest.StartServer(t).SignIn("anna")
+	device := apitest.StartServer(t).SignInAsPro("anna")
 	cursor := device.PullPage("").Cursor
-	device.ApplyChanges(apitest.NewChanges(499, apitest.NewSavedMapCreate)...)
-	lastIDOfFirstPage := device.CreateRecord(apitest.NewClientCreate())
-	firstIDOfSecondPage := device.CreateRecord(apitest.NewSavedMapCreate())
+	device.ApplyChanges(apitest.NewChanges(499, apitest.NewClientCreate)...)
+	lastIDOfFirstPage := device.CreateRecord(apitest.NewSavedMapCreate())
+	firstIDOfSecondPage := device.CreateRecord(apitest.NewClientCreate())
 
 	firstPage := device.PullPage(cursor)
 	secondPage := device.PullPage(firstPage.Cursor)
 
 	require.Len(t, firstPage.Records(), 500)
-	assert.Equal(t, lastIDOfFirstPage, firstPage.Clients[0]["id"])
+	assert.Equal(t, lastIDOfFirstPage, firstPage.SavedMaps[0]["id"])
 	assert.True(t, firstPage.HasMore)
 	require.Len(t, secondPage.Records(), 1)
-	assert.Equal(t, firstIDOfSecondPage, secondPage.SavedMaps[0]["id"])
+	assert.Equal(t, firstIDOfSecondPage, secondPage.Clients[0]["id"])
 	assert.False(t, secondPage.HasMore)
 }
 
@@ -123,7 +125,7 @@ func TestPageEndsWithTheRecordThatReaches1MB(t *testing.T) {
 
 func TestPagedPullDuringConcurrentPushesMissesNoRecord(t *testing.T) {
 	t.Parallel()
-	device := apitest.StartServer(t).SignIn("anna")
+	device := apitest.StartServer(t).SignInAsPro("anna")
 	var page apitest.Page
 	pulledIDs := map[any]bool{}
 	pullNextPage := func() {
@@ -135,7 +137,7 @@ func TestPagedPullDuringConcurrentPushesMissesNoRecord(t *testing.T) {
 
 	var pushes []func() []openapi.ChangeResult
 	for range 12 {
-		pushes = append(pushes, device.StartPush(apitest.NewChanges(150, apitest.NewSavedMapCreate)...))
+		pushes = append(pushes, device.StartPush(apitest.NewChanges(150, apitest.NewClientCreate)...))
 		pullNextPage()
 	}
 	for _, waitForResults := range pushes {

@@ -23,6 +23,11 @@ func TestPushStoresEveryFieldOfTheSpecification(t *testing.T) {
 		"presetKey": "cat",
 		"zones":     []any{apitest.Object{"eye": "R", "index": 8.0, "lengthMm": 12.5, "curl": "CC", "thicknessMm": 0.07}},
 		"strokes":   []any{apitest.Object{"color": "#C2338A", "width": 3.0, "points": []any{[]any{0.0001, 1.0}}}},
+		"fanSize":   5.0,
+		"spikes":    apitest.Object{"count": 7.0, "extraLengthMm": 2.5, "curl": "D", "thicknessMm": 0.07},
+		"classics":  apitest.Object{"thicknessMm": 0.15},
+		"accent":    apitest.Object{"color": "brown", "startIndex": 6.0, "endIndex": 6.0},
+		"bottom":    apitest.Object{"lengthMm": 4.0, "curl": "J", "thicknessMm": 0.1},
 	}
 	specification, err := openapi.GetSpec()
 	require.NoError(t, err)
@@ -32,11 +37,15 @@ func TestPushStoresEveryFieldOfTheSpecification(t *testing.T) {
 			"name": "Álvaro O’Connor", "phone": "+44 (0) 7700-900123", "email": "a?b/c&d@example.com", "handle": "a?b/c&d",
 			"hasAllergy": true, "allergyDetails": "Latex", "allergyCheckedDate": "2026-09-01", "preferences": "Line 1\nLine 2",
 			"notes": `'); DROP TABLE clients; -- <b>"\`, "eyeShape": "deep_set", "lashCondition": "fine",
+			"healthConditions": []any{"dry_eyes", "pregnant"}, "healthDetails": `Drops \u0000`, "birthDate": "1995-04-23",
+			"consentDate": "2026-09-01", "hasPhotoConsent": false, "isArchived": true,
 		}),
 		"LashSetFields": apitest.NewCreate("lashSet", apitest.Object{
 			"clientId": clientID, "date": "2024-02-29", "styleName": "Soft cat", "type": "hybrid", "visitType": "infill",
 			"products": "Silk 0.07", "glue": "Sky S+", "glueBatch": "B-17", "durationMin": 90.0, "retentionPercent": 0.0,
-			"humidityPercent": 100.0, "notes": "Watery eyes", "map": lashMap,
+			"humidityPercent": 100.0, "notes": "Watery eyes", "map": lashMap, "reactionDetails": "Swollen lids",
+			"lift": apitest.Object{"shieldSize": "M1", "liftingDurationMin": 8.0, "settingDurationMin": nil},
+			"tint": apitest.Object{"shade": "Blue-black", "durationMin": 5.0},
 		}),
 		"PatchTestFields": apitest.NewCreate("patchTest", apitest.Object{
 			"clientId": clientID, "date": "2026-09-12", "result": "reacted", "productName": "Sky S+", "notes": "Redness",
@@ -147,9 +156,10 @@ func TestPushWithoutChangesHasNoResults(t *testing.T) {
 	t.Parallel()
 	device := apitest.StartServer(t).SignIn("anna")
 
-	response := device.SendRequest(http.MethodPost, "/sync", []byte(`{"changes": []}`))
+	var body apitest.Object
+	device.SendRequest(http.MethodPost, "/sync", []byte(`{"changes": []}`)).Decode(&body)
 
-	assert.JSONEq(t, `{"results": []}`, string(response.Body))
+	assert.Equal(t, []any{}, body["results"])
 }
 
 func TestPushRejectsAMalformedBody(t *testing.T) {

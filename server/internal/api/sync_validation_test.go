@@ -2,6 +2,7 @@ package api_test
 
 import (
 	"maps"
+	"net/http"
 	"slices"
 	"strings"
 	"testing"
@@ -58,6 +59,7 @@ func TestInvalidEnvelopeIsRejected(t *testing.T) {
 		"entityId in uppercase":  {ID: id, Entity: "client", EntityID: strings.ToUpper(id), Op: "delete"},
 		"unknown op":             {ID: id, Entity: "client", EntityID: id, Op: "restore"},
 		"upsert without payload": {ID: id, Entity: "client", EntityID: id, Op: "upsert"},
+		"create of a form photo": apitest.NewCreate("formPhoto", apitest.Object{"clientId": id}),
 		"upsert of a photo":      apitest.NewCreate("photo", apitest.Object{"position": 0}),
 	})
 }
@@ -91,6 +93,10 @@ func TestInvalidClientIsRejected(t *testing.T) {
 		"null hasAllergy":          client.WithPayload(apitest.Object{"hasAllergy": nil}),
 		"notes of 2001 characters": client.WithPayload(apitest.Object{"notes": strings.Repeat("a", 2001)}),
 		"notes with U+0000":        client.WithPayload(apitest.Object{"notes": "a\x00b"}),
+		"unknown condition":        client.WithPayload(apitest.Object{"healthConditions": []string{"asthma"}}),
+		"repeated condition":       client.WithPayload(apitest.Object{"healthConditions": []string{"glasses", "glasses"}}),
+		"clientId in a client":     client.WithPayload(apitest.Object{"clientId": uuid.NewString()}),
+		"merge state in a create":  client.WithPayload(apitest.Object{"supersededValues": []any{}}),
 		"unknown eyeShape":         client.WithPayload(apitest.Object{"eyeShape": "square"}),
 		"unknown property":         client.WithPayload(apitest.Object{"lastSetAt": "2026-09-14"}),
 		"property in another case": client.WithPayload(apitest.Object{"Name": "Mara"}),
@@ -115,6 +121,8 @@ func TestInvalidLashSetIsRejected(t *testing.T) {
 		"durationMin of 601":     lashSet.WithPayload(apitest.Object{"durationMin": 601}),
 		"fractional durationMin": lashSet.WithPayload(apitest.Object{"durationMin": 1.5}),
 		"negative percentage":    lashSet.WithPayload(apitest.Object{"retentionPercent": -1}),
+		"lift of 61 minutes":     lashSet.WithPayload(apitest.Object{"lift": apitest.Object{"liftingDurationMin": 61}}),
+		"shade with U+0000":      lashSet.WithPayload(apitest.Object{"tint": apitest.Object{"shade": "\\\x00"}}),
 		"map without strokes":    lashSet.WithPayload(apitest.Object{"map": apitest.Object{"zones": []any{}}}),
 	})
 }
@@ -171,16 +179,46 @@ func TestBothEyesMayHaveTheSameZoneIndex(t *testing.T) {
 	assert.Equal(t, []string{"applied"}, apitest.ListOutcomes(results))
 }
 
-func TestUpdateCannotMoveASetToAnotherClient(t *testing.T) {
+func TestNameWithoutAVisibleCharacterIsRejected(t *testing.T) {
 	t.Parallel()
 	device := apitest.StartServer(t).SignIn("anna")
-	lashSetID := device.CreateRecord(apitest.NewLashSetCreate(device.CreateRecord(apitest.NewClientCreate())))
-	otherClientID := device.CreateRecord(apitest.NewClientCreate())
 
-	results := device.PushChanges(
-		apitest.NewUpdate("lashSet", lashSetID, "2026-09-14T10:00:00.000Z", apitest.Object{"clientId": otherClientID}))
+	for _, name := range []string{"\u00A0", "\u200B", "\u3000", "\t\n", "\uFEFF \u2060", "\u3164", "\u2800", "\uFE0F", "\u00AD"} {
+		results := device.PushChanges(
+			apitest.NewClientCreate().WithPayload(apitest.Object{"name": name}),
+			apitest.NewSavedMapCreate().WithPayload(apitest.Object{"name": name}))
 
-	assert.Equal(t, []string{"validation_failed"}, apitest.ListOutcomes(results))
+		assert.Equal(t, []string{"validation_failed", "validation_failed"}, apitest.ListOutcomes(results), "%+q", name)
+	}
+}
+
+func TestInvalidLayerIsRejected(t *testing.T) {
+	t.Parallel()
+	device := apitest.StartServer(t).SignIn("anna")
+	newSavedMapWithLayer := func(name string, layer any) apitest.Change {
+		lashMap := apitest.Object{"zones": []any{}, "strokes": []any{}, name: layer}
+		return apitest.NewSavedMapCreate().WithPayload(apitest.Object{"map": lashMap})
+	}
+
+	assertValidationFails(t, device, map[string]apitest.Change{
+		"fanSize of 1":          newSavedMapWithLayer("fanSize", 1),
+		"13 spikes":             newSavedMapWithLayer("spikes", apitest.Object{"count": 13, "extraLengthMm": 2, "curl": "D", "thicknessMm": 0.07}),
+		"empty classics":        newSavedMapWithLayer("classics", apitest.Object{}),
+		"unknown accent color":  newSavedMapWithLayer("accent", apitest.Object{"color": "gold", "startIndex": 1, "endIndex": 2}),
+		"reversed accent range": newSavedMapWithLayer("accent", apitest.Object{"color": "pink", "startIndex": 3, "endIndex": 2}),
+		"bottom of 10 mm":       newSavedMapWithLayer("bottom", apitest.Object{"lengthMm": 10, "curl": "J", "thicknessMm": 0.1}),
+	})
+}
+
+func TestUnlistedPropertyOfAChangeIsIgnored(t *testing.T) {
+	t.Parallel()
+	device := apitest.StartServer(t).SignIn("anna")
+	clientID := device.CreateRecord(apitest.NewClientCreate())
+	change := apitest.Object{"id": uuid.NewString(), "entity": "client", "entityId": clientID, "op": "delete", "entityid": 1}
+
+	device.SendRequest(http.MethodPost, "/sync", apitest.Object{"changes": []any{change}}).RequireStatus(http.StatusOK)
+
+	assert.Empty(t, listLiveRecordIDs(device))
 }
 
 func TestSetDateIsAcceptedOnceItBeginsAtUTCPlus14(t *testing.T) {

@@ -10,6 +10,7 @@ import (
 	"net/url"
 	"os"
 	"strconv"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -100,9 +101,23 @@ func (f *uploadForm) parseUpload() (media.Upload, error) {
 	if err != nil {
 		return media.Upload{}, records.Errorf(records.CodeInvalidRequest, "id must be a UUID")
 	}
-	setID, err := uuid.Parse(f.values.Get("setId"))
+	if f.values.Has("setId") && f.values.Has("clientId") {
+		return media.Upload{}, records.Errorf(records.CodeInvalidRequest, "setId and clientId exclude each other")
+	}
+	entity := records.EntityPhoto
+	if f.values.Has("clientId") {
+		entity = records.EntityFormPhoto
+	}
+	parentField := entity.Definition().ParentField
+	parentID, err := uuid.Parse(f.values.Get(parentField))
 	if err != nil {
-		return media.Upload{}, records.Errorf(records.CodeInvalidRequest, "setId must be a UUID")
+		return media.Upload{}, records.Errorf(records.CodeInvalidRequest, "%s must be a UUID", parentField)
+	}
+	var createdAt time.Time
+	if f.values.Has("createdAt") {
+		if createdAt, err = records.ParseTimestamp(f.values.Get("createdAt")); err != nil {
+			return media.Upload{}, records.Errorf(records.CodeInvalidRequest, "createdAt must be an RFC 3339 timestamp")
+		}
 	}
 	position, err := strconv.ParseInt(f.values.Get("position"), 10, 32)
 	if err != nil || position < 0 {
@@ -114,6 +129,9 @@ func (f *uploadForm) parseUpload() (media.Upload, error) {
 	if f.fileByteCount > records.MaxPhotoBytes {
 		return media.Upload{}, errPhotoTooLarge
 	}
-	file := io.NewSectionReader(f.file, 0, f.fileByteCount)
-	return media.Upload{PhotoID: photoID, SetID: setID, Position: int32(position), File: file}, nil
+	return media.Upload{
+		Metadata: records.Metadata{Key: records.Key{Entity: entity, ID: photoID}, ParentID: &parentID, CreatedAt: createdAt},
+		Position: int32(position),
+		File:     io.NewSectionReader(f.file, 0, f.fileByteCount),
+	}, nil
 }

@@ -18,6 +18,10 @@ type Change struct {
 	EntityID string `json:"entityId"`
 	Op       string `json:"op"`
 	Payload  Object `json:"payload,omitempty"`
+
+	PreviousValues   Object   `json:"previousValues,omitempty"`
+	ReviewedValueIDs []string `json:"reviewedValueIds,omitempty"`
+	UnmodifiedSince  string   `json:"unmodifiedSince,omitempty"`
 }
 
 // NewCreate returns a change that creates a record with a new id, at 2026-09-14T09:00:00.000Z.
@@ -71,6 +75,12 @@ func (c Change) WithPayload(properties Object) Change {
 	maps.Copy(payload, c.Payload)
 	maps.Copy(payload, properties)
 	c.Payload = payload
+	return c
+}
+
+// WithPreviousValues returns a copy of the change whose author saw previousValues.
+func (c Change) WithPreviousValues(previousValues Object) Change {
+	c.PreviousValues = previousValues
 	return c
 }
 

@@ -19,19 +19,21 @@ type Device struct {
 
 // Page is a decoded response to a pull.
 type Page struct {
-	Clients    []Object
-	LashSets   []Object
-	Photos     []Object
-	PatchTests []Object
-	SavedMaps  []Object
-	User       openapi.User
-	Cursor     string
-	HasMore    bool
+	Clients       []Object
+	LashSets      []Object
+	Photos        []Object
+	FormPhotos    []Object
+	PatchTests    []Object
+	SavedMaps     []Object
+	User          openapi.User
+	Cursor        string
+	HasMore       bool
+	IsHistoryLost bool
 }
 
 // Records returns the page's records of all entities.
 func (p Page) Records() []Object {
-	return slices.Concat(p.Clients, p.LashSets, p.Photos, p.PatchTests, p.SavedMaps)
+	return slices.Concat(p.Clients, p.LashSets, p.Photos, p.FormPhotos, p.PatchTests, p.SavedMaps)
 }
 
 // SignIn starts a session as <subject>@example.com. Devices with the same subject share an account.

@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"image"
 	"image/jpeg"
+	"maps"
 	"mime/multipart"
 	"net/http"
 	"testing"
@@ -19,6 +20,9 @@ type Upload struct {
 	ID       string
 	SetID    string
 	Position string
+	// ClientID and CreatedAt, like SetID, are left out of the request when they are empty.
+	ClientID  string
+	CreatedAt string
 	// File is left out of the request when it is nil.
 	File []byte
 }
@@ -37,6 +41,14 @@ func (d *Device) NewUpload(setID string) Upload {
 	return Upload{ID: uuid.NewString(), SetID: setID, Position: "0", File: EncodeJPEG(d.tb, 80, 60)}
 }
 
+// NewFormPhotoUpload is NewUpload for a form photo.
+func (d *Device) NewFormPhotoUpload(clientID string) Upload {
+	d.tb.Helper()
+	upload := d.NewUpload("")
+	upload.ClientID = clientID
+	return upload
+}
+
 // NewUploadRequest builds the multipart request for upload.
 func (d *Device) NewUploadRequest(upload Upload) *http.Request {
 	d.tb.Helper()
@@ -48,7 +60,10 @@ func (d *Device) NewUploadRequest(upload Upload) *http.Request {
 		_, err = part.Write(upload.File)
 		require.NoError(d.tb, err)
 	}
-	for name, value := range map[string]string{"id": upload.ID, "setId": upload.SetID, "position": upload.Position} {
+	fields := map[string]string{"setId": upload.SetID, "clientId": upload.ClientID, "createdAt": upload.CreatedAt}
+	maps.DeleteFunc(fields, func(_, value string) bool { return value == "" })
+	fields["id"], fields["position"] = upload.ID, upload.Position
+	for name, value := range fields {
 		require.NoError(d.tb, form.WriteField(name, value))
 	}
 	require.NoError(d.tb, form.Close())
@@ -72,7 +87,7 @@ func (d *Device) UploadPhoto(upload Upload) openapi.UploadPhotoResponse {
 	return response
 }
 
-// CreateClientWithSet returns the ids of a new client and her one set.
+// CreateClientWithSet returns the ids of a new client and its one set.
 func (d *Device) CreateClientWithSet() (clientID, setID string) {
 	d.tb.Helper()
 	clientID = d.CreateRecord(NewClientCreate())

@@ -103,10 +103,24 @@ func (s *Server) CountRows(table string) int {
 	return rowCount
 }
 
+// CountRecords returns the number of records and tombstones of entity, in all accounts.
+func (s *Server) CountRecords(entity string) int {
+	s.tb.Helper()
+	return s.CountRows("records WHERE entity = '" + entity + "'")
+}
+
 // SetPro changes the Pro status of the device's account without a purchase.
 func (s *Server) SetPro(device *Device, isPro bool) {
 	s.tb.Helper()
 	s.RunStatement("UPDATE accounts SET is_pro = $2 WHERE id = $1", device.User.AccountID, isPro)
+}
+
+// SignInAsPro is SignIn for an account without the free limits.
+func (s *Server) SignInAsPro(subject string) *Device {
+	s.tb.Helper()
+	device := s.SignIn(subject)
+	s.SetPro(device, true)
+	return device
 }
 
 // RunStatement runs SQL on the server's database, and fails the test on an error.

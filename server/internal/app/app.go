@@ -90,6 +90,10 @@ func newServices(config Config, dependencies Dependencies, db *postgres.DB) (api
 	if err != nil {
 		return api.Services{}, err
 	}
+	syncService, err := syncer.NewService(db, specification, config.Auth.SessionSecret, dependencies.Now)
+	if err != nil {
+		return api.Services{}, err
+	}
 	pagesByPath, err := pages.BuildHandlers(config.Pages)
 	if err != nil {
 		return api.Services{}, err
@@ -99,7 +103,7 @@ func newServices(config Config, dependencies Dependencies, db *postgres.DB) (api
 		Logger:        dependencies.Logger,
 		DB:            db,
 		Auth:          authService,
-		Syncer:        syncer.NewService(db, specification, dependencies.Now),
+		Syncer:        syncService,
 		Notifier:      syncer.NewNotifier(db, dependencies.Logger),
 		Accounts:      accounts.NewService(db, dependencies.Now),
 		Billing:       billing.NewService(db, dependencies.ReceiptVerifiers, dependencies.Logger, dependencies.Now),

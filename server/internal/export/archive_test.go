@@ -9,6 +9,7 @@ import (
 	"maps"
 	"net/http"
 	"slices"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -16,20 +17,26 @@ import (
 
 	"lashfolio/server/internal/apitest"
 	"lashfolio/server/internal/media"
+	"lashfolio/server/internal/openapi"
 )
 
-const timestampCells = "2026-09-14T09:00:00.000Z,2026-09-14T09:00:00.000Z\r\n"
+const timestampCells = "2026-09-14T09:00:00.000Z,2026-09-14T09:00:00.000Z"
 
 var lashMap = apitest.Object{
 	"zones": []any{
 		apitest.Object{"eye": "L", "index": 1.0, "lengthMm": 8.0, "curl": "C", "thicknessMm": 0.15},
 		apitest.Object{"eye": "R", "index": 8.0, "lengthMm": 12.5, "curl": "CC", "thicknessMm": 0.07},
 	},
-	"strokes": []any{apitest.Object{"color": "#241B19", "width": 3.0, "points": []any{[]any{0.25, 0.5}}}},
+	"strokes":  []any{apitest.Object{"color": "#241B19", "width": 3.0, "points": []any{[]any{0.25, 0.5}}}},
+	"fanSize":  5.0,
+	"spikes":   apitest.Object{"count": 7.0, "extraLengthMm": 2.0, "curl": "D", "thicknessMm": 0.07},
+	"classics": apitest.Object{"thicknessMm": 0.15},
+	"accent":   apitest.Object{"color": "brown", "startIndex": 6.0, "endIndex": 8.0},
+	"bottom":   apitest.Object{"lengthMm": 6.0, "curl": "J", "thicknessMm": 0.1},
 }
 
 type recordsFile struct {
-	Clients, LashSets, PatchTests, SavedMaps, Photos []apitest.Object
+	Clients, LashSets, PatchTests, SavedMaps, Photos, FormPhotos []apitest.Object
 }
 
 // downloadFiles returns the content of each entry of the device's export, by path.
@@ -65,7 +72,7 @@ func TestEmptyAccountExportsFourFiles(t *testing.T) {
 	assert.JSONEq(t, `{
 		"formatVersion": 1,
 		"account": {"accountId": "`+anna.User.AccountID.String()+`", "email": "anna@example.com", "createdAt": "2026-09-14T12:00:00.000Z"},
-		"clients": [], "lashSets": [], "patchTests": [], "savedMaps": [], "photos": []
+		"clients": [], "lashSets": [], "patchTests": [], "savedMaps": [], "photos": [], "formPhotos": []
 	}`, files["records.json"])
 }
 
@@ -76,13 +83,16 @@ func TestClientsCSVHoldsEveryFieldAsText(t *testing.T) {
 		"name": `Zoë "Zo" Vint`, "phone": "07700900142", "email": "zoe@example.com", "handle": "zoe.v",
 		"hasAllergy": true, "allergyDetails": "Latex, tape", "allergyCheckedDate": "2026-09-01",
 		"preferences": "=1+1", "notes": "Line 1\nLine 2", "eyeShape": "deep_set", "lashCondition": "fine",
+		"healthConditions": []string{"dry_eyes", "pregnant"}, "healthDetails": "Drops", "birthDate": "1995-04-23",
+		"consentDate": "2026-09-02", "hasPhotoConsent": false, "isArchived": true,
 	}))
 
 	assert.Equal(t,
 		"\uFEFFid,name,phone,email,handle,has_allergy,allergy_details,allergy_checked_date,preferences,notes,"+
-			"eye_shape,lash_condition,created_at,updated_at\r\n"+
+			"eye_shape,lash_condition,created_at,updated_at,health_conditions,health_details,birth_date,consent_date,"+
+			"has_photo_consent,is_archived,superseded_allergy_details\r\n"+
 			clientID+`,"Zoë ""Zo"" Vint",'07700900142,zoe@example.com,zoe.v,true,"Latex, tape",2026-09-01,'=1+1,`+
-			"\"Line 1\r\nLine 2\",deep_set,fine,"+timestampCells,
+			"\"Line 1\r\nLine 2\",deep_set,fine,"+timestampCells+`,"dry_eyes, pregnant",Drops,1995-04-23,2026-09-02,false,true,`+"\r\n",
 		downloadFiles(t, anna)["clients.csv"])
 }
 
@@ -91,7 +101,7 @@ func TestClientsCSVLeavesAbsentFieldsEmpty(t *testing.T) {
 	anna := apitest.StartServer(t).SignIn("anna")
 	clientID := anna.CreateRecord(apitest.NewClientCreate())
 
-	assert.Contains(t, downloadFiles(t, anna)["clients.csv"], clientID+",Mara Vint,,,,false,,,,,,,"+timestampCells)
+	assert.Contains(t, downloadFiles(t, anna)["clients.csv"], clientID+",Mara Vint,,,,false,,,,,,,"+timestampCells+",,,,,,,\r\n")
 }
 
 func TestClientsCSVIsSortedByName(t *testing.T) {
@@ -111,13 +121,17 @@ func TestSetsCSVHoldsEveryFieldWithClientNameAndZones(t *testing.T) {
 	setID := anna.CreateRecord(apitest.NewLashSetCreate(clientID).WithPayload(apitest.Object{
 		"styleName": "Wispy", "visitType": "infill", "map": lashMap, "products": "Primer", "glue": "Sky", "glueBatch": "00412",
 		"durationMin": 90, "retentionPercent": 0, "humidityPercent": 55, "notes": "-1 mm next time",
+		"reactionDetails": "Redness", "tint": apitest.Object{"shade": "Blue-black", "durationMin": 5},
+		"lift": apitest.Object{"shieldSize": "M1", "liftingDurationMin": 8, "settingDurationMin": 6},
 	}))
 
 	assert.Equal(t,
 		"\uFEFFid,client_id,client_name,date,style_name,type,visit_type,map,products,glue,glue_batch,duration_min,"+
-			"retention_percent,humidity_percent,notes,created_at,updated_at\r\n"+
+			"retention_percent,humidity_percent,notes,created_at,updated_at,map_layers,reaction_details,lift,tint\r\n"+
 			setID+","+clientID+",'@mara,2026-09-14,Wispy,classic,infill,L1 8 C 0.15 | R8 12.5 CC 0.07,Primer,Sky,'00412,90,0,55,"+
-			"'-1 mm next time,"+timestampCells,
+			"'-1 mm next time,"+timestampCells+
+			",5D fans | 7 spikes +2 mm D 0.07 | classics 0.15 | brown in zones 6-8 | bottom 6 mm J 0.1,Redness,"+
+			"shield M1 | lifting 8 min | setting 6 min,tinted | Blue-black | 5 min\r\n",
 		downloadFiles(t, anna)["sets.csv"])
 }
 
@@ -129,7 +143,7 @@ func TestPatchTestsCSVHoldsEveryFieldWithClientName(t *testing.T) {
 
 	assert.Equal(t,
 		"\uFEFFid,client_id,client_name,date,result,product_name,notes,created_at,updated_at\r\n"+
-			patchTestID+","+clientID+",Mara Vint,2026-09-12,passed,Sky,Left eye,"+timestampCells,
+			patchTestID+","+clientID+",Mara Vint,2026-09-12,passed,Sky,Left eye,"+timestampCells+"\r\n",
 		downloadFiles(t, anna)["patch_tests.csv"])
 }
 
@@ -172,6 +186,49 @@ func TestRecordsJSONNamesFileOfEachPhoto(t *testing.T) {
 	require.Len(t, photos, 2)
 	assert.Equal(t, string(first.File), files[photos[0]["file"].(string)])
 	assert.Equal(t, string(second.File), files[photos[1]["file"].(string)])
+}
+
+func TestFormPhotoIsExportedInTheDirectoryOfItsClient(t *testing.T) {
+	t.Parallel()
+	anna := apitest.StartServer(t).SignIn("anna")
+	clientID := anna.CreateRecord(apitest.NewClientCreate())
+	upload := anna.NewFormPhotoUpload(clientID)
+	anna.UploadPhoto(upload)
+
+	files := downloadFiles(t, anna)
+
+	expectedPath := "photos/Mara Vint " + clientID[:8] + "/form " + upload.ID + ".jpg"
+	assert.Subset(t, decodeRecords(t, files).FormPhotos[0], apitest.Object{"clientId": clientID, "file": expectedPath})
+	assert.Equal(t, string(upload.File), files[expectedPath])
+}
+
+func TestSupersededAllergyDetailsAreExported(t *testing.T) {
+	t.Parallel()
+	anna := apitest.StartServer(t).SignIn("anna")
+	clientID := anna.CreateRecord(apitest.NewClientCreate().WithPayload(apitest.Object{"allergyDetails": "Latex"}))
+	anna.ApplyChanges(apitest.NewUpdate("client", clientID, "2026-09-14T10:00:00.000Z", apitest.Object{"allergyDetails": "Tape"}).
+		WithPreviousValues(apitest.Object{"allergyDetails": nil}))
+
+	files := downloadFiles(t, anna)
+
+	assert.Contains(t, files["clients.csv"], ",Latex\r\n")
+	assert.Equal(t, anna.PullRecords()[clientID]["supersededValues"], decodeRecords(t, files).Clients[0]["supersededValues"])
+}
+
+func TestEachFieldOfTheSpecificationHasACSVColumn(t *testing.T) {
+	t.Parallel()
+	files := downloadFiles(t, apitest.StartServer(t).SignIn("anna"))
+	specification, err := openapi.GetSpec()
+	require.NoError(t, err)
+
+	for schemaName, fileName := range map[string]string{
+		"ClientFields": "clients.csv", "LashSetFields": "sets.csv", "PatchTestFields": "patch_tests.csv",
+	} {
+		headers := strings.Split(strings.ReplaceAll(strings.TrimSpace(files[fileName]), "_", ""), ",")
+		for fieldName := range specification.Components.Schemas[schemaName].Value.Properties {
+			assert.Contains(t, headers, strings.ToLower(fieldName), fileName)
+		}
+	}
 }
 
 func TestPhotoThatIsNoLongerStoredIsReplacedByNotice(t *testing.T) {

@@ -3,14 +3,12 @@ package export
 import (
 	"context"
 	"encoding/csv"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"io"
 	"regexp"
 	"strings"
 
-	"lashfolio/server/internal/openapi"
 	"lashfolio/server/internal/postgres"
 	"lashfolio/server/internal/records"
 )
@@ -21,6 +19,7 @@ const byteOrderMark = "\uFEFF"
 var capitalLetters = regexp.MustCompile(`[A-Z]`)
 
 // table is a CSV file with one column for each property. A column's header is its property's name in snake case.
+// Add a column at the end, so that those of earlier exports keep their positions.
 type table struct {
 	entity     records.Entity
 	properties []string
@@ -31,10 +30,13 @@ var (
 	clientTable = table{entity: records.EntityClient, properties: []string{
 		"id", "name", "phone", "email", "handle", "hasAllergy", "allergyDetails", "allergyCheckedDate",
 		"preferences", "notes", "eyeShape", "lashCondition", "createdAt", "updatedAt",
+		"healthConditions", "healthDetails", "birthDate", "consentDate", "hasPhotoConsent", "isArchived",
+		"supersededAllergyDetails",
 	}}
 	lashSetTable = table{entity: records.EntityLashSet, properties: []string{
 		"id", "clientId", "clientName", "date", "styleName", "type", "visitType", "map", "products", "glue", "glueBatch",
 		"durationMin", "retentionPercent", "humidityPercent", "notes", "createdAt", "updatedAt",
+		"mapLayers", "reactionDetails", "lift", "tint",
 	}}
 	patchTestTable = table{entity: records.EntityPatchTest, properties: []string{
 		"id", "clientId", "clientName", "date", "result", "productName", "notes", "createdAt", "updatedAt",
@@ -55,9 +57,9 @@ func (t table) writeCSV(ctx context.Context, snapshot postgres.Snapshot, output 
 	if err := writer.Write(row); err != nil {
 		return err
 	}
-	err := visitDocuments(ctx, snapshot, t.entity, func(record document) error {
+	err := visitDocuments(ctx, snapshot, t.entity, func(record records.Document) error {
 		for index, property := range t.properties {
-			cell, err := formatCell(property, record[property])
+			cell, err := formatCell(property, record)
 			if err != nil {
 				return fmt.Errorf("format %s of %s %s: %w", property, t.entity, record["id"], err)
 			}
@@ -69,14 +71,14 @@ func (t table) writeCSV(ctx context.Context, snapshot postgres.Snapshot, output 
 	return errors.Join(err, writer.Error())
 }
 
-func formatCell(property string, value any) (string, error) {
-	if encoded, isEncoded := value.(json.RawMessage); isEncoded {
-		if property == "map" {
-			return formatMapZones(encoded)
-		}
-		if err := json.Unmarshal(encoded, &value); err != nil {
-			return "", err
-		}
+func formatCell(property string, record records.Document) (string, error) {
+	if summarize, isSummary := summariesByProperty[property]; isSummary {
+		summary, err := summarize(record)
+		return escapeCell(summary), err
+	}
+	var value any
+	if err := records.ConvertJSON(record[property], &value); err != nil {
+		return "", err
 	}
 	switch value := value.(type) {
 	case nil:
@@ -86,17 +88,4 @@ func formatCell(property string, value any) (string, error) {
 	default:
 		return fmt.Sprint(value), nil
 	}
-}
-
-// formatMapZones returns text such as "L1 8 C 0.15 | L2 9.5 CC 0.15". A map's strokes are in records.json only.
-func formatMapZones(encodedMap json.RawMessage) (string, error) {
-	var lashMap struct{ Zones []openapi.LashMapZone }
-	if err := json.Unmarshal(encodedMap, &lashMap); err != nil {
-		return "", err
-	}
-	formattedZones := make([]string, len(lashMap.Zones))
-	for index, zone := range lashMap.Zones {
-		formattedZones[index] = fmt.Sprintf("%s%d %g %s %g", zone.Eye, zone.Index, zone.LengthMm, zone.Curl, zone.ThicknessMm)
-	}
-	return strings.Join(formattedZones, " | "), nil
 }

@@ -1,6 +1,7 @@
 package export
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
 	"errors"
@@ -8,12 +9,12 @@ import (
 	"io"
 	"regexp"
 	"strings"
-	"time"
 
 	"github.com/klauspost/compress/zip"
 
 	"lashfolio/server/internal/media"
 	"lashfolio/server/internal/postgres"
+	"lashfolio/server/internal/records"
 )
 
 const missingPhotoNotice = "This photo was no longer stored when the export reached it. It may have been deleted during the download.\r\n"
@@ -26,18 +27,26 @@ type photoListEntry struct {
 }
 
 // buildPhotoPath returns a path that is valid on every file system, such as "photos/Mara Vint 7d0c1f5e/2026-09-14
-// <photo id>.jpg". The start of the client's id separates clients who have the same name.
+// <photo id>.jpg", or "form <photo id>.jpg" there. The start of the client's id separates clients with the same name.
 func buildPhotoPath(photo postgres.SnapshotPhoto) string {
 	safeName := unsafePathCharacters.ReplaceAllString(photo.ClientName, " ")
 	directory := strings.Join(strings.Fields(fmt.Sprintf("%.40s %.8s", safeName, photo.ClientID)), " ")
-	return fmt.Sprintf("photos/%s/%s %s.jpg", directory, photo.SetDate.Format(time.DateOnly), photo.ID)
+	return fmt.Sprintf("photos/%s/%s %s.jpg", directory, cmp.Or(photo.SetDate, "form"), photo.ID)
 }
 
 func writePhotoList(ctx context.Context, snapshot postgres.Snapshot, output io.Writer) error {
 	encoder := json.NewEncoder(output)
-	return snapshot.VisitPhotos(ctx, func(photo postgres.SnapshotPhoto) error {
+	writeEntry := func(photo postgres.SnapshotPhoto) error {
 		return encoder.Encode(photoListEntry{StorageKey: photo.StorageKey, Path: buildPhotoPath(photo)})
-	})
+	}
+	for _, definition := range records.Definitions {
+		if definition.IsPhoto {
+			if err := snapshot.VisitPhotos(ctx, definition.Entity, writeEntry); err != nil {
+				return err
+			}
+		}
+	}
+	return nil
 }
 
 func (a *archive) addPhotos(ctx context.Context, zipWriter *zip.Writer, photoList io.Reader) error {

@@ -3,7 +3,6 @@ package export
 import (
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -22,7 +21,7 @@ func TestPhotoPathHasOneSafeDirectoryForAnyClientName(t *testing.T) {
 	} {
 		path := buildPhotoPath(postgres.SnapshotPhoto{
 			ID:         uuid.MustParse("00000000-0000-4000-8000-000000000001"),
-			SetDate:    time.Date(2026, 9, 14, 0, 0, 0, 0, time.UTC),
+			SetDate:    "2026-09-14",
 			ClientID:   uuid.MustParse("7d0c1f5e-3b7a-4c55-9a41-0f6b2d8e9c13"),
 			ClientName: clientName,
 		})

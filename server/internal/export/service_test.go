@@ -32,7 +32,7 @@ func TestDownloadStartsBeforeRecordsAreRead(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	request := server.NewRequest(http.MethodGet, server.SignIn("anna").CreateExportURL(), nil)
-	tx, err := server.Pool.BeginTx(t.Context(), pgx.TxOptions{BeginQuery: "BEGIN; LOCK clients IN ACCESS EXCLUSIVE MODE"})
+	tx, err := server.Pool.BeginTx(t.Context(), pgx.TxOptions{BeginQuery: "BEGIN; LOCK records IN ACCESS EXCLUSIVE MODE"})
 	require.NoError(t, err)
 	defer func() { assert.NoError(t, tx.Rollback(t.Context())) }()
 

@@ -1,4 +1,4 @@
-// Package media stores the photos of sets in a private bucket, each with a thumbnail.
+// Package media stores photos and form photos in a private bucket, each with a thumbnail.
 package media
 
 import (
@@ -29,10 +29,10 @@ func NewService(db *postgres.DB, storage ObjectStorage, now func() time.Time) *S
 	return &Service{db: db, storage: storage, decoder: newDecoder(), now: now}
 }
 
-// OpenPhoto returns the JPEG of a live photo of the account, or its thumbnail.
+// OpenPhoto returns the JPEG of a live photo or form photo of the account, or its thumbnail.
 func (s *Service) OpenPhoto(ctx context.Context, accountID, photoID uuid.UUID, isThumbnail bool) (Object, error) {
 	errNotFound := records.Errorf(records.CodeRecordNotFound, "photo %s does not exist", photoID)
-	photo, err := findRecord(ctx, &s.db.Queries, accountID, records.Key{Entity: records.EntityPhoto, ID: photoID})
+	photo, err := findPhoto(ctx, &s.db.Queries, accountID, photoID)
 	if err != nil {
 		return Object{}, err
 	}
@@ -40,7 +40,10 @@ func (s *Service) OpenPhoto(ctx context.Context, accountID, photoID uuid.UUID, i
 		return Object{}, errNotFound
 	}
 
-	key := getStorageKey(photo)
+	key, err := getStorageKey(photo)
+	if err != nil {
+		return Object{}, err
+	}
 	if isThumbnail {
 		key = buildThumbnailKey(key)
 	}
@@ -54,11 +57,23 @@ func (s *Service) OpenPhoto(ctx context.Context, accountID, photoID uuid.UUID, i
 	return object, nil
 }
 
-// findRecord returns nil if the account has neither a record nor a tombstone at key.
-func findRecord(ctx context.Context, queries *postgres.Queries, accountID uuid.UUID, key records.Key) (*records.Record, error) {
-	candidates, err := queries.ListRecords(ctx, accountID, []uuid.UUID{key.ID})
+// BuildPhotoURL returns the path from which a photo or a form photo is downloaded.
+func BuildPhotoURL(photoID uuid.UUID) string {
+	return "/photos/" + photoID.String()
+}
+
+// findPhoto is findRecord for photos and form photos, which share one URL.
+func findPhoto(ctx context.Context, queries *postgres.Queries, accountID, photoID uuid.UUID) (*records.Record, error) {
+	return findRecord(ctx, queries, accountID, photoID, func(entity records.Entity) bool { return entity.Definition().IsPhoto })
+}
+
+// findRecord returns nil if the account has neither a record nor a tombstone with recordID and a matching entity.
+func findRecord(
+	ctx context.Context, queries *postgres.Queries, accountID, recordID uuid.UUID, isMatch func(records.Entity) bool,
+) (*records.Record, error) {
+	candidates, err := queries.ListRecords(ctx, accountID, []uuid.UUID{recordID})
 	for _, record := range candidates {
-		if record.Key == key {
+		if isMatch(record.Entity) {
 			return record, nil
 		}
 	}
@@ -74,8 +89,9 @@ func buildAccountPrefix(accountID uuid.UUID) string {
 	return fmt.Sprintf("photos/%s/", accountID)
 }
 
-func getStorageKey(livePhoto *records.Record) string {
-	return livePhoto.Fields["storageKey"].(string)
+func getStorageKey(livePhoto *records.Record) (storageKey string, err error) {
+	err = livePhoto.Fields.Get("storageKey").Decode(&storageKey)
+	return storageKey, err
 }
 
 func buildThumbnailKey(storageKey string) string {

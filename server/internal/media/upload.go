@@ -6,10 +6,12 @@ import (
 	"fmt"
 	"image"
 	"io"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
 
+	"lashfolio/server/internal/openapi"
 	"lashfolio/server/internal/postgres"
 	"lashfolio/server/internal/records"
 )
@@ -20,15 +22,15 @@ const (
 	uncommittedObjectLifetime = 15 * time.Minute
 )
 
-// Upload is a photo that a device has sent in full.
+// Upload is a photo or a form photo that a device has sent in full.
 type Upload struct {
-	PhotoID  uuid.UUID
-	SetID    uuid.UUID
+	// Metadata has the photo's Key and ParentID, and its CreatedAt if the device sent one.
+	records.Metadata
 	Position int32
 	File     *io.SectionReader
 }
 
-// UploadPhoto adds a photo to its set and returns its storage key. A repeated PhotoID returns the first upload's key.
+// UploadPhoto adds a photo to its parent and returns its storage key. A repeated ID returns the first upload's key.
 func (s *Service) UploadPhoto(ctx context.Context, accountID uuid.UUID, upload Upload) (string, error) {
 	ctx, cancel := context.WithTimeout(ctx, uploadTimeout)
 	defer cancel()
@@ -75,55 +77,65 @@ func (s *Service) commitUpload(
 		if err := tx.UnscheduleObjectDeletion(ctx, storageKey); err != nil {
 			return err
 		}
-		return tx.SaveRecords(ctx, newPhotoRecord(upload, storageKey, size, records.TruncateTimestamp(s.now())))
+		photo, err := newPhotoRecord(upload, storageKey, size, records.TruncateTimestamp(s.now()))
+		if err != nil {
+			return err
+		}
+		return tx.SaveRecords(ctx, photo)
 	})
 	return committedKey, err
 }
 
-// checkUpload returns the storage key of the photo if it is already stored, and an error if its set cannot take it.
+// checkUpload returns the storage key of the photo if it is already stored, and an error if its parent cannot take it.
 func checkUpload(ctx context.Context, queries *postgres.Queries, accountID uuid.UUID, upload Upload) (string, error) {
-	photo, err := findRecord(ctx, queries, accountID, records.Key{Entity: records.EntityPhoto, ID: upload.PhotoID})
+	photo, err := findPhoto(ctx, queries, accountID, upload.ID)
 	switch {
 	case err != nil:
 		return "", err
 	case photo == nil:
-		return "", checkSetCapacity(ctx, queries, accountID, upload.SetID)
+		return "", checkParentCapacity(ctx, queries, accountID, upload)
 	case photo.IsDeleted():
-		return "", records.Errorf(records.CodeRecordDeleted, "photo %s is deleted", upload.PhotoID)
+		return "", records.Errorf(records.CodeRecordDeleted, "photo %s is deleted", upload.ID)
 	default:
-		return getStorageKey(photo), nil
+		return getStorageKey(photo)
 	}
 }
 
-func checkSetCapacity(ctx context.Context, queries *postgres.Queries, accountID, setID uuid.UUID) error {
-	lashSet, err := findRecord(ctx, queries, accountID, records.Key{Entity: records.EntityLashSet, ID: setID})
+func checkParentCapacity(ctx context.Context, queries *postgres.Queries, accountID uuid.UUID, upload Upload) error {
+	parentKey, _ := upload.ParentKey()
+	parent, err := findRecord(ctx, queries, accountID, parentKey.ID, func(entity records.Entity) bool {
+		return entity == parentKey.Entity
+	})
+	switch {
+	case err != nil:
+		return err
+	case parent == nil:
+		return records.Errorf(records.CodeParentNotFound, "%s %s does not exist", parentKey.Entity, parentKey.ID)
+	case parent.IsDeleted():
+		return records.Errorf(records.CodeRecordDeleted, "%s %s is deleted", parentKey.Entity, parentKey.ID)
+	}
+	children, err := queries.ListLiveChildren(ctx, accountID, []uuid.UUID{parentKey.ID})
 	if err != nil {
 		return err
 	}
-	if lashSet == nil {
-		return records.Errorf(records.CodeParentNotFound, "set %s does not exist", setID)
-	}
-	if lashSet.IsDeleted() {
-		return records.Errorf(records.CodeRecordDeleted, "set %s is deleted", setID)
-	}
-	photos, err := queries.ListLiveChildren(ctx, accountID, []uuid.UUID{setID})
-	if err != nil {
-		return err
-	}
-	if len(photos) >= records.MaxPhotoCountPerSet {
-		return records.Errorf(records.CodePhotoLimitExceeded, "set %s already has %d photos", setID, len(photos))
-	}
-	return nil
+	siblings := slices.DeleteFunc(children, func(child records.Metadata) bool { return child.Entity != upload.Entity })
+	// A photo limit is the same on every plan.
+	return upload.Entity.CheckCountLimit(len(siblings), false)
 }
 
-func newPhotoRecord(upload Upload, storageKey string, size image.Point, now time.Time) *records.Record {
-	return &records.Record{
-		Metadata: records.Metadata{
-			Key:       records.Key{Entity: records.EntityPhoto, ID: upload.PhotoID},
-			ParentID:  &upload.SetID,
-			CreatedAt: now,
-			UpdatedAt: now,
-		},
-		Fields: map[string]any{"position": upload.Position, "width": size.X, "height": size.Y, "storageKey": storageKey},
+func newPhotoRecord(upload Upload, storageKey string, size image.Point, now time.Time) (*records.Record, error) {
+	photo := &records.Record{Metadata: upload.Metadata}
+	if photo.CreatedAt.IsZero() || photo.CreatedAt.After(now) {
+		photo.CreatedAt = now
 	}
+	photo.UpdatedAt = photo.CreatedAt
+	file := openapi.PhotoFile{
+		Position:    int(upload.Position),
+		Width:       size.X,
+		Height:      size.Y,
+		StorageKey:  storageKey,
+		URL:         BuildPhotoURL(upload.ID),
+		UploadState: openapi.PhotoFileUploadStateUploaded,
+	}
+	return photo, records.ConvertJSON(file, &photo.Fields)
 }

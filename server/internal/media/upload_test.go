@@ -46,7 +46,7 @@ func TestRepeatedUploadReturnsFirstResultAndStoresNothingMore(t *testing.T) {
 
 	assert.Equal(t, firstResult, f.UploadPhoto(upload))
 
-	assert.Equal(t, 1, f.server.CountRows("photos"))
+	assert.Equal(t, 1, f.server.CountRecords("photo"))
 	assert.Len(t, f.server.Bucket.ListKeys(t), 2, "the photo and its thumbnail")
 }
 

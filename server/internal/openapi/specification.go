@@ -71,3 +71,37 @@ func (s *Specification) IsPublic(method, routePattern string) bool {
 	security := s.document.Paths.Value(routePattern).GetOperation(method).Security
 	return security != nil && len(*security) == 0
 }
+
+// HasSchema reports whether a schema is named schemaName.
+func (s *Specification) HasSchema(schemaName string) bool {
+	return s.document.Components.Schemas[schemaName] != nil
+}
+
+// ListReviewableProperties returns the names of the properties with x-reviewable in the schema named schemaName.
+func (s *Specification) ListReviewableProperties(schemaName string) (propertyNames []string) {
+	for name, property := range s.getProperties(schemaName) {
+		if property.Value.Extensions["x-reviewable"] == true {
+			propertyNames = append(propertyNames, name)
+		}
+	}
+	return propertyNames
+}
+
+// GetDefaults returns the default, or else null, of each property that has one or is nullable.
+func (s *Specification) GetDefaults(schemaName string) map[string]any {
+	defaults := map[string]any{}
+	for name, property := range s.getProperties(schemaName) {
+		if property.Value.Nullable || property.Value.Default != nil {
+			defaults[name] = property.Value.Default
+		}
+	}
+	return defaults
+}
+
+// getProperties returns nil if no schema is named schemaName.
+func (s *Specification) getProperties(schemaName string) openapi3.Schemas {
+	if !s.HasSchema(schemaName) {
+		return nil
+	}
+	return s.document.Components.Schemas[schemaName].Value.Properties
+}

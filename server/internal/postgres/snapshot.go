@@ -2,7 +2,6 @@ package postgres
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"time"
 
@@ -26,21 +25,22 @@ type Snapshot struct {
 
 // SnapshotRecord is a live record. ClientName is the name of its parent, or empty if it has none.
 type SnapshotRecord struct {
-	records.Metadata
-	Fields     map[string]json.RawMessage
+	records.EncodedRecord
 	ClientName string
 }
 
-// SnapshotPhoto is a live photo, with the set and the client that it shows.
+// SnapshotPhoto is a live photo or form photo, with the client that it belongs to.
 type SnapshotPhoto struct {
 	ID         uuid.UUID
-	SetID      uuid.UUID
+	Entity     records.Entity
+	ParentID   uuid.UUID
 	Position   int
 	Width      int
 	Height     int
 	StorageKey string
 	CreatedAt  time.Time
-	SetDate    time.Time
+	// SetDate is empty for a form photo.
+	SetDate    string
 	ClientID   uuid.UUID
 	ClientName string
 }
@@ -60,27 +60,38 @@ func (db *DB) ReadSnapshot(ctx context.Context, accountID uuid.UUID, read func(S
 	return nil
 }
 
+// selectClientNames and selectLashSetDates read the live records of account $1.
+const (
+	selectClientNames = `
+		SELECT id AS client_id, fields->>'name' AS client_name FROM records
+		WHERE account_id = $1 AND entity = 'client' AND deleted_at IS NULL`
+	selectLashSetDates = `
+		SELECT id AS set_id, parent_id AS set_client_id, fields->>'date' AS set_date FROM records
+		WHERE account_id = $1 AND entity = 'lashSet' AND deleted_at IS NULL`
+)
+
 // VisitRecords calls visit for each record of entity, ordered by its client's name or its own, and then by date.
 func (s Snapshot) VisitRecords(ctx context.Context, entity records.Entity, visit func(SnapshotRecord) error) error {
 	return visitRows(ctx, s.conn, visit, `
-		SELECT `+metadataColumns+`, fields, coalesce(client_name, '') AS client_name
-		FROM `+allRecords+`
-		LEFT JOIN (SELECT account_id, id AS parent_id, name AS client_name FROM clients) AS parents
-			USING (account_id, parent_id)
+		SELECT `+recordColumns+`, coalesce(client_name, '') AS client_name
+		FROM records LEFT JOIN (`+selectClientNames+`) AS clients ON client_id = parent_id
 		WHERE account_id = $1 AND entity = $2 AND deleted_at IS NULL
 		ORDER BY lower(coalesce(client_name, fields->>'name')), parent_id, fields->>'date', created_at`,
 		s.Account.ID, entity)
 }
 
-// VisitPhotos calls visit for each photo, set by set.
-func (s Snapshot) VisitPhotos(ctx context.Context, visit func(SnapshotPhoto) error) error {
+// VisitPhotos calls visit for each photo or form photo, as entity says, parent by parent.
+func (s Snapshot) VisitPhotos(ctx context.Context, entity records.Entity, visit func(SnapshotPhoto) error) error {
 	return visitRows(ctx, s.conn, visit, `
-		SELECT photos.id, set_id, position, width, height, storage_key, photos.created_at,
-			lash_sets.date AS set_date, client_id, clients.name AS client_name
-		FROM photos
-		JOIN lash_sets ON lash_sets.account_id = $1 AND lash_sets.id = set_id
-		JOIN clients ON clients.account_id = $1 AND clients.id = client_id
-		WHERE photos.account_id = $1 AND photos.deleted_at IS NULL
-		ORDER BY set_date, set_id, position, photos.created_at`,
-		s.Account.ID)
+		SELECT id, entity, parent_id, position, width, height, storage_key, created_at,
+			coalesce(set_date, '') AS set_date, client_id, client_name
+		FROM (
+			SELECT *, (fields->>'position')::integer AS position, (fields->>'width')::integer AS width,
+				(fields->>'height')::integer AS height, fields->>'storageKey' AS storage_key
+			FROM records WHERE account_id = $1 AND entity = $2 AND deleted_at IS NULL
+		) AS photos
+		LEFT JOIN (`+selectLashSetDates+`) AS lash_sets ON set_id = parent_id AND entity = 'photo'
+		JOIN (`+selectClientNames+`) AS clients ON client_id = coalesce(set_client_id, parent_id)
+		ORDER BY set_date, parent_id, position, created_at`,
+		s.Account.ID, entity)
 }

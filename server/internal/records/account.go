@@ -15,6 +15,9 @@ type Account struct {
 	IsPro        bool
 	ProCheckedAt time.Time
 	// Revision is the greatest revision of the account's records.
-	Revision  int64
-	CreatedAt time.Time
+	Revision int64
+	// RevisionToken is random, and changes with Revision. It tells the revisions of a restored database from those
+	// that the restore discarded.
+	RevisionToken uuid.UUID
+	CreatedAt     time.Time
 }

@@ -1,8 +1,6 @@
 package records
 
 import (
-	"slices"
-
 	"github.com/google/uuid"
 )
 
@@ -12,7 +10,9 @@ import (
 // once. A record that changes during the scan gets a greater revision, and follows the scan in revision order like
 // any later change.
 type Cursor struct {
-	Revision int64
+	// RevisionToken is the account's when the cursor was issued. The position is valid in any history that has it.
+	RevisionToken uuid.UUID
+	Revision      int64
 	// ScanKey is that of the last scanned record. It is nil once the scan is complete.
 	ScanKey *ScanKey
 }
@@ -25,23 +25,28 @@ type ScanKey struct {
 	Revision int64
 }
 
-// moveAfter returns the cursor that follows a record.
-func (c Cursor) moveAfter(metadata Metadata) Cursor {
-	if c.ScanKey == nil {
-		return Cursor{Revision: metadata.Revision}
-	}
-	scanKey := ScanKey{Entity: metadata.Entity, GroupID: metadata.ID, Revision: metadata.Revision}
-	if metadata.ParentID != nil {
-		scanKey.GroupID = *metadata.ParentID
-	}
-	return Cursor{Revision: c.Revision, ScanKey: &scanKey}
+// NewCursor returns the cursor from which a first pull of account starts.
+func NewCursor(account Account) Cursor {
+	scanKey := &ScanKey{Entity: Definitions[0].Entity}
+	return Cursor{RevisionToken: account.RevisionToken, Revision: account.Revision, ScanKey: scanKey}
 }
 
-// moveToNextEntity returns the cursor that follows the scan of c.ScanKey.Entity.
-func (c Cursor) moveToNextEntity() Cursor {
-	nextIndex := slices.Index(Entities, c.ScanKey.Entity) + 1
-	if nextIndex == len(Entities) {
-		return Cursor{Revision: c.Revision}
+func (c *Cursor) moveAfter(metadata Metadata) {
+	if c.ScanKey == nil {
+		c.Revision = metadata.Revision
+		return
 	}
-	return Cursor{Revision: c.Revision, ScanKey: &ScanKey{Entity: Entities[nextIndex]}}
+	c.ScanKey = &ScanKey{Entity: metadata.Entity, GroupID: metadata.ID, Revision: metadata.Revision}
+	if metadata.ParentID != nil {
+		c.ScanKey.GroupID = *metadata.ParentID
+	}
+}
+
+// moveToNextEntity ends the scan of c.ScanKey.Entity.
+func (c *Cursor) moveToNextEntity() {
+	nextIndex := c.ScanKey.Entity.Index() + 1
+	c.ScanKey = nil
+	if nextIndex < len(Definitions) {
+		c.ScanKey = &ScanKey{Entity: Definitions[nextIndex].Entity}
+	}
 }

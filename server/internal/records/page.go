@@ -2,32 +2,60 @@ package records
 
 import (
 	"encoding/json"
-	"fmt"
-	"slices"
-
-	"github.com/google/uuid"
+	"maps"
 )
+
+// EncodedRecord is a record whose values stay encoded, because decoding the strokes of every map would take most of
+// the time of a pull or an export.
+type EncodedRecord struct {
+	Metadata
+	Fields map[string]json.RawMessage
+	State  MergeState `db:"merge_state"`
+}
+
+// Document is a record with the property names of the API.
+type Document map[string]any
+
+// NewDocument returns the record's id, parent, timestamps, fields and superseded values.
+func NewDocument(record EncodedRecord) Document {
+	document := Document{
+		"id":        record.ID,
+		"createdAt": FormatTimestamp(record.CreatedAt),
+		"updatedAt": FormatTimestamp(record.UpdatedAt),
+	}
+	if record.ParentID != nil {
+		document[record.Entity.Definition().ParentField] = *record.ParentID
+	}
+	for name, value := range record.Fields {
+		document[name] = value
+	}
+	if len(record.State.SupersededValues) > 0 {
+		document["supersededValues"] = record.State.SupersededValues
+	}
+	return document
+}
 
 // Page is one response to a pull.
 type Page struct {
-	Account Account
-	// Documents holds the API representation of each record.
-	Documents map[Entity][]json.RawMessage
+	Account   Account
+	Documents map[Entity][]Document
 	// Cursor is the position from which the next page continues.
 	Cursor Cursor
-	// ByteCount is the total length of Documents.
-	ByteCount int
+	// IsHistoryLost is true if the page starts a full pull because the request's cursor could not be located.
+	IsHistoryLost bool
 
 	recordCount int
+	byteCount   int
 }
 
-// NewPage returns an empty page that starts after cursor, or starts a first pull if cursor is nil.
-func NewPage(account Account, cursor *Cursor) *Page {
-	// Only a database that was restored from a backup is behind a device. That device must read every record again.
-	if cursor == nil || cursor.Revision > account.Revision {
-		cursor = &Cursor{Revision: account.Revision, ScanKey: &ScanKey{Entity: Entities[0]}}
+// NewPage returns an empty page that starts after cursor.
+func NewPage(account Account, cursor Cursor) *Page {
+	cursor.RevisionToken = account.RevisionToken
+	page := &Page{Account: account, Cursor: cursor, Documents: map[Entity][]Document{}}
+	for _, definition := range Definitions {
+		page.Documents[definition.Entity] = []Document{}
 	}
-	return &Page{Account: account, Cursor: *cursor, Documents: map[Entity][]json.RawMessage{}}
+	return page
 }
 
 // HasMore reports whether the account can have records after the page.
@@ -37,64 +65,43 @@ func (p *Page) HasMore() bool {
 
 // IsFull reports whether the page has reached MaxSyncPageItemCount or MaxPullPageBytes.
 func (p *Page) IsFull() bool {
-	return p.recordCount >= MaxSyncPageItemCount || p.ByteCount >= MaxPullPageBytes
+	return p.recordCount >= MaxSyncPageItemCount || p.byteCount >= MaxPullPageBytes
 }
 
-// AddRecord appends the record that follows p.Cursor. fields is a JSON object with at least one member.
-func (p *Page) AddRecord(metadata Metadata, fields []byte) error {
-	document, err := encodeDocument(metadata, fields)
-	if err != nil {
-		return fmt.Errorf("encode %s %s: %w", metadata.Entity, metadata.ID, err)
-	}
-	p.Documents[metadata.Entity] = append(p.Documents[metadata.Entity], document)
-	p.Cursor = p.Cursor.moveAfter(metadata)
+// AddRecord appends the record that follows p.Cursor.
+func (p *Page) AddRecord(record EncodedRecord) {
+	p.Documents[record.Entity] = append(p.Documents[record.Entity], newPulledDocument(record))
+	p.Cursor.moveAfter(record.Metadata)
 	p.recordCount++
-	p.ByteCount += len(document)
-	return nil
+	p.byteCount += record.State.countSupersededBytes()
+	for _, value := range record.Fields {
+		p.byteCount += len(value)
+	}
 }
 
 // EndRange moves the cursor past the entity that is being scanned, or else past the account's last revision.
 func (p *Page) EndRange() {
 	if p.Cursor.ScanKey != nil {
-		p.Cursor = p.Cursor.moveToNextEntity()
+		p.Cursor.moveToNextEntity()
 	} else {
 		p.Cursor.Revision = p.Account.Revision
 	}
 }
 
-type documentMetadata struct {
-	ID        uuid.UUID  `json:"id"`
-	ClientID  *uuid.UUID `json:"clientId,omitempty"`
-	SetID     *uuid.UUID `json:"setId,omitempty"`
-	CreatedAt string     `json:"createdAt"`
-	UpdatedAt string     `json:"updatedAt"`
-	DeletedAt *string    `json:"deletedAt"`
-}
-
-func encodeDocument(metadata Metadata, fields []byte) (json.RawMessage, error) {
-	document := documentMetadata{
-		ID:        metadata.ID,
-		CreatedAt: FormatTimestamp(metadata.CreatedAt),
-		UpdatedAt: FormatTimestamp(metadata.UpdatedAt),
+// newPulledDocument adds deletedAt to NewDocument, and the state that a device sends back in a restore.
+func newPulledDocument(record EncodedRecord) Document {
+	document := NewDocument(record)
+	document["deletedAt"] = nil
+	if record.IsDeleted() {
+		document["deletedAt"] = FormatTimestamp(*record.DeletedAt)
 	}
-	if metadata.Entity == EntityPhoto {
-		document.SetID = metadata.ParentID
-	} else {
-		document.ClientID = metadata.ParentID
+	editTimestamps := maps.Clone(record.State.FieldUpdatedAt)
+	maps.DeleteFunc(editTimestamps, func(_ string, updatedAt Timestamp) bool { return updatedAt.Equal(record.CreatedAt) })
+	if len(editTimestamps) > 0 {
+		document["fieldUpdatedAt"] = editTimestamps
 	}
-	if metadata.IsDeleted() {
-		document.DeletedAt = new(FormatTimestamp(*metadata.DeletedAt))
-		return json.Marshal(document)
+	if len(record.State.ResolvedValueIDs) > 0 {
+		document["resolvedValueIds"] = record.State.ResolvedValueIDs
 	}
-
-	encodedMetadata, err := json.Marshal(document)
-	if err != nil {
-		return nil, err
-	}
-	return joinObjects(encodedMetadata, fields), nil
-}
-
-// joinObjects returns the members of two non-empty JSON objects as one object, without the cost of decoding them.
-func joinObjects(first, second []byte) []byte {
-	return slices.Concat(first[:len(first)-1], []byte(","), second[1:])
+	return document
 }

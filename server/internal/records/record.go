@@ -1,6 +1,8 @@
 package records
 
 import (
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,7 +17,7 @@ type Key struct {
 // Metadata is the part of a record that its tombstone keeps.
 type Metadata struct {
 	Key
-	// ParentID is nil for an entity without a parent, and for the tombstone of a record that the server never held.
+	// ParentID is nil for an entity without a parent, and for the tombstone of a deleted id that the server never held.
 	ParentID  *uuid.UUID
 	Revision  int64
 	CreatedAt time.Time
@@ -33,50 +35,48 @@ func (m Metadata) ParentKey() (Key, bool) {
 	if m.ParentID == nil {
 		return Key{}, false
 	}
-	return Key{Entity: parentEntities[m.Entity], ID: *m.ParentID}, true
+	return Key{Entity: m.Entity.Definition().Parent, ID: *m.ParentID}, true
 }
 
-// Record is a client, set, patch test, saved map or photo.
+// HasSameParent reports whether both records have the same ParentID, or both have none.
+func (m Metadata) HasSameParent(other Metadata) bool {
+	parentKey, _ := m.ParentKey()
+	otherParentKey, _ := other.ParentKey()
+	return parentKey == otherParentKey
+}
+
+// Record is a synced record of any entity, or its tombstone.
 type Record struct {
 	Metadata
-	// Fields holds JSON values by their property names in openapi.yaml.
-	Fields map[string]any
-	// FieldUpdatedAt holds the timestamp of the change that last won each field.
-	FieldUpdatedAt map[string]time.Time
+	Fields Fields
+	MergeState
 }
 
-// NewRecord returns the record that change creates.
-func NewRecord(change Change, now time.Time) *Record {
-	record := &Record{
-		Metadata:       Metadata{Key: change.Key, ParentID: change.ParentID, CreatedAt: change.CreatedAt},
-		Fields:         map[string]any{},
-		FieldUpdatedAt: map[string]time.Time{},
+// NewRecord returns the record that a create or a restore makes.
+func NewRecord(change Change, now time.Time) (*Record, error) {
+	updatedAt := minTime(change.UpdatedAt, now)
+	record := newEmptyRecord(Metadata{
+		Key: change.Key, ParentID: change.ParentID, CreatedAt: change.CreatedAt, UpdatedAt: updatedAt,
+	})
+	maps.Copy(record.Fields, change.Rules.Defaults)
+	if change.Operation == OperationRestore {
+		updatedAt = minTime(change.CreatedAt, updatedAt)
 	}
-	record.Merge(change, now)
-	return record
+	for name, value := range change.Fields {
+		if editedAt, isEdited := change.FieldUpdatedAt[name]; isEdited {
+			record.setField(name, value, minTime(editedAt.Time, now))
+		} else {
+			record.setField(name, value, updatedAt)
+		}
+	}
+	return record.Merge(change, now)
 }
 
-// NewTombstone returns the tombstone of a record that the server never held.
-func NewTombstone(key Key, now time.Time) *Record {
-	record := &Record{Metadata: Metadata{Key: key, CreatedAt: now}}
+// NewTombstone returns the tombstone of a record that the server never held. Its CreatedAt is its DeletedAt.
+func NewTombstone(key Key, parentID *uuid.UUID, now time.Time) *Record {
+	record := &Record{Metadata: Metadata{Key: key, ParentID: parentID, CreatedAt: now}}
 	record.Delete(now)
 	return record
-}
-
-// Merge gives change each of its fields for which its timestamp is the same as the field's or newer. r must be live.
-//
-// A timestamp in the future is clamped to now. It is never clamped below r.UpdatedAt, which a replica with a faster
-// clock may have written.
-func (r *Record) Merge(change Change, now time.Time) {
-	updatedAt := minTime(change.UpdatedAt, maxTime(now, r.UpdatedAt))
-	for name, value := range change.Fields {
-		if updatedAt.Before(r.FieldUpdatedAt[name]) {
-			continue
-		}
-		r.Fields[name] = value
-		r.FieldUpdatedAt[name] = updatedAt
-		r.UpdatedAt = maxTime(r.UpdatedAt, updatedAt)
-	}
 }
 
 // Delete turns a live record into a tombstone.
@@ -84,5 +84,35 @@ func (r *Record) Delete(now time.Time) {
 	r.DeletedAt = &now
 	r.UpdatedAt = maxTime(r.UpdatedAt, now)
 	r.Fields = nil
-	r.FieldUpdatedAt = nil
+	r.MergeState = MergeState{}
+}
+
+// HasSameContent reports whether both records have the same fields, field timestamps and superseded values.
+func (r *Record) HasSameContent(other *Record) bool {
+	return maps.Equal(r.Fields, other.Fields) &&
+		maps.EqualFunc(r.FieldUpdatedAt, other.FieldUpdatedAt, func(a, b Timestamp) bool { return a.Equal(b.Time) }) &&
+		slices.Equal(r.SupersededValues, other.SupersededValues)
+}
+
+func (r *Record) getFieldValue(name string) FieldValue {
+	return newFieldValue(name, r.Fields.Get(name), r.FieldUpdatedAt[name].Time)
+}
+
+func (r *Record) setField(name string, value Value, updatedAt time.Time) {
+	r.Fields[name] = value
+	r.FieldUpdatedAt[name] = Timestamp{updatedAt}
+	r.UpdatedAt = maxTime(r.UpdatedAt, updatedAt)
+}
+
+func (r *Record) clone() *Record {
+	clone := newEmptyRecord(r.Metadata)
+	maps.Copy(clone.Fields, r.Fields)
+	maps.Copy(clone.FieldUpdatedAt, r.FieldUpdatedAt)
+	clone.SupersededValues = slices.Clone(r.SupersededValues)
+	clone.ResolvedValueIDs = slices.Clone(r.ResolvedValueIDs)
+	return clone
+}
+
+func newEmptyRecord(metadata Metadata) *Record {
+	return &Record{Metadata: metadata, Fields: Fields{}, MergeState: MergeState{FieldUpdatedAt: map[string]Timestamp{}}}
 }

@@ -1,6 +1,26 @@
 package records
 
-import "time"
+import (
+	"encoding/json"
+	"time"
+)
+
+// Timestamp is a time whose JSON is the API's form.
+type Timestamp struct {
+	time.Time
+}
+
+// MarshalJSON encodes the result of FormatTimestamp.
+func (t Timestamp) MarshalJSON() ([]byte, error) {
+	return json.Marshal(FormatTimestamp(t.Time))
+}
+
+// UnmarshalJSON reads an RFC 3339 timestamp with the precision of the API.
+func (t *Timestamp) UnmarshalJSON(data []byte) error {
+	err := t.Time.UnmarshalJSON(data)
+	t.Time = TruncateTimestamp(t.Time)
+	return err
+}
 
 // FormatTimestamp returns the API's form of timestamp: RFC 3339 in UTC with milliseconds.
 func FormatTimestamp(timestamp time.Time) string {

@@ -10,47 +10,20 @@ import (
 	"lashfolio/server/internal/records"
 )
 
-func loadPushState(ctx context.Context, tx *postgres.AccountTransaction, changes []parsedChange) (*pushState, error) {
-	state := &pushState{
-		isPro:            tx.Account.IsPro,
-		recordsByKey:     map[records.Key]*records.Record{},
-		childrenByParent: map[records.Key][]*records.Record{},
-		appliedChangeIDs: map[uuid.UUID]bool{},
-		dirtyKeys:        map[records.Key]bool{},
-	}
-	if err := state.loadAppliedChangeIDs(ctx, tx, changes); err != nil {
-		return nil, err
-	}
-	if err := state.loadNamedRecords(ctx, tx, changes); err != nil {
-		return nil, err
-	}
-	if err := state.loadDescendantsToDelete(ctx, tx, changes); err != nil {
-		return nil, err
-	}
-	if !state.isPro {
-		if err := state.loadFreePlanUsage(ctx, tx, changes); err != nil {
-			return nil, err
+// load reads all that changes can affect.
+func (s *pushState) load(ctx context.Context, tx *postgres.AccountTransaction, changes []parsedChange) error {
+	// Whole records come first, because a record that is already loaded is not replaced.
+	for _, loadPart := range []func(context.Context, *postgres.AccountTransaction, []parsedChange) error{
+		s.loadNamedRecords, s.loadDescendants, s.loadSiblings, s.loadAppliedChangeIDs, s.loadUnknownDeleteCount,
+	} {
+		if err := loadPart(ctx, tx, changes); err != nil {
+			return err
 		}
-	}
-	return state, nil
-}
-
-func (s *pushState) loadAppliedChangeIDs(ctx context.Context, tx *postgres.AccountTransaction, changes []parsedChange) error {
-	changeIDs := make([]uuid.UUID, len(changes))
-	for index, change := range changes {
-		changeIDs[index] = change.ID
-	}
-	appliedIDs, err := tx.ListAppliedChangeIDs(ctx, tx.Account.ID, changeIDs)
-	if err != nil {
-		return err
-	}
-	for _, changeID := range appliedIDs {
-		s.appliedChangeIDs[changeID] = true
 	}
 	return nil
 }
 
-// loadNamedRecords loads the record of each change, and the parent that each create names.
+// loadNamedRecords loads the record of each change, and the parent that it names.
 func (s *pushState) loadNamedRecords(ctx context.Context, tx *postgres.AccountTransaction, changes []parsedChange) error {
 	var recordIDs []uuid.UUID
 	for _, change := range changes {
@@ -60,70 +33,99 @@ func (s *pushState) loadNamedRecords(ctx context.Context, tx *postgres.AccountTr
 		}
 	}
 	namedRecords, err := tx.ListRecords(ctx, tx.Account.ID, recordIDs)
-	if err != nil {
-		return err
-	}
 	for _, record := range namedRecords {
 		s.addRecord(record)
+	}
+	return err
+}
+
+// loadDescendants loads what a delete can reach. That includes the children of a record that an earlier change of the
+// batch moves under the deleted one.
+func (s *pushState) loadDescendants(ctx context.Context, tx *postgres.AccountTransaction, changes []parsedChange) error {
+	if !slices.ContainsFunc(changes, isDelete) {
+		return nil
+	}
+	var parentIDs []uuid.UUID
+	for _, change := range changes {
+		if isDelete(change) || change.ParentID != nil {
+			parentIDs = append(parentIDs, change.Key.ID)
+		}
+	}
+	// A client's descendants are two levels deep.
+	for range 2 {
+		children, err := tx.ListLiveChildren(ctx, tx.Account.ID, parentIDs)
+		if err != nil {
+			return err
+		}
+		s.addMetadata(children)
+		parentIDs = nil
+		for _, child := range children {
+			parentIDs = append(parentIDs, child.ID)
+		}
 	}
 	return nil
 }
 
-func (s *pushState) loadDescendantsToDelete(
-	ctx context.Context, tx *postgres.AccountTransaction, changes []parsedChange,
-) error {
-	var deletedIDs []uuid.UUID
+// loadSiblings loads the records that count toward the limit of each record that a change can add or move.
+func (s *pushState) loadSiblings(ctx context.Context, tx *postgres.AccountTransaction, changes []parsedChange) error {
+	var parentIDs []uuid.UUID
+	rootLimits := map[records.Entity]int{}
 	for _, change := range changes {
-		if change.Operation == records.OperationDelete {
-			deletedIDs = append(deletedIDs, change.Key.ID)
+		if change.validationError != nil {
+			continue
+		}
+		entity := change.Key.Entity
+		limit := entity.GetCountLimit(s.isFreePlan(change.Change))
+		switch {
+		case limit == 0:
+		case change.ParentID != nil:
+			parentIDs = append(parentIDs, *change.ParentID)
+		case change.Operation == records.OperationCreate || change.Operation == records.OperationRestore:
+			rootLimits[entity] = limit
 		}
 	}
-	children, err := s.loadLiveChildren(ctx, tx, deletedIDs)
-	if err != nil {
-		return err
-	}
 
-	var lashSetIDs []uuid.UUID
-	for _, child := range children {
-		if child.Entity == records.EntityLashSet {
-			lashSetIDs = append(lashSetIDs, child.ID)
+	for entity, limit := range rootLimits {
+		// An account with more records than this stays over the limit even if every change deletes one.
+		roots, err := tx.ListLiveRoots(ctx, tx.Account.ID, entity, limit+len(changes))
+		if err != nil {
+			return err
 		}
+		s.addMetadata(roots)
 	}
-	_, err = s.loadLiveChildren(ctx, tx, lashSetIDs)
-	return err
-}
-
-// loadFreePlanUsage loads the sets of each client that gets a new set, and the client count if a client is created.
-func (s *pushState) loadFreePlanUsage(ctx context.Context, tx *postgres.AccountTransaction, changes []parsedChange) error {
-	var clientIDs []uuid.UUID
-	for _, change := range changes {
-		if change.CreatesEntity(records.EntityLashSet) && change.ParentID != nil {
-			clientIDs = append(clientIDs, *change.ParentID)
-		}
-	}
-	if _, err := s.loadLiveChildren(ctx, tx, clientIDs); err != nil {
-		return err
-	}
-
-	if !slices.ContainsFunc(changes, func(change parsedChange) bool { return change.CreatesEntity(records.EntityClient) }) {
-		return nil
-	}
-	// An account with more clients than maxCount stays over the limit even if every change deletes one.
-	maxCount := records.MaxFreeClientCount + len(changes)
-	var err error
-	s.liveClientCount, err = tx.CountLiveClients(ctx, tx.Account.ID, maxCount)
-	return err
-}
-
-func (s *pushState) loadLiveChildren(
-	ctx context.Context, tx *postgres.AccountTransaction, parentIDs []uuid.UUID,
-) ([]records.Metadata, error) {
 	children, err := tx.ListLiveChildren(ctx, tx.Account.ID, parentIDs)
-	if err != nil {
-		return nil, err
+	s.addMetadata(children)
+	return err
+}
+
+func (s *pushState) loadAppliedChangeIDs(ctx context.Context, tx *postgres.AccountTransaction, changes []parsedChange) error {
+	changeIDs := make([]uuid.UUID, len(changes))
+	for index, change := range changes {
+		changeIDs[index] = change.ID
 	}
-	for _, child := range children {
-		s.addRecord(&records.Record{Metadata: child})
+	appliedIDs, err := tx.ListAppliedChangeIDs(ctx, tx.Account.ID, changeIDs)
+	for _, changeID := range appliedIDs {
+		s.appliedChangeIDs[changeID] = true
 	}
-	return children, nil
+	return err
+}
+
+// loadUnknownDeleteCount runs if a change can delete an unknown id, or create a child of a deleted parent.
+func (s *pushState) loadUnknownDeleteCount(
+	ctx context.Context, tx *postgres.AccountTransaction, changes []parsedChange,
+) (err error) {
+	if slices.ContainsFunc(changes, isDelete) || slices.ContainsFunc(s.loadedRecords, (*records.Record).IsDeleted) {
+		s.unknownDeleteCount, err = tx.CountUnknownDeletes(ctx, tx.Account.ID)
+	}
+	return err
+}
+
+func (s *pushState) addMetadata(metadataList []records.Metadata) {
+	for _, metadata := range metadataList {
+		s.addRecord(&records.Record{Metadata: metadata})
+	}
+}
+
+func isDelete(change parsedChange) bool {
+	return change.Operation == records.OperationDelete
 }

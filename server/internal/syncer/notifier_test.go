@@ -1,6 +1,7 @@
 package syncer_test
 
 import (
+	"encoding/json"
 	"log/slog"
 	"testing"
 	"time"
@@ -111,11 +112,13 @@ func TestRejectedPushSignalsNothing(t *testing.T) {
 	fixture := startNotifier(t)
 	specification, err := openapi.LoadSpecification()
 	require.NoError(t, err)
-	service := syncer.NewService(fixture.db, specification, time.Now)
-
-	rejections, err := service.PushChanges(t.Context(), fixture.accountID, []map[string]any{{"op": "invalid"}})
+	service, err := syncer.NewService(fixture.db, specification, "a cursor secret", time.Now)
 	require.NoError(t, err)
-	require.Error(t, rejections[0])
+	request := openapi.PushRequest{Changes: []json.RawMessage{[]byte(`{"op": "invalid"}`)}}
+
+	result, err := service.PushChanges(t.Context(), fixture.accountID, request)
+	require.NoError(t, err)
+	require.Error(t, result.Changes[0].Rejection)
 
 	fixture.waitForDelivery(t)
 	assert.Empty(t, fixture.signals)

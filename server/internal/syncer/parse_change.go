@@ -1,100 +1,134 @@
 package syncer
 
 import (
+	"encoding/json"
 	"fmt"
+	"maps"
+	"time"
 
 	"github.com/google/uuid"
 
+	"lashfolio/server/internal/openapi"
 	"lashfolio/server/internal/records"
 )
-
-// payloadSchemaNames names the schema in openapi.yaml for each entity that accepts upserts.
-var payloadSchemaNames = map[records.Entity]map[records.Operation]string{
-	records.EntityClient:    {records.OperationCreate: "ClientCreate", records.OperationUpdate: "ClientUpdate"},
-	records.EntityLashSet:   {records.OperationCreate: "LashSetCreate", records.OperationUpdate: "LashSetUpdate"},
-	records.EntityPatchTest: {records.OperationCreate: "PatchTestCreate", records.OperationUpdate: "PatchTestUpdate"},
-	records.EntitySavedMap:  {records.OperationCreate: "SavedMapCreate", records.OperationUpdate: "SavedMapUpdate"},
-}
 
 // parsedChange is a change with the result of its validation. A change whose payload is invalid keeps its ID and Key,
 // because it is applied after all if its record is a tombstone.
 type parsedChange struct {
 	records.Change
+	sentID          string
 	validationError error
 }
 
-func (s *Service) parseChange(rawChange map[string]any) parsedChange {
-	change, err := s.parseEnvelope(rawChange)
-	if err == nil && change.Operation != records.OperationDelete {
-		payload, _ := rawChange["payload"].(map[string]any)
-		err = s.parsePayload(payload, &change)
-	}
-	if err != nil {
-		return parsedChange{Change: change, validationError: records.Errorf(records.CodeValidationFailed, "%v", err)}
-	}
-	return parsedChange{Change: change}
+// envelope is a Change of openapi.yaml.
+type envelope struct {
+	ID               uuid.UUID
+	Entity           records.Entity
+	EntityID         uuid.UUID
+	Op               openapi.ChangeOp
+	Payload          records.Fields
+	PreviousValues   records.Fields
+	ReviewedValueIDs []string
+	UnmodifiedSince  *records.Timestamp
 }
 
-// parseEnvelope returns a change with its ID, Key and Operation.
-func (s *Service) parseEnvelope(rawChange map[string]any) (records.Change, error) {
-	if err := s.specification.Validate("Change", rawChange); err != nil {
-		return records.Change{}, err
+// payloadMetadata holds the properties of a payload that the server reads itself.
+type payloadMetadata struct {
+	CreatedAt, UpdatedAt records.Timestamp
+	ClientID             *uuid.UUID
+	records.MergeState
+}
+
+// changeParser validates changes against openapi.yaml.
+type changeParser struct {
+	specification *openapi.Specification
+	rulesByEntity map[records.Entity]records.FieldRules
+	now           func() time.Time
+}
+
+func newChangeParser(specification *openapi.Specification, now func() time.Time) (*changeParser, error) {
+	parser := &changeParser{specification: specification, rulesByEntity: map[records.Entity]records.FieldRules{}, now: now}
+	for _, definition := range records.Definitions {
+		schemaName := definition.Entity.SchemaName("Fields")
+		rules := records.FieldRules{ReviewableNames: specification.ListReviewableProperties(schemaName)}
+		if err := records.ConvertJSON(specification.GetDefaults(schemaName), &rules.Defaults); err != nil {
+			return nil, fmt.Errorf("read the defaults of %s: %w", schemaName, err)
+		}
+		parser.rulesByEntity[definition.Entity] = rules
 	}
-	// The schema guarantees the types and formats of these properties.
-	change := records.Change{
-		ID: uuid.MustParse(rawChange["id"].(string)),
-		Key: records.Key{
-			Entity: records.Entity(rawChange["entity"].(string)),
-			ID:     uuid.MustParse(rawChange["entityId"].(string)),
-		},
+	return parser, nil
+}
+
+// parseChanges fails only if the request is malformed. An invalid change does not affect the others.
+func (p *changeParser) parseChanges(encodedChanges []json.RawMessage) ([]parsedChange, error) {
+	if len(encodedChanges) > records.MaxSyncPageItemCount {
+		return nil, records.Errorf(records.CodePayloadTooLarge, "changes has %d items; the limit is %d",
+			len(encodedChanges), records.MaxSyncPageItemCount)
+	}
+	changes := make([]parsedChange, len(encodedChanges))
+	for index, encodedChange := range encodedChanges {
+		var object map[string]any
+		if err := json.Unmarshal(encodedChange, &object); err != nil {
+			return nil, records.Errorf(records.CodeInvalidRequest, "changes[%d] is not an object", index)
+		}
+		change := &changes[index]
+		change.sentID, _ = object["id"].(string)
+		if err := p.parseChange(object, &change.Change); err != nil {
+			change.validationError = records.Errorf(records.CodeValidationFailed, "%v", err)
+		}
+	}
+	return changes, nil
+}
+
+func (p *changeParser) parseChange(object map[string]any, change *records.Change) error {
+	// encoding/json ignores letter case, so a property that the schema does not list could replace one that it does.
+	maps.DeleteFunc(object, func(name string, _ any) bool { return !p.specification.HasProperty("Change", name) })
+	if err := p.specification.Validate("Change", object); err != nil {
+		return err
+	}
+	var sent envelope
+	if err := records.ConvertJSON(object, &sent); err != nil {
+		return err
 	}
 
-	payload, _ := rawChange["payload"].(map[string]any)
+	change.ID, change.Key = sent.ID, records.Key{Entity: sent.Entity, ID: sent.EntityID}
 	switch {
-	case rawChange["op"] == "delete":
+	case sent.Op == openapi.ChangeOpDelete:
 		change.Operation = records.OperationDelete
-	case payload["createdAt"] != nil:
+		if sent.UnmodifiedSince != nil {
+			change.UnmodifiedSince = &sent.UnmodifiedSince.Time
+		}
+		return nil
+	case sent.Op == openapi.ChangeOpRestore:
+		change.Operation = records.OperationRestore
+	case sent.Payload["createdAt"] != "":
 		change.Operation = records.OperationCreate
 	default:
 		change.Operation = records.OperationUpdate
+		change.PreviousValues = sent.PreviousValues
 	}
-	return change, nil
+	if err := p.validatePayload(*change, sent.Payload, object["payload"]); err != nil {
+		return err
+	}
+	if err := p.readPayload(sent.Payload, change); err != nil {
+		return err
+	}
+	change.ResolvedValueIDs = append(change.ResolvedValueIDs, sent.ReviewedValueIDs...)
+	return p.validateSupersededValues(*change)
 }
 
-// parsePayload validates the payload of an upsert, and stores its parent, timestamps and fields in change.
-func (s *Service) parsePayload(payload map[string]any, change *records.Change) error {
-	schemaName, ok := payloadSchemaNames[change.Key.Entity][change.Operation]
-	if !ok {
-		return fmt.Errorf("entity %s accepts only the op delete", change.Key.Entity)
-	}
-	for name := range payload {
-		if !s.specification.HasProperty(schemaName, name) {
-			return fmt.Errorf("%s has no property %.64q", schemaName, name)
-		}
-	}
-	if err := s.specification.Validate(schemaName, payload); err != nil {
+// readPayload stores the timestamps, parent, merge state and fields of a valid payload in change.
+func (p *changeParser) readPayload(payload records.Fields, change *records.Change) error {
+	var metadata payloadMetadata
+	if err := records.ConvertJSON(payload, &metadata); err != nil {
 		return err
 	}
-	if err := validateFields(change.Key.Entity, payload, s.now()); err != nil {
-		return err
-	}
-
-	change.Fields = map[string]any{}
-	for name, value := range payload {
-		var err error
-		switch name {
-		case "clientId":
-			change.ParentID = new(uuid.MustParse(value.(string)))
-		case "createdAt":
-			change.CreatedAt, err = records.ParseTimestamp(value.(string))
-		case "updatedAt":
-			change.UpdatedAt, err = records.ParseTimestamp(value.(string))
-		default:
-			change.Fields[name] = value
-		}
-		if err != nil {
-			return fmt.Errorf("parse %s: %w", name, err)
-		}
-	}
+	change.CreatedAt, change.UpdatedAt = metadata.CreatedAt.Time, metadata.UpdatedAt.Time
+	change.ParentID, change.MergeState = metadata.ClientID, metadata.MergeState
+	change.Rules = p.rulesByEntity[change.Key.Entity]
+	change.Fields = payload
+	maps.DeleteFunc(change.Fields, func(name string, _ records.Value) bool {
+		return p.specification.HasProperty("CreateTimestamps", name) || p.specification.HasProperty("MergeState", name)
+	})
 	return nil
 }

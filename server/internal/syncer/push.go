@@ -2,63 +2,119 @@ package syncer
 
 import (
 	"context"
+	"crypto/hmac"
 	"maps"
 	"slices"
 	"time"
 
 	"github.com/google/uuid"
 
+	"lashfolio/server/internal/openapi"
 	"lashfolio/server/internal/postgres"
 	"lashfolio/server/internal/records"
 )
 
-// changeIDLifetime is how long a repeated change is recognized.
-const changeIDLifetime = 90 * 24 * time.Hour
+const (
+	// changeIDLifetime is how long a repeated change is recognized.
+	changeIDLifetime = 90 * 24 * time.Hour
+	// batchChangeCount bounds the records that a push holds in memory at once.
+	batchChangeCount = 50
+)
 
-// PushChanges applies the decoded JSON changes of one request, in order and in one transaction. rejections has one
-// entry for each change: nil if it was applied, and a *records.Error otherwise.
-func (s *Service) PushChanges(
-	ctx context.Context, accountID uuid.UUID, rawChanges []map[string]any,
-) (rejections []error, err error) {
-	if len(rawChanges) > records.MaxSyncPageItemCount {
-		return nil, records.Errorf(records.CodePayloadTooLarge, "changes has %d items; the limit is %d",
-			len(rawChanges), records.MaxSyncPageItemCount)
-	}
-	changes := make([]parsedChange, len(rawChanges))
-	for index, rawChange := range rawChanges {
-		changes[index] = s.parseChange(rawChange)
-	}
-	return s.applyChanges(ctx, accountID, changes)
+// ChangeResult is the outcome of one change.
+type ChangeResult struct {
+	// ChangeID is the id as it was sent, even if it is invalid.
+	ChangeID string
+	// Rejection is nil if the change was applied, and a *records.Error otherwise.
+	Rejection error
 }
 
-// DeleteRecord applies a delete change to the record at key. A delete is never rejected.
-func (s *Service) DeleteRecord(ctx context.Context, accountID uuid.UUID, key records.Key) error {
-	change := records.Change{ID: uuid.New(), Key: key, Operation: records.OperationDelete}
-	_, err := s.applyChanges(ctx, accountID, []parsedChange{{Change: change}})
-	return err
+// PushResult is the outcome of a push.
+type PushResult struct {
+	Changes []ChangeResult
+	// Cursor has the position of the request's cursor, and the revision token of this push.
+	Cursor records.Cursor
 }
 
-// applyChanges reads all that the changes can affect, applies them in memory, and writes the result, so the number of
-// round trips does not depend on the number of changes.
-func (s *Service) applyChanges(ctx context.Context, accountID uuid.UUID, changes []parsedChange) ([]error, error) {
-	rejections := make([]error, len(changes))
-	err := s.db.RunWithAccountLock(ctx, accountID, func(tx *postgres.AccountTransaction) error {
-		now := records.TruncateTimestamp(s.now())
-		state, err := loadPushState(ctx, tx, changes)
+// PushChanges applies the changes of one request, in order and in one transaction.
+func (s *Service) PushChanges(ctx context.Context, accountID uuid.UUID, request openapi.PushRequest) (PushResult, error) {
+	changes, err := s.parser.parseChanges(request.Changes)
+	if err != nil {
+		return PushResult{}, err
+	}
+	var result PushResult
+	err = s.db.RunWithAccountLock(ctx, accountID, func(tx *postgres.AccountTransaction) error {
+		if result.Cursor, err = locateCursor(ctx, tx, request.Cursor); err != nil {
+			return err
+		}
+		isRestored, err := s.isLostCursor(ctx, tx, request.LostCursor)
 		if err != nil {
 			return err
 		}
-		for index, change := range changes {
-			rejections[index] = state.applyChange(change, now)
+		for batch := range slices.Chunk(changes, batchChangeCount) {
+			batchResults, err := s.applyChanges(ctx, tx, batch, isRestored)
+			if err != nil {
+				return err
+			}
+			result.Changes = append(result.Changes, batchResults...)
 		}
-		if err := tx.SaveRecords(ctx, state.dirtyRecords...); err != nil {
+		result.Cursor.RevisionToken = tx.Account.RevisionToken
+		return nil
+	})
+	return result, err
+}
+
+// DeleteRecord applies an unconditional delete change to the record at key.
+func (s *Service) DeleteRecord(ctx context.Context, accountID uuid.UUID, key records.Key) error {
+	change := parsedChange{Change: records.Change{ID: uuid.New(), Key: key, Operation: records.OperationDelete}}
+	return s.db.RunWithAccountLock(ctx, accountID, func(tx *postgres.AccountTransaction) error {
+		results, err := s.applyChanges(ctx, tx, []parsedChange{change}, false)
+		if err != nil {
 			return err
 		}
-		appliedChangeIDs := slices.Collect(maps.Keys(state.appliedChangeIDs))
-		return tx.SaveAppliedChangeIDs(ctx, accountID, appliedChangeIDs, now.Add(changeIDLifetime))
+		return results[0].Rejection
 	})
-	if err != nil {
+}
+
+// locateCursor returns the cursor in text, or that of a first pull if text is empty. It fails with CodeHistoryLost if
+// the database does not have the cursor's history.
+func locateCursor(ctx context.Context, tx *postgres.AccountTransaction, text string) (records.Cursor, error) {
+	cursor, err := parseCursor(text)
+	if err != nil || cursor == nil {
+		return records.NewCursor(tx.Account), err
+	}
+	hasToken, err := tx.HasRevisionToken(ctx, tx.Account, cursor.RevisionToken)
+	if err == nil && !hasToken {
+		err = records.Errorf(records.CodeHistoryLost, "cursor is from a history that the database does not have")
+	}
+	return *cursor, err
+}
+
+// isLostCursor reports whether text is a cursor that this server issued to the account and can no longer locate.
+func (s *Service) isLostCursor(ctx context.Context, tx *postgres.AccountTransaction, text string) (bool, error) {
+	cursor, err := locateCursor(ctx, tx, text)
+	if !records.HasCode(err, records.CodeHistoryLost) {
+		return false, err
+	}
+	return hmac.Equal([]byte(text), []byte(s.FormatCursor(tx.Account.ID, cursor))), nil
+}
+
+// applyChanges reads all that the changes can affect, applies them in memory, and writes the result, so the number of
+// round trips does not depend on the number of changes. isRestored exempts restore changes from the free limits.
+func (s *Service) applyChanges(
+	ctx context.Context, tx *postgres.AccountTransaction, changes []parsedChange, isRestored bool,
+) ([]ChangeResult, error) {
+	state := newPushState(tx.Account.IsPro, isRestored, records.TruncateTimestamp(s.now()))
+	if err := state.load(ctx, tx, changes); err != nil {
 		return nil, err
 	}
-	return rejections, nil
+	results := make([]ChangeResult, len(changes))
+	for index, change := range changes {
+		results[index] = ChangeResult{ChangeID: change.sentID, Rejection: state.applyChange(change)}
+	}
+	if err := tx.SaveRecords(ctx, state.dirtyRecords...); err != nil {
+		return nil, err
+	}
+	appliedChangeIDs := slices.Collect(maps.Keys(state.appliedChangeIDs))
+	return results, tx.SaveAppliedChangeIDs(ctx, tx.Account.ID, appliedChangeIDs, state.now.Add(changeIDLifetime))
 }

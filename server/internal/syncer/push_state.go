@@ -8,122 +8,45 @@ import (
 	"lashfolio/server/internal/records"
 )
 
-// pushState is the part of an account that one push reads and changes.
+// pushState is the part of an account that a batch of changes reads and alters.
 type pushState struct {
-	isPro bool
-	// recordsByKey holds whole records for the keys that the changes name. For their other descendants it holds
-	// metadata only, which is enough to count them or to turn them into tombstones.
-	recordsByKey     map[records.Key]*records.Record
-	childrenByParent map[records.Key][]*records.Record
-	appliedChangeIDs map[uuid.UUID]bool
-	// liveClientCount is meaningful only if the push creates a client on the free plan.
-	liveClientCount int
+	isPro      bool
+	isRestored bool
+	now        time.Time
 
-	// dirtyRecords are the records to save, with each new parent before its children.
+	// loadedRecords holds whole records for the keys that the changes name. For their descendants and siblings it holds
+	// metadata only, which is enough to count them or to turn them into tombstones.
+	loadedRecords    []*records.Record
+	recordsByKey     map[records.Key]*records.Record
+	appliedChangeIDs map[uuid.UUID]bool
+	// unknownDeleteCount is loaded only if the batch can add to it.
+	unknownDeleteCount int
+
 	dirtyRecords []*records.Record
 	dirtyKeys    map[records.Key]bool
 }
 
-// applyChange returns nil if the change is applied, and the reason if it is rejected.
-func (s *pushState) applyChange(change parsedChange, now time.Time) error {
-	if err := s.runOperation(change, now); err != nil {
-		return err
-	}
-	s.appliedChangeIDs[change.ID] = true
-	// A change that altered nothing gives its record a new revision too: the device shows its own edit until a pull
-	// replaces the record.
-	if record, ok := s.recordsByKey[change.Key]; ok {
-		s.markDirty(record)
-	}
-	return nil
-}
-
-func (s *pushState) runOperation(change parsedChange, now time.Time) error {
-	record, exists := s.recordsByKey[change.Key]
-	if s.appliedChangeIDs[change.ID] || (exists && record.IsDeleted()) {
-		return nil
-	}
-	if change.validationError != nil {
-		return change.validationError
-	}
-
-	switch {
-	case exists && change.Operation == records.OperationDelete:
-		s.deleteRecord(record, now)
-	case exists:
-		record.Merge(change.Change, now)
-	case change.Operation == records.OperationDelete:
-		s.addRecord(records.NewTombstone(change.Key, now))
-	case change.Operation == records.OperationCreate:
-		return s.createRecord(change.Change, now)
-	default:
-		return records.Errorf(records.CodeRecordNotFound, "%s %s does not exist", change.Key.Entity, change.Key.ID)
-	}
-	return nil
-}
-
-func (s *pushState) createRecord(change records.Change, now time.Time) error {
-	record := records.NewRecord(change, now)
-	if parentKey, hasParent := record.ParentKey(); hasParent {
-		parent, exists := s.recordsByKey[parentKey]
-		if !exists {
-			return records.Errorf(records.CodeParentNotFound, "%s %s does not exist", parentKey.Entity, parentKey.ID)
-		}
-		if parent.IsDeleted() {
-			record.Delete(now)
-			s.addRecord(record)
-			return nil
-		}
-	}
-
-	if !s.isPro {
-		if err := records.CheckFreeLimit(record.Entity, s.countLiveSiblings(record)); err != nil {
-			return err
-		}
-	}
-	if record.Entity == records.EntityClient {
-		s.liveClientCount++
-	}
-	s.addRecord(record)
-	return nil
-}
-
-func (s *pushState) deleteRecord(record *records.Record, now time.Time) {
-	if record.IsDeleted() {
-		return
-	}
-	if record.Entity == records.EntityClient {
-		s.liveClientCount--
-	}
-	record.Delete(now)
-	s.markDirty(record)
-	for _, child := range s.childrenByParent[record.Key] {
-		s.deleteRecord(child, now)
+func newPushState(isPro, isRestored bool, now time.Time) *pushState {
+	return &pushState{
+		isPro:            isPro,
+		isRestored:       isRestored,
+		now:              now,
+		recordsByKey:     map[records.Key]*records.Record{},
+		appliedChangeIDs: map[uuid.UUID]bool{},
+		dirtyKeys:        map[records.Key]bool{},
 	}
 }
 
-// countLiveSiblings counts the live records with the same entity and parent as record.
-func (s *pushState) countLiveSiblings(record *records.Record) int {
-	if record.Entity == records.EntityClient {
-		return s.liveClientCount
-	}
-	parentKey, _ := record.ParentKey()
-	siblingCount := 0
-	for _, sibling := range s.childrenByParent[parentKey] {
-		if sibling.Entity == record.Entity && !sibling.IsDeleted() {
-			siblingCount++
-		}
-	}
-	return siblingCount
+// isFreePlan reports whether the free limits apply to change.
+func (s *pushState) isFreePlan(change records.Change) bool {
+	isExempt := s.isRestored && change.Operation == records.OperationRestore
+	return !s.isPro && !isExempt
 }
 
 func (s *pushState) addRecord(record *records.Record) {
-	if _, exists := s.recordsByKey[record.Key]; exists {
-		return
-	}
-	s.recordsByKey[record.Key] = record
-	if parentKey, hasParent := record.ParentKey(); hasParent {
-		s.childrenByParent[parentKey] = append(s.childrenByParent[parentKey], record)
+	if _, exists := s.recordsByKey[record.Key]; !exists {
+		s.recordsByKey[record.Key] = record
+		s.loadedRecords = append(s.loadedRecords, record)
 	}
 }
 
@@ -132,4 +55,40 @@ func (s *pushState) markDirty(record *records.Record) {
 		s.dirtyKeys[record.Key] = true
 		s.dirtyRecords = append(s.dirtyRecords, record)
 	}
+}
+
+// findParent returns nil if the entity has no parent, and an error if the account does not have it.
+func (s *pushState) findParent(metadata records.Metadata) (*records.Record, error) {
+	parentKey, hasParent := metadata.ParentKey()
+	parent, exists := s.recordsByKey[parentKey]
+	if hasParent && !exists {
+		return nil, records.Errorf(records.CodeParentNotFound, "%s %s does not exist", parentKey.Entity, parentKey.ID)
+	}
+	return parent, nil
+}
+
+// countLiveSiblings counts the live records that have the entity and the parent of metadata.
+func (s *pushState) countLiveSiblings(metadata records.Metadata) (siblingCount int) {
+	for _, record := range s.loadedRecords {
+		if record.Entity == metadata.Entity && record.HasSameParent(metadata) && !record.IsDeleted() {
+			siblingCount++
+		}
+	}
+	return siblingCount
+}
+
+// listLiveSubtree returns the live record at rootKey and its live descendants.
+func (s *pushState) listLiveSubtree(rootKey records.Key) (subtree []*records.Record) {
+	for _, record := range s.loadedRecords {
+		if !record.IsDeleted() && s.isInSubtree(record, rootKey) {
+			subtree = append(subtree, record)
+		}
+	}
+	return subtree
+}
+
+func (s *pushState) isInSubtree(record *records.Record, rootKey records.Key) bool {
+	parentKey, _ := record.ParentKey()
+	parent, isParentLoaded := s.recordsByKey[parentKey]
+	return record.Key == rootKey || (isParentLoaded && s.isInSubtree(parent, rootKey))
 }
