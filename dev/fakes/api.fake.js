@@ -1,3 +1,4 @@
+import {applyChange} from './api/changes';
 import {createErrorResponse, routeRequest} from './api/routes';
 import {createFakeSessions} from './api/sessions';
 import {ABNORMAL_CLOSE_CODE, createFakeWebSocket} from './api/webSocket';
@@ -75,6 +76,10 @@ export function createFakeApi() {
     putRecord: (entity, fields) => sessions.getLastAccount().putRecord(entity, fields),
     deleteRecord: (entity, id) => sessions.getLastAccount().deleteRecord(entity, id),
     listRecords: entity => sessions.getLastAccount().listRecords(entity),
+    /** Merges another device's change, where `putRecord` overwrites. Returns the error code if it is rejected. */
+    pushChange: change => applyChange(sessions.getLastAccount(), change),
+    createBackup: () => sessions.getLastAccount().createBackup(),
+    restoreBackup: backup => sessions.getLastAccount().restoreBackup(backup),
     deleteAccount: () => sessions.deleteAccount(sessions.getLastAccount()),
     expireSessionTokens: sessions.expireSessionTokens,
     expireRefreshTokens: sessions.expireRefreshTokens,

@@ -2,17 +2,18 @@ import {LIMITS} from '../../../js/api/generated/constants';
 import {createEmitter} from '../../../js/utilities/createEmitter';
 import {createId} from '../../../js/utilities/createId';
 
-/** One account's records. The last write wins: the merge rules and the limits exist only on the real server. */
+/** One account's records. A cursor is `<revision>.<revision token>`. */
 export function createFakeAccount({subject, email}) {
   const user = {id: subject, accountId: createId(), email, createdAt: new Date().toISOString(), proCheckedAt: null};
-  const rows = new Map();
+  let rows = new Map();
+  let revisionTokens = [createId()];
   const changeEmitter = createEmitter();
-  let revision = 0;
 
   function writeRow(entity, record) {
     // Inserting again keeps `rows` in revision order.
     rows.delete(record.id);
-    rows.set(record.id, {entity, record, revision: ++revision});
+    rows.set(record.id, {entity, record, revision: revisionTokens.length});
+    revisionTokens.push(createId());
     changeEmitter.emit();
     return record;
   }
@@ -21,11 +22,21 @@ export function createFakeAccount({subject, email}) {
     return rows.get(id)?.record;
   }
 
+  function listChildRows(id) {
+    return [...rows.values()].filter(({record}) => (record.setId ?? record.clientId) === id);
+  }
+
+  function listLiveSubtree(id) {
+    const record = getRecord(id);
+    return record && !record.deletedAt
+      ? [record, ...listChildRows(id).flatMap(row => listLiveSubtree(row.record.id))]
+      : [];
+  }
+
   function deleteRecord(entity, id) {
     const deletedAt = new Date().toISOString();
     const {clientId, setId, createdAt = deletedAt} = getRecord(id) ?? {};
-    const children = [...rows.values()].filter(({record}) => (record.setId ?? record.clientId) === id);
-    children.forEach(child => deleteRecord(child.entity, child.record.id));
+    listChildRows(id).forEach(child => deleteRecord(child.entity, child.record.id));
     return writeRow(entity, {id, clientId, setId, createdAt, updatedAt: deletedAt, deletedAt});
   }
 
@@ -41,13 +52,41 @@ export function createFakeAccount({subject, email}) {
     return [...rows.values()].filter(row => row.entity === entity && !row.record.deletedAt).map(row => row.record);
   }
 
-  function readPage(since = '0') {
-    const newerRows = [...rows.values()].filter(row => row.revision > Number(since));
-    const pageRows = newerRows.slice(0, LIMITS.syncPageItemCount);
-    const page = {clients: [], lashSets: [], photos: [], patchTests: [], savedMaps: []};
-    pageRows.forEach(({entity, record}) => page[`${entity}s`].push(record));
-    return {...page, cursor: String(pageRows.at(-1)?.revision ?? since), hasMore: newerRows.length > pageRows.length};
+  function isCursorLost(cursor) {
+    return Boolean(cursor) && !revisionTokens.includes(cursor.split('.')[1]);
   }
 
-  return {user, getRecord, putRecord, deleteRecord, listRecords, readPage, subscribe: changeEmitter.subscribe};
+  /** @returns {string} The position of `cursor`, or the start without one, with the latest revision token. */
+  function renewCursor(cursor) {
+    return `${parseInt(cursor ?? 0, 10)}.${revisionTokens.at(-1)}`;
+  }
+
+  function readPage(since) {
+    const isHistoryLost = isCursorLost(since);
+    const revision = isHistoryLost ? 0 : parseInt(since ?? 0, 10);
+    const newerRows = [...rows.values()].filter(row => row.revision > revision);
+    const pageRows = newerRows.slice(0, LIMITS.syncPageItemCount);
+    const page = {clients: [], lashSets: [], photos: [], formPhotos: [], patchTests: [], savedMaps: []};
+    pageRows.forEach(({entity, record}) => page[`${entity}s`].push(record));
+    const cursor = renewCursor(pageRows.at(-1)?.revision ?? revision);
+    return {...page, cursor, hasMore: newerRows.length > pageRows.length, isHistoryLost};
+  }
+
+  return {
+    user,
+    getRecord,
+    putRecord,
+    deleteRecord,
+    listRecords,
+    listLiveSubtree,
+    isCursorLost,
+    renewCursor,
+    readPage,
+    subscribe: changeEmitter.subscribe,
+    createBackup: () => ({rows: new Map(rows), revisionTokens: [...revisionTokens]}),
+    restoreBackup(backup) {
+      rows = new Map(backup.rows);
+      revisionTokens = [...backup.revisionTokens];
+    },
+  };
 }
