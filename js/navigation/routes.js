@@ -5,6 +5,7 @@ import {ClientFormScreen} from '../clients/form/ClientFormScreen';
 import {ClientListScreen} from '../clients/list/ClientListScreen';
 import {PatchTestFormScreen} from '../clients/patchTests/PatchTestFormScreen';
 import {PatchTestsScreen} from '../clients/patchTests/PatchTestsScreen';
+import {ReactionFormScreen} from '../clients/reactions/ReactionFormScreen';
 import {MapEditorScreen} from '../lashMap/editor/MapEditorScreen';
 import {CameraScreen} from '../photos/camera/CameraScreen';
 import {PhotoCompareScreen} from '../photos/compare/PhotoCompareScreen';
@@ -25,6 +26,7 @@ export const ROUTES = [
   {name: 'ClientDetail', component: ClientDetailScreen},
   {name: 'PatchTests', component: PatchTestsScreen},
   {name: 'PatchTestForm', component: PatchTestFormScreen, options: MODAL_OPTIONS},
+  {name: 'ReactionForm', component: ReactionFormScreen, options: MODAL_OPTIONS},
   {name: 'SetDetail', component: SetDetailScreen},
   {name: 'SetEditor', component: SetEditorScreen, options: MODAL_OPTIONS},
   {name: 'MapEditor', component: MapEditorScreen, options: MODAL_OPTIONS},

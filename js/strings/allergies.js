@@ -28,8 +28,8 @@ export const allergies = {
     declined: () => 'Patch test declined',
   },
   reactionForm: {
-    newTitle: 'Record a reaction',
-    editTitle: 'Edit reaction',
+    title: 'Reaction',
+    tint: 'tint',
     label: 'What happened?',
     placeholder: 'What she felt, when it started, and what you did',
     required: 'Say what happened',

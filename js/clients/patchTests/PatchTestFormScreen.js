@@ -1,14 +1,11 @@
-import {useState} from 'react';
 import {Button} from '../../components/Button';
-import {LoadingState} from '../../components/LoadingState';
-import {Notice} from '../../components/Notice';
 import {RejectionNotice} from '../../syncStatus/RejectionNotice';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollContent} from '../../components/ScrollContent';
-import {useClient, useClientRecords} from '../../context';
+import {useClient} from '../../context';
 import {strings} from '../../strings';
-import {ReadFailedNotice} from '../partials/ReadFailedNotice';
+import {ChildRecordLoader} from '../partials/ChildRecordLoader';
 import {SaveFooter} from '../partials/SaveFooter';
 import {PatchTestFields} from './partials/PatchTestFields';
 import {usePatchTestForm} from './usePatchTestForm';
@@ -36,27 +33,6 @@ function PatchTestForm({clientId, patchTest}) {
   );
 }
 
-function SavedPatchTestForm({clientId, patchTestId}) {
-  const {status, patchTests, retry} = useClientRecords(clientId);
-  const livePatchTest = patchTests.find(({id}) => id === patchTestId);
-  // The last version outlives a deletion, so the typed text stays on screen and Save reports it.
-  const [patchTest, setPatchTest] = useState(livePatchTest);
-  if (livePatchTest && livePatchTest !== patchTest) {
-    setPatchTest(livePatchTest);
-  }
-
-  if (patchTest) {
-    return <PatchTestForm clientId={clientId} patchTest={patchTest} />;
-  }
-  return (
-    <ScrollContent>
-      {status === 'loading' && <LoadingState />}
-      {status === 'failed' && <ReadFailedNotice onRetry={retry} />}
-      {status === 'ready' && <Notice message={strings.common.recordDeleted} />}
-    </ScrollContent>
-  );
-}
-
 /** Edits the patch test `route.params.patchTestId`, or adds one to the client `route.params.clientId`. */
 export function PatchTestFormScreen({route}) {
   const {clientId, patchTestId} = route.params;
@@ -69,7 +45,9 @@ export function PatchTestFormScreen({route}) {
         subtitle={client?.name}
       />
       {patchTestId ? (
-        <SavedPatchTestForm clientId={clientId} patchTestId={patchTestId} />
+        <ChildRecordLoader clientId={clientId} listName="patchTests" recordId={patchTestId}>
+          {patchTest => <PatchTestForm clientId={clientId} patchTest={patchTest} />}
+        </ChildRecordLoader>
       ) : (
         <PatchTestForm clientId={clientId} />
       )}

@@ -1,4 +1,4 @@
-import {AllergyBanner} from '../../components/AllergyBanner';
+import {AllergyBanner} from '../../allergies/AllergyBanner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {FirstSyncNotice, FirstSyncState} from '../../syncStatus/FirstSyncProgress';

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import {useAllergyPrompts} from '../../allergies/useAllergyPrompts';
 import {useConfirmation} from '../../components/ConfirmationProvider';
 import {useAccount} from '../../context';
 import {getToday} from '../../domain/dates';
 import {normalizeText} from '../../domain/text';
 import {strings} from '../../strings';
 import {useRecordForm} from '../useRecordForm';
-import {useAllergyOffer} from './useAllergyOffer';
 
 function toFormValues({date = getToday(), result = 'pending', productName, notes}) {
   return {date, result, productName: productName ?? '', notes: notes ?? ''};
@@ -15,12 +15,12 @@ function toStoredFields({date, result, productName, notes}) {
   return {date, result, productName: normalizeText(productName), notes: normalizeText(notes)};
 }
 
-/** @param {{clientId: string, patchTest?: object}} options Without `patchTest`, Save creates one. */
+/** @param {{clientId: string, patchTest?: import('../../Types').PatchTest}} options Without `patchTest`, Save creates one. */
 export function usePatchTestForm({clientId, patchTest}) {
   const navigation = useNavigation();
   const {store} = useAccount();
   const requestConfirmation = useConfirmation();
-  const offerAllergyFlag = useAllergyOffer(clientId);
+  const {offerAllergyFlag, offerWarningReview} = useAllergyPrompts();
   const {control, handleSubmit, setFocus, writeError, saveChanges, writeAndClose} = useRecordForm({
     entity: 'patchTest',
     record: patchTest ?? {},
@@ -32,20 +32,27 @@ export function usePatchTestForm({clientId, patchTest}) {
     return patchTest ? saveChanges() : store.createRecord('patchTest', {clientId, ...fields});
   }
 
+  /** Closes the form after a write that leaves the client without this test's reaction. */
+  async function closeWithoutReaction() {
+    navigation.goBack();
+    if (patchTest?.result === 'reacted') {
+      await offerWarningReview(clientId);
+    }
+  }
+
   async function closeAfterSave({result, productName}) {
     if (result === 'reacted') {
-      await offerAllergyFlag(productName);
+      await offerAllergyFlag(clientId, productName);
+      navigation.goBack();
+    } else {
+      await closeWithoutReaction();
     }
-    navigation.goBack();
   }
 
   async function deletePatchTest() {
     const {deletion} = strings.clients.patchTests;
     if (await requestConfirmation({...deletion, icon: 'trash-can-outline', isDestructive: true})) {
-      await writeAndClose(
-        () => store.deleteRecord('patchTest', patchTest.id),
-        () => navigation.goBack(),
-      );
+      await writeAndClose(() => store.deleteRecord('patchTest', patchTest.id), closeWithoutReaction);
     }
   }
 

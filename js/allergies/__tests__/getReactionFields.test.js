@@ -3,7 +3,7 @@ import {getReactionFields} from '../getReactionFields';
 test('flags an unflagged client with the product', () => {
   expect(getReactionFields({hasAllergy: false}, 'Ultra Bond')).toEqual({
     hasAllergy: true,
-    allergyDetails: 'Ultra Bond',
+    allergyDetails: 'Reacted to Ultra Bond',
   });
 });
 
@@ -12,17 +12,20 @@ test('flags an unflagged client when no product was recorded', () => {
 });
 
 test.each([
-  ['Latex', 'Latex, Ultra Bond'],
-  ['Gel pads sting.', 'Gel pads sting. Ultra Bond'],
+  ['Latex', 'Latex\nReacted to Ultra Bond'],
+  ['Use Ultra Bond instead', 'Use Ultra Bond instead\nReacted to Ultra Bond'],
 ])('appends the product to "%s"', (allergyDetails, expectedDetails) => {
   expect(getReactionFields({hasAllergy: true, allergyDetails}, 'Ultra Bond')).toEqual({
     allergyDetails: expectedDetails,
   });
 });
 
-test('changes nothing when the warning already names the product', () => {
-  expect(getReactionFields({hasAllergy: true, allergyDetails: 'ultra bond glue'}, 'Ultra Bond')).toEqual({});
-});
+test.each(['Latex, ultra bond.', 'Latex\nReacted to Ultra Bond'])(
+  'changes nothing when the warning is "%s"',
+  allergyDetails => {
+    expect(getReactionFields({hasAllergy: true, allergyDetails}, 'Ultra Bond')).toEqual({});
+  },
+);
 
 test('leaves the details alone when the product does not fit', () => {
   expect(getReactionFields({hasAllergy: false, allergyDetails: 'a'.repeat(495)}, 'Ultra Bond')).toEqual({
