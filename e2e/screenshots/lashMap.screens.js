@@ -1,7 +1,8 @@
 import {applyPreset} from '../../js/lashMap/presets';
 import {captureScreen} from '../support/captureScreen';
+import {DEVICES, emulateDevice} from '../support/devices';
 import {getButton, test} from '../support/fixtures';
-import {drawStroke, getRadio, openLastMap, openNewMap, tapZone} from '../support/lashMap';
+import {drawStroke, getRadio, getSwitch, openLastMap, openNewMap, tapZone} from '../support/lashMap';
 
 const LONG_PRESS_MS = 1500;
 
@@ -12,24 +13,62 @@ function createArcPoints({centerX, centerY, radius, startAngle, sweepAngle}) {
   });
 }
 
-test('map editor zones', async ({page, signIn}) => {
-  await signIn({clients: [{name: 'Mara Vint', lashSets: [{type: 'hybrid'}]}]});
-  await openNewMap(page, 'Mara Vint');
+test('map editor lengths', async ({page, signIn}) => {
+  await signIn({clients: [{name: 'Mara Vint', lashSets: [{type: 'volume'}]}]});
+  await openLastMap(page, 'Mara Vint');
   await captureScreen(page, 'map-editor-empty');
 
-  await getRadio(page, 'Cat').click();
-  await getButton(page, 'Increase length').dblclick();
-  await captureScreen(page, 'map-editor-zones');
-
+  for (const lengthMm of [9, 10, 12, 13, 11]) {
+    await getRadio(page, `${lengthMm} mm`).click();
+  }
+  await getButton(page, 'Next curl').dblclick();
+  await getButton(page, 'Decrease thickness').dblclick();
   await tapZone(page, 'Right eye, zone 6');
+  await captureScreen(page, 'map-editor-lengths');
+
+  await getSwitch(page, 'Both eyes').click();
   await getButton(page, 'Increase length').click({delay: LONG_PRESS_MS});
   await getButton(page, 'Increase thickness').click({delay: LONG_PRESS_MS});
-  await getRadio(page, 'All zones').click();
+  await getSwitch(page, 'All zones').click();
   await getButton(page, 'Increase length').click();
   await captureScreen(page, 'map-editor-mixed-thickness');
 
   await getButton(page, 'Close').click();
   await captureScreen(page, 'map-editor-discard');
+});
+
+test('map editor layers', async ({page, signIn}) => {
+  await signIn({clients: [{name: 'Mara Vint', lashSets: [{type: 'hybrid'}]}]});
+  await openLastMap(page, 'Mara Vint');
+  await getRadio(page, 'Squirrel').click();
+  await getRadio(page, 'Layers').click();
+  await getSwitch(page, 'Spikes').click();
+  await captureScreen(page, 'map-editor-layers');
+
+  for (const [controlName, screenName] of [
+    [/^Edit 7 spikes/, 'spikes'],
+    [/^Edit Classics/, 'classics'],
+    ['Edit Colour', 'colour'],
+    ['Edit Bottom lashes', 'bottom'],
+  ]) {
+    await getButton(page, controlName).click();
+    await captureScreen(page, `map-editor-${screenName}`);
+    await getButton(page, 'Back to layers').click();
+  }
+  await getRadio(page, 'Larger fans').click();
+  await captureScreen(page, 'map-editor-fans');
+  await getRadio(page, '12D').click();
+  await captureScreen(page, 'map-editor-all-layers');
+});
+
+test('map editor on a tablet in landscape', async ({page, signIn}) => {
+  await signIn({
+    clients: [{name: 'Mara Vint', lashSets: [{map: {...applyPreset(null, 'cat', 'volume'), fanSize: 4}}]}],
+  });
+  await emulateDevice(page, {...DEVICES.tablet, viewport: {width: 1180, height: 820}});
+  await openLastMap(page, 'Mara Vint');
+  await tapZone(page, 'Right eye, zone 6');
+  await page.screenshot({path: 'build/screenshots/tablet-light/map-editor-landscape.png'});
 });
 
 test('map editor freehand', async ({page, signIn}) => {
@@ -54,16 +93,32 @@ test('map editor at the stroke limit', async ({page, signIn}) => {
   await captureScreen(page, 'map-editor-stroke-limit');
 });
 
+test('no saved maps', async ({page, signIn}) => {
+  await signIn({clients: [{name: 'Mara Vint'}]});
+  await openNewMap(page, 'Mara Vint');
+  await getButton(page, 'My maps').click();
+  await captureScreen(page, 'saved-maps-empty');
+});
+
 test('saved maps', async ({page, signIn}) => {
-  const savedMaps = [{name: 'Soft fox', map: applyPreset(null, 'squirrel', 'volume')}];
+  const spikes = {count: 7, extraLengthMm: 3, curl: 'D', thicknessMm: 0.07};
+  const savedMaps = [
+    {name: 'Soft fox', map: {...applyPreset(null, 'squirrel', 'volume'), fanSize: 5}},
+    {name: 'Wispy cat for hooded eyes, with long spikes', map: {...applyPreset(null, 'cat', 'hybrid'), spikes}},
+  ];
   await signIn({clients: [{name: 'Mara Vint'}], savedMaps});
   await openNewMap(page, 'Mara Vint');
-  await getRadio(page, 'Soft fox').click();
+  await getButton(page, 'My maps').click();
+  await getButton(page, 'Soft fox').click();
+  await getButton(page, 'My maps').click();
+  await captureScreen(page, 'saved-maps');
+
   await getButton(page, 'Save map').click();
   await captureScreen(page, 'saved-map-name');
 
   await getButton(page, 'Cancel').click();
-  await getRadio(page, 'Soft fox').click({delay: LONG_PRESS_MS});
+  await getButton(page, 'My maps').click();
+  await getButton(page, 'Rename or delete Soft fox').click();
   await captureScreen(page, 'saved-map-menu');
 
   await getButton(page, 'Delete').click();

@@ -4,6 +4,10 @@ export function getRadio(page, name) {
   return page.getByRole('radio', {name, exact: true});
 }
 
+export function getSwitch(page, name) {
+  return page.getByRole('switch', {name, exact: true});
+}
+
 /** Opens the Map editor for a new set, from the Client list. */
 export async function openNewMap(page, clientName) {
   await getButton(page, new RegExp(`^${clientName}`)).click();

@@ -88,7 +88,7 @@ export function Stepper({
         <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.label}>
           {label}
         </Text>
-        <Text variant="button" style={styles.value}>
+        <Text variant="button" numberOfLines={1} style={styles.value}>
           {value}
         </Text>
       </View>
@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
   stepper: {minWidth: 2 * (MIN_TOUCH_SIZE - TILE_INSET)},
   text: {flexDirection: 'row', alignItems: 'baseline', justifyContent: 'center', gap: SPACING.xs},
   label: {flexShrink: 1},
-  value: {fontFamily: FONT_FAMILIES.bold},
+  value: {flexShrink: 0, fontFamily: FONT_FAMILIES.bold},
 });

@@ -1,4 +1,4 @@
-import {createContext, useCallback, useContext, useState} from 'react';
+import {createContext, useCallback, useContext, useEffect, useState} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Portal, Snackbar} from 'react-native-paper';
@@ -8,8 +8,9 @@ const TOAST_DURATION_MS = 5000;
 const FOOTER_CLEARANCE = 72;
 
 const ToastContext = createContext(null);
+const SetClearanceContext = createContext(null);
 
-function Toast({message, onDismiss}) {
+function Toast({message, clearance, onDismiss}) {
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
   return (
     <Portal>
@@ -21,7 +22,7 @@ function Toast({message, onDismiss}) {
           onDismiss={onDismiss}
           pointerEvents="none"
           style={styles.toast}
-          wrapperStyle={[styles.wrapper, {bottom: keyboardHeight + FOOTER_CLEARANCE}]}>
+          wrapperStyle={[styles.wrapper, {bottom: keyboardHeight + clearance}]}>
           {message}
         </Snackbar>
       </View>
@@ -31,6 +32,7 @@ function Toast({message, onDismiss}) {
 
 export function ToastProvider({children}) {
   const [toast, setToast] = useState(null);
+  const [clearance, setClearance] = useState(FOOTER_CLEARANCE);
 
   const showToast = useCallback(message => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -39,8 +41,10 @@ export function ToastProvider({children}) {
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && <Toast key={toast.key} message={toast.message} onDismiss={() => setToast(null)} />}
+      <SetClearanceContext value={setClearance}>{children}</SetClearanceContext>
+      {toast && (
+        <Toast key={toast.key} message={toast.message} clearance={clearance} onDismiss={() => setToast(null)} />
+      )}
     </ToastContext>
   );
 }
@@ -48,6 +52,15 @@ export function ToastProvider({children}) {
 /** @returns {(message: string) => void} Shows a message for a few seconds. */
 export function useToast() {
   return useContext(ToastContext);
+}
+
+/** @param {number} clearance While the caller is mounted, toasts show this far above the bottom safe area. */
+export function useToastClearance(clearance) {
+  const setClearance = useContext(SetClearanceContext);
+  useEffect(() => {
+    setClearance(clearance);
+    return () => setClearance(FOOTER_CLEARANCE);
+  }, [clearance, setClearance]);
 }
 
 const styles = StyleSheet.create({

@@ -7,13 +7,21 @@ export function areEyeZonesEqual({zones}) {
   return listZoneIds(['R']).every(({index}) => hasSameValues(...EYES.map(eye => findZone(zones, {eye, index}))));
 }
 
+/** @returns {boolean} Whether the strokes of one eye are the mirror image of the other's. */
+export function areEyeStrokesEqual(strokes) {
+  const [rightStrokes, leftStrokes] = EYES.map(eye => filterStrokesByEye(strokes, eye));
+  return (
+    rightStrokes.length === leftStrokes.length &&
+    rightStrokes.every((stroke, strokeIndex) => isEqual(mirrorStroke(stroke), leftStrokes[strokeIndex]))
+  );
+}
+
 /**
  * @param {import('./zones').LashMap} map
  * @returns {boolean} Whether one eye is the mirror image of the other, strokes included.
  */
 export function areEyesEqual(map) {
-  const [rightStrokes, leftStrokes] = EYES.map(eye => filterStrokesByEye(map.strokes, eye));
-  return areEyeZonesEqual(map) && isEqual(rightStrokes.map(mirrorStroke), leftStrokes);
+  return areEyeZonesEqual(map) && areEyeStrokesEqual(map.strokes);
 }
 
 /**

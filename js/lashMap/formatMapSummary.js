@@ -37,9 +37,9 @@ export function formatLayerSummary(map) {
   const {layers} = strings.lashMap;
   const names = compact([
     spikes && layers.formatSpikeCount(spikes.count),
-    classics && layers.classics,
+    classics && layers.names.classics,
     accent && getAccentName(accent),
-    bottom && layers.bottomLashes,
+    bottom && layers.names.bottom,
   ]);
   return names.length === 0 ? null : names.join(' · ');
 }

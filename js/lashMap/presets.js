@@ -12,11 +12,24 @@ const PRESETS = {
 const THICKNESS_MM_BY_SET_TYPE = {hybrid: 0.07, volume: 0.07, mega: 0.03};
 const CLASSIC_THICKNESS_MM = 0.15;
 
+export const DEFAULT_CLASSICS = {thicknessMm: CLASSIC_THICKNESS_MM};
+
+const LAYERS_BY_SET_TYPE = {
+  hybrid: {fanSize: 3, classics: DEFAULT_CLASSICS},
+  volume: {fanSize: 4},
+  mega: {fanSize: 10},
+};
+
 export const PRESET_KEYS = Object.keys(PRESETS);
 
 /** @returns {number} The usual lash diameter for `lashSetType`, in millimeters. */
 export function getDefaultThickness(lashSetType) {
   return THICKNESS_MM_BY_SET_TYPE[lashSetType] ?? CLASSIC_THICKNESS_MM;
+}
+
+/** @returns {Partial<import('./zones').LashMap>} The layers with which a new map of `lashSetType` starts. */
+export function getDefaultLayers(lashSetType) {
+  return LAYERS_BY_SET_TYPE[lashSetType] ?? {};
 }
 
 /**

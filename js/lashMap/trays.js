@@ -31,7 +31,7 @@ export function listTrays({zones, fanSize, spikes, classics, accent, bottom}) {
   return compact([
     {name: fanSize ? layers.formatFans(fanSize) : layers.singles, lashes: plainZones},
     accent && {name: layers.formatAccent(getAccentName(accent), fanSize), lashes: accentZones},
-    classics && {name: layers.classics, lashes: zones.map(zone => ({...zone, ...classics}))},
+    classics && {name: layers.names.classics, lashes: zones.map(zone => ({...zone, ...classics}))},
     spikes && {name: layers.formatSpikeCount(spikes.count), lashes: zones.map(createSpike)},
     bottom && {name: layers.bottom, lashes: [bottom]},
   ])

@@ -7,7 +7,6 @@ import {strings} from '../strings';
 /** @typedef {LashMap['strokes'][number]} Stroke */
 /** @typedef {Zone['eye']} Eye The client's own left or right. */
 /** @typedef {{eye: Eye, index: number}} ZoneId Index 1 is the inner corner. */
-/** @typedef {{zoneId: ZoneId, scope: 'zone' | 'bothEyes' | 'allZones'}} Selection `scope` is what a step changes. */
 
 /** In the order in which they appear when facing the client. */
 export const EYES = ['R', 'L'];
@@ -32,21 +31,6 @@ export function listZoneIds(eyes) {
 
 export function isSameZone(firstZoneId, secondZoneId) {
   return firstZoneId.eye === secondZoneId.eye && firstZoneId.index === secondZoneId.index;
-}
-
-/**
- * @param {ZoneId} zoneId
- * @param {Selection} selection
- */
-export function isZoneInScope(zoneId, selection) {
-  switch (selection.scope) {
-    case 'allZones':
-      return true;
-    case 'bothEyes':
-      return zoneId.index === selection.zoneId.index;
-    default:
-      return isSameZone(zoneId, selection.zoneId);
-  }
 }
 
 /** @returns {boolean} Whether two zones have the same length, curl and thickness, or are both empty. */

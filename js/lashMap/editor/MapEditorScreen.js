@@ -1,67 +1,101 @@
-import {StyleSheet, View} from 'react-native';
+import {memo, useCallback, useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/Button';
-import {Screen} from '../../components/Screen';
+import {Screen, useColumnStyle, useIsTablet} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useDiscardConfirmation} from '../../components/useDiscardConfirmation';
 import {strings} from '../../strings';
-import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
-import {EMPTY_MAP, isMapEmpty} from '../zones';
+import {SPACING} from '../../theme';
+import {STROKE_COLORS} from '../../theme/lashMapColors';
+import {getEditedMap} from './editorState';
 import {ControlPanel} from './partials/ControlPanel';
 import {EyeArea} from './partials/EyeArea';
 import {FreehandControls} from './partials/FreehandControls';
+import {LayerControls} from './partials/LayerControls';
+import {LengthControls} from './partials/LengthControls';
 import {PresetRow} from './partials/PresetRow';
-import {ZoneControls} from './partials/ZoneControls';
+import {STROKE_WIDTHS} from './strokeEdits';
 import {useMapDraft} from './useMapDraft';
 import {useMapEditor} from './useMapEditor';
 
 const MODE_OPTIONS = Object.entries(strings.lashMap.editor.modes).map(([value, label]) => ({value, label}));
+const DEFAULT_STROKE_STYLE = {color: STROKE_COLORS.pink, width: STROKE_WIDTHS.medium};
+
+// Below this width the three modes need the padding of the buttons beside them.
+const MIN_PADDED_HEADER_WIDTH = 360;
+
+const EditorHeader = memo(({mode, onModeChange, onDone}) => {
+  const isNarrow = useWindowDimensions().width < MIN_PADDED_HEADER_WIDTH;
+  return (
+    <ScreenHeader
+      isModal
+      actions={
+        <Button
+          isCompact
+          variant="text"
+          label={strings.common.done}
+          onPress={onDone}
+          style={isNarrow && styles.narrowButton}
+        />
+      }>
+      <SegmentedControl
+        label={strings.lashMap.editor.mode}
+        options={MODE_OPTIONS}
+        value={mode}
+        onChange={onModeChange}
+        style={isNarrow ? styles.narrowModeControl : styles.modeControl}
+      />
+    </ScreenHeader>
+  );
+});
+
+function Content({children}) {
+  return <View style={[useColumnStyle(), styles.content]}>{children}</View>;
+}
 
 /** Edits `route.params.map`. The result reaches the Set editor through the draft, as null for an empty map. */
 export function MapEditorScreen({navigation, route}) {
-  const {map: initialMap, lashSetType} = route.params;
-  const editor = useMapEditor(initialMap ?? EMPTY_MAP, lashSetType);
-  const editedMap = isMapEmpty(editor.map) ? null : editor.map;
-  const saveMap = useMapDraft(editedMap);
+  const editor = useMapEditor(route.params.map, route.params.lashSetType);
+  const {state, isDirty} = editor;
+  const [mode, setMode] = useState('lengths');
+  const [strokeStyle, setStrokeStyle] = useState(DEFAULT_STROKE_STYLE);
+  const {saveMap, revertMap} = useMapDraft(route.params, isDirty ? getEditedMap(state) : undefined, state.mapName);
   const skipDiscardConfirmation = useDiscardConfirmation({
-    isDirty: editor.isDirty,
+    isDirty,
     message: strings.lashMap.editor.discardMessage,
-    onDiscard: () => saveMap(initialMap),
+    onDiscard: revertMap,
   });
 
-  async function submitMap() {
-    if (await saveMap(editedMap)) {
+  const submitMap = useCallback(async () => {
+    if (await saveMap()) {
       skipDiscardConfirmation();
       navigation.popTo('SetEditor', undefined, {merge: true});
     }
-  }
+  }, [saveMap, skipDiscardConfirmation, navigation]);
 
   return (
-    <Screen>
-      <ScreenHeader
-        isModal
-        actions={<Button isCompact variant="text" label={strings.common.done} onPress={submitMap} />}>
-        <SegmentedControl
-          label={strings.lashMap.editor.mode}
-          options={MODE_OPTIONS}
-          value={editor.mode}
-          onChange={editor.setMode}
-          style={styles.modeControl}
-        />
-      </ScreenHeader>
-      <View style={styles.content}>
+    <Screen isWide={useIsTablet()}>
+      <EditorHeader mode={mode} onModeChange={setMode} onDone={submitMap} />
+      <Content>
         <PresetRow editor={editor} />
-        <EyeArea editor={editor} />
-      </View>
+        <EyeArea editor={editor} mode={mode} strokeStyle={strokeStyle} />
+      </Content>
       <ControlPanel>
-        {editor.mode === 'zones' ? <ZoneControls editor={editor} /> : <FreehandControls editor={editor} />}
+        {mode === 'lengths' && <LengthControls editor={editor} />}
+        {mode === 'layers' && <LayerControls editor={editor} />}
+        {mode === 'freehand' && (
+          <FreehandControls editor={editor} strokeStyle={strokeStyle} onStrokeStyleChange={setStrokeStyle} />
+        )}
       </ControlPanel>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  modeControl: {alignSelf: 'center', width: '100%', maxWidth: 232},
+  narrowButton: {paddingHorizontal: SPACING.xs},
+  narrowModeControl: {marginLeft: -SPACING.sm, marginRight: -SPACING.xs},
+  modeControl: {alignSelf: 'center', width: '100%', maxWidth: 360},
   // The basis reserves room for one eye. With large text the panel shrinks and scrolls instead.
-  content: {...CONTENT_COLUMN_STYLE, flexGrow: 1, flexBasis: '48%', gap: SPACING.xs, paddingBottom: SPACING.md},
+  content: {flexGrow: 1, flexBasis: '44%', gap: SPACING.xs, paddingBottom: SPACING.sm},
 });

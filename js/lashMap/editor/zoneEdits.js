@@ -1,91 +1,140 @@
-import {clamp} from 'es-toolkit';
+// Each exported edit takes an EditorState and returns the next one.
+import {range} from 'es-toolkit';
 import {SCHEMAS} from '../../api/generated/constants';
 import {getDefaultThickness} from '../presets';
-import {CURLS, EYES, findZone, isZoneInScope, listZoneIds} from '../zones';
+import {findZone, ZONE_COUNT_PER_EYE} from '../zones';
+import {DEFAULT_CURL, listSelectedEyes, replaceMap} from './editorState';
+import {stepValue} from './valueSteps';
 
-/**
- * @typedef {object} ZoneStep
- * @property {import('../zones').Selection} selection
- * @property {'lengthMm' | 'curl' | 'thicknessMm'} property
- * @property {1 | -1} direction
- * @property {string} lashSetType Determines the thickness of a zone that has no filled neighbor.
- */
+const ZONE_INDEXES = range(1, ZONE_COUNT_PER_EYE + 1);
+const DEFAULT_LENGTH_MM = 10;
 
-const LENGTH_SCHEMA = SCHEMAS.LashMapZone.properties.lengthMm;
-const DEFAULT_ZONE_VALUES = {lengthMm: 10, curl: 'C'};
-
-// The diameters that are on sale.
-const THICKNESSES_MM = [0.03, 0.04, 0.05, 0.06, 0.07, 0.1, 0.12, 0.15, 0.18, 0.2, 0.25];
-
-function stepLength(lengthMm, direction) {
-  return clamp(lengthMm + direction * LENGTH_SCHEMA.multipleOf, LENGTH_SCHEMA.minimum, LENGTH_SCHEMA.maximum);
+/** @returns {number} The offset of the entered length that the zone at `index` takes. */
+function getLengthOffset(index, lengthCount) {
+  return Math.floor(((index - 0.5) * lengthCount) / ZONE_COUNT_PER_EYE);
 }
 
-function stepCurl(curl, direction) {
-  return CURLS[CURLS.indexOf(curl) + direction] ?? curl;
-}
-
-function stepThickness(thicknessMm, direction) {
-  const adjacentThickness =
-    direction > 0
-      ? THICKNESSES_MM.find(candidate => candidate > thicknessMm)
-      : THICKNESSES_MM.findLast(candidate => candidate < thicknessMm);
-  return adjacentThickness ?? thicknessMm;
-}
-
-const STEP_FUNCTIONS = {lengthMm: stepLength, curl: stepCurl, thicknessMm: stepThickness};
-
-/** Of two neighbors at the same distance, returns the inner one. */
-function findNearestFilledZone(zones, {eye, index}) {
-  const getDistance = zone => Math.abs(zone.index - index);
-  return zones
-    .filter(zone => zone.eye === eye)
-    .sort((first, second) => getDistance(first) - getDistance(second) || first.index - second.index)[0];
-}
-
-function fillZone(zones, zoneId, lashSetType) {
-  const defaultValues = {...DEFAULT_ZONE_VALUES, thicknessMm: getDefaultThickness(lashSetType)};
-  return {...(findNearestFilledZone(zones, zoneId) ?? defaultValues), ...zoneId};
-}
-
-/** The first step on an empty zone only fills it. */
-function stepZone(zones, zoneId, {property, direction, lashSetType}) {
-  const zone = findZone(zones, zoneId);
-  if (!zone) {
-    return fillZone(zones, zoneId, lashSetType);
+/** @returns {number[]} The selected zones of `eye`. During an entry, they are the zones of its last length. */
+export function listSelectedIndexes(state, eye) {
+  const {entry, isAllZones, zoneId} = state;
+  if (!listSelectedEyes(state).includes(eye)) {
+    return [];
   }
-  return {...zone, [property]: STEP_FUNCTIONS[property](zone[property], direction)};
+  if (entry) {
+    const lengthCount = entry.lengthsMm.length;
+    return ZONE_INDEXES.filter(index => getLengthOffset(index, lengthCount) === lengthCount - 1);
+  }
+  return isAllZones ? ZONE_INDEXES : [zoneId.index];
 }
 
-function mergeZones(map, changedZones) {
-  const updatedZones = map.zones.map(zone => findZone(changedZones, zone) ?? zone);
-  const addedZones = changedZones.filter(zone => !findZone(map.zones, zone));
-  return {...map, zones: [...updatedZones, ...addedZones]};
+/** @returns {import('../zones').ZoneId[]} */
+export function listSelectedZoneIds(state) {
+  return listSelectedEyes(state).flatMap(eye => listSelectedIndexes(state, eye).map(index => ({eye, index})));
+}
+
+function mergeZones(state, changedZones) {
+  const {zones} = state.map;
+  const updatedZones = zones.map(zone => findZone(changedZones, zone) ?? zone);
+  const addedZones = changedZones.filter(zone => !findZone(zones, zone));
+  return {...state, map: {...state.map, zones: [...updatedZones, ...addedZones]}};
+}
+
+/** Replaces every zone of the selected eyes. */
+function changeEntry(state, changes) {
+  const entry = {...state.entry, ...changes};
+  const {lengthsMm, curl, thicknessMm} = entry;
+  const eyes = listSelectedEyes(state);
+  const indexes = lengthsMm.length === 0 ? [] : ZONE_INDEXES;
+  const enteredZones = eyes.flatMap(eye =>
+    indexes.map(index => ({
+      eye,
+      index,
+      lengthMm: lengthsMm[getLengthOffset(index, lengthsMm.length)],
+      curl,
+      thicknessMm,
+    })),
+  );
+  const otherZones = state.map.zones.filter(zone => !eyes.includes(zone.eye));
+  return {...state, entry, map: {...state.map, zones: [...otherZones, ...enteredZones]}};
+}
+
+/** An empty zone takes the values of the nearest filled zone of its eye, and of the inner one when two are as near. */
+function getFilledZone({map, lashSetType}, {eye, index}) {
+  const getDistance = zone => Math.abs(zone.index - index);
+  const [nearestZone] = map.zones
+    .filter(zone => zone.eye === eye)
+    .sort((first, second) => getDistance(first) - getDistance(second) || first.index - second.index);
+  const defaultValues = {
+    lengthMm: DEFAULT_LENGTH_MM,
+    curl: DEFAULT_CURL,
+    thicknessMm: getDefaultThickness(lashSetType),
+  };
+  return {...(nearestZone ?? defaultValues), eye, index};
+}
+
+function moveSelection(state, direction) {
+  const index = state.zoneId.index + direction;
+  return state.isAllZones || !ZONE_INDEXES.includes(index) ? state : {...state, zoneId: {...state.zoneId, index}};
+}
+
+/** @returns {boolean} False when an entry already has a length for every zone. */
+export function canEnterLength({entry}) {
+  return !entry || entry.lengthsMm.length < ZONE_COUNT_PER_EYE;
+}
+
+/** Adds a length to the entry, or sets the selected zones and moves outward. */
+export function enterLength(state, lengthMm) {
+  if (state.entry) {
+    return canEnterLength(state) ? changeEntry(state, {lengthsMm: [...state.entry.lengthsMm, lengthMm]}) : state;
+  }
+  const changedZones = listSelectedZoneIds(state).map(zoneId => ({...getFilledZone(state, zoneId), lengthMm}));
+  return moveSelection(mergeZones(state, changedZones), 1);
+}
+
+/** Removes the entry's last length, or empties the selected zones and moves inward. Without zones, an entry begins. */
+export function deleteLength(state) {
+  if (state.entry) {
+    return changeEntry(state, {lengthsMm: state.entry.lengthsMm.slice(0, -1)});
+  }
+  const selectedZoneIds = listSelectedZoneIds(state);
+  const zones = state.map.zones.filter(zone => !findZone(selectedZoneIds, zone));
+  if (zones.length === 0) {
+    return replaceMap({...state, mapName: undefined}, {...state.map, presetKey: null, zones});
+  }
+  return moveSelection({...state, map: {...state.map, zones}}, -1);
+}
+
+function stepEntry(state, property, direction) {
+  const {entry} = state;
+  if (property !== 'lengthMm') {
+    return changeEntry(state, {[property]: stepValue(entry, SCHEMAS.LashMapZone, property, direction)});
+  }
+  const lastLengthMm = entry.lengthsMm.at(-1);
+  const lengthMm = lastLengthMm
+    ? stepValue({lengthMm: lastLengthMm}, SCHEMAS.LashMapZone, property, direction)
+    : DEFAULT_LENGTH_MM;
+  return changeEntry(state, {lengthsMm: [...entry.lengthsMm.slice(0, -1), lengthMm]});
 }
 
 /**
- * A length step moves each zone of the scope. A curl or thickness step gives each the selected zone's new value.
+ * A length step moves each selected zone from its own length. A curl or thickness step gives them all one value, and
+ * during an entry it applies to every zone. The first step on an empty zone only fills it.
  *
- * @param {import('../zones').LashMap} map
- * @param {ZoneStep} step
- * @returns {import('../zones').LashMap}
+ * @param {import('./editorState').EditorState} state
+ * @param {'lengthMm' | 'curl' | 'thicknessMm'} property
+ * @param {1 | -1} direction
  */
-export function applyZoneStep(map, step) {
-  const {selection, property, lashSetType} = step;
-  const selectedValue = stepZone(map.zones, selection.zoneId, step)[property];
-  const targetZoneIds = listZoneIds(EYES).filter(zoneId => isZoneInScope(zoneId, selection));
-  const changedZones = targetZoneIds.map(zoneId => {
-    if (property === 'lengthMm') {
-      return stepZone(map.zones, zoneId, step);
-    }
-    const zone = findZone(map.zones, zoneId) ?? fillZone(map.zones, zoneId, lashSetType);
-    return {...zone, [property]: selectedValue};
-  });
-  return mergeZones(map, changedZones);
-}
-
-/** @returns {import('../zones').LashMap} `map` with the zones of `sourceEye` on both eyes. */
-export function copyEyeZones(map, sourceEye) {
-  const sourceZones = map.zones.filter(zone => zone.eye === sourceEye);
-  return {...map, zones: EYES.flatMap(eye => sourceZones.map(zone => ({...zone, eye})))};
+export function stepZones(state, property, direction) {
+  if (state.entry) {
+    return stepEntry(state, property, direction);
+  }
+  function getSteppedValue(zoneId) {
+    const zone = findZone(state.map.zones, zoneId);
+    return zone ? stepValue(zone, SCHEMAS.LashMapZone, property, direction) : getFilledZone(state, zoneId)[property];
+  }
+  const changedZones = listSelectedZoneIds(state).map(zoneId => ({
+    ...getFilledZone(state, zoneId),
+    [property]: getSteppedValue(property === 'lengthMm' ? zoneId : state.zoneId),
+  }));
+  return mergeZones(state, changedZones);
 }

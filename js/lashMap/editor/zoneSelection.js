@@ -1,17 +1,42 @@
 import {convertCanvasToCell, getLashLinePosition, getRay, getRayPoint} from '../geometry/canvas';
-import {isSameZone, listZoneIds} from '../zones';
+import {EYES, isSameZone, listZoneIds} from '../zones';
 
-/** Every zone from left to right on the canvas, so that the selection moves in the direction of the arrow pressed. */
-export const ZONE_IDS_IN_CANVAS_ORDER = [...listZoneIds(['R']).reverse(), ...listZoneIds(['L'])];
+/** @returns {boolean} Whether `zoneId` is the one selected zone of `state`, an EditorState. */
+export function isZoneSelected(state, zoneId) {
+  return !state.entry && !state.isAllZones && isSameZone(zoneId, state.zoneId);
+}
+
+export function selectZone(state, zoneId) {
+  return {...state, zoneId, isAllZones: false, entry: null};
+}
+
+/** An entry continues only on the eyes that it has been filling. */
+export function selectEye(state, eye) {
+  const entry = state.isLinked || state.map.zones.length === 0 || eye === state.zoneId.eye ? state.entry : null;
+  return {...state, zoneId: {...state.zoneId, eye}, entry};
+}
 
 /**
- * @param {import('../zones').ZoneId} zoneId
+ * Moves outward or inward, wrapping around at both ends. Unlinked eyes continue on the other eye.
+ *
+ * @param {import('./editorState').EditorState} state
  * @param {1 | -1} direction
- * @returns {import('../zones').ZoneId} The next or previous zone, wrapping around at both ends.
  */
-export function getAdjacentZoneId(zoneId, direction) {
-  const orderIndex = ZONE_IDS_IN_CANVAS_ORDER.findIndex(candidate => isSameZone(candidate, zoneId));
-  return ZONE_IDS_IN_CANVAS_ORDER.at((orderIndex + direction) % ZONE_IDS_IN_CANVAS_ORDER.length);
+export function selectAdjacentZone(state, direction) {
+  const zoneIds = listZoneIds(state.isLinked ? [state.zoneId.eye] : EYES);
+  const offset = zoneIds.findIndex(zoneId => isSameZone(zoneId, state.zoneId));
+  // Without one selected zone, the first step outward selects the current one.
+  const distance = isZoneSelected(state, state.zoneId) ? direction : Math.min(direction, 0);
+  return selectZone(state, zoneIds.at((offset + distance) % zoneIds.length));
+}
+
+export function toggleAllZones(state) {
+  return {...state, isAllZones: !state.isAllZones, entry: null};
+}
+
+/** Linking eyes that differ changes neither: only later edits apply to both. */
+export function toggleLink(state) {
+  return {...state, isLinked: !state.isLinked};
 }
 
 function measureDistanceToRay(point, ray) {

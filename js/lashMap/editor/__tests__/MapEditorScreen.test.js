@@ -1,7 +1,8 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Path} from 'react-native-svg';
 import {pressButton, renderApp} from '../../../../dev/testing/renderApp';
-import {createMap, createStrokes, createZone} from '../../__tests__/fixtures';
+import {createMap, createStrokes, createZone, createZones} from '../../__tests__/fixtures';
+import {applyPreset} from '../../presets';
 import {drawStroke} from './touchEvents';
 
 const STROKE_POINTS = [
@@ -9,10 +10,11 @@ const STROKE_POINTS = [
   {x: 120, y: 60},
   {x: 150, y: 40},
 ];
+const FIVE_SECTION_MAP = createMap({zones: createZones([9, 9, 10, 12, 12, 13, 11, 11])});
 const SAVED_MAP = {name: 'Soft fox', map: createMap({zones: [createZone({index: 8, lengthMm: 15})]})};
 
-async function openMapEditor({map = null, areaHeight = 450, ...appOptions} = {}) {
-  const app = await renderApp({clients: [{name: 'Mara Vint', lashSets: [{map}]}], ...appOptions});
+async function openMapEditor({map = null, type = 'classic', areaHeight = 450, ...appOptions} = {}) {
+  const app = await renderApp({clients: [{name: 'Mara Vint', lashSets: [{map, type}]}], ...appOptions});
   await pressButton(/^Mara Vint/);
   await pressButton('Repeat last set');
   await pressButton('Edit map');
@@ -39,8 +41,25 @@ function countStrokes() {
   return listShapes().filter(shape => shape.stroke === '#C2338A').length;
 }
 
-function drawOnRightEye() {
-  drawStroke(screen.getByLabelText('Right eye drawing area'), STROKE_POINTS);
+/** Taps the control with each accessible name in turn, and lets the draft's write settle after each. */
+async function tapControls(names) {
+  for (const name of names) {
+    await act(async () => fireEvent.press(screen.queryByLabelText(name) ?? getRadio(name)));
+  }
+}
+
+/** @returns {string[]} The values of an eye's zones from the inner corner, such as "9 mm, D curl, 0.05 mm thick". */
+function listZoneValues(eyeName) {
+  const buttons = screen.getAllByLabelText(new RegExp(`^${eyeName}, zone`));
+  return buttons.map(button => button.props.accessibilityLabel.split(', ').slice(2).join(', '));
+}
+
+function listLengths() {
+  return ['Right eye', 'Left eye'].map(eyeName => listZoneValues(eyeName).map(parseFloat).join(' '));
+}
+
+async function drawOnRightEye() {
+  await act(async () => drawStroke(screen.getByLabelText('Right eye drawing area'), STROKE_POINTS));
 }
 
 async function submitMapName(name) {
@@ -48,44 +67,112 @@ async function submitMapName(name) {
   await pressButton('Save');
 }
 
-describe('zones', () => {
-  test('a screen reader can select a zone and change it', async () => {
+describe('tap counts', () => {
+  test('9-10-12-13-11 in D 0.05 on a volume set takes 9 taps', async () => {
+    await openMapEditor({type: 'volume'});
+    const taps = [
+      '9 mm',
+      '10 mm',
+      '12 mm',
+      '13 mm',
+      '11 mm',
+      'Next curl',
+      'Next curl',
+      'Decrease thickness',
+      'Decrease thickness',
+    ];
+    await tapControls(taps);
+    const expectedValues = [9, 9, 10, 12, 12, 13, 11, 11].map(lengthMm => `${lengthMm} mm, D curl, 0.05 mm thick`);
+    expect(taps).toHaveLength(9);
+    expect([listZoneValues('Right eye'), listZoneValues('Left eye')]).toEqual([expectedValues, expectedValues]);
+  });
+
+  test('the two outer zones 1 mm shorter on both eyes takes 3 taps', async () => {
+    await openMapEditor({map: FIVE_SECTION_MAP});
+    await tapControls([/^Right eye, zone 7/, '10 mm', '10 mm']);
+    expect(listLengths()).toEqual(['9 9 10 12 12 13 10 10', '9 9 10 12 12 13 10 10']);
+  });
+
+  test('every zone 1 mm longer takes 3 taps', async () => {
+    await openMapEditor({map: FIVE_SECTION_MAP});
+    await tapControls(['All zones', 'Increase length', 'Increase length']);
+    expect(listLengths()).toEqual(['10 10 11 13 13 14 12 12', '10 10 11 13 13 14 12 12']);
+  });
+});
+
+describe('lengths', () => {
+  test('one tap unlinks the eyes, so that zone R-8 alone becomes 13 mm', async () => {
     await openMapEditor();
-    fireEvent.press(getRadio('Left eye, zone 3, empty'));
-    await pressButton('Increase length');
-    expect(getRadio('Left eye, zone 3, 10 mm, C curl, 0.15 mm thick')).toBeChecked();
+    await tapControls(['Cat', 'Both eyes', /^Right eye, zone 8/, '13 mm']);
+    expect(listLengths()).toEqual(['8 9 10 11 12 13 14 13', '8 9 10 11 12 13 14 12']);
   });
 
   test('a stepper is disabled at its limit', async () => {
-    await openMapEditor({map: createMap({zones: [createZone({index: 8, lengthMm: 18})]})});
-    expect(screen.getByRole('button', {name: 'Increase length'})).toBeDisabled();
+    await openMapEditor({map: createMap({zones: createZones([18])})});
+    expect(screen.getByLabelText('Increase length')).toBeDisabled();
   });
 
   test('a step gives haptic feedback', async () => {
     const haptics = {triggerSelection: jest.fn()};
     await openMapEditor({platform: {haptics}});
-    await pressButton('Next curl');
+    await tapControls(['Next curl']);
     expect(haptics.triggerSelection).toHaveBeenCalledTimes(1);
   });
 
   test('copying an eye on a short screen shows the other eye', async () => {
     await openMapEditor({map: SAVED_MAP.map, areaHeight: 230});
-    await pressButton('Copy right eye to left eye');
+    fireEvent.press(getRadio('Right eye'));
+    await tapControls(['Copy right eye to left eye']);
     expect(getRadio('Left eye, zone 8, 15 mm, C curl, 0.07 mm thick')).toBeOnTheScreen();
+  });
+
+  test('a key press renders neither the header, the presets, the other keys nor the strokes', async () => {
+    await openMapEditor({map: {...FIVE_SECTION_MAP, strokes: createStrokes(1)}});
+    await tapControls(['6 mm']);
+    // A view gets a new props object whenever it renders.
+    const listProps = () => [
+      ...['Done', 'My maps', 'Cat', 'Both eyes', 'Undo', '18 mm', 'Next curl'].map(
+        name => screen.getByLabelText(name).props,
+      ),
+      listShapes().find(shape => shape.stroke === '#C2338A'),
+    ];
+    const previousProps = new Set(listProps());
+    await tapControls(['7 mm']);
+    expect(listProps().filter(props => !previousProps.has(props))).toHaveLength(0);
   });
 
   test('Undo reverts a preset', async () => {
     await openMapEditor();
-    fireEvent.press(getRadio('Doll'));
-    await pressButton('Undo');
+    await tapControls(['Doll', 'Undo']);
     expect(getRadio('Right eye, zone 8, empty')).toBeOnTheScreen();
   });
 
   test('closing with changes asks first', async () => {
     await openMapEditor();
-    fireEvent.press(getRadio('Doll'));
+    await tapControls(['Doll']);
     await pressButton('Close');
     expect(await screen.findByText('Your changes to this lash map won’t be saved.')).toBeOnTheScreen();
+  });
+});
+
+describe('layers', () => {
+  test('edited layers are saved with the set', async () => {
+    const {fakeApi} = await openMapEditor({map: applyPreset(null, 'doll', 'classic')});
+    await tapControls(['Layers', 'Larger fans', '10D', 'Spikes', 'Edit Colour', 'Brown', 'Start further in']);
+    await pressButton('Done');
+    await pressButton('Save set');
+    await waitFor(() => expect(fakeApi.listRecords('lashSet')).toHaveLength(2));
+    expect(fakeApi.listRecords('lashSet')[1].map).toMatchObject({
+      fanSize: 10,
+      spikes: {count: 7, extraLengthMm: 3, curl: 'CC', thicknessMm: 0.07},
+      accent: {color: 'brown', startIndex: 6, endIndex: 8},
+    });
+  });
+
+  test('undoing the layer that is open returns to the list', async () => {
+    await openMapEditor({map: FIVE_SECTION_MAP});
+    await tapControls(['Layers', 'Edit Spikes', 'Undo']);
+    expect(screen.getByRole('switch', {name: 'Spikes'})).not.toBeChecked();
   });
 });
 
@@ -99,7 +186,7 @@ describe('freehand', () => {
     await openFreehand(50);
     // A path gets a new props object whenever it renders.
     const previousShapes = new Set(listShapes());
-    drawOnRightEye();
+    await drawOnRightEye();
     expect(listShapes().filter(shape => !previousShapes.has(shape))).toHaveLength(1);
   });
 
@@ -113,7 +200,7 @@ describe('freehand', () => {
 
   test('at the stroke limit the user is told and the strokes are kept', async () => {
     await openFreehand(99);
-    drawOnRightEye();
+    await drawOnRightEye();
     expect(screen.getByText('No room for more lines')).toBeOnTheScreen();
     expect(countStrokes()).toBe(100);
   });
@@ -122,6 +209,7 @@ describe('freehand', () => {
 describe('saved maps', () => {
   test('a name that is already used is refused', async () => {
     await openMapEditor({map: SAVED_MAP.map, savedMaps: [SAVED_MAP]});
+    await pressButton('My maps');
     await pressButton('Save map');
     await submitMapName(' soft FOX ');
     expect(await screen.findByText('You already have a map with this name')).toBeOnTheScreen();
@@ -129,6 +217,7 @@ describe('saved maps', () => {
 
   test('a failed save is shown and keeps the name', async () => {
     const {fakeStorage} = await openMapEditor({map: SAVED_MAP.map});
+    await pressButton('My maps');
     await pressButton('Save map');
     fakeStorage.failNextWrite();
     await submitMapName('Soft fox');
@@ -136,17 +225,19 @@ describe('saved maps', () => {
     expect(screen.getByLabelText('Map name')).toHaveDisplayValue('Soft fox');
   });
 
-  test('a long press renames a saved map', async () => {
+  test('a saved map can be renamed', async () => {
     const {fakeApi} = await openMapEditor({savedMaps: [SAVED_MAP]});
-    fireEvent(await screen.findByLabelText('Soft fox'), 'longPress');
+    await pressButton('My maps');
+    await pressButton('Rename or delete Soft fox');
     await pressButton('Rename');
     await submitMapName('Sharp fox');
     await waitFor(() => expect(fakeApi.listRecords('savedMap')).toMatchObject([{name: 'Sharp fox'}]));
   });
 
-  test('a long press deletes a saved map after confirmation', async () => {
+  test('a saved map is deleted after confirmation', async () => {
     const {fakeApi} = await openMapEditor({savedMaps: [SAVED_MAP]});
-    fireEvent(await screen.findByLabelText('Soft fox'), 'longPress');
+    await pressButton('My maps');
+    await pressButton('Rename or delete Soft fox');
     await pressButton('Delete');
     await pressButton('Delete map');
     await waitFor(() => expect(fakeApi.listRecords('savedMap')).toEqual([]));

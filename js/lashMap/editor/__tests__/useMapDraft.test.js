@@ -6,33 +6,44 @@ import {useMapDraft} from '../useMapDraft';
 
 const CAT_MAP = applyPreset(null, 'cat', 'classic');
 const DOLL_MAP = applyPreset(null, 'doll', 'classic');
+const UNCHANGED = undefined;
 
 let device;
+let draftValues;
 
 function Wrapper({children}) {
   return <AccountProvider account={device.account}>{children}</AccountProvider>;
 }
 
-/** Opens the hook on the Cat map, renders each of `editedMaps`, and returns the draft's form values. */
-async function getDraftValuesAfter(editedMaps) {
-  const {rerender} = renderHook(map => useMapDraft(map), {wrapper: Wrapper, initialProps: CAT_MAP});
-  for (const map of [CAT_MAP, ...editedMaps]) {
+/** Opens the hook on the Cat map, renders each of `editedMaps`, and returns the draft. */
+async function getDraftAfter(editedMaps) {
+  const {rerender} = renderHook(map => useMapDraft({map: CAT_MAP, draftValues}, map, 'Doll'), {wrapper: Wrapper});
+  for (const map of [UNCHANGED, ...editedMaps]) {
     rerender(map);
     await act(advanceTime);
   }
-  return device.store.getDraft().formValues;
+  return device.store.getDraft();
 }
 
 beforeEach(async () => {
   device = await startOfflineTestDevice();
   const {id: clientId} = await device.store.createRecord('client', {name: 'Mara Vint'});
-  await device.store.saveDraftValues({clientId, lashSetId: null, formValues: {}});
+  draftValues = {clientId, lashSetId: null, formValues: {glue: 'Onyx'}};
 });
 
-test('an untouched map is not written', async () => {
-  expect(await getDraftValuesAfter([])).toEqual({});
+test('an untouched map starts no draft', async () => {
+  expect(await getDraftAfter([])).toBeNull();
 });
 
-test('an undone edit is replaced by the original map', async () => {
-  expect(await getDraftValuesAfter([DOLL_MAP, CAT_MAP])).toEqual({map: CAT_MAP});
+test('the first edit starts the draft at once, with the form values and the name of the map', async () => {
+  expect(await getDraftAfter([DOLL_MAP])).toMatchObject({formValues: {glue: 'Onyx', map: DOLL_MAP}, mapName: 'Doll'});
+});
+
+test('undoing every edit deletes the draft that the first one started', async () => {
+  expect(await getDraftAfter([DOLL_MAP, UNCHANGED])).toBeNull();
+});
+
+test('undoing every edit puts the original map in a draft that already existed', async () => {
+  await device.store.saveDraftValues(draftValues);
+  expect((await getDraftAfter([DOLL_MAP, UNCHANGED])).formValues).toEqual({glue: 'Onyx', map: CAT_MAP});
 });

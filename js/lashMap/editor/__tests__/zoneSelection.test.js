@@ -1,4 +1,5 @@
-import {findNearestZoneId, getAdjacentZoneId} from '../zoneSelection';
+import {createEditorState} from '../editorState';
+import {findNearestZoneId, selectAdjacentZone, selectZone} from '../zoneSelection';
 
 test.each([
   ['inside a wedge of the right eye', {x: 42, y: 90}, 'R', 8],
@@ -9,15 +10,16 @@ test.each([
   expect(findNearestZoneId(canvasPoint, eye)).toEqual({eye, index: expectedIndex});
 });
 
-test('next moves to the right on the screen, which is inward on the right eye', () => {
-  expect(getAdjacentZoneId({eye: 'R', index: 8}, 1)).toEqual({eye: 'R', index: 7});
+test.each([
+  ['next moves outward', true, {eye: 'R', index: 3}, 1, {eye: 'R', index: 4}],
+  ['linked eyes wrap around on the same eye', true, {eye: 'R', index: 8}, 1, {eye: 'R', index: 1}],
+  ['unlinked eyes continue on the other eye', false, {eye: 'R', index: 8}, 1, {eye: 'L', index: 1}],
+  ['previous wraps around', false, {eye: 'R', index: 1}, -1, {eye: 'L', index: 8}],
+])('%s', (_description, isLinked, zoneId, direction, expectedZoneId) => {
+  const state = {...selectZone(createEditorState(null, 'classic'), zoneId), isLinked};
+  expect(selectAdjacentZone(state, direction).zoneId).toEqual(expectedZoneId);
 });
 
-test('next continues from the right eye to the left', () => {
-  expect(getAdjacentZoneId({eye: 'R', index: 1}, 1)).toEqual({eye: 'L', index: 1});
-});
-
-test('the selection wraps around at both ends', () => {
-  expect(getAdjacentZoneId({eye: 'L', index: 8}, 1)).toEqual({eye: 'R', index: 8});
-  expect(getAdjacentZoneId({eye: 'R', index: 8}, -1)).toEqual({eye: 'L', index: 8});
+test('next on a blank map selects the first zone', () => {
+  expect(selectAdjacentZone(createEditorState(null, 'classic'), 1)).toMatchObject({zoneId: {index: 1}, entry: null});
 });

@@ -1,12 +1,16 @@
+import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
+import {useToast} from '../../../components/ToastProvider';
 import {strings} from '../../../strings';
 import {RADII, SHADOWS, SPACING, useTheme} from '../../../theme';
+import {areEyeStrokesEqual, areEyeZonesEqual} from '../../compareMaps';
+import {filterStrokesByEye} from '../../geometry/strokeShapes';
 import {EyeCard} from '../../partials/EyeCard';
-import {isZoneInScope, listZoneIds} from '../../zones';
-import {canAddStroke} from '../strokeEdits';
-import {copyEyeZones} from '../zoneEdits';
+import {copyEye, listCopiedStrokes, listMissingStrokes} from '../mapEdits';
+import {addStroke, canAddStroke} from '../strokeEdits';
+import {listSelectedIndexes} from '../zoneEdits';
 import {DrawingOverlay} from './DrawingOverlay';
 import {ZoneOverlay} from './ZoneOverlay';
 
@@ -18,9 +22,31 @@ function EmptyMapHint() {
       variant="label"
       isCentered
       maxFontSizeMultiplier={1.3}
-      style={[styles.hint, {backgroundColor: colors.surface}]}>
+      style={[styles.hint, {backgroundColor: colors.surfaceSelected}]}>
       {strings.lashMap.editor.emptyHint}
     </Text>
+  );
+}
+
+function CopyButton({editor, eye}) {
+  const showToast = useToast();
+
+  function copyToOtherEye() {
+    const nextState = copyEye(editor.state, eye);
+    editor.applyEdit(() => nextState);
+    if (listMissingStrokes(nextState.map, listCopiedStrokes(editor.state.map, eye)).length > 0) {
+      showToast(strings.lashMap.editor.copyStrokeLimit);
+    }
+  }
+
+  return (
+    <IconButton
+      icon="flip-horizontal"
+      color="primary"
+      label={strings.lashMap.editor.copyEye[eye]}
+      onPress={copyToOtherEye}
+      style={styles.copyButton}
+    />
   );
 }
 
@@ -29,19 +55,18 @@ function EmptyMapHint() {
  * @param {import('../useMapEditor').MapEditor} props.editor
  * @param {import('../../zones').Eye} props.eye
  * @param {number} props.width
- * @param {boolean} [props.isOtherEyeHidden] Copying then switches to the other eye, to show the result.
+ * @param {'lengths' | 'layers' | 'freehand'} props.mode
+ * @param {import('../strokeEdits').StrokeStyle} props.strokeStyle
  */
-export function EditableEye({editor, eye, width, isOtherEyeHidden}) {
-  const {map, selection} = editor;
-  const {eyeNames} = strings.lashMap;
-  const isZoneMode = editor.mode === 'zones';
-  const hasHint = isZoneMode && map.zones.length === 0 && selection.zoneId.eye === eye;
+export function EditableEye({editor, eye, width, mode, strokeStyle}) {
+  const {state, applyEdit} = editor;
+  const {map} = state;
+  const isLengthMode = mode === 'lengths';
+  const hasEqualStrokes = useMemo(() => areEyeStrokesEqual(map.strokes), [map.strokes]);
+  const hasContent = map.zones.some(zone => zone.eye === eye) || filterStrokesByEye(map.strokes, eye).length > 0;
 
-  function copyToOtherEye() {
-    editor.editMap(currentMap => copyEyeZones(currentMap, eye));
-    if (isOtherEyeHidden) {
-      editor.selectZone({...selection.zoneId, eye: eye === 'R' ? 'L' : 'R'});
-    }
+  function commitStroke(stroke) {
+    applyEdit(current => ({...current, map: addStroke(current.map, stroke)}));
   }
 
   return (
@@ -49,30 +74,15 @@ export function EditableEye({editor, eye, width, isOtherEyeHidden}) {
       <EyeCard
         map={map}
         eye={eye}
-        title={eyeNames[eye]}
+        title={strings.lashMap.eyeNames[eye]}
         variant="editor"
-        selectedIndexes={
-          isZoneMode
-            ? listZoneIds([eye])
-                .filter(zoneId => isZoneInScope(zoneId, selection))
-                .map(zoneId => zoneId.index)
-            : undefined
-        }>
-        {hasHint && <EmptyMapHint />}
-        {isZoneMode && <ZoneOverlay editor={editor} eye={eye} width={width} />}
-        {isZoneMode && (
-          <IconButton
-            icon="flip-horizontal"
-            color="brand"
-            label={strings.lashMap.editor.copyEye[eye]}
-            isDisabled={!map.zones.some(zone => zone.eye === eye)}
-            onPress={copyToOtherEye}
-            style={styles.copyButton}
-          />
+        selectedIndexes={isLengthMode ? listSelectedIndexes(state, eye) : []}>
+        {isLengthMode && state.entry?.lengthsMm.length === 0 && state.zoneId.eye === eye && <EmptyMapHint />}
+        {isLengthMode && <ZoneOverlay editor={editor} eye={eye} width={width} />}
+        {mode === 'freehand' && canAddStroke(map) && (
+          <DrawingOverlay eye={eye} width={width} strokeStyle={strokeStyle} onStrokeEnd={commitStroke} />
         )}
-        {!isZoneMode && canAddStroke(map) && (
-          <DrawingOverlay eye={eye} width={width} strokeStyle={editor.strokeStyle} onStrokeEnd={editor.commitStroke} />
-        )}
+        {hasContent && !(hasEqualStrokes && areEyeZonesEqual(map)) && <CopyButton editor={editor} eye={eye} />}
       </EyeCard>
     </View>
   );

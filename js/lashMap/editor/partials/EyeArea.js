@@ -1,44 +1,45 @@
-import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {memo, useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {strings} from '../../../strings';
 import {MIN_TOUCH_SIZE} from '../../../theme';
+import {CELL_ASPECT_RATIO} from '../../geometry/canvas';
+import {TraysCard} from '../../TraysCard';
 import {EYES} from '../../zones';
 import {computeEyeLayout, EYE_GAP} from '../computeEyeLayout';
+import {selectEye} from '../zoneSelection';
 import {EditableEye} from './EditableEye';
 
 const EYE_OPTIONS = EYES.map(eye => ({value: eye, label: strings.lashMap.eyeNames[eye]}));
 
+// An upright tablet shows the trays under the eyes, at a fixed height so that a new tray does not move them.
+const TRAYS_HEIGHT = 300;
+
+const EyeSwitch = memo(({eye, applyEdit, onHeightChange}) => (
+  <View style={styles.switch} onLayout={event => onHeightChange(event.nativeEvent.layout.height)}>
+    <SegmentedControl
+      label={strings.lashMap.editor.visibleEye}
+      options={EYE_OPTIONS}
+      value={eye}
+      onChange={nextEye => applyEdit(state => selectEye(state, nextEye))}
+    />
+  </View>
+));
+
 /**
- * Fills the remaining height with both eyes, or with one eye and a switch. It is outside every scroll view, so a
+ * Fills the remaining height with both eyes, or with one eye and a switch. The eyes are outside every scroll view, so a
  * stroke can never scroll the screen.
  *
- * @param {{editor: import('../useMapEditor').MapEditor}} props
+ * @param {{editor: import('../useMapEditor').MapEditor}} props Also takes `mode` and `strokeStyle` for `EditableEye`.
  */
-export function EyeArea({editor}) {
+export function EyeArea({editor, ...eyeProps}) {
   const [areaSize, setAreaSize] = useState(null);
   const [switchHeight, setSwitchHeight] = useState(MIN_TOUCH_SIZE);
-  const selectedZoneId = editor.selection.zoneId;
-
-  function renderEyes() {
-    const {isStacked, eyeWidth} = computeEyeLayout(areaSize, switchHeight);
-    if (isStacked) {
-      return EYES.map(eye => <EditableEye key={eye} editor={editor} eye={eye} width={eyeWidth} />);
-    }
-    return (
-      <>
-        <View style={styles.switch} onLayout={event => setSwitchHeight(event.nativeEvent.layout.height)}>
-          <SegmentedControl
-            label={strings.lashMap.editor.visibleEye}
-            options={EYE_OPTIONS}
-            value={selectedZoneId.eye}
-            onChange={eye => editor.selectZone({...selectedZoneId, eye})}
-          />
-        </View>
-        <EditableEye isOtherEyeHidden editor={editor} eye={selectedZoneId.eye} width={eyeWidth} />
-      </>
-    );
-  }
+  const layout = areaSize && computeEyeLayout(areaSize, switchHeight);
+  const isSingle = layout?.arrangement === 'single';
+  const hasTrays =
+    layout?.arrangement === 'row' && areaSize.height - layout.eyeWidth / CELL_ASPECT_RATIO >= TRAYS_HEIGHT;
+  const selectedEye = editor.state.zoneId.eye;
 
   return (
     <View
@@ -46,7 +47,19 @@ export function EyeArea({editor}) {
       aria-label={strings.lashMap.title}
       style={styles.area}
       onLayout={event => setAreaSize(event.nativeEvent.layout)}>
-      {areaSize && renderEyes()}
+      {isSingle && <EyeSwitch eye={selectedEye} applyEdit={editor.applyEdit} onHeightChange={setSwitchHeight} />}
+      {layout && (
+        <View style={[styles.eyes, layout.arrangement === 'row' && styles.row]}>
+          {(isSingle ? [selectedEye] : EYES).map(eye => (
+            <EditableEye key={eye} editor={editor} eye={eye} width={layout.eyeWidth} {...eyeProps} />
+          ))}
+        </View>
+      )}
+      {hasTrays && (
+        <ScrollView alwaysBounceVertical={false} style={styles.trays}>
+          <TraysCard map={editor.state.map} />
+        </ScrollView>
+      )}
     </View>
   );
 }
@@ -54,4 +67,7 @@ export function EyeArea({editor}) {
 const styles = StyleSheet.create({
   area: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: EYE_GAP},
   switch: {alignSelf: 'stretch'},
+  trays: {flexGrow: 0, alignSelf: 'stretch', height: TRAYS_HEIGHT - EYE_GAP},
+  eyes: {gap: EYE_GAP},
+  row: {flexDirection: 'row'},
 });

@@ -4,62 +4,70 @@ import {Notice} from '../../../components/Notice';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
+import {STROKE_COLORS} from '../../../theme/lashMapColors';
+import {getStrokeColor} from '../../geometry/strokeShapes';
+import {useMapColors} from '../../partials/useMapColors';
 import {canAddStroke, clearStrokes, STROKE_WIDTHS} from '../strokeEdits';
-import {ColorPicker} from './ColorPicker';
-import {PanelTitle} from './ControlPanel';
+import {PanelHeader, PanelTitle} from './ControlPanel';
+import {SwatchPicker} from './SwatchPicker';
 
 const WIDTH_OPTIONS = Object.entries(STROKE_WIDTHS).map(([widthName, value]) => ({
   value,
   label: strings.lashMap.freehand.widths[widthName],
 }));
 
-/** @param {{editor: import('../useMapEditor').MapEditor}} props */
-export function FreehandControls({editor}) {
-  const {map, strokeStyle, setStrokeStyle} = editor;
+/**
+ * @param {object} props
+ * @param {import('../useMapEditor').MapEditor} props.editor
+ * @param {import('../strokeEdits').StrokeStyle} props.strokeStyle
+ * @param {(strokeStyle: import('../strokeEdits').StrokeStyle) => void} props.onStrokeStyleChange
+ */
+export function FreehandControls({editor, strokeStyle, onStrokeStyleChange}) {
+  const {map} = editor.state;
   const {freehand} = strings.lashMap;
+  const mapColors = useMapColors();
+  const colorOptions = Object.entries(STROKE_COLORS).map(([colorName, value]) => ({
+    value,
+    label: freehand.colors[colorName],
+    color: getStrokeColor(value, mapColors),
+  }));
   return (
-    <View style={styles.controls}>
-      <PanelTitle>{freehand.title}</PanelTitle>
-      {canAddStroke(map) ? (
-        <>
-          <ColorPicker value={strokeStyle.color} onChange={color => setStrokeStyle({...strokeStyle, color})} />
-          <SegmentedControl
-            label={freehand.width}
-            options={WIDTH_OPTIONS}
-            value={strokeStyle.width}
-            onChange={width => setStrokeStyle({...strokeStyle, width})}
-          />
-        </>
-      ) : (
-        <Notice tone="warning" title={freehand.limitTitle} message={freehand.limitMessage} style={styles.notice} />
-      )}
-      <View style={styles.actions}>
-        <Button
-          isCompact
-          variant="tonal"
-          icon="undo"
-          label={strings.lashMap.editor.undo}
-          isDisabled={!editor.canUndo}
-          onPress={editor.undoLastEdit}
-          style={styles.action}
-        />
+    <>
+      <PanelHeader editor={editor}>
+        <PanelTitle>{freehand.title}</PanelTitle>
+      </PanelHeader>
+      <View style={styles.controls}>
+        {canAddStroke(map) ? (
+          <>
+            <SwatchPicker
+              options={colorOptions}
+              value={strokeStyle.color}
+              onChange={color => onStrokeStyleChange({...strokeStyle, color})}
+            />
+            <SegmentedControl
+              label={freehand.width}
+              options={WIDTH_OPTIONS}
+              value={strokeStyle.width}
+              onChange={width => onStrokeStyleChange({...strokeStyle, width})}
+            />
+          </>
+        ) : (
+          <Notice tone="warning" title={freehand.limitTitle} message={freehand.limitMessage} style={styles.notice} />
+        )}
         <Button
           isCompact
           variant="tonal"
           icon="eraser"
           label={freehand.clear}
           isDisabled={map.strokes.length === 0}
-          onPress={() => editor.editMap(clearStrokes)}
-          style={styles.action}
+          onPress={() => editor.applyEdit(state => ({...state, map: clearStrokes(state.map)}))}
         />
       </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: {flexGrow: 1, gap: SPACING.sm, paddingTop: 10},
+  controls: {flexGrow: 1, justifyContent: 'space-between', gap: SPACING.sm, paddingVertical: SPACING.xs},
   notice: {flexGrow: 1},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  action: {flexGrow: 1},
 });

@@ -1,51 +1,53 @@
+import {memo, useState} from 'react';
 import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
 import {useToast} from '../../../components/ToastProvider';
-import {useSavedMaps} from '../../../context';
 import {strings} from '../../../strings';
-import {applyPreset, PRESET_KEYS} from '../../presets';
-import {SavedMapChip} from '../../savedMaps/SavedMapChip';
-import {SaveMapButton} from '../../savedMaps/SaveMapButton';
-import {applySavedMap, isSavedMapApplied, listMissingStrokes} from '../applySavedMap';
+import {PRESET_KEYS} from '../../presets';
+import {MyMapsSheet} from '../../savedMaps/MyMapsSheet';
+import {getEditedMap} from '../editorState';
+import {choosePreset, chooseSavedMap, listMissingStrokes} from '../mapEdits';
+
+const PresetChips = memo(({selectedKey, applyEdit, onMyMapsVisibleChange}) => (
+  <ChipRow>
+    <Chip icon="bookmark-outline" label={strings.lashMap.savedMaps.title} onPress={() => onMyMapsVisibleChange(true)} />
+    {PRESET_KEYS.map(presetKey => (
+      <Chip
+        key={presetKey}
+        label={strings.lashMap.presetNames[presetKey]}
+        isSelected={presetKey === selectedKey}
+        onPress={() => applyEdit(state => choosePreset(state, presetKey))}
+      />
+    ))}
+  </ChipRow>
+));
 
 /**
- * The presets, the saved maps and "Save map", as one scrolling row of chips.
+ * "My maps" and the presets, as one scrolling row of chips.
  *
  * @param {{editor: import('../useMapEditor').MapEditor}} props
  */
-export function PresetRow({editor}) {
-  const savedMaps = useSavedMaps();
+export function PresetRow({editor: {state, applyEdit}}) {
   const showToast = useToast();
-  const {map, lashSetType} = editor;
+  const [isMyMapsVisible, setIsMyMapsVisible] = useState(false);
 
-  function selectSavedMap(savedMap) {
-    const editedMap = applySavedMap(map, savedMap);
-    editor.editMap(() => editedMap);
-    if (listMissingStrokes(editedMap, savedMap).length > 0) {
+  function selectSavedMap(savedMap, savedMaps) {
+    const nextState = chooseSavedMap(state, savedMap, savedMaps);
+    applyEdit(() => nextState);
+    if (listMissingStrokes(nextState.map, savedMap.map.strokes).length > 0) {
       showToast(strings.lashMap.savedMaps.strokeLimit);
     }
   }
 
   return (
-    <ChipRow>
-      {PRESET_KEYS.map(presetKey => (
-        <Chip
-          key={presetKey}
-          label={strings.lashMap.presetNames[presetKey]}
-          isSelected={map.presetKey === presetKey}
-          onPress={() => editor.editMap(currentMap => applyPreset(currentMap, presetKey, lashSetType))}
-        />
-      ))}
-      {savedMaps.map(savedMap => (
-        <SavedMapChip
-          key={savedMap.id}
-          savedMap={savedMap}
-          savedMaps={savedMaps}
-          isSelected={isSavedMapApplied(map, savedMap)}
-          onPress={() => selectSavedMap(savedMap)}
-        />
-      ))}
-      <SaveMapButton map={map} savedMaps={savedMaps} />
-    </ChipRow>
+    <>
+      <PresetChips selectedKey={state.map.presetKey} applyEdit={applyEdit} onMyMapsVisibleChange={setIsMyMapsVisible} />
+      <MyMapsSheet
+        isVisible={isMyMapsVisible}
+        map={getEditedMap(state)}
+        onSelect={selectSavedMap}
+        onDismiss={() => setIsMyMapsVisible(false)}
+      />
+    </>
   );
 }

@@ -1,0 +1,118 @@
+import {compact} from 'es-toolkit';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
+import {Sheet} from '../../components/Sheet';
+import {Text} from '../../components/Text';
+import {useToast} from '../../components/ToastProvider';
+import {Touchable} from '../../components/Touchable';
+import {useAccount, useSavedMaps} from '../../context';
+import {strings} from '../../strings';
+import {RADII, SPACING} from '../../theme';
+import {formatLayerSummary, formatMapSummary} from '../formatMapSummary';
+import {LashMapView} from '../LashMapView';
+import {MapNameSheet} from './MapNameSheet';
+import {SavedMapMenu} from './SavedMapMenu';
+
+/** @typedef {import('../../Types').SavedMap} SavedMap */
+
+const LABELS = strings.lashMap.savedMaps;
+
+function SavedMapRow({savedMap: {name, map}, onPress, onOptionsPress}) {
+  const summary = compact([formatMapSummary(map), formatLayerSummary(map)]).join(' · ');
+  return (
+    <View style={styles.row}>
+      <Touchable aria-label={name} accessibilityHint={summary} onPress={onPress} style={[styles.row, styles.rowButton]}>
+        <View aria-hidden style={styles.thumbnail}>
+          <LashMapView map={map} variant="thumbnail" />
+        </View>
+        <View style={styles.text}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+            {summary}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="dots-vertical"
+        label={LABELS.formatOptions(name)}
+        onPress={onOptionsPress}
+        style={styles.options}
+      />
+    </View>
+  );
+}
+
+/**
+ * Lists the saved maps, and saves, renames and deletes them. It closes before another sheet opens.
+ *
+ * @param {object} props
+ * @param {boolean} props.isVisible
+ * @param {import('../../Types').LashMap | null} props.map The map that "Save map" stores.
+ * @param {(savedMap: SavedMap, savedMaps: SavedMap[]) => void} props.onSelect
+ * @param {() => void} props.onDismiss
+ */
+export function MyMapsSheet({isVisible, map, onSelect, onDismiss}) {
+  const {store} = useAccount();
+  const savedMaps = useSavedMaps();
+  const showToast = useToast();
+  const [isNaming, setIsNaming] = useState(false);
+  const [menu, setMenu] = useState(null);
+
+  function dismissAndRun(action) {
+    onDismiss();
+    action();
+  }
+
+  async function createSavedMap(name) {
+    await store.createRecord('savedMap', {name, map});
+    showToast(LABELS.saved);
+  }
+
+  return (
+    <>
+      <Sheet isVisible={isVisible} title={LABELS.title} onDismiss={onDismiss}>
+        {savedMaps.length === 0 && <Text color="onSurfaceVariant">{LABELS.emptyList}</Text>}
+        <Button
+          variant="tonal"
+          icon="bookmark-plus-outline"
+          label={LABELS.save}
+          isDisabled={!map}
+          onPress={() => dismissAndRun(() => setIsNaming(true))}
+        />
+        {!map && (
+          <Text variant="caption" color="onSurfaceVariant" isCentered>
+            {LABELS.emptyMap}
+          </Text>
+        )}
+        {savedMaps.map(savedMap => (
+          <SavedMapRow
+            key={savedMap.id}
+            savedMap={savedMap}
+            onPress={() => dismissAndRun(() => onSelect(savedMap, savedMaps))}
+            onOptionsPress={() => dismissAndRun(() => setMenu({savedMap, isVisible: true}))}
+          />
+        ))}
+      </Sheet>
+      <MapNameSheet
+        isVisible={isNaming}
+        title={LABELS.saveTitle}
+        otherSavedMaps={savedMaps}
+        onSave={createSavedMap}
+        onDismiss={() => setIsNaming(false)}
+      />
+      {menu && <SavedMapMenu {...menu} savedMaps={savedMaps} onDismiss={() => setMenu({...menu, isVisible: false})} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center'},
+  rowButton: {flex: 1, gap: SPACING.md, minHeight: 52, borderRadius: RADII.photo},
+  thumbnail: {width: '42%', maxWidth: 180},
+  text: {flex: 1},
+  options: {marginRight: -SPACING.md},
+});
