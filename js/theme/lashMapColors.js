@@ -26,14 +26,14 @@ export const LIGHT_MAP_COLORS = {
   secondaryLabel: '#76594B',
   selectedSecondaryLabel: '#064444',
   accents: {
-    brown: '#96572B',
+    brown: '#874C26',
     purple: '#8040CF',
     blue: '#1F66D6',
     green: '#15874F',
     pink: '#DE3F94',
     red: '#C9372C',
     // White would be invisible on the wedges, so it is drawn as silver.
-    white: '#9DA3AE',
+    white: '#8A919E',
   },
   /** Replacements for stored stroke colors. */
   strokes: {},
