@@ -1,6 +1,6 @@
 import {LIMITS} from '../../js/api/generated/constants';
-import {applyPreset} from '../../js/lashMap/presets';
 import {CLIENT_DETAILS, CLIENT_HISTORIES} from './clientProfiles';
+import {createSampleMap} from './createSampleMap';
 import {getDateDaysAgo} from './getDateDaysAgo';
 
 const INFILL_INTERVAL_DAYS = 21;
@@ -17,10 +17,10 @@ function selectPhotoIndexes(clientIndex, setIndex) {
   return [[firstIndex, firstIndex + 1], [firstIndex + 1], [firstIndex]][setIndex] ?? [];
 }
 
-function createExtensionFields({type, presetKey, hasAllergy, isFullSet, setIndex}) {
+function createExtensionFields({type, presetKey, styleName, hasAllergy, isFullSet, setIndex}) {
   return {
     visitType: isFullSet ? 'full' : 'infill',
-    map: applyPreset(null, presetKey, type),
+    map: createSampleMap({type, presetKey, styleName}),
     glue: hasAllergy ? 'Clear sensitive glue' : 'Fast black glue',
     glueBatch: `B-${240 - setIndex}`,
     products: 'Foam cleanser, primer, bonder',
@@ -48,7 +48,7 @@ function createClient([name, lastSetAgeDays, setCount, styleName, type, presetKe
       photoIndexes: selectPhotoIndexes(clientIndex, setIndex),
       ...(isLift
         ? {products: 'Lifting lotion, setting lotion, tint', durationMin: 50}
-        : createExtensionFields({type, presetKey, hasAllergy: details.hasAllergy, isFullSet, setIndex})),
+        : createExtensionFields({type, presetKey, styleName, hasAllergy: details.hasAllergy, isFullSet, setIndex})),
     };
   });
   const patchTestDate = getDateDaysAgo(lastSetAgeDays + (setCount - 1) * intervalDays + 2);
@@ -61,7 +61,10 @@ export function createStudioSeedData() {
   return {
     isPro: true,
     clients: CLIENT_HISTORIES.map(createClient),
-    savedMaps: [{name: 'Mega squirrel', map: applyPreset(null, 'squirrel', 'mega')}],
+    savedMaps: [
+      {name: 'Mega squirrel', map: createSampleMap({type: 'mega', presetKey: 'squirrel'})},
+      {name: 'Manga', map: createSampleMap({type: 'hybrid', presetKey: 'open_eye', styleName: 'Manga'})},
+    ],
   };
 }
 

@@ -104,7 +104,7 @@ test('saved maps', async ({page, signIn}) => {
   const spikes = {count: 7, extraLengthMm: 3, curl: 'D', thicknessMm: 0.07};
   const savedMaps = [
     {name: 'Soft fox', map: {...applyPreset(null, 'squirrel', 'volume'), fanSize: 5}},
-    {name: 'Wispy cat for hooded eyes, with long spikes', map: {...applyPreset(null, 'cat', 'hybrid'), spikes}},
+    {name: 'Wispy cat for hooded eyes, long spikes', map: {...applyPreset(null, 'cat', 'hybrid'), spikes}},
   ];
   await signIn({clients: [{name: 'Mara Vint'}], savedMaps});
   await openNewMap(page, 'Mara Vint');

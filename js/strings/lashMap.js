@@ -108,6 +108,7 @@ export const lashMap = {
     emptyList: 'Save a map you use often, and it’s here for every client.',
     save: 'Save map',
     emptyMap: 'Enter lengths or draw first.',
+    formatLimit: mapCount => `You can keep ${mapCount} maps. Delete one to save another.`,
     saveTitle: 'Save to My maps',
     name: 'Map name',
     namePlaceholder: 'Wispy cat',

@@ -10,13 +10,16 @@ import {createMaxLengthRule, foldText, normalizeText} from '../../domain/text';
 import {strings} from '../../strings';
 import {SPACING} from '../../theme';
 
+const NAME_SCHEMA = SCHEMAS.SavedMapFields.properties.name;
+const NAME_PATTERN = new RegExp(NAME_SCHEMA.pattern, 'u');
+
 function createNameRules(otherSavedMaps) {
   const {nameRequired, nameTaken} = strings.lashMap.savedMaps;
   const otherNames = otherSavedMaps.map(savedMap => foldText(savedMap.name));
   return {
     validate: {
-      required: name => normalizeText(name) !== null || nameRequired,
-      maxLength: createMaxLengthRule(SCHEMAS.SavedMapFields.properties.name.maxLength),
+      required: name => NAME_PATTERN.test(name) || nameRequired,
+      maxLength: createMaxLengthRule(NAME_SCHEMA.maxLength),
       unique: name => !otherNames.includes(foldText(name.trim())) || nameTaken,
     },
   };

@@ -1,6 +1,7 @@
 import {compact} from 'es-toolkit';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {LIMITS} from '../../api/generated/constants';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {Sheet} from '../../components/Sheet';
@@ -61,6 +62,7 @@ export function MyMapsSheet({isVisible, map, onSelect, onDismiss}) {
   const showToast = useToast();
   const [isNaming, setIsNaming] = useState(false);
   const [menu, setMenu] = useState(null);
+  const isFull = savedMaps.length >= LIMITS.savedMapCount;
 
   function dismissAndRun(action) {
     onDismiss();
@@ -80,12 +82,12 @@ export function MyMapsSheet({isVisible, map, onSelect, onDismiss}) {
           variant="tonal"
           icon="bookmark-plus-outline"
           label={LABELS.save}
-          isDisabled={!map}
+          isDisabled={!map || isFull}
           onPress={() => dismissAndRun(() => setIsNaming(true))}
         />
-        {!map && (
+        {(!map || isFull) && (
           <Text variant="caption" color="onSurfaceVariant" isCentered>
-            {LABELS.emptyMap}
+            {isFull ? LABELS.formatLimit(LIMITS.savedMapCount) : LABELS.emptyMap}
           </Text>
         )}
         {savedMaps.map(savedMap => (

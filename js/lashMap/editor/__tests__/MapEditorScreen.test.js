@@ -215,6 +215,14 @@ describe('saved maps', () => {
     expect(await screen.findByText('You already have a map with this name')).toBeOnTheScreen();
   });
 
+  test('a name of only invisible characters is refused', async () => {
+    await openMapEditor({map: SAVED_MAP.map});
+    await pressButton('My maps');
+    await pressButton('Save map');
+    await submitMapName('\u200B');
+    expect(await screen.findByText('Enter a name for this map')).toBeOnTheScreen();
+  });
+
   test('a failed save is shown and keeps the name', async () => {
     const {fakeStorage} = await openMapEditor({map: SAVED_MAP.map});
     await pressButton('My maps');
