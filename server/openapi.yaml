@@ -397,6 +397,19 @@ components:
       required: [idToken]
       properties:
         idToken: {type: string, minLength: 1, maxLength: 8192}
+        keptAccounts:
+          type: array
+          description: |
+            The accounts whose records the device still holds. If a restore discarded the user's account, the new one
+            takes the id that is listed with the user's email, so that the device sends those records again.
+          maxItems: 100
+          x-go-type-skip-optional-pointer: true
+          items:
+            type: object
+            required: [accountId, email]
+            properties:
+              accountId: {type: string, format: uuid}
+              email: {type: string}
 
     SignInResponse:
       type: object

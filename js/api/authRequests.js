@@ -1,8 +1,13 @@
 /** @typedef {{accountId: string, sessionToken: string, refreshToken: string}} Tokens */
 
-/** @returns {Promise<{sessionToken: string, refreshToken: string, user: import('../Types').User}>} */
-export function exchangeIdToken(httpClient, idToken) {
-  return httpClient.sendRequest({method: 'POST', url: '/auth/google', data: {idToken}});
+/**
+ * @param {Array<{accountId: string, email: string}>} keptStores An account that a restore of the server discarded gets
+ *   its id back, and so its store.
+ * @returns {Promise<{sessionToken: string, refreshToken: string, user: import('../Types').User}>}
+ */
+export function exchangeIdToken(httpClient, idToken, keptStores) {
+  const keptAccounts = keptStores.map(({accountId, email}) => ({accountId, email}));
+  return httpClient.sendRequest({method: 'POST', url: '/auth/google', data: {idToken, keptAccounts}});
 }
 
 /** @returns {Promise<string>} A new session token. */

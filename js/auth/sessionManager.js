@@ -132,7 +132,8 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
 
   /** Rejects with an ApiError or a storage error, and leaves the session signed out. */
   async function signIn(idToken) {
-    const {sessionToken, refreshToken, user} = await exchangeIdToken(httpClient, idToken);
+    const {keptStores} = sessionStore.getState();
+    const {sessionToken, refreshToken, user} = await exchangeIdToken(httpClient, idToken, keptStores);
     const tokens = {accountId: user.accountId, sessionToken, refreshToken};
     await runTransition(async () => {
       await getAccount()?.stop();

@@ -3,6 +3,8 @@ package api
 import (
 	"net/http"
 
+	"github.com/google/uuid"
+
 	"lashfolio/server/internal/openapi"
 	"lashfolio/server/internal/records"
 )
@@ -13,7 +15,11 @@ func (h *handler) SignInWithGoogle(w http.ResponseWriter, r *http.Request) {
 		h.writeError(w, r, err)
 		return
 	}
-	result, err := h.Auth.SignIn(r.Context(), request.IDToken)
+	keptAccountIDs := map[string]uuid.UUID{}
+	for _, keptAccount := range request.KeptAccounts {
+		keptAccountIDs[keptAccount.Email] = keptAccount.AccountID
+	}
+	result, err := h.Auth.SignIn(r.Context(), request.IDToken, keptAccountIDs)
 	if err != nil {
 		h.writeError(w, r, err)
 		return

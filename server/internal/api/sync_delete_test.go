@@ -154,3 +154,93 @@ func TestCreateThatArrivesAfterItsDeleteRestoresNothing(t *testing.T) {
 
 	assert.Empty(t, listLiveRecordIDs(device))
 }
+
+// newDeleteAt returns a delete that fails if anything under its record is newer than clockTime.
+func newDeleteAt(entity, entityID, clockTime string) apitest.Change {
+	change := apitest.NewDelete(entity, entityID)
+	change.UnmodifiedSince = formatTime(clockTime)
+	return change
+}
+
+func TestDeleteThatIsOlderThanWorkUnderItsRecordIsRejected(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	laterTimestamps := apitest.Object{"createdAt": formatTime("11:00"), "updatedAt": formatTime("11:00")}
+
+	for name, addWork := range map[string]func(device *apitest.Device, clientID, setID string){
+		"an edit of the client": func(device *apitest.Device, clientID, _ string) {
+			device.ApplyChanges(newClientEdit(clientID, "11:00", "notes", nil, "Wispy"))
+		},
+		"an edit of a set": func(device *apitest.Device, _, setID string) {
+			device.ApplyChanges(apitest.NewUpdate("lashSet", setID, formatTime("11:00"), apitest.Object{"glue": "Sky"}))
+		},
+		"a new patch test": func(device *apitest.Device, clientID, _ string) {
+			device.ApplyChanges(apitest.NewPatchTestCreate(clientID).WithPayload(laterTimestamps))
+		},
+		"a photo": func(device *apitest.Device, _, setID string) { device.UploadPhoto(device.NewUpload(setID)) },
+		"a form photo": func(device *apitest.Device, clientID, _ string) {
+			device.UploadPhoto(device.NewFormPhotoUpload(clientID))
+		},
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			device := apitest.NewClient(t, server.URL).SignIn(name)
+			clientID, setID := device.CreateClientWithSet()
+			addWork(device, clientID, setID)
+			liveRecordIDs := listLiveRecordIDs(device)
+
+			results := device.PushChanges(newDeleteAt("client", clientID, "10:00"))
+
+			assert.Equal(t, []string{"delete_outdated"}, apitest.ListOutcomes(results))
+			assert.ElementsMatch(t, liveRecordIDs, listLiveRecordIDs(device))
+		})
+	}
+}
+
+func TestDeleteThatIsAsNewAsAllWorkIsFinal(t *testing.T) {
+	t.Parallel()
+	device := apitest.StartServer(t).SignIn("anna")
+	clientID, setID := device.CreateClientWithSet()
+	upload := device.NewUpload(setID)
+	upload.CreatedAt = formatTime("10:00")
+	device.UploadPhoto(upload)
+
+	device.ApplyChanges(newDeleteAt("client", clientID, "10:00"))
+
+	assert.Empty(t, listLiveRecordIDs(device))
+}
+
+func TestDeletedChildDoesNotOutdateADelete(t *testing.T) {
+	t.Parallel()
+	device := apitest.StartServer(t).SignIn("anna")
+	clientID, setID := device.CreateClientWithSet()
+
+	device.ApplyChanges(newDeleteAt("lashSet", setID, "10:00"), newDeleteAt("client", clientID, "10:01"))
+
+	assert.Empty(t, listLiveRecordIDs(device))
+}
+
+func TestPullReturnsTheRecordOfAnOutdatedDelete(t *testing.T) {
+	t.Parallel()
+	device := apitest.StartServer(t).SignIn("anna")
+	clientID, _ := device.CreateClientWithSet()
+	cursor := device.PullPage("").Cursor
+
+	device.PushChanges(newDeleteAt("client", clientID, "08:00"))
+
+	assert.Equal(t, []string{clientID}, listValues(device.PullPage(cursor).Clients, "id"))
+}
+
+func TestOutdatedDeleteStaysRejectedAfterTheNewerWorkIsGone(t *testing.T) {
+	t.Parallel()
+	device := apitest.StartServer(t).SignIn("anna")
+	clientID, setID := device.CreateClientWithSet()
+	device.UploadPhoto(device.NewUpload(setID))
+	outdatedDelete := newDeleteAt("client", clientID, "10:00")
+	device.PushChanges(outdatedDelete)
+	device.ApplyChanges(apitest.NewDelete("lashSet", setID))
+
+	results := device.PushChanges(outdatedDelete)
+
+	assert.Equal(t, []string{"delete_outdated"}, apitest.ListOutcomes(results))
+}

@@ -2,6 +2,7 @@
 package auth
 
 import (
+	"cmp"
 	"context"
 	"crypto/rand"
 	"fmt"
@@ -65,8 +66,9 @@ func NewService(config Config, db *postgres.DB, verifier IdentityVerifier, now f
 	return &Service{db: db, identityVerifier: verifier, sessionSecret: []byte(config.SessionSecret), now: now}, nil
 }
 
-// SignIn starts a session for the user of idToken, and creates her account on first use.
-func (s *Service) SignIn(ctx context.Context, idToken string) (SignInResult, error) {
+// SignIn starts a session for the user of idToken, and creates the account on first use. keptAccountIDs holds, by
+// email, the ids of the accounts whose records the device still has.
+func (s *Service) SignIn(ctx context.Context, idToken string, keptAccountIDs map[string]uuid.UUID) (SignInResult, error) {
 	identity, err := s.identityVerifier.VerifyIDToken(ctx, idToken)
 	if err != nil {
 		return SignInResult{}, err
@@ -75,7 +77,8 @@ func (s *Service) SignIn(ctx context.Context, idToken string) (SignInResult, err
 	now := s.now()
 	result := SignInResult{RefreshToken: rand.Text()}
 	err = s.db.RunInTransaction(ctx, func(queries *postgres.Queries) error {
-		account, err := queries.UpsertAccount(ctx, identity.Subject, identity.Email, now)
+		preferredID := cmp.Or(keptAccountIDs[identity.Email], uuid.New())
+		account, err := queries.UpsertAccount(ctx, preferredID, identity.Subject, identity.Email, now)
 		if err != nil {
 			return err
 		}

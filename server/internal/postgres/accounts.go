@@ -17,13 +17,18 @@ const (
 	updateAccountRevision = `UPDATE accounts SET revision = $2, revision_token = $3 WHERE id = $1`
 )
 
-// UpsertAccount returns the account of subject with its email updated, and creates it if there is none.
-func (q *Queries) UpsertAccount(ctx context.Context, subject, email string, now time.Time) (records.Account, error) {
+// UpsertAccount returns the account of subject with its email updated, and creates it if there is none. A new account
+// gets preferredID, or a random id if the database knows of an account that has or had it.
+func (q *Queries) UpsertAccount(
+	ctx context.Context, preferredID uuid.UUID, subject, email string, now time.Time,
+) (records.Account, error) {
 	return scanAccount(q.conn.QueryRow(ctx, `
-		INSERT INTO accounts (subject, email, pro_checked_at, created_at) VALUES ($1, $2, $3, $3)
+		WITH used_ids AS (SELECT id FROM accounts UNION ALL SELECT id FROM deleted_accounts)
+		INSERT INTO accounts (id, subject, email, pro_checked_at, created_at)
+		VALUES (CASE WHEN EXISTS (SELECT FROM used_ids WHERE id = $1) THEN gen_random_uuid() ELSE $1 END, $2, $3, $4, $4)
 		ON CONFLICT (subject) DO UPDATE SET email = excluded.email
 		RETURNING `+accountColumns,
-		subject, email, now))
+		preferredID, subject, email, now))
 }
 
 // HasAccount reports whether accountID was created and has not been deleted.

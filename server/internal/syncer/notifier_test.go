@@ -32,7 +32,7 @@ func startNotifier(t *testing.T) notifierFixture {
 	t.Helper()
 	fixture := notifierFixture{databaseURL: postgrestest.CreateDatabase(t)}
 	fixture.db = postgrestest.OpenDB(t, fixture.databaseURL)
-	account, err := fixture.db.UpsertAccount(t.Context(), "anna", "anna@example.com", time.Now())
+	account, err := fixture.db.UpsertAccount(t.Context(), uuid.New(), "anna", "anna@example.com", time.Now())
 	require.NoError(t, err)
 	fixture.accountID = account.ID
 
