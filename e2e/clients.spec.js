@@ -1,4 +1,5 @@
 import {createFreePlanSeedData} from '../dev/seed/seedData';
+import {DEVICES, emulateDevice} from './support/devices';
 import {expect, getButton, test, waitUntilSynced} from './support/fixtures';
 import {getTextField} from './support/getTextField';
 
@@ -94,7 +95,7 @@ test('a deleted client is gone from the list and from search', async ({page, sig
 test('a reaction to a patch test turns on the allergy warning', async ({page, signIn}) => {
   await signIn({clients: [{name: 'Mara Vint'}]});
   await getButton(page, /^Mara Vint/).click();
-  await getButton(page, 'No patch test yet').click();
+  await getButton(page, 'Patch test').click();
   await getButton(page, 'Add patch test').click();
 
   await page.getByRole('radio', {name: 'Reacted'}).click();
@@ -103,7 +104,7 @@ test('a reaction to a patch test turns on the allergy warning', async ({page, si
   await getButton(page, 'Turn on warning').click();
   await getButton(page, 'Back').click();
 
-  await expect(getButton(page, /^Reacted to patch test/)).toBeVisible();
+  await expect(getButton(page, /^Reacted \d/)).toBeVisible();
   await expect(getButton(page, 'Allergy: Ultra Bond')).toBeVisible();
 });
 
@@ -119,6 +120,34 @@ test('one tap shows the allergy, preferences, last map and photos without scroll
   await expect(getButton(page, /^Last set/)).toBeInViewport({ratio: 1});
   await expect(getButton(page, /^Last set/).getByRole('img', {name: /^Lash map/})).toBeVisible();
   await expect(getButton(page, /^Last set/).locator('img')).toHaveCount(2);
+});
+
+test('on a short phone the last set comes before the preferences', async ({page, signIn}) => {
+  await signIn({clients: [{name: 'Mara Vint', preferences: 'Wispy', lashSets: [{}]}]});
+  await emulateDevice(page, DEVICES.small);
+
+  await getButton(page, /^Mara Vint/).click();
+
+  await expect(getButton(page, /^(Last set|Preferences)/)).toHaveText([/^Last set/, /^Preferences/]);
+});
+
+test('a consultation reaches a second device', async ({page, signIn, openSecondDevice}) => {
+  await signIn({clients: [{name: 'Mara Vint'}]});
+  await getButton(page, /^Mara Vint/).click();
+  await getButton(page, 'Consultation').click();
+  await page.getByRole('checkbox', {name: 'Contact lenses'}).click();
+  await getTextField(page, 'Date of birth').pressSequentially('03041995');
+  await getButton(page, 'Signed today').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').click();
+  await waitUntilSynced(page);
+
+  const secondPage = await openSecondDevice();
+  await getButton(secondPage, /^Mara Vint/).click();
+
+  await expect(secondPage.getByText('Contact lenses')).toBeVisible();
+  await getButton(secondPage, /^Consent \d/).click();
+  await expect(getTextField(secondPage, 'Date of birth')).toHaveValue('3 Apr 1995');
 });
 
 test('a client, her allergy and her set reach a second device', async ({page, signIn, openSecondDevice}) => {
@@ -161,7 +190,7 @@ test('pasted invisible characters and a name of 80 emoji save and sync', async (
   await secondPage.getByRole('searchbox').fill('07700 900123');
   await getButton(secondPage, `${'💅'.repeat(80)}, +44 7700 900123`).click();
 
-  await expect(secondPage.getByText('Wears glasses', {exact: true})).toBeVisible();
+  await expect(secondPage.getByText('Notes Wears glasses', {exact: true})).toBeVisible();
 });
 
 test('a destructive confirmation ignores a tap while it opens', async ({page, signIn}) => {

@@ -21,6 +21,15 @@ test('rows far from the screen are not mounted', async ({page}) => {
   await expect(getButton(page, /Visit 30$/)).toHaveCount(0);
 });
 
+test('after Repeat from the oldest set, the new set is in view', async ({page}) => {
+  await (await scrollToOldestSet(page)).click();
+  await getButton(page, 'Repeat this set').click();
+
+  await getButton(page, 'Save set').click();
+
+  await expect(getButton(page, /^Last set · Today/)).toBeInViewport({ratio: 1});
+});
+
 test('a client opens while storage does not answer', async ({page}) => {
   await interruptStorage(page, {method: 'getMany', isStalled: true});
 

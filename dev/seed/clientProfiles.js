@@ -1,4 +1,5 @@
 // Fictional people. The phone numbers are from the range that the UK reserves for drama.
+import {getDateDaysAgo} from './getDateDaysAgo';
 
 /** Columns: name, days since the last set, set count, style name, set type, preset key. */
 export const CLIENT_HISTORIES = [
@@ -52,26 +53,52 @@ export const CLIENT_DETAILS = {
     handle: 'mara.v',
     hasAllergy: true,
     allergyDetails: 'Latex. Gel pads sting.',
-    preferences: 'Wispy, never over 14 mm. Wears glasses.',
+    preferences: 'Wispy, never over 14 mm.',
     notes: 'Sleeps on her left side.',
     eyeShape: 'almond',
     lashCondition: 'average',
+    healthConditions: ['contact_lenses'],
+    birthDate: '1995-04-03',
+    consentDate: getDateDaysAgo(121),
+    hasPhotoConsent: true,
   },
   'Zoë Laurent': {
     email: 'zoe@example.com',
     preferences: 'Full but soft. Likes a quiet appointment.',
     eyeShape: 'round',
+    consentDate: getDateDaysAgo(191),
+    hasPhotoConsent: true,
   },
-  'Priya Nair': {preferences: 'Nothing that shows at work.', lashCondition: 'fine'},
+  'Priya Nair': {
+    preferences: 'Nothing that shows at work.',
+    consentDate: getDateDaysAgo(66),
+    hasPhotoConsent: false,
+    lashCondition: 'fine',
+  },
   'Amara Okafor': {
-    handle: 'amara.ok',
+    handle: 'tiktok.com/@amara.ok',
     preferences: 'As dark as it gets.',
     notes: 'Swims twice a week.',
     lashCondition: 'strong',
   },
   'Inês Carvalho': {handle: 'ines.lashes', hasAllergy: true, allergyDetails: 'Tape'},
-  'Hana Sato': {email: 'hana@example.com', notes: 'Takes her contact lenses out first.', eyeShape: 'monolid'},
+  'Hana Sato': {
+    email: 'hana@example.com',
+    healthConditions: ['contact_lenses', 'watery_eyes'],
+    healthDetails: 'Takes her lenses out first.',
+    consentDate: getDateDaysAgo(97),
+    hasPhotoConsent: true,
+    eyeShape: 'monolid',
+  },
   'Tess Moreau': {handle: 'vintage.tess'},
+  'Ruby Walsh': {
+    birthDate: getDateDaysAgo(17 * 365 + 100),
+    consentDate: getDateDaysAgo(37),
+    hasPhotoConsent: false,
+    notes: 'Her mum signed the form and comes with her.',
+  },
+  'Lucía Ortega': {patchTests: [{date: getDateDaysAgo(1), result: 'pending', productName: 'Fast black glue'}]},
+  'Katya Ivanova': {isArchived: true, notes: 'Moved to Leeds.'},
   'Grace Mensah': {hasAllergy: true, allergyDetails: 'Cyanoacrylate. Lifts only.'},
   'Isla Fraser': {hasAllergy: true, allergyDetails: 'Carbon black', preferences: 'Brown lashes, clear glue.'},
 };

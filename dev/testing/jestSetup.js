@@ -1,3 +1,4 @@
+import {Dimensions} from 'react-native';
 import {verifyLoggedErrors} from '../fakes/logger.fake';
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
@@ -9,5 +10,8 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated'),
   useReducedMotion: () => true,
 }));
+
+// The preset's window is as wide as a tablet.
+Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale: 1}});
 
 afterEach(verifyLoggedErrors);

@@ -1,4 +1,5 @@
 import {useAccount} from '../context';
+import {isFlagged, listReactions} from '../domain/allergies';
 import {formatShortDate, getToday} from '../domain/dates';
 import {strings} from '../strings';
 import {getSaveErrorMessage} from './getSaveErrorMessage';
@@ -7,11 +8,14 @@ import {Notice} from './Notice';
 import {useToast} from './ToastProvider';
 
 /**
- * Distinguishes "never asked" from "none" for an unflagged client. Renders nothing for a flagged one.
+ * Distinguishes "never asked" from "none". Renders nothing for a client who is flagged or has had a reaction.
  *
- * @param {{client: {id: string, hasAllergy?: boolean, allergyCheckedDate?: string | null}}} props
+ * @param {object} props
+ * @param {import('../Types').Client} props.client
+ * @param {ReturnType<import('../context').useClientRecords>} props.records Until they are read, a reaction may be
+ *   among them, so "No known allergies" is not claimed.
  */
-export function AllergyCheckLine({client}) {
+export function AllergyCheckLine({client, records = {status: 'ready', lashSets: [], patchTests: []}}) {
   const {store} = useAccount();
   const showToast = useToast();
   const {notChecked, confirm, formatChecked} = strings.sets.allergyCheck;
@@ -22,12 +26,12 @@ export function AllergyCheckLine({client}) {
       .catch(error => showToast(getSaveErrorMessage(error)));
   }
 
-  if (client.hasAllergy) {
+  if (isFlagged(client) || listReactions(records).length > 0) {
     return null;
   }
   if (client.allergyCheckedDate) {
     const text = formatChecked(formatShortDate(client.allergyCheckedDate, getToday()));
-    return <IconCaption icon="check-circle-outline" text={text} />;
+    return records.status === 'ready' && <IconCaption icon="check-circle-outline" text={text} />;
   }
   return (
     <Notice

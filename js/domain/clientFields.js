@@ -1,23 +1,30 @@
-import {mapValues} from 'es-toolkit';
+import {identity, isNil, mapValues} from 'es-toolkit';
 import {SCHEMAS} from '../api/generated/constants';
 import {strings} from '../strings';
 import {isValidEmail, isValidPhone, normalizeEmail, normalizePhone} from './contactFields';
+import {formatLongDate, getToday} from './dates';
 import {formatHandle, isNonProfileLink, normalizeHandle} from './socialProfiles';
-import {createMaxLengthRule, FORMAT_CHARACTER_PATTERN, normalizeText} from './text';
+import {createMaxLengthRule, normalizeText} from './text';
+import {formatTypedDate, parseTypedDate} from './typedDates';
 
 /**
  * @typedef {object} ClientFieldDefinition
  * @property {string} label
  * @property {*} emptyValue What a form holds while the client has no value.
+ * @property {(storedValue: *) => *} [toFormValue] The default is the value itself.
  * @property {(formValue: *) => *} [normalize] Converts a form value to its stored form.
- * @property {(storedValue: *) => true | string} [validate] Returns the error of a value other than null.
+ * @property {(storedValue: *, fields: import('../Types').Fields) => true | string} [validate] Checks a value other than
+ *   null. `fields` are the other values of the form.
  * @property {string} [requiredError] The error of a blank value. Without it the field is optional.
  * @property {Record<string, string>} [optionLabels] The label of each value of an enumeration.
  * @property {(storedValue: *) => string} [format] For display. The default is the value itself.
- * @property {'contact' | 'lashes'} [printSection] Where the client record prints it. Without it the field is private.
+ * @property {'contact' | 'lashes' | 'consultation'} [printSection] Where the client record prints it, if anywhere.
  */
 
-const {fields: labels, errors, eyeShapes, lashConditions} = strings.clients;
+const {fields: labels, errors, eyeShapes, lashConditions, healthConditions, photoConsent} = strings.clients;
+
+const NAME_PATTERN = new RegExp(SCHEMAS.ClientFields.properties.name.pattern, 'u');
+const EARLIEST_DATE = '1900-01-01';
 
 function createLengthRule(fieldName) {
   return createMaxLengthRule(SCHEMAS.ClientFields.properties[fieldName].maxLength);
@@ -34,9 +41,31 @@ function defineChoice(fieldName, optionLabels, overrides) {
   return {label: labels[fieldName], emptyValue: null, optionLabels, format, ...overrides};
 }
 
+function validateDate(date) {
+  if (parseTypedDate(date) === null || date < EARLIEST_DATE) {
+    return errors.invalidDate;
+  }
+  return date <= getToday() || errors.futureDate;
+}
+
+function validateConsentDate(consentDate, {birthDate}) {
+  const areDatesValid = [consentDate, birthDate].every(date => date !== null && validateDate(date) === true);
+  return areDatesValid && consentDate < birthDate ? errors.consentBeforeBirth : validateDate(consentDate);
+}
+
+/** Text that is no date stays as typed, and fails validation. */
+function defineDate(fieldName, overrides) {
+  const normalize = text => parseTypedDate(text) ?? normalizeText(text);
+  const conversions = {toFormValue: formatTypedDate, normalize, format: formatLongDate};
+  return {label: labels[fieldName], emptyValue: '', validate: validateDate, ...conversions, ...overrides};
+}
+
 /** @type {Record<string, ClientFieldDefinition>} The fields that the user edits, in the order of the client record. */
 export const CLIENT_FIELDS = {
-  name: defineText('name', {requiredError: errors.nameRequired}),
+  name: defineText('name', {
+    requiredError: errors.nameRequired,
+    validate: name => (NAME_PATTERN.test(name) ? createLengthRule('name')(name) : errors.nameRequired),
+  }),
   hasAllergy: {label: labels.hasAllergy, emptyValue: false},
   allergyDetails: defineText('allergyDetails'),
   phone: defineText('phone', {
@@ -59,19 +88,24 @@ export const CLIENT_FIELDS = {
   lashCondition: defineChoice('lashCondition', lashConditions, {printSection: 'lashes'}),
   preferences: defineText('preferences', {printSection: 'lashes'}),
   notes: defineText('notes'),
+  healthConditions: defineChoice('healthConditions', healthConditions, {
+    emptyValue: [],
+    normalize: conditions => (conditions.length > 0 ? conditions : null),
+    format: conditions => conditions.map(condition => healthConditions[condition] ?? condition).join(', '),
+    printSection: 'consultation',
+  }),
+  healthDetails: defineText('healthDetails', {printSection: 'consultation'}),
+  birthDate: defineDate('birthDate', {printSection: 'consultation'}),
+  consentDate: defineDate('consentDate', {validate: validateConsentDate, printSection: 'consultation'}),
+  hasPhotoConsent: defineChoice('hasPhotoConsent', photoConsent, {printSection: 'consultation'}),
 };
-
-function normalizeField(formValue, fieldName) {
-  const {normalize} = CLIENT_FIELDS[fieldName];
-  return normalize ? normalize(formValue) : formValue;
-}
 
 /**
  * @param {Record<string, *>} formValues Any subset of `CLIENT_FIELDS`.
  * @returns {Partial<import('../Types').Client>} The same keys, with each value in its stored form.
  */
 export function normalizeClientFields(formValues) {
-  return mapValues(formValues, normalizeField);
+  return mapValues(formValues, (value, fieldName) => (CLIENT_FIELDS[fieldName].normalize ?? identity)(value));
 }
 
 /**
@@ -79,23 +113,25 @@ export function normalizeClientFields(formValues) {
  * @returns {Record<string, *>} A form value for each of `CLIENT_FIELDS`.
  */
 export function toClientFormValues(client) {
-  return mapValues(CLIENT_FIELDS, ({emptyValue}, fieldName) => client[fieldName] ?? emptyValue);
+  return mapValues(CLIENT_FIELDS, ({emptyValue, toFormValue = identity}, fieldName) =>
+    isNil(client[fieldName]) ? emptyValue : toFormValue(client[fieldName]),
+  );
 }
 
 /**
  * @param {string} fieldName A key of `CLIENT_FIELDS` that is typed as text.
  * @param {import('../Types').Client} [savedClient] Its value stays valid, so that it never blocks an edit of another field.
- * @returns {{validate: (text: string) => true | string}} Rules for react-hook-form, which check the stored form.
+ * @returns {import('react-hook-form').RegisterOptions} Rules for react-hook-form, which check the stored form.
  */
 export function createClientFieldRules(fieldName, savedClient) {
   const {normalize, validate, requiredError} = CLIENT_FIELDS[fieldName];
   return {
-    validate(text) {
-      if (normalize(text) === savedClient?.[fieldName]) {
-        return true;
+    validate(text, formValues) {
+      const value = normalize(text);
+      if (value === null) {
+        return requiredError ?? true;
       }
-      const isBlank = normalize(text.replace(FORMAT_CHARACTER_PATTERN, '')) === null;
-      return isBlank ? (requiredError ?? true) : validate(normalize(text));
+      return value === savedClient?.[fieldName] || validate(value, normalizeClientFields(formValues));
     },
   };
 }
@@ -107,6 +143,6 @@ export function createClientFieldRules(fieldName, savedClient) {
  */
 export function listClientFields(client, printSection) {
   return Object.entries(CLIENT_FIELDS)
-    .filter(([fieldName, field]) => field.printSection === printSection && (client[fieldName] ?? null) !== null)
+    .filter(([fieldName, field]) => field.printSection === printSection && !isNil(client[fieldName]))
     .map(([fieldName, {label, format = String}]) => ({fieldName, label, value: format(client[fieldName])}));
 }

@@ -1,5 +1,6 @@
 import {PaywallScreen} from '../billing/PaywallScreen';
 import {ClientImportScreen} from '../clientImport/ClientImportScreen';
+import {ConsultationScreen} from '../clients/consultation/ConsultationScreen';
 import {ClientDetailScreen} from '../clients/detail/ClientDetailScreen';
 import {ClientFormScreen} from '../clients/form/ClientFormScreen';
 import {ClientListScreen} from '../clients/list/ClientListScreen';
@@ -24,6 +25,7 @@ export const ROUTES = [
   {name: 'ClientList', component: ClientListScreen},
   {name: 'ClientForm', component: ClientFormScreen, options: MODAL_OPTIONS},
   {name: 'ClientDetail', component: ClientDetailScreen},
+  {name: 'Consultation', component: ConsultationScreen, options: MODAL_OPTIONS},
   {name: 'PatchTests', component: PatchTestsScreen},
   {name: 'PatchTestForm', component: PatchTestFormScreen, options: MODAL_OPTIONS},
   {name: 'ReactionForm', component: ReactionFormScreen, options: MODAL_OPTIONS},

@@ -1,38 +1,90 @@
 import {useState} from 'react';
-import {AllergyBanner} from '../../components/AllergyBanner';
-import {AllergyCheckLine} from '../../components/AllergyCheckLine';
-import {RejectionNotice} from '../../syncStatus/RejectionNotice';
-import {Screen} from '../../components/Screen';
-import {useClient} from '../../context';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {AllergyBanner} from '../../allergies/AllergyBanner';
+import {Screen, useIsTablet} from '../../components/Screen';
+import {useClient, useClientRecords} from '../../context';
+import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
 import {DeletedClientScreen} from '../partials/DeletedClientScreen';
 import {ClientDetailHeader} from './partials/ClientDetailHeader';
 import {ClientNotesCard} from './partials/ClientNotesCard';
-import {ContactActions} from './partials/ContactActions';
+import {ClientProfile} from './partials/ClientProfile';
+import {ContactCard} from './partials/ContactDetails';
 import {NewSetFooter} from './partials/NewSetFooter';
 import {SetTimeline} from './partials/SetTimeline';
 
 // Past this offset the name has scrolled out of view, and the header shows it.
 const NAME_SCROLL_OFFSET = 40;
 
+// In a shorter window, preferences would push the last set out of view.
+const MIN_NOTES_FIRST_HEIGHT = 700;
+
+function PhoneLayout({client, records, savedSetId, onScroll}) {
+  const areNotesFirst = useWindowDimensions().height >= MIN_NOTES_FIRST_HEIGHT || records.lashSets.length === 0;
+  const notesCard = <ClientNotesCard client={client} />;
+  return (
+    <SetTimeline
+      client={client}
+      records={records}
+      savedSetId={savedSetId}
+      columnStyle={CONTENT_COLUMN_STYLE}
+      onScroll={onScroll}
+      beforeLastSet={
+        <>
+          <ClientProfile client={client} records={records} />
+          {areNotesFirst && notesCard}
+        </>
+      }
+      afterLastSet={!areNotesFirst && notesCard}
+    />
+  );
+}
+
+function TabletLayout({client, records, savedSetId, onScroll}) {
+  return (
+    <View style={styles.columns}>
+      <ScrollView style={styles.profile} contentContainerStyle={styles.profileContent} onScroll={onScroll}>
+        <ClientProfile client={client} records={records} />
+        <ClientNotesCard client={client} isAlwaysExpanded />
+        <ContactCard client={client} />
+      </ScrollView>
+      <View style={styles.history}>
+        <SetTimeline client={client} records={records} savedSetId={savedSetId} columnStyle={styles.historyColumn} />
+      </View>
+    </View>
+  );
+}
+
+/** The page of `route.params.clientId`. It scrolls to `route.params.savedSetId`, the set that was just saved. */
 export function ClientDetailScreen({route}) {
-  const {clientId} = route.params;
+  const {clientId, savedSetId} = route.params;
   const client = useClient(clientId);
+  const records = useClientRecords(clientId);
+  const isTablet = useIsTablet();
   const [isNameInHeader, setIsNameInHeader] = useState(false);
   if (!client) {
     return <DeletedClientScreen />;
   }
 
+  const Layout = isTablet ? TabletLayout : PhoneLayout;
   return (
-    <Screen>
-      <ClientDetailHeader client={client} hasTitle={isNameInHeader} />
+    <Screen isWide={isTablet}>
+      <ClientDetailHeader client={client} records={records} hasTitle={isNameInHeader} />
       <AllergyBanner client={client} />
-      <SetTimeline client={client} onScroll={scrollOffset => setIsNameInHeader(scrollOffset > NAME_SCROLL_OFFSET)}>
-        <AllergyCheckLine client={client} />
-        <RejectionNotice recordId={clientId} />
-        <ContactActions client={client} />
-        <ClientNotesCard client={client} />
-      </SetTimeline>
+      <Layout
+        client={client}
+        records={records}
+        savedSetId={savedSetId}
+        onScroll={event => setIsNameInHeader(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
+      />
       <NewSetFooter clientId={clientId} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: {flex: 1, flexDirection: 'row', marginTop: SPACING.sm},
+  profile: {flexGrow: 0, width: '46%', maxWidth: 480},
+  profileContent: {gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.lg, paddingLeft: SPACING.xl},
+  history: {flex: 1},
+  historyColumn: {paddingHorizontal: SPACING.xl},
+});

@@ -1,34 +1,31 @@
-import {useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollContent} from '../../components/ScrollContent';
-import {useClient} from '../../context';
 import {isLink} from '../../domain/socialProfiles';
 import {strings} from '../../strings';
+import {ClientTextField} from '../partials/ClientTextField';
 import {DeletedClientScreen} from '../partials/DeletedClientScreen';
 import {SaveFooter} from '../partials/SaveFooter';
+import {useEditedClient} from '../useEditedClient';
 import {AllergyFields} from './partials/AllergyFields';
-import {ClientTextField} from './partials/ClientTextField';
+import {DeleteClientButton} from './partials/DeleteClientButton';
 import {DuplicateHint} from './partials/DuplicateHint';
-import {EyesAndLashesFields} from './partials/EyesAndLashesFields';
 import {useClientForm} from './useClientForm';
 
 function ClientForm({client, initialValues}) {
-  const {control, setFocus, writeError, saveClient, openDuplicate, deleteClient} = useClientForm({
+  const {control, setFocus, writeError, saveClient, openDuplicate, deleteClient, archiveClient} = useClientForm({
     client,
     initialValues,
   });
   const isHandleLink = useWatch({control, name: 'handle', compute: isLink});
-  const scrollViewRef = useRef(null);
   const {form} = strings.clients;
   const isNew = !client;
 
   return (
     <Screen>
       <ScreenHeader isModal title={isNew ? form.newTitle : form.editTitle} />
-      <ScrollContent ref={scrollViewRef}>
+      <ScrollContent>
         <ClientTextField
           control={control}
           name="name"
@@ -58,15 +55,7 @@ function ClientForm({client, initialValues}) {
         />
         <ClientTextField control={control} name="preferences" multiline placeholder={form.preferencesPlaceholder} />
         <ClientTextField control={control} name="notes" multiline placeholder={form.notesPlaceholder} />
-        <EyesAndLashesFields control={control} onExpand={() => scrollViewRef.current?.scrollToEnd()} />
-        {!isNew && (
-          <Button
-            label={strings.clients.deletion.action}
-            icon="trash-can-outline"
-            variant="destructiveText"
-            onPress={deleteClient}
-          />
-        )}
+        {!isNew && <DeleteClientButton client={client} onDelete={deleteClient} onArchive={archiveClient} />}
       </ScrollContent>
       <SaveFooter label={form.save} error={writeError} onSave={saveClient} />
     </Screen>
@@ -76,11 +65,6 @@ function ClientForm({client, initialValues}) {
 /** Edit client with `route.params.clientId`, and otherwise Quick add, prefilled with `route.params.initialValues`. */
 export function ClientFormScreen({route}) {
   const {clientId, initialValues} = route.params ?? {};
-  const liveClient = useClient(clientId);
-  // A deletion leaves the typed text on screen, and Save reports it.
-  const [initialClient] = useState(liveClient);
-  if (clientId && !initialClient) {
-    return <DeletedClientScreen />;
-  }
-  return <ClientForm client={liveClient ?? initialClient} initialValues={initialValues} />;
+  const client = useEditedClient(clientId);
+  return clientId && !client ? <DeletedClientScreen /> : <ClientForm client={client} initialValues={initialValues} />;
 }

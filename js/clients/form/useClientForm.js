@@ -1,28 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useFreeLimits} from '../../billing/useFreeLimits';
-import {useConfirmation} from '../../components/ConfirmationProvider';
 import {useToast} from '../../components/ToastProvider';
-import {useAccount, usePlatform} from '../../context';
+import {useAccount} from '../../context';
 import {normalizeClientFields, toClientFormValues} from '../../domain/clientFields';
 import {strings} from '../../strings';
 import {useRecordForm} from '../useRecordForm';
-
-function createDeleteConfirmation(client, {lashSets, patchTests, photosBySetId}) {
-  const {deletion} = strings.clients;
-  return {
-    icon: 'trash-can-outline',
-    title: deletion.formatTitle(client.name),
-    message: deletion.formatMessage({
-      setCount: lashSets.length,
-      photoCount: [...photosBySetId.values()].flat().length,
-      patchTestCount: patchTests.length,
-    }),
-    confirmLabel: deletion.action,
-    cancelLabel: deletion.cancel,
-    isDestructive: true,
-  };
-}
 
 /** @typedef {import('../../Types').Client} Client */
 
@@ -30,9 +13,7 @@ function createDeleteConfirmation(client, {lashSets, patchTests, photosBySetId})
 export function useClientForm({client, initialValues}) {
   const navigation = useNavigation();
   const {store} = useAccount();
-  const {logger} = usePlatform();
   const {checkClientLimit} = useFreeLimits();
-  const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const {
     control,
@@ -68,11 +49,14 @@ export function useClientForm({client, initialValues}) {
     }
   }
 
-  async function updateClient({hasAllergy}) {
+  function saveEdit({hasAllergy}, extraFields) {
     // A "No known allergies" answer predates the flag, so the client has to be asked again.
-    const extraFields = client.hasAllergy && !hasAllergy ? {allergyCheckedDate: null} : {};
-    await writeAndClose(
-      () => saveChanges(extraFields),
+    return saveChanges({...(client.hasAllergy && !hasAllergy && {allergyCheckedDate: null}), ...extraFields});
+  }
+
+  function updateClient(values) {
+    return writeAndClose(
+      () => saveEdit(values),
       () => navigation.goBack(),
     );
   }
@@ -85,29 +69,30 @@ export function useClientForm({client, initialValues}) {
     navigation.replace('ClientDetail', {clientId});
   }
 
-  async function deleteClient() {
-    let clientRecords;
-    try {
-      clientRecords = await store.readClientRecords(client.id);
-    } catch (error) {
-      logger.logError('count records before deleting a client', error);
-      showToast(strings.clients.detail.readFailed);
-      return;
-    }
-    if (await requestConfirmation(createDeleteConfirmation(client, clientRecords))) {
-      await writeAndClose(
-        () => store.deleteRecord('client', client.id),
-        () => navigation.popTo('ClientList'),
-      );
-    }
+  function deleteClient() {
+    return writeAndClose(
+      () => store.deleteRecord('client', client.id),
+      () => navigation.popTo('ClientList'),
+    );
+  }
+
+  function archiveClient(values) {
+    return writeAndClose(
+      () => saveEdit(values, {isArchived: true}),
+      archivedClient => {
+        showToast(strings.clients.archive.formatArchived(archivedClient.name));
+        navigation.popTo('ClientList');
+      },
+    );
   }
 
   return {
     control,
     setFocus,
     writeError,
-    saveClient: handleSubmit(client ? updateClient : createClient),
     openDuplicate,
     deleteClient,
+    saveClient: handleSubmit(client ? updateClient : createClient),
+    archiveClient: handleSubmit(archiveClient),
   };
 }

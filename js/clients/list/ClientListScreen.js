@@ -7,6 +7,7 @@ import {useAnnouncement} from '../../components/useAnnouncement';
 import {DraftNotice} from '../../sets/DraftNotice';
 import {strings} from '../../strings';
 import {FirstSyncNotice} from '../../syncStatus/FirstSyncProgress';
+import {SyncFailureNotice} from '../../syncStatus/SyncStatusButton';
 import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
 import {ClientListHeader} from './partials/ClientListHeader';
 import {ClientRows} from './partials/ClientRows';
@@ -58,9 +59,10 @@ export function ClientListScreen() {
   return (
     <Screen>
       <View style={styles.controls}>
-        <ClientListHeader />
+        <ClientListHeader hasClients={hasClients} />
         <SearchField query={query} onChange={setQuery} />
         {(hasClients || isSearching) && <FirstSyncNotice />}
+        {!isSearching && <SyncFailureNotice />}
         {!isSearching && <DraftNotice />}
         {!isSearching && hasClients && (
           <FilterChips entriesByFilter={entriesByFilter} selectedFilterName={filterName} onSelect={setFilterName} />

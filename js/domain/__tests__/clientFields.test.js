@@ -1,4 +1,4 @@
-import {listClientFields, normalizeClientFields} from '../clientFields';
+import {createClientFieldRules, listClientFields, normalizeClientFields} from '../clientFields';
 
 test('normalizeClientFields normalizes the given text fields and adds no others', () => {
   expect(normalizeClientFields({name: ' Mara ', email: '', hasAllergy: false})).toStrictEqual({
@@ -15,7 +15,32 @@ describe('listClientFields', () => {
     ]);
   });
 
+  test('formats the consultation', () => {
+    const client = {healthConditions: ['glasses', 'dry_eyes'], birthDate: '1995-04-03', hasPhotoConsent: false};
+    expect(listClientFields(client, 'consultation').map(field => field.value)).toEqual([
+      'Glasses, Dry eyes',
+      '3 Apr 1995',
+      'No',
+    ]);
+  });
+
   test('shows an option from a newer release as stored', () => {
     expect(listClientFields({eyeShape: 'protruding'}, 'lashes')).toMatchObject([{value: 'protruding'}]);
   });
+});
+
+test.each([
+  ['', '', true],
+  ['11/09/2026', '03/04/1995', true],
+  ['11/09/2026', '99', true],
+  ['11/09', '', 'Enter day, month and year, like 23/04/1995'],
+  ['11/09/1026', '', 'Enter day, month and year, like 23/04/1995'],
+  ['11/09/2926', '', 'This date is in the future'],
+  ['11/09/1994', '03/04/1995', 'This is before her date of birth'],
+])('the consent date "%s" with the birth date "%s" gives %s', (consentDate, birthDate, expectedResult) => {
+  expect(createClientFieldRules('consentDate').validate(consentDate, {birthDate})).toBe(expectedResult);
+});
+
+test.each(['\u00A0', '\u200B', '\u3000', '\u3164'])('a name of only %j is refused', name => {
+  expect(createClientFieldRules('name').validate(name, {})).toBe('Enter a name');
 });

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {getDateDaysAgo} from '../../../../dev/seed/getDateDaysAgo';
 import {pressButton, renderApp} from '../../../../dev/testing/renderApp';
 
 const CLIENT_ID = '00000000-0000-4000-8000-000000000001';
@@ -23,25 +24,78 @@ test('a contact action without its field is left out', async () => {
   expect(screen.queryByRole('button', {name: 'Email'})).toBeNull();
 });
 
-test('notes expand from two lines on a tap', async () => {
-  await openClientDetail({notes: 'Wears glasses'});
-  expect(screen.getByText('Wears glasses')).toHaveProp('numberOfLines', 2);
+test('the phone number can be read and copied', async () => {
+  const {platform} = await openClientDetail({phone: '07700 900142'});
+  await pressButton('More');
+  await pressButton('Contact details');
 
-  await pressButton(/Wears glasses/);
+  await pressButton('Copy phone: 07700 900142');
 
-  expect(screen.getByText('Wears glasses')).not.toHaveProp('numberOfLines', 2);
+  expect(platform.clipboard.copyText).toHaveBeenCalledWith('07700 900142');
 });
 
-test('the latest patch test shows under the name', async () => {
+test('preferences expand from two lines on a tap', async () => {
+  await openClientDetail({preferences: 'Wispy'});
+  expect(screen.getByText('Preferences Wispy')).toHaveProp('numberOfLines', 2);
+
+  await pressButton(/Wispy/);
+
+  expect(screen.getByText('Preferences Wispy')).not.toHaveProp('numberOfLines', 2);
+});
+
+test('an age under 18 and the health conditions show under the name', async () => {
+  await openClientDetail({birthDate: getDateDaysAgo(6000), healthConditions: ['contact_lenses'], lashSets: [{}]});
+
+  expect(screen.getByText('1 set · Under 18 (age 16) · Contact lenses')).toBeVisible();
+});
+
+test('the chip shows the latest patch test', async () => {
   await openClientDetail({
-    lashSets: [{}],
     patchTests: [
-      {date: '2025-09-14', result: 'passed'},
+      {date: '2025-09-14', result: 'reacted'},
       {date: '2025-01-02', result: 'declined'},
     ],
   });
 
-  expect(screen.getByText('1 set · Patch test passed 14 Sep 2025')).toBeVisible();
+  expect(await screen.findByRole('button', {name: 'Reacted 14 Sep 2025'})).toBeVisible();
+});
+
+test('a reaction ends "No known allergies"', async () => {
+  await openClientDetail({allergyCheckedDate: '2025-09-01', patchTests: [{date: '2025-09-14', result: 'reacted'}]});
+
+  await screen.findByText('Reacted to a patch test on 14 Sep 2025');
+  expect(screen.queryByText(/No known allergies/)).toBeNull();
+});
+
+test('Archive client takes the client out of the list', async () => {
+  await openClientDetail();
+  await pressButton('More');
+
+  await pressButton('Archive client');
+
+  await pressButton('Back');
+  expect(await screen.findByRole('radio', {name: 'All 0'})).toBeVisible();
+});
+
+test('Restore returns an archived client to the list', async () => {
+  await renderApp({clients: [{name: 'Mara Vint', isArchived: true}]});
+  await pressButton('Show archived clients');
+  await pressButton(/^Mara Vint/);
+
+  await pressButton('Restore');
+
+  await pressButton('Back');
+  expect(await screen.findByRole('radio', {name: 'All 1'})).toBeChecked();
+});
+
+test('an archived client counts toward the free limit', async () => {
+  await renderApp({
+    clients: ['Amara', 'Freya', 'Hana', 'Priya', 'Zoë'].map(name => ({name, isArchived: name === 'Zoë'})),
+  });
+
+  await pressButton('New client');
+
+  expect(await screen.findByText(/free limit of 5 clients/)).toBeVisible();
 });
 
 test('Retry loads the sets after a failed read', async () => {

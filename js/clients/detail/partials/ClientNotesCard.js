@@ -1,45 +1,58 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
-import {CLIENT_FIELDS} from '../../../domain/clientFields';
-import {formatEyesAndLashes} from '../../formatEyesAndLashes';
+import {joinDetails} from '../../../sets/joinDetails';
+import {strings} from '../../../strings';
+import {SPACING} from '../../../theme';
 
-const COLLAPSED_LINE_COUNT = 2;
+/** A value from a newer release is left out. */
+function formatEyesAndLashes({eyeShape, lashCondition}) {
+  const {eyeShapes, lashConditions, formatLashCondition} = strings.clients;
+  return joinDetails([
+    eyeShapes[eyeShape],
+    lashConditions[lashCondition] && formatLashCondition(lashConditions[lashCondition]),
+  ]);
+}
+
+function listLines(client) {
+  const {fields, detail} = strings.clients;
+  return [
+    {label: fields.preferences, text: client.preferences, collapsedLineCount: 2},
+    {label: fields.notes, text: client.notes, collapsedLineCount: 1},
+    {label: detail.health, text: client.healthDetails, collapsedLineCount: 1},
+    {label: detail.eyes, text: formatEyesAndLashes(client), collapsedLineCount: 1},
+  ].filter(({text}) => text);
+}
 
 /**
- * Preferences and notes, which expand on a tap, with eye shape and lash condition. Renders nothing when all are empty.
+ * Preferences, notes, health details and eyes, which expand on a tap. Renders nothing when all are empty.
  *
- * @param {{client: import('../../../Types').Client}} props
+ * @param {{client: import('../../../Types').Client, isAlwaysExpanded?: boolean}} props
  */
-export function ClientNotesCard({client}) {
-  const [isExpanded, setIsExpanded] = useState(false);
-  const fieldNames = ['preferences', 'notes'].filter(fieldName => client[fieldName]);
-  const eyesAndLashes = formatEyesAndLashes(client);
-  if (fieldNames.length === 0 && !eyesAndLashes) {
+export function ClientNotesCard({client, isAlwaysExpanded = false}) {
+  const [isExpanded, setIsExpanded] = useState(isAlwaysExpanded);
+  const lines = listLines(client);
+  if (lines.length === 0) {
     return null;
   }
 
   const expansionProps = {'aria-expanded': isExpanded, onPress: () => setIsExpanded(!isExpanded)};
   return (
-    <Card style={styles.card} {...(fieldNames.length > 0 && expansionProps)}>
-      {fieldNames.map(fieldName => (
-        <View key={fieldName}>
-          <Text variant="label" color="onSurfaceVariant">
-            {CLIENT_FIELDS[fieldName].label}
-          </Text>
-          <Text numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>{client[fieldName]}</Text>
-        </View>
-      ))}
-      {eyesAndLashes && (
-        <Text variant="caption" color="onSurfaceVariant">
-          {eyesAndLashes}
+    <Card style={[styles.card, isExpanded && styles.expanded]} {...(!isAlwaysExpanded && expansionProps)}>
+      {lines.map(({label, text, collapsedLineCount}) => (
+        <Text key={label} numberOfLines={isExpanded ? undefined : collapsedLineCount}>
+          <Text variant="bodyStrong" color="onSurfaceVariant">
+            {label}
+          </Text>{' '}
+          {isExpanded ? text : text.replace(/\s*\n\s*/g, ' · ')}
         </Text>
-      )}
+      ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 6, paddingVertical: 10},
+  card: {justifyContent: 'center', minHeight: 44, paddingVertical: SPACING.sm},
+  expanded: {gap: SPACING.sm, paddingVertical: SPACING.md},
 });

@@ -1,54 +1,47 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Icon} from '../../../components/Icon';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {IconButton} from '../../../components/IconButton';
 import {useOpenUrl} from '../../../components/useOpenUrl';
 import {strings} from '../../../strings';
-import {MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../../../theme';
+import {SPACING, useTheme} from '../../../theme';
 import {getContactUrls} from '../contactUrls';
+import {ContactSheet} from './ContactDetails';
 
 const ACTION_ICONS = {call: 'phone-outline', text: 'message-outline', email: 'email-outline', profile: 'at'};
 
-// With less window width than this for each action, its label goes under its icon.
-const MIN_INLINE_ACTION_WIDTH = 90;
-
-/** @param {{client: import('../../../Types').Client}} props */
+/**
+ * A long press shows the numbers and addresses themselves.
+ *
+ * @param {{client: import('../../../Types').Client}} props
+ */
 export function ContactActions({client}) {
   const {colors} = useTheme();
-  const {width, fontScale} = useWindowDimensions();
   const openUrl = useOpenUrl();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const actions = Object.entries(getContactUrls(client));
   if (actions.length === 0) {
     return null;
   }
 
-  const isInline = width / actions.length >= MIN_INLINE_ACTION_WIDTH * fontScale;
   return (
     <View style={styles.row}>
       {actions.map(([actionName, url]) => (
-        <Touchable
+        <IconButton
           key={actionName}
+          icon={ACTION_ICONS[actionName]}
+          label={strings.clients.contact.actions[actionName]}
+          color="onPrimaryContainer"
           onPress={() => openUrl(url)}
-          style={[styles.action, isInline && styles.inlineAction, {backgroundColor: colors.primaryContainer}]}>
-          <Icon name={ACTION_ICONS[actionName]} size={18} color="onPrimaryContainer" />
-          <Text variant="chip" color="onPrimaryContainer" maxFontSizeMultiplier={1.4}>
-            {strings.clients.detail.contactActions[actionName]}
-          </Text>
-        </Touchable>
+          onLongPress={() => setIsSheetVisible(true)}
+          style={[styles.action, {backgroundColor: colors.primaryContainer}]}
+        />
       ))}
+      <ContactSheet client={client} isVisible={isSheetVisible} onDismiss={() => setIsSheetVisible(false)} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: SPACING.sm},
-  action: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: MIN_TOUCH_SIZE,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADII.button,
-  },
-  inlineAction: {flexDirection: 'row', gap: SPACING.xs},
+  row: {flexDirection: 'row', gap: SPACING.xs},
+  action: {borderRadius: 14},
 });

@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {useFreeLimits} from '../../../billing/useFreeLimits';
 import {Button} from '../../../components/Button';
 import {Footer} from '../../../components/Footer';
+import {useIsTablet} from '../../../components/Screen';
 import {useLastSetSummary} from '../../../context';
 import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
@@ -10,6 +11,7 @@ import {SPACING} from '../../../theme';
 export function NewSetFooter({clientId}) {
   const {openNewSetEditor} = useFreeLimits();
   const summary = useLastSetSummary(clientId);
+  const buttonStyle = [styles.button, useIsTablet() && styles.tabletButton];
   return (
     <Footer style={styles.buttons}>
       <Button
@@ -17,14 +19,14 @@ export function NewSetFooter({clientId}) {
         icon="plus"
         variant={summary ? 'tonal' : 'primary'}
         onPress={() => openNewSetEditor({clientId})}
-        style={styles.button}
+        style={buttonStyle}
       />
       {summary && (
         <Button
           label={strings.clients.detail.repeatLastSet}
           icon="repeat"
           onPress={() => openNewSetEditor({clientId, repeatSetId: summary.lashSetId})}
-          style={[styles.button, styles.repeatButton]}
+          style={[buttonStyle, styles.repeatButton]}
         />
       )}
     </Footer>
@@ -32,7 +34,8 @@ export function NewSetFooter({clientId}) {
 }
 
 const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm},
   button: {flexGrow: 1, paddingHorizontal: SPACING.sm},
   repeatButton: {flexGrow: 2},
+  tabletButton: {flexBasis: 220, maxWidth: 220},
 });

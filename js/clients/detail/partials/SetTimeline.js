@@ -1,39 +1,53 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useMemo} from 'react';
+import {useCallback, useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SetLimitHint} from '../../../billing/LimitHint';
-import {FirstSyncNotice} from '../../../syncStatus/FirstSyncProgress';
 import {useToday} from '../../../components/useToday';
-import {useClientRecords, useIsFirstSync} from '../../../context';
+import {useIsFirstSync} from '../../../context';
 import {LastSetCard} from '../../../sets/LastSetCard';
 import {SetTimelineRow} from '../../../sets/SetTimelineRow';
-import {CONTENT_COLUMN_STYLE} from '../../../theme';
+import {SPACING} from '../../../theme';
 import {ReadFailedNotice} from '../../partials/ReadFailedNotice';
-import {ClientTitle} from './ClientTitle';
 import {LastSetSkeleton} from './LastSetSkeleton';
 import {NoSetsCard} from './NoSetsCard';
 
 const CARD_GAP = 10;
 
+/** Keeps the set `savedSetId` in view. It reaches `lashSets` a moment after the editor closes. */
+function useScrollToSavedSet(listRef, lashSets, savedSetId) {
+  const setIndex = lashSets.findIndex(({id}) => id === savedSetId);
+  useEffect(() => {
+    if (setIndex === 0) {
+      listRef.current.scrollToOffset({offset: 0, animated: false});
+    } else if (setIndex > 0) {
+      listRef.current.scrollToIndex({index: setIndex - 1, viewPosition: 0.5, animated: false});
+    }
+  }, [listRef, savedSetId, setIndex]);
+}
+
 /**
- * The scrolling part of Client detail: the name, `children`, the last set's card, then the earlier sets, virtualized.
- * It reads the records itself, so that their arrival does not render the rest of the screen again.
+ * The last set's card, then the earlier sets, virtualized.
  *
  * @param {object} props
- * @param {{id: string, name: string}} props.client
- * @param {(scrollOffset: number) => void} props.onScroll
- * @param {import('react').ReactNode} props.children
+ * @param {import('../../../Types').Client} props.client
+ * @param {ReturnType<import('../../../context').useClientRecords>} props.records
+ * @param {string} [props.savedSetId] A route parameter, which is cleared once the user scrolls away.
+ * @param {import('react-native').ViewStyle} props.columnStyle
+ * @param {import('react').ReactNode} [props.beforeLastSet]
+ * @param {import('react').ReactNode} [props.afterLastSet]
+ * @param {import('react-native').ScrollViewProps['onScroll']} [props.onScroll]
  */
-export function SetTimeline({client, onScroll, children}) {
+export function SetTimeline({client, records, savedSetId, columnStyle, beforeLastSet, afterLastSet, onScroll}) {
   const clientId = client.id;
-  const clientRecords = useClientRecords(clientId);
   const navigation = useNavigation();
   const today = useToday();
   const isFirstSync = useIsFirstSync();
-  const {status, lashSets, photosBySetId, retry} = clientRecords;
+  const listRef = useRef(null);
+  const {status, lashSets, photosBySetId, retry} = records;
   const [lastSet] = lashSets;
   const earlierSets = useMemo(() => lashSets.slice(1), [lashSets]);
+  useScrollToSavedSet(listRef, lashSets, savedSetId);
 
   const openSet = useCallback(
     lashSetId => navigation.navigate('SetDetail', {clientId, lashSetId}),
@@ -46,7 +60,7 @@ export function SetTimeline({client, onScroll, children}) {
 
   function renderRow({item}) {
     return (
-      <View style={styles.row}>
+      <View style={[columnStyle, styles.row]}>
         <SetTimelineRow {...getSetProps(item)} />
       </View>
     );
@@ -54,20 +68,21 @@ export function SetTimeline({client, onScroll, children}) {
 
   return (
     <FlashList
+      ref={listRef}
       data={earlierSets}
       renderItem={renderRow}
       keyExtractor={lashSet => lashSet.id}
       maintainVisibleContentPosition={{disabled: true}}
-      onScroll={event => onScroll(event.nativeEvent.contentOffset.y)}
+      onScroll={onScroll}
+      onScrollBeginDrag={() => savedSetId && navigation.setParams({savedSetId: undefined})}
       ListHeaderComponent={
-        <View style={[styles.row, styles.header]}>
-          <ClientTitle client={client} clientRecords={clientRecords} />
-          <FirstSyncNotice />
-          {children}
+        <View style={[columnStyle, styles.row, styles.header]}>
+          {beforeLastSet}
           {status === 'loading' && !lastSet && <LastSetSkeleton />}
           {status === 'failed' && <ReadFailedNotice onRetry={retry} />}
           {status === 'ready' && !lastSet && !isFirstSync && <NoSetsCard />}
           {lastSet && <LastSetCard {...getSetProps(lastSet)} />}
+          {afterLastSet}
           <SetLimitHint clientId={clientId} />
         </View>
       }
@@ -76,6 +91,6 @@ export function SetTimeline({client, onScroll, children}) {
 }
 
 const styles = StyleSheet.create({
-  row: {...CONTENT_COLUMN_STYLE, paddingBottom: CARD_GAP},
-  header: {gap: CARD_GAP, paddingTop: 6},
+  row: {paddingBottom: CARD_GAP},
+  header: {gap: CARD_GAP, paddingTop: SPACING.xs},
 });

@@ -6,7 +6,8 @@ import {SyncStatusButton} from '../../../syncStatus/SyncStatusButton';
 import {Text} from '../../../components/Text';
 import {strings} from '../../../strings';
 
-export const ClientListHeader = memo(function ClientListHeader() {
+/** @param {{hasClients: boolean}} props */
+export const ClientListHeader = memo(function ClientListHeader({hasClients}) {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
@@ -14,6 +15,13 @@ export const ClientListHeader = memo(function ClientListHeader() {
         {strings.clients.list.title}
       </Text>
       <SyncStatusButton />
+      {hasClients && (
+        <IconButton
+          icon="image-multiple-outline"
+          label={strings.clients.gallery}
+          onPress={() => navigation.navigate('Gallery')}
+        />
+      )}
       <IconButton
         icon="cog-outline"
         label={strings.clients.list.settings}

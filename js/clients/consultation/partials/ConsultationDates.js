@@ -1,0 +1,57 @@
+import {useState} from 'react';
+import {useController} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
+import {Chip} from '../../../components/Chip';
+import {ChipRow} from '../../../components/ChipRow';
+import {formatLongDate, getToday} from '../../../domain/dates';
+import {formatTypedDate, insertDateSeparators, parseTypedDate} from '../../../domain/typedDates';
+import {strings} from '../../../strings';
+import {SPACING} from '../../../theme';
+import {ClientTextField} from '../../partials/ClientTextField';
+
+/** Eight digits reach a date decades back faster than a calendar. Without the focus, it shows the month by name. */
+function TypedDateField({control, name, client, hasTodayChip = false}) {
+  const {field} = useController({control, name});
+  const [isFocused, setIsFocused] = useState(false);
+  const date = parseTypedDate(field.value);
+  return (
+    <View style={styles.field}>
+      <ClientTextField
+        control={control}
+        name={name}
+        savedClient={client}
+        inputMode="numeric"
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
+        placeholder={strings.dates.typedDateTemplate}
+        value={date && !isFocused ? formatLongDate(date) : field.value}
+        onChangeText={text => field.onChange(insertDateSeparators(text))}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+      />
+      {hasTodayChip && field.value === '' && (
+        <ChipRow isWrapped>
+          <Chip
+            label={strings.clients.consultation.signedToday}
+            onPress={() => field.onChange(formatTypedDate(getToday()))}
+          />
+        </ChipRow>
+      )}
+    </View>
+  );
+}
+
+/** @param {{control: import('react-hook-form').Control, client: import('../../../Types').Client}} props */
+export function ConsultationDates({control, client}) {
+  return (
+    <View style={styles.row}>
+      <TypedDateField control={control} name="birthDate" client={client} />
+      <TypedDateField control={control} name="consentDate" client={client} hasTodayChip />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: SPACING.sm},
+  field: {flex: 1, gap: SPACING.xs},
+});

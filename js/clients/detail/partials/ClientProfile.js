@@ -1,0 +1,118 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {PatchTestChip} from '../../../allergies/PatchTestStatus';
+import {ReactionNotices} from '../../../allergies/ReactionNotices';
+import {AllergyCheckLine} from '../../../components/AllergyCheckLine';
+import {Chip} from '../../../components/Chip';
+import {ChipRow} from '../../../components/ChipRow';
+import {Notice} from '../../../components/Notice';
+import {useIsTablet} from '../../../components/Screen';
+import {Text} from '../../../components/Text';
+import {useToday} from '../../../components/useToday';
+import {useLastSetSummary} from '../../../context';
+import {isMinor, listHealthLabels} from '../../../domain/consultation';
+import {formatShortDate} from '../../../domain/dates';
+import {joinDetails} from '../../../sets/joinDetails';
+import {strings} from '../../../strings';
+import {FirstSyncNotice} from '../../../syncStatus/FirstSyncProgress';
+import {RejectionNotice} from '../../../syncStatus/RejectionNotice';
+import {SPACING} from '../../../theme';
+import {useArchiveToggle} from '../useArchiveToggle';
+import {ContactActions} from './ContactActions';
+
+// Beside the contact actions, a longer name is set smaller and a longer caption takes the whole width.
+const MAX_HEADLINE_LENGTH = 22;
+const MAX_NARROW_CAPTION_LENGTH = 24;
+
+function ClientTitle({client, today}) {
+  const setCount = useLastSetSummary(client.id)?.setCount;
+  const captionText = joinDetails([
+    setCount && strings.clients.detail.formatSetCount(setCount),
+    ...listHealthLabels(client, today),
+  ]);
+  const isCaptionNarrow = captionText.length <= MAX_NARROW_CAPTION_LENGTH;
+  const captionProps = isMinor(client, today)
+    ? {variant: 'label', color: 'warning'}
+    : {variant: 'caption', color: 'onSurfaceVariant'};
+  const caption = captionText !== '' && <Text {...captionProps}>{captionText}</Text>;
+
+  return (
+    <View style={styles.title}>
+      <View style={styles.titleRow}>
+        <View style={styles.name}>
+          <Text
+            role="heading"
+            variant={client.name.length > MAX_HEADLINE_LENGTH ? 'cardTitle' : 'headline'}
+            numberOfLines={3}>
+            {client.name}
+          </Text>
+          {isCaptionNarrow && caption}
+        </View>
+        <ContactActions client={client} />
+      </View>
+      {!isCaptionNarrow && caption}
+    </View>
+  );
+}
+
+function ConsultationChip({client, today}) {
+  const navigation = useNavigation();
+  const {title, formatConsent} = strings.clients.consultation;
+  return (
+    <Chip
+      icon={client.consentDate ? 'clipboard-check-outline' : 'clipboard-text-outline'}
+      label={client.consentDate ? formatConsent(formatShortDate(client.consentDate, today)) : title}
+      onPress={() => navigation.navigate('Consultation', {clientId: client.id})}
+    />
+  );
+}
+
+function ArchivedNotice({client}) {
+  const toggleArchived = useArchiveToggle(client);
+  const {badge, notice, restore} = strings.clients.archive;
+  return (
+    <Notice
+      tone="neutral"
+      icon="archive-outline"
+      title={badge}
+      message={notice}
+      action={{label: restore, onPress: toggleArchived}}
+    />
+  );
+}
+
+/**
+ * Who the client is, and what needs attention before a treatment.
+ *
+ * @param {{client: import('../../../Types').Client, records: import('../../../Types').ClientRecords}} props
+ */
+export function ClientProfile({client, records}) {
+  const today = useToday();
+  const isTablet = useIsTablet();
+  return (
+    <>
+      <View>
+        <ClientTitle client={client} today={today} />
+        <View style={styles.chips}>
+          <ChipRow isWrapped={isTablet}>
+            <ConsultationChip client={client} today={today} />
+            <PatchTestChip clientId={client.id} records={records} />
+          </ChipRow>
+        </View>
+      </View>
+      <FirstSyncNotice />
+      {client.isArchived && <ArchivedNotice client={client} />}
+      <ReactionNotices records={records} />
+      <AllergyCheckLine client={client} records={records} />
+      <RejectionNotice recordId={client.id} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {gap: SPACING.xs},
+  titleRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm},
+  name: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
+  // A chip's touch target extends past its outline.
+  chips: {marginTop: SPACING.xs, marginBottom: -SPACING.xs},
+});

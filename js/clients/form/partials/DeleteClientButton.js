@@ -1,0 +1,77 @@
+import {useState} from 'react';
+import {Button} from '../../../components/Button';
+import {Sheet} from '../../../components/Sheet';
+import {Text} from '../../../components/Text';
+import {useToast} from '../../../components/ToastProvider';
+import {useAccount, useUser} from '../../../context';
+import {strings} from '../../../strings';
+
+function countRecords({lashSets, patchTests, photosBySetId}) {
+  return {
+    setCount: lashSets.length,
+    photoCount: [...photosBySetId.values()].flat().length,
+    patchTestCount: patchTests.length,
+  };
+}
+
+/**
+ * Asks before deleting, says what would be lost, and offers to archive instead.
+ *
+ * @param {{client: import('../../../Types').Client, onDelete: () => void, onArchive: () => void}} props
+ */
+export function DeleteClientButton({client, onDelete, onArchive}) {
+  const {store} = useAccount();
+  const {isPro} = useUser();
+  const showToast = useToast();
+  const [message, setMessage] = useState(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const {deletion, detail} = strings.clients;
+
+  async function openSheet() {
+    try {
+      setMessage(deletion.formatMessage(countRecords(await store.readClientRecords(client.id))));
+      setIsSheetVisible(true);
+    } catch {
+      // The store has logged the failure.
+      showToast(detail.readFailed);
+    }
+  }
+
+  function closeSheet() {
+    setIsSheetVisible(false);
+  }
+
+  function selectAction(runAction) {
+    closeSheet();
+    runAction();
+  }
+
+  return (
+    <>
+      <Button label={deletion.action} icon="trash-can-outline" variant="destructiveText" onPress={openSheet} />
+      <Sheet
+        isVisible={isSheetVisible}
+        title={deletion.formatTitle(client.name)}
+        icon="trash-can-outline"
+        tone="error"
+        onDismiss={closeSheet}>
+        <Text color="onSurfaceVariant">{message}</Text>
+        <Button label={deletion.action} variant="destructive" onPress={() => selectAction(onDelete)} />
+        {!client.isArchived && (
+          <>
+            <Button
+              label={deletion.archive}
+              icon="archive-outline"
+              variant="tonal"
+              onPress={() => selectAction(onArchive)}
+            />
+            <Text variant="caption" color="onSurfaceVariant" isCentered>
+              {isPro ? deletion.archiveHint : deletion.freeArchiveHint}
+            </Text>
+          </>
+        )}
+        <Button label={deletion.cancel} variant="text" isCompact onPress={closeSheet} />
+      </Sheet>
+    </>
+  );
+}
