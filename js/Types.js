@@ -2,7 +2,7 @@
 
 /** @typedef {import('./api/generated/types').components['schemas']} Schemas */
 
-/** @typedef {'client' | 'lashSet' | 'patchTest' | 'photo' | 'savedMap'} Entity */
+/** @typedef {'client' | 'lashSet' | 'patchTest' | 'photo' | 'formPhoto' | 'savedMap'} Entity */
 
 /**
  * @typedef {object} LocalFields What the store adds to the server's version of a record.
@@ -16,7 +16,8 @@
 /** @typedef {Schemas['SavedMap'] & LocalFields} SavedMap */
 /** @typedef {Schemas['LashMap']} LashMap */
 /** @typedef {Schemas['Photo'] & {fileName?: string}} Photo `url` is null until the photo is uploaded. */
-/** @typedef {Client | LashSet | PatchTest | Photo | SavedMap} StoredRecord */
+/** @typedef {Schemas['FormPhoto'] & {fileName?: string}} FormPhoto */
+/** @typedef {Client | LashSet | PatchTest | Photo | FormPhoto | SavedMap} StoredRecord */
 
 /** @typedef {Record<string, *>} Fields Some of a record's fields, by name. */
 
@@ -26,6 +27,7 @@
  * @typedef {object} ClientRecords A client's live records.
  * @property {LashSet[]} lashSets Newest first.
  * @property {PatchTest[]} patchTests Newest first.
+ * @property {FormPhoto[]} formPhotos In order.
  * @property {Map<string, Photo[]>} photosBySetId An array, in order, for each of `lashSets`.
  */
 
@@ -59,6 +61,9 @@
  * @property {string} entityId
  * @property {'upsert' | 'delete'} op
  * @property {Fields} payload `updatedAt` and the changed fields. A create also has `createdAt`.
+ * @property {Fields} [previousValues] For an update, what its author saw of each field.
+ * @property {string[]} [reviewedValueIds] The superseded values that an update settles.
+ * @property {string} [unmodifiedSince] For a delete, the time after which work under the record prevents it.
  * @property {number} attempts
  * @property {{code: string, message: string}} [error] Why the server last rejected the change.
  * @property {string} [clientId]
@@ -68,10 +73,12 @@
 /**
  * @typedef {object} PendingUpload
  * @property {string} photoId
- * @property {string} setId
+ * @property {'photo' | 'formPhoto'} entity
+ * @property {string} parentId The set of a photo, or the client of a form photo.
  * @property {string} clientId
  * @property {number} position
  * @property {string} fileName
+ * @property {string} createdAt
  * @property {number} attempts
  * @property {'pending' | 'failed'} uploadState
  * @property {string | null} errorCode
@@ -91,8 +98,25 @@
  */
 
 /**
+ * @typedef {object} SyncNotice
+ * @property {string} id
+ * @property {'workDiscarded' | 'deleteRefused'} type Another device's delete took unsynced work with it, or a delete of
+ *   this device was undone because another device had newer work under the record.
+ * @property {Entity} entity Of the deleted record.
+ * @property {string | null} clientName Null for a saved map.
+ */
+
+/**
+ * @typedef {object} RecentValues Suggestions from the latest sets, most recent first.
+ * @property {string[]} styleName
+ * @property {string[]} glue
+ * @property {string[]} products
+ * @property {Record<string, string>} batchesByGlue Each glue's latest batch.
+ */
+
+/**
  * @typedef {object} StoreEvent What one transaction changed.
- * @property {Set<string>} changedClientIds Clients that were added, edited or removed, or whose summary changed.
+ * @property {Set<string>} changedClientIds Clients that were added, edited or removed, or whose row in the list changed.
  * @property {Set<string>} changedParentIds Records with an added, edited or removed child.
  * @property {Set<string>} changedQueueIds Records whose queued changes or upload changed.
  * @property {Set<string>} changedTableNames The table of a record is named after its entity.

@@ -48,6 +48,11 @@ export function useUnsyncedItems() {
   return useCachedValue(store => store.getUnsyncedItems());
 }
 
+/** @returns {import('../Types').SyncNotice[]} */
+export function useNotices() {
+  return useCachedValue(store => store.getNotices());
+}
+
 /**
  * A setting of this account on this device.
  *

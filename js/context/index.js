@@ -7,6 +7,7 @@ export {
   useDraftPhotos,
   useIsFirstSync,
   useLastSetSummary,
+  useNotices,
   usePreference,
   useRejection,
   useSyncStatus,

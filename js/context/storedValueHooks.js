@@ -18,7 +18,7 @@ const SAVED_MAPS_QUERY = {
 };
 
 const RECENT_VALUES_QUERY = {
-  initialValue: {styleName: [], glue: [], products: []},
+  initialValue: {styleName: [], glue: [], products: [], batchesByGlue: {}},
   readValue: store => store.readRecentValues(),
   isStale: event => event.changedClientIds.size > 0,
 };
@@ -101,7 +101,7 @@ export function useSavedMaps() {
   return useStoreQuery(SAVED_MAPS_QUERY).value;
 }
 
-/** @returns {{styleName: string[], glue: string[], products: string[]}} Most recent first. */
+/** @returns {import('../Types').RecentValues} */
 export function useRecentValues() {
   return useStoreQuery(RECENT_VALUES_QUERY).value;
 }

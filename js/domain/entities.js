@@ -1,16 +1,30 @@
+import {LIMITS} from '../api/generated/constants';
+
 /** @typedef {import('../Types').Entity} Entity */
 
 /**
  * Every type of record that is synced, parents before their children. `pageProperty` is its array in a page of
- * `GET /sync`, and `parent.idField` is the field in which a record names its parent.
+ * `GET /sync`, and `parent.idField` is the field in which a record names its parent. A record that `isPhoto` has a
+ * file, and reaches the server as an upload.
  *
- * @type {Record<Entity, {pageProperty: string, parent?: {entity: Entity, idField: string}}>}
+ * @type {Record<Entity, {pageProperty: string, parent?: {entity: Entity, idField: string}, isPhoto?: true, maxCountPerParent?: number}>}
  */
 export const ENTITIES = {
   client: {pageProperty: 'clients'},
   lashSet: {pageProperty: 'lashSets', parent: {entity: 'client', idField: 'clientId'}},
   patchTest: {pageProperty: 'patchTests', parent: {entity: 'client', idField: 'clientId'}},
-  photo: {pageProperty: 'photos', parent: {entity: 'lashSet', idField: 'setId'}},
+  photo: {
+    pageProperty: 'photos',
+    parent: {entity: 'lashSet', idField: 'setId'},
+    isPhoto: true,
+    maxCountPerParent: LIMITS.photoCountPerSet,
+  },
+  formPhoto: {
+    pageProperty: 'formPhotos',
+    parent: {entity: 'client', idField: 'clientId'},
+    isPhoto: true,
+    maxCountPerParent: LIMITS.photoCountPerSet,
+  },
   savedMap: {pageProperty: 'savedMaps'},
 };
 

@@ -28,9 +28,9 @@ export function hasDraftFor(source, recordId) {
 
 /** Starts the draft, or replaces its form values. */
 export async function saveDraftValues(transaction, {clientId, lashSetId, formValues, previousValues}) {
-  await requireLiveRecord(transaction, lashSetId ? 'lashSet' : 'client', lashSetId ?? clientId);
+  const owner = await requireLiveRecord(transaction, lashSetId ? 'lashSet' : 'client', lashSetId ?? clientId);
   const storedDraft = getDraft(transaction) ?? {id: createId(), addedPhotos: [], removedPhotoIds: []};
-  const draft = {...storedDraft, clientId, lashSetId, formValues, previousValues};
+  const draft = {...storedDraft, clientId: owner.clientId ?? clientId, lashSetId, formValues, previousValues};
   transaction.setValue(DRAFT_KEY, draft);
   return draft;
 }
@@ -62,6 +62,14 @@ export async function removeDraftPhoto({database, deletePhotoFiles}, photoId) {
     return isSaved ? [] : [{id: photoId}];
   });
   await deletePhotoFiles(droppedPhotos);
+}
+
+/** The draft of a set that moves to another client moves with it. */
+export function followMovedSet(transaction, lashSetId, clientId) {
+  const draft = getDraft(transaction);
+  if (draft?.lashSetId === lashSetId) {
+    transaction.setValue(DRAFT_KEY, {...draft, clientId});
+  }
 }
 
 /** Ends the draft of the set that `transaction` saves. The draft of another set is still unsaved work. */

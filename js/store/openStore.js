@@ -4,15 +4,17 @@ import {openDatabase} from './engine/database';
 import {createJsonStorage} from './engine/jsonStorage';
 import {getMetadata, savePreference, saveProStatus, updateMetadata} from './metadata';
 import {migrateStorage} from './migrations/migrateStorage';
-import {applyPushResults} from './queues/changeQueue';
+import {dismissNotices, getNotices} from './notices';
+import {applyPushResults} from './queues/pushResults';
 import {completeUpload, updateUpload} from './queues/uploadQueue';
-import {createClients, createRecord, deleteRecord, updateRecord} from './records/localEdits';
+import {createClients, createRecord, deleteRecord, moveRecord, updateRecord} from './records/localEdits';
+import {addPhotos} from './records/photoEdits';
 import {applyPulledPage} from './records/pulledPage';
 import {readRecentValues} from './records/recentValues';
-import {readClientRecords, readLiveRecord, readSavedMaps, readSetPhotos} from './records/recordReads';
+import {readLiveRecord, readPhoto, readPhotos, readRecordsOfClients, readSavedMaps} from './records/recordReads';
 import {saveLashSet} from './records/saveLashSet';
-import {applyTombstones} from './records/tombstones';
-import {CHANGE_TABLE, CHILDREN_TABLE, SCHEMA, SUMMARY_TABLE, UPLOAD_TABLE} from './schema';
+import {discardPhoto} from './records/tombstones';
+import {CHANGE_TABLE, CHILDREN_TABLE, PENDING_PATCH_TEST_TABLE, SCHEMA, SUMMARY_TABLE, UPLOAD_TABLE} from './schema';
 import {createClientView} from './views/clientView';
 import {createQueueView} from './views/queueView';
 import {createUnsyncedView} from './views/unsyncedView';
@@ -22,7 +24,6 @@ import {createUnsyncedView} from './views/unsyncedView';
  * @property {import('./engine/database').Database} database
  * @property {() => number} getCurrentTime
  * @property {(photos: Array<{id: string}>) => Promise<void>} deletePhotoFiles
- * @property {(work: import('./records/tombstones').DiscardedWork) => void} reportDiscardedWork
  */
 
 /** @returns {import('../Types').StoreEvent} */
@@ -30,7 +31,7 @@ function createStoreEvent(writtenRows) {
   const collectIds = (...tableNames) =>
     new Set(tableNames.flatMap(tableName => Array.from(writtenRows.get(tableName)?.keys() ?? [])));
   return {
-    changedClientIds: collectIds('client', SUMMARY_TABLE),
+    changedClientIds: collectIds('client', SUMMARY_TABLE, PENDING_PATCH_TEST_TABLE),
     changedParentIds: collectIds(CHILDREN_TABLE),
     changedQueueIds: collectIds(CHANGE_TABLE, UPLOAD_TABLE),
     changedTableNames: new Set(writtenRows.keys()),
@@ -44,11 +45,10 @@ function createStoreEvent(writtenRows) {
 function createStore({database, getCurrentTime, deletePhotoFiles}) {
   const {runTransaction} = database;
   const eventEmitter = createEmitter();
-  const discardedWorkEmitter = createEmitter();
-  const context = {database, getCurrentTime, deletePhotoFiles, reportDiscardedWork: discardedWorkEmitter.emit};
+  const context = {database, getCurrentTime, deletePhotoFiles};
   database.subscribeToCommits(writtenRows => eventEmitter.emit(createStoreEvent(writtenRows)));
 
-  const {listClientIdsByLastSet, ...clientView} = createClientView(database, eventEmitter.subscribe);
+  const clientView = createClientView(database, eventEmitter.subscribe);
 
   /** Turns `operation(transaction, ...parameters)` into a function of `parameters` that runs in its own transaction. */
   function bindTransaction(operation) {
@@ -65,7 +65,6 @@ function createStore({database, getCurrentTime, deletePhotoFiles}) {
     ...createUnsyncedView(database, eventEmitter.subscribe),
     ...createQueueView(database),
     subscribe: eventEmitter.subscribe,
-    subscribeToDiscardedWork: discardedWorkEmitter.subscribe,
     close: database.close,
 
     getUser: () => getMetadata(database).user,
@@ -75,13 +74,21 @@ function createStore({database, getCurrentTime, deletePhotoFiles}) {
     savePreference: bindTransaction(savePreference),
 
     readRecord: bindTransaction(readLiveRecord),
-    readClientRecords: bindTransaction(readClientRecords),
-    readSetPhotos: bindTransaction(readSetPhotos),
+    readClientRecords: clientId => runTransaction(transaction => readRecordsOfClients(transaction, [clientId])),
+    readRecordsOfClients: bindTransaction(readRecordsOfClients),
+    readPhoto: bindTransaction(readPhoto),
+    readPhotos: bindTransaction(readPhotos),
     readSavedMaps: bindTransaction(readSavedMaps),
-    readRecentValues: () => runTransaction(transaction => readRecentValues(transaction, listClientIdsByLastSet())),
+    readRecentValues: () =>
+      runTransaction(transaction => readRecentValues(transaction, clientView.listClientIdsByLastSet())),
 
     createRecord: (entity, fields) => runEdit(createRecord, {entity, fields}),
-    updateRecord: (entity, id, fields) => runEdit(updateRecord, {entity, id, fields}),
+    updateRecord: (entity, id, fields, previousValues) => runEdit(updateRecord, {entity, id, fields, previousValues}),
+    /** Removes a superseded value from its record, and saves `fields` if the review changes any. */
+    reviewSupersededValue: (entity, id, valueId, fields = {}, previousValues) =>
+      runEdit(updateRecord, {entity, id, fields, previousValues, reviewedValueIds: [valueId]}),
+    moveRecord: (entity, id, clientId) => runEdit(moveRecord, {entity, id, clientId}),
+    addPhotos: (entity, parentId, photoFiles) => runEdit(addPhotos, {entity, parentId, photoFiles}),
     deleteRecord: (entity, id) => runEdit(deleteRecord, {entity, id, deletePhotoFiles}),
     createClients: (fieldsList, onProgress) => createClients(context, fieldsList, onProgress),
     /** @param {import('./records/saveLashSet').LashSetEdit} edit */
@@ -94,16 +101,17 @@ function createStore({database, getCurrentTime, deletePhotoFiles}) {
     removeDraftPhoto: photoId => removeDraftPhoto(context, photoId),
     discardDraft: () => runTransaction(transaction => discardDraft(transaction, deletePhotoFiles)),
 
+    getNotices: () => getNotices(database),
+    dismissNotices: bindTransaction(dismissNotices),
+
     completeUpload: bindTransaction(completeUpload),
     updateUpload: bindTransaction(updateUpload),
-    /** Removes a photo that the server reports as deleted, with its file. */
-    discardUpload: photoId =>
-      applyTombstones(context, 'photo', [{id: photoId, deletedAt: new Date(getCurrentTime()).toISOString()}]),
+    discardPhoto: (entity, photoId) => discardPhoto(context, entity, photoId),
 
     getCursor: () => getMetadata(database).cursor,
     getLastSyncAt: () => getMetadata(database).lastSyncAt,
     getLastSequence: () => getMetadata(database).lastSequence,
-    applyPushResults: bindTransaction(applyPushResults),
+    applyPushResults: (sentChanges, response) => applyPushResults(context, sentChanges, response),
     applyPulledPage: (page, pullState) => applyPulledPage(context, page, pullState),
   };
 }

@@ -42,7 +42,7 @@ export function createPhotoPrefetcher(store, loadPhoto) {
     for (const {clientId, summary} of dequeueRecentClients()) {
       clientIdsBySetId.set(summary.lashSetId, clientId);
       if (photoCount < MAX_PHOTO_COUNT) {
-        const photos = await store.readSetPhotos(summary.lashSetId);
+        const photos = await store.readPhotos('photo', summary.lashSetId);
         photos.forEach(photo => queuedPhotoIds.add(photo.id));
         photoCount += photos.length;
       }

@@ -39,13 +39,17 @@ export function createPhotoRequests({accountId, api, platform, config}) {
   const {photoFiles, photoTransfer} = platform;
 
   /** @returns {Promise<{storageKey: string, url: string}>} */
-  async function uploadPhoto({photoId, setId, position, fileName}) {
+  async function uploadPhoto({photoId, parentId, position, fileName}) {
     // Android would send a missing file as an empty part.
     const fileUri = await photoFiles.findFileUri(accountId, fileName);
     if (!fileUri) {
       throw new ApiError({code: 'file_missing', message: `upload photo ${photoId}: file ${fileName} does not exist`});
     }
-    const request = {url: `${config.apiUrl}/photos`, fields: {id: photoId, setId, position: String(position)}, fileUri};
+    const request = {
+      url: `${config.apiUrl}/photos`,
+      fields: {id: photoId, setId: parentId, position: String(position)},
+      fileUri,
+    };
     return api.runWithSessionToken(async sessionToken => {
       const {status, body} = await runTransfer(photoTransfer.uploadFile, request, sessionToken);
       const result = parseBody(body);

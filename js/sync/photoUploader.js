@@ -22,14 +22,14 @@ export function createPhotoUploader({store, api, platform, config, onUploadingCh
   function findNextUpload() {
     return listPendingUploads()
       .sort((left, right) => left.attempts - right.attempts)
-      .find(({setId}) => store.isRecordOnServer(setId) && !store.hasQueuedPhotoDelete(setId));
+      .find(({parentId}) => store.isRecordOnServer(parentId) && !store.hasQueuedPhotoDelete(parentId));
   }
 
   /** @returns {Promise<boolean>} False when the cycle must back off. */
-  async function handleUploadError({photoId, attempts}, error) {
+  async function handleUploadError({photoId, entity, attempts}, error) {
     const errorCode = error.code ?? 'storage_failed';
     if (errorCode === 'record_deleted') {
-      await store.discardUpload(photoId);
+      await store.discardPhoto(entity, photoId);
       return true;
     }
     if (PERMANENT_ERROR_CODES.has(errorCode)) {

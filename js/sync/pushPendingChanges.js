@@ -32,7 +32,7 @@ async function pushBatch({store, api}, batch) {
   try {
     ({results} = await api.pushChanges(batch.map(selectRequestFields)));
   } finally {
-    await store.applyPushResults(batch, results);
+    await store.applyPushResults(batch, {results});
   }
   const appliedIds = new Set(results.filter(result => result.status === 'applied').map(result => result.id));
   return batch.filter(change => appliedIds.has(change.id));

@@ -1,6 +1,5 @@
 import {isSessionEndError} from '../api/ApiError';
 import {StoreError} from '../store/StoreError';
-import {createDiscardedWorkNotifier} from './discardedWorkNotifier';
 import {createLiveUpdates} from './liveUpdates';
 import {pullRecords} from './pullRecords';
 import {pushPendingChanges} from './pushPendingChanges';
@@ -21,7 +20,6 @@ export function createSyncEngine({store, api, platform, config}) {
   const status = createSyncStatus(store);
   const scheduler = createSyncScheduler(runCycle);
   const liveUpdates = createLiveUpdates({api, platform, config, onRecordsChanged: scheduler.requestCycle});
-  const discardedWorkNotifier = createDiscardedWorkNotifier();
   let lastSequence = store.getLastSequence();
   let wasPro = store.getUser().isPro;
   let unsubscribeFunctions = [];
@@ -40,7 +38,6 @@ export function createSyncEngine({store, api, platform, config}) {
       status.updateActivity({isSyncing: false, error});
       return false;
     }
-    discardedWorkNotifier.reset();
     status.updateActivity({isSyncing: false, isOnline: true, error: null});
     return true;
   }
@@ -84,7 +81,6 @@ export function createSyncEngine({store, api, platform, config}) {
     resumeSync();
     unsubscribeFunctions = [
       store.subscribe(handleStoreEvent),
-      store.subscribeToDiscardedWork(discardedWorkNotifier.reportWork),
       platform.connectivity.subscribe(handleConnectivity),
       platform.appState.subscribe(handleAppState),
     ];
@@ -102,6 +98,5 @@ export function createSyncEngine({store, api, platform, config}) {
     requestSync: scheduler.requestCycle,
     statusStore: status.statusStore,
     setUploading: isUploading => status.updateActivity({isUploading}),
-    subscribeToDiscardedWork: discardedWorkNotifier.subscribe,
   };
 }

@@ -18,8 +18,6 @@ export const deleteScenarios = [
     async run(devices) {
       const [deviceA, deviceB] = devices;
       const clientId = await createSharedClient(devices);
-      const reportedNames = [];
-      deviceB.account.syncEngine.subscribeToDiscardedWork(work => reportedNames.push(work.clientName));
       await deviceA.store.deleteRecord('client', clientId);
       await deviceB.store.updateRecord('client', clientId, {name: 'Mara Ross'});
       await deviceB.store.saveLashSet({
@@ -32,7 +30,10 @@ export const deleteScenarios = [
       await syncInOrder(deviceA, deviceB, deviceA);
 
       await assertAccountIsEmpty(devices);
-      assert.deepEqual(reportedNames, ['Mara Ross']);
+      assert.deepEqual(
+        deviceB.store.getNotices().map(notice => notice.clientName),
+        ['Mara Ross'],
+      );
     },
   },
   {

@@ -86,6 +86,7 @@ describe('recent values', () => {
       styleName: [],
       glue: ['Swift Bond', 'Clear Hold'],
       products: [],
+      batchesByGlue: {},
     });
   });
 
@@ -111,8 +112,8 @@ describe('the photos of a set', () => {
     await device.restartApp();
 
     expect(device.store.getPendingUploads()).toMatchObject([
-      {photoId: photos[0].id, setId: lashSetId, position: 0, attempts: 0, uploadState: 'pending'},
-      {photoId: photos[1].id, setId: lashSetId, position: 1, attempts: 0, uploadState: 'pending'},
+      {photoId: photos[0].id, parentId: lashSetId, position: 0, attempts: 0, uploadState: 'pending'},
+      {photoId: photos[1].id, parentId: lashSetId, position: 1, attempts: 0, uploadState: 'pending'},
     ]);
   });
 

@@ -20,7 +20,9 @@ test('launch reads no set, photo, patch test or saved map', async () => {
 
   const readKeys = await listCalledKeys(device, 'getMany', device.restartApp);
 
-  expect(new Set(readKeys)).toEqual(new Set(['metadata', 'draft', 'pageCounts', 'clientPage:0', 'summaryPage:0']));
+  expect(new Set(readKeys)).toEqual(
+    new Set(['metadata', 'draft', 'notices', 'pageCounts', 'clientPage:0', 'summaryPage:0']),
+  );
 });
 
 test('a create after 1,050 queued clients writes only the last page of each table', async () => {

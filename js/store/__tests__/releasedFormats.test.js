@@ -51,6 +51,10 @@ describe('a store of format 2', () => {
     expect(photosBySetId.get(lashSets[0].id)).toMatchObject([{uploadState: 'uploaded'}]);
   });
 
+  test('knows whose patch test is pending', () => {
+    expect([MARA_ID, NOOR_ID].map(store.hasPendingPatchTest)).toEqual([false, true]);
+  });
+
   test('has its saved maps', async () => {
     expect(await store.readSavedMaps()).toMatchObject([{name: 'Soft cat'}]);
   });
@@ -135,6 +139,7 @@ test('the migration leaves no key that format 3 does not use', async () => {
     'metadata',
     'pageCounts',
     'patchTest',
+    'pendingPatchTestPage',
     'photo',
     'savedMap',
     'summaryPage',

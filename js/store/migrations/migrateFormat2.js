@@ -1,5 +1,5 @@
 // A migration spells out its keys and shapes, so that a later format cannot change what it writes.
-import {chunk} from 'es-toolkit';
+import {chunk, orderBy} from 'es-toolkit';
 import {createId} from '../../utilities/createId';
 
 const BATCH_SIZE = 100;
@@ -47,11 +47,37 @@ async function readChildLists(jsonStorage, keys) {
   return childLists;
 }
 
+/** @returns {Promise<Array<[string, true]>>} The clients whose latest live patch test is pending. */
+async function readPendingPatchTests(jsonStorage, keys) {
+  const rows = await readRows(
+    jsonStorage,
+    keys.filter(key => key.startsWith('patchTest:')),
+  );
+  const patchTests = rows.map(([, patchTest]) => patchTest).filter(patchTest => !patchTest.deletedAt);
+  const oldestFirst = orderBy(patchTests, ['date', 'createdAt', 'id'], ['asc']);
+  const resultsByClientId = new Map(oldestFirst.map(({clientId, result}) => [clientId, result]));
+  return [...resultsByClientId].filter(([, result]) => result === 'pending').map(([clientId]) => [clientId, true]);
+}
+
+/** Format 2 kept the uploads of a deleted client. */
+async function readUploads(jsonStorage, clients) {
+  const deletedIds = new Set(clients.filter(([, client]) => client.deletedAt).map(([id]) => id));
+  const rows = await readIndexedRows(jsonStorage, 'pendingUpload', 'pendingUploadIds');
+  const photos = await jsonStorage.readValues(rows.map(([id]) => `photo:${id}`));
+  return rows
+    .map(([id, {setId, ...upload}], index) => [
+      id,
+      {...upload, entity: 'photo', parentId: setId, createdAt: photos[index].createdAt},
+    ])
+    .filter(([, upload]) => !deletedIds.has(upload.clientId));
+}
+
 async function writeFormat3(jsonStorage, keys) {
   await writeEntries(jsonStorage, Object.entries(await readChildLists(jsonStorage, keys)));
 
+  const clients = await readIndexedRows(jsonStorage, 'client', 'clientIds');
   const pagesByTableName = {
-    client: chunk(await readIndexedRows(jsonStorage, 'client', 'clientIds'), 20),
+    client: chunk(clients, 20),
     summary: chunk(
       await readRows(
         jsonStorage,
@@ -59,8 +85,9 @@ async function writeFormat3(jsonStorage, keys) {
       ),
       20,
     ),
+    pendingPatchTest: chunk(await readPendingPatchTests(jsonStorage, keys), 100),
     change: chunk(await readIndexedRows(jsonStorage, 'pendingChanges', 'pendingRecordIds'), 1),
-    upload: chunk(await readIndexedRows(jsonStorage, 'pendingUpload', 'pendingUploadIds'), 20),
+    upload: chunk(await readUploads(jsonStorage, clients), 20),
   };
   const pageCounts = {};
   for (const [tableName, pages] of Object.entries(pagesByTableName)) {

@@ -1,18 +1,18 @@
-import {createId} from '../../utilities/createId';
+import {omit, pick} from 'es-toolkit';
 import {getMetadata, updateMetadata} from '../metadata';
 import {readOwnerIds} from '../records/recordReads';
+import {putRecords} from '../records/recordWrites';
 import {CHANGE_TABLE} from '../schema';
+
+// Sending such a change again cannot succeed.
+const CORRECTABLE_ERROR_CODES = ['validation_failed', 'review_required'];
 
 /** @returns {import('../../Types').PendingChange[]} The record's queued changes, oldest first. */
 export function getRecordChanges(transaction, recordId) {
   return transaction.getRow(CHANGE_TABLE, recordId) ?? [];
 }
 
-export function hasInvalidChange(transaction, recordId) {
-  return getRecordChanges(transaction, recordId).some(change => change.error?.code === 'validation_failed');
-}
-
-function setRecordChanges(transaction, recordId, changes) {
+export function setRecordChanges(transaction, recordId, changes) {
   if (changes.length > 0) {
     transaction.setRow(CHANGE_TABLE, recordId, changes);
   } else {
@@ -20,49 +20,63 @@ function setRecordChanges(transaction, recordId, changes) {
   }
 }
 
-/** The result keeps the first sequence, so that a create still precedes the creates of its children. */
-function coalesceChanges(changes) {
-  const payload = Object.assign({}, ...changes.map(change => change.payload));
-  return {...changes.at(-1), sequence: changes[0].sequence, payload};
+export function needsCorrection(transaction, recordId) {
+  return getRecordChanges(transaction, recordId).some(change => CORRECTABLE_ERROR_CODES.includes(change.error?.code));
 }
 
-export async function enqueueChange(transaction, {entity, record, op, payload}) {
-  const sequence = getMetadata(transaction).lastSequence + 1;
-  updateMetadata(transaction, {lastSequence: sequence});
-  const ownerIds = await readOwnerIds(transaction, entity, record);
-  const change = {id: createId(), sequence, entity, entityId: record.id, op, payload, attempts: 0, ...ownerIds};
-  const changes = [...getRecordChanges(transaction, record.id), change];
-  const isCorrection = op === 'upsert' && hasInvalidChange(transaction, record.id);
-  setRecordChanges(transaction, record.id, isCorrection ? [coalesceChanges(changes)] : changes);
-}
-
-function dequeueChange(transaction, {id, entityId, op}) {
-  // An applied delete is final, so the rejected and blocked changes before it have nothing left to change.
-  const remainingChanges =
-    op === 'delete' ? [] : getRecordChanges(transaction, entityId).filter(change => change.id !== id);
-  setRecordChanges(transaction, entityId, remainingChanges);
-}
-
-function recordAttempt(transaction, {id, entityId}, error) {
-  const changes = getRecordChanges(transaction, entityId).map(change =>
-    change.id === id ? {...change, attempts: change.attempts + 1, error: error ?? change.error} : change,
-  );
-  setRecordChanges(transaction, entityId, changes);
+/** @returns {string|undefined} The client that `change` moves its record away from. */
+export function getMoveSourceId(change) {
+  return change.previousValues?.clientId;
 }
 
 /**
- * Dequeues the applied `sentChanges` and counts an attempt for the others.
- *
- * @param {Array<import('../../Types').Schemas['ChangeResult']>} results Empty when the request failed.
+ * Replaces `changes` with one that leads to `record`. It keeps the first sequence, so that a create still precedes the
+ * creates of its children, and for each field what the author of its first change saw.
  */
-export function applyPushResults(transaction, sentChanges, results) {
-  const resultsById = new Map(results.map(result => [result.id, result]));
-  for (const change of sentChanges) {
-    const result = resultsById.get(change.id);
-    if (result?.status === 'applied') {
-      dequeueChange(transaction, change);
-    } else {
-      recordAttempt(transaction, change, result?.error);
-    }
+function coalesceChanges(changes, record) {
+  const payload = {};
+  const previousValues = {};
+  for (const change of changes) {
+    const fieldNames = Object.keys(change.payload).filter(fieldName => !(fieldName in payload));
+    fieldNames.forEach(fieldName => (payload[fieldName] = record[fieldName] ?? null));
+    Object.assign(previousValues, pick(change.previousValues ?? {}, fieldNames));
+  }
+  const reviewedValueIds = changes.flatMap(change => change.reviewedValueIds ?? []);
+  return {...changes.at(-1), sequence: changes[0].sequence, payload, previousValues, reviewedValueIds};
+}
+
+/** Queues `change`, which has produced `record`. A correction, or a move, replaces the changes that were rejected. */
+export async function enqueueChange(transaction, record, change) {
+  const sequence = getMetadata(transaction).lastSequence + 1;
+  updateMetadata(transaction, {lastSequence: sequence});
+  const ownerIds = await readOwnerIds(transaction, change.entity, record);
+  const changes = [
+    ...getRecordChanges(transaction, record.id),
+    {...change, entityId: record.id, sequence, attempts: 0, ...ownerIds},
+  ];
+  const isCorrection = getMoveSourceId(change) ? changes[0].error : needsCorrection(transaction, record.id);
+  setRecordChanges(
+    transaction,
+    record.id,
+    isCorrection && change.op === 'upsert' ? [coalesceChanges(changes, record)] : changes,
+  );
+}
+
+/** Returns a record whose move is queued to the client that it came from. Its other edits stay queued. */
+export async function undoQueuedMove(transaction, entity, id) {
+  const changes = getRecordChanges(transaction, id);
+  const clientId = changes.map(getMoveSourceId).find(Boolean);
+  if (clientId) {
+    const omitMove = change => ({
+      ...change,
+      payload: omit(change.payload, ['clientId']),
+      previousValues: omit(change.previousValues, ['clientId']),
+    });
+    setRecordChanges(
+      transaction,
+      id,
+      changes.map(change => (getMoveSourceId(change) ? omitMove(change) : change)),
+    );
+    await putRecords(transaction, entity, [{...(await transaction.readRow(entity, id)), clientId}]);
   }
 }

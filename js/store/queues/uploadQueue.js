@@ -1,20 +1,35 @@
+import {getParentReference} from '../../domain/entities';
+import {readOwnerIds} from '../records/recordReads';
 import {putRecords} from '../records/recordWrites';
 import {UPLOAD_TABLE} from '../schema';
 
-async function updatePhoto(transaction, photoId, fields) {
-  await putRecords(transaction, 'photo', [{...(await transaction.readRow('photo', photoId)), ...fields}]);
+async function updatePhoto(transaction, {entity, photoId}, fields) {
+  await putRecords(transaction, entity, [{...(await transaction.readRow(entity, photoId)), ...fields}]);
 }
 
-export function enqueueUpload(transaction, {id, setId, position, fileName, uploadState}, clientId) {
-  const upload = {photoId: id, setId, clientId, position, fileName, attempts: 0, uploadState, errorCode: null};
-  transaction.setRow(UPLOAD_TABLE, id, upload);
+/** Stores `photos` as pending, and queues their uploads. */
+export async function enqueueUploads(transaction, entity, photos) {
+  const uploadState = 'pending';
+  await putRecords(
+    transaction,
+    entity,
+    photos.map(photo => ({...photo, url: null, uploadState})),
+  );
+  for (const photo of photos) {
+    const {id: photoId, position, fileName, createdAt} = photo;
+    const {clientId} = await readOwnerIds(transaction, entity, photo);
+    const parentId = getParentReference(entity, photo).id;
+    const upload = {photoId, entity, parentId, clientId, position, fileName, createdAt};
+    transaction.setRow(UPLOAD_TABLE, photoId, {...upload, attempts: 0, uploadState, errorCode: null});
+  }
 }
 
 /** Does nothing when the photo was deleted or pulled during its upload. */
 export async function completeUpload(transaction, photoId, {storageKey, url}) {
-  if (transaction.getRow(UPLOAD_TABLE, photoId)) {
+  const upload = transaction.getRow(UPLOAD_TABLE, photoId);
+  if (upload) {
     transaction.removeRow(UPLOAD_TABLE, photoId);
-    await updatePhoto(transaction, photoId, {storageKey, url, uploadState: 'uploaded'});
+    await updatePhoto(transaction, upload, {storageKey, url, uploadState: 'uploaded'});
   }
 }
 
@@ -27,6 +42,6 @@ export async function updateUpload(transaction, photoId, fields) {
   const upload = {...storedUpload, ...fields};
   transaction.setRow(UPLOAD_TABLE, photoId, upload);
   if (upload.uploadState !== storedUpload.uploadState) {
-    await updatePhoto(transaction, photoId, {uploadState: upload.uploadState});
+    await updatePhoto(transaction, upload, {uploadState: upload.uploadState});
   }
 }

@@ -1,28 +1,44 @@
 // Each edit writes the record and queues its change in the same transaction. `now` is in Unix milliseconds.
-// `hasLocalEdit` marks a record until a pull replaces it with the server's version.
-import {chunk, isUndefined, omitBy} from 'es-toolkit';
-import {getParentReference} from '../../domain/entities';
+import {chunk, isUndefined, mapValues, omitBy} from 'es-toolkit';
+import {ENTITIES, getParentReference} from '../../domain/entities';
+import {countRemainingSets} from '../../domain/freeLimits';
 import {createId} from '../../utilities/createId';
 import {discardDraft, hasDraftFor} from '../draft';
-import {enqueueChange, hasInvalidChange} from '../queues/changeQueue';
-import {UPLOAD_TABLE} from '../schema';
-import {readChildren, requireLiveRecord} from './recordReads';
+import {getMetadata} from '../metadata';
+import {enqueueChange, needsCorrection} from '../queues/changeQueue';
+import {SUMMARY_TABLE, UPLOAD_TABLE} from '../schema';
+import {StoreError} from '../StoreError';
+import {applyChange} from './applyChange';
+import {requirePhotoRoom} from './photoEdits';
+import {readSubtree, requireLiveRecord} from './recordReads';
 import {putRecords} from './recordWrites';
 
-// Each client writes at most 6 keys, and a transaction at most 999.
+// A client with a set writes at most 6 keys, and a transaction at most 999.
 const IMPORT_BATCH_SIZE = 150;
+
+function getModificationTime(record) {
+  return Date.parse(record.updatedAt ?? record.createdAt);
+}
 
 /** An edit is newer than the version that it changes, even when the device's clock is slow. */
 function getEditTimestamp(record, now) {
-  return new Date(Math.max(now, Date.parse(record.updatedAt ?? record.createdAt) + 1)).toISOString();
+  return new Date(Math.max(now, getModificationTime(record) + 1)).toISOString();
 }
 
-/** The flag and its details are sent together, so that a merge never pairs one device's flag with another's details. */
-function pairAllergyFields(record, fields) {
+/** The flag and its details are sent together, so that the server can tell whether their author saw both. */
+function pairAllergyFields(fields, seenRecord) {
   if (!('hasAllergy' in fields || 'allergyDetails' in fields)) {
     return fields;
   }
-  return {hasAllergy: record.hasAllergy ?? false, allergyDetails: record.allergyDetails ?? null, ...fields};
+  return {hasAllergy: seenRecord.hasAllergy ?? false, allergyDetails: seenRecord.allergyDetails ?? null, ...fields};
+}
+
+async function saveChange(transaction, entity, storedRecord, changeFields) {
+  const change = {id: createId(), entity, ...changeFields};
+  const record = applyChange(storedRecord, change);
+  await putRecords(transaction, entity, [record]);
+  await enqueueChange(transaction, record, change);
+  return record;
 }
 
 export async function createRecord(transaction, {entity, id = createId(), fields, now}) {
@@ -32,25 +48,28 @@ export async function createRecord(transaction, {entity, id = createId(), fields
   }
   const createdAt = new Date(now).toISOString();
   const payload = {...omitBy(fields, isUndefined), createdAt, updatedAt: createdAt};
-  const record = {...payload, id, deletedAt: null, hasLocalEdit: true};
-  await putRecords(transaction, entity, [record]);
-  await enqueueChange(transaction, {entity, record, op: 'upsert', payload});
-  return record;
+  return saveChange(transaction, entity, {id, deletedAt: null}, {op: 'upsert', payload});
 }
 
 /**
  * Creates clients in atomic batches. After a failure, the batches that were reported remain.
  *
  * @param {import('../openStore').StoreContext} context
- * @param {import('../../Types').Fields[]} fieldsList An item may carry an `id`, which no record may have had before.
+ * @param {import('../../Types').Fields[]} fieldsList An item may carry an `id`, which no record may have had before,
+ *   and a `lashSet`, the fields of the client's first set.
  * @param {(createdCount: number) => void} [onProgress]
  */
 export async function createClients({database, getCurrentTime}, fieldsList, onProgress) {
   const clients = [];
   for (const batch of chunk(fieldsList, IMPORT_BATCH_SIZE)) {
     await database.runTransaction(async transaction => {
-      for (const {id, ...fields} of batch) {
-        clients.push(await createRecord(transaction, {entity: 'client', id, fields, now: getCurrentTime()}));
+      const now = getCurrentTime();
+      for (const {id, lashSet, ...fields} of batch) {
+        const client = await createRecord(transaction, {entity: 'client', id, fields, now});
+        clients.push(client);
+        if (lashSet) {
+          await createRecord(transaction, {entity: 'lashSet', fields: {...lashSet, clientId: client.id}, now});
+        }
       }
     });
     onProgress?.(clients.length);
@@ -58,27 +77,61 @@ export async function createClients({database, getCurrentTime}, fieldsList, onPr
   return clients;
 }
 
-export async function updateRecord(transaction, {entity, id, fields, now}) {
+/**
+ * `previousValues` holds what the user saw of `fields`, and defaults to what is stored. `reviewedValueIds` names the
+ * superseded values that this edit settles.
+ */
+export async function updateRecord(transaction, {entity, id, fields, previousValues, reviewedValueIds, now}) {
   const storedRecord = await requireLiveRecord(transaction, entity, id);
-  const changedFields = omitBy(fields, isUndefined);
-  if (Object.keys(changedFields).length === 0 && !hasInvalidChange(transaction, id)) {
+  const seenRecord = {...storedRecord, ...previousValues};
+  const changedFields = pairAllergyFields(omitBy(fields, isUndefined), seenRecord);
+  if (Object.keys(changedFields).length === 0 && !reviewedValueIds && !needsCorrection(transaction, id)) {
     return storedRecord;
   }
-  const payload = {...pairAllergyFields(storedRecord, changedFields), updatedAt: getEditTimestamp(storedRecord, now)};
-  const record = {...storedRecord, ...payload, hasLocalEdit: true};
-  await putRecords(transaction, entity, [record]);
-  await enqueueChange(transaction, {entity, record, op: 'upsert', payload});
-  return record;
+  return saveChange(transaction, entity, storedRecord, {
+    op: 'upsert',
+    payload: {...changedFields, updatedAt: getEditTimestamp(storedRecord, now)},
+    previousValues: mapValues(changedFields, (_, fieldName) => seenRecord[fieldName] ?? null),
+    reviewedValueIds,
+  });
 }
 
-/** Hides the record and its children. They are removed when the server's tombstone is pulled. */
+function requireSetRoom(transaction, clientId) {
+  const setCount = transaction.getRow(SUMMARY_TABLE, clientId)?.setCount ?? 0;
+  if (countRemainingSets({isPro: getMetadata(transaction).user.isPro, setCount}) === 0) {
+    throw new StoreError('free_limit_exceeded', `client ${clientId} has ${setCount} sets`);
+  }
+}
+
+/** Moves a set, a patch test or a form photo to the client with `clientId`. */
+export async function moveRecord(transaction, {entity, id, clientId, now}) {
+  const record = await requireLiveRecord(transaction, entity, id);
+  if (record.clientId === clientId) {
+    return record;
+  }
+  await requireLiveRecord(transaction, 'client', clientId);
+  if (entity === 'lashSet') {
+    requireSetRoom(transaction, clientId);
+  } else if (ENTITIES[entity].isPhoto) {
+    await requirePhotoRoom(transaction, entity, clientId, 1);
+  }
+  return updateRecord(transaction, {entity, id, fields: {clientId}, now});
+}
+
+/**
+ * Hides the record and its children, which are removed when the server's tombstone is pulled. The server refuses the
+ * delete if any of them has been modified after `unmodifiedSince`, which covers all that this device has seen.
+ */
 export async function deleteRecord(transaction, {entity, id, now, deletePhotoFiles}) {
   const record = await requireLiveRecord(transaction, entity, id);
-  const deletedAt = getEditTimestamp(record, now);
-  await putRecords(transaction, entity, [{...record, deletedAt}]);
-  await enqueueChange(transaction, {entity, record, op: 'delete', payload: {updatedAt: deletedAt}});
-  const photos = entity === 'photo' ? [record] : await readChildren(transaction, 'photo', [id]);
-  photos.forEach(photo => transaction.removeRow(UPLOAD_TABLE, photo.id));
+  const records = (await readSubtree(transaction, entity, [record])).flatMap(group => group.records);
+  const latestTime = records.map(getModificationTime).reduce((left, right) => Math.max(left, right), now);
+  await saveChange(transaction, entity, record, {
+    op: 'delete',
+    payload: {updatedAt: getEditTimestamp(record, now)},
+    unmodifiedSince: new Date(latestTime).toISOString(),
+  });
+  records.forEach(deletedRecord => transaction.removeRow(UPLOAD_TABLE, deletedRecord.id));
   if (hasDraftFor(transaction, id)) {
     await discardDraft(transaction, deletePhotoFiles);
   }

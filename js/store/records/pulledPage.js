@@ -2,40 +2,41 @@ import {partition} from 'es-toolkit';
 import {ENTITIES, ENTITY_NAMES} from '../../domain/entities';
 import {getMetadata, updateMetadata} from '../metadata';
 import {getRecordChanges} from '../queues/changeQueue';
-import {UPLOAD_TABLE} from '../schema';
+import {TOMBSTONE_TABLE, UPLOAD_TABLE} from '../schema';
+import {applyChange} from './applyChange';
 import {listIds} from './recordReads';
 import {putRecords} from './recordWrites';
 import {applyTombstones} from './tombstones';
 
-function applyQueuedChange(record, {op, payload}) {
-  if (op === 'delete') {
-    return {...record, deletedAt: payload.updatedAt};
-  }
-  return {
-    ...record,
-    ...payload,
-    updatedAt: payload.updatedAt > record.updatedAt ? payload.updatedAt : record.updatedAt,
-    hasLocalEdit: true,
-  };
-}
-
 /** A pulled photo is uploaded, even if the response to its upload was lost. Its file name exists only locally. */
-async function storePulledPhotos(transaction, photos) {
-  const storedPhotos = await transaction.readRows('photo', listIds(photos));
+async function storePulledPhotos(transaction, entity, photos) {
+  const storedPhotos = await transaction.readRows(entity, listIds(photos));
   const uploadedPhotos = photos.map((photo, index) => ({
     ...photo,
     uploadState: 'uploaded',
     fileName: storedPhotos[index]?.fileName,
   }));
-  await putRecords(transaction, 'photo', uploadedPhotos);
+  await putRecords(transaction, entity, uploadedPhotos);
   photos.forEach(photo => transaction.removeRow(UPLOAD_TABLE, photo.id));
 }
 
-function storePulledRecords(transaction, entity, serverRecords) {
-  const records = serverRecords.map(record =>
-    getRecordChanges(transaction, record.id).reduce(applyQueuedChange, record),
-  );
-  return entity === 'photo' ? storePulledPhotos(transaction, records) : putRecords(transaction, entity, records);
+function storePulledRecords(transaction, entity, pulledRecords) {
+  const [tombstones, liveRecords] = partition(pulledRecords, record => record.deletedAt);
+  tombstones.forEach(({id, deletedAt}) => transaction.setRow(TOMBSTONE_TABLE, id, {entity, id, deletedAt}));
+  const records = liveRecords.map(record => getRecordChanges(transaction, record.id).reduce(applyChange, record));
+  return (ENTITIES[entity].isPhoto ? storePulledPhotos : putRecords)(transaction, entity, records);
+}
+
+/** Tombstones wait for the last page, because a later page may show that a child was moved to another client first. */
+async function applyStoredTombstones(context) {
+  for (const entity of ENTITY_NAMES) {
+    const tombstones = context.database.getTable(TOMBSTONE_TABLE).listRows();
+    await applyTombstones(
+      context,
+      entity,
+      tombstones.filter(tombstone => tombstone.entity === entity),
+    );
+  }
 }
 
 /**
@@ -49,11 +50,11 @@ function storePulledRecords(transaction, entity, serverRecords) {
 export async function applyPulledPage(context, page, {wasPro}) {
   const {database, getCurrentTime} = context;
   for (const entity of ENTITY_NAMES) {
-    const [tombstones, liveRecords] = partition(page[ENTITIES[entity].pageProperty], record => record.deletedAt);
-    await database.runBatches(liveRecords, (transaction, batch) => storePulledRecords(transaction, entity, batch));
-    if (tombstones.length > 0) {
-      await applyTombstones(context, entity, tombstones);
-    }
+    const pulledRecords = page[ENTITIES[entity].pageProperty] ?? [];
+    await database.runBatches(pulledRecords, (transaction, batch) => storePulledRecords(transaction, entity, batch));
+  }
+  if (!page.hasMore) {
+    await applyStoredTombstones(context);
   }
   await database.runTransaction(transaction => {
     const {user, lastSyncAt} = getMetadata(transaction);

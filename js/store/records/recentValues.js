@@ -10,7 +10,7 @@ const MAX_VALUE_COUNT = 8;
 
 /**
  * @param {string[]} clientIds The live clients, most recently seen first.
- * @returns {Promise<{styleName: string[], glue: string[], products: string[]}>} Most recent first.
+ * @returns {Promise<import('../../Types').RecentValues>}
  */
 export async function readRecentValues(transaction, clientIds) {
   const recentClientIds = clientIds.slice(0, RECENT_SET_COUNT);
@@ -20,5 +20,12 @@ export async function readRecentValues(transaction, clientIds) {
     .sort(compareNewestFirst);
   const lashSets = await transaction.readRows('lashSet', listIds(entries.slice(0, RECENT_SET_COUNT)));
   const listValues = fieldName => uniq(compact(lashSets.map(lashSet => lashSet[fieldName]))).slice(0, MAX_VALUE_COUNT);
-  return {styleName: listValues('styleName'), glue: listValues('glue'), products: listValues('products')};
+  const setsWithBatch = lashSets.filter(lashSet => lashSet.glue && lashSet.glueBatch);
+  const batchesByGlue = Object.fromEntries(setsWithBatch.reverse().map(({glue, glueBatch}) => [glue, glueBatch]));
+  return {
+    styleName: listValues('styleName'),
+    glue: listValues('glue'),
+    products: listValues('products'),
+    batchesByGlue,
+  };
 }

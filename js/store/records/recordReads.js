@@ -63,34 +63,47 @@ export async function readSubtree(transaction, entity, records) {
 
 /** @returns {import('../../Types').ClientRecords} */
 export function createEmptyClientRecords() {
-  return {lashSets: [], patchTests: [], photosBySetId: new Map()};
+  return {lashSets: [], patchTests: [], formPhotos: [], photosBySetId: new Map()};
 }
 
-/** @returns {Promise<import('../../Types').ClientRecords>} In three storage calls at most. */
-export async function readClientRecords(transaction, clientId) {
-  const client = transaction.getRow('client', clientId);
-  if (!client || client.deletedAt) {
-    return createEmptyClientRecords();
-  }
-  await transaction.loadRows({[CHILDREN_TABLE]: [clientId]});
-  const listNewestFirst = entity =>
-    listIds(getLiveChildEntries(transaction, entity, clientId).sort(compareNewestFirst));
-  const lashSetIds = listNewestFirst('lashSet');
-  const patchTestIds = listNewestFirst('patchTest');
-  await transaction.loadRows({lashSet: lashSetIds, patchTest: patchTestIds, [CHILDREN_TABLE]: lashSetIds});
-  const photosBySetId = new Map(lashSetIds.map(id => [id, []]));
-  const photos = await readLiveChildren(transaction, 'photo', lashSetIds);
+/**
+ * Reads the live records of the live clients among `clientIds`, in three storage calls for up to 500 records.
+ *
+ * @returns {Promise<import('../../Types').ClientRecords>} Without `includesPhotos`, it holds no photo of either kind.
+ */
+export async function readRecordsOfClients(transaction, clientIds, {includesPhotos = true} = {}) {
+  const liveIds = listIds(
+    (await transaction.readRows('client', clientIds)).filter(client => client && !client.deletedAt),
+  );
+  await transaction.loadRows({[CHILDREN_TABLE]: liveIds});
+  const listChildIds = entity => listIds(liveIds.flatMap(id => getLiveChildEntries(transaction, entity, id)));
+  const ids = {
+    lashSet: listChildIds('lashSet'),
+    patchTest: listChildIds('patchTest'),
+    formPhoto: includesPhotos ? listChildIds('formPhoto') : [],
+  };
+  const photoParentIds = includesPhotos ? ids.lashSet : [];
+  await transaction.loadRows({...ids, [CHILDREN_TABLE]: photoParentIds});
+  const photos = await readLiveChildren(transaction, 'photo', photoParentIds);
+  const photosBySetId = new Map(ids.lashSet.map(id => [id, []]));
   photos.sort(compareByPosition).forEach(photo => photosBySetId.get(photo.setId).push(photo));
+  const getRecords = entity => ids[entity].map(id => transaction.getRow(entity, id));
   return {
-    lashSets: lashSetIds.map(id => transaction.getRow('lashSet', id)),
-    patchTests: patchTestIds.map(id => transaction.getRow('patchTest', id)),
+    lashSets: getRecords('lashSet').sort(compareNewestFirst),
+    patchTests: getRecords('patchTest').sort(compareNewestFirst),
+    formPhotos: getRecords('formPhoto').sort(compareByPosition),
     photosBySetId,
   };
 }
 
-/** Reads a set's live photos in order, without reading the set. */
-export async function readSetPhotos(transaction, lashSetId) {
-  return (await readLiveChildren(transaction, 'photo', [lashSetId])).sort(compareByPosition);
+/** Reads the live photos of a set, or form photos of a client, in order, without reading the parent. */
+export async function readPhotos(transaction, entity, parentId) {
+  return (await readLiveChildren(transaction, entity, [parentId])).sort(compareByPosition);
+}
+
+/** Reads a live photo of either entity. */
+export async function readPhoto(transaction, id) {
+  return (await readLiveRecord(transaction, 'photo', id)) ?? readLiveRecord(transaction, 'formPhoto', id);
 }
 
 /** Reads the live saved maps, oldest first. */

@@ -1,8 +1,9 @@
 import {compact} from 'es-toolkit';
-import {CHANGE_TABLE, UPLOAD_TABLE} from '../schema';
+import {followMovedSet} from '../draft';
+import {CHANGE_TABLE, CHILDREN_TABLE, TOMBSTONE_TABLE, UPLOAD_TABLE} from '../schema';
 import {updateChildLists} from './childLists';
 import {listIds} from './recordReads';
-import {updateSummaries} from './summaries';
+import {updatePendingPatchTests, updateSummaries} from './summaries';
 
 /** Brings everything that is derived from the records of `entity` up to date. */
 async function updateIndexes(transaction, entity, oldRecords, newRecords) {
@@ -12,7 +13,29 @@ async function updateIndexes(transaction, entity, oldRecords, newRecords) {
   const parentIds = await updateChildLists(transaction, entity, oldRecords, newRecords);
   if (entity === 'lashSet') {
     await updateSummaries(transaction, parentIds);
+  } else if (entity === 'patchTest') {
+    await updatePendingPatchTests(transaction, parentIds);
   }
+}
+
+/** The queued work of a moved record and of its photos, and its draft, belong to its new client. */
+async function followMove(transaction, {id: movedId, clientId}) {
+  const childEntries = Object.values((await transaction.readRow(CHILDREN_TABLE, movedId)) ?? {}).flat();
+  for (const id of [movedId, ...listIds(childEntries)]) {
+    const changes = transaction.getRow(CHANGE_TABLE, id);
+    const upload = transaction.getRow(UPLOAD_TABLE, id);
+    if (changes) {
+      transaction.setRow(
+        CHANGE_TABLE,
+        id,
+        changes.map(change => ({...change, clientId})),
+      );
+    }
+    if (upload) {
+      transaction.setRow(UPLOAD_TABLE, id, {...upload, clientId, parentId: id === movedId ? clientId : movedId});
+    }
+  }
+  followMovedSet(transaction, movedId, clientId);
 }
 
 /** Adds or replaces `records` of one entity. */
@@ -22,11 +45,19 @@ export async function putRecords(transaction, entity, records) {
   const storedRecords = compact(await transaction.readRows(entity, listIds(editedRecords)));
   records.forEach(record => transaction.setRow(entity, record.id, record));
   await updateIndexes(transaction, entity, storedRecords.concat(records), records);
+  for (const {id, clientId} of storedRecords) {
+    const record = transaction.getRow(entity, id);
+    if (record.clientId !== clientId) {
+      await followMove(transaction, record);
+    }
+  }
 }
 
 /** Removes the records with `ids` and their queued work. Their children must be removed first. */
 export async function removeRecords(transaction, entity, ids) {
   const oldRecords = compact(await transaction.readRows(entity, ids));
-  ids.forEach(id => [entity, CHANGE_TABLE, UPLOAD_TABLE].forEach(tableName => transaction.removeRow(tableName, id)));
+  for (const tableName of [entity, CHANGE_TABLE, UPLOAD_TABLE, TOMBSTONE_TABLE]) {
+    ids.forEach(id => transaction.removeRow(tableName, id));
+  }
   await updateIndexes(transaction, entity, oldRecords, []);
 }

@@ -1,43 +1,50 @@
 // A deleted client can own more keys than one transaction may write. Its record is therefore hidden first, and then
-// removed in batches, children before parents. After an interruption the cursor has not advanced, so the next pull
-// returns the same tombstone and the removal resumes.
+// removed in batches, children before parents. A pulled tombstone is removed with its record, so that an interrupted
+// removal resumes.
+import {ENTITIES, listChildEntities} from '../../domain/entities';
 import {discardDraft, hasDraftFor} from '../draft';
-import {UPLOAD_TABLE} from '../schema';
-import {listIds, readLiveRecord, readOwnerIds, readSubtree} from './recordReads';
+import {addNotice} from '../notices';
+import {undoQueuedMove} from '../queues/changeQueue';
+import {CHILDREN_TABLE, UPLOAD_TABLE} from '../schema';
+import {getChildEntries} from './childLists';
+import {listIds, readLiveRecord, readSubtree} from './recordReads';
 import {putRecords, removeRecords} from './recordWrites';
 
-/** @typedef {{entity: string, clientId?: string, clientName: string|null}} DiscardedWork `entity` was deleted. */
-
-/** Returns undefined when the record holds no unsynced work, or when the user deleted it on this device. */
-async function findDiscardedWork(transaction, entity, record) {
+/** False when the user deleted the record on this device. */
+async function hasUnsyncedWork(transaction, entity, record) {
   if (!(await readLiveRecord(transaction, entity, record.id))) {
-    return undefined;
+    return false;
   }
   // The queue cannot tell: the server reports an edit of a deleted record as applied, before the tombstone arrives.
-  const hasUnsyncedWork = ({id, hasLocalEdit, deletedAt}) =>
+  const isUnsynced = ({id, hasLocalEdit, deletedAt}) =>
     (hasLocalEdit && !deletedAt) || hasDraftFor(transaction, id) || transaction.getRow(UPLOAD_TABLE, id) !== undefined;
-  const subtree = await readSubtree(transaction, entity, [record]);
-  if (!subtree.some(({records}) => records.some(hasUnsyncedWork))) {
-    return undefined;
+  return (await readSubtree(transaction, entity, [record])).some(({records}) => records.some(isUnsynced));
+}
+
+/** While a move to a deleted client is queued, the server still has the record under its old client. */
+async function undoMovesInto(transaction, entity, parentId) {
+  for (const childEntity of listChildEntities(entity)) {
+    for (const {id} of getChildEntries(transaction, childEntity, parentId)) {
+      await undoQueuedMove(transaction, childEntity, id);
+    }
   }
-  const {clientId} = await readOwnerIds(transaction, entity, record);
-  return {entity, clientId, clientName: clientId ? transaction.getRow('client', clientId).name : null};
 }
 
 async function hideRecords(transaction, {entity, tombstones, deletePhotoFiles}) {
-  await transaction.loadRows({[entity]: listIds(tombstones)});
-  const discardedWork = [];
+  await transaction.loadRows({[entity]: listIds(tombstones), [CHILDREN_TABLE]: listIds(tombstones)});
   for (const {id, deletedAt} of tombstones) {
     const record = transaction.getRow(entity, id);
+    await undoMovesInto(transaction, entity, id);
     if (record && !record.deletedAt) {
-      discardedWork.push(await findDiscardedWork(transaction, entity, record));
+      if (await hasUnsyncedWork(transaction, entity, record)) {
+        await addNotice(transaction, 'workDiscarded', entity, record);
+      }
       await putRecords(transaction, entity, [{...record, deletedAt}]);
     }
     if (hasDraftFor(transaction, id)) {
       await discardDraft(transaction, deletePhotoFiles);
     }
   }
-  return discardedWork.filter(Boolean);
 }
 
 /**
@@ -48,18 +55,21 @@ async function hideRecords(transaction, {entity, tombstones, deletePhotoFiles}) 
  * @param {Array<{id: string, deletedAt: string}>} tombstones
  */
 export async function applyTombstones(context, entity, tombstones) {
-  const {database, deletePhotoFiles, reportDiscardedWork} = context;
-  const discardedWork = [];
-  await database.runBatches(tombstones, async (transaction, batch) => {
-    discardedWork.push(...(await hideRecords(transaction, {entity, tombstones: batch, deletePhotoFiles})));
-  });
-  discardedWork.forEach(work => reportDiscardedWork(work));
+  const {database, deletePhotoFiles} = context;
+  await database.runBatches(tombstones, (transaction, batch) =>
+    hideRecords(transaction, {entity, tombstones: batch, deletePhotoFiles}),
+  );
   for (const group of await database.runTransaction(transaction => readSubtree(transaction, entity, tombstones))) {
     await database.runBatches(group.records, async (transaction, batch) => {
-      if (group.entity === 'photo') {
+      if (ENTITIES[group.entity].isPhoto) {
         await deletePhotoFiles(batch);
       }
       await removeRecords(transaction, group.entity, listIds(batch));
     });
   }
+}
+
+/** Removes a photo that the server does not have, or has deleted, with its file. */
+export function discardPhoto(context, entity, photoId) {
+  return applyTombstones(context, entity, [{id: photoId, deletedAt: new Date(context.getCurrentTime()).toISOString()}]);
 }

@@ -1,10 +1,11 @@
 import {groupBy} from 'es-toolkit';
-import {SUMMARY_TABLE} from '../schema';
+import {PENDING_PATCH_TEST_TABLE, SUMMARY_TABLE} from '../schema';
 
 /** Synchronous reads of the live clients. `subscribe` delivers the store's events. */
 export function createClientView(database, subscribe) {
   const clients = database.getTable('client');
   const summaries = database.getTable(SUMMARY_TABLE);
+  const pendingPatchTests = database.getTable(PENDING_PATCH_TEST_TABLE);
   const deletedIds = new Set(clients.listRows().flatMap(client => (client.deletedAt ? client.id : [])));
 
   subscribe(({changedClientIds}) =>
@@ -35,5 +36,7 @@ export function createClientView(database, subscribe) {
     getClientCount: () => clients.getRowCount() - deletedIds.size,
     /** @returns {import('../../Types').LastSetSummary|undefined} */
     getLastSetSummary: clientId => getClient(clientId) && summaries.getRow(clientId),
+    /** Whether the client's latest patch test awaits its result. */
+    hasPendingPatchTest: clientId => pendingPatchTests.getRow(clientId) === true,
   };
 }

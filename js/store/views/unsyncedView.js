@@ -1,3 +1,5 @@
+import {union} from 'es-toolkit';
+import {ENTITIES} from '../../domain/entities';
 import {CHANGE_TABLE, UPLOAD_TABLE} from '../schema';
 
 /** A queued delete supersedes the rejected edits before it. */
@@ -13,10 +15,10 @@ function describeChanges(changes) {
   return {entity, recordId: entityId, op, clientId, lashSetId, state, errorCode: rejection?.code ?? null};
 }
 
-function describeUpload({photoId, setId, clientId, position, fileName, uploadState, errorCode}) {
-  const photo = {id: photoId, setId, position, fileName, uploadState, url: null};
+function describeUpload({photoId, entity, parentId, clientId, position, fileName, uploadState, errorCode}) {
+  const photo = {id: photoId, [ENTITIES[entity].parent.idField]: parentId, position, fileName, uploadState, url: null};
   const state = uploadState === 'failed' ? 'rejected' : 'pending';
-  return {entity: 'photo', recordId: photoId, op: 'upload', clientId, lashSetId: setId, photo, state, errorCode};
+  return {entity, recordId: photoId, op: 'upload', clientId, lashSetId: photo.setId, photo, state, errorCode};
 }
 
 /** Synchronous reads of the unsynced work that the user sees. `subscribe` delivers the store's events. */
@@ -34,13 +36,13 @@ export function createUnsyncedView(database, subscribe) {
     if (!changes && !upload) {
       return undefined;
     }
-    const item = changes ? describeChanges(changes) : describeUpload(upload);
+    const item = upload ? describeUpload(upload) : describeChanges(changes);
     const client = clients.getRow(item.clientId);
     return client?.deletedAt && item.entity !== 'client' ? undefined : {...item, clientName: client?.name};
   }
 
   function listRecordIds() {
-    return [...changeLists.listIds(), ...uploads.listIds()];
+    return union(changeLists.listIds(), uploads.listIds());
   }
 
   function indexRejection(recordId) {

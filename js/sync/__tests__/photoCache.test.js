@@ -16,7 +16,7 @@ async function createRemotePhotos(...dates) {
   for (const date of dates) {
     const lashSet = await saveTestSet(device, client.id, {fields: {date}, photoCount: 1});
     await advanceTime();
-    photos.push(...(await device.store.readSetPhotos(lashSet.id)));
+    photos.push(...(await device.store.readPhotos('photo', lashSet.id)));
   }
   await device.platform.photoFiles.deleteAccountFiles(device.store.getUser().accountId);
   return photos;

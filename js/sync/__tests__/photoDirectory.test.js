@@ -12,7 +12,7 @@ beforeEach(async () => {
 
 async function savePhotoFiles(photoCount) {
   const lashSet = await saveTestSet(device, client.id, {photoCount});
-  const photos = await device.store.readSetPhotos(lashSet.id);
+  const photos = await device.store.readPhotos('photo', lashSet.id);
   await advanceTime();
   return photos.map(photo => photo.fileName);
 }

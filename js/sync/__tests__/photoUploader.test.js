@@ -13,7 +13,7 @@ beforeEach(async () => {
 async function savePhotos(photoCount = 1) {
   const client = await device.store.createRecord('client', {name: 'Mara Vint'});
   const lashSet = await saveTestSet(device, client.id, {photoCount});
-  return device.store.readSetPhotos(lashSet.id);
+  return device.store.readPhotos('photo', lashSet.id);
 }
 
 async function readUploadState(photo) {
@@ -246,7 +246,7 @@ describe('deletion', () => {
     });
     await device.setOnline(true);
     await advanceTime(1000);
-    expect(await device.store.readSetPhotos(photo.setId)).toEqual([]);
+    expect(await device.store.readPhotos('photo', photo.setId)).toEqual([]);
     expect(device.fakeApi.listRecords('photo')).toEqual([]);
     expect(countFiles()).toBe(0);
   });

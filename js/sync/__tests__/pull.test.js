@@ -137,7 +137,7 @@ test('a pulled photo ends its pending upload and keeps its file name', async () 
   const device = await startOfflineTestDevice();
   const client = await device.store.createRecord('client', {name: 'Mara Vint'});
   await saveTestSet(device, client.id, {photoCount: 1});
-  const [{photoId, setId, fileName}] = device.store.getPendingUploads();
+  const [{photoId, parentId: setId, fileName}] = device.store.getPendingUploads();
   await device.store.updateUpload(photoId, {uploadState: 'failed', errorCode: 'timeout'});
   device.fakeApi.putRecord('photo', {id: photoId, setId, position: 0, url: `/photos/${photoId}`});
 

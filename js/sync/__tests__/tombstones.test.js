@@ -2,15 +2,12 @@ import {advanceTime, saveTestSet, startTestDevice} from '../../../dev/testing/st
 
 let device;
 let client;
-let onDiscardedWork;
 
 beforeEach(async () => {
   device = await startTestDevice();
   client = device.fakeApi.putRecord('client', {name: 'Mara Vint'});
   await advanceTime();
   await device.setOnline(false);
-  onDiscardedWork = jest.fn();
-  device.account.syncEngine.subscribeToDiscardedWork(onDiscardedWork);
 });
 
 function listRecordKeys() {
@@ -47,7 +44,7 @@ describe('when another device deletes a client with offline edits and a photo', 
   });
 
   test('the user is told once', () => {
-    expect(onDiscardedWork.mock.calls).toMatchObject([[{clientName: 'Mara Vint-Ross'}]]);
+    expect(device.store.getNotices()).toMatchObject([{type: 'workDiscarded', clientName: 'Mara Vint-Ross'}]);
   });
 });
 
@@ -56,7 +53,7 @@ test('the user is told of an edit that was pushed just before the tombstone arri
 
   await deleteClientOnServer();
 
-  expect(onDiscardedWork).toHaveBeenCalledTimes(1);
+  expect(device.store.getNotices()).toHaveLength(1);
 });
 
 test('the user is told of an edit that was pushed before a restart', async () => {
@@ -69,8 +66,7 @@ test('the user is told of an edit that was pushed before a restart', async () =>
   await device.restartApp();
   await advanceTime();
 
-  device.account.syncEngine.subscribeToDiscardedWork(onDiscardedWork);
-  expect(onDiscardedWork).toHaveBeenCalledTimes(1);
+  expect(device.store.getNotices()).toHaveLength(1);
 });
 
 test('the user is not told of an edit that was synced before the delete', async () => {
@@ -79,7 +75,7 @@ test('the user is not told of an edit that was synced before the delete', async 
 
   await deleteClientOnServer();
 
-  expect(onDiscardedWork).not.toHaveBeenCalled();
+  expect(device.store.getNotices()).toEqual([]);
 });
 
 test('a tombstone discards the client’s draft with its files, and the user is told', async () => {
@@ -89,23 +85,31 @@ test('a tombstone discards the client’s draft with its files, and the user is 
 
   expect(device.store.getDraft()).toBeNull();
   expect(device.platform.photoFiles.listUris()).toEqual([]);
-  expect(onDiscardedWork).toHaveBeenCalledTimes(1);
+  expect(device.store.getNotices()).toHaveLength(1);
 });
 
-test('a report from the launch sync reaches a screen that subscribes later', async () => {
+test('the notice is still there after a restart', async () => {
   await saveDraft();
-  await device.restartApp();
   await deleteClientOnServer();
 
-  device.account.syncEngine.subscribeToDiscardedWork(onDiscardedWork);
+  await device.restartApp();
 
-  expect(onDiscardedWork).toHaveBeenCalledTimes(1);
+  expect(device.store.getNotices()).toHaveLength(1);
+});
+
+test('a dismissed notice leaves no name in storage', async () => {
+  await saveDraft();
+  await deleteClientOnServer();
+
+  await device.store.dismissNotices([device.store.getNotices()[0].id]);
+
+  expect(JSON.stringify(device.storage.getEntries())).not.toContain('Mara Vint');
 });
 
 test('the user is not told when nothing was unsynced', async () => {
   await deleteClientOnServer();
 
-  expect(onDiscardedWork).not.toHaveBeenCalled();
+  expect(device.store.getNotices()).toEqual([]);
 });
 
 test('the user is not told about a local delete', async () => {
@@ -114,7 +118,7 @@ test('the user is not told about a local delete', async () => {
 
   await device.setOnline(true);
 
-  expect(onDiscardedWork).not.toHaveBeenCalled();
+  expect(device.store.getNotices()).toEqual([]);
 });
 
 test('the tombstone of a set updates its client’s summary', async () => {
