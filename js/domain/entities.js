@@ -23,7 +23,7 @@ export const ENTITIES = {
     pageProperty: 'formPhotos',
     parent: {entity: 'client', idField: 'clientId'},
     isPhoto: true,
-    maxCountPerParent: LIMITS.photoCountPerSet,
+    maxCountPerParent: LIMITS.formPhotoCountPerClient,
   },
   savedMap: {pageProperty: 'savedMaps'},
 };

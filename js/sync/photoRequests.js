@@ -39,7 +39,7 @@ export function createPhotoRequests({accountId, api, platform, config}) {
   const {photoFiles, photoTransfer} = platform;
 
   /** @returns {Promise<{storageKey: string, url: string}>} */
-  async function uploadPhoto({photoId, parentId, position, fileName}) {
+  async function uploadPhoto({photoId, parentId, position, fileName, createdAt}) {
     // Android would send a missing file as an empty part.
     const fileUri = await photoFiles.findFileUri(accountId, fileName);
     if (!fileUri) {
@@ -47,7 +47,7 @@ export function createPhotoRequests({accountId, api, platform, config}) {
     }
     const request = {
       url: `${config.apiUrl}/photos`,
-      fields: {id: photoId, setId: parentId, position: String(position)},
+      fields: {id: photoId, setId: parentId, position: String(position), createdAt},
       fileUri,
     };
     return api.runWithSessionToken(async sessionToken => {

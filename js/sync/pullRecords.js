@@ -2,7 +2,7 @@ import {ENTITIES} from '../domain/entities';
 
 function countLiveRecords(page) {
   return Object.values(ENTITIES)
-    .flatMap(({pageProperty}) => page[pageProperty] ?? [])
+    .flatMap(({pageProperty}) => page[pageProperty])
     .filter(record => !record.deletedAt).length;
 }
 

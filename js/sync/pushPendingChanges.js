@@ -1,7 +1,7 @@
 import {LIMITS} from '../api/generated/constants';
 
-function selectRequestFields({id, entity, entityId, op, payload}) {
-  return {id, entity, entityId, op, payload};
+function selectRequestFields({id, entity, entityId, op, payload, previousValues, reviewedValueIds, unmodifiedSince}) {
+  return {id, entity, entityId, op, payload, previousValues, reviewedValueIds, unmodifiedSince};
 }
 
 /**

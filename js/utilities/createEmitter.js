@@ -11,6 +11,5 @@ export function createEmitter() {
     emit(event) {
       [...listeners].forEach(listener => listener(event));
     },
-    hasListeners: () => listeners.size > 0,
   };
 }

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {range} from 'es-toolkit';
+import {expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {pressButton, renderApp} from '../../../dev/testing/renderApp';
 import {renderWithFailedUpload, renderWithPendingClient, renderWithRejectedClient, setOnline} from './unsyncedWork';
 
@@ -29,6 +30,7 @@ test('"Back up now" syncs although connectivity reports offline', async () => {
 
 test('shows a failed sync with the last success', async () => {
   const {fakeApi, platform} = await renderApp();
+  expectLoggedError('sync records');
   failRequests(fakeApi, 'GET /sync');
 
   await act(async () => platform.appState.setState('active'));

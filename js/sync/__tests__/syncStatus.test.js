@@ -1,3 +1,4 @@
+import {expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {advanceTime, saveTestSet, startTestDevice} from '../../../dev/testing/startTestDevice';
 
 let device;
@@ -20,6 +21,7 @@ test.each([
   [429, 'rate_limited', 'busy'],
   [400, 'invalid_request', 'unknown'],
 ])('a pull that gets %i with nothing queued is a failure', async (status, code, expectedReason) => {
+  expectLoggedError('sync records');
   device.fakeApi.failNextRequest('GET /sync', status, code);
   await advanceTime(60_000);
 
@@ -42,6 +44,7 @@ test('a pull that cannot be stored is a storage failure', async () => {
 });
 
 test('a failure is reported until a retry has succeeded', async () => {
+  expectLoggedError('sync records');
   device.fakeApi.failNextRequest('GET /sync', 503, 'service_unavailable');
   await requestSync();
   const deliverResponse = device.delayNextResponse('GET /sync');
