@@ -67,7 +67,7 @@ export function EyeArea({editor, ...eyeProps}) {
 const styles = StyleSheet.create({
   area: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: EYE_GAP},
   switch: {alignSelf: 'stretch'},
-  trays: {flexGrow: 0, alignSelf: 'stretch', height: TRAYS_HEIGHT - EYE_GAP},
+  trays: {flexGrow: 0, width: '60%', height: TRAYS_HEIGHT - EYE_GAP},
   eyes: {gap: EYE_GAP},
   row: {flexDirection: 'row'},
 });
