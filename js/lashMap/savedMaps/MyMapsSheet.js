@@ -1,6 +1,6 @@
 import {compact} from 'es-toolkit';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {LIMITS} from '../../api/generated/constants';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
@@ -18,10 +18,13 @@ import {SavedMapMenu} from './SavedMapMenu';
 
 /** @typedef {import('../../Types').SavedMap} SavedMap */
 
+// A long list scrolls, so that "Save map" and the backdrop that closes the sheet stay in view.
+const MAX_LIST_HEIGHT_RATIO = 0.5;
+
 const LABELS = strings.lashMap.savedMaps;
 
 function SavedMapRow({savedMap: {name, map}, onPress, onOptionsPress}) {
-  const summary = compact([formatMapSummary(map), formatLayerSummary(map)]).join(' · ');
+  const summary = compact([formatMapSummary(map), formatLayerSummary(map)]).join('\n');
   return (
     <View style={styles.row}>
       <Touchable aria-label={name} accessibilityHint={summary} onPress={onPress} style={[styles.row, styles.rowButton]}>
@@ -32,17 +35,12 @@ function SavedMapRow({savedMap: {name, map}, onPress, onOptionsPress}) {
           <Text variant="bodyStrong" numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+          <Text variant="caption" color="onSurfaceVariant">
             {summary}
           </Text>
         </View>
       </Touchable>
-      <IconButton
-        icon="dots-vertical"
-        label={LABELS.formatOptions(name)}
-        onPress={onOptionsPress}
-        style={styles.options}
-      />
+      <IconButton icon="dots-vertical" label={LABELS.formatOptions(name)} onPress={onOptionsPress} />
     </View>
   );
 }
@@ -62,6 +60,7 @@ export function MyMapsSheet({isVisible, map, onSelect, onDismiss}) {
   const showToast = useToast();
   const [isNaming, setIsNaming] = useState(false);
   const [menu, setMenu] = useState(null);
+  const maxListHeight = useWindowDimensions().height * MAX_LIST_HEIGHT_RATIO;
   const isFull = savedMaps.length >= LIMITS.savedMapCount;
 
   function dismissAndRun(action) {
@@ -77,7 +76,24 @@ export function MyMapsSheet({isVisible, map, onSelect, onDismiss}) {
   return (
     <>
       <Sheet isVisible={isVisible} title={LABELS.title} onDismiss={onDismiss}>
-        {savedMaps.length === 0 && <Text color="onSurfaceVariant">{LABELS.emptyList}</Text>}
+        {savedMaps.length === 0 ? (
+          <Text color="onSurfaceVariant">{LABELS.emptyList}</Text>
+        ) : (
+          <ScrollView
+            nestedScrollEnabled
+            alwaysBounceVertical={false}
+            style={[styles.list, {maxHeight: maxListHeight}]}
+            contentContainerStyle={styles.listContent}>
+            {savedMaps.map(savedMap => (
+              <SavedMapRow
+                key={savedMap.id}
+                savedMap={savedMap}
+                onPress={() => dismissAndRun(() => onSelect(savedMap, savedMaps))}
+                onOptionsPress={() => dismissAndRun(() => setMenu({savedMap, isVisible: true}))}
+              />
+            ))}
+          </ScrollView>
+        )}
         <Button
           variant="tonal"
           icon="bookmark-plus-outline"
@@ -90,14 +106,6 @@ export function MyMapsSheet({isVisible, map, onSelect, onDismiss}) {
             {isFull ? LABELS.formatLimit(LIMITS.savedMapCount) : LABELS.emptyMap}
           </Text>
         )}
-        {savedMaps.map(savedMap => (
-          <SavedMapRow
-            key={savedMap.id}
-            savedMap={savedMap}
-            onPress={() => dismissAndRun(() => onSelect(savedMap, savedMaps))}
-            onOptionsPress={() => dismissAndRun(() => setMenu({savedMap, isVisible: true}))}
-          />
-        ))}
       </Sheet>
       <MapNameSheet
         isVisible={isNaming}
@@ -114,7 +122,8 @@ export function MyMapsSheet({isVisible, map, onSelect, onDismiss}) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
   rowButton: {flex: 1, gap: SPACING.md, minHeight: 52, borderRadius: RADII.photo},
-  thumbnail: {width: '42%', maxWidth: 180},
+  thumbnail: {width: '38%', maxWidth: 180},
   text: {flex: 1},
-  options: {marginRight: -SPACING.md},
+  list: {marginRight: -SPACING.md},
+  listContent: {gap: SPACING.sm},
 });
