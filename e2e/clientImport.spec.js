@@ -7,7 +7,7 @@ test('a spreadsheet is imported offline and syncs later', async ({page, signIn, 
   await getButton(page, 'Import clients').click();
 
   await chooseImportFile(page, `${IMPORT_FIXTURE_DIRECTORY}/spreadsheet.csv`);
-  await expect(page.getByRole('checkbox', {name: 'Inês Carvalho'})).toContainText('Allergy');
+  await expect(page.getByRole('switch', {name: 'Allergy warning: Inês Carvalho'})).toBeChecked();
   await getButton(page, 'Import 2 clients').click();
   await getButton(page, 'See your clients').click();
   await setOffline(page, false);
@@ -15,5 +15,5 @@ test('a spreadsheet is imported offline and syncs later', async ({page, signIn, 
 
   const secondPage = await openSecondDevice();
   await getButton(secondPage, /^Inês Carvalho/).click();
-  await expect(getButton(secondPage, 'Allergy: Tape')).toBeVisible();
+  await expect(secondPage.getByRole('note', {name: 'Allergy: Tape'})).toBeVisible();
 });

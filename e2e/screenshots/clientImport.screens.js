@@ -14,7 +14,7 @@ const CLIENTS_FILE = createCsvFile('My clients.csv', [
   'Amara Okafor,07700 900102; 07700 900103,,,',
   'Freya Holm,,freya@example.com,,No allergies',
   'Mara Vint,07700 900142,,,Allergic to latex.',
-  'Zoë Laurent,,,,',
+  'Zoë Laurent,07700 900101,,,',
   ',07700 900107,,,',
 ]);
 
@@ -30,12 +30,18 @@ async function openImport(page) {
 }
 
 test('import', async ({page, signIn}) => {
-  await signIn({isPro: true, clients: [{name: 'Mara Vint'}]});
+  await signIn({isPro: true, clients: [{name: 'Mara Vint', phone: '07700 900142'}]});
   await openImport(page);
   await captureScreen(page, 'import-intro');
 
-  await chooseImportFile(page, createCsvFile('Clients.xlsx', ['PK']));
+  await chooseImportFile(page, createCsvFile('Clients.ods', ['PK\x03\x04']));
+  await captureScreen(page, 'import-unsupported-workbook');
+
+  await chooseImportFile(page, `${IMPORT_FIXTURE_DIRECTORY}/workbook.xlsx`);
   await captureScreen(page, 'import-workbook');
+
+  await chooseImportFile(page, createCsvFile('Visits.csv', ['Client ID,Name,Last visit', '7,Tia Reed,03/04/2026']));
+  await captureScreen(page, 'import-date-order');
 
   await chooseImportFile(page, LONGEST_FILE);
   await captureScreen(page, 'import-longest');
@@ -47,12 +53,16 @@ test('import', async ({page, signIn}) => {
   await captureScreen(page, 'import-duplicates');
 
   await getButton(page, /^Match columns/).click();
-  await getButton(page, 'Birthday: Leave out').click();
+  await getButton(page, 'Birthday: Date of birth').click();
   await captureScreen(page, 'import-columns');
 
   await getButton(page, 'Done').click();
   await getButton(page, 'Import 4 clients').click();
   await captureScreen(page, 'import-result');
+
+  await getButton(page, 'Undo import').click();
+  await page.getByText('4 clients removed').waitFor();
+  await captureScreen(page, 'import-undone');
 });
 
 test('reading an import file', async ({page, signIn}) => {

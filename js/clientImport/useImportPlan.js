@@ -1,50 +1,72 @@
-import {useMemo, useRef, useState} from 'react';
-import {useAccount, usePlatform} from '../context';
+import {xor} from 'es-toolkit';
+import {useEffect, useMemo, useState} from 'react';
+import {useToday} from '../components/useToday';
+import {useAccount} from '../context';
+import {DATE_FIELDS} from './file/importDates';
 import {readTableContacts} from './file/readTableContacts';
-import {createImportedId} from './plan/clientIds';
+import {convertContact} from './plan/convertContact';
 import {createImportPlan} from './plan/createImportPlan';
 
-/**
- * What importing `source` would do with the current column matching, and the state of saving it.
- *
- * @param {{table?: import('./file/parseTable').Table, contacts?: import('./file/readImportFile').Contact[]}} source
- */
-export function useImportPlan({table, contacts}) {
-  const {haptics} = usePlatform();
+/** The live clients, which another device may add to. They are not followed while the import itself writes. */
+function useExistingClients(isPaused) {
   const {store} = useAccount();
-  const [columns, setColumns] = useState(table?.columns);
-  const [existingClients, setExistingClients] = useState(store.getClients);
-  const [saveState, setSaveState] = useState({status: 'idle'});
-  const isSavingRef = useRef(false);
+  const [clients, setClients] = useState(store.getClients);
 
+  useEffect(() => {
+    function refreshClients() {
+      const liveClients = store.getClients();
+      const isUnchanged = previous =>
+        previous.length === liveClients.length && previous.every((client, index) => client === liveClients[index]);
+      setClients(previousClients => (isUnchanged(previousClients) ? previousClients : liveClients));
+    }
+
+    if (isPaused) {
+      return undefined;
+    }
+    refreshClients();
+    return store.subscribe(refreshClients);
+  }, [store, isPaused]);
+
+  return clients;
+}
+
+/** @returns {[Set<number>, (number: number) => void]} A set of entry numbers, and a function that adds or removes one. */
+function useNumberSet() {
+  const [numbers, setNumbers] = useState(new Set());
+  return [numbers, number => setNumbers(new Set(xor([...numbers], [number])))];
+}
+
+/**
+ * What importing `source` would do with the user's current choices.
+ *
+ * @param {import('./file/readImportFile').ImportSource} source
+ * @param {{isPaused: boolean}} options
+ */
+export function useImportPlan({table, contacts}, {isPaused}) {
+  const today = useToday();
+  const existingClients = useExistingClients(isPaused);
+  const [columns, setColumns] = useState(table?.columns ?? []);
+  const [separateNumbers, toggleSeparate] = useNumberSet();
+  const [unflaggedNumbers, toggleFlag] = useNumberSet();
+
+  const entries = useMemo(
+    () => (contacts ?? readTableContacts({rows: table.rows, columns})).map(contact => convertContact(contact, today)),
+    [table, contacts, columns, today],
+  );
   const plan = useMemo(
-    () => createImportPlan(contacts ?? readTableContacts({rows: table.rows, columns}), existingClients),
-    [table, contacts, columns, existingClients],
+    () => createImportPlan(entries, {existingClients, separateNumbers, today}),
+    [entries, existingClients, separateNumbers, today],
   );
 
-  function matchColumn(columnIndex, field) {
-    setColumns(columns.map(column => (column.index === columnIndex ? {...column, field} : column)));
+  function updateColumn(columnIndex, properties) {
+    setColumns(columns.map(column => (column.index === columnIndex ? {...column, ...properties} : column)));
   }
 
-  async function saveEntries(entries) {
-    if (isSavingRef.current) {
-      return;
-    }
-    isSavingRef.current = true;
-    const clients = entries.map(({exportedId, fields}) => ({id: createImportedId(exportedId), ...fields}));
-    const reportProgress = savedCount => setSaveState({status: 'saving', clients, savedCount});
-    reportProgress(0);
-    try {
-      await store.createClients(clients, reportProgress);
-      haptics.triggerSuccess();
-      setSaveState({status: 'saved', clients});
-    } catch (error) {
-      // The batches that were saved become duplicates, so a retry adds only the rest.
-      setExistingClients(store.getClients());
-      setSaveState(({savedCount}) => ({status: 'failed', savedCount, error}));
-      isSavingRef.current = false;
-    }
-  }
-
-  return {plan, columns, matchColumn, saveState, saveEntries};
+  return {
+    plan,
+    columns,
+    ambiguousColumns: columns.filter(column => DATE_FIELDS.includes(column.field) && column.ambiguousDate),
+    updateColumn,
+    choices: {separateNumbers, toggleSeparate, unflaggedNumbers, toggleFlag},
+  };
 }

@@ -1,8 +1,6 @@
 import {SCHEMAS} from '../api/generated/constants';
 import {countCodePoints, FORMAT_CHARACTER_PATTERN, normalizeText} from './text';
 
-export {normalizeHandle} from './socialProfiles';
-
 const CLIENT_PROPERTIES = SCHEMAS.ClientFields.properties;
 const PHONE_PATTERN = new RegExp(CLIENT_PROPERTIES.phone.pattern);
 const EMAIL_PATTERN = new RegExp(CLIENT_PROPERTIES.email.pattern);

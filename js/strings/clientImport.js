@@ -9,25 +9,29 @@ export const clientImport = {
   reading: 'Reading your file',
   intro: {
     title: 'No need to retype',
-    message: 'Choose a CSV or contacts file. You see everyone before anything is saved, and it works offline.',
+    message: 'Choose an Excel, CSV or contacts file. You see everyone before anything is saved, and it works offline.',
     sourcesTitle: 'Where to get the file',
-    bookingApp: {title: 'Square, Fresha or another app', description: 'Export your client list as CSV.'},
+    bookingApp: {title: 'Square, Fresha or another app', description: 'Export your client list as CSV or Excel.'},
     contacts: {title: 'Your phone’s contacts', description: 'Share or export them as a vCard (.vcf).'},
-    spreadsheet: {title: 'A spreadsheet', description: 'Save or download it as CSV.'},
+    spreadsheet: {title: 'A spreadsheet or form', description: 'Choose the Excel file (.xlsx), or download it as CSV.'},
     ownExport: {title: 'A Lashfolio export', description: 'Unzip it and choose clients.csv.'},
   },
   errors: {
     file_too_large: ({maxSizeMb}) => ({
       title: 'This file is too big',
-      message: `A file can be up to ${maxSizeMb} MB. Export without contact photos, or in several smaller files.`,
+      message: `A file can be up to ${maxSizeMb} MB, also once unpacked. Export without photos, or in smaller files.`,
     }),
     too_many_clients: ({maxClientCount}) => ({
       title: 'Too many clients at once',
       message: `A file can hold up to ${formatClientCount(maxClientCount)}. Split it and import each part.`,
     }),
-    workbook: () => ({
-      title: 'Save it as CSV first',
-      message: 'This is a workbook. In Excel, Numbers or Google Sheets, save or export it as CSV and choose that file.',
+    unsupported_workbook: () => ({
+      title: 'Save it as .xlsx or CSV first',
+      message: 'This workbook is damaged, has a password, or is in another format, such as .xls, .ods or Numbers.',
+    }),
+    exported_history: () => ({
+      title: 'Choose clients.csv instead',
+      message: 'sets.csv and patch_tests.csv list visits, not clients. Your clients are in clients.csv, beside them.',
     }),
     archive: () => ({
       title: 'Unzip it first',
@@ -35,7 +39,7 @@ export const clientImport = {
     }),
     unsupported_format: () => ({
       title: 'This isn’t a client list',
-      message: 'Choose a CSV file or a contacts file (.vcf).',
+      message: 'Choose an Excel file (.xlsx), a CSV file or a contacts file (.vcf).',
     }),
     empty_file: () => ({
       title: 'No clients in this file',
@@ -61,36 +65,62 @@ export const clientImport = {
     allergies: 'Allergies',
     allergyDetails: 'Allergy details',
     hasAllergy: 'Allergy yes/no',
+    supersededAllergyDetails: 'Allergy details',
     allergyCheckedDate: 'Allergies checked',
     preferences: 'Preferences',
     notes: 'Notes',
     eyeShape: 'Eye shape',
     lashCondition: 'Lash condition',
+    lastVisitDate: 'Last visit',
+    styleName: 'Style',
+    glue: 'Glue',
+    birthDate: 'Date of birth',
+    healthDetails: 'Health details',
+    healthConditions: 'Health conditions',
+    consentDate: 'Consent signed',
+    hasPhotoConsent: 'Photo consent',
+    isArchived: 'Archived',
     id: 'Lashfolio ID',
   },
-  formatLabeledNote: (label, text) => `${label}: ${text}`,
+  vCardTitles: {
+    org: 'Company',
+    adr: 'Address',
+    url: 'Website',
+    impp: 'Messaging',
+    xSocialprofile: 'Social profile',
+    xAbdate: 'Date',
+    xAbrelatednames: 'Related to',
+    uid: 'ID',
+    xAbuid: 'ID',
+    rev: 'Time of last edit',
+    prodid: 'Exporting app',
+  },
+  formatLabeledNote: (label, text) => (/[?:]$/.test(label) ? `${label} ${text}` : `${label}: ${text}`),
+  dateOrder: {
+    formatQuestion: date => `Which day is ${date}?`,
+    formatScope: title => `Every date under “${title}” is read the same way.`,
+    missing: 'Choose how to read the dates',
+  },
   source: {
     change: 'Change',
     formatRowCount: rowCount => formatCount(rowCount, 'row'),
     formatContactCount: contactCount => formatCount(contactCount, 'contact'),
-    contactFields: {title: 'Contact details and notes', description: 'Left out: addresses, birthdays, faxes, photos'},
+    formatSheet: sheetName => `Sheet “${sheetName}”`,
+    formatOtherSheets: sheetNames => `Sheets left out: ${sheetNames.join(', ')}`,
+    contactFields: 'Contact details and notes',
   },
   columns: {
     title: 'Match columns',
-    message: 'Tap a column to choose where it goes. Any column can go into Notes.',
+    message: 'Tap a column to choose where it goes. One without a field of its own goes into her notes.',
     ignored: 'Leave out',
-    allMatched: 'Every column is imported',
-    formatIgnored: titles => {
-      const remainingCount = titles.length - 3;
-      return `Left out: ${titles.slice(0, 3).join(', ')}${remainingCount > 0 ? ` and ${remainingCount} more` : ''}`;
-    },
+    allMatched: 'Everything is imported',
+    formatIgnored: titles => `Left out: ${titles.join(', ')}`,
     formatUntitled: columnNumber => `Column ${columnNumber}`,
     missingName: 'Which column has the names? Choose it in Match columns.',
   },
   filters: {
     label: 'Show',
     additions: 'To add',
-    allergies: 'Allergies',
     adjusted: 'To check',
     duplicates: 'Duplicates',
     invalidEntries: 'Can’t import',
@@ -106,8 +136,13 @@ export const clientImport = {
     formatExtraValue: (label, text) => `Extra ${label.toLowerCase()} goes into her notes: ${text}`,
     formatInvalidValue: (label, text) => `${label} isn’t valid, so it goes into her notes: ${text}`,
     formatTruncation: (label, maxLength) => `${label}: cut to ${formatCount(maxLength, 'character')}.`,
-    existingClient: 'Skipped: already in your book.',
-    formatRepeatedEntry: originalLabel => `The same person as ${originalLabel.toLowerCase()}, so she’s added once.`,
+    formatLastVisit: date => `Last visit ${date}`,
+    formatSamePhone: clientName => `${clientName} has this number too.`,
+    sameName: 'Another client has this name, with other details.',
+    allergyFlag: 'Allergy warning',
+    keepSeparate: 'Add as a separate client',
+    existingClient: 'Already in your book.',
+    formatRepeatedEntry: originalLabel => `Looks like the same person as ${originalLabel.toLowerCase()}.`,
     unrecordedAllergy: 'Add this allergy to her record yourself.',
     formatUnrecordedAllergies: duplicateCount =>
       `${formatCount(duplicateCount, 'duplicate lists', 'duplicates list')} an allergy that’s new to your book.`,
@@ -128,10 +163,9 @@ export const clientImport = {
   noSelection: 'Tick who to import',
   nothingToAdd: 'Nobody new to add',
   saving: {
-    title: 'Adding your clients',
+    titles: {saving: 'Adding your clients', undoing: 'Undoing the import'},
     inProgress: 'Almost done. This takes a few seconds.',
-    formatProgress: (savedCount, totalCount) =>
-      `${savedCount.toLocaleString('en')} of ${formatClientCount(totalCount)}`,
+    formatProgress: (doneCount, totalCount) => `${doneCount.toLocaleString('en')} of ${formatClientCount(totalCount)}`,
     formatPartialFailure: savedCount => `${formatCount(savedCount, 'client was', 'clients were')} added.`,
   },
   result: {
@@ -141,6 +175,14 @@ export const clientImport = {
         allergyCount > 0 ? ` ${formatCount(allergyCount, 'client has', 'clients have')} an allergy flag.` : '';
       return `Saved on this phone, and backed up whenever you’re online.${allergies}`;
     },
+    undo: 'Undo import',
     action: 'See your clients',
+  },
+  undone: {
+    formatTitle: clientCount => `${formatClientCount(clientCount)} removed`,
+    formatMessage: keptCount =>
+      keptCount > 0
+        ? `${formatCount(keptCount, 'client stays', 'clients stay')}, because you’ve added to their records since.`
+        : 'Your book is as it was before the import.',
   },
 };

@@ -39,7 +39,7 @@ test('the preview reports truncated text', async () => {
 test('a column can be matched by hand', async () => {
   const {fakeApi} = await openFile('Who,Phone,Email\nMara,555-0100,');
   await pressButton(/^Match columns/);
-  await pressButton('Who: Leave out');
+  await pressButton('Who: Notes');
 
   await fireEventAsync.press(screen.getByRole('radio', {name: 'Name'}));
   await pressButton('Done');
@@ -100,11 +100,49 @@ test('an exported client who was imported and renamed is not added again', async
 
   await chooseFile();
 
-  expect(await screen.findByText('Skipped: already in your book.')).toBeOnTheScreen();
+  expect(await screen.findByText('Already in your book.')).toBeOnTheScreen();
 });
 
-test('a workbook gets a message that says what to do', async () => {
+test('a damaged workbook gets a message that says what to do', async () => {
   await openFile('PK\x03\x04');
 
-  expect(await screen.findByText('Save it as CSV first')).toBeOnTheScreen();
+  expect(await screen.findByText('Save it as .xlsx or CSV first')).toBeOnTheScreen();
+});
+
+test('the switch in the preview clears a flag', async () => {
+  const {fakeApi} = await openFile('Name,Notes\nMara,Prefers latex-free tape');
+
+  await fireEventAsync.press(await screen.findByRole('switch', {name: 'Allergy warning: Mara'}));
+  await pressButton('Import 1 client');
+
+  await waitFor(() => expect(fakeApi.listRecords('client')).toMatchObject([{hasAllergy: false}]));
+});
+
+test('a last visit is saved in the date order that the user chooses', async () => {
+  const {fakeApi} = await openFile('Name,Last visit\nMara,03/04/2026');
+  await screen.findByRole('button', {name: 'Choose how to read the dates', disabled: true});
+
+  await fireEventAsync.press(screen.getByRole('radio', {name: '4 Mar 2026'}));
+  await pressButton('Import 1 client');
+
+  await waitFor(() => expect(fakeApi.listRecords('lashSet')).toMatchObject([{date: '2026-03-04'}]));
+});
+
+test('a client that another device adds during the preview becomes a duplicate', async () => {
+  const {fakeApi} = await openFile('Name,Phone\nMara,555-0100\nHana,');
+  await screen.findByRole('button', {name: 'Import 2 clients'});
+
+  await act(async () => fakeApi.putRecord('client', {id: 'client-1', name: 'Mara', phone: '555-0100'}));
+
+  expect(await screen.findByRole('button', {name: 'Import 1 client'})).toBeOnTheScreen();
+});
+
+test('Undo removes the imported clients', async () => {
+  const {fakeApi} = await openFile('Name,Last visit\nMara,2026-03-04', {clients: [{name: 'Hana'}]});
+  await pressButton('Import 1 client');
+  await waitForClientNames(fakeApi, ['Hana', 'Mara']);
+
+  await pressButton('Undo import');
+
+  await waitForClientNames(fakeApi, ['Hana']);
 });

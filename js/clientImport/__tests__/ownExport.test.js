@@ -1,11 +1,13 @@
 import {createImportedId} from '../plan/clientIds';
-import {listAddedClients} from './planImport';
+import {listAddedClients, planImport} from './planImport';
 
 const FIRST_ID = '11111111-1111-4111-8111-111111111111';
 const SECOND_ID = '22222222-2222-4222-8222-222222222222';
 const COLUMNS = [
   ...['id', 'name', 'phone', 'email', 'handle', 'has_allergy', 'allergy_details', 'allergy_checked_date'],
   ...['preferences', 'notes', 'eye_shape', 'lash_condition', 'created_at', 'updated_at'],
+  ...['health_conditions', 'health_details', 'birth_date', 'consent_date', 'has_photo_consent', 'is_archived'],
+  'superseded_allergy_details',
 ];
 
 function formatExport(...rows) {
@@ -42,6 +44,35 @@ test('restores every field', async () => {
       eyeShape: 'deep_set',
       lashCondition: 'fine',
     },
+  ]);
+});
+
+test('restores the consultation and the archive mark', async () => {
+  const file = formatExport({
+    health_conditions: '"contact_lenses, dry_eyes"',
+    health_details: 'Had a rash in May',
+    birth_date: '1995-04-03',
+    consent_date: '2026-09-11',
+    has_photo_consent: 'false',
+    is_archived: 'true',
+  });
+
+  const {additions} = await planImport(file);
+
+  expect(additions[0].fields).toMatchObject({
+    hasAllergy: false,
+    healthConditions: ['contact_lenses', 'dry_eyes'],
+    healthDetails: 'Had a rash in May',
+    birthDate: '1995-04-03',
+    consentDate: '2026-09-11',
+    hasPhotoConsent: false,
+    isArchived: true,
+  });
+});
+
+test('allergy details that awaited review flag the client', async () => {
+  expect(await listAddedClients(formatExport({superseded_allergy_details: 'Latex'}))).toEqual([
+    {name: 'Anna', hasAllergy: true, allergyDetails: 'Latex'},
   ]);
 });
 

@@ -1,44 +1,43 @@
-import {strings} from '../../strings';
-import {matchTitle} from './columnMatching';
+import {partition} from 'es-toolkit';
+import {isFollowUpTitle, matchTitle, matchUsualTitle} from './columnMatching';
 
 const MOBILE_TITLE_PATTERN = /mob|cell/i;
 const SUMMARY_CELL_PATTERN = /^(grand |sub)?totals?( clients| customers)?([\s:]+\d.*|:)?$/i;
-const GENERAL_ALLERGY_TITLE_PATTERN = /^$|(^|any |known )all?erg\w*\W*$/i;
-const CHECKED_CELL_PATTERN = /^(yes|y|true|x)$/i;
+const BLANK_CELL_PATTERN = /^[–—-]+$/;
 
-/** Outside its column, a cell such as "3 May" under "Birthday" or "yes" under "Latex" needs the title. */
-function createCellReader({title, field}) {
-  if (field === 'notes' && title !== '' && matchTitle(title) !== 'notes') {
-    return cell => strings.clientImport.formatLabeledNote(title, cell);
-  }
-  if (field === 'allergies' && !GENERAL_ALLERGY_TITLE_PATTERN.test(title)) {
-    return cell => (CHECKED_CELL_PATTERN.test(cell) ? title : cell);
-  }
-  return cell => cell;
+/** "Notes" and "If yes, give details" add nothing to a value, unlike "Birthday" in the notes or "Latex" over "yes". */
+function describeColumn({title, field, dateOrder}) {
+  const isImplied = matchUsualTitle(title) === field || (field !== 'notes' && isFollowUpTitle(title));
+  return {field, title: isImplied ? '' : title, dateOrder};
 }
 
-function sortMobileFirst(columns) {
-  const isMobile = column => MOBILE_TITLE_PATTERN.test(column.title);
-  return [...columns.filter(isMobile), ...columns.filter(column => !isMobile(column))];
+/** @returns {(cells: string[]) => Omit<import('./readImportFile').Cell, 'text'>} */
+function createColumnDescriber(column) {
+  const description = describeColumn(column);
+  if (column.labelIndex === undefined || column.field !== 'notes') {
+    return () => description;
+  }
+  return cells => {
+    const title = cells[column.labelIndex] || column.title;
+    return describeColumn({...column, title, field: matchTitle(title) === 'allergies' ? 'allergies' : 'notes'});
+  };
 }
 
 /**
- * @param {import('./parseTable').Table} table
+ * @param {import('./buildTable').Table} table
  * @returns {import('./readImportFile').Contact[]}
  */
 export function readTableContacts({columns, rows}) {
-  const matchedColumns = sortMobileFirst(columns)
+  const matchedColumns = partition(columns, ({field, title}) => field === 'phone' && MOBILE_TITLE_PATTERN.test(title))
+    .flat()
     .filter(column => column.field)
-    .map(column => ({...column, readCell: createCellReader(column)}));
+    .map(column => ({index: column.index, describeCell: createColumnDescriber(column)}));
 
-  return rows.map(({number, cells}) => {
-    const values = {};
-    for (const {index, field, readCell} of matchedColumns) {
-      if (cells[index]) {
-        values[field] ??= [];
-        values[field].push(readCell(cells[index]));
-      }
-    }
-    return {number, values, errorCode: SUMMARY_CELL_PATTERN.test(cells.find(Boolean)) ? 'summary_row' : undefined};
-  });
+  return rows.map(({number, cells}) => ({
+    number,
+    cells: matchedColumns
+      .filter(({index}) => cells[index] && !BLANK_CELL_PATTERN.test(cells[index]))
+      .map(({index, describeCell}) => ({...describeCell(cells), text: cells[index]})),
+    errorCode: SUMMARY_CELL_PATTERN.test(cells.find(Boolean)) ? 'summary_row' : undefined,
+  }));
 }

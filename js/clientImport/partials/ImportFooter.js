@@ -5,32 +5,35 @@ import {getSaveErrorMessage} from '../../components/getSaveErrorMessage';
 import {Notice} from '../../components/Notice';
 import {strings} from '../../strings';
 
-function getConfirmLabel(additionCount, selectedCount) {
-  const {nothingToAdd, noSelection, formatConfirm} = strings.clientImport;
+function getConfirmLabel({additionCount, selectedCount, isDateOrderMissing}) {
+  const {nothingToAdd, noSelection, formatConfirm, dateOrder} = strings.clientImport;
   if (additionCount === 0) {
     return nothingToAdd;
+  }
+  if (isDateOrderMissing) {
+    return dateOrder.missing;
   }
   return selectedCount === 0 ? noSelection : formatConfirm(selectedCount);
 }
 
-export function ImportFooter({additionCount, selection, saveState, onConfirm}) {
+export function ImportFooter({additionCount, selection, writeState, isDateOrderMissing, onConfirm}) {
   const {checkClientLimit} = useFreeLimits();
   const {limit, saving} = strings.clientImport;
   const selectedCount = selection.selectedEntries.size;
   return (
     <Footer>
-      {saveState.status === 'failed' && (
+      {writeState.error && (
         <Notice
-          title={saveState.savedCount > 0 ? saving.formatPartialFailure(saveState.savedCount) : undefined}
-          message={getSaveErrorMessage(saveState.error)}
+          title={writeState.clients.length > 0 ? saving.formatPartialFailure(writeState.clients.length) : undefined}
+          message={getSaveErrorMessage(writeState.error)}
         />
       )}
       {selection.isLimited && selection.remainingClientCount === 0 ? (
         <Button label={limit.getPro} onPress={checkClientLimit} />
       ) : (
         <Button
-          label={getConfirmLabel(additionCount, selectedCount)}
-          isDisabled={selectedCount === 0}
+          label={getConfirmLabel({additionCount, selectedCount, isDateOrderMissing})}
+          isDisabled={selectedCount === 0 || isDateOrderMissing}
           onPress={onConfirm}
         />
       )}

@@ -1,5 +1,7 @@
 import {useEntrySelection} from '../useEntrySelection';
 import {useImportPlan} from '../useImportPlan';
+import {useImportWrites} from '../useImportWrites';
+import {DateOrderCard} from './DateOrderCard';
 import {EntryList} from './EntryList';
 import {ImportFooter} from './ImportFooter';
 import {ImportProgress} from './ImportProgress';
@@ -9,26 +11,47 @@ import {SourceCard} from './SourceCard';
 
 /** Shows what a file would add, and saves it once the user confirms. */
 export function ImportPreview({source, onChangeFile}) {
-  const {plan, columns, matchColumn, saveState, saveEntries} = useImportPlan(source);
+  const {writeState, saveEntries, undoEntries} = useImportWrites();
+  const isPreview = writeState.status === 'preview';
+  const {plan, columns, ambiguousColumns, updateColumn, choices} = useImportPlan(source, {isPaused: !isPreview});
   const selection = useEntrySelection(plan.additions);
 
-  if (saveState.status === 'saving') {
-    return <ImportProgress savedCount={saveState.savedCount} totalCount={saveState.clients.length} />;
+  function applyFlagChoice(entry) {
+    return choices.unflaggedNumbers.has(entry.number)
+      ? {...entry, fields: {...entry.fields, hasAllergy: false}}
+      : entry;
   }
-  if (saveState.status === 'saved') {
-    return <ImportResult clients={saveState.clients} />;
+
+  if (writeState.progress) {
+    return <ImportProgress status={writeState.status} {...writeState.progress} />;
+  }
+  if (!isPreview) {
+    return <ImportResult writeState={writeState} onUndo={undoEntries} />;
   }
   return (
     <>
-      <EntryList plan={plan} selection={selection} isTable={Boolean(source.table)}>
-        <SourceCard source={source} columns={columns} onChangeFile={onChangeFile} onMatchColumn={matchColumn} />
+      <EntryList plan={plan} selection={selection} choices={choices} isTable={Boolean(source.table)}>
+        <SourceCard
+          source={source}
+          columns={columns}
+          onChangeFile={onChangeFile}
+          onMatchColumn={(columnIndex, field) => updateColumn(columnIndex, {field})}
+        />
+        {ambiguousColumns.map(column => (
+          <DateOrderCard
+            key={column.index}
+            column={column}
+            onChange={dateOrder => updateColumn(column.index, {dateOrder})}
+          />
+        ))}
         <PlanNotices plan={plan} columns={columns} selection={selection} />
       </EntryList>
       <ImportFooter
         additionCount={plan.additions.length}
         selection={selection}
-        saveState={saveState}
-        onConfirm={() => saveEntries([...selection.selectedEntries])}
+        writeState={writeState}
+        isDateOrderMissing={ambiguousColumns.some(column => !column.dateOrder)}
+        onConfirm={() => saveEntries([...selection.selectedEntries].map(applyFlagChoice))}
       />
     </>
   );

@@ -6,17 +6,21 @@ import {useToast} from '../../components/ToastProvider';
 import {strings} from '../../strings';
 import {RADII} from '../../theme';
 
-export function ImportProgress({savedCount, totalCount}) {
+export function ImportProgress({status, doneCount, totalCount}) {
   const showToast = useToast();
-  const {title, formatProgress, inProgress} = strings.clientImport.saving;
+  const {titles, formatProgress, inProgress} = strings.clientImport.saving;
+  const title = titles[status];
 
   // A failure could not be shown once the screen is closed.
   usePreventRemove(true, () => showToast(inProgress));
 
   return (
-    <EmptyState icon="tray-arrow-down" title={title} message={formatProgress(savedCount, totalCount)}>
+    <EmptyState
+      icon={status === 'saving' ? 'tray-arrow-down' : 'undo'}
+      title={title}
+      message={formatProgress(doneCount, totalCount)}>
       <View style={styles.container}>
-        <ProgressBar aria-label={title} animatedValue={savedCount / totalCount} style={styles.bar} />
+        <ProgressBar aria-label={title} animatedValue={doneCount / totalCount} style={styles.bar} />
       </View>
     </EmptyState>
   );

@@ -2,17 +2,34 @@ import {useNavigation} from '@react-navigation/native';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Footer} from '../../components/Footer';
+import {getSaveErrorMessage} from '../../components/getSaveErrorMessage';
+import {Notice} from '../../components/Notice';
 import {strings} from '../../strings';
 
-export function ImportResult({clients}) {
+/** @param {{writeState: import('../useImportWrites').WriteState, onUndo: () => void}} props */
+export function ImportResult({writeState: {status, clients, keptCount, error}, onUndo}) {
   const navigation = useNavigation();
-  const {formatTitle, formatMessage, action} = strings.clientImport.result;
+  const {result, undone} = strings.clientImport;
   const allergyCount = clients.filter(client => client.hasAllergy).length;
   return (
     <>
-      <EmptyState icon="check" title={formatTitle(clients.length)} message={formatMessage(allergyCount)} />
+      {status === 'saved' ? (
+        <EmptyState
+          icon="check"
+          title={result.formatTitle(clients.length)}
+          message={result.formatMessage(allergyCount)}>
+          <Button label={result.undo} icon="undo" variant="text" onPress={onUndo} />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon="undo"
+          title={undone.formatTitle(clients.length - keptCount)}
+          message={undone.formatMessage(keptCount)}
+        />
+      )}
       <Footer>
-        <Button label={action} onPress={() => navigation.popToTop()} />
+        {error && <Notice message={getSaveErrorMessage(error)} />}
+        <Button label={result.action} onPress={() => navigation.popToTop()} />
       </Footer>
     </>
   );

@@ -19,9 +19,9 @@ function LimitNotice({additionCount, remainingClientCount}) {
   );
 }
 
-/** What the user has to decide or fix before she confirms. */
+/** What the user has to decide or fix before confirming. */
 export function PlanNotices({plan, columns, selection}) {
-  const isNameColumnMissing = columns?.every(column => !NAME_FIELDS.includes(column.field));
+  const isNameColumnMissing = columns.length > 0 && columns.every(column => !NAME_FIELDS.includes(column.field));
   const unrecordedAllergyCount = plan.duplicates.filter(entry => entry.duplicate.hasUnrecordedAllergy).length;
   return (
     <>

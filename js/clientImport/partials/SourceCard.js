@@ -5,17 +5,17 @@ import {Text} from '../../components/Text';
 import {strings} from '../../strings';
 import {ColumnSheet, getColumnTitle} from './ColumnSheet';
 
-function describeColumns(columns) {
+function describeOmissions(omittedTitles) {
   const {allMatched, formatIgnored} = strings.clientImport.columns;
-  const ignoredTitles = columns.filter(column => !column.field).map(getColumnTitle);
-  return ignoredTitles.length > 0 ? formatIgnored(ignoredTitles) : allMatched;
+  return omittedTitles.length > 0 ? formatIgnored(omittedTitles) : allMatched;
 }
 
-/** The chosen file and, for CSV, its column matching. */
+/** The chosen file, what is left out of it, and a table's column matching. */
 export function SourceCard({source, columns, onChangeFile, onMatchColumn}) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const {fileName, table, contacts} = source;
-  const {change, formatRowCount, formatContactCount, contactFields} = strings.clientImport.source;
+  const {fileName, table, sheetName, otherSheetNames = [], contacts, omittedTitles} = source;
+  const {change, formatRowCount, formatContactCount, formatSheet, formatOtherSheets, contactFields} =
+    strings.clientImport.source;
   return (
     <>
       <ListCard>
@@ -30,12 +30,21 @@ export function SourceCard({source, columns, onChangeFile, onMatchColumn}) {
           }
           onPress={onChangeFile}
         />
-        {contacts && <ListRow icon="contacts-outline" {...contactFields} />}
+        {otherSheetNames.length > 0 && (
+          <ListRow
+            icon="microsoft-excel"
+            title={formatSheet(sheetName)}
+            description={formatOtherSheets(otherSheetNames)}
+          />
+        )}
+        {contacts && (
+          <ListRow icon="contacts-outline" title={contactFields} description={describeOmissions(omittedTitles)} />
+        )}
         {table && (
           <ListRow
             icon="table-large"
             title={strings.clientImport.columns.title}
-            description={describeColumns(columns)}
+            description={describeOmissions(columns.filter(column => !column.field).map(getColumnTitle))}
             hasChevron
             onPress={() => setIsSheetVisible(true)}
           />

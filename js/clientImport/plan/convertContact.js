@@ -1,92 +1,162 @@
-import dayjs from 'dayjs';
+import {groupBy} from 'es-toolkit';
 import {SCHEMAS} from '../../api/generated/constants';
-import {getToday, toCalendarDate} from '../../domain/dates';
-import {normalizeText} from '../../domain/text';
+import {isAffirmativeAnswer, isNegativeAnswer} from '../../domain/allergies';
+import {countCodePoints, normalizeText} from '../../domain/text';
 import {strings} from '../../strings';
+import {parseDate} from '../file/importDates';
 import {readExportedId} from './clientIds';
-import {readAllergy} from './readAllergy';
+import {formatLabeledText} from './labeledText';
+import {readAllergy, readExportedAllergy} from './readAllergy';
 import {readContactField} from './readContactField';
-import {truncateFields} from './truncateFields';
+import {readHealth} from './readHealth';
 
 /**
- * A contact as the client that it would become.
+ * @typedef {{field: string, text: string, isValid: boolean}} ExtraValue A value that went into the notes.
  *
- * @typedef {object} ImportEntry
+ * @typedef {object} ImportEntry A contact as the client that it would become.
  * @property {number} number The number of the row or the card in its file.
+ * @property {import('../file/readImportFile').Cell[]} cells
  * @property {string | null} exportedId The client's id in the account that exported the file.
- * @property {object} fields Valid client fields, except that `name` is null when `errorCode` is `missing_name`.
- * @property {{field: string, text: string, isValid: boolean}[]} extraValues The values that went into the notes.
+ * @property {import('../../Types').Fields} fields Valid, except that `name` is null when `errorCode` is `missing_name`.
+ * @property {import('../../Types').Fields} [lashSet] The last visit.
+ * @property {ExtraValue[]} extraValues
  * @property {string[]} truncatedFields
  * @property {'missing_name' | 'invalid_card' | 'summary_row' | null} errorCode Why it cannot be imported.
  */
 
 const CLIENT_PROPERTIES = SCHEMAS.ClientFields.properties;
+const SET_PROPERTIES = SCHEMAS.LashSetFields.properties;
+const NAME_PATTERN = new RegExp(CLIENT_PROPERTIES.name.pattern, 'u');
 const DIVIDER_PATTERN = /^[\s`~=*#_.?–—-]+$/;
+const CONTACT_FIELDS = ['phone', 'email', 'handle'];
+const TEXT_FIELDS = ['name', 'allergyDetails', 'healthDetails', 'preferences', 'notes'];
 
-function readName({name = [], firstName = [], middleName = [], lastName = []}) {
-  const [fullName = ''] = name;
-  // Beside a last name column and no first name column, "Name" holds the first name.
-  const isComplete = fullName !== '' && (firstName.length > 0 || lastName.every(part => fullName.includes(` ${part}`)));
-  const parts = isComplete ? [fullName] : [fullName, ...firstName, ...middleName, ...lastName];
-  return parts.join(' ').replace(/[^\S ]+/g, ' ');
+function parsePastDate({text, dateOrder}, today) {
+  const date = parseDate(text, dateOrder, today);
+  return date !== null && date <= today ? date : null;
 }
 
-function parseEnumValue(text, field) {
+function parseEnumValue({field, text}) {
   const value = text.toLowerCase().replace(/[ -]/g, '_');
   return CLIENT_PROPERTIES[field].enum.includes(value) ? value : null;
 }
 
-function parsePastDate(text) {
-  return toCalendarDate(dayjs(text).toDate()) === text && text <= getToday() ? text : null;
+function parseAnswer({text}) {
+  return isAffirmativeAnswer(text) || (isNegativeAnswer(text) ? false : null);
 }
 
-function readParsedField(field, [text] = [], parseValue) {
-  const value = text ? parseValue(text, field) : null;
-  return {value, extraValues: text && !value ? [{field, text, isValid: false}] : []};
+function parseSetText({field, text}) {
+  return countCodePoints(text) <= SET_PROPERTIES[field].maxLength ? normalizeText(text) : null;
 }
 
-function formatExtraValue({field, text}) {
-  return strings.clientImport.formatLabeledNote(strings.clientImport.fields[field], text);
+/** The fields that hold one value. A parser returns null for a cell that is not valid. */
+const VALUE_PARSERS = {
+  allergyCheckedDate: parsePastDate,
+  birthDate: parsePastDate,
+  consentDate: parsePastDate,
+  hasPhotoConsent: parseAnswer,
+  isArchived: parseAnswer,
+  eyeShape: parseEnumValue,
+  lashCondition: parseEnumValue,
+  lastVisitDate: parsePastDate,
+  styleName: parseSetText,
+  glue: parseSetText,
+};
+
+const listTexts = (cells = []) => cells.map(cell => cell.text);
+
+function readName({name, firstName, middleName, lastName}) {
+  const [[fullName = ''], firstNames, middleNames, lastNames] = [name, firstName, middleName, lastName].map(listTexts);
+  // Beside a last name column and no first name column, "Name" holds the first name.
+  const isComplete =
+    fullName !== '' && (firstNames.length > 0 || lastNames.every(part => fullName.includes(` ${part}`)));
+  const parts = isComplete ? [fullName] : [fullName, ...firstNames, ...middleNames, ...lastNames];
+  return parts.join(' ').replace(/[^\S ]+/g, ' ');
+}
+
+/** Each field takes its first valid cell, and a cell with another value is an extra value. */
+function readSingleValues(cells, today) {
+  const values = {};
+  const extraValues = [];
+  for (const cell of cells.filter(({field}) => field in VALUE_PARSERS)) {
+    const value = VALUE_PARSERS[cell.field](cell, today);
+    if (value === null || (values[cell.field] ??= value) !== value) {
+      extraValues.push({field: cell.field, text: cell.text, isValid: value !== null});
+    }
+  }
+  return {values, extraValues};
+}
+
+function createLashSet({lastVisitDate, styleName, glue}) {
+  const styleWords = styleName?.toLowerCase().split(/\W+/) ?? [];
+  const type = SET_PROPERTIES.type.enum.findLast(lashSetType => styleWords.includes(lashSetType)) ?? 'other';
+  return {date: lastVisitDate, type, styleName, glue};
+}
+
+function formatFieldLine({field, text}) {
+  return formatLabeledText({title: strings.clientImport.fields[field], text});
+}
+
+/** Normalizes the text in `fields` and truncates it to its limit, in place. Returns the fields that were too long. */
+function truncateFields(fields) {
+  return TEXT_FIELDS.filter(field => {
+    const {maxLength} = CLIENT_PROPERTIES[field];
+    const text = normalizeText(fields[field]);
+    const isTooLong = text?.length > maxLength && countCodePoints(text) > maxLength;
+    fields[field] = isTooLong ? Array.from(text).slice(0, maxLength).join('').trimEnd() : text;
+    return isTooLong;
+  });
 }
 
 /**
  * @param {import('../file/readImportFile').Contact} contact
+ * @param {string} today
  * @returns {ImportEntry}
  */
-export function convertContact({number, values, errorCode}) {
-  const exportedId = readExportedId(values.id);
+export function convertContact({number, cells, errorCode}, today) {
+  const cellsByField = groupBy(cells, cell => cell.field);
+  const exportedId = readExportedId(listTexts(cellsByField.id));
   const isExported = exportedId !== null;
-  const phone = readContactField('phone', values.phone, isExported);
-  const email = readContactField('email', values.email, isExported);
-  const handle = readContactField('handle', values.handle, isExported);
-  const eyeShape = readParsedField('eyeShape', values.eyeShape, parseEnumValue);
-  const lashCondition = readParsedField('lashCondition', values.lashCondition, parseEnumValue);
-  const checkedDate = readParsedField('allergyCheckedDate', values.allergyCheckedDate, parsePastDate);
-  const extraValues = [phone, email, handle, eyeShape, lashCondition, checkedDate].flatMap(
-    result => result.extraValues,
+  const [phone, email, handle] = CONTACT_FIELDS.map(field =>
+    readContactField(field, listTexts(cellsByField[field]), isExported),
   );
-  const {hasAllergy, allergyDetails} = readAllergy(values, isExported);
+  const singleValues = readSingleValues(cells, today);
+  const {lastVisitDate, styleName, glue, ...clientValues} = singleValues.values;
+  const extraValues = [phone, email, handle, singleValues].flatMap(result => result.extraValues);
+  const allergy = isExported && cellsByField.hasAllergy ? readExportedAllergy(cells) : readAllergy(cells);
+  const undatedValues = lastVisitDate
+    ? []
+    : [
+        {field: 'styleName', text: styleName},
+        {field: 'glue', text: glue},
+      ];
 
   const fields = {
-    name: normalizeText(readName(values)),
+    name: readName(cellsByField),
     phone: phone.value,
     email: email.value,
     handle: handle.value,
-    hasAllergy,
-    allergyDetails: normalizeText(allergyDetails),
-    allergyCheckedDate: checkedDate.value,
-    preferences: normalizeText(values.preferences?.join('\n')),
+    hasAllergy: allergy.hasAllergy,
+    allergyDetails: allergy.allergyDetails,
+    allergyCheckedDate: allergy.hasNoKnownAllergies ? today : null,
+    preferences: cellsByField.preferences?.map(formatLabeledText).join('\n'),
     // The extra values come first, so that truncation does not remove them.
-    notes: normalizeText([...extraValues.map(formatExtraValue), ...(values.notes ?? [])].join('\n')),
-    eyeShape: eyeShape.value,
-    lashCondition: lashCondition.value,
+    notes: [
+      ...[...extraValues, ...undatedValues.filter(({text}) => text)].map(formatFieldLine),
+      ...(cellsByField.notes ?? []).map(formatLabeledText),
+      ...allergy.noteLines,
+    ].join('\n'),
+    ...readHealth(cellsByField.healthDetails, cellsByField.healthConditions),
+    ...clientValues,
   };
   const truncatedFields = truncateFields(fields);
-  const hasName = fields.name !== null && (isExported || !DIVIDER_PATTERN.test(fields.name));
+  const hasName = NAME_PATTERN.test(fields.name ?? '') && (isExported || !DIVIDER_PATTERN.test(fields.name));
   return {
     number,
+    cells,
     exportedId,
     fields,
+    lashSet: lastVisitDate && createLashSet(singleValues.values),
     extraValues,
     truncatedFields,
     errorCode: errorCode ?? (hasName ? null : 'missing_name'),

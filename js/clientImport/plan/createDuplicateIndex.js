@@ -1,61 +1,83 @@
 import {getSignificantDigits, isSamePhone} from '../../domain/contactFields';
 import {foldText} from '../../domain/text';
 
+/** @typedef {import('../../Types').Fields} Fields Of an existing client, or of an entry. */
+
 const PHONE_SUFFIX_LENGTH = 7;
-const MISSING_VALUE = '';
-const ANY_VALUE = '*';
+const COMPARED_FIELDS = [
+  'phone',
+  'email',
+  'handle',
+  'allergyDetails',
+  'preferences',
+  'notes',
+  'birthDate',
+  'healthDetails',
+];
 
-function listKeys({name, phone, email}, listAlternatives) {
-  const nameKey = foldText(name).replace(/\s+/g, ' ');
-  const phoneKeys = listAlternatives(phone ? getSignificantDigits(phone).slice(-PHONE_SUFFIX_LENGTH) : MISSING_VALUE);
-  const emailKeys = listAlternatives(email?.toLowerCase() ?? MISSING_VALUE);
-  return phoneKeys.flatMap(phoneKey => emailKeys.map(emailKey => `${nameKey}\n${phoneKey}\n${emailKey}`));
+function getNameKey({name}) {
+  return foldText(name).replace(/\s+/g, ' ');
 }
 
-function listInsertionKeys(client) {
-  return listKeys(client, value => [value, ANY_VALUE]);
+function getPhoneKey({phone}) {
+  return phone && getSignificantDigits(phone).slice(-PHONE_SUFFIX_LENGTH);
 }
 
-/** A value agrees with itself and with a missing one, and a missing value agrees with any. Equal values come first. */
-function listLookupKeys(client) {
-  return listKeys(client, value => [value, value === MISSING_VALUE ? ANY_VALUE : MISSING_VALUE]);
+/** Two clients that share a key have one name, and a contact or else every compared field in common. */
+function listPersonKeys(fields) {
+  const nameKey = getNameKey(fields);
+  const contactKeys = [
+    getPhoneKey(fields),
+    fields.email?.toLowerCase(),
+    fields.handle && `@${fields.handle.toLowerCase()}`,
+  ].filter(Boolean);
+  const keys = contactKeys.length > 0 ? contactKeys : [COMPARED_FIELDS.map(field => fields[field] ?? '').join('\n')];
+  return keys.map(key => `${nameKey}\n${key}`);
 }
 
-function hasDifferentContact(first, second) {
-  const hasDifferentPhone = first.phone && second.phone && !isSamePhone(first.phone, second.phone);
-  const hasDifferentEmail = first.email && second.email && first.email.toLowerCase() !== second.email.toLowerCase();
-  return hasDifferentPhone || hasDifferentEmail;
+function hasSamePhone(first, second) {
+  return Boolean(first.phone && second.phone) && isSamePhone(first.phone, second.phone);
+}
+
+/** A phone's key is only its end, so it also matches a number with another area code. */
+function isKeyConfirmed(key, first, second) {
+  return !key.endsWith(`\n${getPhoneKey(first)}`) || hasSamePhone(first, second);
 }
 
 /**
- * Finds a client with the same name and no differing phone or email, without comparing all clients of that name.
+ * Finds related clients without comparing every pair.
  *
- * @param {object[]} initialClients
+ * @param {Fields[]} initialClients
  */
 export function createDuplicateIndex(initialClients) {
   const clientsByKey = new Map();
+  const listClients = key => clientsByKey.get(key) ?? [];
 
   function addClient(client) {
-    for (const key of listInsertionKeys(client)) {
-      if (!clientsByKey.has(key)) {
-        clientsByKey.set(key, []);
-      }
-      clientsByKey.get(key).push(client);
+    for (const key of [...listPersonKeys(client), getNameKey(client), getPhoneKey(client)].filter(Boolean)) {
+      clientsByKey.set(key, listClients(key)).get(key).push(client);
     }
   }
 
+  /** @returns {Fields | undefined} The first eligible client that is the same person as `fields`. */
   function findDuplicate(fields, isEligible) {
-    for (const key of listLookupKeys(fields)) {
-      const duplicate = clientsByKey
-        .get(key)
-        ?.find(client => isEligible(client) && !hasDifferentContact(client, fields));
-      if (duplicate) {
-        return duplicate;
-      }
-    }
-    return undefined;
+    return listPersonKeys(fields)
+      .map(key => listClients(key).find(client => isEligible(client) && isKeyConfirmed(key, fields, client)))
+      .find(Boolean);
+  }
+
+  /** @returns {Fields | undefined} A client with the phone of `fields`, under another name. */
+  function findSamePhone(fields) {
+    return listClients(getPhoneKey(fields)).find(
+      client => client !== fields && getNameKey(client) !== getNameKey(fields) && hasSamePhone(client, fields),
+    );
+  }
+
+  /** @returns {boolean} Whether another client has the name of `fields`. */
+  function hasSameName(fields) {
+    return listClients(getNameKey(fields)).some(client => client !== fields);
   }
 
   initialClients.forEach(addClient);
-  return {addClient, findDuplicate};
+  return {addClient, findDuplicate, findSamePhone, hasSameName};
 }

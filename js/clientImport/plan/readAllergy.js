@@ -1,89 +1,78 @@
-import {foldText} from '../../domain/text';
+import {SCHEMAS} from '../../api/generated/constants';
+import {findAllergyMention, isAffirmativeAnswer, isNegativeAnswer} from '../../domain/allergies';
+import {joinTitleWords} from '../file/columnMatching';
+import {formatLabeledText} from './labeledText';
 
-const NEGATION =
-  '(?:no|not|none|nil|nope|nothing|never|without|denies|isnt|doesnt|hasnt|n/?a|nkd?a|unknown|false|' +
-  'keine|nein|non|aucune|sans|sin|ninguna|sem|nao|nenhuma)';
+const MAX_DETAILS_LENGTH = SCHEMAS.ClientFields.properties.allergyDetails.maxLength;
 
-/** Words that can accompany a negation without naming an allergen, as in "no known allergies". */
-const QUALIFIER =
-  '(?:known?|knows|reported|declared|stated|noted|asked|checked|aware|history|has|have|had|any|anything|' +
-  'an?|of|to|that|i|im|she|so|far|yet|or)';
-
-const ALLERGY_TERM =
-  '(?:all?erg[iy]\\w*(?: reactions?)?|anaphyla\\w+|sensitivit\\w+|(?:sensitive|react(?:s|ed|ions?))(?= to\\b))';
-
-const AFFIRMATIVE_ANSWER_PATTERN = /^(yes|y|true|1|x|✓|ja|oui|si|sim)\.?$/;
-const NEGATIVE_ANSWER_PATTERN = new RegExp(`^(?:n|0|${NEGATION}(?: (?:${QUALIFIER}|${ALLERGY_TERM}))*)?[ .!/–—-]*$`);
-const ALLERGY_TERM_PATTERN = new RegExp(`\\b${ALLERGY_TERM}`);
-const EXCEPTION_PATTERN = /\b(except|apart from|other than|besides)\b/;
-
-/** Uses of an allergy term that state no allergy. */
-const NON_STATEMENT_PATTERN = new RegExp(
-  [
-    `\\b${NEGATION}(?: ${QUALIFIER})*[ -]${ALLERGY_TERM}(?: or ${ALLERGY_TERM})?`,
-    `${ALLERGY_TERM}[ :?=–—-]+${NEGATION}(?: ${QUALIFIER})* ?(?:$|[.,;!)])`,
-    `${ALLERGY_TERM}[ -](?:free|form|(?:patch )?test(?:ed)?:? (?:passed|done|ok|fine|negative|due|booked))\\b`,
-    `\\b(?:ask|check)(?: her)?(?: about| for)? ${ALLERGY_TERM}`,
-  ].join('|'),
-  'g',
+/** A title of only these words names no allergen, so the details omit it. */
+const GENERAL_TITLE_WORDS = new Set(
+  'do you does she client have has any known or and please list details patch test allergy allergies allergens reaction reactions sensitivity sensitivities'.split(
+    ' ',
+  ),
 );
 
-// A question mark does not end a sentence here, so that "Allergies? None" stays whole.
-const SENTENCE_PATTERN = /(?:[^.!\n]|\.(?=\S))+[.!]*/g;
+/** Their values are not prose: "latexfan@example.com" states no allergy. */
+const UNSEARCHED_FIELDS = ['allergies', 'email', 'handle', 'id'];
 
-// A line that ends in a colon, the next line, and any bulleted lines after that.
-const HEADED_LIST_PATTERN = /: *\n(.+(?:\n *[-•*].*)*)/g;
-const BULLET_PATTERN = /^ *[-•*] */gm;
-
-function isAffirmativeAnswer(text) {
-  return AFFIRMATIVE_ANSWER_PATTERN.test(foldText(text));
-}
-
-function isNegativeAnswer(text) {
-  return NEGATIVE_ANSWER_PATTERN.test(foldText(text));
-}
-
-function isAllergyStatement(sentence) {
-  const text = foldText(sentence);
-  if (!ALLERGY_TERM_PATTERN.test(text)) {
-    return false;
-  }
-  return EXCEPTION_PATTERN.test(text) || ALLERGY_TERM_PATTERN.test(text.replace(NON_STATEMENT_PATTERN, ''));
-}
-
-function joinHeadedLists(text) {
-  return text.replace(
-    HEADED_LIST_PATTERN,
-    (_match, lines) => `: ${lines.replace(BULLET_PATTERN, '').replace(/\n/g, ', ')}`,
+function hasGeneralTitle({title}) {
+  return (
+    title === '' ||
+    joinTitleWords(title)
+      .split(' ')
+      .every(word => GENERAL_TITLE_WORDS.has(word))
   );
 }
 
-function findAllergyStatements(texts) {
-  return texts
-    .map(joinHeadedLists)
-    .flatMap(text => text.match(SENTENCE_PATTERN) ?? [])
-    .map(sentence => sentence.trim())
-    .filter(isAllergyStatement);
+function describeAnswer(cell) {
+  if (isAffirmativeAnswer(cell.text)) {
+    return hasGeneralTitle(cell) ? '' : cell.title;
+  }
+  return hasGeneralTitle(cell) ? cell.text : formatLabeledText(cell);
+}
+
+/** A text that cannot fit is quoted from its mention, so that truncation does not remove the mention. */
+function quoteMention({text}) {
+  const mentionOffset = findAllergyMention(text);
+  if (mentionOffset < 0) {
+    return [];
+  }
+  return [text.length > MAX_DETAILS_LENGTH ? text.slice(mentionOffset).trim() : text];
 }
 
 /**
- * Text that is unclear turns the flag on: the preview shows it, and a missed allergy costs more than a wrong flag.
- *
- * @param {import('../file/readImportFile').Contact['values']} values
- * @param {boolean} [isExported] Whether the app wrote `values`, so that the flag column is authoritative.
- * @returns {{hasAllergy: boolean, allergyDetails: string}}
+ * @param {import('../file/readImportFile').Cell[]} cells Of one contact.
+ * @returns {{hasAllergy: boolean, allergyDetails: string, hasNoKnownAllergies: boolean, noteLines: string[]}}
+ *   `noteLines` keeps a "no" to one allergen, which does not mean that the client has no other.
  */
-export function readAllergy(
-  {hasAllergy: flags = [], allergies = [], notes = [], preferences = []},
-  isExported = false,
-) {
-  if (isExported && flags.some(flag => isAffirmativeAnswer(flag) || isNegativeAnswer(flag))) {
-    return {hasAllergy: flags.some(isAffirmativeAnswer), allergyDetails: allergies.join('\n')};
-  }
-  const answers = [...flags, ...allergies].filter(answer => !isNegativeAnswer(answer));
-  const statements = findAllergyStatements([...notes, ...preferences]);
+export function readAllergy(cells) {
+  const answers = cells.filter(cell => cell.field === 'allergies');
+  const negativeAnswers = answers.filter(cell => isNegativeAnswer(cell.text));
+  const statements = [
+    ...answers.filter(cell => !negativeAnswers.includes(cell)).map(describeAnswer),
+    ...cells.filter(cell => !UNSEARCHED_FIELDS.includes(cell.field)).flatMap(quoteMention),
+  ];
   return {
-    hasAllergy: answers.length > 0 || statements.length > 0,
-    allergyDetails: [...answers.filter(answer => !isAffirmativeAnswer(answer)), ...statements].join('\n'),
+    hasAllergy: statements.length > 0,
+    allergyDetails: [...new Set(statements.filter(Boolean))].join('\n'),
+    hasNoKnownAllergies: statements.length === 0 && negativeAnswers.some(hasGeneralTitle),
+    noteLines: negativeAnswers.filter(cell => !hasGeneralTitle(cell)).map(formatLabeledText),
+  };
+}
+
+/**
+ * The flag of the app's own export is the user's decision, so only details that await review overrule it.
+ *
+ * @param {import('../file/readImportFile').Cell[]} cells
+ * @returns {ReturnType<typeof readAllergy>}
+ */
+export function readExportedAllergy(cells) {
+  const listTexts = field => cells.filter(cell => cell.field === field).map(cell => cell.text);
+  const supersededDetails = listTexts('supersededAllergyDetails');
+  return {
+    hasAllergy: listTexts('hasAllergy').some(text => !isNegativeAnswer(text)) || supersededDetails.length > 0,
+    allergyDetails: [...listTexts('allergies'), ...supersededDetails].join('\n'),
+    hasNoKnownAllergies: false,
+    noteLines: [],
   };
 }

@@ -1,13 +1,5 @@
-import {SCHEMAS} from '../../api/generated/constants';
-import {
-  isSamePhone,
-  isValidEmail,
-  isValidPhone,
-  normalizeEmail,
-  normalizeHandle,
-  normalizePhone,
-} from '../../domain/contactFields';
-import {countCodePoints} from '../../domain/text';
+import {isSamePhone, isValidEmail, isValidPhone, normalizeEmail, normalizePhone} from '../../domain/contactFields';
+import {isValidHandle, normalizeHandle} from '../../domain/socialProfiles';
 
 const PLACEHOLDER_PATTERN = /^([\s.?/–—-]*|0+|#?n\/?a|nan|no|none|null|unknown)$/i;
 const VALUE_SEPARATOR_PATTERN = /:::|[;,|\n]| \/ | or /;
@@ -41,7 +33,7 @@ const FIELD_RULES = {
   },
   handle: {
     normalize: normalizeHandle,
-    isValid: handle => countCodePoints(handle) <= SCHEMAS.ClientFields.properties.handle.maxLength,
+    isValid: isValidHandle,
     isSame: isSameText,
   },
 };
@@ -71,7 +63,7 @@ function parseCell(cell, rules, isExported) {
  * @returns {{value: string | null, extraValues: {field: string, text: string, isValid: boolean}[]}} The first valid
  *   value, and the others, for which a client has no field.
  */
-export function readContactField(field, cells = [], isExported = false) {
+export function readContactField(field, cells, isExported) {
   const parts = cells.flatMap(cell => parseCell(cell, FIELD_RULES[field], isExported));
   const firstValidPart = parts.find(part => part.value);
   const extraValues = parts

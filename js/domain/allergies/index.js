@@ -1,2 +1,3 @@
 export {createFirstUseCheck, isFlagged, isRetestDue, listAllergyDetails, listReactions} from './clientHistory';
+export {findAllergyMention, hasAllergyWord, isAffirmativeAnswer, isNegativeAnswer} from './importRules';
 export {listWarnings, listWarningSources} from './matcher';

@@ -30,12 +30,13 @@ test('reads an accent that first appears at the end of a long file', async () =>
 });
 
 test.each([
-  ['clients.xlsx', 'workbook', 'PK\x03\x04'],
-  ['renamed-workbook.csv', 'workbook', new Uint8Array([0xd0, 0xcf, 0x11, 0xe0])],
+  ['clients.xlsx', 'unsupported_workbook', 'PK\x03\x04'],
+  ['renamed-workbook.csv', 'unsupported_workbook', new Uint8Array([0xd0, 0xcf, 0x11, 0xe0])],
   ['export.zip', 'archive', 'PK\x03\x04'],
   ['clients.pdf', 'unsupported_format', '%PDF-1.7'],
   ['records.json', 'unsupported_format', '{"clients": []}'],
   ['photo.png', 'unsupported_format', new Uint8Array([0x89, 0x50, 0x4e, 0x47, 13, 10, 26, 10, 0, 0, 0, 13, 73, 72])],
+  ['sets.csv', 'exported_history', 'id,client_id,client_name,date\n1,2,Mara,2026-12-20'],
   ['empty.csv', 'empty_file', ''],
   ['header.csv', 'empty_file', 'Name,Phone\n'],
   ['10001-rows.csv', 'too_many_clients', `Name\n${'Mara\n'.repeat(10001)}`],

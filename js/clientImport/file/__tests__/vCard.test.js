@@ -1,4 +1,5 @@
 import {listAddedClients, planImport} from '../../__tests__/planImport';
+import {readVCards} from '../readVCards';
 
 function formatCard(version, ...lines) {
   return ['BEGIN:VCARD', `VERSION:${version}`, ...lines, 'END:VCARD', ''].join('\n');
@@ -27,7 +28,7 @@ test('reads the property after a photo that ends with base64 padding', async () 
 });
 
 test('reads a handle from an Instagram URL', async () => {
-  const card = formatCard('3.0', 'FN:Mara', 'URL:https://example.com/a', 'URL:https\\://instagram.com/mara.v');
+  const card = formatCard('3.0', 'FN:Mara', 'URL:https\\://instagram.com/mara.v');
 
   expect(await listAddedClients(card)).toEqual([{name: 'Mara', handle: 'mara.v'}]);
 });
@@ -36,4 +37,31 @@ test('reports a truncated card and keeps the others', async () => {
   const plan = await planImport(`${formatCard('3.0', 'FN:Mara')}BEGIN:VCARD\nVERSION:3.0\nFN:Ha`);
 
   expect(plan).toMatchObject({additions: [{number: 1}], invalidEntries: [{number: 2, errorCode: 'invalid_card'}]});
+});
+
+test('puts a property without a field into the notes', async () => {
+  const card = formatCard('3.0', 'FN:Mara', 'ADR;TYPE=home:;;1 High St;Leeds;;;', 'X-FAVOURITE-LOOK:Cat');
+
+  expect(await listAddedClients(card)).toEqual([
+    {name: 'Mara', notes: 'Address: 1 High St, Leeds\nFavourite look: Cat'},
+  ]);
+});
+
+test('reads a birthday', async () => {
+  expect(await listAddedClients(formatCard('4.0', 'FN:Mara', 'BDAY:19950423'))).toEqual([
+    {name: 'Mara', birthDate: '1995-04-23'},
+  ]);
+});
+
+test('flags a property whose own label speaks of an allergy', async () => {
+  const card = formatCard('3.0', 'FN:Mara', 'item1.X-ABRELATEDNAMES:Tape', 'item1.X-ABLabel:Allergy');
+
+  expect(await listAddedClients(card)).toEqual([{name: 'Mara', hasAllergy: true, allergyDetails: 'Tape'}]);
+});
+
+test('names the properties that it leaves out', () => {
+  expect(readVCards(formatCard('3.0', 'FN:Mara', 'UID:7', 'PHOTO;ENCODING=b:/9j/')).omittedTitles).toEqual([
+    'Photo',
+    'ID',
+  ]);
 });

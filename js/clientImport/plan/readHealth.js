@@ -1,0 +1,34 @@
+import {SCHEMAS} from '../../api/generated/constants';
+import {isAffirmativeAnswer} from '../../domain/allergies';
+import {joinTitleWords} from '../file/columnMatching';
+import {formatLabeledText} from './labeledText';
+
+const HEALTH_CONDITIONS = SCHEMAS.ClientFields.properties.healthConditions.items.enum;
+
+/** "Yes" to "Do you wear contact lenses?" is that condition. "Yes" to "Any illness or medication?" may not be. */
+function findConfirmedCondition({title, text}) {
+  const titleWords = joinTitleWords(title);
+  return isAffirmativeAnswer(text) && !/\bor\b|\/|,/i.test(title)
+    ? HEALTH_CONDITIONS.find(condition => titleWords.includes(condition.replace('_', ' ')))
+    : undefined;
+}
+
+/**
+ * @param {import('../file/readImportFile').Cell[]} answerCells The medical columns.
+ * @param {import('../file/readImportFile').Cell[]} exportedCells The list of conditions in the app's own export.
+ * @returns {{healthConditions: string[] | null, healthDetails: string}}
+ */
+export function readHealth(answerCells = [], exportedCells = []) {
+  const namedConditions = [
+    ...answerCells.map(findConfirmedCondition),
+    ...exportedCells.flatMap(cell => cell.text.split(/\W+/)),
+  ];
+  const healthConditions = HEALTH_CONDITIONS.filter(condition => namedConditions.includes(condition));
+  return {
+    healthConditions: healthConditions.length > 0 ? healthConditions : null,
+    healthDetails: answerCells
+      .filter(cell => !findConfirmedCondition(cell))
+      .map(formatLabeledText)
+      .join('\n'),
+  };
+}
