@@ -17,15 +17,15 @@ const DEFAULT_IMAGE = {width: 3024, height: 4032, isCorrupt: false};
 export function createMemoryPhotoAdapters({httpTransport}) {
   const photoFiles = createMemoryPhotoFiles();
   const {readBlob, createTemporaryFile} = photoFiles;
-  const imagesByUri = new Map();
+  const imagesByBlob = new WeakMap();
   const cameraSettings = {zoom: 1, isTorchOn: false, focusPoint: null};
   const interruptionEmitter = createEmitter();
   let selectedImages = [DEFAULT_IMAGE];
 
   function createImageFile(image) {
-    const uri = createTemporaryFile(SAMPLE_PHOTO_BLOB);
-    imagesByUri.set(uri, {...DEFAULT_IMAGE, ...image});
-    return uri;
+    const blob = new Blob([SAMPLE_PHOTO_BLOB]);
+    imagesByBlob.set(blob, {...DEFAULT_IMAGE, ...image});
+    return createTemporaryFile(blob);
   }
 
   function Preview({ref, onStarted, onInterruptionStarted}) {
@@ -41,11 +41,11 @@ export function createMemoryPhotoAdapters({httpTransport}) {
   }
 
   async function convertToJpeg(sourceUri, {getTargetSize}) {
-    const {isCorrupt, ...size} = imagesByUri.get(sourceUri);
+    const {isCorrupt, ...size} = imagesByBlob.get(await readBlob(sourceUri));
     if (isCorrupt) {
       throw new Error(`Image ${sourceUri} cannot be decoded.`);
     }
-    return {uri: createTemporaryFile(await readBlob(sourceUri)), ...getTargetSize(size)};
+    return {uri: createTemporaryFile(SAMPLE_PHOTO_BLOB), ...getTargetSize(size)};
   }
 
   return {

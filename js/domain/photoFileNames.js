@@ -1,6 +1,14 @@
 /** @typedef {'full' | 'thumbnail'} PhotoVariant */
 
 /**
+ * @typedef {object} PhotoTarget Where a new photo goes.
+ * @property {'draft' | 'photo' | 'formPhoto'} type The Set editor's draft, or the entity of the new record.
+ * @property {string} id The id of the draft, or of the record's parent.
+ */
+
+const SOURCE_SUFFIX = '.source.jpg';
+
+/**
  * @param {string} photoId
  * @param {PhotoVariant} variant
  * @returns {string} The name of that variant's file in the account's photo directory.
@@ -20,4 +28,23 @@ export function listPhotoFileNames(photos) {
 /** The inverse of `getPhotoFileName`. */
 export function parsePhotoId(fileName) {
   return fileName.split('.')[0];
+}
+
+/**
+ * @param {string} photoId
+ * @param {PhotoTarget} [target]
+ * @returns {string} The name of an original image that waits for its conversion.
+ */
+export function getSourceFileName(photoId, target) {
+  return (target ? `${photoId}.${target.type}.${target.id}` : photoId) + SOURCE_SUFFIX;
+}
+
+export function isSourceFileName(fileName) {
+  return fileName.endsWith(SOURCE_SUFFIX);
+}
+
+/** The inverse of `getSourceFileName`. */
+export function parseSourceFileName(fileName) {
+  const [photoId, type, id] = fileName.replace(SOURCE_SUFFIX, '').split('.');
+  return {photoId, target: type ? {type, id} : undefined};
 }

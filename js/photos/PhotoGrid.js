@@ -1,31 +1,47 @@
 import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
 import {strings} from '../strings';
-import {PhotosCard} from './partials/PhotosCard';
+import {SPACING} from '../theme';
+import {AddPhotoTile} from './AddPhotoTile';
+import {TileGrid} from './partials/PhotosCard';
+import {UploadNotice} from './partials/UploadNotice';
 import {PhotoThumbnail} from './PhotoThumbnail';
+import {getPhotoLimit} from './usePhotoImport';
+
+const MIN_TILE_SIZE = 66;
 
 /**
- * A saved set's photos, each of which opens the viewer. Renders nothing for a set without photos.
+ * Saved photos, each of which opens the viewer, and the camera tile while there is room.
  *
- * @param {{clientId: string, lashSetId: string, photos: import('../Types').Photo[]}} props
+ * @param {{clientId: string, lashSetId?: string, photos: import('../Types').Photo[]}} props Without `lashSetId`, `photos`
+ *   are the client's form photos.
  */
 export function PhotoGrid({clientId, lashSetId, photos}) {
   const navigation = useNavigation();
-  if (photos.length === 0) {
-    return null;
-  }
+  const hasRoom = photos.length < getPhotoLimit(lashSetId ? 'photo' : 'formPhoto');
   return (
-    <PhotosCard caption={strings.photos.formatPhotoCount(photos.length)} minTileSize={photos.length > 2 ? 78 : 120}>
-      {tileSize =>
-        photos.map((photo, index) => (
-          <PhotoThumbnail
-            key={photo.id}
-            photo={photo}
-            size={tileSize}
-            label={strings.photos.formatPosition(index + 1, photos.length)}
-            onPress={() => navigation.navigate('PhotoViewer', {clientId, lashSetId, photoId: photo.id})}
-          />
-        ))
-      }
-    </PhotosCard>
+    <View style={styles.container}>
+      <TileGrid minTileSize={MIN_TILE_SIZE}>
+        {tileSize => (
+          <>
+            {photos.map((photo, index) => (
+              <PhotoThumbnail
+                key={photo.id}
+                photo={photo}
+                size={tileSize}
+                label={strings.photos.formatPosition(index + 1, photos.length)}
+                onPress={() => navigation.navigate('PhotoViewer', {clientId, lashSetId, photoId: photo.id})}
+              />
+            ))}
+            {hasRoom && <AddPhotoTile lashSet={lashSetId && {id: lashSetId}} clientId={clientId} size={tileSize} />}
+          </>
+        )}
+      </TileGrid>
+      <UploadNotice photos={photos} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: {gap: SPACING.sm},
+});

@@ -2,8 +2,9 @@ import {useState} from 'react';
 import {LIMITS} from '../api/generated/constants';
 import {strings} from '../strings';
 import {DraftPhotoSheet} from './partials/DraftPhotoSheet';
-import {PhotosCard} from './partials/PhotosCard';
+import {PhotosCard, TileGrid} from './partials/PhotosCard';
 import {ImportingTile, SourceTile} from './partials/PhotoTiles';
+import {UploadNotice} from './partials/UploadNotice';
 import {PhotoThumbnail} from './PhotoThumbnail';
 import {useSetPhotos} from './useSetPhotos';
 
@@ -11,7 +12,7 @@ import {useSetPhotos} from './useSetPhotos';
  * The Set editor's Photos card. It writes `addedPhotos` and `removedPhotoIds` of the store's draft.
  *
  * @param {object} props
- * @param {object[]} props.savedPhotos The photos that the set already has.
+ * @param {import('../Types').Photo[]} props.savedPhotos The photos that the set already has.
  * @param {() => Promise<void>} props.ensureDraft Resolves once the store's draft belongs to this editor.
  * @param {(isImporting: boolean) => void} props.onImportingChange The set must not be saved while this is true.
  */
@@ -35,35 +36,40 @@ export function SetPhotosField(props) {
 
   return (
     <>
-      <PhotosCard caption={strings.photos.formatFraction(photos.length, LIMITS.photoCountPerSet)} minTileSize={66}>
-        {tileSize => (
-          <>
-            <SourceTile
-              icon="camera-outline"
-              label={strings.photos.field.camera}
-              size={tileSize}
-              onPress={addFromCamera}
-            />
-            <SourceTile
-              icon="image-multiple-outline"
-              label={strings.photos.field.library}
-              size={tileSize}
-              onPress={addFromLibrary}
-            />
-            {photos.map((photo, index) => (
-              <PhotoThumbnail
-                key={photo.id}
-                photo={photo}
+      <PhotosCard
+        title={strings.photos.title}
+        caption={strings.photos.formatFraction(photos.length, LIMITS.photoCountPerSet)}>
+        <TileGrid minTileSize={66}>
+          {tileSize => (
+            <>
+              <SourceTile
+                icon="camera-outline"
+                label={strings.photos.field.camera}
                 size={tileSize}
-                label={formatLabel(index)}
-                onPress={() => openSheet(index)}
+                onPress={addFromCamera}
               />
-            ))}
-            {Array.from({length: importingCount}, (_, index) => (
-              <ImportingTile key={index} size={tileSize} />
-            ))}
-          </>
-        )}
+              <SourceTile
+                icon="image-multiple-outline"
+                label={strings.photos.field.library}
+                size={tileSize}
+                onPress={addFromLibrary}
+              />
+              {photos.map((photo, index) => (
+                <PhotoThumbnail
+                  key={photo.id}
+                  photo={photo}
+                  size={tileSize}
+                  label={formatLabel(index)}
+                  onPress={() => openSheet(index)}
+                />
+              ))}
+              {Array.from({length: importingCount}, (_, index) => (
+                <ImportingTile key={index} size={tileSize} />
+              ))}
+            </>
+          )}
+        </TileGrid>
+        <UploadNotice photos={photos} />
       </PhotosCard>
       {selection && (
         <DraftPhotoSheet

@@ -5,12 +5,13 @@ export const photos = {
   photo: 'Photo',
   formatFraction: (count, total) => `${count} of ${total}`,
   formatPhotoCount: count => formatCount(count, 'photo'),
+  addPhoto: 'Add a photo',
   formatPosition: (position, total) => `Photo ${position} of ${total}`,
-  formatLimitReached: limit => `A set holds up to ${limit} photos. Remove one to add another.`,
+  formatLimitReached: limit => `There’s room for ${limit} photos. Remove one to add another.`,
   formatImportFailure: count =>
     `${formatCount(count, 'photo')} couldn’t be added. Check your storage or try a different one.`,
   formatImportOverflow: (count, limit) =>
-    `A set holds up to ${limit} photos, so ${count} ${count === 1 ? 'was' : 'were'} left out.`,
+    `There’s room for ${limit} photos, so ${count} ${count === 1 ? 'was' : 'were'} left out.`,
   openSettings: 'Open Settings',
   thumbnailStates: {
     pending: 'waiting to upload',
@@ -45,12 +46,26 @@ export const photos = {
     remove: 'Remove photo',
     keep: 'Keep photo',
     pickerFailed: 'Couldn’t get those photos from your library. Try again.',
+    pickerDenied: {
+      title: 'Allow access to your photos',
+      message: 'Lashfolio needs it to add the photos that you choose. You can turn it on in Settings.',
+      confirmLabel: 'Open Settings',
+      cancelLabel: 'Not now',
+    },
+  },
+  forms: {
+    title: 'Forms and paper cards',
+    add: 'Add a photo of a form',
+    hint: 'Photograph a signed form or an old client card. These never appear in your gallery.',
+    fileName: 'Form.jpg',
   },
   camera: {
     title: 'Camera',
     preview: 'Camera preview',
     hint: 'Tap the lashes to focus',
-    full: 'This set is full',
+    formHint: 'Lay the page flat and fill the frame',
+    full: 'No room for more photos',
+    library: 'Choose from library',
     interrupted: 'Paused while another app uses the camera',
     shutter: 'Take photo',
     torch: 'Torch',
@@ -59,11 +74,15 @@ export const photos = {
     formatZoom: zoom => `${Number(zoom.toFixed(1))}×`,
     formatCapacity: (count, limit) => `${count} of ${limit} photos`,
     captureFailed: 'That photo wasn’t saved. Check your storage and take it again.',
-    backToSet: 'Back to the set',
+    captureErrors: {
+      record_not_found: 'That photo wasn’t saved, because its set or client was deleted on another device.',
+      photo_limit_exceeded: 'That photo wasn’t saved, because another device has used the last free place.',
+    },
+    back: 'Go back',
     denied: {
       title: 'Allow the camera',
       message:
-        'Lashfolio needs it to photograph your work. Photos stay inside the app, and you can save this set without them.',
+        'Lashfolio needs it to photograph your work. Photos stay inside the app, and you can carry on without them.',
     },
     missing: {
       title: 'No camera found',
@@ -79,6 +98,7 @@ export const photos = {
     compare: 'Compare',
     share: 'Share',
     delete: 'Delete',
+    savedLabel: 'Saved',
     saved: 'Saved to your photo library',
     saveFailed: 'Couldn’t save to your photo library. Free up some storage and try again.',
     shareFailed: 'Couldn’t share this photo. Try again.',
@@ -93,9 +113,15 @@ export const photos = {
       confirmLabel: 'Open Settings',
       cancelLabel: 'Not now',
     },
+    formatConsentWarning: clientName => ({
+      title: 'Share anyway?',
+      message: `${clientName} asked you not to post their photos.`,
+      confirmLabel: 'Share anyway',
+      cancelLabel: 'Don’t share',
+    }),
     deleteConfirmation: {
       title: 'Delete this photo?',
-      message: 'This deletes it from the set on all your devices. It can’t be undone.',
+      message: 'This deletes it on all your devices. It can’t be undone.',
       confirmLabel: 'Delete photo',
       cancelLabel: 'Keep photo',
     },
@@ -104,6 +130,8 @@ export const photos = {
     title: 'Compare',
     panes: 'Photo to replace',
     formatCandidate: (date, position) => `${date}, photo ${position}`,
+    fileName: 'Lashes-compared.jpg',
+    paneLabels: {column: ['Top photo', 'Bottom photo'], row: ['Left photo', 'Right photo']},
     hints: {
       column: ['Choose the top photo', 'Choose the bottom photo'],
       row: ['Choose the left photo', 'Choose the right photo'],

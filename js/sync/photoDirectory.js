@@ -1,6 +1,19 @@
-import {parsePhotoId} from '../domain/photoFileNames';
+import {isSourceFileName, parsePhotoId} from '../domain/photoFileNames';
 
 const ORPHAN_CHECK_FILE_COUNT = 50;
+
+function listDraftPhotoIds(store) {
+  return (store.getDraft()?.addedPhotos ?? []).map(photo => photo.id);
+}
+
+/** Whether the draft, a set or a client's forms have the photo. */
+export async function hasPhoto(store, photoId) {
+  // The draft is checked first: a save moves a photo from the draft to the records, and never back.
+  return (
+    listDraftPhotoIds(store).includes(photoId) ||
+    Boolean((await store.readRecord('photo', photoId)) ?? (await store.readRecord('formPhoto', photoId)))
+  );
+}
 
 /**
  * Keeps an account's photo directory within `maxByteCount` and free of files that no photo owns.
@@ -12,8 +25,16 @@ export function createPhotoDirectory({store, photoFiles, maxByteCount}) {
   const accessTimesByFileName = new Map();
   const verifiedUrisByFileName = new Map();
 
-  function getDraftPhotoIds() {
-    return (store.getDraft()?.addedPhotos ?? []).map(photo => photo.id);
+  /** Leaves out the files of an unfinished import, which belong to the importer. */
+  async function listFiles() {
+    const files = await photoFiles.listFiles(accountId);
+    const importingIds = new Set(
+      files
+        .map(file => file.fileName)
+        .filter(isSourceFileName)
+        .map(parsePhotoId),
+    );
+    return files.filter(file => !importingIds.has(parsePhotoId(file.fileName)));
   }
 
   function getAccessTime({fileName, modifiedAt}) {
@@ -45,16 +66,14 @@ export function createPhotoDirectory({store, photoFiles, maxByteCount}) {
   }
 
   async function deleteFileIfOrphaned(fileName) {
-    const photoId = parsePhotoId(fileName);
-    // The draft is checked first: a save moves a photo from the draft to the records, and never back.
-    if (!getDraftPhotoIds().includes(photoId) && !(await store.readRecord('photo', photoId))) {
+    if (!(await hasPhoto(store, parsePhotoId(fileName)))) {
       await deleteFiles([fileName]);
     }
   }
 
   /** A file is orphaned when the app is killed just after storing it, so at launch it is among the newest. */
   async function deleteOrphanedFiles() {
-    const files = (await photoFiles.listFiles(accountId)).sort((left, right) => right.modifiedAt - left.modifiedAt);
+    const files = (await listFiles()).sort((left, right) => right.modifiedAt - left.modifiedAt);
     for (const {fileName} of files.slice(0, ORPHAN_CHECK_FILE_COUNT)) {
       await deleteFileIfOrphaned(fileName);
     }
@@ -62,8 +81,11 @@ export function createPhotoDirectory({store, photoFiles, maxByteCount}) {
 
   /** Deletes the least recently used files above the bound. A file that is not uploaded stays and does not count. */
   async function evictFiles() {
-    const files = await photoFiles.listFiles(accountId);
-    const unsyncedIds = new Set([...getDraftPhotoIds(), ...store.getPendingUploads().map(upload => upload.photoId)]);
+    const files = await listFiles();
+    const unsyncedIds = new Set([
+      ...listDraftPhotoIds(store),
+      ...store.getPendingUploads().map(upload => upload.photoId),
+    ]);
     const uploadedFiles = files
       .filter(file => !unsyncedIds.has(parsePhotoId(file.fileName)))
       .sort((left, right) => getAccessTime(right) - getAccessTime(left));

@@ -1,4 +1,3 @@
-import {LIMITS} from '../../api/generated/constants';
 import {IconButton} from '../../components/IconButton';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {usePlatform} from '../../context';
@@ -41,13 +40,14 @@ export function CameraView({previewRef, device, capture, onError}) {
       <ScreenHeader
         isModal
         title={camera.title}
-        subtitle={camera.formatCapacity(capture.photoCount, LIMITS.photoCountPerSet)}
+        subtitle={camera.formatCapacity(capture.photoCount, capture.photoLimit)}
         actions={device.hasTorch && torchButton}
       />
       <Viewfinder
         zoom={session.zoom}
         maxZoom={Math.min(device.maxZoom, MAX_ZOOM)}
         photoCount={capture.photoCount}
+        hint={capture.isForForms ? camera.formHint : camera.hint}
         statusMessage={getStatusMessage(session, capture)}
         onZoomChange={session.setZoom}
         onFocus={session.focusOnPoint}>

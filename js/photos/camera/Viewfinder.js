@@ -5,13 +5,12 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {fitContainer} from 'react-native-zoom-toolkit';
 import {strings} from '../../strings';
 import {RADII, SPACING, useTheme} from '../../theme';
-import {OverlayLabel} from '../partials/OverlayLabel';
 import {useLayoutSize} from '../useLayoutSize';
-import {FocusRing, ShutterFlash, ThirdsGrid} from './ViewfinderOverlays';
+import {FocusRing, OverlayLabel, ShutterFlash, ThirdsGrid} from './ViewfinderOverlays';
 import {ZoomPresets} from './ZoomPresets';
 
 /** Frames the preview in `children` at the photo's aspect ratio. A tap focuses and a pinch zooms. */
-export function Viewfinder({zoom, maxZoom, photoCount, statusMessage, onZoomChange, onFocus, children}) {
+export function Viewfinder({zoom, maxZoom, photoCount, hint, statusMessage, onZoomChange, onFocus, children}) {
   const {colors} = useTheme();
   const windowSize = useWindowDimensions();
   const [availableSize, handleLayout] = useLayoutSize();
@@ -47,7 +46,7 @@ export function Viewfinder({zoom, maxZoom, photoCount, statusMessage, onZoomChan
             <ShutterFlash key={photoCount} />
           </View>
         </GestureDetector>
-        {(statusMessage || !focusPoint) && <OverlayLabel text={statusMessage ?? camera.hint} />}
+        {(statusMessage || !focusPoint) && <OverlayLabel text={statusMessage ?? hint} />}
         <ZoomPresets zoom={zoom} maxZoom={maxZoom} onChange={onZoomChange} />
       </View>
     </View>

@@ -1,7 +1,8 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {ReduceMotion, useAnimatedStyle, useSharedValue, withDelay, withTiming} from 'react-native-reanimated';
-import {ANIMATION_DURATION_MS, RADII, SHADOWS, useTheme} from '../../theme';
+import {Text} from '../../components/Text';
+import {ANIMATION_DURATION_MS, RADII, SHADOWS, SPACING, useTheme} from '../../theme';
 import {PHOTO_COLORS} from '../../theme/photoColors';
 
 const RING_SIZE = 72;
@@ -50,7 +51,29 @@ export function ShutterFlash() {
   return <Animated.View style={[StyleSheet.absoluteFill, {backgroundColor: colors.background}, animatedStyle]} />;
 }
 
+/** A short message that floats at the top of a photo. */
+export function OverlayLabel({text}) {
+  return (
+    <View style={styles.label}>
+      <Text variant="label" isCentered maxFontSizeMultiplier={1.5}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  label: {
+    position: 'absolute',
+    top: SPACING.md,
+    alignSelf: 'center',
+    maxWidth: '90%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    borderRadius: RADII.pill,
+    backgroundColor: PHOTO_COLORS.scrim,
+    pointerEvents: 'none',
+  },
   gridBand: {position: 'absolute', borderColor: PHOTO_COLORS.gridLine},
   middleColumn: {top: 0, bottom: 0, left: '33.3%', right: '33.3%', borderLeftWidth: 1, borderRightWidth: 1},
   middleRow: {top: '33.3%', bottom: '33.3%', left: 0, right: 0, borderTopWidth: 1, borderBottomWidth: 1},

@@ -1,10 +1,10 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
-import {LIMITS} from '../../api/generated/constants';
+import {useEffect, useState} from 'react';
 import {useToast} from '../../components/ToastProvider';
-import {useAccount, useDraft, usePlatform} from '../../context';
+import {useExclusiveAction} from '../../components/useExclusiveAction';
+import {usePlatform} from '../../context';
 import {strings} from '../../strings';
-import {importPhoto} from '../importPhoto';
+import {getPhotoLimit, usePhotoImport} from '../usePhotoImport';
 
 /** Delays closing the screen until `isBusy` is false. Returns whether a close is waiting. */
 function useDeferredClose(isBusy) {
@@ -23,60 +23,46 @@ function useDeferredClose(isBusy) {
 }
 
 /**
- * Adds the camera's photos to the draft. The shutter is free again as soon as a photo is captured. Conversions run one
- * at a time, and the screen closes only after the last, so that the set cannot be saved without it.
+ * Adds the camera's photos to `target`. The shutter is free again as soon as a photo is captured. The screen closes
+ * only after the last conversion, so that a set cannot be saved without it.
  *
  * @param {import('react').RefObject} previewRef
- * @param {number} initialPhotoCount The number of photos that the set had when the camera opened.
+ * @param {import('../../domain/photoFileNames').PhotoTarget} target
+ * @param {number} initialPhotoCount The number of photos that `target` had when the camera opened.
  */
-export function usePhotoCapture(previewRef, initialPhotoCount) {
-  const platform = usePlatform();
-  const {store} = useAccount();
+export function usePhotoCapture(previewRef, target, initialPhotoCount) {
+  const {haptics} = usePlatform();
   const showToast = useToast();
-  const draft = useDraft();
-  const [photoCount, setPhotoCount] = useState(initialPhotoCount);
-  const [unfinishedCount, setUnfinishedCount] = useState(0);
-  const isCapturingRef = useRef(false);
-  const lastImportRef = useRef(null);
-  const isClosing = useDeferredClose(unfinishedCount > 0);
+  const {runExclusive} = useExclusiveAction();
+  const {importingCount, isImporting, importedPhotos, importImage, importFromLibrary} = usePhotoImport();
+  const isClosing = useDeferredClose(isImporting);
+  const photoCount = initialPhotoCount + importedPhotos.length + importingCount;
+  const photoLimit = getPhotoLimit(target.type);
+  const {camera} = strings.photos;
 
-  async function captureFile() {
-    isCapturingRef.current = true;
-    try {
-      return await previewRef.current.capturePhoto();
-    } finally {
-      isCapturingRef.current = false;
+  function reportFailure(error) {
+    if (error) {
+      showToast(camera.captureErrors[error.code] ?? camera.captureFailed);
     }
   }
 
-  function enqueueImport(sourceUri) {
-    const previousImport = Promise.allSettled([lastImportRef.current]);
-    lastImportRef.current = previousImport.then(() => importPhoto({store, platform}, sourceUri, draft?.id));
-    return lastImportRef.current;
-  }
-
-  async function takePhoto() {
-    if (isCapturingRef.current) {
-      return;
-    }
-    platform.haptics.triggerSelection();
-    setPhotoCount(count => count + 1);
-    setUnfinishedCount(count => count + 1);
-    try {
-      await enqueueImport(await captureFile());
-    } catch {
-      setPhotoCount(count => count - 1);
-      showToast(strings.photos.camera.captureFailed);
-    }
-    setUnfinishedCount(count => count - 1);
+  async function capturePhoto() {
+    haptics.triggerSelection();
+    const capture = previewRef.current.capturePhoto();
+    importImage(capture, target).then(reportFailure);
+    // The import reports a failed capture too.
+    await Promise.allSettled([capture]);
   }
 
   return {
+    isForForms: target.type === 'formPhoto',
     photoCount,
-    lastPhoto: draft?.addedPhotos.at(-1),
-    isFull: photoCount >= LIMITS.photoCountPerSet,
-    isImporting: unfinishedCount > 0,
+    photoLimit,
+    lastPhoto: importedPhotos.at(-1),
+    isFull: photoCount >= photoLimit,
+    isImporting,
     isClosing,
-    takePhoto,
+    takePhoto: () => runExclusive(capturePhoto),
+    pickPhotos: () => importFromLibrary(target, photoLimit - photoCount),
   };
 }

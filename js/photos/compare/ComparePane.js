@@ -5,50 +5,74 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {formatLongDate} from '../../domain/dates';
 import {getSetTitle} from '../../domain/setSummary';
-import {MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../../theme';
+import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme';
+import {PHOTO_COLORS} from '../../theme/photoColors';
 import {FullPhoto, FullPhotoStatus, MAX_ZOOM_SCALE} from '../partials/FullPhoto';
 import {useLayoutSize} from '../useLayoutSize';
 
-/** One of the two compared photos, under a heading with its set's date that selects the pane. */
-export function ComparePane({candidate: {photo, lashSet}, label, isSelected, onSelect}) {
-  const {colors} = useTheme();
+/** One of the two compared photos with its date. This is all that a saved or shared comparison shows. */
+export function ComparePane({candidate: {photo, lashSet}, label, onSelect, onZoomChange}) {
   const [frameSize, handleLayout] = useLayoutSize();
   const coverScale = Math.max(frameSize.width / photo.width, frameSize.height / photo.height);
   const size = {width: photo.width * coverScale, height: photo.height * coverScale};
-  const borderColor = isSelected ? colors.primary : colors.surface;
   return (
-    <View style={[styles.pane, {borderColor, backgroundColor: colors.surface}]}>
-      <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} style={styles.heading}>
-        <Text variant="bodyStrong" maxFontSizeMultiplier={1.5}>
+    <View style={styles.pane} onLayout={handleLayout}>
+      <ResumableZoom
+        maxScale={MAX_ZOOM_SCALE}
+        style={StyleSheet.absoluteFill}
+        onTap={onSelect}
+        onGestureEnd={onZoomChange}>
+        <FullPhoto photo={photo} size={size} label={label} />
+      </ResumableZoom>
+      <View style={[styles.pill, styles.date]}>
+        <Text variant="label" maxFontSizeMultiplier={1.3}>
           {formatLongDate(lashSet.date)}
         </Text>
-        <Text color="onSurfaceVariant" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.setTitle}>
-          {getSetTitle(lashSet)}
-        </Text>
-        <Icon
-          name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-          color={isSelected ? 'primary' : 'onSurfaceVariant'}
-        />
-      </Touchable>
-      <View style={styles.frame} onLayout={handleLayout}>
-        <ResumableZoom maxScale={MAX_ZOOM_SCALE} style={StyleSheet.absoluteFill}>
-          <FullPhoto photo={photo} size={size} label={label} />
-        </ResumableZoom>
-        <FullPhotoStatus photo={photo} />
       </View>
     </View>
   );
 }
 
+/** Lies over a `ComparePane`: the radio button that selects it, and the state of its download. */
+export function ComparePaneControls({candidate: {photo, lashSet}, label, isSelected, onSelect}) {
+  const color = isSelected ? 'primary' : 'onSurface';
+  return (
+    <View style={styles.controls}>
+      <FullPhotoStatus photo={photo} />
+      <Touchable role="radio" aria-label={label} aria-checked={isSelected} onPress={onSelect} style={styles.radio}>
+        <View style={styles.pill}>
+          <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.setTitle}>
+            {getSetTitle(lashSet)}
+          </Text>
+          <Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} size={18} color={color} />
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  pane: {flex: 1, borderWidth: 2, borderRadius: RADII.card, overflow: 'hidden'},
-  heading: {
+  pane: {flex: 1, overflow: 'hidden'},
+  controls: {flex: 1, pointerEvents: 'box-none'},
+  pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.md,
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: RADII.pill,
+    backgroundColor: PHOTO_COLORS.scrim,
   },
-  setTitle: {flex: 1},
-  frame: {flex: 1, overflow: 'hidden'},
+  date: {position: 'absolute', left: SPACING.sm, bottom: SPACING.sm, pointerEvents: 'none'},
+  radio: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    maxWidth: '56%',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.pill,
+  },
+  setTitle: {flexShrink: 1},
 });

@@ -6,7 +6,7 @@ import {strings} from '../../strings';
 import {RADII, useTheme} from '../../theme';
 
 /** A square button that opens the camera or the library. */
-export function SourceTile({icon, label, size, onPress}) {
+export function SourceTile({icon, label, isLabelHidden = false, size, onPress}) {
   const {colors} = useTheme();
   return (
     <Touchable
@@ -14,9 +14,11 @@ export function SourceTile({icon, label, size, onPress}) {
       onPress={onPress}
       style={[styles.tile, {width: size, height: size, backgroundColor: colors.primaryContainer}]}>
       <Icon name={icon} size={24} color="onPrimaryContainer" />
-      <Text variant="label" color="onPrimaryContainer" maxFontSizeMultiplier={1.25}>
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant="label" color="onPrimaryContainer" maxFontSizeMultiplier={1.25}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

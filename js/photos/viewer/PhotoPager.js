@@ -1,8 +1,9 @@
 import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {fitContainer, Gallery} from 'react-native-zoom-toolkit';
-import {ANIMATION_DURATION_MS, SPACING} from '../../theme';
+import {ANIMATION_DURATION_MS, CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
 import {FullPhoto, FullPhotoStatus, MAX_ZOOM_SCALE} from '../partials/FullPhoto';
+import {UploadNotice} from '../partials/UploadNotice';
 import {useLayoutSize} from '../useLayoutSize';
 
 const TIMING = {duration: ANIMATION_DURATION_MS};
@@ -53,10 +54,14 @@ export function PhotoPager({items, selectedIndex, onSelect}) {
         onIndexChange={handleIndexChange}
       />
       <FullPhotoStatus photo={items[selectedIndex].photo} />
+      <View style={styles.notice}>
+        <UploadNotice photos={[items[selectedIndex].photo]} isPendingShown />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pager: {flex: 1},
+  pager: {flex: 1, marginVertical: SPACING.xs},
+  notice: {...CONTENT_COLUMN_STYLE, position: 'absolute', bottom: SPACING.sm},
 });

@@ -1,59 +1,50 @@
 import {useNavigation} from '@react-navigation/native';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {Icon} from '../../components/Icon';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
+import {useToast} from '../../components/ToastProvider';
+import {useAccount, usePlatform} from '../../context';
 import {strings} from '../../strings';
-import {CONTENT_COLUMN_STYLE, RADII, SPACING, useTheme} from '../../theme';
-import {usePhotoActions} from './usePhotoActions';
+import {describeDownloadError} from '../describeTransferError';
+import {SaveButton, ShareButton, Toolbar, ToolbarButton} from '../partials/Toolbar';
 
-const ICON_SIZE = 24;
-
-function ToolbarButton({icon, label, isLoading = false, onPress}) {
-  const {colors} = useTheme();
-  return (
-    <Touchable aria-label={label} aria-busy={isLoading} disabled={isLoading} onPress={onPress} style={styles.button}>
-      <View style={styles.icon}>
-        {isLoading ? <ActivityIndicator aria-hidden color={colors.onSurface} /> : <Icon name={icon} size={ICON_SIZE} />}
-      </View>
-      <Text variant="caption" maxFontSizeMultiplier={1.3}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
-export function PhotoToolbar({lashSet, photo}) {
+/**
+ * Save, Compare and Share for one photo, followed by `children`.
+ *
+ * @param {{clientId: string, lashSet?: {date: string}, photo: import('../../Types').Photo}} props A form photo has no
+ *   `lashSet`, and is not compared.
+ */
+export function PhotoToolbar({clientId, lashSet, photo, children}) {
   const navigation = useNavigation();
-  const {runningAction, savePhoto, sharePhoto, deletePhoto} = usePhotoActions(lashSet, photo);
-  const {viewer} = strings.photos;
+  const {logger} = usePlatform();
+  const {photoCache} = useAccount();
+  const showToast = useToast();
+  const {forms, uploadErrors, viewer} = strings.photos;
 
-  function openCompare() {
-    navigation.navigate('PhotoCompare', {clientId: lashSet.clientId, photoId: photo.id});
+  async function runWithImage(handleFile) {
+    let uri;
+    try {
+      uri = await photoCache.loadPhotoUri(photo, 'full');
+    } catch (error) {
+      logger.logError('load photo', error);
+      return showToast(describeDownloadError(error));
+    }
+    return uri ? handleFile(uri) : showToast(uploadErrors.file_missing);
   }
 
   return (
-    <View style={styles.toolbar}>
-      <ToolbarButton
-        icon="tray-arrow-down"
-        label={viewer.save}
-        isLoading={runningAction === 'save'}
-        onPress={savePhoto}
+    <Toolbar>
+      <SaveButton key={photo.id} runWithImage={runWithImage} />
+      {lashSet && (
+        <ToolbarButton
+          icon="compare"
+          label={viewer.compare}
+          onPress={() => navigation.navigate('PhotoCompare', {clientId, photoId: photo.id})}
+        />
+      )}
+      <ShareButton
+        clientId={clientId}
+        fileName={lashSet ? viewer.formatFileName(lashSet.date) : forms.fileName}
+        runWithImage={runWithImage}
       />
-      <ToolbarButton icon="compare" label={viewer.compare} onPress={openCompare} />
-      <ToolbarButton
-        icon="share-variant-outline"
-        label={viewer.share}
-        isLoading={runningAction === 'share'}
-        onPress={sharePhoto}
-      />
-      <ToolbarButton icon="trash-can-outline" label={viewer.delete} onPress={deletePhoto} />
-    </View>
+      {children}
+    </Toolbar>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: {...CONTENT_COLUMN_STYLE, flexDirection: 'row', paddingHorizontal: SPACING.xs},
-  button: {flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm, borderRadius: RADII.button},
-  icon: {justifyContent: 'center', height: ICON_SIZE},
-});

@@ -1,15 +1,16 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useConfirmation} from '../../components/ConfirmationProvider';
+import {getSaveErrorMessage} from '../../components/getSaveErrorMessage';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {useClientRecords} from '../../context';
+import {useToast} from '../../components/ToastProvider';
+import {useAccount, useClientRecords} from '../../context';
 import {formatLongDate} from '../../domain/dates';
 import {getSetTitle} from '../../domain/setSummary';
 import {strings} from '../../strings';
-import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
 import {BlackScreen} from '../partials/BlackScreen';
 import {RecordsPlaceholder} from '../partials/RecordsPlaceholder';
 import {ThumbnailStrip} from '../partials/ThumbnailStrip';
-import {UploadNotice} from '../partials/UploadNotice';
+import {ToolbarButton} from '../partials/Toolbar';
 import {PhotoPager} from './PhotoPager';
 import {PhotoToolbar} from './PhotoToolbar';
 
@@ -26,26 +27,41 @@ function useSelectedIndex(photos, initialPhotoId) {
   return [selectedIndex, selectIndex];
 }
 
+function DeleteButton({entity, photoId}) {
+  const {store} = useAccount();
+  const requestConfirmation = useConfirmation();
+  const showToast = useToast();
+  const {viewer} = strings.photos;
+
+  async function deletePhoto() {
+    if (await requestConfirmation({...viewer.deleteConfirmation, icon: 'trash-can-outline', isDestructive: true})) {
+      await store.deleteRecord(entity, photoId).catch(error => showToast(getSaveErrorMessage(error)));
+    }
+  }
+
+  return <ToolbarButton icon="trash-can-outline" label={viewer.delete} onPress={deletePhoto} />;
+}
+
 /** `photos` is not empty. */
-function SetPhotoViewer({lashSet, photos, initialPhotoId}) {
+function PhotoViewer({clientId, lashSet, photos, initialPhotoId}) {
   const [selectedIndex, selectIndex] = useSelectedIndex(photos, initialPhotoId);
   const items = photos.map((photo, index) => ({photo, label: strings.photos.formatPosition(index + 1, photos.length)}));
   const fraction = strings.photos.formatFraction(selectedIndex + 1, photos.length);
+  const selectedPhoto = photos[selectedIndex];
 
   return (
     <>
-      <ScreenHeader isModal title={getSetTitle(lashSet)} subtitle={`${formatLongDate(lashSet.date)} · ${fraction}`} />
-      <View style={styles.body}>
-        <PhotoPager
-          key={photos.map(photo => photo.id).join()}
-          items={items}
-          selectedIndex={selectedIndex}
-          onSelect={selectIndex}
-        />
-        <View style={styles.notice}>
-          <UploadNotice photos={[photos[selectedIndex]]} isPendingShown />
-        </View>
-      </View>
+      <ScreenHeader
+        isModal
+        title={lashSet ? getSetTitle(lashSet) : strings.photos.forms.title}
+        subtitle={lashSet ? `${formatLongDate(lashSet.date)} · ${fraction}` : fraction}
+      />
+      <PhotoPager
+        key={photos.map(photo => photo.id).join()}
+        items={items}
+        selectedIndex={selectedIndex}
+        onSelect={selectIndex}
+      />
       {photos.length > 1 && (
         <ThumbnailStrip
           label={strings.photos.title}
@@ -55,28 +71,27 @@ function SetPhotoViewer({lashSet, photos, initialPhotoId}) {
           onSelect={selectIndex}
         />
       )}
-      <PhotoToolbar lashSet={lashSet} photo={photos[selectedIndex]} />
+      <PhotoToolbar clientId={clientId} lashSet={lashSet} photo={selectedPhoto}>
+        <DeleteButton entity={lashSet ? 'photo' : 'formPhoto'} photoId={selectedPhoto.id} />
+      </PhotoToolbar>
     </>
   );
 }
 
+/** Route parameters: `clientId`, `photoId` and `lashSetId`, without which it shows the client's form photos. */
 export function PhotoViewerScreen({route}) {
   const {clientId, lashSetId, photoId} = route.params;
-  const {status, lashSets, photosBySetId, retry} = useClientRecords(clientId);
-  const photos = photosBySetId.get(lashSetId) ?? [];
+  const {status, lashSets, photosBySetId, formPhotos, retry} = useClientRecords(clientId);
+  const lashSet = lashSets.find(({id}) => id === lashSetId);
+  const photos = lashSetId ? (photosBySetId.get(lashSetId) ?? []) : formPhotos;
 
   return (
     <BlackScreen>
       {photos.length > 0 ? (
-        <SetPhotoViewer lashSet={lashSets.find(({id}) => id === lashSetId)} photos={photos} initialPhotoId={photoId} />
+        <PhotoViewer clientId={clientId} lashSet={lashSet} photos={photos} initialPhotoId={photoId} />
       ) : (
         <RecordsPlaceholder status={status} onRetry={retry} />
       )}
     </BlackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  body: {flex: 1, marginVertical: SPACING.xs},
-  notice: {...CONTENT_COLUMN_STYLE, position: 'absolute', bottom: SPACING.sm},
-});
