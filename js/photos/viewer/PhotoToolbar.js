@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useToast} from '../../components/ToastProvider';
 import {useAccount, usePlatform} from '../../context';
 import {strings} from '../../strings';
-import {describeDownloadError} from '../describeTransferError';
 import {SaveButton, ShareButton, Toolbar, ToolbarButton} from '../partials/Toolbar';
+import {describeDownloadError} from '../usePhotoUri';
 
 /**
  * Save, Compare and Share for one photo, followed by `children`.

@@ -1,0 +1,32 @@
+import {formatCount} from './formatCount';
+
+export const recordSearch = {
+  title: 'Sets and notes',
+  label: 'Search sets and notes',
+  placeholder: 'Style, glue, batch or a note',
+  searching: 'Searching',
+  readFailed: 'Couldn’t search your book',
+  intro: {
+    title: 'Find anything you wrote',
+    message: 'Search styles, glues, batches, products, reactions, patch tests, preferences, notes and health details.',
+  },
+  noMatch: {
+    title: 'Nothing found',
+    message: 'No set, patch test or note on this phone has all of these words. Try fewer words.',
+  },
+  fieldLabels: {
+    lashSet: {reactionDetails: 'Reaction', products: 'Products', notes: 'Set notes'},
+    patchTest: {productName: 'Patch test', notes: 'Patch test notes'},
+    client: {preferences: 'Preferences', notes: 'Notes', healthDetails: 'Health'},
+  },
+  formatBottle: (glue, batch) => (batch ? `${glue ? `${glue} · batch` : 'Batch'} ${batch}` : glue),
+  formatCounts: ({setCount, patchTestCount, clientCount}) =>
+    [
+      setCount > 0 && formatCount(setCount, 'set'),
+      patchTestCount > 0 && formatCount(patchTestCount, 'patch test'),
+      formatCount(clientCount, 'client'),
+    ]
+      .filter(Boolean)
+      .join(' · '),
+  formatTruncation: count => `These are the newest ${count}. Add a word to narrow the search.`,
+};
