@@ -41,7 +41,7 @@ export function createMemoryPhotoAdapters({httpTransport}) {
   }
 
   async function convertToJpeg(sourceUri, {getTargetSize}) {
-    const {isCorrupt, ...size} = imagesByBlob.get(await readBlob(sourceUri));
+    const {isCorrupt, ...size} = imagesByBlob.get(await readBlob(sourceUri)) ?? DEFAULT_IMAGE;
     if (isCorrupt) {
       throw new Error(`Image ${sourceUri} cannot be decoded.`);
     }

@@ -7,7 +7,7 @@ import {getBackoffDelayMs} from '../sync/backoff';
  * @param {Error & {code?: string}} error The rejection of `photoCache.loadPhotoUri`.
  * @returns {string} The reason, in the user's words.
  */
-function describeDownloadError({code, status}) {
+export function describeDownloadError({code, status}) {
   const {downloadErrors} = strings.photos;
   return downloadErrors[code] ?? (status ? downloadErrors.server_error : downloadErrors.storage_failed);
 }

@@ -74,6 +74,7 @@ export const photoFiles = {
     await fs.mv(convertUriToPath(temporaryUri), getFilePath(accountId, fileName));
   },
 
+  readBase64: uri => fs.readFile(convertUriToPath(uri), 'base64'),
   deleteTemporaryFile: temporaryUri => deletePathIfPresent(convertUriToPath(temporaryUri)),
   deleteFiles,
   deletePhotoFiles: (accountId, photos) => deleteFiles(accountId, listPhotoFileNames(photos)),

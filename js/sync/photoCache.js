@@ -1,13 +1,17 @@
 import {Semaphore} from 'es-toolkit';
+import {ApiError} from '../api/ApiError';
 import {getPhotoFileName} from '../domain/photoFileNames';
 import {createEmitter} from '../utilities/createEmitter';
 import {createPhotoDirectory} from './photoDirectory';
+import {getTargetSize} from './photoImporter';
 import {createPhotoPrefetcher} from './photoPrefetch';
 import {createPhotoRequests} from './photoRequests';
 import {createSyncScheduler} from './syncScheduler';
 
 const MAX_CACHE_BYTES = 500 * 1024 * 1024;
 const MAX_CONCURRENT_DOWNLOAD_COUNT = 6;
+// Handwriting on a page stays legible, and twelve such images fit in one HTML string.
+const EMBEDDED_IMAGE_OPTIONS = {quality: 0.7, getTargetSize: size => getTargetSize(size, 1400)};
 const DEBOUNCE_DELAY_MS = 1000;
 
 /**
@@ -93,6 +97,17 @@ export function createPhotoCache({store, api, platform, config}) {
     }
   }
 
+  /** @returns {Promise<string>} A reduced JPEG for a document. Rejects when the file is missing and cannot be downloaded. */
+  async function readDataUri(photo) {
+    const fullUri = await loadPhotoUri(photo, 'full');
+    if (!fullUri) {
+      throw new ApiError({code: 'file_missing', message: `embed photo ${photo.id}: its file does not exist`});
+    }
+    const {uri} = await platform.imageConverter.convertToJpeg(fullUri, EMBEDDED_IMAGE_OPTIONS);
+    const base64 = await photoFiles.readBase64(uri).finally(() => photoFiles.deleteTemporaryFile(uri));
+    return `data:image/jpeg;base64,${base64}`;
+  }
+
   function handleStoreEvent(event) {
     prefetcher.enqueueChangedClients(event);
     // A file counts towards the bound once its photo is uploaded.
@@ -122,5 +137,5 @@ export function createPhotoCache({store, api, platform, config}) {
     scheduler.stop();
   }
 
-  return {start, stop, getKnownUri, loadPhotoUri, subscribeToDownloads: downloadEmitter.subscribe};
+  return {start, stop, getKnownUri, loadPhotoUri, readDataUri, subscribeToDownloads: downloadEmitter.subscribe};
 }

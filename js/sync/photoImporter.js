@@ -7,9 +7,9 @@ import {hasPhoto} from './photoDirectory';
 
 const JPEG_QUALITY = 0.8;
 
-/** Scales a size down to the longest stored edge. A smaller size is returned unchanged. */
-export function getTargetSize({width, height}) {
-  const scale = Math.min(1, LIMITS.photoSidePixels / Math.max(width, height));
+/** Scales a size down to `maxSidePixels` on its long edge. A smaller size is returned unchanged. */
+export function getTargetSize({width, height}, maxSidePixels = LIMITS.photoSidePixels) {
+  const scale = Math.min(1, maxSidePixels / Math.max(width, height));
   return {width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale))};
 }
 

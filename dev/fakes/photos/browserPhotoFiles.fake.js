@@ -37,6 +37,7 @@ export function createBrowserPhotoFiles() {
       return objectUrlsByFileName.get(fileName);
     },
 
+    readBase64: async uri => (await (await readBlob(uri)).bytes()).toBase64(),
     isJpegFile: async uri => isJpegBlob(await readBlob(uri)),
 
     async moveTemporaryFile(temporaryUri, accountId, fileName) {

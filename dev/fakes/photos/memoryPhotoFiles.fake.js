@@ -1,3 +1,4 @@
+import {Buffer} from 'node:buffer';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {getPhotoFileName, listPhotoFileNames} from '../../../js/domain/photoFileNames';
@@ -46,6 +47,7 @@ export function createMemoryPhotoFiles() {
       return filesByUri.has(uri) ? uri : null;
     },
 
+    readBase64: async uri => Buffer.from(await (await readBlob(uri)).arrayBuffer()).toString('base64'),
     isJpegFile: async uri => isJpegBlob(await readBlob(uri)),
 
     async moveTemporaryFile(temporaryUri, accountId, fileName) {

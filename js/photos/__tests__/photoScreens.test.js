@@ -4,9 +4,9 @@ import {expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {pressButton, renderApp} from '../../../dev/testing/renderApp';
 
 /** Opens Set detail of a set with `photoCount` uploaded photos. */
-async function openSet(photoCount, earlierSets = []) {
+async function openSet(photoCount, earlierSets = [], clientFields = {}) {
   const lashSet = {date: '2026-12-27', type: 'hybrid', styleName: 'Wispy cat', photoIndexes: Array(photoCount).fill(0)};
-  const app = await renderApp({clients: [{name: 'Mara Vint', lashSets: [lashSet, ...earlierSets]}]});
+  const app = await renderApp({clients: [{name: 'Mara Vint', ...clientFields, lashSets: [lashSet, ...earlierSets]}]});
   await pressButton(/Mara Vint/);
   await pressButton(/Wispy cat/);
   return app;
@@ -18,8 +18,8 @@ async function openEditor(photoCount = 0) {
   return app;
 }
 
-async function openViewer(photoCount, earlierSets) {
-  const app = await openSet(photoCount, earlierSets);
+async function openViewer(photoCount, earlierSets, clientFields) {
+  const app = await openSet(photoCount, earlierSets, clientFields);
   await pressButton(`Photo 1 of ${photoCount}`);
   return app;
 }
@@ -44,6 +44,7 @@ function delayNextConversion({imageConverter}) {
 
 describe('Photos card', () => {
   test('when one of three conversions fails, says so and saves the other two', async () => {
+    expectLoggedError('import photo');
     const {platform, fakeApi} = await openEditor();
     platform.photoLibrary.setSelection([{}, {isCorrupt: true}, {}]);
     await pressButton('Library');
@@ -58,6 +59,24 @@ describe('Photos card', () => {
     await pressButton('Library');
     expect(await screen.findByText('12 of 12')).toBeOnTheScreen();
     expect(screen.getByText(/2 were left out/)).toBeOnTheScreen();
+  });
+
+  test('a refused picker links to the system settings', async () => {
+    const {platform} = await openEditor();
+    platform.photoLibrary.setPickPermission(false);
+    await pressButton('Library');
+    await pressButton('Open Settings');
+    expect(platform.linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('an upload that the server answers with 503 shows the reason and Retry', async () => {
+    const {platform} = await openSet(0);
+    jest.spyOn(platform.photoTransfer, 'uploadFile').mockResolvedValue({status: 503, body: ''});
+    for (const name of ['Add a photo', 'Take photo', 'Done', 'Edit set']) {
+      await pressButton(name);
+    }
+    expect(await screen.findByText(/The server isn’t taking photos right now/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
   });
 
   test('a full set explains the limit', async () => {
@@ -93,6 +112,28 @@ describe('Photos card', () => {
   });
 });
 
+describe('camera tile', () => {
+  test("adds a photo to the last set in three taps from the client's page", async () => {
+    const {fakeApi} = await openSet(0);
+    await pressButton('Back');
+    for (const name of ['Add a photo', 'Take photo', 'Done']) {
+      await pressButton(name);
+    }
+    expect(await screen.findByRole('button', {name: 'New set'})).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(fakeApi.listRecords('photo')).toMatchObject([{setId: fakeApi.listRecords('lashSet')[0].id}]),
+    );
+  });
+
+  test('adds from the library on a device without a camera', async () => {
+    const {platform} = await openSet(0);
+    platform.camera.setState('missing');
+    await pressButton('Add a photo');
+    await pressButton('Choose from library');
+    expect(await screen.findByRole('button', {name: /^Photo 1 of 1/})).toBeOnTheScreen();
+  });
+});
+
 describe('camera', () => {
   test('the shutter stops at 12 photos', async () => {
     await openEditor(10);
@@ -104,6 +145,7 @@ describe('camera', () => {
   });
 
   test('a photo that cannot be stored is reported and not counted', async () => {
+    expectLoggedError('import photo');
     const {fakeStorage} = await openEditor();
     await pressButton('Camera');
     fakeStorage.failNextWrite();
@@ -175,7 +217,7 @@ describe('camera', () => {
     platform.camera.setState(cameraState);
     await pressButton('Camera');
     expect(await screen.findByRole('heading', {name: expectedTitle})).toBeOnTheScreen();
-    await pressButton('Back to the set');
+    await pressButton('Go back');
     await pressButton('Save set');
     expect(await screen.findByRole('button', {name: 'New set'})).toBeOnTheScreen();
   });
@@ -247,6 +289,34 @@ describe('viewer', () => {
     ]);
   });
 
+  test('a second tap on Save makes no second copy', async () => {
+    const {platform} = await openViewer(1);
+    await pressButton('Save');
+    await pressControl('button', 'Saved');
+    expect(platform.photoLibrary.savedUris).toHaveLength(1);
+  });
+
+  test('Share asks first when the client said no', async () => {
+    const {platform} = await openViewer(1, [], {hasPhotoConsent: false});
+    await pressButton('Share');
+    await pressButton('Don’t share');
+    expect(platform.share.shareFile).not.toHaveBeenCalled();
+  });
+
+  test('a download that the server answers with 503 shows that reason, and Retry repeats it', async () => {
+    expectLoggedError('load photo');
+    const {platform} = await openSet(0, [{date: '2025-01-05', styleName: 'Doll', photoIndexes: [0]}]);
+    const downloadFile = jest.spyOn(platform.photoTransfer, 'downloadFile').mockResolvedValue({status: 503});
+    for (const name of ['Back', /Doll/, /^Photo 1 of 1/]) {
+      await pressButton(name);
+    }
+    await screen.findByText('The server couldn’t send this photo just now.');
+    downloadFile.mockRestore();
+    await pressButton('Retry');
+    await waitFor(() => expect(screen.queryByText(/couldn’t send this photo/)).toBeNull());
+    expect(platform.photoFiles.listUris()).toContainEqual(expect.stringMatching(/\/[\w-]+\.jpg$/));
+  });
+
   test('Save without access links to the system settings', async () => {
     const {platform} = await openViewer(1);
     platform.photoLibrary.setSavePermission(false);
@@ -294,6 +364,22 @@ describe('Compare', () => {
     await pressButton('Compare');
     await act(async () => fakeApi.deleteRecord('client', fakeApi.listRecords('client')[0].id));
     expect(await screen.findByRole('heading', {name: 'This client was deleted'})).toBeOnTheScreen();
+  });
+
+  test('Share passes one image of both photos', async () => {
+    const {platform} = await openViewer(1, EARLIER_SETS);
+    await pressButton('Compare');
+    await pressButton('Share');
+    expect(platform.share.shareFile.mock.calls).toEqual([
+      [{uri: 'file:///cache/capture.png', mimeType: 'image/jpeg', fileName: 'Lashes-compared.jpg'}],
+    ]);
+  });
+
+  test('Save puts that image in the library', async () => {
+    const {platform} = await openViewer(1, EARLIER_SETS);
+    await pressButton('Compare');
+    await pressButton('Save');
+    expect(platform.photoLibrary.savedUris).toEqual(['file:///cache/capture.png']);
   });
 
   test('a client with one photo has nothing to compare', async () => {

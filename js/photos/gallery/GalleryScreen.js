@@ -20,7 +20,7 @@ import {strings} from '../../strings';
 import {FirstSyncNotice, FirstSyncState} from '../../syncStatus/FirstSyncProgress';
 import {SPACING} from '../../theme';
 import {GalleryGrid} from './GalleryGrid';
-import {createGalleryScan, selectItems} from './galleryItems';
+import {createGalleryScan, filterItems, sortItems} from './galleryItems';
 
 const NO_FILTERS = {type: null, isConsentRequired: false};
 
@@ -69,7 +69,8 @@ export function GalleryScreen({route}) {
   const [filters, setFilters] = useState(NO_FILTERS);
   const scan = useMemo(() => createGalleryScan(clientId, parsePatterns(query)), [clientId, query]);
   const {status, value: foundItems, retry} = useRecordScan(scan);
-  const items = useMemo(() => selectItems(foundItems ?? [], filters), [foundItems, filters]);
+  const sortedItems = useMemo(() => sortItems(foundItems ?? []), [foundItems]);
+  const items = useMemo(() => filterItems(sortedItems, filters), [sortedItems, filters]);
   const isNarrowed = query !== '' || filters.type !== null || filters.isConsentRequired;
   const hasNoPhotos = status === 'ready' && !isNarrowed && items.length === 0;
   const {gallery, title, formatPhotoCount, viewer} = strings.photos;

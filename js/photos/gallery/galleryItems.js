@@ -10,8 +10,6 @@ import {readBatches} from '../../recordSearch/scanRecords';
  * @property {boolean} hasPhotoConsent
  */
 
-/** @typedef {{type: string | null, isConsentRequired: boolean}} GalleryFilters */
-
 /** The items of a whole book stay in memory, so they leave out the maps and the notes. */
 function createItems({id, clientId, date, createdAt, type, styleName}, photos, client) {
   const lashSet = {id, clientId, date, createdAt, type, styleName};
@@ -46,15 +44,20 @@ export function createGalleryScan(clientId, patterns) {
 
 /**
  * @param {GalleryItem[]} items
- * @param {GalleryFilters} filters
  * @returns {GalleryItem[]} Newest set first, and a set's photos in their own order.
  */
-export function selectItems(items, {type, isConsentRequired}) {
-  return items
-    .filter(item => (!type || item.lashSet.type === type) && (!isConsentRequired || item.hasPhotoConsent))
-    .sort((first, second) =>
-      first.lashSet === second.lashSet ? 0 : compareNewestFirst(first.lashSet, second.lashSet),
-    );
+export function sortItems(items) {
+  return [...items].sort((first, second) =>
+    first.lashSet === second.lashSet ? 0 : compareNewestFirst(first.lashSet, second.lashSet),
+  );
+}
+
+/**
+ * @param {GalleryItem[]} items
+ * @param {{type: string | null, isConsentRequired: boolean}} filters
+ */
+export function filterItems(items, {type, isConsentRequired}) {
+  return items.filter(item => (!type || item.lashSet.type === type) && (!isConsentRequired || item.hasPhotoConsent));
 }
 
 /**

@@ -126,6 +126,12 @@ test('a download that ends after sign-out leaves no file', async () => {
   expect(listFileNames()).toEqual([]);
 });
 
+test('readDataUri embeds a downloaded JPEG and leaves no temporary file', async () => {
+  const [photo] = await createRemotePhotos(OLD_DATE);
+  expect(await device.account.photoCache.readDataUri(photo)).toMatch(/^data:image\/jpeg;base64,\/9j\//);
+  expect(listFileNames()).toEqual([`${photo.id}.jpg`]);
+});
+
 test('a save without photos does not list the photo directory', async () => {
   const listFiles = jest.spyOn(device.platform.photoFiles, 'listFiles');
   const client = await device.store.createRecord('client', {name: 'Mara Vint'});

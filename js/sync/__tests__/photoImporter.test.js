@@ -1,5 +1,5 @@
-import {startOfflineTestDevice} from '../../../dev/testing/startTestDevice';
-import {getTargetSize, importPhoto} from '../importPhoto';
+import {advanceTime, saveTestSet, startOfflineTestDevice} from '../../../dev/testing/startTestDevice';
+import {getTargetSize} from '../photoImporter';
 
 test.each([
   {width: 3024, height: 4032, expectedSize: {width: 1536, height: 2048}},
@@ -19,10 +19,10 @@ describe('importPhoto', () => {
     return device.store.saveDraftValues({clientId: client.id, lashSetId: null, formValues: {}});
   }
 
-  async function importImage(image = {}) {
+  async function importImage(image = {}, target = {type: 'draft', id: draft.id}) {
     device.platform.photoLibrary.setSelection([image]);
     const [sourceUri] = await device.platform.photoLibrary.pickPhotos(1);
-    return importPhoto(device, sourceUri, draft.id);
+    return device.account.photoImporter.importPhoto(sourceUri, target);
   }
 
   beforeEach(async () => {
@@ -62,6 +62,56 @@ describe('importPhoto', () => {
     await device.store.discardDraft();
     await importImage();
     expect(device.platform.photoFiles.listUris()).toEqual([]);
+  });
+
+  test("adds a form photo to the client's records", async () => {
+    const photo = await importImage({}, {type: 'formPhoto', id: draft.clientId});
+    expect((await device.store.readClientRecords(draft.clientId)).formPhotos).toMatchObject([{id: photo.id}]);
+  });
+
+  describe('after a kill', () => {
+    let lashSet;
+
+    beforeEach(async () => {
+      lashSet = await saveTestSet(device, draft.clientId);
+    });
+
+    /** The next call of `methodName` never returns. */
+    function stallOnce(adapter, methodName) {
+      jest.spyOn(adapter, methodName).mockReturnValueOnce(new Promise(() => {}));
+    }
+
+    async function restartApp() {
+      await advanceTime();
+      await device.restartApp();
+      await advanceTime();
+    }
+
+    test('completes the photos that were waiting for their conversion', async () => {
+      stallOnce(device.platform.imageConverter, 'convertToJpeg');
+      importImage({}, {type: 'photo', id: lashSet.id});
+      importImage({}, {type: 'photo', id: lashSet.id});
+      await restartApp();
+      expect(await device.store.readPhotos('photo', lashSet.id)).toHaveLength(2);
+      expect(device.platform.photoFiles.listUris()).toHaveLength(2);
+    });
+
+    test('does not add a saved photo again', async () => {
+      stallOnce(device.platform.photoFiles, 'deleteFiles');
+      importImage({}, {type: 'photo', id: lashSet.id});
+      await restartApp();
+      expect(await device.store.readPhotos('photo', lashSet.id)).toHaveLength(1);
+      expect(device.platform.photoFiles.listUris()).toHaveLength(1);
+    });
+
+    test('drops an image during whose conversion the app ended twice', async () => {
+      stallOnce(device.platform.imageConverter, 'convertToJpeg');
+      stallOnce(device.platform.imageConverter, 'convertToJpeg');
+      importImage({}, {type: 'photo', id: lashSet.id});
+      await restartApp();
+      await restartApp();
+      expect(device.platform.photoFiles.listUris()).toEqual([]);
+    });
   });
 
   test('never adds a photo to the next draft, even of the same client', async () => {
