@@ -1,6 +1,7 @@
 import {getDateDaysAgo} from '../../dev/seed/getDateDaysAgo';
+import {seedAccount} from '../../dev/seed/seedAccount';
 import {captureScreen} from '../support/captureScreen';
-import {expect, getButton, setOffline, test} from '../support/fixtures';
+import {expect, getButton, loadSamplePhoto, openSignIn, setOffline, submitSignIn, test} from '../support/fixtures';
 import {enableStorageInterruptions, interruptStorage} from '../support/interruptStorage';
 
 const BOTTLE = {glue: 'Onyx 7', glueBatch: 'L2611'};
@@ -103,4 +104,23 @@ test('search over sets and notes', async ({page, signIn}) => {
   await interruptStorage(page, {method: 'getMany'});
   await searchField.fill('onyx');
   await captureScreen(page, 'record-search-failed');
+});
+
+test('gallery and search during an interrupted first sync', async ({page, baseURL, email}) => {
+  await seedAccount({apiUrl: `${baseURL}/api`, email, seedData: {clients: CLIENTS.slice(0, 2)}, loadSamplePhoto});
+  await page.route(/\/api\/sync(\?|$)/, async route => {
+    if (route.request().url().includes('since=')) {
+      return route.abort();
+    }
+    const firstPage = await (await route.fetch()).json();
+    return route.fulfill({json: {...firstPage, hasMore: true}});
+  });
+  await openSignIn(page);
+  await submitSignIn(page, email);
+  await getButton(page, 'Gallery').click();
+  await captureScreen(page, 'gallery-first-sync');
+
+  await getButton(page, 'Back').click();
+  await openRecordSearch(page, 'onyx');
+  await captureScreen(page, 'record-search-first-sync');
 });
