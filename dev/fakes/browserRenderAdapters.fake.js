@@ -1,4 +1,4 @@
-import {toPng} from 'html-to-image';
+import {toJpeg, toPng} from 'html-to-image';
 import {FONT_URLS, FONT_WEIGHT_RANGE} from '../loadPreviewFonts';
 import {createFakePdfPrinter} from './pdfPrinter.fake';
 import {createFakeViewCapture} from './viewCapture.fake';
@@ -11,9 +11,10 @@ async function createFontFaceRule([family, url]) {
   return `@font-face {font-family: '${family}'; font-weight: ${FONT_WEIGHT_RANGE}; src: ${source};}`;
 }
 
-async function renderImage(element) {
+async function renderImage(element, format) {
   const fontFaceRules = await Promise.all(Object.entries(FONT_URLS).map(createFontFaceRule));
-  return toPng(element, {pixelRatio: PHONE_PIXEL_RATIO, fontEmbedCSS: fontFaceRules.join('')});
+  const renderDataUri = format === 'jpg' ? toJpeg : toPng;
+  return renderDataUri(element, {pixelRatio: PHONE_PIXEL_RATIO, fontEmbedCSS: fontFaceRules.join('')});
 }
 
 async function renderPdf(html) {
@@ -24,7 +25,7 @@ async function renderPdf(html) {
   return URL.createObjectURL(await response.blob());
 }
 
-/** Produces real PNG and PDF files in the browser preview. */
+/** Produces real image and PDF files in the browser preview. */
 export const browserRenderAdapters = {
   pdfPrinter: createFakePdfPrinter(renderPdf),
   viewCapture: createFakeViewCapture(renderImage),

@@ -1,7 +1,8 @@
+import {openAsBlob} from 'node:fs';
 import {getDateDaysAgo} from '../../dev/seed/getDateDaysAgo';
 import {seedAccount} from '../../dev/seed/seedAccount';
 import {captureScreen} from '../support/captureScreen';
-import {expect, getButton, loadSamplePhoto, openSignIn, setOffline, submitSignIn, test} from '../support/fixtures';
+import {expect, getButton, openSignIn, setOffline, submitSignIn, test} from '../support/fixtures';
 import {enableStorageInterruptions, interruptStorage} from '../support/interruptStorage';
 
 const BOTTLE = {glue: 'Onyx 7', glueBatch: 'L2611'};
@@ -107,6 +108,7 @@ test('search over sets and notes', async ({page, signIn}) => {
 });
 
 test('gallery and search during an interrupted first sync', async ({page, baseURL, email}) => {
+  const loadSamplePhoto = () => openAsBlob(require.resolve('../../dev/seed/photos/set-photo-1.jpg'));
   await seedAccount({apiUrl: `${baseURL}/api`, email, seedData: {clients: CLIENTS.slice(0, 2)}, loadSamplePhoto});
   await page.route(/\/api\/sync(\?|$)/, async route => {
     if (route.request().url().includes('since=')) {

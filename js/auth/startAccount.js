@@ -1,5 +1,6 @@
 import {createPurchaseRecovery} from '../billing/purchaseRecovery';
 import {createPhotoCache} from '../sync/photoCache';
+import {createPhotoImporter} from '../sync/photoImporter';
 import {createPhotoUploader} from '../sync/photoUploader';
 import {createSyncEngine} from '../sync/syncEngine';
 
@@ -8,6 +9,7 @@ import {createSyncEngine} from '../sync/syncEngine';
  * @property {import('../Types').Store} store
  * @property {import('../api/createApi').Api} api
  * @property {ReturnType<typeof createSyncEngine>} syncEngine
+ * @property {ReturnType<typeof createPhotoImporter>} photoImporter
  * @property {ReturnType<typeof createPhotoUploader>} photoUploader
  * @property {ReturnType<typeof createPhotoCache>} photoCache
  * @property {ReturnType<typeof createPurchaseRecovery>} purchaseRecovery
@@ -17,11 +19,13 @@ import {createSyncEngine} from '../sync/syncEngine';
 /** @returns {Account} */
 export function startAccount({store, api, platform, config}) {
   const syncEngine = createSyncEngine({store, api, platform, config});
+  const photoImporter = createPhotoImporter({store, platform});
   const photoUploader = createPhotoUploader({store, api, platform, config, onUploadingChange: syncEngine.setUploading});
   const photoCache = createPhotoCache({store, api, platform, config});
   const purchaseRecovery = createPurchaseRecovery({store, api, platform});
   const services = [syncEngine, photoUploader, photoCache, purchaseRecovery];
   services.forEach(service => service.start());
+  photoImporter.resumeImports().catch(error => platform.logger.logError('resume photo import', error));
 
   function stop() {
     services.forEach(service => service.stop());
@@ -29,5 +33,5 @@ export function startAccount({store, api, platform, config}) {
     return store.close();
   }
 
-  return {store, api, syncEngine, photoUploader, photoCache, purchaseRecovery, stop};
+  return {store, api, syncEngine, photoImporter, photoUploader, photoCache, purchaseRecovery, stop};
 }

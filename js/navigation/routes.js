@@ -10,7 +10,10 @@ import {ReactionFormScreen} from '../clients/reactions/ReactionFormScreen';
 import {MapEditorScreen} from '../lashMap/editor/MapEditorScreen';
 import {CameraScreen} from '../photos/camera/CameraScreen';
 import {PhotoCompareScreen} from '../photos/compare/PhotoCompareScreen';
+import {GalleryScreen} from '../photos/gallery/GalleryScreen';
+import {GalleryViewerScreen} from '../photos/gallery/GalleryViewerScreen';
 import {PhotoViewerScreen} from '../photos/viewer/PhotoViewerScreen';
+import {RecordSearchScreen} from '../recordSearch/RecordSearchScreen';
 import {SetDetailScreen} from '../sets/detail/SetDetailScreen';
 import {SetEditorScreen} from '../sets/editor/SetEditorScreen';
 import {ImportExportScreen} from '../settings/ImportExportScreen';
@@ -35,6 +38,9 @@ export const ROUTES = [
   {name: 'Camera', component: CameraScreen, options: MODAL_OPTIONS},
   {name: 'PhotoViewer', component: PhotoViewerScreen, options: MODAL_OPTIONS},
   {name: 'PhotoCompare', component: PhotoCompareScreen, options: MODAL_OPTIONS},
+  {name: 'Gallery', component: GalleryScreen},
+  {name: 'GalleryViewer', component: GalleryViewerScreen, options: MODAL_OPTIONS},
+  {name: 'RecordSearch', component: RecordSearchScreen},
   {name: 'Paywall', component: PaywallScreen, options: MODAL_OPTIONS},
   {name: 'Settings', component: SettingsScreen},
   {name: 'SyncStatus', component: SyncStatusScreen},

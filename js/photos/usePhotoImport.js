@@ -1,16 +1,16 @@
 import {useState} from 'react';
-import {LIMITS} from '../api/generated/constants';
 import {useConfirmation} from '../components/ConfirmationProvider';
 import {useToast} from '../components/ToastProvider';
 import {useExclusiveAction} from '../components/useExclusiveAction';
 import {useAccount, usePlatform} from '../context';
+import {ENTITIES} from '../domain/entities';
 import {strings} from '../strings';
 
 /** @typedef {import('../domain/photoFileNames').PhotoTarget} PhotoTarget */
 
 /** @param {PhotoTarget['type']} targetType */
 export function getPhotoLimit(targetType) {
-  return targetType === 'formPhoto' ? LIMITS.formPhotoCountPerClient : LIMITS.photoCountPerSet;
+  return ENTITIES[targetType === 'draft' ? 'photo' : targetType].maxCountPerParent;
 }
 
 /** Imports images into a draft, a set or a client's forms, and counts those that are unfinished. */

@@ -4,11 +4,12 @@ import {convertPathToUri, convertUriToPath, deletePathIfPresent} from './filePat
 export const viewCapture = {
   /**
    * @param {import('react-native').View} view Must set `collapsable={false}`.
-   * @returns {Promise<string>} The `file://` URI of a temporary PNG image.
+   * @param {'png' | 'jpg'} [format]
+   * @returns {Promise<string>} The `file://` URI of a temporary image.
    */
-  async captureView(view) {
+  async captureView(view, format = 'png') {
     // view-shot resolves with a URI on Android and with a plain path on iOS.
-    const uriOrPath = await captureRef(view, {format: 'png', result: 'tmpfile'});
+    const uriOrPath = await captureRef(view, {format, result: 'tmpfile'});
     return convertPathToUri(convertUriToPath(uriOrPath));
   },
 

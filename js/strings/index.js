@@ -9,6 +9,7 @@ import {common} from './common';
 import {dates} from './dates';
 import {lashMap} from './lashMap';
 import {photos} from './photos';
+import {recordSearch} from './recordSearch';
 import {setDetail} from './setDetail';
 import {sets} from './sets';
 import {settings} from './settings';
@@ -27,6 +28,7 @@ export const strings = {
   dates,
   lashMap,
   photos,
+  recordSearch,
   setDetail,
   sets,
   settings,

@@ -15,7 +15,7 @@ export function getTargetSize({width, height}, maxSidePixels = LIMITS.photoSideP
 
 /**
  * Turns images from the camera and the picker into photos, one at a time, which bounds the memory in use. An image
- * waits in the account's directory under a name that holds its target, so `start` completes what a kill interrupted.
+ * waits in the account's directory under a name that holds its target, so that a kill loses none.
  *
  * @param {{store: import('../Types').Store, platform: import('../Types').Platform}} dependencies
  */
@@ -94,6 +94,7 @@ export function createPhotoImporter({store, platform: {imageConverter, logger, p
     await enqueueImport(sourceUri, getSourceFileName(photoId), photoId, target);
   }
 
+  /** Completes the imports that the previous run of the app left unfinished. */
   async function resumeImports() {
     const files = (await photoFiles.listFiles(accountId)).filter(file => isSourceFileName(file.fileName));
     for (const {fileName} of files.sort((left, right) => left.modifiedAt - right.modifiedAt)) {
@@ -101,9 +102,5 @@ export function createPhotoImporter({store, platform: {imageConverter, logger, p
     }
   }
 
-  function start() {
-    resumeImports().catch(error => logger.logError('resume photo import', error));
-  }
-
-  return {start, importPhoto};
+  return {importPhoto, resumeImports};
 }

@@ -1,4 +1,5 @@
 import {ApiError} from '../api/ApiError';
+import {ENTITIES} from '../domain/entities';
 import {getPhotoFileName} from '../domain/photoFileNames';
 
 const STALL_TIMEOUT_MS = 15000;
@@ -39,7 +40,7 @@ export function createPhotoRequests({accountId, api, platform, config}) {
   const {photoFiles, photoTransfer} = platform;
 
   /** @returns {Promise<{storageKey: string, url: string}>} */
-  async function uploadPhoto({photoId, parentId, position, fileName, createdAt}) {
+  async function uploadPhoto({photoId, entity, parentId, position, fileName, createdAt}) {
     // Android would send a missing file as an empty part.
     const fileUri = await photoFiles.findFileUri(accountId, fileName);
     if (!fileUri) {
@@ -47,7 +48,7 @@ export function createPhotoRequests({accountId, api, platform, config}) {
     }
     const request = {
       url: `${config.apiUrl}/photos`,
-      fields: {id: photoId, setId: parentId, position: String(position), createdAt},
+      fields: {id: photoId, [ENTITIES[entity].parent.idField]: parentId, position: String(position), createdAt},
       fileUri,
     };
     return api.runWithSessionToken(async sessionToken => {

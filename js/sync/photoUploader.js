@@ -1,14 +1,18 @@
+import {ENTITIES} from '../domain/entities';
 import {createPhotoRequests} from './photoRequests';
 import {createSyncScheduler} from './syncScheduler';
 
 const MAX_RETRY_COUNT = 5;
 const PERMANENT_ERROR_CODES = new Set(['invalid_photo', 'payload_too_large', 'photo_limit_exceeded', 'file_missing']);
+const UNATTEMPTED_FIELDS = {attempts: 0, uploadState: 'pending', errorCode: null};
 
 /** Uploads the store's pending photos, one at a time. It cannot be started again after `stop`. */
 export function createPhotoUploader({store, api, platform, config, onUploadingChange}) {
   const {accountId} = store.getUser();
   const photoRequests = createPhotoRequests({accountId, api, platform, config});
   const scheduler = createSyncScheduler(() => runCycle().finally(() => onUploadingChange(false)));
+  /** By photo id: the `uploadedKey` of its parent when the server refused the photo for lack of room. */
+  const refusedKeysByPhotoId = new Map();
   let isOnline = true;
   let isIdle = false;
   let isStopped = false;
@@ -16,6 +20,27 @@ export function createPhotoUploader({store, api, platform, config, onUploadingCh
 
   function listPendingUploads() {
     return store.getPendingUploads().filter(upload => upload.uploadState === 'pending');
+  }
+
+  function listUploadsWithoutRoom() {
+    return store.getPendingUploads().filter(upload => upload.errorCode === 'photo_limit_exceeded');
+  }
+
+  /** @returns {Promise<{hasRoom: boolean, uploadedKey: string}>} The key changes with the parent's uploaded photos. */
+  async function readParentState({entity, parentId}) {
+    const photos = (await store.readPhotos(entity, parentId)).filter(photo => photo.uploadState !== 'failed');
+    const uploadedIds = photos.filter(photo => photo.url).map(photo => photo.id);
+    return {hasRoom: photos.length < ENTITIES[entity].maxCountPerParent, uploadedKey: uploadedIds.join()};
+  }
+
+  /** Room that this device already saw at the refusal does not count: it has yet to pull the photos that fill it. */
+  async function requeueUploadsWithRoom() {
+    for (const upload of listUploadsWithoutRoom()) {
+      const {hasRoom, uploadedKey} = await readParentState(upload);
+      if (hasRoom && uploadedKey !== refusedKeysByPhotoId.get(upload.photoId)) {
+        await store.updateUpload(upload.photoId, UNATTEMPTED_FIELDS);
+      }
+    }
   }
 
   /** The upload with the fewest attempts goes first, so that one that keeps failing blocks no other. */
@@ -26,11 +51,15 @@ export function createPhotoUploader({store, api, platform, config, onUploadingCh
   }
 
   /** @returns {Promise<boolean>} False when the cycle must back off. */
-  async function handleUploadError({photoId, entity, attempts}, error) {
+  async function handleUploadError(upload, error) {
+    const {photoId, entity, attempts} = upload;
     const errorCode = error.code ?? 'storage_failed';
     if (errorCode === 'record_deleted') {
       await store.discardPhoto(entity, photoId);
       return true;
+    }
+    if (errorCode === 'photo_limit_exceeded') {
+      refusedKeysByPhotoId.set(photoId, (await readParentState(upload)).uploadedKey);
     }
     if (PERMANENT_ERROR_CODES.has(errorCode)) {
       await store.updateUpload(photoId, {attempts: attempts + 1, uploadState: 'failed', errorCode});
@@ -57,6 +86,7 @@ export function createPhotoUploader({store, api, platform, config, onUploadingCh
 
   async function runCycle() {
     isIdle = false;
+    await requeueUploadsWithRoom();
     for (let upload = findNextUpload(); upload; upload = findNextUpload()) {
       onUploadingChange(true);
       const canContinue = await attemptUpload(upload);
@@ -68,8 +98,9 @@ export function createPhotoUploader({store, api, platform, config, onUploadingCh
     return true;
   }
 
-  function handleStoreEvent({changedQueueIds}) {
-    if (isIdle && changedQueueIds.size > 0 && findNextUpload()) {
+  function handleStoreEvent({changedParentIds, changedQueueIds}) {
+    const mayHaveRoom = listUploadsWithoutRoom().some(upload => changedParentIds.has(upload.parentId));
+    if (mayHaveRoom || (isIdle && changedQueueIds.size > 0 && findNextUpload())) {
       scheduler.requestCycle();
     }
   }
@@ -79,9 +110,9 @@ export function createPhotoUploader({store, api, platform, config, onUploadingCh
     if (isOnline) {
       // NetInfo reports an outage late, so attempts may have been counted while the device was already offline.
       const attemptedUploads = listPendingUploads().filter(upload => upload.attempts > 0);
-      await Promise.all(
-        attemptedUploads.map(({photoId}) => store.updateUpload(photoId, {attempts: 0, errorCode: null})),
-      ).catch(error => platform.logger.logError('reset upload attempts', error));
+      await Promise.all(attemptedUploads.map(({photoId}) => store.updateUpload(photoId, UNATTEMPTED_FIELDS))).catch(
+        error => platform.logger.logError('reset upload attempts', error),
+      );
       scheduler.requestCycle();
     }
   }
@@ -109,7 +140,7 @@ export function createPhotoUploader({store, api, platform, config, onUploadingCh
 
   /** Sends a failed or delayed upload now, with all its retries. */
   async function retryUpload(photoId) {
-    await store.updateUpload(photoId, {attempts: 0, uploadState: 'pending', errorCode: null});
+    await store.updateUpload(photoId, UNATTEMPTED_FIELDS);
     scheduler.requestCycle();
   }
 

@@ -6,6 +6,7 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollContent} from '../../components/ScrollContent';
 import {Text} from '../../components/Text';
 import {normalizeClientFields, toClientFormValues} from '../../domain/clientFields';
+import {FormPhotosCard} from '../../photos/FormPhotosCard';
 import {strings} from '../../strings';
 import {SPACING} from '../../theme';
 import {ClientTextField} from '../partials/ClientTextField';
@@ -54,6 +55,7 @@ function ConsultationForm({client}) {
         </Section>
         <ConsultationDates control={control} client={client} />
         <PhotoConsentField control={control} />
+        <FormPhotosCard clientId={client.id} />
         <Section title={consultation.eyesAndLashes}>
           <OptionalChoiceField control={control} name="eyeShape" />
           <OptionalChoiceField control={control} name="lashCondition" />

@@ -70,7 +70,13 @@ export function ClientListScreen() {
         {isSearching && hasRows && <MatchCount matchCount={visibleEntries.length} />}
       </View>
       {hasRows ? (
-        <ClientRows entries={visibleEntries} terms={terms} filterName={filterName} today={today} />
+        <ClientRows
+          entries={visibleEntries}
+          query={isSearching ? query : null}
+          terms={terms}
+          filterName={filterName}
+          today={today}
+        />
       ) : (
         <EmptyClientList
           query={isSearching ? query : null}

@@ -32,7 +32,8 @@ function splitIntoSegments(characters, matchedIndexes) {
   return segments;
 }
 
-function highlightText(text, terms) {
+/** @returns {TextSegment[]} `text`, split at the first occurrence of each of the folded `terms`. */
+export function highlightText(text, terms) {
   // NFC keeps an accent in the same character as its letter.
   const characters = Array.from(text.normalize('NFC'));
   return splitIntoSegments(characters, findMatchedIndexes(characters.map(foldSearchText), terms));

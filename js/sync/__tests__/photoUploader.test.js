@@ -38,6 +38,15 @@ test('uploads photos in order, each with its id, set and position', async () => 
   ]);
 });
 
+test('uploads a form photo with its client and its time', async () => {
+  const client = await device.store.createRecord('client', {name: 'Mara Vint'});
+  await device.store.addPhotos('formPhoto', client.id, [device.createPhotoFile()]);
+  await device.setOnline(true);
+  expect(device.fakeApi.listRequests(UPLOAD_ROUTE)).toMatchObject([
+    {body: {clientId: client.id, createdAt: '2027-01-10T10:00:00.000Z'}},
+  ]);
+});
+
 test('marks an uploaded photo and keeps its file', async () => {
   const [photo] = await savePhotos();
   await device.setOnline(true);
@@ -226,6 +235,37 @@ describe('permanent failures', () => {
     await device.setOnline(true);
     expect(device.store.getPendingUploads()).toMatchObject([{uploadState: 'failed', errorCode: 'file_missing'}]);
     expect(countUploadRequests()).toBe(0);
+  });
+});
+
+describe('a set that two devices overfilled', () => {
+  let refusedPhotos;
+
+  beforeEach(async () => {
+    refusedPhotos = await savePhotos(2);
+    failUploads(2, 409, 'photo_limit_exceeded');
+    await device.setOnline(true);
+    for (let position = 0; position < 12; position++) {
+      const id = `other-${position}`;
+      device.fakeApi.putRecord('photo', {id, setId: refusedPhotos[0].setId, position, url: `/photos/${id}`});
+    }
+    await advanceTime(TEN_MINUTES_MS);
+  });
+
+  test('is not sent again while it is full', () => {
+    expect(countUploadRequests()).toBe(2);
+  });
+
+  test('takes one waiting photo when this device deletes one', async () => {
+    await device.store.deleteRecord('photo', 'other-0');
+    await advanceTime(1000);
+    expect(await Promise.all(refusedPhotos.map(readUploadState))).toEqual(['uploaded', 'failed']);
+  });
+
+  test('takes a waiting photo when another device deletes one', async () => {
+    device.fakeApi.deleteRecord('photo', 'other-0');
+    await advanceTime(1000);
+    expect(await readUploadState(refusedPhotos[0])).toBe('uploaded');
   });
 });
 

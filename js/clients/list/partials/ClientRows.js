@@ -5,15 +5,17 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ClientLimitHint} from '../../../billing/LimitHint';
 import {useIsFirstSync} from '../../../context';
+import {RecordSearchRow} from '../../../recordSearch/RecordSearchRow';
 import {CONTENT_COLUMN_STYLE, SPACING} from '../../../theme';
 import {ClientRow} from './ClientRow';
 import {NEW_CLIENT_BUTTON_CLEARANCE} from './NewClientButton';
 import {SyncRefreshControl} from './SyncRefreshControl';
 
-function ListFooter() {
+function ListFooter({query}) {
   const paddingBottom = useSafeAreaInsets().bottom + NEW_CLIENT_BUTTON_CLEARANCE;
   return (
     <View style={[styles.footer, {paddingBottom}]}>
+      {query !== null && <RecordSearchRow query={query} />}
       <ClientLimitHint />
     </View>
   );
@@ -22,11 +24,12 @@ function ListFooter() {
 /**
  * @param {object} props
  * @param {import('../../clientIndex').ClientEntry[]} props.entries
+ * @param {string | null} props.query Null when no search is active.
  * @param {string[]} props.terms The search terms. A change scrolls to the top.
  * @param {string} props.filterName A change scrolls to the top.
  * @param {string} props.today
  */
-export const ClientRows = memo(function ClientRows({entries, terms, filterName, today}) {
+export const ClientRows = memo(function ClientRows({entries, query, terms, filterName, today}) {
   const navigation = useNavigation();
   const openClient = useCallback(clientId => navigation.navigate('ClientDetail', {clientId}), [navigation]);
   const isFirstSync = useIsFirstSync();
@@ -62,12 +65,12 @@ export const ClientRows = memo(function ClientRows({entries, terms, filterName, 
       maintainVisibleContentPosition={{disabled: true}}
       refreshControl={<SyncRefreshControl />}
       contentContainerStyle={styles.content}
-      ListFooterComponent={ListFooter}
+      ListFooterComponent={<ListFooter query={query} />}
     />
   );
 });
 
 const styles = StyleSheet.create({
   content: CONTENT_COLUMN_STYLE,
-  footer: {paddingTop: SPACING.sm},
+  footer: {gap: SPACING.sm, paddingTop: SPACING.sm},
 });

@@ -27,6 +27,7 @@ function RefreshableState(emptyStateProps) {
 }
 
 function NoMatchState({query, onAddClient}) {
+  const navigation = useNavigation();
   const {noMatchTitle, noMatchMessage, formatAdd} = strings.clients.search;
   return (
     <RefreshableState icon="account-search-outline" title={noMatchTitle} message={noMatchMessage}>
@@ -34,6 +35,12 @@ function NoMatchState({query, onAddClient}) {
         label={formatAdd(truncateQuery(query.trim()))}
         icon="plus"
         onPress={() => onAddClient(getPrefillFromQuery(query))}
+      />
+      <Button
+        label={strings.recordSearch.label}
+        icon="text-search"
+        variant="text"
+        onPress={() => navigation.navigate('RecordSearch', {query})}
       />
     </RefreshableState>
   );
