@@ -59,7 +59,7 @@
  * @property {number} sequence The order of changes across all records.
  * @property {Entity} entity
  * @property {string} entityId
- * @property {'upsert' | 'delete'} op
+ * @property {'upsert' | 'delete' | 'restore'} op A `restore` holds a whole record that the server has lost.
  * @property {Fields} payload `updatedAt` and the changed fields. A create also has `createdAt`.
  * @property {Fields} [previousValues] For an update, what its author saw of each field.
  * @property {string[]} [reviewedValueIds] The superseded values that an update settles.
@@ -88,7 +88,7 @@
  * @typedef {object} UnsyncedItem A record with queued changes, or a photo that is not uploaded.
  * @property {Entity} entity
  * @property {string} recordId
- * @property {'upsert' | 'delete' | 'upload'} op
+ * @property {PendingChange['op'] | 'upload'} op
  * @property {string} [clientId] Absent for a saved map.
  * @property {string} [clientName]
  * @property {string} [lashSetId]

@@ -14,8 +14,8 @@ function parseBody(data) {
 }
 
 /** Serializing JSON keeps the app from sharing objects with the server. */
-async function encodeResponse({status, data}) {
-  return {status, headers: {}, data: data instanceof Blob ? await data.arrayBuffer() : JSON.stringify(data)};
+async function encodeResponse({status, headers = {}, data}) {
+  return {status, headers, data: data instanceof Blob ? await data.arrayBuffer() : JSON.stringify(data)};
 }
 
 /** @returns {FakeRequest} */

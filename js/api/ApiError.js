@@ -4,12 +4,14 @@ export class ApiError extends Error {
    * @param {number} [details.status] The HTTP status, absent when there was no response.
    * @param {string} [details.code] The server's code, or `network_error`, `timeout`, `session_closed`, `file_missing`.
    * @param {string} details.message
+   * @param {number} [details.retryAfterMs] From the `Retry-After` header.
    */
-  constructor({status, code, message}) {
+  constructor({status, code, message, retryAfterMs}) {
     super(message);
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
+    this.retryAfterMs = retryAfterMs;
   }
 }
 

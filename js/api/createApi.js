@@ -1,4 +1,9 @@
+import {delay} from 'es-toolkit';
 import {createTokenSession} from './tokenSession';
+
+const BUSY_RETRY_COUNT = 3;
+const DEFAULT_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 60000;
 
 /**
  * Creates the client for one account's authenticated routes. Failures reject with an ApiError.
@@ -12,11 +17,24 @@ export function createApi(options) {
     return runWithSessionToken(sessionToken => options.httpClient.sendRequest({...request, sessionToken}));
   }
 
+  /** Repeats a request that the server is too busy for. The caller sees only a refusal that lasts. */
+  async function sendWithRetries(request, retryCount = BUSY_RETRY_COUNT) {
+    try {
+      return await sendRequest(request);
+    } catch (error) {
+      if (error.status !== 429 || retryCount === 0) {
+        throw error;
+      }
+      await delay(Math.min(error.retryAfterMs ?? DEFAULT_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS));
+      return sendWithRetries(request, retryCount - 1);
+    }
+  }
+
   return {
     runWithSessionToken,
     close,
-    pushChanges: changes => sendRequest({method: 'POST', url: '/sync', data: {changes}}),
-    pullPage: cursor => sendRequest({method: 'GET', url: '/sync', params: {since: cursor ?? undefined}}),
+    pushChanges: data => sendWithRetries({method: 'POST', url: '/sync', data}),
+    pullPage: cursor => sendWithRetries({method: 'GET', url: '/sync', params: {since: cursor ?? undefined}}),
     verifyPurchase: ({billingProvider, receipt}) =>
       sendRequest({method: 'POST', url: '/billing/verify', data: {billingProvider, receipt}}),
     createExport: () => sendRequest({method: 'POST', url: '/account/exports'}),

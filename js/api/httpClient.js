@@ -29,7 +29,7 @@ export function createHttpClient({apiUrl, httpTransport}) {
    * @returns {Promise<*>} The body of a 200 or 204 response. Any other outcome rejects with an ApiError.
    */
   async function sendRequest(request) {
-    const {status, data} = await fetchResponse(request);
+    const {status, headers, data} = await fetchResponse(request);
     if (status === 204 || (status === 200 && typeof data === 'object')) {
       return data;
     }
@@ -39,7 +39,13 @@ export function createHttpClient({apiUrl, httpTransport}) {
     }
     // A proxy's error page has no error object.
     const {code = 'internal_error', message = 'no error object in the body'} = data?.error ?? {};
-    throw new ApiError({status, code, message: `${request.method} ${request.url}: status ${status}: ${message}`});
+    const retryAfterMs = 1000 * headers['retry-after'] || undefined;
+    throw new ApiError({
+      status,
+      code,
+      retryAfterMs,
+      message: `${request.method} ${request.url}: status ${status}: ${message}`,
+    });
   }
 
   return {sendRequest};

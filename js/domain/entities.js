@@ -3,16 +3,27 @@ import {LIMITS} from '../api/generated/constants';
 /** @typedef {import('../Types').Entity} Entity */
 
 /**
- * Every type of record that is synced, parents before their children. `pageProperty` is its array in a page of
- * `GET /sync`, and `parent.idField` is the field in which a record names its parent. A record that `isPhoto` has a
- * file, and reaches the server as an upload.
+ * @typedef {object} EntityDefinition
+ * @property {string} pageProperty Its array in a page of `GET /sync`.
+ * @property {string} [schemaName] The generated schema of the fields that a user edits.
+ * @property {{entity: Entity, idField: string}} [parent] `idField` is the field in which a record names its parent.
+ * @property {true} [isPhoto] A photo has a file, and reaches the server as an upload.
+ * @property {number} [maxCountPerParent] Of photos.
+ */
+
+/**
+ * Every type of record that is synced, parents before their children.
  *
- * @type {Record<Entity, {pageProperty: string, parent?: {entity: Entity, idField: string}, isPhoto?: true, maxCountPerParent?: number}>}
+ * @type {Record<Entity, EntityDefinition>}
  */
 export const ENTITIES = {
-  client: {pageProperty: 'clients'},
-  lashSet: {pageProperty: 'lashSets', parent: {entity: 'client', idField: 'clientId'}},
-  patchTest: {pageProperty: 'patchTests', parent: {entity: 'client', idField: 'clientId'}},
+  client: {pageProperty: 'clients', schemaName: 'ClientFields'},
+  lashSet: {pageProperty: 'lashSets', schemaName: 'LashSetFields', parent: {entity: 'client', idField: 'clientId'}},
+  patchTest: {
+    pageProperty: 'patchTests',
+    schemaName: 'PatchTestFields',
+    parent: {entity: 'client', idField: 'clientId'},
+  },
   photo: {
     pageProperty: 'photos',
     parent: {entity: 'lashSet', idField: 'setId'},
@@ -25,7 +36,7 @@ export const ENTITIES = {
     isPhoto: true,
     maxCountPerParent: LIMITS.formPhotoCountPerClient,
   },
-  savedMap: {pageProperty: 'savedMaps'},
+  savedMap: {pageProperty: 'savedMaps', schemaName: 'SavedMapFields'},
 };
 
 /** @type {Entity[]} */

@@ -5,6 +5,8 @@ const INITIAL_METADATA = {
   formatVersion: FORMAT_VERSION,
   user: null,
   cursor: null,
+  // A migration sets it when an earlier release skipped records that it did not know, and still advanced its cursor.
+  isFullPullDue: false,
   lastSyncAt: null,
   lastSequence: 0,
   preferences: {},

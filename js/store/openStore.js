@@ -12,9 +12,18 @@ import {addPhotos} from './records/photoEdits';
 import {applyPulledPage} from './records/pulledPage';
 import {readRecentValues} from './records/recentValues';
 import {readLiveRecord, readPhoto, readPhotos, readRecordsOfClients, readSavedMaps} from './records/recordReads';
+import {enqueueRestore, readAllRecordIds, readRestoreChanges, startFullPull, uploadPhotoAgain} from './records/resend';
 import {saveLashSet} from './records/saveLashSet';
 import {discardPhoto} from './records/tombstones';
-import {CHANGE_TABLE, CHILDREN_TABLE, PENDING_PATCH_TEST_TABLE, SCHEMA, SUMMARY_TABLE, UPLOAD_TABLE} from './schema';
+import {
+  CHANGE_TABLE,
+  CHILDREN_TABLE,
+  PENDING_PATCH_TEST_TABLE,
+  SCHEMA,
+  SUMMARY_TABLE,
+  TOMBSTONE_TABLE,
+  UPLOAD_TABLE,
+} from './schema';
 import {createClientView} from './views/clientView';
 import {createQueueView} from './views/queueView';
 import {createUnsyncedView} from './views/unsyncedView';
@@ -113,6 +122,15 @@ function createStore({database, getCurrentTime, deletePhotoFiles}) {
     getLastSequence: () => getMetadata(database).lastSequence,
     applyPushResults: (sentChanges, response) => applyPushResults(context, sentChanges, response),
     applyPulledPage: (page, pullState) => applyPulledPage(context, page, pullState),
+    isFullPullDue: () => getMetadata(database).isFullPullDue,
+    startFullPull: () =>
+      runTransaction(transaction => startFullPull(transaction, database.getTable(TOMBSTONE_TABLE).listIds())),
+
+    readAllRecordIds: () =>
+      runTransaction(transaction => readAllRecordIds(transaction, database.getTable('client').listIds())),
+    readRestoreChanges: bindTransaction(readRestoreChanges),
+    enqueueRestore: bindTransaction(enqueueRestore),
+    uploadPhotoAgain: bindTransaction(uploadPhotoAgain),
   };
 }
 

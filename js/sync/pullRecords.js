@@ -1,3 +1,4 @@
+import {ApiError} from '../api/ApiError';
 import {ENTITIES} from '../domain/entities';
 
 function countLiveRecords(page) {
@@ -7,7 +8,8 @@ function countLiveRecords(page) {
 }
 
 /**
- * Pulls and stores every page after the store's cursor. Each page downloads while the one before it is stored.
+ * Pulls and stores every page after the store's cursor. Each page downloads while the one before it is stored. Rejects
+ * with `history_lost`, like a push, rather than store a page that may be older than the records on this device.
  *
  * @param {{store: import('../Types').Store, api: import('../Types').Api}} account
  * @param {(pulledRecordCount: number) => void} onProgress
@@ -17,7 +19,11 @@ export async function pullRecords({store, api}, onProgress) {
 
   async function requestPage(cursor) {
     const wasPro = store.getUser().isPro;
-    return {page: await api.pullPage(cursor), wasPro};
+    const page = await api.pullPage(cursor);
+    if (page.isHistoryLost) {
+      throw new ApiError({code: 'history_lost', message: 'GET /sync: the server cannot locate the cursor'});
+    }
+    return {page, wasPro};
   }
 
   async function storePage({page, wasPro}) {

@@ -2,7 +2,7 @@ import {isSessionEndError} from '../api/ApiError';
 import {StoreError} from '../store/StoreError';
 import {createLiveUpdates} from './liveUpdates';
 import {pullRecords} from './pullRecords';
-import {pushPendingChanges} from './pushPendingChanges';
+import {pushPendingChanges, resendRecords} from './pushChanges';
 import {createSyncScheduler} from './syncScheduler';
 import {createSyncStatus} from './syncStatus';
 
@@ -24,12 +24,32 @@ export function createSyncEngine({store, api, platform, config}) {
   let wasPro = store.getUser().isPro;
   let unsubscribeFunctions = [];
 
+  async function exchangeRecords() {
+    await pushPendingChanges({store, api}, scheduler.requestCycle);
+    await pullRecords({store, api}, pulledRecordCount => status.updateActivity({pulledRecordCount}));
+  }
+
+  /** A full pull that is due waits for an ordinary one, which shows whether the server has lost records. */
+  async function syncRecords() {
+    try {
+      await exchangeRecords();
+      if (!store.isFullPullDue()) {
+        return;
+      }
+    } catch (error) {
+      if (error.code !== 'history_lost') {
+        throw error;
+      }
+      await resendRecords({store, api, platform});
+    }
+    await store.startFullPull();
+    await exchangeRecords();
+  }
+
   async function runCycle() {
     status.updateActivity({isSyncing: true, pulledRecordCount: 0});
     try {
-      // A delete may make room for a create that this cycle sent too early.
-      await pushPendingChanges({store, api}, {onDeleteApplied: scheduler.requestCycle});
-      await pullRecords({store, api}, pulledRecordCount => status.updateActivity({pulledRecordCount}));
+      await syncRecords();
     } catch (error) {
       // The store logs its own failures.
       if (!(error instanceof StoreError || isSessionEndError(error))) {

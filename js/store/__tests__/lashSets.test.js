@@ -75,6 +75,24 @@ describe('the last-set summary', () => {
   });
 });
 
+test('a later patch test with a result ends the pending one', async () => {
+  await device.store.createRecord('patchTest', {clientId, date: '2026-12-01', result: 'pending'});
+  expect(device.store.hasPendingPatchTest(clientId)).toBe(true);
+
+  await device.store.createRecord('patchTest', {clientId, date: '2026-12-03', result: 'passed'});
+
+  expect(device.store.hasPendingPatchTest(clientId)).toBe(false);
+});
+
+test('clients are listed by their last set, and without one last', async () => {
+  const [noor, amara] = await device.store.createClients([
+    {name: 'Noor', lashSet: {date: '2026-12-01', type: 'classic'}},
+    {name: 'Amara', lashSet: {date: '2027-01-03', type: 'classic'}},
+  ]);
+
+  expect(device.store.listClientIdsByLastSet()).toEqual([amara.id, noor.id, clientId]);
+});
+
 describe('recent values', () => {
   test('are distinct, most recent first', async () => {
     for (const glue of ['Swift Bond', 'Clear Hold', 'Swift Bond', null]) {
@@ -88,6 +106,31 @@ describe('recent values', () => {
       products: [],
       batchesByGlue: {},
     });
+  });
+
+  test('lose what only a deleted set held', async () => {
+    await saveSet({styleName: 'Cat', glue: 'Swift Bond'});
+    const deletedSet = await saveSet({styleName: 'Doll', glue: 'Swift Bond'});
+
+    await device.store.deleteRecord('lashSet', deletedSet.id);
+
+    expect(await device.store.readRecentValues()).toMatchObject({styleName: ['Cat'], glue: ['Swift Bond']});
+  });
+
+  test('lose what only a deleted client’s sets held', async () => {
+    await saveSet({products: 'Foam pads'});
+
+    await device.store.deleteRecord('client', clientId);
+
+    expect((await device.store.readRecentValues()).products).toEqual([]);
+  });
+
+  test('give each glue’s latest batch', async () => {
+    await saveSet({date: '2026-12-01', glue: 'Swift Bond', glueBatch: 'B-2'});
+    await saveSet({date: '2026-11-01', glue: 'Swift Bond', glueBatch: 'B-1'});
+    await saveSet({date: '2027-01-03', glue: 'Swift Bond'});
+
+    expect((await device.store.readRecentValues()).batchesByGlue).toEqual({'Swift Bond': 'B-2'});
   });
 
   test('include those used on another device', async () => {
@@ -123,6 +166,22 @@ describe('the photos of a set', () => {
     await device.store.saveLashSet({lashSetId, clientId, fields: {}, ...edit});
 
     expect((await readPhotos(lashSetId)).map(photo => photo.position)).toEqual([1, 2]);
+  });
+
+  test('can be added to later, after the others', async () => {
+    await device.store.addPhotos('photo', lashSetId, [device.createPhotoFile()]);
+
+    expect(device.store.getPendingUploads().map(upload => upload.position)).toEqual([0, 1, 2]);
+  });
+
+  test('take none of a selection that would make more than 12', async () => {
+    const photoFiles = Array.from({length: 11}, () => device.createPhotoFile());
+
+    await expect(device.store.addPhotos('photo', lashSetId, photoFiles)).rejects.toMatchObject({
+      code: 'photo_limit_exceeded',
+    });
+
+    expect(await readPhotos(lashSetId)).toHaveLength(2);
   });
 
   test('can be removed in the editor after they were deleted elsewhere', async () => {

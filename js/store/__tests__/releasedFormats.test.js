@@ -1,6 +1,7 @@
 import {mapValues, omit, uniq} from 'es-toolkit';
 import {createFakeLogger} from '../../../dev/fakes/logger.fake';
 import {createFakeStorage} from '../../../dev/fakes/storage.fake';
+import {advanceTime, startTestDevice} from '../../../dev/testing/startTestDevice';
 import {openStore} from '../openStore';
 // Every key of a store that the first release wrote, with its value parsed. It must never be edited.
 import FORMAT_2 from './fixtures/format2.json';
@@ -145,6 +146,61 @@ test('the migration leaves no key that format 3 does not use', async () => {
     'summaryPage',
     'uploadPage',
   ]);
+});
+
+describe('the first sync after the migration', () => {
+  let device;
+
+  /** The released app has synced with the new server, and skipped a form photo. */
+  async function launchMigratedApp(getCursor) {
+    device = await startTestDevice();
+    device.fakeApi.putRecord('client', FORMAT_2[`client:${NOOR_ID}`]);
+    device.fakeApi.putRecord('formPhoto', {clientId: NOOR_ID, position: 0, url: '/photos/form'});
+    await advanceTime();
+    const user = device.store.getUser();
+    const entries = {...FORMAT_2, metadata: {...FORMAT_2.metadata, user, cursor: getCursor()}};
+    await device.sessionManager.dispose();
+    const storage = device.storage.createStorage(`account-${user.accountId}`);
+    await storage.clear();
+    await storage.setMany(mapValues(entries, value => JSON.stringify(value)));
+    device.platform.photoFiles.addSamplePhoto(user.accountId, FORMAT_2['pendingUploadIds:0'][0]);
+    device.fakeApi.putRecord('client', {id: MARA_ID, name: 'Mara Vint', updatedAt: '2027-01-01T00:00:00.000Z'});
+    await device.setOnline(false);
+    await device.restartApp();
+    await advanceTime();
+  }
+
+  test('does not count as a first sync', async () => {
+    await launchMigratedApp(() => device.store.getCursor());
+
+    expect(device.account.syncEngine.statusStore.getState().isFirstSync).toBe(false);
+  });
+
+  test('pulls the records that the released app skipped', async () => {
+    await launchMigratedApp(() => device.store.getCursor());
+
+    await device.setOnline(true);
+
+    expect(await device.store.readPhotos('formPhoto', NOOR_ID)).toHaveLength(1);
+  });
+
+  test('with a released cursor, gives the server every record and queued edit', async () => {
+    await launchMigratedApp(() => FORMAT_2.metadata.cursor);
+
+    await device.setOnline(true);
+
+    expect(
+      device.fakeApi
+        .listRecords('lashSet')
+        .map(lashSet => lashSet.styleName)
+        .sort(),
+    ).toEqual(['Doll', 'Natural', 'Wispy cat']);
+    expect(device.store.getClient(MARA_ID)).toMatchObject({
+      allergyDetails: 'Latex, gel pads',
+      notes: 'Prefers mornings',
+    });
+    expect(device.store.hasUnsyncedItems()).toBe(false);
+  });
 });
 
 test('a newer format is refused and left unchanged', async () => {

@@ -98,8 +98,15 @@ async function writeFormat3(jsonStorage, keys) {
     pageCounts[tableName] = pages.length;
   }
 
-  const [draft] = await jsonStorage.readValues(['draft']);
-  await writeEntries(jsonStorage, Object.entries({pageCounts, draft: draft && {...draft, id: createId()}}));
+  const [metadata, draft] = await jsonStorage.readValues(['metadata', 'draft']);
+  await writeEntries(
+    jsonStorage,
+    Object.entries({
+      pageCounts,
+      metadata: {...metadata, isFullPullDue: true},
+      draft: draft && {...draft, id: createId()},
+    }),
+  );
 }
 
 /**

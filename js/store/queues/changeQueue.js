@@ -1,4 +1,4 @@
-import {omit, pick} from 'es-toolkit';
+import {omit, partition, pick} from 'es-toolkit';
 import {getMetadata, updateMetadata} from '../metadata';
 import {readOwnerIds} from '../records/recordReads';
 import {putRecords} from '../records/recordWrites';
@@ -45,6 +45,17 @@ function coalesceChanges(changes, record) {
   return {...changes.at(-1), sequence: changes[0].sequence, payload, previousValues, reviewedValueIds};
 }
 
+/** A rejected `restore` still goes first, with the corrected values. */
+function correctChanges(changes, record) {
+  const [restores, edits] = partition(changes, change => change.op === 'restore');
+  const correctRestore = restore => ({
+    ...restore,
+    payload: pick(record, Object.keys(restore.payload)),
+    error: undefined,
+  });
+  return [...restores.map(correctRestore), coalesceChanges(edits, record)];
+}
+
 /** Queues `change`, which has produced `record`. A correction, or a move, replaces the changes that were rejected. */
 export async function enqueueChange(transaction, record, change) {
   const sequence = getMetadata(transaction).lastSequence + 1;
@@ -58,7 +69,7 @@ export async function enqueueChange(transaction, record, change) {
   setRecordChanges(
     transaction,
     record.id,
-    isCorrection && change.op === 'upsert' ? [coalesceChanges(changes, record)] : changes,
+    isCorrection && change.op === 'upsert' ? correctChanges(changes, record) : changes,
   );
 }
 

@@ -68,6 +68,38 @@ test('a failed request keeps the change and counts an attempt', async () => {
   expect(device.store.getPendingChanges()).toMatchObject([{attempts: 1}]);
 });
 
+describe('a push that gets 429', () => {
+  beforeEach(async () => {
+    await createClient('Mara');
+    const response = {status: 429, headers: {'retry-after': '5'}, data: {error: {code: 'rate_limited'}}};
+    device.fakeApi.interceptNextRequest('POST /sync', () => response);
+  });
+
+  test('waits for Retry-After without counting an attempt', async () => {
+    requestSync();
+    await advanceTime(4999);
+
+    expect(device.store.getPendingChanges()).toMatchObject([{attempts: 0}]);
+  });
+
+  test('is repeated in the same cycle', async () => {
+    const cycle = requestSync();
+    await advanceTime(5000);
+
+    expect(await cycle).toBe(true);
+    expect(listServerNames()).toEqual(['Mara']);
+  });
+});
+
+test('a push that gets 413 is sent in halves in the same cycle', async () => {
+  await device.store.createClients(Array.from({length: 5}, () => ({name: 'Mara'})));
+  device.fakeApi.failNextRequest('POST /sync', 413, 'payload_too_large');
+
+  expect(await requestSync()).toBe(true);
+
+  expect(listPushes().map(changes => changes.length)).toEqual([5, 3, 2]);
+});
+
 test('a change whose response was lost is repeated with the same id', async () => {
   await createClient('Mara');
   const [{id}] = device.store.getPendingChanges();

@@ -1,0 +1,119 @@
+import {advanceTime, saveTestSet, startTestDevice} from '../../../dev/testing/startTestDevice';
+
+let device;
+let mara;
+let backup;
+
+beforeEach(async () => {
+  device = await startTestDevice();
+  mara = await device.store.createRecord('client', {name: 'Mara Vint'});
+  await advanceTime(1000);
+  backup = device.fakeApi.createBackup();
+});
+
+/** Syncs the work so far, and restores the backup while the device is offline. */
+async function restoreServer() {
+  await advanceTime(1000);
+  await device.setOnline(false);
+  device.fakeApi.restoreBackup(backup);
+}
+
+function countServerRecords() {
+  return ['client', 'lashSet', 'patchTest', 'savedMap'].map(entity => device.fakeApi.listRecords(entity).length);
+}
+
+test('an edit made after the backup returns with its own timestamp', async () => {
+  await device.store.updateRecord('client', mara.id, {hasAllergy: true, allergyDetails: 'Latex'});
+  await restoreServer();
+
+  await device.setOnline(true);
+
+  const expectedClient = {allergyDetails: 'Latex', updatedAt: '2027-01-10T10:00:01.000Z'};
+  expect(device.fakeApi.listRecords('client')).toMatchObject([expectedClient]);
+  expect(device.store.getClient(mara.id)).toMatchObject(expectedClient);
+});
+
+test('records of every type that were created after the backup return', async () => {
+  const noor = await device.store.createRecord('client', {name: 'Noor Haddad'});
+  await saveTestSet(device, noor.id);
+  await device.store.createRecord('patchTest', {clientId: noor.id, date: '2027-01-01', result: 'passed'});
+  await device.store.createRecord('savedMap', {name: 'Fox', map: {zones: [], strokes: []}});
+  await restoreServer();
+
+  await device.setOnline(true);
+
+  expect(countServerRecords()).toEqual([2, 1, 1, 1]);
+});
+
+test('a queued edit of a lost record is applied after the record has returned', async () => {
+  const noor = await device.store.createRecord('client', {name: 'Noor Haddad'});
+  await restoreServer();
+  await device.store.updateRecord('client', noor.id, {notes: 'Wispy'});
+
+  await device.setOnline(true);
+
+  expect(device.store.hasUnsyncedItems()).toBe(false);
+  expect(device.fakeApi.listRecords('client')).toContainEqual(expect.objectContaining({notes: 'Wispy'}));
+});
+
+test('a push that the backup lacks is noticed although no pull followed it', async () => {
+  await device.setOnline(false);
+  await device.store.createRecord('client', {name: 'Noor Haddad'});
+  device.fakeApi.interceptNextRequest('POST /sync', respond => {
+    device.fakeApi.setReachable(false);
+    return respond();
+  });
+  await device.setOnline(true);
+  await restoreServer();
+
+  await device.setOnline(true);
+
+  expect(device.fakeApi.listRecords('client')).toHaveLength(2);
+});
+
+test('a resend that is interrupted is repeated after a restart', async () => {
+  await saveTestSet(device, mara.id);
+  await restoreServer();
+  device.loseNextResponse('POST /sync');
+  await device.setOnline(true);
+
+  await device.restartApp();
+  await advanceTime();
+
+  expect(countServerRecords()).toEqual([1, 1, 0, 0]);
+});
+
+test('a lost photo is uploaded again from its file', async () => {
+  await saveTestSet(device, mara.id, {photoCount: 1});
+  await restoreServer();
+
+  await device.setOnline(true);
+
+  expect(device.fakeApi.listRecords('photo')).toHaveLength(1);
+});
+
+test('a lost photo whose file is not on this device is removed from its set', async () => {
+  const lashSet = await saveTestSet(device, mara.id, {photoCount: 1});
+  await restoreServer();
+  await device.platform.photoFiles.deleteAccountFiles(device.store.getUser().accountId);
+
+  await device.setOnline(true);
+
+  expect(await device.store.readPhotos('photo', lashSet.id)).toEqual([]);
+});
+
+test('a lost record with an invalid edit returns once the edit is corrected', async () => {
+  device.fakeApi.rejectChanges(change => change.payload.name === 'Invalid' && 'validation_failed');
+  const noor = await device.store.createRecord('client', {name: 'Noor Haddad', notes: 'Wispy'});
+  await restoreServer();
+  await device.store.updateRecord('client', noor.id, {name: 'Invalid'});
+  await device.setOnline(true);
+
+  await device.store.updateRecord('client', noor.id, {name: 'Noor Ross'});
+  await advanceTime();
+
+  expect(device.fakeApi.listRecords('client')).toContainEqual(
+    expect.objectContaining({name: 'Noor Ross', notes: 'Wispy'}),
+  );
+  expect(device.store.hasUnsyncedItems()).toBe(false);
+});
