@@ -6,6 +6,7 @@ import {createSearchIndex} from './search/searchIndex';
  * @property {import('../Types').Client} client
  * @property {import('../Types').LastSetSummary | undefined} summary
  * @property {string} lastSetAt Empty when the client has no set.
+ * @property {boolean} hasPendingPatchTest
  * @property {string} foldedName
  * @property {import('./search/searchIndex').SearchDocument} document
  */
@@ -53,6 +54,7 @@ export function createClientIndex(store) {
       client,
       summary,
       lastSetAt: summary?.lastSetAt ?? '',
+      hasPendingPatchTest: store.hasPendingPatchTest(client.id),
       foldedName: foldText(client.name),
       document: searchIndex.indexClient(client),
     };

@@ -78,10 +78,15 @@ describe('after a store event', () => {
     expect(getNames(clientIndex.getEntries())).toEqual(['Amara', 'Mara Vint']);
   });
 
-  test('a renamed client is found by her new name only', async () => {
+  test('a renamed client is found by the new name only', async () => {
     await device.store.updateRecord('client', mara.id, {name: 'Mara Cole'});
     expect(searchNames('cole')).toEqual(['Mara Cole']);
     expect(searchNames('vint')).toEqual([]);
+  });
+
+  test('a pending patch test marks its client', async () => {
+    await device.store.createRecord('patchTest', {clientId: mara.id, date: '2027-01-09', result: 'pending'});
+    expect(clientIndex.getEntries().map(entry => entry.hasPendingPatchTest)).toEqual([false, true]);
   });
 
   test('a deleted client is not found', async () => {

@@ -14,10 +14,11 @@ import {DuplicateHint} from './partials/DuplicateHint';
 import {useClientForm} from './useClientForm';
 
 function ClientForm({client, initialValues}) {
-  const {control, setFocus, writeError, saveClient, openDuplicate, deleteClient, archiveClient} = useClientForm({
-    client,
-    initialValues,
-  });
+  const {control, getValues, setFocus, writeError, saveClient, openDuplicate, deleteClient, archiveClient} =
+    useClientForm({
+      client,
+      initialValues,
+    });
   const isHandleLink = useWatch({control, name: 'handle', compute: isLink});
   const {form} = strings.clients;
   const isNew = !client;
@@ -34,7 +35,7 @@ function ClientForm({client, initialValues}) {
           onSubmitEditing={() => setFocus('phone')}
         />
         {isNew && <DuplicateHint control={control} onOpen={openDuplicate} fieldName="name" />}
-        <AllergyFields control={control} />
+        <AllergyFields control={control} getValues={getValues} />
         <ClientTextField control={control} name="phone" inputMode="tel" onSubmitEditing={() => setFocus('email')} />
         {isNew && <DuplicateHint control={control} onOpen={openDuplicate} fieldName="phone" />}
         <ClientTextField

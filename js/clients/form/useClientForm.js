@@ -18,6 +18,7 @@ export function useClientForm({client, initialValues}) {
   const {
     control,
     handleSubmit,
+    getValues,
     setFocus,
     setValue,
     getChanges,
@@ -88,6 +89,7 @@ export function useClientForm({client, initialValues}) {
 
   return {
     control,
+    getValues,
     setFocus,
     writeError,
     openDuplicate,

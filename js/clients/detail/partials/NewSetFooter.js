@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
   buttons: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm},
   button: {flexGrow: 1, paddingHorizontal: SPACING.sm},
   repeatButton: {flexGrow: 2},
-  tabletButton: {flexBasis: 220, maxWidth: 220},
+  tabletButton: {flexBasis: 192, maxWidth: 192},
 });

@@ -226,6 +226,34 @@ describe('allergy flag', () => {
     expect(await screen.findByRole('switch', {name: 'Has an allergy'})).toBeChecked();
   });
 
+  test('stays on when other details arrive behind the confirmation', async () => {
+    const {fakeApi} = await openEditClient({hasAllergy: true, allergyDetails: 'Latex'});
+    await toggleAllergyFlag();
+    await act(async () => fakeApi.putRecord('client', {id: CLIENT_ID, allergyDetails: 'Latex, tape'}));
+    await screen.findByDisplayValue('Latex, tape', {includeHiddenElements: true});
+
+    await pressButton('Turn off warning');
+
+    expect(await screen.findByRole('switch', {name: 'Has an allergy'})).toBeChecked();
+  });
+
+  test('stays on when it is turned off over details that the form did not show', async () => {
+    const {fakeApi} = await openEditClient({hasAllergy: true, allergyDetails: 'Latex'});
+    await typeText('Allergy details', 'Latex, years ago');
+    await act(async () => fakeApi.putRecord('client', {id: CLIENT_ID, allergyDetails: 'Tape', notes: 'Synced'}));
+    await screen.findByDisplayValue('Synced');
+    await toggleAllergyFlag();
+    await pressButton('Turn off warning');
+
+    await pressButton('Save client');
+
+    await expectServerClient(fakeApi, {
+      hasAllergy: true,
+      allergyDetails: 'Tape',
+      supersededValues: [{value: 'Latex, years ago'}],
+    });
+  });
+
   test('turning it off does not restore an earlier "No known allergies"', async () => {
     await openEditClient({hasAllergy: true, allergyCheckedDate: '2026-01-05'});
     await toggleAllergyFlag();
@@ -258,6 +286,17 @@ describe('Edit client', () => {
     await pressButton('Save client');
 
     await expectServerClient(fakeApi, {phone: '07700 900142', hasAllergy: true, allergyDetails: 'Latex'});
+  });
+
+  test('keeps notes that a pull changed after the user began to edit them', async () => {
+    const {fakeApi} = await openEditClient({notes: 'Swims'});
+    await typeText('Notes', 'Swims daily');
+    await act(async () => fakeApi.putRecord('client', {id: CLIENT_ID, notes: 'Runs', preferences: 'Wispy'}));
+    await screen.findByDisplayValue('Wispy');
+
+    await pressButton('Save client');
+
+    await expectServerClient(fakeApi, {notes: 'Swims daily', supersededValues: [{field: 'notes', value: 'Runs'}]});
   });
 
   test('still asks before discarding after a pull changes another field', async () => {

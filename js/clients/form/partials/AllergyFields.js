@@ -15,9 +15,9 @@ import {AllergyDetailsField} from './AllergyDetailsField';
 /**
  * The allergy flag and its details. Details stay visible and editable after the flag is turned off.
  *
- * @param {{control: import('react-hook-form').Control}} props
+ * @param {Pick<import('react-hook-form').UseFormReturn, 'control' | 'getValues'>} props
  */
-export function AllergyFields({control}) {
+export function AllergyFields({control, getValues}) {
   const {colors} = useTheme();
   const requestConfirmation = useConfirmation();
   const {value: hasAllergy, onChange: setHasAllergy} = useController({control, name: 'hasAllergy'}).field;
@@ -27,8 +27,14 @@ export function AllergyFields({control}) {
   const {label} = CLIENT_FIELDS.hasAllergy;
 
   async function toggleFlag() {
-    if (!hasAllergy || (await requestConfirmation({...allergy.turnOff, icon: 'alert', isDestructive: true}))) {
-      setHasAllergy(!hasAllergy);
+    if (!hasAllergy) {
+      setHasAllergy(true);
+      return;
+    }
+    const isConfirmed = await requestConfirmation({...allergy.turnOff, icon: 'alert', isDestructive: true});
+    // Details that a sync brought in behind the confirmation have not been seen.
+    if (isConfirmed && getValues('allergyDetails') === allergyDetails) {
+      setHasAllergy(false);
     }
   }
 

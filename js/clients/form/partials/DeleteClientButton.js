@@ -6,10 +6,10 @@ import {useToast} from '../../../components/ToastProvider';
 import {useAccount, useUser} from '../../../context';
 import {strings} from '../../../strings';
 
-function countRecords({lashSets, patchTests, photosBySetId}) {
+function countRecords({lashSets, patchTests, photosBySetId, formPhotos}) {
   return {
     setCount: lashSets.length,
-    photoCount: [...photosBySetId.values()].flat().length,
+    photoCount: [...photosBySetId.values()].flat().length + formPhotos.length,
     patchTestCount: patchTests.length,
   };
 }
