@@ -45,9 +45,13 @@ type SnapshotPhoto struct {
 	ClientName string
 }
 
-// ReadSnapshot holds a pooled connection until read returns, so read must not wait for an API client.
+// ReadSnapshot holds a pooled connection until read returns, so read must not wait for an API client. The
+// snapshots of one account are read in turn, so that its exports keep at most one database process busy.
 func (db *DB) ReadSnapshot(ctx context.Context, accountID uuid.UUID, read func(Snapshot) error) error {
 	err := db.runWithOptions(ctx, pgx.TxOptions{BeginQuery: beginSnapshotTransaction}, func(queries *Queries) error {
+		if _, err := queries.conn.Exec(ctx, `SELECT pg_advisory_xact_lock(uuid_hash_extended($1, 0))`, accountID); err != nil {
+			return err
+		}
 		account, err := queries.getAccount(ctx, accountID)
 		if err != nil {
 			return err
