@@ -197,3 +197,14 @@ test('pasted invisible characters and a name of 80 emoji save and sync', async (
 
   await expect(secondPage.getByText('Notes Wears glasses', {exact: true})).toBeVisible();
 });
+
+test('a double tap on Delete client leaves the confirmation open', async ({page, signIn}) => {
+  await signIn({clients: [{name: 'Mara Vint'}]});
+  await getButton(page, /Mara Vint/).click();
+  await getButton(page, 'Edit client').click();
+
+  await getButton(page, 'Delete client').dblclick({delay: 120});
+  await page.waitForTimeout(600);
+
+  await expect(page.getByRole('dialog', {name: 'Delete Mara Vint?'})).toBeVisible();
+});
