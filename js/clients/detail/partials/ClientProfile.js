@@ -20,9 +20,14 @@ import {SPACING} from '../../../theme';
 import {useArchiveToggle} from '../useArchiveToggle';
 import {ContactActions} from './ContactActions';
 
-// Beside the contact actions, a longer name is set smaller and a longer caption takes the whole width.
-const MAX_HEADLINE_LENGTH = 22;
+// What fits beside the contact actions. A longer name or caption takes the whole width.
+const MAX_NARROW_NAME_LENGTH = 22;
+const MAX_NARROW_WORD_LENGTH = 11;
 const MAX_NARROW_CAPTION_LENGTH = 24;
+
+function isLongName(name) {
+  return name.length > MAX_NARROW_NAME_LENGTH || name.split(/[\s-]/).some(word => word.length > MAX_NARROW_WORD_LENGTH);
+}
 
 function ClientTitle({client, today}) {
   const setCount = useLastSetSummary(client.id)?.setCount;
@@ -30,7 +35,8 @@ function ClientTitle({client, today}) {
     setCount && strings.clients.detail.formatSetCount(setCount),
     ...listHealthLabels(client, today),
   ]);
-  const isCaptionNarrow = captionText.length <= MAX_NARROW_CAPTION_LENGTH;
+  const isNameLong = isLongName(client.name);
+  const isCaptionWithName = isNameLong || captionText.length <= MAX_NARROW_CAPTION_LENGTH;
   const captionProps = isMinor(client, today)
     ? {variant: 'label', color: 'warning'}
     : {variant: 'caption', color: 'onSurfaceVariant'};
@@ -39,18 +45,15 @@ function ClientTitle({client, today}) {
   return (
     <View style={styles.title}>
       <View style={styles.titleRow}>
-        <View style={styles.name}>
-          <Text
-            role="heading"
-            variant={client.name.length > MAX_HEADLINE_LENGTH ? 'cardTitle' : 'headline'}
-            numberOfLines={3}>
+        <View style={[styles.name, isNameLong && styles.longName]}>
+          <Text role="heading" variant={isNameLong ? 'cardTitle' : 'headline'} numberOfLines={2}>
             {client.name}
           </Text>
-          {isCaptionNarrow && caption}
+          {isCaptionWithName && caption}
         </View>
         <ContactActions client={client} />
       </View>
-      {!isCaptionNarrow && caption}
+      {!isCaptionWithName && caption}
     </View>
   );
 }
@@ -113,6 +116,7 @@ const styles = StyleSheet.create({
   title: {gap: SPACING.xs},
   titleRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm},
   name: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
+  longName: {flexBasis: '100%'},
   // A chip's touch target extends past its outline.
   chips: {marginTop: SPACING.xs, marginBottom: -SPACING.xs},
 });
