@@ -1,8 +1,9 @@
+import {ALL_LAYERS} from '../../js/lashMap/__tests__/fixtures';
 import {applyPreset} from '../../js/lashMap/presets';
 import {captureScreen} from '../support/captureScreen';
 import {DEVICES, emulateDevice} from '../support/devices';
 import {getButton, test} from '../support/fixtures';
-import {drawStroke, getRadio, getSwitch, openLastMap, openNewMap, tapZone} from '../support/lashMap';
+import {drawStroke, getRadio, getSwitch, openLastMap, openLastSet, openNewMap, tapZone} from '../support/lashMap';
 
 const LONG_PRESS_MS = 1500;
 
@@ -91,6 +92,16 @@ test('map editor at the stroke limit', async ({page, signIn}) => {
   await openLastMap(page, 'Mara Vint');
   await getRadio(page, 'Freehand').click();
   await captureScreen(page, 'map-editor-stroke-limit');
+});
+
+test('every layer in both views', async ({page, signIn}) => {
+  const map = {...applyPreset(null, 'doll', 'hybrid'), ...ALL_LAYERS};
+  await signIn({clients: [{name: 'Mara Vint', lashSets: [{type: 'hybrid', map}]}]});
+  await openLastSet(page, 'Mara Vint');
+  await captureScreen(page, 'map-layers-facing');
+
+  await getRadio(page, 'From behind').click();
+  await captureScreen(page, 'map-layers-from-behind');
 });
 
 test('no saved maps', async ({page, signIn}) => {
