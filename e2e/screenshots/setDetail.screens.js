@@ -13,7 +13,12 @@ const LASH_SET = {
   styleName: 'Wispy cat',
   type: 'hybrid',
   visitType: 'infill',
-  map: applyPreset(null, 'cat', 'hybrid'),
+  map: {
+    ...applyPreset(null, 'doll', 'hybrid'),
+    fanSize: 4,
+    classics: {thicknessMm: 0.15},
+    spikes: {count: 7, extraLengthMm: 3, curl: 'D', thicknessMm: 0.07},
+  },
   glue: 'Clear sensitive glue',
   glueBatch: 'B-2611',
   durationMin: 75,
@@ -32,12 +37,12 @@ async function scrollToHeading(page, name) {
 }
 
 test('set detail', async ({page, signIn}) => {
-  await signIn({clients: [{...CLIENT, lashSets: [{...LASH_SET, photoIndexes: [0, 1, 2]}]}]});
+  await signIn({clients: [{...CLIENT, lashSets: [{...LASH_SET, photoIndexes: [0, 1]}]}]});
   await openLastSet(page, 'Mara Vint');
   await captureScreen(page, 'set-detail');
 
   await getRadio(page, 'From behind').click();
-  await captureScreen(page, 'set-detail-rotated');
+  await captureScreen(page, 'set-detail-from-behind');
 
   await scrollToHeading(page, 'Details');
   await captureScreen(page, 'set-detail-fields');
@@ -47,6 +52,20 @@ test('set detail', async ({page, signIn}) => {
 
   await getButton(page, 'Share map').click();
   await captureScreen(page, 'set-detail-share');
+});
+
+test('set detail with a reaction, and its move', async ({page, signIn}) => {
+  const lashSet = {...LASH_SET, products: 'Gel pads', reactionDetails: 'Both lids were swollen the next morning.'};
+  await signIn({clients: [{...CLIENT, lashSets: [lashSet]}, {name: 'Hana Sato'}]});
+  await openLastSet(page, 'Mara Vint');
+  await captureScreen(page, 'set-detail-reaction');
+
+  await getButton(page, 'More').click();
+  await getButton(page, 'Move to another client').click();
+  await captureScreen(page, 'set-move-picker');
+
+  await getButton(page, /^Hana Sato/).click();
+  await captureScreen(page, 'set-move-confirmation');
 });
 
 test('set detail without a map and with the longest text', async ({page, signIn}) => {
@@ -61,7 +80,7 @@ test('set detail without a map and with the longest text', async ({page, signIn}
   await openLastSet(page, 'Alexandria');
   await captureScreen(page, 'set-detail-no-map');
 
-  await page.getByText('Glue batch').evaluate(label => label.scrollIntoView({block: 'center'}));
+  await page.getByText('Batch').evaluate(label => label.scrollIntoView({block: 'center'}));
   await captureScreen(page, 'set-detail-longest');
 });
 
@@ -75,7 +94,7 @@ test('set detail after a deletion on another device', async ({page, signIn, open
   await getButton(secondPage, 'Delete set').click();
   await getButton(secondPage.getByRole('dialog', {name: 'Delete this set?'}), 'Delete set').click();
 
-  await expect(page.getByText('This set was deleted')).toBeVisible();
+  await expect(page.getByText('This set is no longer here')).toBeVisible();
   await captureScreen(page, 'set-detail-deleted');
 });
 

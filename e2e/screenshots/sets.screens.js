@@ -5,6 +5,7 @@ import {deleteClient} from '../support/deleteClient';
 import {enableStorageInterruptions, interruptStorage} from '../support/interruptStorage';
 import {getButton, test} from '../support/fixtures';
 import {getTextField} from '../support/getTextField';
+import {getRadio} from '../support/lashMap';
 
 const CAT_SET = {
   styleName: 'Wispy cat',
@@ -13,16 +14,55 @@ const CAT_SET = {
   map: applyPreset(null, 'cat', 'hybrid'),
   glue: 'Clear sensitive glue',
   products: 'Foam cleanser, primer',
+  glueBatch: 'L2611',
   durationMin: 75,
 };
 const MARA = {
   name: 'Mara Vint',
   hasAllergy: true,
   allergyDetails: 'Latex. Gel pads sting.',
+  preferences: 'Wispy, never over 14 mm.',
+  healthConditions: ['contact_lenses'],
   patchTests: [{date: getDateDaysAgo(118), result: 'passed', productName: 'Clear sensitive glue'}],
   lashSets: [
-    {...CAT_SET, date: getDateDaysAgo(14), photoIndexes: [0, 1, 2, 3]},
-    {...CAT_SET, date: getDateDaysAgo(35), styleName: 'Soft doll', glue: 'Fast black glue', photoIndexes: [1]},
+    {...CAT_SET, date: getDateDaysAgo(14), notes: 'Go 1 mm shorter on the outer corners.', photoIndexes: [0, 1, 2, 3]},
+    {
+      ...CAT_SET,
+      date: getDateDaysAgo(35),
+      styleName: 'Soft doll',
+      map: applyPreset(null, 'doll', 'hybrid'),
+      retentionPercent: 60,
+      photoIndexes: [1],
+    },
+    {
+      ...CAT_SET,
+      date: getDateDaysAgo(56),
+      visitType: 'full',
+      glue: 'Fast black glue',
+      reactionDetails: 'Red, itchy lids the next morning.',
+    },
+  ],
+};
+const LIFT_SET = {
+  type: 'lift',
+  lift: {shieldSize: 'M1', liftingDurationMin: 9, settingDurationMin: 7},
+  products: 'Lifting lotion, setting lotion',
+  durationMin: 50,
+};
+const INES = {
+  name: 'Inês Carvalho',
+  allergyCheckedDate: getDateDaysAgo(49),
+  lashSets: [
+    {
+      ...LIFT_SET,
+      date: getDateDaysAgo(49),
+      tint: {shade: 'Blue-black', durationMin: 6},
+      notes: 'Try one shield size up.',
+      photoIndexes: [6],
+    },
+    {...LIFT_SET, date: getDateDaysAgo(105), tint: {shade: 'Brown', durationMin: 4}},
+    {...LIFT_SET, date: getDateDaysAgo(161), photoIndexes: [7]},
+    {type: 'volume', visitType: 'removal', date: getDateDaysAgo(170)},
   ],
 };
 const LONG_GLUE = 'Ultra Bond extra strong black glue with natural rubber, for high humidity and very fast placement';
@@ -51,8 +91,20 @@ const LONGEST_CLIENT = {
 test('repeated set', async ({page, signIn}) => {
   await signIn({clients: [MARA]});
   await getButton(page, /^Mara Vint/).click();
+  await captureScreen(page, 'set-timeline');
+
+  await getButton(page, /Full set/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'set-timeline-rows');
+
   await getButton(page, 'Repeat last set').click();
   await captureScreen(page, 'set-editor-repeat');
+
+  await getRadio(page, 'Mega').click();
+  await getButton(page, 'Batch L2611').evaluate(button => button.scrollIntoView({block: 'end'}));
+  await captureScreen(page, 'set-editor-offers');
+
+  await getButton(page, 'Add humidity').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'set-editor-details');
 
   await getTextField(page, 'Glue').fill('Rubber bond');
   await getTextField(page, 'Duration').fill('750');
@@ -60,6 +112,43 @@ test('repeated set', async ({page, signIn}) => {
 
   await getButton(page, 'Close').click();
   await captureScreen(page, 'set-editor-discard');
+});
+
+test('lift', async ({page, signIn}) => {
+  await signIn({clients: [INES]});
+  await getButton(page, /^Inês/).click();
+  await captureScreen(page, 'set-timeline-lift');
+
+  await getButton(page, /^Last set/).click();
+  await captureScreen(page, 'set-detail-lift');
+
+  await getButton(page, 'Repeat this set').click();
+  await captureScreen(page, 'set-editor-lift');
+
+  await getRadio(page, 'Other shield').click();
+  await page.getByRole('switch', {name: 'Tint'}).click();
+  await captureScreen(page, 'set-editor-lift-other-shield');
+
+  await getButton(page, 'Save set').click();
+  await getButton(page, 'Repeat last set').click();
+  await captureScreen(page, 'set-repeat-today');
+});
+
+test('implied warning', async ({page, signIn}) => {
+  const lashSets = [{...LIFT_SET, date: getDateDaysAgo(21), notes: 'Lifted well. Wants to try extensions.'}];
+  await signIn({clients: [{name: 'Amara Okafor', hasAllergy: true, allergyDetails: 'Cyanoacrylate', lashSets}]});
+  await getButton(page, /^Amara/).click();
+  await getButton(page, 'New set').click();
+  await getRadio(page, 'Classic').click();
+  await getButton(page, 'Edit map').click();
+  await getRadio(page, 'Cat').click();
+  await getButton(page, 'Done').click();
+  await getTextField(page, 'Glue').fill('Onyx 7');
+  await getTextField(page, 'Batch').fill('L2611');
+  await captureScreen(page, 'set-editor-implied-warning');
+
+  await getButton(page, 'Save set').click();
+  await captureScreen(page, 'set-timeline-warning');
 });
 
 test('new set and its draft', async ({page, signIn}) => {
@@ -76,6 +165,9 @@ test('new set and its draft', async ({page, signIn}) => {
   await getButton(page, /^Mara Vint/).click();
   await getButton(page, 'New set').click();
   await captureScreen(page, 'set-draft-conflict');
+
+  await getButton(page, 'Discard it').click();
+  await captureScreen(page, 'set-draft-discard');
 });
 
 test('storage failures', async ({page, signIn}) => {

@@ -3,7 +3,7 @@ import {formatLongDate} from '../domain/dates';
 import {getSetTitle} from '../domain/setSummary';
 import {listTrays} from '../lashMap/trays';
 import {isMapEmpty} from '../lashMap/zones';
-import {LASH_SET_FIELDS, listFieldValues, listSectionFields} from '../sets/lashSetFields';
+import {LASH_SET_FIELDS, listFieldValues, listSectionFields} from '../domain/lashSetFields';
 import {strings} from '../strings';
 import {html} from './html';
 import {renderFields} from './renderFields';
@@ -11,7 +11,7 @@ import {renderMap} from './renderMap';
 
 const BADGE_FIELDS = [LASH_SET_FIELDS.type, LASH_SET_FIELDS.visitType];
 const [PARAGRAPH_FIELDS, LINE_FIELDS] = partition(
-  listSectionFields('products', 'figures', 'notes'),
+  listSectionFields('lift', 'glue', 'details', 'extras', 'notes', 'reaction'),
   field => field.isMultiline,
 );
 

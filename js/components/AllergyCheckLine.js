@@ -15,7 +15,7 @@ import {useToast} from './ToastProvider';
  * @param {ReturnType<import('../context').useClientRecords>} props.records Until they are read, a reaction may be
  *   among them, so "No known allergies" is not claimed.
  */
-export function AllergyCheckLine({client, records = {status: 'ready', lashSets: [], patchTests: []}}) {
+export function AllergyCheckLine({client, records}) {
   const {store} = useAccount();
   const showToast = useToast();
   const {notChecked, confirm, formatChecked} = strings.sets.allergyCheck;

@@ -1,5 +1,5 @@
 import {strings} from '../strings';
-import {countDaysBetween, formatLongDate} from './dates';
+import {countDaysBetween, formatAge, formatLongDate} from './dates';
 
 const MIN_INFILL_AGE_DAYS = 14;
 export const MAX_INFILL_AGE_DAYS = 28;
@@ -21,12 +21,12 @@ export function getVisitTypeLabel(visitType) {
 }
 
 /**
- * @param {{styleName?: string | null, type: string}} lashSet
+ * @param {Pick<import('../Types').LashSet, 'styleName' | 'type' | 'tint'>} lashSet
  * @returns {string} The style name, or a title for the type, such as "Hybrid set".
  */
-export function getSetTitle({styleName, type}) {
+export function getSetTitle({styleName, type, tint}) {
   const {defaultTitles} = strings.sets;
-  return styleName ?? defaultTitles[type] ?? defaultTitles.other;
+  return styleName ?? (tint ? defaultTitles.liftAndTint : defaultTitles[type]) ?? defaultTitles.other;
 }
 
 /**
@@ -36,6 +36,19 @@ export function getSetTitle({styleName, type}) {
 export function formatPatchTest({result, date}) {
   const {patchTestSummaries} = strings.sets;
   return `${patchTestSummaries[result] ?? patchTestSummaries.unknown} ${formatLongDate(date)}`;
+}
+
+/** @param {{type: string}} lashSet */
+export function isLift({type}) {
+  return type === 'lift';
+}
+
+/**
+ * @param {{type: string, visitType?: string | null}} lashSet
+ * @returns {string | null} The visit type, which a lift has none of, whatever an earlier release stored.
+ */
+export function getVisitLabel(lashSet) {
+  return isLift(lashSet) ? null : getVisitTypeLabel(lashSet.visitType);
 }
 
 /**
@@ -57,4 +70,14 @@ export function isInfillDue(summary, today) {
   }
   const ageDays = countDaysBetween(summary.lastSetAt, today);
   return ageDays >= MIN_INFILL_AGE_DAYS && ageDays <= MAX_INFILL_AGE_DAYS;
+}
+
+/**
+ * @param {string} date The date of a set.
+ * @param {string} today
+ * @returns {string} In days while an infill can follow, such as "14 days ago", and then in weeks or longer units.
+ */
+export function formatSetAge(date, today) {
+  const ageDays = countDaysBetween(date, today);
+  return ageDays > 1 && ageDays <= MAX_INFILL_AGE_DAYS ? strings.sets.formatDaysAgo(ageDays) : formatAge(date, today);
 }

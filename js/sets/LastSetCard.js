@@ -1,82 +1,127 @@
+import {isNotNil} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
+import {ReactionBadge} from '../allergies/ReactionNotices';
+import {SetWarnings} from '../allergies/SetWarnings';
 import {Badge} from '../components/Badge';
 import {Card} from '../components/Card';
+import {NoteQuote} from '../components/NoteQuote';
 import {Text} from '../components/Text';
-import {formatAge, formatShortDate} from '../domain/dates';
-import {getSetTitle, getSetTypeLabel, getVisitTypeLabel} from '../domain/setSummary';
-import {formatMapSummary} from '../lashMap/formatMapSummary';
+import {Touchable} from '../components/Touchable';
+import {formatShortDate} from '../domain/dates';
+import {formatSetAge, getSetTitle, getSetTypeLabel, getVisitLabel, isExtensionSet} from '../domain/setSummary';
+import {formatLayerSummary, formatMapSummary} from '../lashMap/formatMapSummary';
 import {LashMapView} from '../lashMap/LashMapView';
+import {AddPhotoTile} from '../photos/AddPhotoTile';
 import {PhotoThumbnail} from '../photos/PhotoThumbnail';
 import {strings} from '../strings';
 import {SPACING} from '../theme';
 import {joinDetails} from './joinDetails';
-import {formatFieldValue, LASH_SET_FIELDS} from './lashSetFields';
+import {LiftTiles} from './LiftTiles';
 
-/** @import {LashSet, Photo} from '../Types' */
+const TILE_SIZE = 48;
 
-const VISIBLE_PHOTO_COUNT = 2;
-const PHOTO_SIZE = 56;
+function Heading({lashSet, today}) {
+  const {date, type, reactionDetails} = lashSet;
+  const visitLabel = getVisitLabel(lashSet);
+  return (
+    <View>
+      <Text variant="label" color="primary">
+        {joinDetails([strings.sets.lastSet, formatSetAge(date, today), date < today && formatShortDate(date, today)])}
+      </Text>
+      <View style={styles.titleRow}>
+        <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
+          {getSetTitle(lashSet)}
+        </Text>
+        {reactionDetails && <ReactionBadge />}
+        <Badge label={getSetTypeLabel(type)} />
+        {visitLabel && <Badge label={visitLabel} />}
+      </View>
+    </View>
+  );
+}
 
-function formatHeading(date, today) {
-  return joinDetails([strings.sets.lastSet, formatAge(date, today), date !== today && formatShortDate(date, today)]);
+function Figures({lashSet}) {
+  const {map, glue, durationMin, retentionPercent} = lashSet;
+  const mapSummary = formatMapSummary(map);
+  const details = joinDetails([
+    formatLayerSummary(map),
+    glue,
+    durationMin > 0 && strings.sets.formatMinutes(durationMin),
+    isNotNil(retentionPercent) && strings.sets.formatRetention(retentionPercent),
+  ]);
+  return (
+    <View style={styles.figures}>
+      {!map && isExtensionSet(lashSet) && (
+        <Text variant="bodyStrong" color="onSurfaceVariant">
+          {strings.sets.noMap}
+        </Text>
+      )}
+      {mapSummary && <Text variant="bodyStrong">{mapSummary}</Text>}
+      {details !== '' && (
+        <Text variant="caption" color="onSurfaceVariant" numberOfLines={3}>
+          {details}
+        </Text>
+      )}
+    </View>
+  );
 }
 
 /**
  * The first entry of a client's timeline, with what is needed before an infill.
  *
- * @param {{lashSet: LashSet, photos: Photo[], today: string, onOpen: (lashSetId: string) => void}} props
+ * @param {object} props
+ * @param {import('../Types').Client} props.client
+ * @param {import('../Types').ClientRecords} props.records With at least one set.
+ * @param {string} props.today
+ * @param {(lashSetId: string) => void} props.onOpen
  */
-export function LastSetCard({lashSet, photos, today, onOpen}) {
-  const {date, type, visitType, map, glue, durationMin} = lashSet;
-  const mapSummary = map ? formatMapSummary(map) : strings.sets.noMap;
-  const details = joinDetails([glue, durationMin > 0 && formatFieldValue(LASH_SET_FIELDS.durationMin, durationMin)]);
-  const hiddenPhotoCount = photos.length - VISIBLE_PHOTO_COUNT;
+export function LastSetCard({client, records, today, onOpen}) {
+  const [lashSet] = records.lashSets;
+  const {id, map, lift, tint, notes} = lashSet;
+  const photos = records.photosBySetId.get(id);
   return (
-    <Card onPress={() => onOpen(lashSet.id)} style={styles.card}>
-      <View>
-        <Text variant="label" color="primary">
-          {formatHeading(date, today)}
-        </Text>
-        <View style={styles.titleRow}>
-          <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
-            {getSetTitle(lashSet)}
-          </Text>
-          <Badge label={getSetTypeLabel(type)} />
-          {visitType && <Badge label={getVisitTypeLabel(visitType)} />}
-        </View>
-      </View>
-      {map && <LashMapView map={map} variant="card" />}
-      <View style={styles.footer}>
-        <View style={styles.summary}>
-          {mapSummary && (
-            <Text variant="bodyStrong" color={map ? 'onSurface' : 'onSurfaceVariant'}>
-              {mapSummary}
-            </Text>
-          )}
-          {details !== '' && (
-            <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
-              {details}
-            </Text>
-          )}
-        </View>
-        {photos.slice(0, VISIBLE_PHOTO_COUNT).map(photo => (
-          <PhotoThumbnail key={photo.id} photo={photo} size={PHOTO_SIZE} />
-        ))}
-        {hiddenPhotoCount > 0 && (
-          <View style={styles.hiddenPhotoCount}>
-            <Badge label={`+${hiddenPhotoCount}`} />
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <Touchable onPress={() => onOpen(id)} style={styles.summaryButton}>
+          <Heading lashSet={lashSet} today={today} />
+          {(lift || tint) && <LiftTiles lift={lift} tint={tint} />}
+          {map && <LashMapView map={map} variant="card" />}
+          <View style={styles.footer}>
+            <Figures lashSet={lashSet} />
+            {photos.length > 0 && <PhotoThumbnail photo={photos[0]} size={TILE_SIZE} />}
+            {photos.length > 1 && (
+              <View style={styles.hiddenPhotoCount}>
+                <Badge label={`+${photos.length - 1}`} />
+              </View>
+            )}
           </View>
-        )}
+        </Touchable>
+        {/* Over the summary instead of inside it, because a screen reader cannot reach a button within a button. */}
+        <View style={styles.addPhotoTile}>
+          <AddPhotoTile lashSet={lashSet} size={TILE_SIZE} />
+        </View>
       </View>
+      <SetWarnings client={client} records={records} lashSet={lashSet} />
+      {notes && <NoteQuote label={strings.sets.nextTime} text={notes} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.sm},
+  // The button's press feedback reaches the edges of the card.
+  summary: {marginHorizontal: -SPACING.lg, marginTop: -SPACING.md, marginBottom: -SPACING.sm},
+  summaryButton: {gap: 6, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm},
   titleRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6},
   title: {flexGrow: 1, flexBasis: 110},
-  footer: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  summary: {flex: 1},
-  hiddenPhotoCount: {position: 'absolute', top: -SPACING.xs, right: -SPACING.sm},
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACING.sm,
+    minHeight: TILE_SIZE,
+    marginRight: TILE_SIZE + SPACING.sm,
+  },
+  figures: {flex: 1, alignSelf: 'center'},
+  hiddenPhotoCount: {position: 'absolute', bottom: TILE_SIZE - SPACING.lg, right: -SPACING.xs},
+  addPhotoTile: {position: 'absolute', right: SPACING.lg, bottom: SPACING.sm},
 });

@@ -1,37 +1,67 @@
+import {isNotNil} from 'es-toolkit';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {ReactionBadge} from '../allergies/ReactionNotices';
 import {Card} from '../components/Card';
 import {Text} from '../components/Text';
 import {formatShortDate} from '../domain/dates';
-import {getSetTitle, getVisitTypeLabel} from '../domain/setSummary';
+import {getSetTitle, getVisitLabel} from '../domain/setSummary';
+import {areMapsEqual} from '../lashMap/compareMaps';
+import {formatMapSummary} from '../lashMap/formatMapSummary';
 import {LashMapView} from '../lashMap/LashMapView';
 import {PhotoThumbnail} from '../photos/PhotoThumbnail';
+import {strings} from '../strings';
 import {SPACING} from '../theme';
+import {formatLift, formatTint} from '../domain/formatLift';
 import {joinDetails} from './joinDetails';
 
-/** @import {LashSet, Photo} from '../Types' */
-
-const PHOTO_SIZE = 48;
+const PHOTO_SIZE = 44;
 
 /**
- * An earlier set in a client's timeline: date, style, map and first photo.
+ * An earlier set in a client's timeline.
  *
- * @param {{lashSet: LashSet, photos: Photo[], today: string, onOpen: (lashSetId: string) => void}} props
+ * @param {object} props
+ * @param {import('../Types').LashSet} props.lashSet
+ * @param {import('../Types').LashSet} [props.previousSet] The set before `lashSet`, whose map it is compared with.
+ * @param {import('../Types').Photo[]} props.photos
+ * @param {string} props.today
+ * @param {(lashSetId: string) => void} props.onOpen
  */
-export const SetTimelineRow = memo(function SetTimelineRow({lashSet, photos, today, onOpen}) {
+export const SetTimelineRow = memo(function SetTimelineRow({lashSet, previousSet, photos, today, onOpen}) {
+  const {date, map, lift, tint, retentionPercent, reactionDetails} = lashSet;
+  const title = getSetTitle(lashSet);
+  const recipe = lift ? formatLift(lift) : formatMapSummary(map);
+  const isMapChanged = Boolean(map && previousSet?.map) && !areMapsEqual(map, previousSet.map);
+  const caption = joinDetails([
+    formatShortDate(date, today),
+    recipe && title,
+    getVisitLabel(lashSet),
+    isNotNil(retentionPercent) && strings.sets.formatRetention(retentionPercent),
+  ]);
   return (
     <Card onPress={() => onOpen(lashSet.id)} style={styles.row}>
       <View style={styles.text}>
         <Text variant="caption" color="onSurfaceVariant">
-          {joinDetails([formatShortDate(lashSet.date, today), getVisitTypeLabel(lashSet.visitType)])}
+          {caption}
         </Text>
-        <Text variant="rowTitle" numberOfLines={2}>
-          {getSetTitle(lashSet)}
-        </Text>
+        <Text variant="bodyStrong">{recipe || title}</Text>
+        {tint && (
+          <Text variant="caption" color="onSurfaceVariant">
+            {formatTint(tint)}
+          </Text>
+        )}
+        <View style={styles.marks}>
+          {reactionDetails && <ReactionBadge />}
+          {isMapChanged && (
+            <Text variant="label" color="primary">
+              {strings.sets.mapChanged}
+            </Text>
+          )}
+        </View>
       </View>
-      {lashSet.map && (
+      {map && (
         <View style={styles.map}>
-          <LashMapView map={lashSet.map} variant="thumbnail" />
+          <LashMapView map={map} variant="thumbnail" />
         </View>
       )}
       {photos.length > 0 && <PhotoThumbnail photo={photos[0]} size={PHOTO_SIZE} />}
@@ -40,7 +70,15 @@ export const SetTimelineRow = memo(function SetTimelineRow({lashSet, photos, tod
 });
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 66, paddingVertical: SPACING.sm},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 66,
+    paddingVertical: SPACING.sm,
+    paddingRight: SPACING.md,
+  },
   text: {flex: 1},
-  map: {width: '38%', maxWidth: 160},
+  marks: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm},
+  map: {width: '26%', maxWidth: 160},
 });

@@ -1,3 +1,4 @@
+import {useAllergyPrompts} from '../allergies/useAllergyPrompts';
 import {useConfirmation} from '../components/ConfirmationProvider';
 import {getSaveErrorMessage} from '../components/getSaveErrorMessage';
 import {useToast} from '../components/ToastProvider';
@@ -6,15 +7,16 @@ import {formatLongDate} from '../domain/dates';
 import {strings} from '../strings';
 
 /**
- * @returns {(lashSet: import('../Types').LashSet, photoCount: number) => Promise<boolean>} Asks, deletes the set and
- *   shows any failure. Resolves with whether the set was deleted.
+ * @returns {(lashSet: import('../Types').LashSet, photoCount: number, onDeleted: () => void) => Promise<void>} Asks,
+ *   deletes the set and shows any failure.
  */
 export function useDeleteLashSet() {
   const {store} = useAccount();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
+  const {offerWarningReview} = useAllergyPrompts();
 
-  return async function deleteLashSet(lashSet, photoCount) {
+  return async function deleteLashSet(lashSet, photoCount, onDeleted) {
     const {title, formatMessage, confirm, cancel} = strings.sets.deletion;
     const isConfirmed = await requestConfirmation({
       icon: 'trash-can-outline',
@@ -25,14 +27,17 @@ export function useDeleteLashSet() {
       isDestructive: true,
     });
     if (!isConfirmed) {
-      return false;
+      return;
     }
     try {
       await store.deleteRecord('lashSet', lashSet.id);
-      return true;
     } catch (error) {
       showToast(getSaveErrorMessage(error));
-      return false;
+      return;
+    }
+    onDeleted();
+    if (lashSet.reactionDetails) {
+      await offerWarningReview(lashSet.clientId);
     }
   };
 }

@@ -2,12 +2,21 @@ export const setDetail = {
   edit: 'Edit set',
   repeat: 'Repeat this set',
   delete: 'Delete set',
+  reaction: {record: 'Record a reaction', edit: 'Edit reaction', editShort: 'Edit'},
+  move: {
+    action: 'Move to another client',
+    pickerTitle: 'Move this set to…',
+    formatTitle: clientName => `Move to ${clientName}?`,
+    formatMessage: (date, clientName) =>
+      `The set of ${date} leaves ${clientName}’s history, with everything recorded on it and its photos.`,
+    confirm: 'Move set',
+    formatMoved: clientName => `Moved to ${clientName}`,
+  },
   formatVisit: (typeLabel, visitTypeLabel) =>
     visitTypeLabel ? `${typeLabel} ${visitTypeLabel.toLowerCase()}` : typeLabel,
   orientation: 'Map view',
   facingClient: 'Facing client',
   fromBehind: 'From behind',
-  trays: 'Trays',
   details: 'Details',
   noMap: {
     title: 'No lash map for this set',
@@ -16,14 +25,14 @@ export const setDetail = {
   },
   share: {
     action: 'Share map',
-    message: 'The image shows no name, notes or photos.',
+    message: 'The image shows no client name, notes or photos.',
     submit: 'Share image',
     fileName: 'Lash map.png',
     failed: 'Couldn’t share the image. Try again.',
   },
   deleted: {
-    title: 'This set was deleted',
-    message: 'It was deleted on another device, along with its map and photos.',
+    title: 'This set is no longer here',
+    message: 'It was deleted, or moved to another client, on another device.',
     action: 'Go back',
   },
 };

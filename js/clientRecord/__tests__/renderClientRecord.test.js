@@ -47,7 +47,7 @@ test('lists each patch test', () => {
 
 test('lists the fields of each set', () => {
   const lashSets = [{...LASH_SET, styleName: 'Wispy cat', visitType: 'infill', glueBatch: 'B-17', notes: 'Teary'}];
-  expect(renderRecordText({lashSets})).toContain('27 Dec 2026 Wispy cat Hybrid Infill Glue batch B-17 Notes Teary');
+  expect(renderRecordText({lashSets})).toContain('27 Dec 2026 Wispy cat Hybrid Infill Batch B-17 Notes Teary');
 });
 
 test('draws a map with the geometry of the screens', () => {

@@ -3,14 +3,14 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {LoadingState} from '../../components/LoadingState';
 import {ReadFailedState} from '../../components/ReadFailedState';
-import {Screen} from '../../components/Screen';
+import {Screen, useIsTablet} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useAutoClose} from '../../components/useAutoClose';
 import {useClient, useClientRecords} from '../../context';
 import {strings} from '../../strings';
 import {SetDetailContent} from './partials/SetDetailContent';
 
-/** Shown without a set: it is loading, its read failed, or the read succeeded and it has been deleted. */
+/** Shown without a set: it is loading, its read failed, or the read succeeded and it has been deleted or moved. */
 function MissingSetState({status, onRetry, onBack}) {
   const {deleted} = strings.setDetail;
   return (
@@ -31,32 +31,28 @@ function MissingSetState({status, onRetry, onBack}) {
 export function SetDetailScreen({navigation, route}) {
   const {clientId, lashSetId} = route.params;
   const client = useClient(clientId);
-  const {status, lashSets, photosBySetId, retry} = useClientRecords(clientId);
-  const [isDeletedLocally, setIsDeletedLocally] = useState(false);
-  const lashSet = lashSets.find(({id}) => id === lashSetId);
+  const records = useClientRecords(clientId);
+  const isTablet = useIsTablet();
+  const [isRemovedLocally, setIsRemovedLocally] = useState(false);
+  const lashSet = records.lashSets.find(({id}) => id === lashSetId);
   // Client detail, which is below this screen, explains that the client was deleted.
   useAutoClose(!client);
 
-  function closeDeletedSet() {
-    setIsDeletedLocally(true);
+  function closeRemovedSet() {
+    setIsRemovedLocally(true);
     navigation.goBack();
   }
 
-  // While the screen closes, it must not claim that another device deleted the set.
-  if (isDeletedLocally) {
+  // While the screen closes, it must not claim that another device deleted or moved the set.
+  if (isRemovedLocally) {
     return <Screen />;
   }
   return (
-    <Screen>
+    <Screen isWide={isTablet}>
       {client && lashSet ? (
-        <SetDetailContent
-          client={client}
-          lashSet={lashSet}
-          photos={photosBySetId.get(lashSetId)}
-          onDeleted={closeDeletedSet}
-        />
+        <SetDetailContent client={client} lashSet={lashSet} records={records} onRemoved={closeRemovedSet} />
       ) : (
-        <MissingSetState status={status} onRetry={retry} onBack={() => navigation.goBack()} />
+        <MissingSetState status={records.status} onRetry={records.retry} onBack={() => navigation.goBack()} />
       )}
     </Screen>
   );

@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
 import {useAccount, useClient, useClientRecords} from '../../context';
 import {getToday} from '../../domain/dates';
 import {createInitialFields} from './createInitialFields';
@@ -8,30 +9,46 @@ import {SetForm} from './partials/SetForm';
 import {UnavailableState} from './partials/UnavailableState';
 
 /**
+ * @returns {Partial<import('../../Types').LashSet> | null} The saved set, or the initial fields of a new one. It stays
+ *   when a later read fails or the set is deleted, so that the form stays mounted.
+ */
+function useBaseSet({status, lashSets}, {lashSetId, repeatSetId}) {
+  const [baseSet, setBaseSet] = useState(null);
+  const savedSet = lashSets.find(({id}) => id === lashSetId);
+
+  if (!baseSet && savedSet) {
+    setBaseSet(savedSet);
+  }
+  if (!baseSet && !lashSetId && status === 'ready') {
+    const repeatedSet = lashSets.find(({id}) => id === repeatSetId);
+    setBaseSet(createInitialFields({lashSets, repeatedSet, today: getToday()}));
+  }
+
+  // Only while focused: a map that arrives behind the Map editor must not count as one that the user has seen.
+  useFocusEffect(
+    useCallback(() => {
+      if (savedSet) {
+        setBaseSet(savedSet);
+      }
+    }, [savedSet]),
+  );
+  return baseSet;
+}
+
+/**
  * @param {object} props
  * @param {{clientId: string, lashSetId?: string, repeatSetId?: string, isDraftRestored?: boolean}} props.route.params
  */
 export function SetEditorScreen({route}) {
-  const {clientId, lashSetId = null, repeatSetId, isDraftRestored} = route.params;
+  const {clientId, lashSetId, repeatSetId, isDraftRestored} = route.params;
   const {store} = useAccount();
   const client = useClient(clientId);
-  const sourceSetId = lashSetId ?? repeatSetId;
   const records = useClientRecords(clientId);
+  const baseSet = useBaseSet(records, {lashSetId, repeatSetId});
   const [conflictingDraft, setConflictingDraft] = useState(() => (isDraftRestored ? null : store.getDraft()));
-  const [initialFields, setInitialFields] = useState(null);
 
-  // Set once, so that the form stays mounted when a later read fails or the set is deleted.
-  if (!initialFields && records.status === 'ready') {
-    const sourceSet = records.lashSets.find(({id}) => id === sourceSetId);
-    if (!lashSetId) {
-      setInitialFields(createInitialFields({lastSet: records.lashSets[0], repeatedSet: sourceSet, today: getToday()}));
-    } else if (sourceSet) {
-      setInitialFields(sourceSet);
-    }
-  }
-
-  if (client && initialFields && !conflictingDraft) {
-    return <SetForm client={client} records={records} lashSetId={lashSetId} initialFields={initialFields} />;
+  if (client && baseSet && !conflictingDraft) {
+    return <SetForm client={client} records={records} baseSet={baseSet} isRepeat={Boolean(repeatSetId)} />;
   }
   return (
     <EditorScreen client={client} isNew={!lashSetId}>

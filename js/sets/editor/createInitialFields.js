@@ -1,7 +1,7 @@
 import {pickBy} from 'es-toolkit';
 import {countDaysBetween} from '../../domain/dates';
-import {isExtensionSet, MAX_INFILL_AGE_DAYS} from '../../domain/setSummary';
-import {LASH_SET_FIELDS} from '../lashSetFields';
+import {isExtensionSet, isLift, MAX_INFILL_AGE_DAYS} from '../../domain/setSummary';
+import {LASH_SET_FIELDS} from '../../domain/lashSetFields';
 
 /** @typedef {import('../../Types').LashSet} LashSet */
 
@@ -9,17 +9,37 @@ function isInfill(lastSet, today) {
   return isExtensionSet(lastSet) && countDaysBetween(lastSet.date, today) <= MAX_INFILL_AGE_DAYS;
 }
 
+function getVisitKind(lashSet) {
+  return isLift(lashSet) ? 'lift' : (lashSet.visitType ?? 'full');
+}
+
+/**
+ * @param {LashSet[]} lashSets Newest first.
+ * @param {Pick<LashSet, 'type' | 'visitType'>} visit
+ * @returns {number | undefined} The latest recorded duration of the same kind: a full set, infill, removal or lift.
+ */
+export function findLastDuration(lashSets, visit) {
+  return lashSets.find(lashSet => lashSet.durationMin > 0 && getVisitKind(lashSet) === getVisitKind(visit))
+    ?.durationMin;
+}
+
 /**
  * @param {object} options
- * @param {LashSet} [options.lastSet] The client's latest set.
- * @param {LashSet} [options.repeatedSet] Any set of the client.
+ * @param {LashSet[]} options.lashSets The client's sets, newest first.
+ * @param {LashSet} [options.repeatedSet] One of `lashSets`.
  * @param {string} options.today
  * @returns {Partial<LashSet>} The fields that a new set starts with.
  */
-export function createInitialFields({lastSet, repeatedSet, today}) {
+export function createInitialFields({lashSets, repeatedSet, today}) {
+  const [lastSet] = lashSets;
   if (!repeatedSet) {
     return {date: today, type: lastSet?.type ?? 'classic', visitType: 'full'};
   }
-  const repeatedFields = pickBy(repeatedSet, (_, fieldName) => LASH_SET_FIELDS[fieldName]?.isRepeated);
-  return {...repeatedFields, date: today, visitType: isInfill(lastSet, today) ? 'infill' : 'full'};
+  const visitType = isInfill(lastSet, today) ? 'infill' : 'full';
+  return {
+    ...pickBy(repeatedSet, (_, fieldName) => LASH_SET_FIELDS[fieldName]?.isRepeated),
+    date: today,
+    visitType,
+    durationMin: findLastDuration(lashSets, {type: repeatedSet.type, visitType}),
+  };
 }

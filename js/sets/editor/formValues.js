@@ -1,9 +1,10 @@
-import {mapValues} from 'es-toolkit';
+import {isNotNil, mapValues, pickBy} from 'es-toolkit';
 import {getToday} from '../../domain/dates';
+import {LASH_SET_FIELDS} from '../../domain/lashSetFields';
 import {createMaxLengthRule, normalizeText} from '../../domain/text';
 import {strings} from '../../strings';
-import {LASH_SET_FIELDS} from '../lashSetFields';
 
+/** @typedef {import('../../Types').LashSet} LashSet */
 /** @typedef {Object<string, *>} FormValues A set's fields: text and numbers as typed, and the others as stored. */
 
 function isTextField(field) {
@@ -15,7 +16,7 @@ export function isIntegerField(field) {
 }
 
 /**
- * @param {Partial<import('../../Types').LashSet>} fields
+ * @param {Partial<LashSet>} fields
  * @returns {FormValues}
  */
 export function convertToFormValues(fields) {
@@ -25,18 +26,43 @@ export function convertToFormValues(fields) {
   });
 }
 
+function convertToField(formValue, fieldName) {
+  const field = LASH_SET_FIELDS[fieldName];
+  if (isIntegerField(field)) {
+    return normalizeText(formValue) === null ? null : Number(formValue);
+  }
+  if (field.section === 'lift' && formValue) {
+    const properties = mapValues(formValue, value => (typeof value === 'string' ? normalizeText(value) : value));
+    // A tint without details still records that the lashes were tinted.
+    return fieldName === 'tint' || Object.values(properties).some(isNotNil) ? properties : null;
+  }
+  return isTextField(field) ? normalizeText(formValue) : formValue;
+}
+
 /**
- * @param {FormValues} formValues Any subset of valid values.
- * @returns {Partial<import('../../Types').LashSet>} The same fields in their stored form.
+ * @param {import('../../domain/lashSetFields').FieldDefinition} field
+ * @param {Pick<LashSet, 'type' | 'visitType'>} visit The values of the form.
+ * @param {LashSet | null} savedSet
+ * @returns {boolean} Whether `field` applies to `visit`, or `savedSet` already held it where it did not apply, as an
+ *   earlier release allowed.
  */
-export function convertToFields(formValues) {
-  return mapValues(formValues, (value, fieldName) => {
-    const field = LASH_SET_FIELDS[fieldName];
-    if (isIntegerField(field)) {
-      return normalizeText(value) === null ? null : Number(value);
-    }
-    return isTextField(field) ? normalizeText(value) : value;
-  });
+export function isFieldKept({name, appliesTo}, visit, savedSet) {
+  return appliesTo(visit) || (isNotNil(savedSet?.[name]) && !appliesTo(savedSet));
+}
+
+/**
+ * @param {FormValues} formValues Valid values: all of them for a new set, and the changed ones for `savedSet`.
+ * @param {LashSet | null} savedSet
+ * @returns {Partial<LashSet>} The fields in their stored form, with null for each value that the set does not keep.
+ */
+export function createFieldsToSave(formValues, savedSet) {
+  const fields = mapValues(formValues, convertToField);
+  const lashSet = {...savedSet, ...fields};
+  const droppedFields = pickBy(
+    LASH_SET_FIELDS,
+    field => isNotNil(lashSet[field.name]) && !isFieldKept(field, lashSet, savedSet),
+  );
+  return {...fields, ...mapValues(droppedFields, () => null)};
 }
 
 function createIntegerRule({minimum, maximum}) {

@@ -1,60 +1,78 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useEffect} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {getSaveErrorMessage} from '../../components/getSaveErrorMessage';
 import {useToast} from '../../components/ToastProvider';
 import {useDiscardConfirmation} from '../../components/useDiscardConfirmation';
 import {useAccount, useDraftPhotos} from '../../context';
+import {areMapsEqual} from '../../lashMap/compareMaps';
 import {strings} from '../../strings';
 import {useDiscardDraft} from './useDiscardDraft';
+
+/** Takes the map that the Map editor wrote to the draft. Its name fills a style name that the user has not typed. */
+function useEditedMap({getValues, setValue}) {
+  const navigation = useNavigation();
+  const {store} = useAccount();
+  const filledNameRef = useRef('');
+
+  useEffect(() => {
+    return navigation.addListener('focus', () => {
+      const {formValues, mapName} = store.getDraft() ?? {};
+      if (formValues?.map === undefined || areMapsEqual(formValues.map, getValues('map'))) {
+        return;
+      }
+      setValue('map', formValues.map);
+      if (mapName && ['', filledNameRef.current].includes(getValues('styleName').trim())) {
+        filledNameRef.current = mapName;
+        setValue('styleName', mapName);
+      }
+    });
+  }, [navigation, store, getValues, setValue]);
+}
 
 /**
  * Writes each change of `form` to the store's draft, and asks before the draft is discarded.
  *
  * @param {object} options
  * @param {import('react-hook-form').UseFormReturn} options.form
- * @param {string} options.clientId
- * @param {string | null} options.lashSetId
- * @param {() => import('./formValues').FormValues} options.getUnsavedValues
- * @param {boolean} options.hasOtherChanges Whether there is unsaved work that the form's state does not show.
+ * @param {() => import('../../components/useSyncedForm').FormChanges} options.getChanges
+ * @param {() => Partial<import('../../Types').Draft>} options.getDraftValues
+ * @param {boolean} options.hasUnsavedWork Apart from the draft's photos.
  * @param {{current: boolean}} options.hasStartedWriteRef While true, no draft is written: it would outlive the save.
  * @returns {{saveDraft: () => Promise<boolean>, skipDiscardConfirmation: () => void}} `saveDraft` shows any failure,
  *   and resolves with whether the draft is stored.
  */
-export function useSetDraft({form, clientId, lashSetId, getUnsavedValues, hasOtherChanges, hasStartedWriteRef}) {
+export function useSetDraft({form, getChanges, getDraftValues, hasUnsavedWork, hasStartedWriteRef}) {
   const navigation = useNavigation();
   const {store} = useAccount();
   const showToast = useToast();
   const discardDraft = useDiscardDraft();
   const {addedPhotos = [], removedPhotoIds = []} = useDraftPhotos();
-  const isDirty = form.formState.isDirty || hasOtherChanges || addedPhotos.length + removedPhotoIds.length > 0;
+  const isDirty = hasUnsavedWork || addedPhotos.length + removedPhotoIds.length > 0;
+  useEditedMap(form);
 
-  const saveDraft = useCallback(async () => {
+  async function saveDraft() {
     if (hasStartedWriteRef.current) {
       return false;
     }
     try {
-      await store.saveDraftValues({clientId, lashSetId, formValues: getUnsavedValues()});
+      await store.saveDraftValues(getDraftValues());
       return true;
     } catch (error) {
       showToast(getSaveErrorMessage(error));
       return false;
     }
-  }, [store, showToast, clientId, lashSetId, getUnsavedValues, hasStartedWriteRef]);
+  }
 
-  const {subscribe, setValue} = form;
-  useEffect(() => subscribe({formState: {values: true}, callback: saveDraft}), [subscribe, saveDraft]);
+  // A value that follows the sync is no change, and starts no draft.
+  const handleValuesChange = useEffectEvent(() => {
+    if (store.getDraft() || Object.keys(getChanges().changedValues).length > 0) {
+      saveDraft();
+    }
+  });
+  const {subscribe} = form;
+  useEffect(() => subscribe({formState: {values: true}, callback: () => handleValuesChange()}), [subscribe]);
 
-  // The Map editor writes its result to the draft.
-  useEffect(() => {
-    return navigation.addListener('focus', () => {
-      const map = store.getDraft()?.formValues.map;
-      if (map !== undefined) {
-        setValue('map', map, {shouldDirty: true});
-      }
-    });
-  }, [navigation, store, setValue]);
-
-  // Undoing a change, or opening the camera or the Map editor to no effect, leaves a draft that holds nothing.
+  // Undoing a change, or opening the camera to no effect, leaves a draft that holds nothing.
   useEffect(() => {
     return isDirty ? undefined : navigation.addListener('beforeRemove', discardDraft);
   }, [navigation, isDirty, discardDraft]);

@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
-import {useForm} from 'react-hook-form';
+import {useState} from 'react';
 import {useFreeLimits} from '../../billing/useFreeLimits';
 import {useSingleWrite} from '../../components/useSingleWrite';
+import {useSyncedForm} from '../../components/useSyncedForm';
 import {useAccount} from '../../context';
-import {pickChangedFields} from '../../domain/pickChangedFields';
-import {convertToFields, convertToFormValues} from './formValues';
+import {convertToFormValues, createFieldsToSave} from './formValues';
 import {useSetDraft} from './useSetDraft';
 
 /**
@@ -13,43 +12,57 @@ import {useSetDraft} from './useSetDraft';
  *
  * @param {object} options
  * @param {string} options.clientId
- * @param {string | null} options.lashSetId Null for a new set.
- * @param {object} options.initialFields Read once. The store's draft, if any, is applied over them.
+ * @param {Partial<import('../../Types').LashSet>} options.baseSet The saved set, which untouched fields follow, or the
+ *   initial fields of a new one. The store's draft, if any, is applied over it.
  */
-export function useSetForm({clientId, lashSetId, initialFields}) {
+export function useSetForm({clientId, baseSet}) {
   const navigation = useNavigation();
   const {store} = useAccount();
   const {checkSetLimit} = useFreeLimits();
-  const [baseValues] = useState(() => convertToFormValues(initialFields));
   const [restoredDraft] = useState(store.getDraft);
-  const form = useForm({defaultValues: {...baseValues, ...restoredDraft?.formValues}, mode: 'onChange'});
+  const {form, getChanges, isDirty} = useSyncedForm({
+    record: baseSet,
+    toFormValues: convertToFormValues,
+    restoredChanges: {changedValues: restoredDraft?.formValues, previousValues: restoredDraft?.previousValues},
+    mode: 'onChange',
+  });
   const [isImportingPhotos, setIsImportingPhotos] = useState(false);
   const {runWrite, writeError, hasStartedWriteRef} = useSingleWrite();
+  const lashSetId = baseSet.id ?? null;
 
-  const {getValues} = form;
-  const getUnsavedValues = useCallback(
-    () => (lashSetId ? pickChangedFields(getValues(), baseValues) : getValues()),
-    [lashSetId, getValues, baseValues],
-  );
+  function getDraftValues() {
+    if (!lashSetId) {
+      return {clientId, lashSetId, formValues: form.getValues()};
+    }
+    const {changedValues, previousValues} = getChanges();
+    // The Map editor changes the draft's map without this form, so the map that it replaces is always included.
+    return {
+      clientId,
+      lashSetId,
+      formValues: changedValues,
+      previousValues: {map: baseSet.map ?? null, ...previousValues},
+    };
+  }
 
   const {saveDraft, skipDiscardConfirmation} = useSetDraft({
     form,
-    clientId,
-    lashSetId,
-    getUnsavedValues,
-    hasOtherChanges: restoredDraft !== null || isImportingPhotos,
+    getChanges,
+    getDraftValues,
+    hasUnsavedWork: isDirty || restoredDraft !== null || isImportingPhotos,
     hasStartedWriteRef,
   });
 
-  function closeEditor() {
+  /** @param {import('../../Types').LashSet} [savedSet] Client detail scrolls to it. */
+  function closeEditor(savedSet) {
     skipDiscardConfirmation();
-    navigation.popTo('ClientDetail', {clientId});
+    navigation.popTo('ClientDetail', {clientId, savedSetId: savedSet?.id});
   }
 
   function saveLashSet() {
     const {addedPhotos, removedPhotoIds} = store.getDraft() ?? {};
-    const fields = convertToFields(getUnsavedValues());
-    return store.saveLashSet({lashSetId, clientId, fields, addedPhotos, removedPhotoIds});
+    const {formValues, previousValues} = getDraftValues();
+    const fields = createFieldsToSave(formValues, lashSetId ? baseSet : null);
+    return store.saveLashSet({lashSetId, clientId, fields, previousValues, addedPhotos, removedPhotoIds});
   }
 
   async function handleValidSubmit() {
@@ -64,6 +77,7 @@ export function useSetForm({clientId, lashSetId, initialFields}) {
     isImportingPhotos,
     setIsImportingPhotos,
     writeError,
+    getDraftValues,
     saveDraft,
     submitForm: form.handleSubmit(handleValidSubmit),
     closeEditor,

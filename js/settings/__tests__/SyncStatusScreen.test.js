@@ -97,7 +97,7 @@ test('a sheet reports an edit that another device’s delete discarded', async (
   const app = await renderApp({clients: [{id: 'client-1', name: 'Mara Vint'}]});
   await setOnline(app, false);
   await pressButton(/Mara Vint/);
-  await pressButton('No known allergies');
+  await pressButton('Mark as none known');
   app.fakeApi.deleteRecord('client', 'client-1');
 
   await setOnline(app, true);
@@ -114,7 +114,7 @@ test('the sheet names every client whose edit was discarded', async () => {
   await setOnline(app, false);
   for (const {id, name} of clients) {
     await pressButton(new RegExp(name));
-    await pressButton('No known allergies');
+    await pressButton('Mark as none known');
     await pressButton('Back');
     app.fakeApi.deleteRecord('client', id);
   }

@@ -4,12 +4,14 @@ import {Button} from '../../../components/Button';
 import {Footer} from '../../../components/Footer';
 import {useIsTablet} from '../../../components/Screen';
 import {useLastSetSummary} from '../../../context';
+import {useRepeatSet} from '../../../sets/useRepeatSet';
 import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
 
 /** @param {{clientId: string}} props */
 export function NewSetFooter({clientId}) {
   const {openNewSetEditor} = useFreeLimits();
+  const repeatSet = useRepeatSet(clientId);
   const summary = useLastSetSummary(clientId);
   const buttonStyle = [styles.button, useIsTablet() && styles.tabletButton];
   return (
@@ -25,7 +27,7 @@ export function NewSetFooter({clientId}) {
         <Button
           label={strings.clients.detail.repeatLastSet}
           icon="repeat"
-          onPress={() => openNewSetEditor({clientId, repeatSetId: summary.lashSetId})}
+          onPress={() => repeatSet(summary.lashSetId)}
           style={[buttonStyle, styles.repeatButton]}
         />
       )}

@@ -54,14 +54,16 @@ export function SetTimeline({client, records, savedSetId, columnStyle, beforeLas
     [navigation, clientId],
   );
 
-  function getSetProps(lashSet) {
-    return {lashSet, photos: photosBySetId.get(lashSet.id), today, onOpen: openSet};
-  }
-
-  function renderRow({item}) {
+  function renderRow({item, index}) {
     return (
       <View style={[columnStyle, styles.row]}>
-        <SetTimelineRow {...getSetProps(item)} />
+        <SetTimelineRow
+          lashSet={item}
+          previousSet={earlierSets[index + 1]}
+          photos={photosBySetId.get(item.id)}
+          today={today}
+          onOpen={openSet}
+        />
       </View>
     );
   }
@@ -81,7 +83,7 @@ export function SetTimeline({client, records, savedSetId, columnStyle, beforeLas
           {status === 'loading' && !lastSet && <LastSetSkeleton />}
           {status === 'failed' && <ReadFailedNotice onRetry={retry} />}
           {status === 'ready' && !lastSet && !isFirstSync && <NoSetsCard />}
-          {lastSet && <LastSetCard {...getSetProps(lastSet)} />}
+          {lastSet && <LastSetCard client={client} records={records} today={today} onOpen={openSet} />}
           {afterLastSet}
           <SetLimitHint clientId={clientId} />
         </View>

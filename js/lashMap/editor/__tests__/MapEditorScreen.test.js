@@ -14,7 +14,10 @@ const FIVE_SECTION_MAP = createMap({zones: createZones([9, 9, 10, 12, 12, 13, 11
 const SAVED_MAP = {name: 'Soft fox', map: createMap({zones: [createZone({index: 8, lengthMm: 15})]})};
 
 async function openMapEditor({map = null, type = 'classic', areaHeight = 450, ...appOptions} = {}) {
-  const app = await renderApp({clients: [{name: 'Mara Vint', lashSets: [{map, type}]}], ...appOptions});
+  const app = await renderApp({
+    clients: [{name: 'Mara Vint', lashSets: [{date: '2026-09-14', map, type}]}],
+    ...appOptions,
+  });
   await pressButton(/^Mara Vint/);
   await pressButton('Repeat last set');
   await pressButton('Edit map');

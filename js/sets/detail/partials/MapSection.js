@@ -1,44 +1,41 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {getSaveErrorMessage} from '../../../components/getSaveErrorMessage';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Text} from '../../../components/Text';
 import {useToast} from '../../../components/ToastProvider';
+import {useIsTablet} from '../../../components/Screen';
 import {usePreference} from '../../../context';
-import {EyeDetailView} from '../../../lashMap/EyeDetailView';
-import {groupLengthsByCurlAndThickness} from '../../../lashMap/groupLengthsByCurlAndThickness';
 import {LashMapView} from '../../../lashMap/LashMapView';
-import {EYES} from '../../../lashMap/zones';
+import {MapDetailView} from '../../../lashMap/MapDetailView';
 import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
-import {ValueList} from './ValueList';
 
 const ORIENTATION_OPTIONS = [
   {value: false, label: strings.setDetail.facingClient},
   {value: true, label: strings.setDetail.fromBehind},
 ];
 
-/** @param {{map: import('../../../lashMap/zones').LashMap}} props */
-export function MapSection({map}) {
-  const [isRotated = false, saveIsRotated] = usePreference('isMapRotated');
+/** @param {{map: import('../../../Types').LashMap, note: import('react').ReactNode}} props */
+export function MapSection({map, note}) {
+  // The preference has its released name.
+  const [isMirrored = false, saveIsMirrored] = usePreference('isMapRotated');
   const showToast = useToast();
+  const isTablet = useIsTablet();
   return (
     <>
-      <SegmentedControl
-        label={strings.setDetail.orientation}
-        options={ORIENTATION_OPTIONS}
-        value={isRotated}
-        onChange={value => saveIsRotated(value).catch(error => showToast(getSaveErrorMessage(error)))}
-      />
-      {EYES.map(eye => (
-        <EyeDetailView key={eye} map={map} eye={eye} isRotated={isRotated} />
-      ))}
-      {map.zones.length > 0 && (
-        <Card>
-          <ValueList title={strings.setDetail.trays} rows={groupLengthsByCurlAndThickness(map.zones)} />
-        </Card>
-      )}
+      <View style={[styles.header, isTablet && styles.tabletHeader]}>
+        {note && <View style={isTablet && styles.tabletNote}>{note}</View>}
+        <SegmentedControl
+          label={strings.setDetail.orientation}
+          options={ORIENTATION_OPTIONS}
+          value={isMirrored}
+          onChange={value => saveIsMirrored(value).catch(error => showToast(getSaveErrorMessage(error)))}
+          style={isTablet && styles.tabletControl}
+        />
+      </View>
+      <MapDetailView map={map} isMirrored={isMirrored} isSideBySide={isTablet} />
     </>
   );
 }
@@ -47,7 +44,9 @@ export function NoMapCard({onAddMap}) {
   const {title, message, action} = strings.setDetail.noMap;
   return (
     <Card style={styles.card}>
-      <LashMapView map={null} variant="thumbnail" />
+      <View style={styles.emptyMap}>
+        <LashMapView map={null} variant="thumbnail" />
+      </View>
       <Text role="heading" variant="cardTitle" isCentered style={styles.spaced}>
         {title}
       </Text>
@@ -60,6 +59,11 @@ export function NoMapCard({onAddMap}) {
 }
 
 const styles = StyleSheet.create({
+  header: {gap: SPACING.md},
+  tabletHeader: {flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end'},
+  tabletNote: {flex: 1},
+  tabletControl: {width: 320},
   card: {gap: SPACING.xs, paddingVertical: SPACING.lg},
+  emptyMap: {alignSelf: 'center', width: '100%', maxWidth: 360},
   spaced: {marginTop: SPACING.sm},
 });

@@ -1,17 +1,27 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback, useId} from 'react';
-import {useFreeLimits} from '../../../billing/useFreeLimits';
-import {AllergyBanner} from '../../../components/AllergyBanner';
+import {StyleSheet, View} from 'react-native';
+import {AllergyBanner} from '../../../allergies/AllergyBanner';
+import {SetWarnings} from '../../../allergies/SetWarnings';
 import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
 import {Footer} from '../../../components/Footer';
-import {RejectionNotice} from '../../../syncStatus/RejectionNotice';
+import {NoteQuote} from '../../../components/NoteQuote';
+import {Notice} from '../../../components/Notice';
 import {ScrollContent} from '../../../components/ScrollContent';
+import {Text} from '../../../components/Text';
+import {useIsTablet} from '../../../components/Screen';
 import {usePlatform} from '../../../context';
 import {isExtensionSet} from '../../../domain/setSummary';
+import {TraysCard} from '../../../lashMap/TraysCard';
 import {isMapEmpty} from '../../../lashMap/zones';
 import {PhotoGrid} from '../../../photos/PhotoGrid';
 import {strings} from '../../../strings';
-import {useDeleteLashSet} from '../../useDeleteLashSet';
+import {RejectionNotice} from '../../../syncStatus/RejectionNotice';
+import {SPACING} from '../../../theme';
+import {LASH_SET_FIELDS} from '../../../domain/lashSetFields';
+import {LiftTiles} from '../../LiftTiles';
+import {useRepeatSet} from '../../useRepeatSet';
 import {DetailsCard} from './DetailsCard';
 import {MapSection, NoMapCard} from './MapSection';
 import {SetDetailHeader} from './SetDetailHeader';
@@ -28,41 +38,101 @@ function useKeepAwake() {
   );
 }
 
-export function SetDetailContent({client, lashSet, photos, onDeleted}) {
+function LiftCard({lashSet: {lift, tint}}) {
+  return (
+    <Card style={styles.liftCard}>
+      <Text role="heading" variant="cardTitle">
+        {LASH_SET_FIELDS.lift.label}
+      </Text>
+      <LiftTiles lift={lift} tint={tint} />
+    </Card>
+  );
+}
+
+/**
+ * @param {object} props
+ * @param {import('../../../Types').Client} props.client
+ * @param {import('../../../Types').ClientRecords} props.records
+ * @param {import('../../../Types').LashSet} props.lashSet One of `records`.
+ * @param {() => void} props.onRemoved Called when this device has deleted or moved the set.
+ */
+export function SetDetailContent({client, records, lashSet, onRemoved}) {
   const navigation = useNavigation();
-  const {openNewSetEditor} = useFreeLimits();
-  const deleteLashSet = useDeleteLashSet();
-  const hasMap = !isMapEmpty(lashSet.map);
+  const repeatSet = useRepeatSet(client.id);
+  const isTablet = useIsTablet();
   useKeepAwake();
 
-  function openSetEditor() {
-    navigation.navigate('SetEditor', {clientId: client.id, lashSetId: lashSet.id});
-  }
+  const {id, map, lift, tint, notes, reactionDetails} = lashSet;
+  const photos = records.photosBySetId.get(id);
+  const hasMap = !isMapEmpty(map);
+  const routeParams = {clientId: client.id, lashSetId: id};
+  const openSetEditor = () => navigation.navigate('SetEditor', routeParams);
+  const openReactionForm = () => navigation.navigate('ReactionForm', routeParams);
 
-  async function handleDelete() {
-    if (await deleteLashSet(lashSet, photos.length)) {
-      onDeleted();
-    }
-  }
+  const note = notes && <NoteQuote label={strings.sets.nextTime} text={notes} />;
+  const photoGrid = <PhotoGrid {...routeParams} photos={photos} />;
+  const recipeCards = (
+    <>
+      {(lift || tint) && <LiftCard lashSet={lashSet} />}
+      {hasMap && <TraysCard map={map} />}
+      {!hasMap && isExtensionSet(lashSet) && <NoMapCard onAddMap={openSetEditor} />}
+    </>
+  );
 
   return (
     <>
-      <SetDetailHeader client={client} lashSet={lashSet} onEdit={openSetEditor} onDelete={handleDelete} />
+      <SetDetailHeader
+        client={client}
+        lashSet={lashSet}
+        photoCount={photos.length}
+        onEdit={openSetEditor}
+        onRecordReaction={openReactionForm}
+        onRemoved={onRemoved}
+      />
       <AllergyBanner client={client} />
       <ScrollContent>
-        <RejectionNotice recordId={lashSet.id} />
-        {hasMap && <MapSection map={lashSet.map} />}
-        {!hasMap && isExtensionSet(lashSet) && <NoMapCard onAddMap={openSetEditor} />}
-        <PhotoGrid clientId={client.id} lashSetId={lashSet.id} photos={photos} />
-        <DetailsCard lashSet={lashSet} />
+        {reactionDetails && (
+          <Notice
+            icon="alert"
+            title={LASH_SET_FIELDS.reactionDetails.label}
+            message={reactionDetails}
+            action={{label: strings.setDetail.reaction.editShort, onPress: openReactionForm}}
+          />
+        )}
+        <SetWarnings client={client} records={records} lashSet={lashSet} />
+        <RejectionNotice recordId={id} />
+        {hasMap ? <MapSection map={map} note={note} /> : note}
+        {isTablet ? (
+          <View style={styles.columns}>
+            <View style={styles.column}>
+              {recipeCards}
+              <DetailsCard lashSet={lashSet} />
+            </View>
+            <View style={styles.column}>{photoGrid}</View>
+          </View>
+        ) : (
+          <>
+            {recipeCards}
+            {photoGrid}
+            <DetailsCard lashSet={lashSet} />
+          </>
+        )}
       </ScrollContent>
       <Footer>
         <Button
           icon="repeat"
           label={strings.setDetail.repeat}
-          onPress={() => openNewSetEditor({clientId: client.id, repeatSetId: lashSet.id})}
+          onPress={() => repeatSet(id)}
+          style={isTablet && styles.tabletButton}
         />
       </Footer>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  liftCard: {gap: SPACING.sm, paddingBottom: SPACING.lg},
+  columns: {flexDirection: 'row', gap: SPACING.md},
+  column: {flex: 1, gap: SPACING.md},
+  tabletButton: {alignSelf: 'flex-end', minWidth: 320},
+});

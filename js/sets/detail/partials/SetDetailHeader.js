@@ -1,62 +1,97 @@
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {MenuSheet} from '../../../components/MenuSheet';
 import {ScreenHeader} from '../../../components/ScreenHeader';
-import {formatShortDate, getToday} from '../../../domain/dates';
-import {getSetTitle, getSetTypeLabel, getVisitTypeLabel} from '../../../domain/setSummary';
+import {Text} from '../../../components/Text';
+import {useToday} from '../../../components/useToday';
+import {formatShortDate} from '../../../domain/dates';
+import {getSetTitle, getSetTypeLabel, getVisitLabel} from '../../../domain/setSummary';
 import {isMapEmpty} from '../../../lashMap/zones';
 import {strings} from '../../../strings';
 import {joinDetails} from '../../joinDetails';
+import {useDeleteLashSet} from '../../useDeleteLashSet';
+import {MoveSetSheet} from './MoveSetSheet';
 import {ShareMapSheet} from './ShareMapSheet';
 
-function formatSubtitle(client, {date, type, visitType}) {
-  const visit = strings.setDetail.formatVisit(getSetTypeLabel(type), getVisitTypeLabel(visitType));
-  return joinDetails([client.name, formatShortDate(date, getToday()), visit]);
+/** The date and the type appear nowhere else on the screen, so they wrap where a long name is shortened. */
+function Title({client, lashSet}) {
+  const today = useToday();
+  const visit = strings.setDetail.formatVisit(getSetTypeLabel(lashSet.type), getVisitLabel(lashSet));
+  return (
+    <>
+      <Text role="heading" variant="rowTitle" numberOfLines={2}>
+        {getSetTitle(lashSet)}
+      </Text>
+      <View accessible style={styles.subtitle}>
+        <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.subtitlePart}>
+          {`${client.name} · `}
+        </Text>
+        <Text variant="caption" color="onSurfaceVariant" style={styles.subtitlePart}>
+          {joinDetails([formatShortDate(lashSet.date, today), visit])}
+        </Text>
+      </View>
+    </>
+  );
 }
 
-export function SetDetailHeader({client, lashSet, onEdit, onDelete}) {
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const [isShareVisible, setIsShareVisible] = useState(false);
+export function SetDetailHeader({client, lashSet, photoCount, onEdit, onRecordReaction, onRemoved}) {
+  const [visibleSheet, setVisibleSheet] = useState(null);
+  const deleteLashSet = useDeleteLashSet();
   const hasMap = !isMapEmpty(lashSet.map);
+  const closeSheet = () => setVisibleSheet(null);
 
-  const shareItem = {
-    title: strings.setDetail.share.action,
-    icon: 'share-variant-outline',
-    onPress: () => setIsShareVisible(true),
-  };
-  const deleteItem = {
-    title: strings.setDetail.delete,
-    icon: 'trash-can-outline',
-    isDestructive: true,
-    onPress: onDelete,
-  };
+  const handleDelete = () => deleteLashSet(lashSet, photoCount, onRemoved);
+
+  const {share, reaction, move} = strings.setDetail;
+  const menuItems = [
+    hasMap && {title: share.action, icon: 'share-variant-outline', onPress: () => setVisibleSheet('share')},
+    {
+      title: lashSet.reactionDetails ? reaction.edit : reaction.record,
+      icon: 'alert-outline',
+      onPress: onRecordReaction,
+    },
+    {title: move.action, icon: 'account-arrow-right-outline', onPress: () => setVisibleSheet('move')},
+    {title: strings.setDetail.delete, icon: 'trash-can-outline', isDestructive: true, onPress: handleDelete},
+  ].filter(Boolean);
 
   return (
     <>
       <ScreenHeader
-        title={getSetTitle(lashSet)}
-        subtitle={formatSubtitle(client, lashSet)}
         actions={
           <>
             <IconButton icon="pencil-outline" label={strings.setDetail.edit} onPress={onEdit} />
-            <IconButton icon="dots-vertical" label={strings.common.more} onPress={() => setIsMenuVisible(true)} />
+            <IconButton icon="dots-vertical" label={strings.common.more} onPress={() => setVisibleSheet('menu')} />
           </>
-        }
-      />
+        }>
+        <Title client={client} lashSet={lashSet} />
+      </ScreenHeader>
       <MenuSheet
-        isVisible={isMenuVisible}
+        isVisible={visibleSheet === 'menu'}
         title={getSetTitle(lashSet)}
-        items={hasMap ? [shareItem, deleteItem] : [deleteItem]}
-        onDismiss={() => setIsMenuVisible(false)}
+        items={menuItems}
+        onDismiss={closeSheet}
       />
       {hasMap && (
         <ShareMapSheet
-          isVisible={isShareVisible}
+          isVisible={visibleSheet === 'share'}
           map={lashSet.map}
           lashSetType={lashSet.type}
-          onDismiss={() => setIsShareVisible(false)}
+          onDismiss={closeSheet}
         />
       )}
+      <MoveSetSheet
+        isVisible={visibleSheet === 'move'}
+        client={client}
+        lashSet={lashSet}
+        onMoved={onRemoved}
+        onDismiss={closeSheet}
+      />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  subtitle: {flexDirection: 'row', flexWrap: 'wrap'},
+  subtitlePart: {maxWidth: '100%'},
+});

@@ -8,38 +8,31 @@ import {Logo} from '../../../components/Logo';
 import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
-import {usePlatform} from '../../../context';
+import {usePlatform, usePreference} from '../../../context';
 import {getSetTypeLabel} from '../../../domain/setSummary';
-import {EyeDetailView} from '../../../lashMap/EyeDetailView';
-import {groupLengthsByCurlAndThickness} from '../../../lashMap/groupLengthsByCurlAndThickness';
-import {EYES} from '../../../lashMap/zones';
+import {MapDetailView} from '../../../lashMap/MapDetailView';
+import {TraysCard} from '../../../lashMap/TraysCard';
 import {strings} from '../../../strings';
 import {LIGHT_THEME, SPACING} from '../../../theme';
-import {ValueList} from './ValueList';
 
 // The height that the sheet needs for its text and buttons. A preview that does not fit in the rest scrolls.
 const RESERVED_HEIGHT = 280;
 
 /** Always in the light theme. It receives no text of the set, because even a style name can identify the client. */
 function SharedMapImage({ref, map, lashSetType}) {
+  const [studioName] = usePreference('studioName');
   return (
     <ThemeProvider theme={LIGHT_THEME}>
       <View ref={ref} collapsable={false} style={styles.image}>
         <View style={styles.header}>
           <Logo size={32} color="primary" />
-          <Text variant="cardTitle" color="primary" style={styles.appName}>
-            {strings.common.appName}
+          <Text variant="cardTitle" color="primary" style={styles.studioName}>
+            {studioName || strings.common.appName}
           </Text>
           <Badge label={getSetTypeLabel(lashSetType)} />
         </View>
-        {EYES.map(eye => (
-          <EyeDetailView key={eye} map={map} eye={eye} />
-        ))}
-        {map.zones.length > 0 && (
-          <View style={styles.lengthGroups}>
-            <ValueList title={strings.setDetail.trays} rows={groupLengthsByCurlAndThickness(map.zones)} />
-          </View>
-        )}
+        <MapDetailView map={map} />
+        <TraysCard map={map} />
       </View>
     </ThemeProvider>
   );
@@ -50,7 +43,7 @@ function SharedMapImage({ref, map, lashSetType}) {
  *
  * @param {object} props
  * @param {boolean} props.isVisible
- * @param {import('../../../lashMap/zones').LashMap} props.map
+ * @param {import('../../../Types').LashMap} props.map
  * @param {string} props.lashSetType
  * @param {() => void} props.onDismiss
  */
@@ -107,6 +100,5 @@ const styles = StyleSheet.create({
   action: {flexGrow: 1},
   image: {gap: SPACING.sm, padding: SPACING.md, backgroundColor: LIGHT_THEME.colors.background},
   header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
-  appName: {flex: 1},
-  lengthGroups: {padding: SPACING.xs},
+  studioName: {flex: 1},
 });

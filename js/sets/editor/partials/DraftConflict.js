@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {Button} from '../../../components/Button';
+import {useConfirmation} from '../../../components/ConfirmationProvider';
 import {EmptyState} from '../../../components/EmptyState';
 import {Footer} from '../../../components/Footer';
 import {useClient} from '../../../context';
@@ -12,14 +13,23 @@ export function DraftConflict({draft, onDiscarded}) {
   const navigation = useNavigation();
   const client = useClient(draft.clientId);
   const discardDraft = useDiscardDraft();
-  const {title, formatMessage, continueDraft, discard} = strings.sets.draftConflict;
+  const requestConfirmation = useConfirmation();
+  const {title, formatMessage, continueDraft, discard, discardConfirmation} = strings.sets.draftConflict;
 
   function openDraft() {
     navigation.replace('SetEditor', getDraftRouteParams(draft));
   }
 
   async function handleDiscard() {
-    if (await discardDraft()) {
+    const isConfirmed = await requestConfirmation({
+      icon: 'trash-can-outline',
+      title: discardConfirmation.title,
+      message: discardConfirmation.formatMessage(client?.name, draft.addedPhotos.length),
+      confirmLabel: discardConfirmation.confirm,
+      cancelLabel: discardConfirmation.cancel,
+      isDestructive: true,
+    });
+    if (isConfirmed && (await discardDraft())) {
       onDiscarded();
     }
   }

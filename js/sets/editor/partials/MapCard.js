@@ -1,49 +1,67 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useWatch} from 'react-hook-form';
+import {useController, useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
+import {useConfirmation} from '../../../components/ConfirmationProvider';
 import {Icon} from '../../../components/Icon';
+import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
-import {formatMapSummary} from '../../../lashMap/formatMapSummary';
+import {LASH_SET_FIELDS} from '../../../domain/lashSetFields';
+import {formatLayerSummary, formatMapSummary} from '../../../lashMap/formatMapSummary';
 import {LashMapView} from '../../../lashMap/LashMapView';
 import {strings} from '../../../strings';
-import {SPACING} from '../../../theme';
-import {LASH_SET_FIELDS} from '../../lashSetFields';
+import {MIN_TOUCH_SIZE, SPACING} from '../../../theme';
+import {joinDetails} from '../../joinDetails';
 
-/** Shows the form's map and opens the Map editor, once `ensureDraft` has started the draft to which that writes. */
-export const MapCard = memo(({control, ensureDraft}) => {
+/** Shows the form's map and opens the Map editor, which returns its result through the draft. */
+export const MapCard = memo(({control, getDraftValues}) => {
   const navigation = useNavigation();
-  const [map, lashSetType] = useWatch({control, name: ['map', 'type']});
+  const requestConfirmation = useConfirmation();
+  const {value: map, onChange} = useController({control, name: 'map'}).field;
+  const lashSetType = useWatch({control, name: 'type'});
+  const {editMap, removeMap, mapRemoval} = strings.sets.editor;
+  const summary = joinDetails([formatMapSummary(map), formatLayerSummary(map)]);
 
-  async function openMapEditor() {
-    if (await ensureDraft()) {
-      navigation.navigate('MapEditor', {map, lashSetType});
+  function openMapEditor() {
+    navigation.navigate('MapEditor', {map, lashSetType, draftValues: getDraftValues()});
+  }
+
+  async function confirmRemoval() {
+    const options = {...mapRemoval, icon: 'trash-can-outline', isDestructive: true};
+    if (await requestConfirmation(options)) {
+      onChange(null);
     }
   }
 
   return (
-    <Card
-      aria-label={strings.sets.editor.editMap}
-      accessibilityHint={formatMapSummary(map) ?? undefined}
-      onPress={openMapEditor}
-      style={styles.card}>
-      <View style={styles.header}>
-        <Text variant="cardTitle" style={styles.title}>
-          {LASH_SET_FIELDS.map.label}
-        </Text>
-        <Icon name="pencil-outline" size={18} color="primary" />
-        <Text variant="bodyStrong" color="primary">
-          {strings.sets.editor.editMap}
-        </Text>
-      </View>
-      <LashMapView map={map} variant="card" />
-    </Card>
+    <View>
+      <Card aria-label={editMap} accessibilityHint={summary} onPress={openMapEditor} style={styles.card}>
+        <View style={[styles.header, map && styles.headerWithRemoval]}>
+          <Text variant="cardTitle" style={styles.title}>
+            {LASH_SET_FIELDS.map.label}
+          </Text>
+          <Icon name="pencil-outline" size={18} color="primary" />
+          <Text variant="bodyStrong" color="primary">
+            {editMap}
+          </Text>
+        </View>
+        <LashMapView map={map} variant="card" />
+        {summary !== '' && <Text variant="chip">{summary}</Text>}
+      </Card>
+      {map && (
+        <View style={styles.removeButton}>
+          <IconButton icon="close" label={removeMap} color="onSurfaceVariant" onPress={confirmRemoval} />
+        </View>
+      )}
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.sm},
   header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  headerWithRemoval: {marginRight: MIN_TOUCH_SIZE - SPACING.xs},
   title: {flex: 1},
+  removeButton: {position: 'absolute', top: 3, right: SPACING.xs},
 });

@@ -1,58 +1,109 @@
-import {AllergyBanner} from '../../../components/AllergyBanner';
+import {useWatch} from 'react-hook-form';
+import {AllergyBanner} from '../../../allergies/AllergyBanner';
+import {FirstUseNotice, SetWarnings, SetWarningSummary} from '../../../allergies/SetWarnings';
 import {Button} from '../../../components/Button';
-import {FirstSyncNotice} from '../../../syncStatus/FirstSyncProgress';
 import {Footer} from '../../../components/Footer';
 import {IconButton} from '../../../components/IconButton';
 import {Notice} from '../../../components/Notice';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {useRecentValues} from '../../../context';
+import {LASH_SET_FIELDS} from '../../../domain/lashSetFields';
+import {isLift} from '../../../domain/setSummary';
 import {SetPhotosField} from '../../../photos/SetPhotosField';
 import {strings} from '../../../strings';
+import {FirstSyncNotice} from '../../../syncStatus/FirstSyncProgress';
 import {useDeleteLashSet} from '../../useDeleteLashSet';
+import {isFieldKept} from '../formValues';
 import {useSetForm} from '../useSetForm';
+import {ClientReminders} from './ClientReminders';
+import {DetailFields, GlueFields} from './DetailFields';
 import {EditorScreen} from './EditorScreen';
+import {LiftFields} from './LiftFields';
 import {MapCard} from './MapCard';
-import {ProductFields} from './ProductFields';
-import {ProductWarningSummary} from './ProductWarning';
-import {SafetyLines} from './SafetyLines';
+import {SetTextField} from './SetTextField';
 import {StyleFields} from './StyleFields';
+import {TypeFields} from './TypeFields';
 
-export function SetForm({client, records, lashSetId, initialFields}) {
-  const {form, isImportingPhotos, setIsImportingPhotos, writeError, saveDraft, submitForm, closeEditor} = useSetForm({
+/** Renders `Warning` for the values as they are typed, without rendering the rest of the form. */
+function LiveWarning({Warning, control, lashSetId, ...warningProps}) {
+  const [type, visitType, styleName, glue, products, tint] = useWatch({
+    control,
+    name: ['type', 'visitType', 'styleName', 'glue', 'products', 'tint'],
+  });
+  const lashSet = {id: lashSetId, type, visitType, styleName, glue, products, tint: isLift({type}) ? tint : null};
+  return <Warning lashSet={lashSet} {...warningProps} />;
+}
+
+/**
+ * @param {object} props
+ * @param {import('../../../Types').Client} props.client
+ * @param {import('../../../Types').ClientRecords} props.records
+ * @param {Partial<import('../../../Types').LashSet>} props.baseSet The saved set, or the initial fields of a new one.
+ * @param {boolean} props.isRepeat
+ */
+export function SetForm({client, records, baseSet, isRepeat}) {
+  const {
+    form,
+    isImportingPhotos,
+    setIsImportingPhotos,
+    writeError,
+    getDraftValues,
+    saveDraft,
+    submitForm,
+    closeEditor,
+  } = useSetForm({
     clientId: client.id,
-    lashSetId,
-    initialFields,
+    baseSet,
   });
   const recentValues = useRecentValues();
   const deleteLashSet = useDeleteLashSet();
   const {control} = form;
-  const {patchTests} = records;
-  const savedSet = lashSetId ? initialFields : null;
-  const savedPhotos = records.photosBySetId.get(lashSetId) ?? [];
-
-  async function handleDelete() {
-    if (await deleteLashSet(savedSet, savedPhotos.length)) {
-      closeEditor();
-    }
-  }
+  const [type, visitType] = useWatch({control, name: ['type', 'visitType']});
+  const savedSet = baseSet.id ? baseSet : null;
+  const savedPhotos = records.photosBySetId.get(baseSet.id) ?? [];
+  const isShown = field => isFieldKept(field, {type, visitType}, savedSet);
+  const warningProps = {control, client, records, lashSetId: baseSet.id};
 
   const deleteButton = savedSet && (
-    <IconButton icon="trash-can-outline" label={strings.sets.editor.delete} onPress={handleDelete} />
+    <IconButton
+      icon="trash-can-outline"
+      label={strings.sets.editor.delete}
+      onPress={() => deleteLashSet(savedSet, savedPhotos.length, closeEditor)}
+    />
+  );
+  const glueFields = (
+    <>
+      <GlueFields form={form} recentValues={recentValues} />
+      <LiveWarning Warning={SetWarnings} placement="glue" {...warningProps} />
+      <LiveWarning Warning={FirstUseNotice} {...warningProps} />
+    </>
   );
   return (
     <EditorScreen client={client} isNew={!savedSet} actions={deleteButton}>
       <AllergyBanner client={client} />
       <ScrollContent>
         <FirstSyncNotice />
-        <SafetyLines client={client} patchTest={patchTests[0]} />
+        <ClientReminders client={client} records={records} lastSet={savedSet ? null : records.lashSets[0]} />
         <StyleFields form={form} recentValues={recentValues} savedDate={savedSet?.date} />
-        <MapCard control={control} ensureDraft={saveDraft} />
+        <TypeFields form={form} earlierSets={isRepeat ? records.lashSets : null} />
+        <LiveWarning Warning={SetWarnings} placement="treatment" {...warningProps} />
+        {isLift({type}) && <LiftFields control={control} />}
+        {isShown(LASH_SET_FIELDS.map) ? (
+          <MapCard control={control} getDraftValues={getDraftValues} />
+        ) : (
+          savedSet?.map && <Notice tone="warning" message={strings.sets.editor.droppedMap} />
+        )}
+        {!isLift({type}) && glueFields}
+        <SetTextField control={control} name="notes" />
         <SetPhotosField savedPhotos={savedPhotos} ensureDraft={saveDraft} onImportingChange={setIsImportingPhotos} />
-        <ProductFields form={form} recentValues={recentValues} client={client} patchTests={patchTests} />
+        {isLift({type}) && glueFields}
+        <DetailFields form={form} recentValues={recentValues} isShown={isShown}>
+          <LiveWarning Warning={SetWarnings} placement="products" {...warningProps} />
+        </DetailFields>
       </ScrollContent>
       <Footer>
         {writeError && <Notice message={writeError} />}
-        <ProductWarningSummary control={control} client={client} patchTests={patchTests} />
+        <LiveWarning Warning={SetWarningSummary} {...warningProps} />
         <Button label={strings.sets.editor.save} isLoading={isImportingPhotos} onPress={submitForm} />
       </Footer>
     </EditorScreen>

@@ -1,5 +1,5 @@
 import {FormTextField} from '../../../components/FormTextField';
-import {LASH_SET_FIELDS} from '../../lashSetFields';
+import {LASH_SET_FIELDS} from '../../../domain/lashSetFields';
 import {createFieldRules, isIntegerField} from '../formValues';
 
 /** The text or integer field `name` of a set, as its definition describes it. Takes the props of `FormTextField`. */
@@ -13,6 +13,7 @@ export function SetTextField({name, ...fieldProps}) {
       suffix={field.unit}
       multiline={field.isMultiline}
       inputMode={isIntegerField(field) ? 'numeric' : 'text'}
+      enterKeyHint={field.isMultiline ? undefined : 'done'}
       autoComplete="off"
       rules={createFieldRules(name)}
       {...field.inputProps}

@@ -18,9 +18,9 @@ export function listSuggestions(recentValues, typedText) {
   return recentValues.filter(value => foldText(value).includes(query));
 }
 
-/** Chips that fill the field `name` with a recently used value. */
-export function Suggestions({form, name, recentValues}) {
-  const suggestions = listSuggestions(recentValues[name], useWatch({control: form.control, name}));
+/** Chips that fill the field `name` with one of the recently used `values`. */
+export function Suggestions({form, name, values, formatLabel = String}) {
+  const suggestions = listSuggestions(values, useWatch({control: form.control, name}));
   if (suggestions.length === 0) {
     return null;
   }
@@ -31,8 +31,8 @@ export function Suggestions({form, name, recentValues}) {
           <Chip
             key={suggestion}
             icon="history"
-            label={suggestion}
-            onPress={() => form.setValue(name, suggestion, {shouldDirty: true, shouldValidate: true})}
+            label={formatLabel(suggestion)}
+            onPress={() => form.setValue(name, suggestion, {shouldValidate: true})}
           />
         ))}
       </ChipRow>

@@ -1,14 +1,17 @@
 import {mapValues} from 'es-toolkit';
 import {SCHEMAS} from '../api/generated/constants';
-import {formatLongDate} from '../domain/dates';
-import {getSetTypeLabel, getVisitTypeLabel} from '../domain/setSummary';
+import {formatLongDate} from './dates';
+import {getSetTypeLabel, getVisitTypeLabel, isExtensionSet, isLift} from './setSummary';
+
+import {formatLift, formatTint} from './formatLift';
 
 /**
  * @typedef {object} FieldDefinition
  * @property {string} label
- * @property {'title' | 'map' | 'products' | 'figures' | 'notes'} section The Set editor lays out `figures` from this
- *   table, so a new text or integer field in that section needs no other code.
+ * @property {'title' | 'map' | 'lift' | 'glue' | 'notes' | 'details' | 'extras' | 'reaction'} section The Set editor
+ *   lays out `details`, and the collapsed `extras`, from this table. A text or integer field there needs no other code.
  * @property {boolean} [isRepeated] Whether Repeat copies the value.
+ * @property {(lashSet: {type: string, visitType?: string | null}) => boolean} [appliesTo] By default, every set.
  * @property {boolean} [isMultiline]
  * @property {string} [placeholder]
  * @property {string} [unit]
@@ -21,26 +24,40 @@ const DEFINITIONS = {
   date: {label: 'Date', section: 'title', formatValue: formatLongDate},
   styleName: {label: 'Style name', section: 'title', isRepeated: true, placeholder: 'Name the look'},
   type: {label: 'Set type', section: 'title', isRepeated: true, formatValue: getSetTypeLabel},
-  visitType: {label: 'Visit type', section: 'title', formatValue: getVisitTypeLabel},
-  map: {label: 'Lash map', section: 'map', isRepeated: true},
-  durationMin: {label: 'Duration', section: 'products', isRepeated: true, unit: 'min'},
-  glue: {label: 'Glue', section: 'products', isRepeated: true, placeholder: 'Brand and name'},
-  glueBatch: {label: 'Glue batch', section: 'figures', inputProps: {autoCapitalize: 'characters', autoCorrect: false}},
-  humidityPercent: {label: 'Humidity', section: 'figures', unit: '%'},
-  retentionPercent: {label: 'Retention', section: 'figures', unit: '%'},
+  visitType: {
+    label: 'Visit type',
+    section: 'title',
+    appliesTo: lashSet => !isLift(lashSet),
+    formatValue: getVisitTypeLabel,
+  },
+  map: {label: 'Lash map', section: 'map', isRepeated: true, appliesTo: isExtensionSet},
+  lift: {label: 'Lift', section: 'lift', isRepeated: true, appliesTo: isLift, formatValue: formatLift},
+  tint: {label: 'Tint', section: 'lift', isRepeated: true, appliesTo: isLift, formatValue: formatTint},
+  glue: {label: 'Glue', section: 'glue', isRepeated: true, placeholder: 'Brand and name'},
+  glueBatch: {label: 'Batch', section: 'glue', inputProps: {autoCapitalize: 'characters', autoCorrect: false}},
+  durationMin: {label: 'Duration', section: 'details', unit: 'min'},
+  retentionPercent: {
+    label: 'Retention',
+    section: 'details',
+    appliesTo: lashSet => isExtensionSet(lashSet) && lashSet.visitType === 'infill',
+    unit: '%',
+  },
+  humidityPercent: {label: 'Humidity', section: 'extras', unit: '%'},
   products: {
     label: 'Products used',
-    section: 'products',
+    section: 'details',
     isRepeated: true,
     isMultiline: true,
     placeholder: 'Lashes, primer, pads, tape',
   },
   notes: {label: 'Notes', section: 'notes', isMultiline: true, placeholder: 'What to remember next time'},
+  reactionDetails: {label: 'Reaction', section: 'reaction', isMultiline: true},
 };
 
 /** Every field of a set: its definition, its `name`, and its `maxLength`, range or `enum` from the API's schema. */
 export const LASH_SET_FIELDS = mapValues(DEFINITIONS, (definition, name) => ({
   name,
+  appliesTo: () => true,
   ...SCHEMAS.LashSetFields.properties[name],
   ...definition,
 }));

@@ -1,0 +1,16 @@
+import {formatLift, formatTint} from '../formatLift';
+
+test.each([
+  [{shieldSize: 'M1', liftingDurationMin: 9, settingDurationMin: 7}, 'Shield M1 · 9 + 7 min'],
+  [{shieldSize: 'L'}, 'Shield L'],
+  [{liftingDurationMin: 0, settingDurationMin: null}, '0 + – min'],
+])('the lift %j reads "%s"', (lift, expectedText) => {
+  expect(formatLift(lift)).toBe(expectedText);
+});
+
+test.each([
+  [{shade: 'Blue-black', durationMin: 6}, 'Blue-black · 6 min'],
+  [{}, 'Tinted'],
+])('the tint %j reads "%s"', (tint, expectedText) => {
+  expect(formatTint(tint)).toBe(expectedText);
+});

@@ -1,0 +1,106 @@
+import {fireEventAsync, screen} from '@testing-library/react-native';
+import {getDateDaysAgo} from '../../../../dev/seed/getDateDaysAgo';
+import {pressButton} from '../../../../dev/testing/renderApp';
+import {applyPreset} from '../../../lashMap/presets';
+import {openClient, openNewSet, openSavedSet, SAVED_SET, selectRadio, typeText, waitForSavedSets} from './editorSteps';
+
+const CLASSIC_MAP = applyPreset(null, 'cat', 'classic');
+
+async function choosePreset(name) {
+  await pressButton('Edit map');
+  await selectRadio(name);
+  await pressButton('Done');
+}
+
+describe('a lift', () => {
+  test('saves its shield, times and tint', async () => {
+    const {fakeApi} = await openNewSet();
+    await selectRadio('Lift');
+    await selectRadio('M1');
+    await pressButton('Longer lifting time');
+    await pressButton('Longer lifting time');
+    await pressButton('Longer setting time');
+    await fireEventAsync.press(screen.getByRole('switch', {name: 'Tint'}));
+    await typeText('Shade', 'Blue-black ');
+
+    await pressButton('Save set');
+
+    await waitForSavedSets(fakeApi, [
+      {lift: {shieldSize: 'M1', liftingDurationMin: 7, settingDurationMin: 6}, tint: {shade: 'Blue-black'}},
+    ]);
+  });
+
+  test('refuses a shield name that is too long', async () => {
+    await openSavedSet({type: 'lift', lift: {shieldSize: 'Cloud 3'}});
+
+    await fireEventAsync.changeText(await screen.findByDisplayValue('Cloud 3'), 'x'.repeat(21));
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/20/);
+  });
+
+  test('says that the saved map will be removed', async () => {
+    await openSavedSet({map: CLASSIC_MAP});
+
+    await selectRadio('Lift');
+
+    expect(screen.getByText(/saving removes the map/)).toBeOnTheScreen();
+  });
+});
+
+describe('the map', () => {
+  test('takes the thickness of a new type in one tap', async () => {
+    await openSavedSet({map: CLASSIC_MAP});
+    await selectRadio('Mega');
+
+    await pressButton('Use 0.03');
+
+    expect(screen.getByText('8–14 · C, CC · 0.03')).toBeOnTheScreen();
+  });
+
+  test('can be removed', async () => {
+    const {fakeApi} = await openSavedSet({map: CLASSIC_MAP});
+    await pressButton('Remove map');
+    await pressButton('Remove');
+
+    await pressButton('Save set');
+
+    await waitForSavedSets(fakeApi, [{map: null}]);
+  });
+
+  test('gives the name of its latest preset to an empty style name', async () => {
+    await openNewSet();
+
+    await choosePreset('Cat');
+    await choosePreset('Doll');
+
+    expect(await screen.findByLabelText('Style name')).toHaveDisplayValue('Doll');
+  });
+
+  test('leaves a typed style name', async () => {
+    await openSavedSet();
+
+    await choosePreset('Doll');
+
+    expect(await screen.findByLabelText('Style name')).toHaveDisplayValue('Wispy cat');
+  });
+});
+
+describe('Repeat', () => {
+  test('changes the duration with the visit type', async () => {
+    await openClient({lashSets: [{...SAVED_SET, visitType: 'full', durationMin: 120}]});
+    await pressButton('Repeat last set');
+
+    await selectRadio('Full set');
+
+    expect(screen.getByLabelText('Duration')).toHaveDisplayValue('120');
+  });
+
+  test('asks first when the client has a set today', async () => {
+    await openClient({lashSets: [{date: getDateDaysAgo(0)}]});
+
+    await pressButton('Repeat last set');
+    await pressButton('Add another set');
+
+    expect(await screen.findByRole('button', {name: 'Save set'})).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,193 @@
+import {memo, useState} from 'react';
+import {useController} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
+import {SCHEMAS} from '../../../api/generated/constants';
+import {Card} from '../../../components/Card';
+import {Field} from '../../../components/Field';
+import {KeyRow, KeyTile} from '../../../components/KeyTile';
+import {Stepper} from '../../../components/Stepper';
+import {Switch} from '../../../components/Switch';
+import {Text} from '../../../components/Text';
+import {TextField} from '../../../components/TextField';
+import {Touchable} from '../../../components/Touchable';
+import {createMaxLengthRule} from '../../../domain/text';
+import {strings} from '../../../strings';
+import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../../theme';
+import {LASH_SET_FIELDS} from '../../../domain/lashSetFields';
+import {FieldRow} from './FieldRow';
+
+const LIFT_PROPERTIES = SCHEMAS.Lift.properties;
+const TINT_PROPERTIES = SCHEMAS.Tint.properties;
+const SHIELD_SIZES = ['S', 'M', 'M1', 'M2', 'L'];
+// The first step of an empty duration goes here, near the times that manufacturers give.
+const FIRST_DURATION_MIN = 6;
+
+/** The controller of the object field `name`, whose property `textName` is typed text. */
+function useObjectField({control, name, textName, maxLength}) {
+  const validate = value => createMaxLengthRule(maxLength)(value?.[textName]);
+  const {field, fieldState} = useController({control, name, rules: {validate}});
+  const changeProperty = (propertyName, value) => field.onChange({...field.value, [propertyName]: value});
+  const textFieldProps = {
+    ref: field.ref,
+    value: field.value?.[textName] ?? '',
+    error: fieldState.error?.message,
+    autoComplete: 'off',
+    enterKeyHint: 'done',
+    onChangeText: text => changeProperty(textName, text),
+  };
+  return {value: field.value, changeValue: field.onChange, changeProperty, textFieldProps};
+}
+
+/** A step below `limits.minimum` empties the duration. */
+function DurationStepper({name, label = name, minutes = null, limits, onChange}) {
+  const {noValue, formatDecrease, formatIncrease} = strings.sets.lift;
+
+  function stepMinutes(direction) {
+    const nextMinutes = minutes === null ? FIRST_DURATION_MIN : minutes + direction;
+    onChange(nextMinutes < limits.minimum ? null : nextMinutes);
+  }
+
+  return (
+    <Stepper
+      label={label}
+      value={minutes === null ? noValue : strings.sets.formatMinutes(minutes)}
+      decreaseLabel={formatDecrease(name)}
+      increaseLabel={formatIncrease(name)}
+      canDecrease={minutes !== null}
+      canIncrease={minutes === null || minutes < limits.maximum}
+      onStep={stepMinutes}
+    />
+  );
+}
+
+function LiftCard({control}) {
+  const {maxLength} = LIFT_PROPERTIES.shieldSize;
+  const {value, changeProperty, textFieldProps} = useObjectField({
+    control,
+    name: 'lift',
+    textName: 'shieldSize',
+    maxLength,
+  });
+  const shieldSize = value?.shieldSize;
+  const [isTypingShield, setIsTypingShield] = useState(false);
+  const isOtherShield = isTypingShield || (Boolean(shieldSize) && !SHIELD_SIZES.includes(shieldSize));
+  const {shield, otherShield, shieldPlaceholder, lifting, setting} = strings.sets.lift;
+
+  function selectShield(size) {
+    setIsTypingShield(false);
+    changeProperty('shieldSize', size === shieldSize ? null : size);
+  }
+
+  function renderStepper(name, propertyName) {
+    return (
+      <DurationStepper
+        name={name}
+        minutes={value?.[propertyName]}
+        limits={LIFT_PROPERTIES[propertyName]}
+        onChange={minutes => changeProperty(propertyName, minutes)}
+      />
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="cardTitle">
+        {LASH_SET_FIELDS.lift.label}
+      </Text>
+      <Field label={shield}>
+        <KeyRow label={shield}>
+          {SHIELD_SIZES.map(size => (
+            <KeyTile
+              key={size}
+              label={size}
+              isSelected={!isOtherShield && size === shieldSize}
+              onPress={() => selectShield(size)}
+            />
+          ))}
+          <KeyTile
+            icon="dots-horizontal"
+            aria-label={otherShield}
+            isSelected={isOtherShield}
+            onPress={() => setIsTypingShield(true)}
+          />
+        </KeyRow>
+      </Field>
+      {isOtherShield && (
+        <TextField
+          label={otherShield}
+          placeholder={shieldPlaceholder}
+          autoFocus={isTypingShield}
+          onFocus={() => setIsTypingShield(true)}
+          {...textFieldProps}
+        />
+      )}
+      <FieldRow widthRatios={[1, 1]}>
+        {renderStepper(lifting, 'liftingDurationMin')}
+        {renderStepper(setting, 'settingDurationMin')}
+      </FieldRow>
+    </Card>
+  );
+}
+
+function TintCard({control}) {
+  const {maxLength} = TINT_PROPERTIES.shade;
+  const {value, changeValue, changeProperty, textFieldProps} = useObjectField({
+    control,
+    name: 'tint',
+    textName: 'shade',
+    maxLength,
+  });
+  // Restored when the switch is turned on again.
+  const [previousTint, setPreviousTint] = useState(null);
+  const {label} = LASH_SET_FIELDS.tint;
+  const {shade, shadePlaceholder, tintTime} = strings.sets.lift;
+  const isOn = value !== null;
+
+  function toggleTint() {
+    setPreviousTint(value);
+    changeValue(isOn ? null : (previousTint ?? {}));
+  }
+
+  return (
+    <Card style={styles.tintCard}>
+      <Touchable role="switch" aria-label={label} aria-checked={isOn} onPress={toggleTint} style={styles.switchRow}>
+        <Text variant="cardTitle">{label}</Text>
+        <Switch isOn={isOn} />
+      </Touchable>
+      {isOn && (
+        <View style={styles.tintFields}>
+          <FieldRow widthRatios={[1, 1]}>
+            <TextField label={shade} placeholder={shadePlaceholder} {...textFieldProps} />
+            <DurationStepper
+              name={label}
+              label={tintTime}
+              minutes={value.durationMin}
+              limits={TINT_PROPERTIES.durationMin}
+              onChange={minutes => changeProperty('durationMin', minutes)}
+            />
+          </FieldRow>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+export const LiftFields = memo(({control}) => (
+  <>
+    <LiftCard control={control} />
+    <TintCard control={control} />
+  </>
+));
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.sm},
+  tintCard: {paddingVertical: SPACING.xs},
+  switchRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: RADII.input,
+  },
+  tintFields: {paddingBottom: SPACING.sm},
+});
