@@ -4,6 +4,7 @@ import {ConsultationScreen} from '../clients/consultation/ConsultationScreen';
 import {ClientDetailScreen} from '../clients/detail/ClientDetailScreen';
 import {ClientFormScreen} from '../clients/form/ClientFormScreen';
 import {ClientListScreen} from '../clients/list/ClientListScreen';
+import {MergeClientsScreen} from '../clients/merge/MergeClientsScreen';
 import {PatchTestFormScreen} from '../clients/patchTests/PatchTestFormScreen';
 import {PatchTestsScreen} from '../clients/patchTests/PatchTestsScreen';
 import {ReactionFormScreen} from '../clients/reactions/ReactionFormScreen';
@@ -29,6 +30,7 @@ export const ROUTES = [
   {name: 'ClientForm', component: ClientFormScreen, options: MODAL_OPTIONS},
   {name: 'ClientDetail', component: ClientDetailScreen},
   {name: 'Consultation', component: ConsultationScreen, options: MODAL_OPTIONS},
+  {name: 'MergeClients', component: MergeClientsScreen, options: MODAL_OPTIONS},
   {name: 'PatchTests', component: PatchTestsScreen},
   {name: 'PatchTestForm', component: PatchTestFormScreen, options: MODAL_OPTIONS},
   {name: 'ReactionForm', component: ReactionFormScreen, options: MODAL_OPTIONS},

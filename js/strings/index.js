@@ -8,6 +8,7 @@ import {clients} from './clients';
 import {common} from './common';
 import {dates} from './dates';
 import {lashMap} from './lashMap';
+import {merge} from './merge';
 import {photos} from './photos';
 import {recordSearch} from './recordSearch';
 import {setDetail} from './setDetail';
@@ -27,6 +28,7 @@ export const strings = {
   common,
   dates,
   lashMap,
+  merge,
   photos,
   recordSearch,
   setDetail,
