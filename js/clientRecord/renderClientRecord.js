@@ -6,13 +6,34 @@ import {renderLashSets} from './renderLashSets';
 import {renderPatchTests} from './renderPatchTests';
 import {renderStyleSheet} from './renderStyleSheet';
 
+/** @typedef {{includesSetNotes?: boolean, includesClientNotes?: boolean}} NoteOptions Notes are private by default. */
+
+function renderFormPhotos(formPhotoUris) {
+  const {formPhotos, formatMissingPhotos} = strings.clientRecord;
+  const missingCount = formPhotoUris.filter(uri => uri === null).length;
+  return formPhotoUris.length === 0
+    ? null
+    : html`
+        <h2>${formPhotos}</h2>
+        ${missingCount > 0 ? html`<p class="secondary">${formatMissingPhotos(missingCount)}</p>` : null}
+        ${formPhotoUris.filter(Boolean).map(uri => html`<img src="${uri}" alt="" />`)}
+      `;
+}
+
 /**
- * @param {{client: object, lashSets: object[], patchTests: object[], today: string, fontDirectoryUrl: string}} options
+ * @param {object} record
+ * @param {import('../Types').Client} record.client
+ * @param {import('../domain/allergies/clientHistory').History} record.history
+ * @param {(string | null)[]} record.formPhotoUris A data URI for each form photo, or null when it could not be read.
+ * @param {NoteOptions & {studioName?: string, today: string, fontDirectoryUrl: string}} options
  * @returns {string} An HTML document for printing.
  */
-export function renderClientRecord({client, lashSets, patchTests, today, fontDirectoryUrl}) {
-  const {title, formatCreated, formatCounts, sets, omissions} = strings.clientRecord;
+export function renderClientRecord({client, history, formPhotoUris}, options) {
+  const {includesSetNotes, includesClientNotes, studioName, today, fontDirectoryUrl} = options;
+  const {title, formatCreated, formatCounts, sets, formatOmissions} = strings.clientRecord;
+  const {lashSets, patchTests} = history;
   const documentTitle = `${title} · ${client.name}`;
+  const removeNotes = record => ({...record, notes: null});
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -23,17 +44,17 @@ export function renderClientRecord({client, lashSets, patchTests, today, fontDir
       </head>
       <body>
         <header>
-          <span class="brand">${strings.common.appName}</span>
+          <span class="brand">${studioName || strings.common.appName}</span>
           <span class="secondary">${title} · ${formatCreated(formatLongDate(today))}</span>
         </header>
         <h1>${client.name}</h1>
         <p class="secondary">${formatCounts(lashSets.length, patchTests.length)}</p>
-        ${renderClient(client)}
+        ${renderClient(includesClientNotes ? client : removeNotes(client), history)}
         <h2>${strings.clients.patchTests.title}</h2>
         ${renderPatchTests(patchTests)}
         <h2>${sets}</h2>
-        ${renderLashSets(lashSets)}
-        <footer class="secondary">${omissions}</footer>
+        ${renderLashSets(includesSetNotes ? lashSets : lashSets.map(removeNotes))} ${renderFormPhotos(formPhotoUris)}
+        <footer class="secondary">${formatOmissions(options)}</footer>
       </body>
     </html>`.markup;
 }

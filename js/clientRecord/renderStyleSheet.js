@@ -29,7 +29,7 @@ const ELEMENT_RULES = `
 
   .allergy { margin: 12pt 0; padding: 9pt 12pt; border-radius: 9pt; background: ${colors.surfaceVariant}; }
   .flagged { border: 1.5pt solid; color: ${colors.allergy}; background: ${colors.errorContainer}; }
-  .flagged p { font-size: 12pt; }
+  .flagged p { font-size: 11pt; }
 
   dl { display: flex; flex-wrap: wrap; row-gap: 8pt; margin-top: 8pt; }
   dl > div { min-width: 16%; padding-right: 12pt; }
@@ -56,6 +56,7 @@ const ELEMENT_RULES = `
   figcaption { position: absolute; inset: auto 6pt 2pt; display: flex; justify-content: space-between; }
   figcaption { font-size: 7pt; color: ${LIGHT_MAP_COLORS.secondaryLabel}; }
   svg { display: block; }
+  img { display: block; max-width: 100%; max-height: 680pt; margin: 0 auto 10pt; break-inside: avoid; }
 `;
 
 /** Escapes every character, so that `text` can end neither the CSS string nor the style element. */

@@ -9,32 +9,58 @@ import {PAGE_LAYOUT} from './renderStyleSheet';
 
 /**
  * @param {string} clientId
- * @returns {() => Promise<void>} Prints the client's record to a PDF on the device, opens the share sheet and shows
- *   any failure. It refuses during the first sync, when the record would be incomplete.
+ * @returns {(noteOptions?: import('./renderClientRecord').NoteOptions) => Promise<void>} Prints the client's record to
+ *   a PDF on the device, opens the share sheet and shows any failure. It refuses during the first sync, when the record
+ *   would be incomplete.
  */
 export function useShareClientRecord(clientId) {
-  const {store} = useAccount();
+  const {store, photoCache} = useAccount();
   const {logger, pdfPrinter, share} = usePlatform();
   const showToast = useToast();
   const isFirstSync = useIsFirstSync();
   const {runExclusive} = useExclusiveAction();
 
-  async function printRecord(client) {
+  /** One at a time, because each decodes a whole photo. The record says how many could not be read. */
+  async function readFormPhotoUris(formPhotos) {
+    const uris = [];
+    for (const photo of formPhotos) {
+      uris.push(
+        await photoCache.readDataUri(photo).catch(error => {
+          logger.logError('read form photo', error);
+          return null;
+        }),
+      );
+    }
+    return uris;
+  }
+
+  async function printRecord(client, noteOptions) {
     showToast(strings.clientRecord.printing);
-    const {lashSets, patchTests} = await store.readClientRecords(clientId);
-    const {fontDirectoryUrl} = pdfPrinter;
-    const recordHtml = renderClientRecord({client, lashSets, patchTests, today: getToday(), fontDirectoryUrl});
+    const history = await store.readClientRecords(clientId);
+    const formPhotoUris = await readFormPhotoUris(history.formPhotos);
+    if (formPhotoUris.includes(null)) {
+      showToast(strings.clientRecord.photosLeftOut);
+    }
+    const recordHtml = renderClientRecord(
+      {client, history, formPhotoUris},
+      {
+        ...noteOptions,
+        studioName: store.getPreference('studioName'),
+        today: getToday(),
+        fontDirectoryUrl: pdfPrinter.fontDirectoryUrl,
+      },
+    );
     return pdfPrinter.printToFile(recordHtml, PAGE_LAYOUT);
   }
 
-  return async function shareClientRecord() {
+  return async function shareClientRecord(noteOptions) {
     if (isFirstSync) {
       showToast(strings.clientRecord.incomplete);
       return;
     }
     try {
       const client = store.getClient(clientId);
-      const uri = await runExclusive(() => printRecord(client));
+      const uri = await runExclusive(() => printRecord(client, noteOptions));
       if (uri) {
         await share
           .shareFile({uri, mimeType: 'application/pdf', fileName: formatRecordFileName(client.name)})

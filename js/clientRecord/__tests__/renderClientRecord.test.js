@@ -6,14 +6,11 @@ import {renderClientRecord} from '../renderClientRecord';
 const MARKUP = '"></style></title><script>alert(1)</script>';
 const LASH_SET = {date: '2026-12-27', type: 'hybrid'};
 
-function renderRecord({client, lashSets = [], patchTests = []}) {
-  return renderClientRecord({
-    client: {name: 'Mara Vint', ...client},
-    lashSets,
-    patchTests,
-    today: '2027-01-10',
-    fontDirectoryUrl: './',
-  });
+function renderRecord({client, lashSets = [], patchTests = [], formPhotoUris = [], ...options}) {
+  return renderClientRecord(
+    {client: {name: 'Mara Vint', ...client}, history: {lashSets, patchTests}, formPhotoUris},
+    {today: '2027-01-10', fontDirectoryUrl: './', ...options},
+  );
 }
 
 function renderRecordText(record) {
@@ -40,6 +37,38 @@ test('omits the personal notes about the client', () => {
   expect(renderRecord({client: {notes: 'Getting divorced'}})).not.toContain('Getting divorced');
 });
 
+test('omits the notes of a set', () => {
+  expect(renderRecord({lashSets: [{...LASH_SET, notes: 'Talks a lot'}]})).not.toContain('Talks a lot');
+});
+
+test('includes the personal notes on request', () => {
+  expect(renderRecordText({client: {notes: 'Pays cash'}, includesClientNotes: true})).toContain('Notes Pays cash');
+});
+
+test('is headed by the studio name', () => {
+  expect(renderRecordText({studioName: 'Wren Lashes'})).toMatch(/^ Wren Lashes Client record/);
+});
+
+test('lists the consultation', () => {
+  const client = {healthConditions: ['contact_lenses'], birthDate: '1995-04-03', consentDate: '2026-09-11'};
+  expect(renderRecordText({client})).toMatch(/Consultation .*Contact lenses .*3 Apr 1995 Consent signed 11 Sep 2026/);
+});
+
+test('lists a reaction in place of "No known allergies"', () => {
+  const lashSets = [{...LASH_SET, glue: 'Onyx 7', reactionDetails: 'Swollen lids'}];
+  expect(renderRecordText({client: {allergyCheckedDate: '2026-09-14'}, lashSets})).toContain(
+    'No allergy warning is turned on Reactions Reacted to the set of 27 Dec 2026, with Onyx 7: Swollen lids',
+  );
+});
+
+test('embeds a form photo', () => {
+  expect(renderRecord({formPhotoUris: ['data:image/jpeg;base64,/9j/']})).toContain('src="data:image/jpeg;base64,/9j/"');
+});
+
+test('says when a form photo could not be read', () => {
+  expect(renderRecordText({formPhotoUris: [null]})).toContain('1 photo could not be included.');
+});
+
 test('lists each patch test', () => {
   const patchTests = [{date: '2026-09-14', result: 'reacted', productName: 'Black glue', notes: 'Red lids'}];
   expect(renderRecordText({patchTests})).toContain('14 Sep 2026 Reacted Black glue Red lids');
@@ -47,7 +76,9 @@ test('lists each patch test', () => {
 
 test('lists the fields of each set', () => {
   const lashSets = [{...LASH_SET, styleName: 'Wispy cat', visitType: 'infill', glueBatch: 'B-17', notes: 'Teary'}];
-  expect(renderRecordText({lashSets})).toContain('27 Dec 2026 Wispy cat Hybrid Infill Batch B-17 Notes Teary');
+  expect(renderRecordText({lashSets, includesSetNotes: true})).toContain(
+    '27 Dec 2026 Wispy cat Hybrid Infill Batch B-17 Notes Teary',
+  );
 });
 
 test('draws a map with the geometry of the screens', () => {
@@ -75,8 +106,16 @@ test('no field can add an element', () => {
   const fillFields = fieldNames => Object.fromEntries(fieldNames.map(fieldName => [fieldName, MARKUP]));
   const map = {zones: [], strokes: [{color: MARKUP, width: 3, points: [[0.1, 0.1]]}]};
   const recordHtml = renderRecord({
-    client: fillFields(['name', 'phone', 'email', 'handle', 'allergyDetails', 'preferences', 'eyeShape']),
-    lashSets: [{...LASH_SET, map, ...fillFields(['type', 'styleName', 'glue', 'glueBatch', 'products', 'notes'])}],
+    studioName: MARKUP,
+    includesSetNotes: true,
+    client: fillFields(['name', 'phone', 'email', 'handle', 'allergyDetails', 'preferences', 'healthDetails']),
+    lashSets: [
+      {
+        ...LASH_SET,
+        map,
+        ...fillFields(['type', 'styleName', 'glue', 'glueBatch', 'products', 'notes', 'reactionDetails']),
+      },
+    ],
     patchTests: [{date: '2026-09-14', ...fillFields(['result', 'productName', 'notes'])}],
   });
   expect(recordHtml).not.toContain('<script>');
