@@ -201,6 +201,9 @@ export const clients = {
     editTitle: 'Edit patch test',
     save: 'Save patch test',
     delete: 'Delete patch test',
+    move: 'Move to another client',
+    moveTitle: 'Move this patch test to',
+    formatMoved: clientName => `Patch test moved to ${clientName}`,
     fields: {date: 'Date', result: 'Result', productName: 'Product', notes: 'Notes'},
     productPlaceholder: 'Glue, tint or lift lotion',
     notesPlaceholder: 'Where you applied it, and what you saw',
@@ -210,16 +213,6 @@ export const clients = {
       message: 'Its date, result and notes are deleted from all your devices. It can’t be undone.',
       confirmLabel: 'Delete test',
       cancelLabel: 'Keep test',
-    },
-    allergyOffer: {
-      turnOn: {title: 'Turn on the allergy warning?', confirmLabel: 'Turn on warning'},
-      extend: {title: 'Add this to the allergy warning?', confirmLabel: 'Add to warning'},
-      formatMessage: (clientName, productName) =>
-        productName
-          ? `You’ll see a red warning about ${productName} whenever you open ${clientName}.`
-          : `You’ll see a red warning whenever you open ${clientName}.`,
-      cancel: 'Not now',
-      failed: 'The patch test is saved, but the allergy warning isn’t. Add it in Edit client.',
     },
   },
 };

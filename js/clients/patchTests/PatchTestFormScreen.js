@@ -1,10 +1,12 @@
+import {useState} from 'react';
 import {Button} from '../../components/Button';
 import {RejectionNotice} from '../../syncStatus/RejectionNotice';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollContent} from '../../components/ScrollContent';
-import {useClient} from '../../context';
+import {useClient, useClientCount} from '../../context';
 import {strings} from '../../strings';
+import {ClientPickerSheet} from '../ClientPickerSheet';
 import {ChildRecordLoader} from '../partials/ChildRecordLoader';
 import {SaveFooter} from '../partials/SaveFooter';
 import {PatchTestFields} from './partials/PatchTestFields';
@@ -13,12 +15,25 @@ import {usePatchTestForm} from './usePatchTestForm';
 const {patchTests: patchTestStrings} = strings.clients;
 
 function PatchTestForm({clientId, patchTest}) {
-  const {control, setFocus, writeError, savePatchTest, deletePatchTest} = usePatchTestForm({clientId, patchTest});
+  const {control, setFocus, writeError, savePatchTest, movePatchTest, deletePatchTest} = usePatchTestForm({
+    clientId,
+    patchTest,
+  });
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const clientCount = useClientCount();
   return (
     <>
       <ScrollContent>
         {patchTest && <RejectionNotice recordId={patchTest.id} />}
         <PatchTestFields control={control} setFocus={setFocus} />
+        {patchTest && clientCount > 1 && (
+          <Button
+            label={patchTestStrings.move}
+            icon="account-arrow-right-outline"
+            variant="text"
+            onPress={() => setIsPickerVisible(true)}
+          />
+        )}
         {patchTest && (
           <Button
             label={patchTestStrings.delete}
@@ -28,6 +43,13 @@ function PatchTestForm({clientId, patchTest}) {
           />
         )}
       </ScrollContent>
+      <ClientPickerSheet
+        isVisible={isPickerVisible}
+        title={patchTestStrings.moveTitle}
+        excludedClientId={clientId}
+        onSelect={movePatchTest}
+        onDismiss={() => setIsPickerVisible(false)}
+      />
       <SaveFooter label={patchTestStrings.save} error={writeError} onSave={savePatchTest} />
     </>
   );

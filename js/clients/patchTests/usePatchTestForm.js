@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useAllergyPrompts} from '../../allergies/useAllergyPrompts';
 import {useConfirmation} from '../../components/ConfirmationProvider';
+import {useToast} from '../../components/ToastProvider';
 import {useAccount} from '../../context';
 import {getToday} from '../../domain/dates';
 import {normalizeText} from '../../domain/text';
@@ -20,6 +21,7 @@ export function usePatchTestForm({clientId, patchTest}) {
   const navigation = useNavigation();
   const {store} = useAccount();
   const requestConfirmation = useConfirmation();
+  const showToast = useToast();
   const {offerAllergyFlag, offerWarningReview} = useAllergyPrompts();
   const {control, handleSubmit, setFocus, writeError, saveChanges, writeAndClose} = useRecordForm({
     entity: 'patchTest',
@@ -56,9 +58,32 @@ export function usePatchTestForm({clientId, patchTest}) {
     }
   }
 
+  /** A reaction goes with its test, so both clients' warnings may need to change. */
+  async function closeAfterMove(client, {result, productName}) {
+    showToast(strings.clients.patchTests.formatMoved(client.name));
+    if (result === 'reacted') {
+      await offerAllergyFlag(client.id, productName);
+    }
+    await closeWithoutReaction();
+  }
+
+  async function saveAndMove(client) {
+    await saveChanges();
+    return store.moveRecord('patchTest', patchTest.id, client.id);
+  }
+
+  function movePatchTest(client) {
+    return handleSubmit(values =>
+      writeAndClose(
+        () => saveAndMove(client),
+        () => closeAfterMove(client, toStoredFields(values)),
+      ),
+    )();
+  }
+
   const savePatchTest = handleSubmit(values =>
     writeAndClose(() => writePatchTest(toStoredFields(values)), closeAfterSave),
   );
 
-  return {control, setFocus, writeError, savePatchTest, deletePatchTest};
+  return {control, setFocus, writeError, savePatchTest, movePatchTest, deletePatchTest};
 }

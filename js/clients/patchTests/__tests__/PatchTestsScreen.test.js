@@ -83,3 +83,15 @@ test.each(['America/Los_Angeles', 'Asia/Kolkata'])(
     await waitFor(() => expect(fakeApi.listRecords('patchTest')).toMatchObject([{date: '2025-09-05'}]));
   },
 );
+
+test('a test moves to another client', async () => {
+  await renderApp({clients: [{name: 'Mara Vint', patchTests: [PENDING_TEST]}, {name: 'Hana Sato'}]});
+  await pressButton(/^Mara Vint/);
+  await pressButton(/^Patch test pending/);
+  await pressButton(/^Pending/);
+
+  await pressButton('Move to another client');
+  await pressButton(/^Hana Sato/);
+
+  expect(await screen.findByText('No patch tests yet')).toBeVisible();
+});
