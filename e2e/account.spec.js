@@ -1,7 +1,15 @@
 import {readFile} from 'node:fs/promises';
-import {expect, getButton, openSignIn, submitSignIn, test} from './support/fixtures';
+import {expect, failRequests, getButton, openSignIn, submitSignIn, test} from './support/fixtures';
 
 const SEED_DATA = {clients: [{name: 'Mara Vint', lashSets: [{photoIndexes: [0]}]}]};
+const DELETED_MESSAGE = 'Your account and all its records have been deleted.';
+
+async function deleteAccount(page) {
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Delete account').click();
+  await page.getByRole('checkbox', {name: 'I know this can’t be undone'}).click();
+  await getButton(page, 'Delete account and all data').click();
+}
 
 test('the sample studio login opens its seeded records', async ({page}) => {
   await openSignIn(page);
@@ -43,14 +51,27 @@ test('another account on the same device sees none of the first account’s clie
 test('deleting the account signs out every device', async ({page, signIn, openSecondDevice}) => {
   await signIn(SEED_DATA);
   const secondPage = await openSecondDevice();
-  await getButton(page, 'Settings').click();
-  await getButton(page, 'Delete account').click();
-  await page.getByRole('checkbox', {name: 'I know this can’t be undone'}).click();
 
-  await getButton(page, 'Delete account and all data').click();
+  await deleteAccount(page);
 
-  await expect(page.getByText('Your account and all its records have been deleted.')).toBeVisible();
-  await expect(secondPage.getByText('Your account and all its records have been deleted.')).toBeVisible();
+  await expect(page.getByText(DELETED_MESSAGE)).toBeVisible();
+  await expect(secondPage.getByText(DELETED_MESSAGE)).toBeVisible();
+});
+
+test('a device whose session expired removes the book of a deleted account', async ({page, signIn, openSecondDevice}) => {
+  await signIn(SEED_DATA);
+  const secondPage = await openSecondDevice();
+  await failRequests(secondPage, '**/api/**', 401, 'unauthenticated');
+  await secondPage.reload();
+  await expect(secondPage.getByText('Book kept on this phone')).toBeVisible();
+  await deleteAccount(page);
+  await expect(page.getByText(DELETED_MESSAGE)).toBeVisible();
+
+  await secondPage.unroute('**/api/**');
+  await secondPage.reload();
+
+  await expect(secondPage.getByText(DELETED_MESSAGE)).toBeVisible();
+  await expect(secondPage.getByText('Book kept on this phone')).toBeHidden();
 });
 
 test('a double tap on Delete account deletes nothing', async ({page, signIn}) => {

@@ -1,7 +1,7 @@
 import {createFreePlanSeedData} from '../../dev/seed/seedData';
 import {BUY_LABEL, buyInSandbox, chooseInSandbox, manageInSandbox} from '../support/billing';
 import {captureScreen} from '../support/captureScreen';
-import {getButton, setOffline, test} from '../support/fixtures';
+import {failRequests, getButton, setOffline, test} from '../support/fixtures';
 
 const VERIFY_URL_PATTERN = '**/billing/verify';
 
@@ -11,7 +11,7 @@ async function captureWithText(page, expectedText, screenName) {
 }
 
 function rejectVerification(page, status, code) {
-  return page.route(VERIFY_URL_PATTERN, route => route.fulfill({status, json: {error: {code, message: code}}}));
+  return failRequests(page, VERIFY_URL_PATTERN, status, code);
 }
 
 test.beforeEach(({signIn}) => signIn(createFreePlanSeedData()));
@@ -50,6 +50,8 @@ test('billing outcomes', async ({page}) => {
   await captureWithText(page, 'took too long', 'paywall-timeout');
   await buyInSandbox(page, 'Ask for approval');
   await captureWithText(page, 'Waiting for approval', 'paywall-pending');
+  await page.evaluate(() => window.platform.billing.emitStatus({state: 'none'}));
+  await captureWithText(page, 'hasn’t been approved', 'paywall-not-approved');
 });
 
 test('verification outcomes', async ({page}) => {
@@ -71,6 +73,9 @@ test('offline', async ({page}) => {
   await captureWithText(page, 'You’re offline', 'paywall-offline');
   await buyInSandbox(page);
   await captureWithText(page, 'Turn on Pro', 'paywall-unverified');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Settings').click();
+  await captureWithText(page, 'You’ve paid', 'plan-unverified');
 });
 
 test('plan card', async ({page}) => {

@@ -1,6 +1,6 @@
 import {createFreePlanSeedData} from '../../dev/seed/seedData';
 import {captureScreen} from '../support/captureScreen';
-import {expect, getButton, setOffline, test, waitUntilSynced} from '../support/fixtures';
+import {expect, failRequests, getButton, setOffline, test, waitUntilSynced} from '../support/fixtures';
 
 const CLIENTS = createFreePlanSeedData().clients.slice(0, 4);
 
@@ -11,13 +11,17 @@ async function addClient(page, name) {
   await getButton(page, 'Back').click();
 }
 
-async function repeatSetWithPhotos(page) {
+async function startSetWithPhotos(page) {
   await getButton(page, /Mara Vint/).click();
   await getButton(page, 'Repeat last set').click();
   const fileChooserEvent = page.waitForEvent('filechooser');
   await getButton(page, 'Library').click();
   await (await fileChooserEvent).setFiles(['dev/seed/photos/set-photo-1.jpg', 'dev/seed/photos/set-photo-2.jpg']);
   await expect(page.getByText('2 of 12')).toBeVisible();
+}
+
+async function repeatSetWithPhotos(page) {
+  await startSetWithPhotos(page);
   await getButton(page, 'Save set').click();
   await getButton(page, 'Back').click();
 }
@@ -34,6 +38,45 @@ test('settings', async ({page, signIn}) => {
   await page.getByRole('checkbox', {name: 'I know this can’t be undone'}).click();
   await getButton(page, 'Delete account and all data').click();
   await captureScreen(page, 'settings-delete-account-failed');
+});
+
+test('studio name', async ({page, signIn}) => {
+  await signIn({clients: CLIENTS});
+  await getButton(page, 'Settings').click();
+  await getButton(page, /^Studio name/).click();
+  await page.getByRole('textbox', {name: 'Name'}).fill('Wren Lashes and Brows, '.repeat(3));
+  await captureScreen(page, 'settings-studio-name-error');
+
+  await page.getByRole('textbox', {name: 'Name'}).fill('Wren Lashes and Brows');
+  await getButton(page, 'Save name').click();
+  await getButton(page, /^Share error log/).click();
+  await captureScreen(page, 'settings-error-log-empty');
+});
+
+test('failed sync', async ({page, signIn}) => {
+  await signIn({clients: CLIENTS});
+  await failRequests(page, '**/api/sync*', 503, 'service_unavailable');
+  await page.reload();
+  await expect(page.getByRole('alert')).toContainText('Last backed up today');
+  await captureScreen(page, 'sync-failed-list');
+
+  await getButton(page, 'Details').click();
+  await captureScreen(page, 'sync-failed');
+});
+
+test('draft and failing uploads', async ({page, signIn}) => {
+  await signIn({clients: CLIENTS});
+  await startSetWithPhotos(page);
+  await page.reload();
+  await getButton(page, 'Backup: Unfinished set').click();
+  await captureScreen(page, 'sync-draft');
+
+  await failRequests(page, '**/api/photos', 503, 'service_unavailable');
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Save set').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Backup: Failed').click();
+  await captureScreen(page, 'sync-uploads-failing');
 });
 
 test('import and export', async ({page, signIn}) => {
@@ -77,7 +120,7 @@ test('sync status', async ({page, signIn, openSecondDevice}) => {
   const secondPage = await openSecondDevice();
   await addClient(secondPage, 'Lucía Ortega');
   await waitUntilSynced(secondPage);
-  await page.route('**/api/photos', route => route.fulfill({status: 400, json: {error: {code: 'invalid_photo'}}}));
+  await failRequests(page, '**/api/photos', 400, 'invalid_photo');
   await setOffline(page, false);
   await expect(getButton(page, 'View')).toHaveCount(2);
   await captureScreen(page, 'sync-rejected');

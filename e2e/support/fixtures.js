@@ -48,6 +48,11 @@ export async function setOffline(page, isOffline) {
   );
 }
 
+/** Answers the requests to `urlPattern` with an API error, until `page.unroute(urlPattern)`. */
+export function failRequests(page, urlPattern, status, code) {
+  return page.route(urlPattern, route => route.fulfill({status, json: {error: {code, message: code}}}));
+}
+
 async function openClientList(page, email) {
   await openSignIn(page);
   await submitSignIn(page, email);
