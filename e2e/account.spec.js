@@ -58,7 +58,11 @@ test('deleting the account signs out every device', async ({page, signIn, openSe
   await expect(secondPage.getByText(DELETED_MESSAGE)).toBeVisible();
 });
 
-test('a device whose session expired removes the book of a deleted account', async ({page, signIn, openSecondDevice}) => {
+test('a device whose session expired removes the book of a deleted account', async ({
+  page,
+  signIn,
+  openSecondDevice,
+}) => {
   await signIn(SEED_DATA);
   const secondPage = await openSecondDevice();
   await failRequests(secondPage, '**/api/**', 401, 'unauthenticated');

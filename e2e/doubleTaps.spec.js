@@ -4,14 +4,14 @@ import {getRadio, openNewMap, tapZone} from './support/lashMap';
 
 const MARA = {name: 'Mara Vint', lashSets: [{date: getDateDaysAgo(14), type: 'hybrid', photoIndexes: [0, 1]}]};
 
-/** Taps twice at the horizontal center of `button`, and waits for whatever the second tap could have started. */
+/** Taps the lower part of `button` twice, and waits for whatever the second tap could have started. */
 async function doubleTap(button, intervalMs) {
   const page = button.page();
   await button.hover();
   const {x, y, width, height} = await button.boundingBox();
-  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.mouse.click(x + width / 2, y + height * 0.8);
   await page.waitForTimeout(intervalMs);
-  await page.mouse.click(x + width / 2 + 8, y + height / 2);
+  await page.mouse.click(x + width / 2 + 8, y + height * 0.8);
   await page.waitForTimeout(600);
 }
 

@@ -5,7 +5,7 @@ import {Easing, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useDoubleTapGuard} from '../components/DoubleTapGuard';
 import {OverlayHost} from '../components/OverlayHost';
-import {DiscardedWorkSheet} from '../syncStatus/DiscardedWorkSheet';
+import {SyncNoticeSheet} from '../syncStatus/SyncNoticeSheet';
 import {ANIMATION_DURATION_MS, useTheme} from '../theme';
 import {ROUTES} from './routes';
 
@@ -62,7 +62,7 @@ export function AccountNavigator() {
     <NavigationContainer theme={navigationTheme}>
       <OverlayHost>
         <ScreenStack />
-        <DiscardedWorkSheet />
+        <SyncNoticeSheet />
       </OverlayHost>
     </NavigationContainer>
   );

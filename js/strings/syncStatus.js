@@ -1,6 +1,19 @@
 import {LIMITS} from '../api/generated/constants';
 import {formatCount} from './formatCount';
 
+const RESTORED_RECORD_FORMATTERS = {
+  client: clientName => `${clientName}’s record`,
+  lashSet: clientName => `a set for ${clientName}`,
+  patchTest: clientName => `a patch test for ${clientName}`,
+  photo: clientName => `a photo of ${clientName}`,
+  formPhoto: clientName => `a form for ${clientName}`,
+  savedMap: () => 'a saved map',
+};
+
+function formatList(items) {
+  return items.length === 1 ? items[0] : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
 export const syncStatus = {
   title: 'Backup',
   formatButtonLabel: summary => `Backup: ${summary}`,
@@ -70,6 +83,7 @@ export const syncStatus = {
     patchTest: clientName => `Patch test for ${clientName}`,
     savedMap: () => 'Saved map',
     client: clientName => clientName,
+    formPhoto: (clientName, count) => `${count === 1 ? 'Form' : formatCount(count, 'form')} for ${clientName}`,
     photo: (clientName, count) => `${count === 1 ? 'Photo' : formatCount(count, 'photo')} of ${clientName}`,
   },
   deletedItems: {
@@ -78,6 +92,7 @@ export const syncStatus = {
     patchTest: 'Deleted patch test',
     savedMap: 'Deleted map',
     photo: 'Deleted photo',
+    formPhoto: 'Deleted form',
   },
   rejectionTitle: 'Not backed up yet',
   reasons: {
@@ -85,13 +100,63 @@ export const syncStatus = {
     setLimit: `Over the free limit of ${LIMITS.freeSetCountPerClient} sets`,
     invalidFields: 'One of its details needs correcting',
     parentNotSynced: 'Its client isn’t backed up yet',
+    countLimits: {
+      savedMap: `Over the limit of ${LIMITS.savedMapCount} saved maps. Delete one to make room.`,
+      patchTest: `This client has ${LIMITS.patchTestCountPerClient} patch tests already. Delete one to make room.`,
+      formPhoto: `This client has ${LIMITS.formPhotoCountPerClient} forms already. Delete one to make room.`,
+    },
+    deleteLimit: 'Deleted on this phone, but your backup can’t record any more deletions like it',
+    reviewRequired: 'Review what was also written on another device first',
+    missingRecord: 'Your backup doesn’t have this record yet',
     unknown: 'Couldn’t back up',
   },
-  recoveryActions: {edit: 'Edit', view: 'View'},
-  discardedWork: {
-    title: 'Deleted on another device',
-    formatMessage: clientNames =>
-      `Something you were working on${clientNames.length > 0 ? ` for ${clientNames.join(' and ')}` : ''} was deleted on another device, so your latest changes to it weren’t kept.`,
+  recoveryActions: {edit: 'Edit', view: 'View', review: 'Review'},
+  supersededValues: {
+    title: 'Also written on another device',
+    recordFormatters: {lashSet: date => `The set of ${date}`, patchTest: date => `The patch test of ${date}`},
+    formatPosition: count => `1 of ${count}`,
+    current: 'Showing now',
+    formatOther: moment => `Also written ${moment}`,
+    empty: 'Nothing',
+    freehandOnly: 'Freehand only',
+    keepBoth: 'Keep both',
+    use: 'Use this one',
+    dismiss: 'Dismiss',
+    formatAllergyConfirmation: details => ({
+      icon: 'alert',
+      title: 'Remove these allergy details?',
+      message: `“${details}” will be deleted from all your devices, and will no longer trigger warnings.`,
+      confirmLabel: 'Remove details',
+      cancelLabel: 'Go back',
+      isDestructive: true,
+    }),
+    combine: {
+      title: 'Shorten to keep both',
+      formatMessage: maxLength =>
+        `Together they’re over the limit of ${formatCount(maxLength, 'character')}. Both versions stay as they are until you save.`,
+      emptyError: 'Keep some of the text.',
+      save: 'Save',
+      cancel: 'Not now',
+    },
+  },
+  notices: {
+    workDiscarded: {
+      title: 'Deleted on another device',
+      formatMessage(notices) {
+        const clientNames = notices.flatMap(notice => notice.clientName ?? []);
+        const owner = clientNames.length > 0 ? ` for ${formatList(clientNames)}` : '';
+        return `Something you were working on${owner} was deleted on another device, so your latest changes to it weren’t kept.`;
+      },
+    },
+    deleteRefused: {
+      title: 'Not deleted',
+      formatMessage(notices) {
+        const subjects = formatList(
+          notices.map(({entity, clientName}) => RESTORED_RECORD_FORMATTERS[entity](clientName)),
+        );
+        return `Another device had newer work on ${subjects}, so your delete was undone. Take a look, and delete again if you still want to.`;
+      },
+    },
     confirm: 'OK',
   },
 };

@@ -14,7 +14,7 @@ const STATE_APPEARANCES = {
   rejected: {icon: 'cloud-alert', tone: 'warning'},
 };
 
-/** @returns {string} For example "today at 14:05" or "on 3 January 2027 at 09:30". */
+/** @returns {string} For example "today at 14:05" or "on 3 Jan 2027 at 09:30". */
 export function formatMoment(timestamp) {
   const date = toCalendarDate(new Date(timestamp));
   return strings.syncStatus.formatMoment(

@@ -1,7 +1,6 @@
 import {AllergyBanner} from '../../allergies/AllergyBanner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {FirstSyncNotice, FirstSyncState} from '../../syncStatus/FirstSyncProgress';
 import {Footer} from '../../components/Footer';
 import {ListCard} from '../../components/ListCard';
 import {LoadingState} from '../../components/LoadingState';
@@ -10,7 +9,11 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollContent} from '../../components/ScrollContent';
 import {useClient, useClientRecords, useIsFirstSync} from '../../context';
+import {formatLongDate} from '../../domain/dates';
+import {joinDetails} from '../../sets/joinDetails';
 import {strings} from '../../strings';
+import {FirstSyncNotice, FirstSyncState} from '../../syncStatus/FirstSyncProgress';
+import {SupersededValues} from '../../syncStatus/SupersededValues';
 import {DeletedClientScreen} from '../partials/DeletedClientScreen';
 import {PatchTestRow} from './partials/PatchTestRow';
 
@@ -30,6 +33,14 @@ function PatchTestHistory({clientId, onOpen}) {
   return (
     <ScrollContent>
       <FirstSyncNotice />
+      {patchTests.map(patchTest => (
+        <SupersededValues
+          key={patchTest.id}
+          entity="patchTest"
+          record={patchTest}
+          recordName={joinDetails([formatLongDate(patchTest.date), patchTest.productName])}
+        />
+      ))}
       <ListCard>
         {patchTests.map(patchTest => (
           <PatchTestRow key={patchTest.id} patchTest={patchTest} onPress={() => onOpen(patchTest.id)} />

@@ -10,6 +10,7 @@ import {useToast} from '../../components/ToastProvider';
 import {Touchable} from '../../components/Touchable';
 import {useAccount, useSavedMaps} from '../../context';
 import {strings} from '../../strings';
+import {SupersededValues} from '../../syncStatus/SupersededValues';
 import {RADII, SPACING} from '../../theme';
 import {formatLayerSummary, formatMapSummary} from '../formatMapSummary';
 import {LashMapView} from '../LashMapView';
@@ -76,6 +77,9 @@ export function MyMapsSheet({isVisible, map, onSelect, onDismiss}) {
   return (
     <>
       <Sheet isVisible={isVisible} title={LABELS.title} onDismiss={onDismiss}>
+        {savedMaps.map(savedMap => (
+          <SupersededValues key={savedMap.id} entity="savedMap" record={savedMap} recordName={savedMap.name} />
+        ))}
         {savedMaps.length === 0 ? (
           <Text color="onSurfaceVariant">{LABELS.emptyList}</Text>
         ) : (

@@ -105,6 +105,22 @@ test('a sheet reports an edit that another device’s delete discarded', async (
   expect(await screen.findByText(/for Mara Vint was deleted on another device/)).toBeOnTheScreen();
 });
 
+test('a sheet explains a delete that newer work undid, until it is dismissed', async () => {
+  const app = await renderApp({clients: [{id: 'client-1', name: 'Mara Vint'}]});
+  await setOnline(app, false);
+  for (const buttonName of [/Mara Vint/, 'Edit client', 'Delete client', 'Delete client']) {
+    await pressButton(buttonName);
+  }
+  const updatedAt = new Date(Date.now() + 60_000).toISOString();
+  app.fakeApi.putRecord('lashSet', {clientId: 'client-1', date: '2027-01-03', type: 'classic', updatedAt});
+  await setOnline(app, true);
+  await screen.findByText('Not deleted');
+
+  await app.restartApp();
+
+  expect(await screen.findByText(/^Another device had newer work on Mara Vint’s record/)).toBeOnTheScreen();
+});
+
 test('the sheet names every client whose edit was discarded', async () => {
   const clients = [
     {id: 'client-1', name: 'Mara Vint'},

@@ -21,6 +21,7 @@ const ENTITY_ICONS = {
   lashSet: 'eye-outline',
   patchTest: 'test-tube',
   savedMap: 'bookmark-outline',
+  formPhoto: 'file-document-outline',
   photo: 'image-multiple-outline',
 };
 

@@ -8,18 +8,19 @@ import {Card} from '../../../components/Card';
 import {Footer} from '../../../components/Footer';
 import {NoteQuote} from '../../../components/NoteQuote';
 import {Notice} from '../../../components/Notice';
+import {useIsTablet} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {Text} from '../../../components/Text';
-import {useIsTablet} from '../../../components/Screen';
 import {usePlatform} from '../../../context';
+import {LASH_SET_FIELDS} from '../../../domain/lashSetFields';
 import {isExtensionSet} from '../../../domain/setSummary';
 import {TraysCard} from '../../../lashMap/TraysCard';
 import {isMapEmpty} from '../../../lashMap/zones';
 import {PhotoGrid} from '../../../photos/PhotoGrid';
 import {strings} from '../../../strings';
 import {RejectionNotice} from '../../../syncStatus/RejectionNotice';
+import {SupersededValues} from '../../../syncStatus/SupersededValues';
 import {SPACING} from '../../../theme';
-import {LASH_SET_FIELDS} from '../../../domain/lashSetFields';
 import {LiftTiles} from '../../LiftTiles';
 import {useRepeatSet} from '../../useRepeatSet';
 import {DetailsCard} from './DetailsCard';
@@ -100,6 +101,7 @@ export function SetDetailContent({client, records, lashSet, onRemoved}) {
           />
         )}
         <SetWarnings client={client} records={records} lashSet={lashSet} />
+        <SupersededValues entity="lashSet" record={lashSet} />
         <RejectionNotice recordId={id} />
         {hasMap ? <MapSection map={map} note={note} /> : note}
         {isTablet ? (

@@ -1,0 +1,173 @@
+import {mapValues} from 'es-toolkit';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../components/Button';
+import {Card} from '../components/Card';
+import {useConfirmation} from '../components/ConfirmationProvider';
+import {useDoubleTapGuard} from '../components/DoubleTapGuard';
+import {getSaveErrorMessage} from '../components/getSaveErrorMessage';
+import {Icon} from '../components/Icon';
+import {NoteQuote} from '../components/NoteQuote';
+import {Notice} from '../components/Notice';
+import {Text} from '../components/Text';
+import {useExclusiveAction} from '../components/useExclusiveAction';
+import {useAccount} from '../context';
+import {countCodePoints} from '../domain/text';
+import {formatLayerSummary, formatMapSummary} from '../lashMap/formatMapSummary';
+import {LashMapView} from '../lashMap/LashMapView';
+import {strings} from '../strings';
+import {SPACING, useTheme} from '../theme';
+import {CombineTextsSheet} from './CombineTextsSheet';
+import {formatMoment} from './describeSyncStatus';
+import {combineTexts, getReviewedFields, listSupersededValues, REVIEW_FIELDS} from './supersededFields';
+
+const reviewStrings = strings.syncStatus.supersededValues;
+
+function Version({fieldName, field: {format = String}, label, value, color}) {
+  if (!value) {
+    return <NoteQuote label={label} text={reviewStrings.empty} color={color} />;
+  }
+  if (fieldName !== 'map') {
+    return <NoteQuote label={label} text={format(value)} color={color} />;
+  }
+  const summaries = [formatMapSummary(value) ?? reviewStrings.freehandOnly, formatLayerSummary(value)];
+  return (
+    <View style={styles.map}>
+      <NoteQuote label={label} text={summaries.filter(Boolean).join(' · ')} color={color} />
+      <LashMapView map={value} variant="card" />
+    </View>
+  );
+}
+
+function ValueReview({entity, record, recordName, supersededValue: {id, field: fieldName, value, updatedAt}}) {
+  const {store} = useAccount();
+  const requestConfirmation = useConfirmation();
+  const {runExclusive} = useExclusiveAction();
+  const [errorMessage, setErrorMessage] = useState(null);
+  const [isShortening, setIsShortening] = useState(false);
+  const field = REVIEW_FIELDS[entity][fieldName];
+  const currentValue = record[fieldName];
+  const combinedText = field.maxLength && currentValue ? combineTexts(currentValue, value) : null;
+
+  function saveReview(fields = {}) {
+    // What this render shows, so that a value that syncs in during a confirmation is not taken as seen.
+    const previousValues = mapValues(fields, (newValue, name) => record[name] ?? null);
+    return runExclusive(() =>
+      store
+        .reviewSupersededValue(entity, record.id, id, fields, previousValues)
+        .catch(error => setErrorMessage(getSaveErrorMessage(error))),
+    );
+  }
+
+  async function confirmDiscard(discardedValue) {
+    const isAllergyText = fieldName === 'allergyDetails' && discardedValue;
+    return !isAllergyText || requestConfirmation(reviewStrings.formatAllergyConfirmation(discardedValue));
+  }
+
+  function saveValue(newValue) {
+    return saveReview(getReviewedFields(fieldName, newValue));
+  }
+
+  function keepBoth() {
+    if (countCodePoints(combinedText) <= field.maxLength) {
+      saveValue(combinedText);
+    } else {
+      setIsShortening(true);
+    }
+  }
+
+  async function replaceCurrentValue() {
+    if (await confirmDiscard(currentValue)) {
+      await saveValue(value);
+    }
+  }
+
+  async function dismissValue() {
+    if (await confirmDiscard(value)) {
+      await saveReview();
+    }
+  }
+
+  const versionProps = {fieldName, field};
+  return (
+    <View style={styles.review}>
+      <Text variant="bodyStrong">{recordName ? `${field.label} · ${recordName}` : field.label}</Text>
+      <Version {...versionProps} label={reviewStrings.current} value={currentValue} color="onSurfaceVariant" />
+      <Version
+        {...versionProps}
+        label={reviewStrings.formatOther(formatMoment(updatedAt))}
+        value={value}
+        color="warning"
+      />
+      {errorMessage && <Notice message={errorMessage} />}
+      <View style={styles.actions}>
+        {combinedText && <Button isCompact label={reviewStrings.keepBoth} onPress={keepBoth} style={styles.action} />}
+        <Button
+          isCompact
+          variant="tonal"
+          label={reviewStrings.use}
+          onPress={replaceCurrentValue}
+          style={styles.action}
+        />
+        <Button isCompact variant="text" label={reviewStrings.dismiss} onPress={dismissValue} style={styles.action} />
+      </View>
+      <CombineTextsSheet
+        isVisible={isShortening}
+        field={field}
+        combinedText={combinedText}
+        errorMessage={errorMessage}
+        onSave={saveValue}
+        onDismiss={() => setIsShortening(false)}
+      />
+    </View>
+  );
+}
+
+function ReviewCard({supersededValues, style, ...reviewProps}) {
+  const {colors} = useTheme();
+  const [supersededValue] = supersededValues;
+  return (
+    <Card style={[styles.card, style]}>
+      <View style={[styles.header, {backgroundColor: colors.warningContainer}]}>
+        <Icon name="tablet-cellphone" size={20} color="warning" />
+        <Text role="heading" variant="chip" color="warning" style={styles.title}>
+          {reviewStrings.title}
+        </Text>
+        {supersededValues.length > 1 && (
+          <Text variant="caption" color="warning">
+            {reviewStrings.formatPosition(supersededValues.length)}
+          </Text>
+        )}
+      </View>
+      <ValueReview key={supersededValue.id} supersededValue={supersededValue} {...reviewProps} />
+    </Card>
+  );
+}
+
+/**
+ * Offers the values of `record` that lost to another device's edit, one at a time. Renders nothing without any.
+ *
+ * @param {{entity: import('../Types').Entity, record: import('../Types').StoredRecord, recordName?: string}} props
+ *   `recordName` identifies the record on a screen that lists several.
+ */
+export function SupersededValues(props) {
+  const supersededValues = listSupersededValues(props.entity, props.record);
+  useDoubleTapGuard(supersededValues.length);
+  return supersededValues.length > 0 ? <ReviewCard supersededValues={supersededValues} {...props} /> : null;
+}
+
+const styles = StyleSheet.create({
+  card: {paddingHorizontal: 0, paddingVertical: 0},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  title: {flex: 1},
+  review: {gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  map: {gap: SPACING.sm, maxWidth: 420},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs},
+  action: {flexGrow: 1},
+});

@@ -1,0 +1,108 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {pressButton, renderApp} from '../../../dev/testing/renderApp';
+import {applyPreset} from '../../lashMap/presets';
+
+const TITLE = 'Also written on another device';
+
+/** Opens the page of a client that has `fields`, and one superseded `value` of `field`. */
+async function openClient(fields, field, value) {
+  const supersededValues = [{id: 'value-1', field, value, updatedAt: '2027-01-03T09:30:00.000Z'}];
+  const app = await renderApp({clients: [{name: 'Mara Vint', ...fields, supersededValues}]});
+  await pressButton(/^Mara Vint/);
+  await screen.findByText(TITLE);
+  return app;
+}
+
+async function waitForReviewedClient({fakeApi}) {
+  await waitFor(() => expect(fakeApi.listRecords('client')[0].supersededValues ?? []).toEqual([]));
+  return fakeApi.listRecords('client')[0];
+}
+
+test.each([
+  ['Keep both', 'Sleeps on her left\nPrefers mornings'],
+  ['Use this one', 'Prefers mornings'],
+  ['Dismiss', 'Sleeps on her left'],
+])('%s ends the review on the server', async (buttonName, expectedNotes) => {
+  const app = await openClient({notes: 'Sleeps on her left'}, 'notes', 'Prefers mornings');
+
+  await pressButton(buttonName);
+
+  expect(await waitForReviewedClient(app)).toMatchObject({notes: expectedNotes});
+  expect(screen.queryByText(TITLE)).toBeNull();
+});
+
+describe('two texts that together exceed the limit', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await openClient({preferences: 'a'.repeat(600)}, 'preferences', 'b'.repeat(600));
+    await pressButton('Keep both');
+  });
+
+  test('are not saved', async () => {
+    await pressButton('Save');
+
+    expect(await screen.findByText('Keep this to 1,000 characters. It’s 201 over.')).toBeOnTheScreen();
+    expect(app.fakeApi.listRequests('POST /sync')).toEqual([]);
+  });
+
+  test('are saved once shortened', async () => {
+    fireEvent.changeText(await screen.findByDisplayValue(/^a+\sb+$/), 'Wispy and short');
+
+    await pressButton('Save');
+
+    expect(await waitForReviewedClient(app)).toMatchObject({preferences: 'Wispy and short'});
+  });
+});
+
+test('keeping superseded allergy details turns the flag on', async () => {
+  const app = await openClient({hasAllergy: false, allergyDetails: 'Watery eyes'}, 'allergyDetails', 'Latex');
+
+  await pressButton('Keep both');
+
+  expect(await waitForReviewedClient(app)).toMatchObject({hasAllergy: true, allergyDetails: 'Watery eyes\nLatex'});
+});
+
+test('dismissing allergy details asks first', async () => {
+  await openClient({hasAllergy: true, allergyDetails: 'Gel pads'}, 'allergyDetails', 'Latex');
+
+  await pressButton('Dismiss');
+
+  expect(await screen.findByText(/^“Latex” will be deleted from all your devices/)).toBeOnTheScreen();
+});
+
+test('a list of conditions is shown in words, without Keep both', async () => {
+  await openClient({healthConditions: ['glasses']}, 'healthConditions', ['dry_eyes', 'pregnant']);
+
+  expect(screen.getByText('Dry eyes, Pregnant')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Keep both'})).toBeNull();
+});
+
+test.each([
+  ['lashSets', 'The set of 3 Jan 2027'],
+  ['patchTests', 'The patch test of 3 Jan 2027'],
+])('a client’s page leads to the superseded notes of one of the %s', async (listName, expectedMessage) => {
+  const supersededValues = [{id: 'value-1', field: 'notes', value: 'Itchy lid', updatedAt: '2027-01-03T09:30:00.000Z'}];
+  const result = listName === 'patchTests' ? {result: 'passed'} : {};
+  await renderApp({clients: [{name: 'Mara Vint', [listName]: [{date: '2027-01-03', ...result, supersededValues}]}]});
+  await pressButton(/^Mara Vint/);
+  await screen.findByText(expectedMessage);
+
+  await pressButton('Review');
+
+  expect(await screen.findByText('Itchy lid')).toBeOnTheScreen();
+});
+
+test('My maps replaces a saved map with its superseded version', async () => {
+  const dollMap = applyPreset(null, 'doll', 'classic');
+  const supersededValues = [{id: 'value-1', field: 'map', value: dollMap, updatedAt: '2027-01-03T09:30:00.000Z'}];
+  const savedMaps = [{name: 'Soft fox', map: applyPreset(null, 'cat', 'classic'), supersededValues}];
+  const {fakeApi} = await renderApp({clients: [{name: 'Mara Vint'}], savedMaps});
+  for (const buttonName of [/^Mara Vint/, 'New set', 'Edit map', /^My maps/]) {
+    await pressButton(buttonName);
+  }
+
+  await pressButton('Use this one');
+
+  await waitFor(() => expect(fakeApi.listRecords('savedMap')[0].map.presetKey).toBe('doll'));
+});
