@@ -2,6 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {range} from 'es-toolkit';
 import {expectLoggedError} from '../../../dev/fakes/logger.fake';
 import {pressButton, renderApp} from '../../../dev/testing/renderApp';
+import {applyPreset} from '../../lashMap/presets';
 import {renderWithFailedUpload, renderWithPendingClient, renderWithRejectedClient, setOnline} from './unsyncedWork';
 
 /** Fails more requests than the retries of one test send. */
@@ -172,13 +173,14 @@ test('a Retry that cannot be stored is reported', async () => {
 
 describe('a rejected saved map', () => {
   beforeEach(async () => {
-    const {fakeApi} = await renderApp({clients: [{name: 'Mara Vint'}]});
+    const savedMaps = [{name: 'Fox', map: applyPreset(null, 'cat', 'classic')}];
+    const {fakeApi} = await renderApp({clients: [{name: 'Mara Vint'}], savedMaps});
     fakeApi.rejectChanges(({op}) => op === 'upsert' && 'validation_failed');
-    for (const buttonName of [/Mara Vint/, 'New set', 'Edit map', 'Increase length', 'Save map']) {
+    for (const buttonName of [/Mara Vint/, 'New set', 'Edit map', 'My maps', /. Fox$/, 'Rename']) {
       await pressButton(buttonName);
     }
     fireEvent.changeText(await screen.findByLabelText('Map name'), 'Soft fox');
-    for (const buttonName of ['Save', 'Undo', 'Close', 'Close', 'Back', 'Backup: Needs attention']) {
+    for (const buttonName of ['Save', 'Close', 'Close', 'Back', 'Backup: Needs attention']) {
       await pressButton(buttonName);
     }
   });

@@ -1,7 +1,9 @@
 import {REVIEWABLE_FIELDS} from '../../api/generated/constants';
 import {combineTexts, REVIEW_FIELDS} from '../supersededFields';
 
-const REVIEWABLE_PAIRS = Object.entries(REVIEWABLE_FIELDS).flatMap(([entity, fieldNames]) => fieldNames.map(fieldName => [entity, fieldName]));
+const REVIEWABLE_PAIRS = Object.entries(REVIEWABLE_FIELDS).flatMap(([entity, fieldNames]) =>
+  fieldNames.map(fieldName => [entity, fieldName]),
+);
 
 test.each(REVIEWABLE_PAIRS)('a superseded %s %s has a label', (entity, fieldName) => {
   expect(REVIEW_FIELDS[entity][fieldName].label).toEqual(expect.any(String));
