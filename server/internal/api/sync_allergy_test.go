@@ -96,7 +96,7 @@ func TestFlagGoesOffAfterSupersededDetailsAreReviewed(t *testing.T) {
 	clientID := device.CreateRecord(apitest.NewClientCreate().WithPayload(newFlagged(nil)))
 	supersedeText(device, clientID, "allergyDetails", "Latex")
 
-	device.ApplyChanges(newReview("client", device.PullRecords()[clientID]),
+	device.ApplyChanges(newClientReview(device.PullRecords()[clientID]),
 		newAllergyEdit(clientID, "11:01", newFlagged("Winner"), newUnflagged("Winner")))
 
 	assert.Subset(t, device.PullRecords()[clientID], newUnflagged("Winner"))

@@ -242,7 +242,7 @@ func TestResendDoesNotBringBackAReviewedValue(t *testing.T) {
 	f := startWithBackup(t)
 	supersedeText(f.Device, f.clientID, "preferences", "Wispy")
 	stalePage := f.PullPage("")
-	f.ApplyChanges(newReview("client", f.pullClient()))
+	f.ApplyChanges(newClientReview(f.pullClient()))
 	f.resend(f.restoreBackup())
 
 	f.resend(stalePage)

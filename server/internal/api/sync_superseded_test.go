@@ -38,9 +38,9 @@ func listSuperseded(record apitest.Object, property string) []any {
 	return properties
 }
 
-// newReview returns a change that reviews all superseded values of a pulled record.
-func newReview(entity string, record apitest.Object) apitest.Change {
-	review := apitest.NewUpdate(entity, record["id"].(string), formatTime("11:00"), nil)
+// newClientReview returns a change that reviews all superseded values of a pulled client.
+func newClientReview(record apitest.Object) apitest.Change {
+	review := apitest.NewUpdate("client", record["id"].(string), formatTime("11:00"), nil)
 	for _, valueID := range listSuperseded(record, "id") {
 		review.ReviewedValueIDs = append(review.ReviewedValueIDs, valueID.(string))
 	}
@@ -164,7 +164,7 @@ func TestReviewRemovesOnlyTheValuesThatItNames(t *testing.T) {
 	device := apitest.StartServer(t).SignIn("anna")
 	clientID := device.CreateRecord(apitest.NewClientCreate())
 	supersedeText(device, clientID, "notes", "Reviewed")
-	review := newReview("client", device.PullRecords()[clientID])
+	review := newClientReview(device.PullRecords()[clientID])
 	supersedeText(device, clientID, "preferences", "Not reviewed")
 
 	device.ApplyChanges(review)
@@ -178,7 +178,7 @@ func TestReviewCanKeepBothTexts(t *testing.T) {
 	clientID := device.CreateRecord(apitest.NewClientCreate())
 	supersedeText(device, clientID, "notes", "Wispy")
 
-	device.ApplyChanges(newReview("client", device.PullRecords()[clientID]).
+	device.ApplyChanges(newClientReview(device.PullRecords()[clientID]).
 		WithPayload(apitest.Object{"notes": "Winner\nWispy"}).WithPreviousValues(apitest.Object{"notes": "Winner"}))
 
 	client := device.PullRecords()[clientID]
@@ -217,7 +217,7 @@ func TestReviewMakesRoomForARejectedChange(t *testing.T) {
 	clientID, excessChange := fillSupersededValues(t, device)
 	require.Equal(t, []string{"review_required"}, apitest.ListOutcomes(device.PushChanges(excessChange)))
 
-	device.ApplyChanges(newReview("client", device.PullRecords()[clientID]), excessChange)
+	device.ApplyChanges(newClientReview(device.PullRecords()[clientID]), excessChange)
 
 	assert.Equal(t, excessChange.Payload["notes"], device.PullRecords()[clientID]["notes"])
 }
