@@ -23,6 +23,8 @@ x-limits:
   # Deletes of ids that the account never had, and creates under a deleted client. Each leaves a tombstone.
   unknownDeleteCount: 10000
   supersededValueBytes: 262144
+  # A device stores several clients in one value of limited size.
+  clientSupersededValueBytes: 65536
   resolvedValueCount: 20
   mapPointCount: 5000
   syncPageItemCount: 500
@@ -96,7 +98,7 @@ paths:
         A first pull returns clients, patch tests, saved maps, sets, photos and form photos in that order, with children
         grouped by parent. Records that change after it starts follow in revision order, as in every later pull, so a
         child can arrive before its parent. A page holds at most `syncPageItemCount` records and ends with the record
-        whose values reach `pullPageBytes`. The last page can be empty.
+        that reaches `pullPageBytes`. The last page can be empty.
 
         A cursor that the server cannot locate, because the database was restored from a backup or because an earlier
         release issued it, starts a full pull with `isHistoryLost`. That pull can be older than the device's records,
@@ -123,8 +125,8 @@ paths:
 
         **Concurrent edits.** The newest `updatedAt` wins each field. In a field with `x-reviewable`, the losing value
         stays in the record's `supersededValues` until a change reviews it, unless the winner's `previousValues` shows
-        that its author saw it. A change that would take them past `supersededValueBytes` is rejected with
-        `review_required`, and applies after a review.
+        that its author saw it. A change that would take them past `supersededValueBytes`, or a client's past
+        `clientSupersededValueBytes`, is rejected with `review_required`, and applies after a review.
 
         **Allergies.** Send `hasAllergy` and `allergyDetails` together. When a change and its record disagree on the
         flag, the flagged side wins both fields whatever the timestamps. The exception is a change that turns the flag

@@ -19,7 +19,9 @@ CREATE TABLE records (
 INSERT INTO records
 SELECT account_id, entity, id, parent_id, revision, created_at, updated_at, deleted_at,
     CASE WHEN deleted_at IS NULL THEN fields END,
-    CASE WHEN deleted_at IS NULL THEN json_build_object('fieldUpdatedAt', field_updated_at) END
+    CASE WHEN deleted_at IS NULL THEN json_build_object('fieldUpdatedAt', (
+        SELECT json_object_agg(key, value) FROM jsonb_each_text(field_updated_at) WHERE value::timestamptz <> created_at
+    )) END
 FROM (
     SELECT account_id, 'client' AS entity, id, NULL::uuid AS parent_id, revision, created_at, updated_at, deleted_at,
         field_updated_at,

@@ -53,6 +53,10 @@ func (h *handler) writeJSON(w http.ResponseWriter, r *http.Request, status int, 
 		h.writeError(w, r, fmt.Errorf("encode %T: %w", response, err))
 		return
 	}
+	h.writeEncodedJSON(w, r, status, body)
+}
+
+func (h *handler) writeEncodedJSON(w http.ResponseWriter, r *http.Request, status int, body []byte) {
 	w.Header().Set("Content-Type", "application/json")
 	w.WriteHeader(status)
 	if _, err := w.Write(body); err != nil {

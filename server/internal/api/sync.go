@@ -15,16 +15,12 @@ func (h *handler) PullRecords(w http.ResponseWriter, r *http.Request, params ope
 		h.writeError(w, r, err)
 		return
 	}
-	response := map[string]any{
-		"user":          convertAccount(page.Account),
-		"cursor":        h.Syncer.FormatCursor(page.Account.ID, page.Cursor),
-		"hasMore":       page.HasMore(),
-		"isHistoryLost": page.IsHistoryLost,
+	body, err := encodePullResponse(page, h.Syncer.FormatCursor(page.Account.ID, page.Cursor))
+	if err != nil {
+		h.writeError(w, r, err)
+		return
 	}
-	for entity, documents := range page.Documents {
-		response[entity.PluralName()] = documents
-	}
-	h.writeJSON(w, r, http.StatusOK, response)
+	h.writeEncodedJSON(w, r, http.StatusOK, body)
 }
 
 func (h *handler) PushChanges(w http.ResponseWriter, r *http.Request) {

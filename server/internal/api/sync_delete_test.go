@@ -171,6 +171,11 @@ func TestDeleteThatIsOlderThanWorkUnderItsRecordIsRejected(t *testing.T) {
 		"an edit of the client": func(device *apitest.Device, clientID, _ string) {
 			device.ApplyChanges(newClientEdit(clientID, "11:00", "notes", nil, "Wispy"))
 		},
+		"an allergy edit that lost": func(device *apitest.Device, clientID, _ string) {
+			device.ApplyChanges(
+				newAllergyEdit(clientID, "09:30", newUnflagged(nil), newFlagged("Latex")),
+				newAllergyEdit(clientID, "11:00", newUnflagged(nil), newUnflagged("Eyes water")))
+		},
 		"an edit of a set": func(device *apitest.Device, _, setID string) {
 			device.ApplyChanges(apitest.NewUpdate("lashSet", setID, formatTime("11:00"), apitest.Object{"glue": "Sky"}))
 		},

@@ -14,7 +14,9 @@ func newMove(entity, entityID, clientID, clockTime string) apitest.Change {
 }
 
 func uploadFormPhoto(device *apitest.Device, clientID string) (photoID string) {
-	return device.UploadPhoto(device.NewFormPhotoUpload(clientID)).ID.String()
+	upload := device.NewFormPhotoUpload(clientID)
+	upload.CreatedAt = formatTime("09:00")
+	return device.UploadPhoto(upload).ID.String()
 }
 
 func TestDeleteOfTheOldClientLeavesMovedRecords(t *testing.T) {

@@ -57,7 +57,7 @@ func (t table) writeCSV(ctx context.Context, snapshot postgres.Snapshot, output 
 	if err := writer.Write(row); err != nil {
 		return err
 	}
-	err := visitDocuments(ctx, snapshot, t.entity, func(record records.Document) error {
+	err := visitDocuments(ctx, snapshot, t.entity, func(record document) error {
 		for index, property := range t.properties {
 			cell, err := formatCell(property, record)
 			if err != nil {
@@ -71,7 +71,7 @@ func (t table) writeCSV(ctx context.Context, snapshot postgres.Snapshot, output 
 	return errors.Join(err, writer.Error())
 }
 
-func formatCell(property string, record records.Document) (string, error) {
+func formatCell(property string, record document) (string, error) {
 	if summarize, isSummary := summariesByProperty[property]; isSummary {
 		summary, err := summarize(record)
 		return escapeCell(summary), err

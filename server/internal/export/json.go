@@ -15,7 +15,7 @@ const formatVersion = 1
 
 // writeRecordsJSON writes one object with an array for each entity, and one record on each line.
 func writeRecordsJSON(ctx context.Context, snapshot postgres.Snapshot, output io.Writer) error {
-	account := records.Document{
+	account := document{
 		"accountId": snapshot.Account.ID,
 		"email":     snapshot.Account.Email,
 		"createdAt": records.FormatTimestamp(snapshot.Account.CreatedAt),
@@ -37,7 +37,7 @@ func writeArrayMember(ctx context.Context, snapshot postgres.Snapshot, entity re
 		return err
 	}
 	separator := "\n"
-	err := visitDocuments(ctx, snapshot, entity, func(record records.Document) error {
+	err := visitDocuments(ctx, snapshot, entity, func(record document) error {
 		err := writeValue(output, separator, record)
 		separator = ",\n"
 		return err
@@ -49,7 +49,7 @@ func writeArrayMember(ctx context.Context, snapshot postgres.Snapshot, entity re
 	return err
 }
 
-func writeValue(output io.Writer, prefix string, value records.Document) error {
+func writeValue(output io.Writer, prefix string, value document) error {
 	encoded, err := json.Marshal(value)
 	if err != nil {
 		return err

@@ -12,7 +12,7 @@ import (
 const partSeparator = " | "
 
 // summariesByProperty holds the CSV columns that put a structured value into words. records.json has the value itself.
-var summariesByProperty = map[string]func(records.Document) (string, error){
+var summariesByProperty = map[string]func(document) (string, error){
 	"healthConditions":         newSummary("healthConditions", ", ", func(conditions []string) []string { return conditions }),
 	"supersededAllergyDetails": newSummary("supersededValues", "\n", listAllergyDetails),
 	"map":                      newSummary("map", partSeparator, formatZones),
@@ -28,8 +28,8 @@ type lashMapWithoutStrokes struct {
 }
 
 // newSummary returns a function that decodes a record's property, which may be absent, and joins its parts.
-func newSummary[T any](property, separator string, formatParts func(T) []string) func(records.Document) (string, error) {
-	return func(record records.Document) (string, error) {
+func newSummary[T any](property, separator string, formatParts func(T) []string) func(document) (string, error) {
+	return func(record document) (string, error) {
 		var value T
 		err := records.ConvertJSON(record[property], &value)
 		return strings.Join(formatParts(value), separator), err

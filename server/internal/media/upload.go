@@ -3,6 +3,7 @@ package media
 import (
 	"bytes"
 	"context"
+	"errors"
 	"fmt"
 	"image"
 	"io"
@@ -137,5 +138,6 @@ func newPhotoRecord(upload Upload, storageKey string, size image.Point, now time
 		URL:         BuildPhotoURL(upload.ID),
 		UploadState: openapi.PhotoFileUploadStateUploaded,
 	}
-	return photo, records.ConvertJSON(file, &photo.Fields)
+	parentFields := map[string]any{upload.Entity.Definition().ParentField: upload.ParentID}
+	return photo, errors.Join(records.ConvertJSON(file, &photo.Fields), records.ConvertJSON(parentFields, &photo.Fields))
 }

@@ -62,11 +62,11 @@ func (q *Queries) startPage(ctx context.Context, accountID uuid.UUID, cursor *re
 func (q *Queries) appendChunk(ctx context.Context, page *records.Page) error {
 	addedCount := 0
 	err := q.visitChunk(ctx, page.Account.ID, page.Cursor, func(record records.EncodedRecord) error {
-		if !page.IsFull() {
-			addedCount++
-			page.AddRecord(record)
+		if page.IsFull() {
+			return nil
 		}
-		return nil
+		addedCount++
+		return page.AddRecord(record)
 	})
 	if err != nil {
 		return err

@@ -2,6 +2,7 @@ package postgres
 
 import (
 	"context"
+	"encoding/json"
 	"fmt"
 	"time"
 
@@ -25,7 +26,9 @@ type Snapshot struct {
 
 // SnapshotRecord is a live record. ClientName is the name of its parent, or empty if it has none.
 type SnapshotRecord struct {
-	records.EncodedRecord
+	records.Metadata
+	Fields     map[string]json.RawMessage
+	State      records.MergeState `db:"merge_state"`
 	ClientName string
 }
 

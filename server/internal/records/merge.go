@@ -13,7 +13,10 @@ import (
 // clock may have written.
 func (r *Record) Merge(change Change, now time.Time) (*Record, error) {
 	merged := r.clone()
-	edits := change.listEdits(maxTime(now, r.UpdatedAt))
+	maxUpdatedAt := maxTime(now, r.UpdatedAt)
+	// A change that wins no field is still work, which an older delete must not take.
+	merged.UpdatedAt = maxTime(r.UpdatedAt, minTime(change.UpdatedAt, maxUpdatedAt))
+	edits := change.listEdits(maxUpdatedAt)
 	merged.mergeReviews(change, edits)
 
 	allergyWinner := merged.chooseAllergyWinner(change, edits)
@@ -32,11 +35,21 @@ func (r *Record) Merge(change Change, now time.Time) (*Record, error) {
 		return superseded.Value == merged.Fields[superseded.Field]
 	})
 	merged.ResolvedValueIDs = merged.ResolvedValueIDs[max(0, len(merged.ResolvedValueIDs)-MaxResolvedValueCount):]
-	if byteCount := merged.countSupersededBytes(); byteCount > MaxSupersededValueBytes {
-		return nil, Errorf(CodeReviewRequired, "supersededValues would have %d bytes; the limit is %d",
-			byteCount, MaxSupersededValueBytes)
+	return merged, merged.checkSupersededBytes()
+}
+
+func (r *Record) checkSupersededBytes() error {
+	byteCount, limit := 0, MaxSupersededValueBytes
+	if r.Entity == EntityClient {
+		limit = MaxClientSupersededValueBytes
 	}
-	return merged, nil
+	for _, superseded := range r.SupersededValues {
+		byteCount += len(superseded.ID) + len(superseded.Field) + len(superseded.Value)
+	}
+	if byteCount > limit {
+		return Errorf(CodeReviewRequired, "supersededValues would have %d bytes; the limit is %d", byteCount, limit)
+	}
+	return nil
 }
 
 // winner is the side that takes a field.

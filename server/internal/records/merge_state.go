@@ -27,7 +27,7 @@ func newFieldValue(field string, value Value, updatedAt time.Time) FieldValue {
 
 // MergeState is what a record remembers of its edits. It matches the schema of that name in openapi.yaml.
 type MergeState struct {
-	// FieldUpdatedAt holds the timestamp of the change that last won each field.
+	// FieldUpdatedAt holds the timestamp of the change that last won each field, unless it is the record's CreatedAt.
 	FieldUpdatedAt map[string]Timestamp `json:"fieldUpdatedAt,omitempty"`
 	// SupersededValues holds the values that lost to an edit whose author had not seen them.
 	SupersededValues []FieldValue `json:"supersededValues,omitempty"`
@@ -63,11 +63,4 @@ func (s *MergeState) resolveValue(valueID string) {
 	if !slices.Contains(s.ResolvedValueIDs, valueID) {
 		s.ResolvedValueIDs = append(s.ResolvedValueIDs, valueID)
 	}
-}
-
-func (s *MergeState) countSupersededBytes() (byteCount int) {
-	for _, superseded := range s.SupersededValues {
-		byteCount += len(superseded.ID) + len(superseded.Field) + len(superseded.Value)
-	}
-	return byteCount
 }

@@ -2,60 +2,38 @@ package records
 
 import (
 	"encoding/json"
-	"maps"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
 )
 
-// EncodedRecord is a record whose values stay encoded, because decoding the strokes of every map would take most of
-// the time of a pull or an export.
+// EncodedRecord is a record whose fields are still the JSON object that the database holds.
 type EncodedRecord struct {
 	Metadata
-	Fields map[string]json.RawMessage
+	Fields []byte
 	State  MergeState `db:"merge_state"`
-}
-
-// Document is a record with the property names of the API.
-type Document map[string]any
-
-// NewDocument returns the record's id, parent, timestamps, fields and superseded values.
-func NewDocument(record EncodedRecord) Document {
-	document := Document{
-		"id":        record.ID,
-		"createdAt": FormatTimestamp(record.CreatedAt),
-		"updatedAt": FormatTimestamp(record.UpdatedAt),
-	}
-	if record.ParentID != nil {
-		document[record.Entity.Definition().ParentField] = *record.ParentID
-	}
-	for name, value := range record.Fields {
-		document[name] = value
-	}
-	if len(record.State.SupersededValues) > 0 {
-		document["supersededValues"] = record.State.SupersededValues
-	}
-	return document
 }
 
 // Page is one response to a pull.
 type Page struct {
-	Account   Account
-	Documents map[Entity][]Document
+	Account Account
+	// Documents holds the API representation of each record.
+	Documents map[Entity][]json.RawMessage
 	// Cursor is the position from which the next page continues.
 	Cursor Cursor
 	// IsHistoryLost is true if the page starts a full pull because the request's cursor could not be located.
 	IsHistoryLost bool
+	// ByteCount is the total length of Documents.
+	ByteCount int
 
 	recordCount int
-	byteCount   int
 }
 
 // NewPage returns an empty page that starts after cursor.
 func NewPage(account Account, cursor Cursor) *Page {
 	cursor.RevisionToken = account.RevisionToken
-	page := &Page{Account: account, Cursor: cursor, Documents: map[Entity][]Document{}}
-	for _, definition := range Definitions {
-		page.Documents[definition.Entity] = []Document{}
-	}
-	return page
+	return &Page{Account: account, Cursor: cursor, Documents: map[Entity][]json.RawMessage{}}
 }
 
 // HasMore reports whether the account can have records after the page.
@@ -65,18 +43,20 @@ func (p *Page) HasMore() bool {
 
 // IsFull reports whether the page has reached MaxSyncPageItemCount or MaxPullPageBytes.
 func (p *Page) IsFull() bool {
-	return p.recordCount >= MaxSyncPageItemCount || p.byteCount >= MaxPullPageBytes
+	return p.recordCount >= MaxSyncPageItemCount || p.ByteCount >= MaxPullPageBytes
 }
 
 // AddRecord appends the record that follows p.Cursor.
-func (p *Page) AddRecord(record EncodedRecord) {
-	p.Documents[record.Entity] = append(p.Documents[record.Entity], newPulledDocument(record))
+func (p *Page) AddRecord(record EncodedRecord) error {
+	document, err := encodeDocument(record)
+	if err != nil {
+		return fmt.Errorf("encode %s %s: %w", record.Entity, record.ID, err)
+	}
+	p.Documents[record.Entity] = append(p.Documents[record.Entity], document)
 	p.Cursor.moveAfter(record.Metadata)
 	p.recordCount++
-	p.byteCount += record.State.countSupersededBytes()
-	for _, value := range record.Fields {
-		p.byteCount += len(value)
-	}
+	p.ByteCount += len(document)
+	return nil
 }
 
 // EndRange moves the cursor past the entity that is being scanned, or else past the account's last revision.
@@ -88,20 +68,39 @@ func (p *Page) EndRange() {
 	}
 }
 
-// newPulledDocument adds deletedAt to NewDocument, and the state that a device sends back in a restore.
-func newPulledDocument(record EncodedRecord) Document {
-	document := NewDocument(record)
-	document["deletedAt"] = nil
+type documentMetadata struct {
+	ID        uuid.UUID  `json:"id"`
+	CreatedAt Timestamp  `json:"createdAt"`
+	UpdatedAt Timestamp  `json:"updatedAt"`
+	DeletedAt *Timestamp `json:"deletedAt"`
+	MergeState
+}
+
+// encodeDocument returns a live record or a tombstone as the API sends it.
+func encodeDocument(record EncodedRecord) (json.RawMessage, error) {
 	if record.IsDeleted() {
-		document["deletedAt"] = FormatTimestamp(*record.DeletedAt)
+		return encodeTombstone(record.Metadata)
 	}
-	editTimestamps := maps.Clone(record.State.FieldUpdatedAt)
-	maps.DeleteFunc(editTimestamps, func(_ string, updatedAt Timestamp) bool { return updatedAt.Equal(record.CreatedAt) })
-	if len(editTimestamps) > 0 {
-		document["fieldUpdatedAt"] = editTimestamps
+	metadata := documentMetadata{
+		ID: record.ID, CreatedAt: Timestamp{record.CreatedAt}, UpdatedAt: Timestamp{record.UpdatedAt}, MergeState: record.State,
 	}
-	if len(record.State.ResolvedValueIDs) > 0 {
-		document["resolvedValueIds"] = record.State.ResolvedValueIDs
+	encodedMetadata, err := json.Marshal(metadata)
+	if err != nil {
+		return nil, err
 	}
-	return document
+	// Joining the two objects spares decoding the fields, which would double the time of a first sync.
+	return slices.Concat(encodedMetadata[:len(encodedMetadata)-1], []byte(","), record.Fields[1:]), nil
+}
+
+func encodeTombstone(metadata Metadata) (json.RawMessage, error) {
+	tombstone := map[string]any{
+		"id":        metadata.ID,
+		"createdAt": Timestamp{metadata.CreatedAt},
+		"updatedAt": Timestamp{metadata.UpdatedAt},
+		"deletedAt": Timestamp{*metadata.DeletedAt},
+	}
+	if metadata.ParentID != nil {
+		tombstone[metadata.Entity.Definition().ParentField] = metadata.ParentID
+	}
+	return json.Marshal(tombstone)
 }

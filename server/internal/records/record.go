@@ -48,6 +48,7 @@ func (m Metadata) HasSameParent(other Metadata) bool {
 // Record is a synced record of any entity, or its tombstone.
 type Record struct {
 	Metadata
+	// Fields includes the entity's ParentField.
 	Fields Fields
 	MergeState
 }
@@ -94,13 +95,23 @@ func (r *Record) HasSameContent(other *Record) bool {
 		slices.Equal(r.SupersededValues, other.SupersededValues)
 }
 
+// getFieldValue dates a field that was never edited by the record's creation, or before any edit if it is null.
 func (r *Record) getFieldValue(name string) FieldValue {
-	return newFieldValue(name, r.Fields.Get(name), r.FieldUpdatedAt[name].Time)
+	value := r.Fields.Get(name)
+	updatedAt, isEdited := r.FieldUpdatedAt[name]
+	if !isEdited && value != nullValue {
+		// CreatedAt is not clamped, so it can be in the future.
+		updatedAt.Time = minTime(r.CreatedAt, r.UpdatedAt)
+	}
+	return newFieldValue(name, value, updatedAt.Time)
 }
 
 func (r *Record) setField(name string, value Value, updatedAt time.Time) {
 	r.Fields[name] = value
 	r.FieldUpdatedAt[name] = Timestamp{updatedAt}
+	if updatedAt.Equal(r.CreatedAt) {
+		delete(r.FieldUpdatedAt, name)
+	}
 	r.UpdatedAt = maxTime(r.UpdatedAt, updatedAt)
 }
 

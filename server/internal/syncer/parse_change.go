@@ -119,16 +119,18 @@ func (p *changeParser) parseChange(object map[string]any, change *records.Change
 
 // readPayload stores the timestamps, parent, merge state and fields of a valid payload in change.
 func (p *changeParser) readPayload(payload records.Fields, change *records.Change) error {
-	var metadata payloadMetadata
-	if err := records.ConvertJSON(payload, &metadata); err != nil {
-		return err
+	change.Fields, change.Rules = records.Fields{}, p.rulesByEntity[change.Key.Entity]
+	metadataFields := records.Fields{"clientId": payload.Get("clientId")}
+	for name, value := range payload {
+		if p.specification.HasProperty("CreateTimestamps", name) || p.specification.HasProperty("MergeState", name) {
+			metadataFields[name] = value
+		} else {
+			change.Fields[name] = value
+		}
 	}
+	var metadata payloadMetadata
+	err := records.ConvertJSON(metadataFields, &metadata)
 	change.CreatedAt, change.UpdatedAt = metadata.CreatedAt.Time, metadata.UpdatedAt.Time
 	change.ParentID, change.MergeState = metadata.ClientID, metadata.MergeState
-	change.Rules = p.rulesByEntity[change.Key.Entity]
-	change.Fields = payload
-	maps.DeleteFunc(change.Fields, func(name string, _ records.Value) bool {
-		return p.specification.HasProperty("CreateTimestamps", name) || p.specification.HasProperty("MergeState", name)
-	})
-	return nil
+	return err
 }
