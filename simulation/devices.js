@@ -44,7 +44,7 @@ async function startDevice({apiUrl, idToken, hasLiveUpdates = false}) {
 
   device.platform.connectivity.setOnline(hasLiveUpdates);
   await runConnected(() => device.sessionManager.signIn(idToken));
-  return Object.assign(device, {network, clock, runConnected, syncRecords, upgradeToPro, setClockOffset});
+  return Object.assign(device, {idToken, network, clock, runConnected, syncRecords, upgradeToPro, setClockOffset});
 }
 
 /**

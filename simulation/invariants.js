@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import {LIMITS} from '../js/api/generated/constants';
+import {groupBy, isEqual} from 'es-toolkit';
+import {LIMITS, REVIEWABLE_FIELDS} from '../js/api/generated/constants';
 import {parsePhotoId} from '../js/domain/photoFileNames';
 import {compareNewestFirst} from '../js/domain/ordering';
 import {readDeviceSnapshot, readServerSnapshot} from './snapshots';
@@ -13,17 +14,30 @@ function isOverLimit(outcome, id) {
   if (isPro || id === undefined || serverSnapshot.has(id)) {
     return false;
   }
-  const {entity, parentId} = model.getEntry(id);
+  const {entity, parentIds} = model.getEntry(id);
+  const parentId = parentIds.at(-1);
   const siblings = [...serverSnapshot.values()].filter(
     record => record.entity === entity && record.clientId === parentId,
   );
   return siblings.length === FREE_LIMIT_BY_ENTITY[entity] || isOverLimit(outcome, parentId);
 }
 
-function checkServerRecords({model, serverSnapshot}) {
+/** Whether a delete took the record, or a record that it was under before it could reach the server. */
+function isDeleted(outcome, id) {
+  const {model, deletedIds, deviceSnapshots} = outcome;
+  const entry = model.getEntry(id);
+  if (!entry || deletedIds.has(id)) {
+    return deletedIds.has(id);
+  }
+  const isShown = outcome.serverSnapshot.has(id) || deviceSnapshots.get(entry.device).has(id);
+  return !isShown && entry.parentIds.some(parentId => isDeleted(outcome, parentId));
+}
+
+function checkServerRecords({model, serverSnapshot, deletedIds, refusedIds}) {
   for (const {entity, id} of serverSnapshot.values()) {
     assert.ok(model.getEntry(id), `${entity} ${id} is a duplicate: no user created it`);
-    assert.ok(!model.isDeleted(id), `the delete of ${entity} ${id} was undone`);
+    assert.ok(!deletedIds.has(id), `the delete of ${entity} ${id} was undone`);
+    assert.ok(!model.getEntry(id).isDeleteRequested || refusedIds.has(id), `the delete of ${entity} ${id} is lost`);
   }
 }
 
@@ -39,19 +53,51 @@ function checkFreeLimits({serverSnapshot, isPro}) {
   }
 }
 
-function checkNothingIsLost(outcome, deviceSnapshots) {
-  const {model, serverSnapshot} = outcome;
-  for (const {entity, id, device, candidatesByField} of model
-    .listEntries()
-    .filter(entry => !model.isDeleted(entry.id))) {
+/** Each value that nobody has seen and replaced is on the record or is superseded, and no other one is superseded. */
+function checkReviewableField(record, field, writtenValues) {
+  const supersededValues = (record.supersededValues ?? []).filter(item => item.field === field).map(item => item.value);
+  for (const {value, isSeen, isReviewed} of writtenValues) {
+    const isSuperseded = supersededValues.some(superseded => isEqual(superseded, value));
+    const description = `${record.entity}.${field} ${JSON.stringify(value)}`;
+    assert.ok(isSeen || isSuperseded || isEqual(record[field], value), `a value is lost: ${description}`);
+    // Allergy details are superseded whenever there is doubt.
+    assert.ok(!isSuperseded || !isSeen || isReviewed || field === 'allergyDetails', `${description} is back`);
+  }
+}
+
+/** The field has one of the values that nobody has seen and replaced. */
+function checkPlainField(record, field, writtenValues) {
+  const candidates = writtenValues.filter(written => !written.isSeen).map(written => written.value);
+  assert.ok(
+    candidates.includes(record[field]),
+    `an edit is lost: ${record.entity}.${field} is ${record[field]}, expected ${candidates.join(' or ')}`,
+  );
+}
+
+function checkAllergyFlag(record, {values}) {
+  const details = values.find(written => written.needsFlag && !written.isSeen);
+  assert.ok(!details || record.hasAllergy, `the flag of "${details?.value}" is off, and nobody saw those details`);
+}
+
+/** A move to a deleted client is ignored, and concurrent moves leave any of their clients. */
+function checkParent(outcome, record, {parentIds, movers}) {
+  const isContested = movers.size > 1 || parentIds.some(parentId => isDeleted(outcome, parentId));
+  const expectedIds = isContested ? parentIds : [parentIds.at(-1)];
+  assert.ok(expectedIds.includes(record.setId ?? record.clientId), `a move of ${record.entity} ${record.id} is lost`);
+}
+
+function checkNothingIsLost(outcome) {
+  const {model, serverSnapshot, deviceSnapshots} = outcome;
+  for (const entry of model.listEntries().filter(({id}) => !isDeleted(outcome, id))) {
+    const {entity, id, device, values} = entry;
     const record = (isOverLimit(outcome, id) ? deviceSnapshots.get(device) : serverSnapshot).get(id);
     assert.ok(record, `${entity} ${id} is lost`);
-    candidatesByField.forEach((candidates, field) => {
-      assert.ok(
-        candidates.includes(record[field]),
-        `an edit is lost: ${entity}.${field} is ${record[field]}, expected ${candidates.join(' or ')}`,
-      );
-    });
+    for (const [field, writtenValues] of Object.entries(groupBy(values, written => written.field))) {
+      const checkField = REVIEWABLE_FIELDS[entity].includes(field) ? checkReviewableField : checkPlainField;
+      checkField(record, field, writtenValues);
+    }
+    checkAllergyFlag(record, entry);
+    checkParent(outcome, record, entry);
   }
 }
 
@@ -80,9 +126,9 @@ async function checkTimelines({store}) {
   }
 }
 
-function checkDeletedDataIsRemoved({model}, device, deviceSnapshot) {
+function checkDeletedDataIsRemoved(outcome, device, deviceSnapshot) {
   for (const [key, value] of Object.entries(device.storage.getEntries())) {
-    const deletedId = `${key} ${value}`.match(UUID_PATTERN)?.find(model.isDeleted);
+    const deletedId = `${key} ${value}`.match(UUID_PATTERN)?.find(id => isDeleted(outcome, id));
     // A restart between a write and its removals leaves keys with a null value, which read as absent.
     assert.ok(!deletedId || value === 'null', `storage key ${key} refers to deleted record ${deletedId}`);
   }
@@ -92,20 +138,24 @@ function checkDeletedDataIsRemoved({model}, device, deviceSnapshot) {
 }
 
 /** Checks the state of the server and of every device after recovery. */
-export async function checkInvariants({devices, model}) {
-  const outcome = {
-    model,
-    serverSnapshot: await readServerSnapshot(devices[0]),
-    isPro: devices[0].store.getUser().isPro,
-  };
+export async function checkInvariants({devices, model, deleteLog}) {
   const deviceSnapshots = new Map();
   for (const device of devices) {
     deviceSnapshots.set(device, await readDeviceSnapshot(device));
   }
+  const outcome = {
+    model,
+    deviceSnapshots,
+    serverSnapshot: await readServerSnapshot(devices[0]),
+    deletedIds: deleteLog.getDeletedIds(),
+    refusedIds: deleteLog.getRefusedIds(),
+    isPro: devices[0].store.getUser().isPro,
+  };
 
   checkServerRecords(outcome);
   checkFreeLimits(outcome);
-  checkNothingIsLost(outcome, deviceSnapshots);
+  checkNothingIsLost(outcome);
+  deleteLog.checkDeletes(model);
   for (const [device, deviceSnapshot] of deviceSnapshots) {
     checkAgreement(outcome, deviceSnapshot);
     checkQueues(outcome, device);

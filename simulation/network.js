@@ -14,6 +14,8 @@ export function createNetwork({hasLiveUpdates}) {
     activeRequestCount: 0,
     /** @type {((request: object, sendRequest: Function) => Promise<object>)|null} */
     interceptor: null,
+    /** Sends each request that passes the interceptor. */
+    sendRequest: sendHttpRequest,
 
     async httpTransport(request) {
       if (!network.isConnected) {
@@ -21,7 +23,7 @@ export function createNetwork({hasLiveUpdates}) {
       }
       network.activeRequestCount++;
       try {
-        return await (network.interceptor?.(request, sendHttpRequest) ?? sendHttpRequest(request));
+        return await (network.interceptor?.(request, network.sendRequest) ?? network.sendRequest(request));
       } finally {
         network.activeRequestCount--;
       }

@@ -1,16 +1,23 @@
 import {createRandom} from '../dev/testing/createRandom';
+import {createDeleteLog} from './deleteLog';
 import {runWithDevices, syncInOrder} from './devices';
 import {checkInvariants} from './invariants';
 import {createModel} from './model';
 import {createNetworkFaults} from './networkFaults';
-import {correctInvalidRecords, performRandomAction} from './userActions';
+import {
+  ALL_ACTIONS,
+  correctInvalidRecords,
+  expandWeights,
+  performRandomAction,
+  RESTORABLE_ACTIONS,
+} from './userActions';
 
 const DEVICE_COUNT = 3;
-const STEP_COUNT = 120;
+const STEP_COUNT = 150;
 const HOUR_MS = 60 * 60 * 1000;
 const CLOCK_OFFSETS_MS = [0, -HOUR_MS, HOUR_MS, -72 * HOUR_MS, 80000 * HOUR_MS];
 // A round can reveal a rejection, the next sends its correction and the photos behind it, and the last spreads them.
-const RECOVERY_ROUND_COUNT = 4;
+const RECOVERY_ROUND_COUNT = 5;
 
 /** Syncs on a faulty network. While a response is in flight, the user may act or another device may sync. */
 async function syncWithFaults(simulation, device) {
@@ -56,20 +63,23 @@ function deliverLateRequests({networkFaults}) {
   return networkFaults.deliverLateRequests();
 }
 
-const STEPS = [
+const STEPS = expandWeights([
   {weight: 24, run: performRandomAction},
   {weight: 10, run: syncWithFaults},
   {weight: 3, run: killAndRestart},
   {weight: 2, run: skewClock},
   {weight: 1, run: deliverLateRequests},
-].flatMap(step => Array(step.weight).fill(step));
+]);
 
-/** With the faults gone, each user follows the recovery actions that the app offers, except for buying Pro. */
+/** With the faults gone, each user follows the recovery actions that the app offers. Only a rejected move buys Pro. */
 async function recoverDevices(simulation) {
   await deliverLateRequests(simulation);
   for (let roundIndex = 0; roundIndex < RECOVERY_ROUND_COUNT; roundIndex++) {
     for (const device of simulation.devices) {
       await correctInvalidRecords(simulation, device);
+      if (device.store.getPendingChanges().some(change => change.error && change.previousValues?.clientId)) {
+        await device.upgradeToPro();
+      }
       const failedUploads = device.store.getPendingUploads().filter(upload => upload.uploadState === 'failed');
       await Promise.all(failedUploads.map(upload => device.account.photoUploader.retryUpload(upload.photoId)));
     }
@@ -77,26 +87,60 @@ async function recoverDevices(simulation) {
   }
 }
 
+function createSimulation(devices, seed, actions) {
+  const random = createRandom(seed);
+  const deleteLog = createDeleteLog();
+  for (const device of devices) {
+    const {sendRequest} = device.network;
+    device.network.sendRequest = request => deleteLog.observeRequest(device, request, sendRequest);
+  }
+  return {
+    devices,
+    actions,
+    random,
+    // Photo transfers run beside a cycle. Their own generator keeps their timing from changing the other choices.
+    photoRandom: createRandom(random.getInteger(0, 1e9)),
+    model: createModel(),
+    deleteLog,
+    networkFaults: createNetworkFaults(),
+    openForms: new Map(),
+    valueCount: 0,
+  };
+}
+
+async function runRandomSteps(simulation, stepCount) {
+  const {random, devices} = simulation;
+  for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
+    await random.pickItem(STEPS).run(simulation, random.pickItem(devices));
+  }
+}
+
 /** Runs one random history on a new account, and rejects when an invariant does not hold afterwards. */
 export function simulateSeed(apiUrl, seed) {
   return runWithDevices({apiUrl, deviceCount: DEVICE_COUNT}, async devices => {
-    const random = createRandom(seed);
-    // Photo transfers run beside a cycle. Their own generator keeps their timing from changing the other choices.
-    const photoRandom = createRandom(random.getInteger(0, 1e9));
-    const simulation = {
-      devices,
-      random,
-      photoRandom,
-      model: createModel(),
-      networkFaults: createNetworkFaults(),
-      valueCount: 0,
-    };
-    const upgradeStepIndex = random.getBoolean(0.3) ? random.getInteger(0, STEP_COUNT - 1) : null;
-
-    for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
-      const device = random.pickItem(devices);
-      await (stepIndex === upgradeStepIndex ? device.upgradeToPro() : random.pickItem(STEPS).run(simulation, device));
+    const simulation = createSimulation(devices, seed, ALL_ACTIONS);
+    const {random} = simulation;
+    const firstStepCount = random.getInteger(0, STEP_COUNT);
+    await runRandomSteps(simulation, firstStepCount);
+    if (random.getBoolean(0.3)) {
+      await random.pickItem(devices).upgradeToPro();
     }
+    await runRandomSteps(simulation, STEP_COUNT - firstStepCount);
+    await recoverDevices(simulation);
+    await checkInvariants(simulation);
+  });
+}
+
+/** Like `simulateSeed`, with a restore that discards the middle third. It has no deletes, which a restore undoes. */
+export function simulateRestoreSeed(apiUrl, seed, {createBackup, restoreBackup}) {
+  return runWithDevices({apiUrl, deviceCount: DEVICE_COUNT}, async devices => {
+    const simulation = createSimulation(devices, seed, RESTORABLE_ACTIONS);
+    await devices[0].upgradeToPro();
+    for (const runOperatorStep of [createBackup, restoreBackup]) {
+      await runRandomSteps(simulation, STEP_COUNT / 3);
+      await runOperatorStep();
+    }
+    await runRandomSteps(simulation, STEP_COUNT / 3);
     await recoverDevices(simulation);
     await checkInvariants(simulation);
   });

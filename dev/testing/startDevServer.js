@@ -7,12 +7,15 @@ import {createInterface} from 'node:readline';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 
-function readApiUrl(serverProcess) {
+/** The server prints the name of its database, and then its URL. */
+function readUrls(serverProcess) {
+  const databaseUrl = new URL(process.env.DATABASE_URL);
   return new Promise((resolve, reject) => {
     createInterface({input: serverProcess.stdout}).on('line', line => {
+      databaseUrl.pathname = line.match(/^Temporary database: (\w+)/)?.[1] ?? databaseUrl.pathname;
       const [apiUrl] = line.match(/http:\/\/127\.0\.0\.1:\d+/) ?? [];
       if (apiUrl) {
-        resolve(apiUrl);
+        resolve({apiUrl, databaseUrl: databaseUrl.href});
       }
     });
     serverProcess.on('exit', exitCode => reject(new Error(`start dev server: exit code ${exitCode}`)));
@@ -22,7 +25,7 @@ function readApiUrl(serverProcess) {
 /**
  * Builds the Go dev server and runs it on a free loopback port, with a temporary database beside DATABASE_URL's.
  *
- * @returns {Promise<{apiUrl: string, stop: () => Promise<void>}>}
+ * @returns {Promise<{apiUrl: string, databaseUrl: string, stop: () => Promise<void>}>}
  */
 export async function startDevServer() {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'lashfolio-server-'));
@@ -42,5 +45,5 @@ export async function startDevServer() {
     await serverExit;
   }
 
-  return {apiUrl: await readApiUrl(serverProcess), stop};
+  return {...(await readUrls(serverProcess)), stop};
 }

@@ -8,8 +8,10 @@ import (
 	"flag"
 	"fmt"
 	"log"
+	"net/url"
 	"os"
 	"os/signal"
+	"path"
 	"strings"
 	"syscall"
 
@@ -58,6 +60,12 @@ func runTemporaryServer(ctx context.Context, config devConfig) (err error) {
 		return wrapDatabaseError(err)
 	}
 	defer func() { err = errors.Join(err, database.Drop(context.WithoutCancel(ctx), config.DatabaseURL)) }()
+
+	databaseURL, err := url.Parse(config.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	fmt.Printf("Temporary database: %s\n", path.Base(databaseURL.Path))
 
 	if config.DataDirectory, err = os.MkdirTemp("", "lashfolio-"); err != nil {
 		return err

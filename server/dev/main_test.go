@@ -48,9 +48,14 @@ func startServerProcess(t *testing.T, command *exec.Cmd) *apitest.Client {
 		}
 	})
 
-	line, err := bufio.NewReader(stdout).ReadString('\n')
-	require.NoError(t, err)
-	return apitest.NewClient(t, strings.TrimSpace(strings.TrimPrefix(line, "Lashfolio dev server:")))
+	reader := bufio.NewReader(stdout)
+	for {
+		line, err := reader.ReadString('\n')
+		require.NoError(t, err)
+		if serverURL, isURLLine := strings.CutPrefix(line, "Lashfolio dev server:"); isURLLine {
+			return apitest.NewClient(t, strings.TrimSpace(serverURL))
+		}
+	}
 }
 
 func TestServerKilledDuringAPushLosesNoAcknowledgedChange(t *testing.T) {

@@ -1,7 +1,16 @@
 import assert from 'node:assert/strict';
 import {syncInOrder} from '../devices';
 import {readServerSnapshot} from '../snapshots';
-import {assertClientCounts, createSharedClient, SET_FIELDS} from './fixtures';
+import {
+  assertClientCounts,
+  assertRecordIds,
+  createOldClient,
+  createSetWithPhoto,
+  createSharedClient,
+  listNoticeTypes,
+  MINUTE_MS,
+  SET_FIELDS,
+} from './fixtures';
 
 async function assertAccountIsEmpty(devices) {
   assertClientCounts(devices, [0, 0]);
@@ -13,6 +22,52 @@ async function assertAccountIsEmpty(devices) {
 }
 
 export const deleteScenarios = [
+  {
+    name: 'delete: a client with a later set stays, and the deleting user is told',
+    async run(devices) {
+      const [deviceA, deviceB] = devices;
+      const clientId = await createOldClient(devices);
+      deviceA.setClockOffset(-MINUTE_MS);
+      await deviceA.store.deleteRecord('client', clientId);
+      const {setId, photoId} = await createSetWithPhoto(deviceB, clientId);
+
+      await syncInOrder(deviceB, deviceA, deviceB);
+
+      await assertRecordIds(devices, [clientId, setId, photoId]);
+      assert.deepEqual(listNoticeTypes(deviceA), ['deleteRefused']);
+    },
+  },
+  {
+    name: 'delete: a newer delete takes a set that its device never saw',
+    async run(devices) {
+      const [deviceA, deviceB] = devices;
+      const clientId = await createOldClient(devices);
+      deviceB.setClockOffset(-MINUTE_MS);
+      await createSetWithPhoto(deviceB, clientId);
+      await deviceA.store.deleteRecord('client', clientId);
+
+      await syncInOrder(deviceB, deviceA, deviceB);
+
+      await assertAccountIsEmpty(devices);
+    },
+  },
+  {
+    name: 'delete: a device that is an hour slow can delete what it has seen and uploaded',
+    async run(devices) {
+      const [deviceA, deviceB] = devices;
+      const clientId = await createSharedClient(devices);
+      await createSetWithPhoto(deviceB, clientId);
+      await syncInOrder(deviceB, deviceA);
+      deviceA.setClockOffset(-60 * MINUTE_MS);
+      await createSetWithPhoto(deviceA, clientId);
+      await deviceA.syncRecords();
+      await deviceA.store.deleteRecord('client', clientId);
+
+      await syncInOrder(deviceA, deviceB);
+
+      await assertAccountIsEmpty(devices);
+    },
+  },
   {
     name: 'delete: offline work on a deleted client is discarded, and its user is told',
     async run(devices) {

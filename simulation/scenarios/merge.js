@@ -1,16 +1,7 @@
 import {syncInOrder} from '../devices';
-import {assertClientFields, createSharedClient} from './fixtures';
+import {assertClientFields, createOldClient, createSharedClient, MINUTE_MS} from './fixtures';
 
-const MINUTE_MS = 60 * 1000;
 const LATEX_ALLERGY = {hasAllergy: true, allergyDetails: 'Latex'};
-
-/** The client is a day old, so that edits can carry past timestamps, which the server does not clamp. */
-async function createOldClient(devices) {
-  devices[0].setClockOffset(-24 * 60 * MINUTE_MS);
-  const clientId = await createSharedClient(devices);
-  devices[0].setClockOffset(0);
-  return clientId;
-}
 
 function createOfflineEditScenario(firstField, getSyncOrder) {
   return {
