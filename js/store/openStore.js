@@ -57,7 +57,7 @@ function createStore({database, getCurrentTime, deletePhotoFiles}) {
   const context = {database, getCurrentTime, deletePhotoFiles};
   database.subscribeToCommits(writtenRows => eventEmitter.emit(createStoreEvent(writtenRows)));
 
-  const clientView = createClientView(database, eventEmitter.subscribe);
+  const {listClientIdsByLastSet, ...clientView} = createClientView(database, eventEmitter.subscribe);
 
   /** Turns `operation(transaction, ...parameters)` into a function of `parameters` that runs in its own transaction. */
   function bindTransaction(operation) {
@@ -88,8 +88,7 @@ function createStore({database, getCurrentTime, deletePhotoFiles}) {
     readPhoto: bindTransaction(readPhoto),
     readPhotos: bindTransaction(readPhotos),
     readSavedMaps: bindTransaction(readSavedMaps),
-    readRecentValues: () =>
-      runTransaction(transaction => readRecentValues(transaction, clientView.listClientIdsByLastSet())),
+    readRecentValues: () => runTransaction(transaction => readRecentValues(transaction, listClientIdsByLastSet())),
 
     createRecord: (entity, fields) => runEdit(createRecord, {entity, fields}),
     updateRecord: (entity, id, fields, previousValues) => runEdit(updateRecord, {entity, id, fields, previousValues}),

@@ -43,3 +43,14 @@ test('a given id names the record and stays out of the payload', async () => {
   expect(entityId).toBe('given-id');
   expect(payload).not.toHaveProperty('id');
 });
+
+test('a given set is created for its client', async () => {
+  const device = await startOfflineTestDevice();
+
+  const [client] = await device.store.createClients([
+    {name: 'Mara Vint', lashSet: {date: '2026-12-20', type: 'classic'}},
+  ]);
+
+  expect(client).not.toHaveProperty('lashSet');
+  expect(device.store.getLastSetSummary(client.id)).toMatchObject({lastSetAt: '2026-12-20', setCount: 1});
+});
