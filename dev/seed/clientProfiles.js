@@ -102,3 +102,16 @@ export const CLIENT_DETAILS = {
   'Grace Mensah': {hasAllergy: true, allergyDetails: 'Cyanoacrylate. Lifts only.'},
   'Isla Fraser': {hasAllergy: true, allergyDetails: 'Carbon black', preferences: 'Brown lashes, clear glue.'},
 };
+
+/** The note for next time on the last set of some clients, by name. */
+export const LAST_SET_NOTES = {
+  'Mara Vint': 'Go 1 mm shorter on the outer corners.',
+  'Amara Okafor': 'Lost more than usual after swimming. Add a sealant.',
+  'Inês Carvalho': 'Try one shield size up.',
+  'Hana Sato': 'Left eye waters, so start with the right.',
+  'Davina Cole': 'Wants a softer inner corner for the wedding.',
+  'Grace Mensah': 'Lifted well. Same times again.',
+};
+
+/** The lift clients who also have a tint, by name. */
+export const TINT_SHADES = {'Inês Carvalho': 'Blue-black', 'Poppy Ellis': 'Brown'};

@@ -1,10 +1,12 @@
 import {LIMITS} from '../../js/api/generated/constants';
-import {CLIENT_DETAILS, CLIENT_HISTORIES} from './clientProfiles';
+import {CLIENT_DETAILS, CLIENT_HISTORIES, LAST_SET_NOTES, TINT_SHADES} from './clientProfiles';
 import {createSampleMap} from './createSampleMap';
 import {getDateDaysAgo} from './getDateDaysAgo';
 
 const INFILL_INTERVAL_DAYS = 21;
 const LIFT_INTERVAL_DAYS = 56;
+// Earlier sets have a shorter map, so that the history shows a change.
+const CURRENT_MAP_SET_COUNT = 2;
 // The sample photos come in pairs that show one person.
 const FIRST_PHOTO_INDEX_BY_CLIENT_INDEX = [0, 4, 6, 2, 6, 6, 2, 4];
 
@@ -20,13 +22,22 @@ function selectPhotoIndexes(clientIndex, setIndex) {
 function createExtensionFields({type, presetKey, styleName, hasAllergy, isFullSet, setIndex}) {
   return {
     visitType: isFullSet ? 'full' : 'infill',
-    map: createSampleMap({type, presetKey, styleName}),
+    map: createSampleMap({type, presetKey: setIndex < CURRENT_MAP_SET_COUNT ? presetKey : 'natural', styleName}),
     glue: hasAllergy ? 'Clear sensitive glue' : 'Fast black glue',
     glueBatch: `B-${240 - setIndex}`,
     products: 'Foam cleanser, primer, bonder',
     durationMin: isFullSet ? 120 : 75,
     retentionPercent: isFullSet ? null : 60 - (setIndex % 3) * 10,
     humidityPercent: 48 + (setIndex % 5),
+  };
+}
+
+function createLiftFields({tintShade, setIndex}) {
+  return {
+    lift: {shieldSize: setIndex === 0 ? 'M1' : 'M', liftingDurationMin: 9 - setIndex, settingDurationMin: 7},
+    tint: tintShade ? {shade: tintShade, durationMin: 6} : null,
+    products: 'Lifting lotion, setting lotion',
+    durationMin: tintShade ? 60 : 50,
   };
 }
 
@@ -45,9 +56,10 @@ function createClient([name, lastSetAgeDays, setCount, styleName, type, presetKe
       date: getDateDaysAgo(lastSetAgeDays + setIndex * intervalDays),
       styleName,
       type,
+      notes: setIndex === 0 ? LAST_SET_NOTES[name] : undefined,
       photoIndexes: selectPhotoIndexes(clientIndex, setIndex),
       ...(isLift
-        ? {products: 'Lifting lotion, setting lotion, tint', durationMin: 50}
+        ? createLiftFields({tintShade: TINT_SHADES[name], setIndex})
         : createExtensionFields({type, presetKey, styleName, hasAllergy: details.hasAllergy, isFullSet, setIndex})),
     };
   });

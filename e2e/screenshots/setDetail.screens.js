@@ -32,10 +32,6 @@ function repeatText(text, length) {
   return ''.padEnd(length, `${text} `).trim();
 }
 
-async function scrollToHeading(page, name) {
-  await page.getByRole('heading', {name}).evaluate(heading => heading.scrollIntoView());
-}
-
 test('set detail', async ({page, signIn}) => {
   await signIn({clients: [{...CLIENT, lashSets: [{...LASH_SET, photoIndexes: [0, 1]}]}]});
   await openLastSet(page, 'Mara Vint');
@@ -44,8 +40,7 @@ test('set detail', async ({page, signIn}) => {
   await getRadio(page, 'From behind').click();
   await captureScreen(page, 'set-detail-from-behind');
 
-  await scrollToHeading(page, 'Details');
-  await captureScreen(page, 'set-detail-fields');
+  await captureScreen(page, 'set-detail-fields', page.getByText('Duration'));
 
   await getButton(page, 'More').click();
   await captureScreen(page, 'set-detail-menu');
@@ -80,8 +75,7 @@ test('set detail without a map and with the longest text', async ({page, signIn}
   await openLastSet(page, 'Alexandria');
   await captureScreen(page, 'set-detail-no-map');
 
-  await page.getByText('Batch').evaluate(label => label.scrollIntoView({block: 'center'}));
-  await captureScreen(page, 'set-detail-longest');
+  await captureScreen(page, 'set-detail-longest', getButton(page, /^Batch/));
 });
 
 test('set detail after a deletion on another device', async ({page, signIn, openSecondDevice}) => {

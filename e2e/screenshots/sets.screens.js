@@ -93,22 +93,19 @@ test('repeated set', async ({page, signIn}) => {
   await getButton(page, /^Mara Vint/).click();
   await captureScreen(page, 'set-timeline');
 
-  await getButton(page, /Full set/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'set-timeline-rows');
+  await captureScreen(page, 'set-timeline-rows', getButton(page, /Soft doll/));
 
   await getButton(page, 'Repeat last set').click();
   await captureScreen(page, 'set-editor-repeat');
 
   await getRadio(page, 'Mega').click();
-  await getButton(page, 'Batch L2611').evaluate(button => button.scrollIntoView({block: 'end'}));
-  await captureScreen(page, 'set-editor-offers');
+  await captureScreen(page, 'set-editor-offers', getButton(page, 'Edit map'));
 
-  await getButton(page, 'Add humidity').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'set-editor-details');
+  await captureScreen(page, 'set-editor-details', getTextField(page, 'Duration'));
 
   await getTextField(page, 'Glue').fill('Rubber bond');
   await getTextField(page, 'Duration').fill('750');
-  await captureScreen(page, 'set-editor-warning');
+  await captureScreen(page, 'set-editor-warning', getTextField(page, 'Glue'));
 
   await getButton(page, 'Close').click();
   await captureScreen(page, 'set-editor-discard');
@@ -127,7 +124,7 @@ test('lift', async ({page, signIn}) => {
 
   await getRadio(page, 'Other shield').click();
   await page.getByRole('switch', {name: 'Tint'}).click();
-  await captureScreen(page, 'set-editor-lift-other-shield');
+  await captureScreen(page, 'set-editor-lift-other-shield', getTextField(page, 'Other shield'));
 
   await getButton(page, 'Save set').click();
   await getButton(page, 'Repeat last set').click();
@@ -205,12 +202,13 @@ test('longest set', async ({page, signIn}) => {
   await getButton(page, /^Maria Alexandra/).click();
   await captureScreen(page, 'set-timeline-longest');
 
+  await captureScreen(page, 'set-timeline-longest-row', getButton(page, /^\d+ \w+ \d{4} /));
+
   await getButton(page, /^Last set/).click();
   await getButton(page, 'Edit set').click();
   await captureScreen(page, 'set-editor-longest');
 
-  await getTextField(page, 'Notes').focus();
-  await captureScreen(page, 'set-editor-longest-products');
+  await captureScreen(page, 'set-editor-longest-products', getTextField(page, 'Products used'));
 
   await getButton(page, 'Delete this set').click();
   await captureScreen(page, 'set-editor-delete');

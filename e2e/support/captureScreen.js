@@ -16,8 +16,12 @@ async function checkAccessibility(page, screenName) {
   expect.soft(seriousViolations, `axe violations on ${screenName}`).toEqual([]);
 }
 
-/** Saves what `page` shows as build/screenshots/<device>-<theme>/<screenName>.png, and runs axe in both themes. */
-export async function captureScreen(page, screenName) {
+/**
+ * Saves what `page` shows as build/screenshots/<device>-<theme>/<screenName>.png, and runs axe in both themes.
+ *
+ * @param {import('@playwright/test').Locator} [subject] Is scrolled to the center at each size.
+ */
+export async function captureScreen(page, screenName, subject) {
   await page.mouse.move(0, 0);
   // The last combination restores the defaults.
   for (const colorScheme of ['dark', 'light']) {
@@ -25,6 +29,7 @@ export async function captureScreen(page, screenName) {
     for (const deviceName of ['small', 'tablet', 'phone']) {
       await emulateDevice(page, DEVICES[deviceName]);
       await page.waitForTimeout(LAYOUT_SETTLE_MS);
+      await subject?.evaluate(element => element.scrollIntoView({block: 'center'}));
       await page.screenshot({path: `${OUTPUT_DIRECTORY}/${deviceName}-${colorScheme}/${screenName}.png`});
     }
     await checkAccessibility(page, `${screenName} (${colorScheme})`);
