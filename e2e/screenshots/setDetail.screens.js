@@ -1,6 +1,7 @@
 import {getDateDaysAgo} from '../../dev/seed/getDateDaysAgo';
 import {applyPreset} from '../../js/lashMap/presets';
 import {captureScreen} from '../support/captureScreen';
+import {DEVICES, emulateDevice} from '../support/devices';
 import {expect, getButton, test} from '../support/fixtures';
 import {enableStorageInterruptions, interruptStorage} from '../support/interruptStorage';
 import {LONG_TIMELINE_SEED_DATA, scrollToOldestSet} from '../support/longTimeline';
@@ -100,4 +101,13 @@ test('set detail after a failed read', async ({page, signIn}) => {
   await oldestSetRow.click();
   await expect(page.getByText('Couldn’t open this set')).toBeVisible();
   await captureScreen(page, 'set-detail-read-failed');
+});
+
+test('set detail on a tablet in landscape', async ({page, signIn}) => {
+  await signIn({clients: [{...CLIENT, lashSets: [{...LASH_SET, photoIndexes: [0, 1]}]}]});
+  await openLastSet(page, 'Mara Vint');
+  await emulateDevice(page, {...DEVICES.tablet, viewport: {width: 1180, height: 820}});
+  await expect(page.getByRole('img', {name: /^Left eye/})).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Trays'})).toBeInViewport();
+  await page.screenshot({path: 'build/screenshots/tablet-light/set-detail-landscape.png'});
 });

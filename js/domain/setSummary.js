@@ -21,12 +21,18 @@ export function getVisitTypeLabel(visitType) {
 }
 
 /**
- * @param {Pick<import('../Types').LashSet, 'styleName' | 'type' | 'tint'>} lashSet
+ * @param {Pick<import('../Types').LashSet, 'styleName' | 'type' | 'visitType' | 'tint'>} lashSet
  * @returns {string} The style name, or a title for the type, such as "Hybrid set".
  */
-export function getSetTitle({styleName, type, tint}) {
+export function getSetTitle({styleName, type, visitType, tint}) {
   const {defaultTitles} = strings.sets;
-  return styleName ?? (tint ? defaultTitles.liftAndTint : defaultTitles[type]) ?? defaultTitles.other;
+  if (styleName) {
+    return styleName;
+  }
+  if (isLift({type})) {
+    return tint ? defaultTitles.liftAndTint : defaultTitles.lift;
+  }
+  return visitType === 'removal' ? defaultTitles.removal : (defaultTitles[type] ?? defaultTitles.other);
 }
 
 /**

@@ -18,6 +18,7 @@ export const setDetail = {
   facingClient: 'Facing client',
   fromBehind: 'From behind',
   details: 'Details',
+  searchHint: 'Finds who else had this',
   noMap: {
     title: 'No lash map for this set',
     message: 'Add one to see its lengths and trays here.',

@@ -9,6 +9,7 @@ export const sets = {
     mega: 'Mega set',
     lift: 'Lash lift',
     liftAndTint: 'Lift and tint',
+    removal: 'Lash removal',
     other: 'Lash set',
   },
   visitTypes: {full: 'Full set', infill: 'Infill', removal: 'Removal'},

@@ -1,4 +1,4 @@
-import {formatPatchTest, getSetTitle, getSetTypeLabel, isInfillDue} from '../setSummary';
+import {formatPatchTest, formatSetAge, getSetTitle, getSetTypeLabel, isInfillDue} from '../setSummary';
 
 const TODAY = '2027-01-29';
 
@@ -6,8 +6,21 @@ test('the title of a set is its style name', () => {
   expect(getSetTitle({styleName: 'Wispy cat', type: 'hybrid'})).toBe('Wispy cat');
 });
 
-test('the title of a set without a style name states its type', () => {
-  expect(getSetTitle({styleName: null, type: 'hybrid'})).toBe('Hybrid set');
+test.each([
+  [{type: 'hybrid'}, 'Hybrid set'],
+  [{type: 'hybrid', visitType: 'removal'}, 'Lash removal'],
+  [{type: 'lift'}, 'Lash lift'],
+  [{type: 'lift', tint: {}}, 'Lift and tint'],
+])('without a style name, %j has the title "%s"', (lashSet, expectedTitle) => {
+  expect(getSetTitle({styleName: null, ...lashSet})).toBe(expectedTitle);
+});
+
+test.each([
+  ['2027-01-28', 'Yesterday'],
+  ['2027-01-01', '28 days ago'],
+  ['2026-12-31', '4 wk ago'],
+])('the age of a set of %s is "%s"', (date, expectedText) => {
+  expect(formatSetAge(date, TODAY)).toBe(expectedText);
 });
 
 test('an unknown type is shown as stored', () => {

@@ -172,3 +172,9 @@ describe('moving a set', () => {
     expect(await screen.findByText(/about Clear glue whenever you open Hana Sato/)).toBeOnTheScreen();
   });
 });
+
+test('the batch opens the search for who else had it', async () => {
+  await renderSetDetail();
+  await pressButton(/^Batch/);
+  expect(await screen.findByDisplayValue('B-17')).toBeOnTheScreen();
+});

@@ -1,21 +1,40 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
+import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {listFieldValues, listSectionFields} from '../../../domain/lashSetFields';
 import {strings} from '../../../strings';
 import {SPACING, useTheme} from '../../../theme';
-import {listFieldValues, listSectionFields} from '../../../domain/lashSetFields';
 
 const FIELDS = listSectionFields('glue', 'details', 'extras');
 
-function DetailRow({field: {label, value, isMultiline}}) {
+/** The glue and the batch open the search for the other sets that had them. */
+function DetailRow({field: {label, value, section, isMultiline}}) {
+  const navigation = useNavigation();
   const {colors} = useTheme();
+  const isSearchable = section === 'glue';
+  const Container = isSearchable ? Touchable : View;
+  const buttonProps = isSearchable && {
+    accessibilityHint: strings.setDetail.searchHint,
+    onPress: () => navigation.push('RecordSearch', {query: value}),
+  };
+  const layoutStyle = isMultiline ? styles.paragraph : styles.line;
   return (
-    <View accessible style={[styles.row, !isMultiline && styles.line, {borderColor: colors.outlineVariant}]}>
+    <Container accessible style={[styles.row, layoutStyle, {borderColor: colors.outlineVariant}]} {...buttonProps}>
       <Text color="onSurfaceVariant">{label}</Text>
-      <Text selectable={isMultiline} variant={isMultiline ? 'body' : 'bodyStrong'} style={styles.value}>
-        {value}
-      </Text>
-    </View>
+      <View style={styles.value}>
+        <Text
+          selectable={isMultiline}
+          variant={isMultiline ? 'body' : 'bodyStrong'}
+          color={isSearchable ? 'primary' : 'onSurface'}
+          style={styles.valueText}>
+          {value}
+        </Text>
+        {isSearchable && <Icon name="magnify" size={18} color="primary" />}
+      </View>
+    </Container>
   );
 }
 
@@ -31,21 +50,32 @@ export function DetailsCard({lashSet}) {
   }
   return (
     <Card style={styles.card}>
-      <Text role="heading" variant="cardTitle" style={styles.title}>
+      <Text role="heading" variant="cardTitle">
         {strings.setDetail.details}
       </Text>
-      {fields.map(field => (
-        <DetailRow key={field.name} field={field} />
-      ))}
+      <View style={styles.rows}>
+        {fields.map(field => (
+          <DetailRow key={field.name} field={field} />
+        ))}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {paddingBottom: SPACING.xs},
-  title: {marginBottom: SPACING.sm},
-  row: {paddingVertical: SPACING.md, borderTopWidth: 1},
-  // A value that is too long for the line moves under its label.
-  line: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.lg},
-  value: {maxWidth: '100%'},
+  card: {gap: SPACING.sm, paddingBottom: SPACING.xs},
+  rows: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xxl},
+  row: {maxWidth: '100%', paddingVertical: SPACING.md, borderTopWidth: 1},
+  // A tablet fits several lines abreast. A value that is too long for its line moves under its label.
+  line: {
+    flexGrow: 1,
+    flexBasis: 300,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.lg,
+  },
+  paragraph: {width: '100%'},
+  value: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%'},
+  valueText: {flexShrink: 1},
 });

@@ -71,14 +71,9 @@ export function SetDetailContent({client, records, lashSet, onRemoved}) {
   const openReactionForm = () => navigation.navigate('ReactionForm', routeParams);
 
   const note = notes && <NoteQuote label={strings.sets.nextTime} text={notes} />;
-  const photoGrid = <PhotoGrid {...routeParams} photos={photos} />;
-  const recipeCards = (
-    <>
-      {(lift || tint) && <LiftCard lashSet={lashSet} />}
-      {hasMap && <TraysCard map={map} />}
-      {!hasMap && isExtensionSet(lashSet) && <NoMapCard onAddMap={openSetEditor} />}
-    </>
-  );
+  const hasLift = Boolean(lift || tint);
+  const isMapMissing = !hasMap && isExtensionSet(lashSet);
+  const columnStyle = [styles.column, isTablet && styles.tabletColumn];
 
   return (
     <>
@@ -104,21 +99,19 @@ export function SetDetailContent({client, records, lashSet, onRemoved}) {
         <SupersededValues entity="lashSet" record={lashSet} />
         <RejectionNotice recordId={id} />
         {hasMap ? <MapSection map={map} note={note} /> : note}
-        {isTablet ? (
-          <View style={styles.columns}>
-            <View style={styles.column}>
-              {recipeCards}
-              <DetailsCard lashSet={lashSet} />
+        <View style={[styles.column, isTablet && styles.tabletRow]}>
+          {(hasLift || hasMap || isMapMissing) && (
+            <View style={columnStyle}>
+              {hasLift && <LiftCard lashSet={lashSet} />}
+              {hasMap && <TraysCard map={map} />}
+              {isMapMissing && <NoMapCard onAddMap={openSetEditor} />}
             </View>
-            <View style={styles.column}>{photoGrid}</View>
+          )}
+          <View style={columnStyle}>
+            <PhotoGrid {...routeParams} photos={photos} />
           </View>
-        ) : (
-          <>
-            {recipeCards}
-            {photoGrid}
-            <DetailsCard lashSet={lashSet} />
-          </>
-        )}
+        </View>
+        <DetailsCard lashSet={lashSet} />
       </ScrollContent>
       <Footer>
         <Button
@@ -134,7 +127,8 @@ export function SetDetailContent({client, records, lashSet, onRemoved}) {
 
 const styles = StyleSheet.create({
   liftCard: {gap: SPACING.sm, paddingBottom: SPACING.lg},
-  columns: {flexDirection: 'row', gap: SPACING.md},
-  column: {flex: 1, gap: SPACING.md},
+  column: {gap: SPACING.md},
+  tabletRow: {flexDirection: 'row'},
+  tabletColumn: {flex: 1},
   tabletButton: {alignSelf: 'flex-end', minWidth: 320},
 });

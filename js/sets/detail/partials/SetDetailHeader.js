@@ -9,6 +9,7 @@ import {formatShortDate} from '../../../domain/dates';
 import {getSetTitle, getSetTypeLabel, getVisitLabel} from '../../../domain/setSummary';
 import {isMapEmpty} from '../../../lashMap/zones';
 import {strings} from '../../../strings';
+import {SPACING} from '../../../theme';
 import {joinDetails} from '../../joinDetails';
 import {useDeleteLashSet} from '../../useDeleteLashSet';
 import {MoveSetSheet} from './MoveSetSheet';
@@ -25,7 +26,7 @@ function Title({client, lashSet}) {
       </Text>
       <View accessible style={styles.subtitle}>
         <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.subtitlePart}>
-          {`${client.name} · `}
+          {`${client.name} ·`}
         </Text>
         <Text variant="caption" color="onSurfaceVariant" style={styles.subtitlePart}>
           {joinDetails([formatShortDate(lashSet.date, today), visit])}
@@ -92,6 +93,6 @@ export function SetDetailHeader({client, lashSet, photoCount, onEdit, onRecordRe
 }
 
 const styles = StyleSheet.create({
-  subtitle: {flexDirection: 'row', flexWrap: 'wrap'},
+  subtitle: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, marginBottom: 2},
   subtitlePart: {maxWidth: '100%'},
 });

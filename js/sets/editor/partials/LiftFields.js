@@ -39,7 +39,7 @@ function useObjectField({control, name, textName, maxLength}) {
 }
 
 /** A step below `limits.minimum` empties the duration. */
-function DurationStepper({name, label = name, minutes = null, limits, onChange}) {
+function DurationStepper({name, label = name, minutes = null, limits, onChange, style}) {
   const {noValue, formatDecrease, formatIncrease} = strings.sets.lift;
 
   function stepMinutes(direction) {
@@ -56,6 +56,7 @@ function DurationStepper({name, label = name, minutes = null, limits, onChange})
       canDecrease={minutes !== null}
       canIncrease={minutes === null || minutes < limits.maximum}
       onStep={stepMinutes}
+      style={style}
     />
   );
 }
@@ -164,6 +165,7 @@ function TintCard({control}) {
               minutes={value.durationMin}
               limits={TINT_PROPERTIES.durationMin}
               onChange={minutes => changeProperty('durationMin', minutes)}
+              style={styles.tintStepper}
             />
           </FieldRow>
         </View>
@@ -189,5 +191,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     borderRadius: RADII.input,
   },
+  tintStepper: {paddingTop: SPACING.xs},
   tintFields: {paddingBottom: SPACING.sm},
 });

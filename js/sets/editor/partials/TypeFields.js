@@ -1,6 +1,6 @@
 import {memo, useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {Notice} from '../../../components/Notice';
 import {SegmentedControl} from '../../../components/SegmentedControl';
@@ -12,6 +12,8 @@ import {SPACING} from '../../../theme';
 import {findLastDuration} from '../createInitialFields';
 import {applyThickness, findThicknessOffer} from '../thicknessOffer';
 
+// Below this width, at the default text size, the types take two even rows.
+const MIN_SINGLE_ROW_WIDTH = 380;
 const VISIT_TYPE_OPTIONS = LASH_SET_FIELDS.visitType.enum.map(value => ({value, label: getVisitTypeLabel(value)}));
 
 function ThicknessOffer({form, type, previousTypes}) {
@@ -40,6 +42,8 @@ export const TypeFields = memo(({form, earlierSets}) => {
   const {control, getValues, setValue} = form;
   const [type, visitType] = useWatch({control, name: ['type', 'visitType']});
   const [previousTypes, setPreviousTypes] = useState([]);
+  const {width, fontScale} = useWindowDimensions();
+  const chipStyle = width / fontScale < MIN_SINGLE_ROW_WIDTH ? styles.thirdOfRow : styles.chip;
   // A type from a newer release gets a chip too.
   const types = [...new Set([...LASH_SET_FIELDS.type.enum, ...previousTypes, type])];
 
@@ -61,13 +65,14 @@ export const TypeFields = memo(({form, earlierSets}) => {
     <>
       <View role="radiogroup" aria-label={LASH_SET_FIELDS.type.label} style={styles.chips}>
         {types.map(chipType => (
-          <Chip
-            key={chipType}
-            isCompact
-            label={getSetTypeLabel(chipType)}
-            isSelected={chipType === type}
-            onPress={() => selectType(chipType)}
-          />
+          <View key={chipType} style={chipStyle}>
+            <Chip
+              isCompact
+              label={getSetTypeLabel(chipType)}
+              isSelected={chipType === type}
+              onPress={() => selectType(chipType)}
+            />
+          </View>
         ))}
       </View>
       {!isLift({type}) && (
@@ -85,4 +90,6 @@ export const TypeFields = memo(({form, earlierSets}) => {
 
 const styles = StyleSheet.create({
   chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, marginVertical: -SPACING.xs},
+  chip: {flexGrow: 1},
+  thirdOfRow: {flexGrow: 1, minWidth: '30%'},
 });
