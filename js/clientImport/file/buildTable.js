@@ -60,8 +60,9 @@ function matchTitles(titles) {
 }
 
 function findLabelIndex(titles, title) {
-  const labelTitles = [' - Label', ' - Type'].map(suffix => title.replace(/ - Value$/, suffix));
-  const labelIndex = titles.findIndex(otherTitle => otherTitle !== title && labelTitles.includes(otherTitle));
+  const isLabel = otherTitle =>
+    otherTitle !== title && otherTitle.replace(/(label|type)$/i, 'value').toLowerCase() === title.toLowerCase();
+  const labelIndex = titles.findIndex(isLabel);
   return labelIndex >= 0 ? labelIndex : undefined;
 }
 

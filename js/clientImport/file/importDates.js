@@ -15,10 +15,17 @@ const DAY_AND_MONTH_NAME_PATTERN =
   /^(?:[a-z]+,? )?(\d\d?)(?:st|nd|rd|th)?[-. ]+([a-z]{3})[a-z]*[-., ]+(\d{4}|\d\d)(?![\d:])/i;
 const MONTH_NAME_AND_DAY_PATTERN =
   /^(?:[a-z]+,? )?([a-z]{3})[a-z]*[-. ]+(\d\d?)(?:st|nd|rd|th)?[-, ]+(\d{4}|\d\d)(?![\d:])/i;
+const DAY_COUNT_PATTERN = /^\d{5}(\.\d+)?$/;
 const TIME_PATTERN = /^(?:(?:T|,? (?:at )?)\d\d?[:.]?\d\d[\d:.]* ?(?:[ap]m)? ?(?:Z|UTC|[+-][\d:]+)?)?$/i;
 
 function getMonthNumber(monthName) {
   return MONTH_NAMES.indexOf(monthName.toLowerCase()) + 1;
+}
+
+/** A spreadsheet shows a date as its day count when the cell loses its format. */
+function listDayCountParts([dayCount]) {
+  const date = new Date(Date.UTC(1899, 11, 30 + Math.floor(dayCount)));
+  return [String(date.getUTCFullYear()), date.getUTCMonth() + 1, date.getUTCDate()];
 }
 
 /** Each form gives `[year, month, day]`. */
@@ -31,6 +38,7 @@ const DATE_FORMS = [
   },
   {pattern: DAY_AND_MONTH_NAME_PATTERN, listParts: ([, day, month, year]) => [year, getMonthNumber(month), day]},
   {pattern: MONTH_NAME_AND_DAY_PATTERN, listParts: ([, month, day, year]) => [year, getMonthNumber(month), day]},
+  {pattern: DAY_COUNT_PATTERN, listParts: listDayCountParts},
 ];
 
 function expandYear(year, today) {

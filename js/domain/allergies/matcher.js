@@ -1,4 +1,5 @@
 // The matcher does not interpret sentences. A warning quotes its source, so a needless one costs the user a glance.
+import {difference} from 'es-toolkit';
 import {ALLERGENS, COMMON_WORDS} from './allergens';
 import {listAllergyDetails} from './clientHistory';
 import {createSearchableText, includesName, parseProductText, splitWords} from './words';
@@ -55,7 +56,7 @@ export function listWarningSources(client, reactions) {
  *
  * @param {WarningSource[]} sources
  * @param {Partial<import('../../Types').LashSet>} lashSet
- * @returns {Warning[]} At most one for each source and placement.
+ * @returns {Warning[]}
  */
 export function listWarnings(sources, lashSet) {
   const impliedAllergens = ALLERGENS.filter(allergen => allergen.isImpliedBy?.(lashSet));
@@ -66,13 +67,16 @@ export function listWarnings(sources, lashSet) {
 
   function listSourceWarnings(source) {
     const impliedAllergen = source.allergens.find(allergen => impliedAllergens.includes(allergen));
+    // The implied warning already covers a product that names its allergen, as "Sky glue" does.
+    const names = difference(source.names, impliedAllergen?.names ?? []);
     const namedWarnings = productTexts
-      .filter(({placement}) => placement !== impliedAllergen?.placement)
-      .filter(({text}) => source.names.some(name => includesName(text, name)))
+      .filter(({text}) => names.some(name => includesName(text, name)))
       .map(({placement}) => ({placement, source}));
-    return impliedAllergen
-      ? [{placement: impliedAllergen.placement, source, impliedAllergenKey: impliedAllergen.key}, ...namedWarnings]
+    const warnings = impliedAllergen
+      ? [...namedWarnings, {placement: impliedAllergen.placement, source, impliedAllergenKey: impliedAllergen.key}]
       : namedWarnings;
+    // Every warning of a reaction would say the same.
+    return source.reaction ? warnings.slice(0, 1) : warnings;
   }
 
   return sources.flatMap(listSourceWarnings);

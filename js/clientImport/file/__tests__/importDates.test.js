@@ -11,6 +11,7 @@ test.each([
   '5/12/2026 10:01:22',
   '5 Dec 2026',
   '05-Dec-26',
+  '46361',
   'Saturday, December 5th, 2026',
 ])('reads %s', text => {
   expect(parseDate(text, 'dayFirst', TODAY)).toBe('2026-12-05');
@@ -24,7 +25,7 @@ test('puts a two-digit year in the past', () => {
   expect(parseDate('23/04/95', 'dayFirst', TODAY)).toBe('1995-04-23');
 });
 
-test.each(['3 May', '30/02/2026', '5/12/2026 cancelled', '46376', '1604-04-23'])('does not read %s', text => {
+test.each(['3 May', '30/02/2026', '5/12/2026 cancelled', '1995', '1604-04-23'])('does not read %s', text => {
   expect(parseDate(text, 'dayFirst', TODAY)).toBeNull();
 });
 

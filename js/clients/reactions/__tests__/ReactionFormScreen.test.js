@@ -34,7 +34,9 @@ test('a reaction offers to flag the client with the glue', async () => {
 
   await saveReaction();
 
-  expect(await screen.findByText('You’ll see a red warning about Onyx 7 whenever you open Mara Vint.')).toBeVisible();
+  expect(
+    await screen.findByText('You’ll see a red warning about Onyx 7 whenever you open Mara Vint.'),
+  ).toBeOnTheScreen();
 });
 
 test('a reaction continues to the clients who had that batch', async () => {

@@ -130,6 +130,12 @@ describe('a reaction', () => {
     expect(listReactionWarnings({lashSets}, {type: 'classic', glue: 'onyx'})).toMatchObject([{placement: 'glue'}]);
   });
 
+  test('raises one warning for a repeat of its set', () => {
+    const lashSet = {type: 'classic', glue: 'Fast glue', products: 'Gel pads'};
+
+    expect(listReactionWarnings({lashSets: [{...lashSet, reactionDetails: 'Itching'}]}, lashSet)).toHaveLength(1);
+  });
+
   test('does not warn of an unrelated glue', () => {
     const patchTests = [{result: 'reacted', productName: 'London Lash Lady Bond'}];
 
