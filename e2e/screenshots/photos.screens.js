@@ -66,7 +66,7 @@ test('unavailable camera', async ({page, signIn}) => {
     await page.evaluate(state => window.platform.camera.setState(state), cameraState);
     await getButton(page, 'Camera').click();
     await captureScreen(page, `camera-${cameraState}`);
-    await getButton(page, 'Back to the set').click();
+    await getButton(page, 'Go back').click();
   }
 });
 
@@ -100,6 +100,42 @@ test('viewer and Compare', async ({page, signIn}) => {
   await getButton(page, 'Not now').click();
   await getButton(page, 'Compare').click();
   await captureScreen(page, 'photo-compare');
+});
+
+test('form photos', async ({page, signIn}) => {
+  await openClient(page, signIn, []);
+  await getButton(page, /Consultation/).click();
+  await getButton(page, 'Add a photo of a form').evaluate(tile => tile.scrollIntoView());
+  await captureScreen(page, 'form-photos-empty');
+
+  await getButton(page, 'Add a photo of a form').click();
+  await takePhotos(page, 2);
+  await captureScreen(page, 'camera-form');
+
+  await getButton(page, 'Done').click();
+  await captureScreen(page, 'form-photos');
+
+  await getButton(page, /^Photo 1 of 2/).click();
+  await captureScreen(page, 'form-photo-viewer');
+});
+
+test('uploads that the server answers with 503', async ({page, signIn}) => {
+  await page.route('**/api/photos', route => route.fulfill({status: 503}));
+  await openClient(page, signIn, [{...LASH_SETS[0], photoIndexes: []}]);
+  await getButton(page, /Last set/).click();
+  await getButton(page, 'Add a photo').click();
+  await takePhotos(page, 2);
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Retry').evaluate(button => button.scrollIntoView({block: 'center'}));
+  await captureScreen(page, 'photo-grid-upload-failing');
+
+  await getButton(page, 'Edit set').click();
+  await getButton(page, 'Library').evaluate(tile => tile.scrollIntoView({block: 'center'}));
+  await captureScreen(page, 'photos-card-upload-failing');
+
+  await page.evaluate(() => window.platform.photoLibrary.setPickPermission(false));
+  await getButton(page, 'Library').click();
+  await captureScreen(page, 'photos-card-picker-denied');
 });
 
 test('viewer after a failed read', async ({page, signIn}) => {
