@@ -1,3 +1,4 @@
+import {readFile} from 'node:fs/promises';
 import {getDateDaysAgo} from '../dev/seed/getDateDaysAgo';
 import {createRotatedJpeg} from './support/createRotatedJpeg';
 import {expect, getButton, setOffline, test, waitUntilSynced} from './support/fixtures';
@@ -38,6 +39,46 @@ test('photos added offline show clock icons, survive a reload and upload on reco
   await expect(lastSetCard.getByLabel('Photo', {exact: true})).toHaveCount(2);
   await getButton(page, 'Back').click();
   await waitUntilSynced(page);
+});
+
+test("three taps from the client's page add a photo to the last set, and a reload keeps it", async ({page, signIn}) => {
+  await signIn({clients: [{...CLIENT, lashSets: [{}]}]});
+  await setOffline(page, true);
+  await getButton(page, /Mara Vint/).click();
+
+  await clickButtons(page, 'Add a photo', 'Take photo', 'Done');
+  await expect(getButton(page, 'New set')).toBeVisible();
+
+  await page.reload();
+  await getButton(page, /Mara Vint/).click();
+  await expect(page.getByLabel(/waiting to upload/).locator('img')).toHaveCount(1);
+});
+
+test('a form photo reaches a second device', async ({page, signIn, openSecondDevice}) => {
+  await signIn({clients: [CLIENT]});
+  await clickButtons(page, /Mara Vint/, /Consultation/, 'Add a photo of a form', 'Take photo', 'Done');
+  const secondPage = await openSecondDevice();
+  await clickButtons(secondPage, /Mara Vint/, /Consultation/);
+  await expect(getButton(secondPage, 'Photo 1 of 1').locator('img')).toBeAttached();
+});
+
+test('Compare shares both photos as one JPEG', async ({page, signIn}) => {
+  await signIn({
+    clients: [
+      {
+        ...CLIENT,
+        lashSets: [
+          {styleName: 'Doll', photoIndexes: [0]},
+          {date: getDateDaysAgo(21), photoIndexes: [2]},
+        ],
+      },
+    ],
+  });
+  await clickButtons(page, 'Gallery', /^Mara Vint, Doll, \d/, 'Compare');
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Share').click();
+  const bytes = await readFile(await (await download).path());
+  expect([...bytes.subarray(0, 3)]).toEqual([0xff, 0xd8, 0xff]);
 });
 
 test('a second device downloads a new photo and opens it offline', async ({page, signIn, openSecondDevice}) => {
@@ -107,6 +148,11 @@ test.describe('viewer gestures', () => {
   test('a swipe opens the next photo', async ({page}) => {
     await dragFingers(page, [340, 60]);
     await expect(page.getByRole('radio', {name: 'Photo 2 of 2'})).toBeChecked();
+  });
+
+  test('the strip moves the pager', async ({page}) => {
+    await page.getByRole('radio', {name: 'Photo 2 of 2'}).click();
+    await expect(getViewerImage(page, 'Photo 2 of 2')).toBeInViewport({ratio: 0.9});
   });
 
   test('a pinch zooms', async ({page}) => {

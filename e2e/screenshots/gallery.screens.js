@@ -73,7 +73,12 @@ test('gallery', async ({page, signIn}) => {
 });
 
 test("a client's gallery, offline and empty", async ({page, signIn}) => {
-  await signIn({clients: [{name: 'Hana Sato', lashSets: [createSet(3, [])]}, {name: 'Zoë Laurent', lashSets: [createSet(100, [0, 1, 2, 3])]}]});
+  await signIn({
+    clients: [
+      {name: 'Hana Sato', lashSets: [createSet(3, [])]},
+      {name: 'Zoë Laurent', lashSets: [createSet(100, [0, 1, 2, 3])]},
+    ],
+  });
   const thumbnailResponse = page.waitForResponse('**/photos/*?size=thumbnail');
   await getButton(page, /Zoë Laurent/).click();
   await thumbnailResponse;

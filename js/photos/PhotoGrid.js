@@ -8,7 +8,7 @@ import {UploadNotice} from './partials/UploadNotice';
 import {PhotoThumbnail} from './PhotoThumbnail';
 import {getPhotoLimit} from './usePhotoImport';
 
-const MIN_TILE_SIZE = 66;
+const MIN_TILE_SIZE = 72;
 
 /**
  * Saved photos, each of which opens the viewer, and the camera tile while there is room.

@@ -53,9 +53,9 @@ export function usePhotoImport() {
       showToast(strings.photos.formatImportOverflow(excessUris.length, getPhotoLimit(target.type)));
       await Promise.all(excessUris.map(uri => photoFiles.deleteTemporaryFile(uri)));
     }
-    const failureCount = (await Promise.all(imports)).filter(Boolean).length;
-    if (failureCount > 0) {
-      showToast(strings.photos.formatImportFailure(failureCount));
+    const errors = (await Promise.all(imports)).filter(Boolean);
+    if (errors.length > 0) {
+      showToast(strings.photos.importErrors[errors[0].code] ?? strings.photos.formatImportFailure(errors.length));
     }
   }
 
@@ -74,5 +74,6 @@ export function usePhotoImport() {
   }
 
   // The picker closes before it has copied the selection, which takes a while for photos in the cloud.
-  return {importingCount, isImporting: isPicking || importingCount > 0, importedPhotos, importImage, importFromLibrary};
+  const isImporting = isPicking || importingCount > 0;
+  return {importingCount, isImporting, importedPhotos, importImage, importFromLibrary};
 }

@@ -10,11 +10,11 @@ import {strings} from '../strings';
 const SEARCHED_FIELDS = {
   lashSet: ['glue', 'glueBatch', 'styleName', 'reactionDetails', 'products', 'notes'],
   patchTest: ['productName', 'notes'],
-  client: ['preferences', 'notes', 'healthDetails'],
+  client: ['preferences', 'notes', 'healthDetails', 'allergyDetails'],
 };
 
 // In characters: the context before a match that is far into a text, and the length of the whole excerpt.
-const EXCERPT_LEAD_LENGTH = 18;
+const EXCERPT_LEAD_LENGTH = 12;
 const EXCERPT_LENGTH = 100;
 
 function createPattern(word) {

@@ -12,6 +12,10 @@ export const photos = {
     `${formatCount(count, 'photo')} couldn’t be added. Check your storage or try a different one.`,
   formatImportOverflow: (count, limit) =>
     `There’s room for ${limit} photos, so ${count} ${count === 1 ? 'was' : 'were'} left out.`,
+  importErrors: {
+    record_not_found: 'Not saved: the set or the client was deleted on another device.',
+    photo_limit_exceeded: 'Not saved: another device has just added photos, and there’s no room for more.',
+  },
   openSettings: 'Open Settings',
   thumbnailStates: {
     pending: 'waiting to upload',
@@ -74,10 +78,6 @@ export const photos = {
     formatZoom: zoom => `${Number(zoom.toFixed(1))}×`,
     formatCapacity: (count, limit) => `${count} of ${limit} photos`,
     captureFailed: 'That photo wasn’t saved. Check your storage and take it again.',
-    captureErrors: {
-      record_not_found: 'That photo wasn’t saved, because its set or client was deleted on another device.',
-      photo_limit_exceeded: 'That photo wasn’t saved, because another device has used the last free place.',
-    },
     back: 'Go back',
     denied: {
       title: 'Allow the camera',

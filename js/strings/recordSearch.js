@@ -8,7 +8,8 @@ export const recordSearch = {
   readFailed: 'Couldn’t search your book',
   intro: {
     title: 'Find anything you wrote',
-    message: 'Search styles, glues, batches, products, reactions, patch tests, preferences, notes and health details.',
+    message:
+      'Search styles, glues, batches, products, reactions, patch tests, preferences, notes, health and allergies.',
   },
   noMatch: {
     title: 'Nothing found',
@@ -17,7 +18,7 @@ export const recordSearch = {
   fieldLabels: {
     lashSet: {reactionDetails: 'Reaction', products: 'Products', notes: 'Set notes'},
     patchTest: {productName: 'Patch test', notes: 'Patch test notes'},
-    client: {preferences: 'Preferences', notes: 'Notes', healthDetails: 'Health'},
+    client: {preferences: 'Preferences', notes: 'Notes', healthDetails: 'Health', allergyDetails: 'Allergy details'},
   },
   formatBottle: (glue, batch) => (batch ? `${glue ? `${glue} · batch` : 'Batch'} ${batch}` : glue),
   formatCounts: ({setCount, patchTestCount, clientCount}) =>

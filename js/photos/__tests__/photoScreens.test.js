@@ -113,6 +113,18 @@ describe('Photos card', () => {
 });
 
 describe('camera tile', () => {
+  test("adds a photo to the last set in three taps from the client's page", async () => {
+    const {fakeApi} = await openSet(0);
+    await pressButton('Back');
+    for (const name of ['Add a photo', 'Take photo', 'Done']) {
+      await pressButton(name);
+    }
+    expect(await screen.findByRole('button', {name: 'New set'})).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(fakeApi.listRecords('photo')).toMatchObject([{setId: fakeApi.listRecords('lashSet')[0].id}]),
+    );
+  });
+
   test('adds from the library on a device without a camera', async () => {
     const {platform} = await openSet(0);
     platform.camera.setState('missing');

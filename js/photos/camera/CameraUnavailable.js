@@ -34,7 +34,7 @@ export function CameraUnavailable({status, capture, onRetry}) {
           {status === 'failed' && <Button label={strings.common.retry} onPress={onRetry} />}
           <Button
             label={camera.library}
-            variant={status === 'missing' ? 'primary' : 'tonal'}
+            variant={status === 'missing' ? 'primary' : 'text'}
             isLoading={capture.isImporting}
             onPress={capture.pickPhotos}
           />

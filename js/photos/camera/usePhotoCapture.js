@@ -38,11 +38,11 @@ export function usePhotoCapture(previewRef, target, initialPhotoCount) {
   const isClosing = useDeferredClose(isImporting);
   const photoCount = initialPhotoCount + importedPhotos.length + importingCount;
   const photoLimit = getPhotoLimit(target.type);
-  const {camera} = strings.photos;
+  const {camera, importErrors} = strings.photos;
 
   function reportFailure(error) {
     if (error) {
-      showToast(camera.captureErrors[error.code] ?? camera.captureFailed);
+      showToast(importErrors[error.code] ?? camera.captureFailed);
     }
   }
 

@@ -127,5 +127,5 @@ export function GalleryScreen({route}) {
 }
 
 const styles = StyleSheet.create({
-  controls: {gap: SPACING.xs, paddingTop: SPACING.xs},
+  controls: {gap: 6, paddingTop: SPACING.xs},
 });

@@ -24,12 +24,16 @@ export function UploadNotice({photos, isPendingShown = false}) {
   if (!failure) {
     return isPendingShown && <Notice tone="neutral" icon="clock-outline" message={strings.photos.viewer.pending} />;
   }
+  const affectedUploads = uploads.filter(upload => upload.state === failure.state);
   return (
     <Notice
       tone={failure.state === 'pending' ? 'warning' : 'error'}
-      title={strings.photos.formatUploadFailure(uploads.length)}
+      title={strings.photos.formatUploadFailure(affectedUploads.length)}
       message={describeUploadError(failure)}
-      action={{label: strings.common.retry, onPress: () => uploads.forEach(upload => retryUpload(upload.recordId))}}
+      action={{
+        label: strings.common.retry,
+        onPress: () => affectedUploads.forEach(upload => retryUpload(upload.recordId)),
+      }}
     />
   );
 }

@@ -18,6 +18,7 @@ test.each([
   ['client', 'preferences'],
   ['client', 'notes'],
   ['client', 'healthDetails'],
+  ['client', 'allergyDetails'],
 ])('searches %s.%s', (entity, fieldName) => {
   expect(isRecordMatch(entity, {[fieldName]: 'Very wispy'}, parsePatterns('wisp'))).toBe(true);
 });
