@@ -27,17 +27,17 @@ test('photos added offline show clock icons, survive a reload and upload on reco
   await setOffline(page, true);
   await clickButtons(page, /Mara Vint/, 'New set', 'Camera', 'Take photo', 'Done');
   await pickPhoto(page, SAMPLE_PHOTO_PATH);
-  await getButton(page, 'Save set').click();
-  const lastSetCard = getButton(page, /Last set/);
-  await expect(lastSetCard.getByLabel('Photo, waiting to upload')).toHaveCount(2);
+  await clickButtons(page, 'Save set', /Last set/);
+  const waitingPhotos = getButton(page, /^Photo \d of 2, waiting to upload/);
+  await expect(waitingPhotos).toHaveCount(2);
 
   await page.reload();
-  await getButton(page, /Mara Vint/).click();
-  await expect(lastSetCard.getByLabel('Photo, waiting to upload').locator('img')).toHaveCount(2);
+  await clickButtons(page, /Mara Vint/, /Last set/);
+  await expect(waitingPhotos.locator('img')).toHaveCount(2);
 
   await setOffline(page, false);
-  await expect(lastSetCard.getByLabel('Photo', {exact: true})).toHaveCount(2);
-  await getButton(page, 'Back').click();
+  await expect(getButton(page, /^Photo \d of 2$/)).toHaveCount(2);
+  await clickButtons(page, 'Back', 'Back');
   await waitUntilSynced(page);
 });
 
@@ -143,6 +143,7 @@ test.describe('viewer gestures', () => {
     });
     await clickButtons(page, /Mara Vint/, /Last set/, 'Photo 1 of 2');
     await getButton(page, 'Compare').click({trial: true});
+    await pollImageBox(page, 'width').toBe(390);
   });
 
   test('a swipe opens the next photo', async ({page}) => {

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
+import {useIsTablet} from '../components/Screen';
 import {strings} from '../strings';
 import {SPACING} from '../theme';
 import {AddPhotoTile} from './AddPhotoTile';
@@ -8,7 +9,7 @@ import {UploadNotice} from './partials/UploadNotice';
 import {PhotoThumbnail} from './PhotoThumbnail';
 import {getPhotoLimit} from './usePhotoImport';
 
-const MIN_TILE_SIZE = 72;
+const MIN_TILE_SIZES = {phone: 72, tablet: 112};
 
 /**
  * Saved photos, each of which opens the viewer, and the camera tile while there is room.
@@ -18,10 +19,11 @@ const MIN_TILE_SIZE = 72;
  */
 export function PhotoGrid({clientId, lashSetId, photos}) {
   const navigation = useNavigation();
+  const minTileSize = MIN_TILE_SIZES[useIsTablet() ? 'tablet' : 'phone'];
   const hasRoom = photos.length < getPhotoLimit(lashSetId ? 'photo' : 'formPhoto');
   return (
     <View style={styles.container}>
-      <TileGrid minTileSize={MIN_TILE_SIZE}>
+      <TileGrid minTileSize={minTileSize}>
         {tileSize => (
           <>
             {photos.map((photo, index) => (

@@ -46,7 +46,7 @@ export function FullPhotoStatus({photo}) {
   }
   if (!full.failureMessage) {
     return (
-      <View style={styles.status}>
+      <View style={[styles.status, styles.loading]}>
         <ActivityIndicator aria-label={strings.common.loading} size="large" color={colors.onSurface} />
       </View>
     );
@@ -80,6 +80,7 @@ export function FullPhotoStatus({photo}) {
 const styles = StyleSheet.create({
   frame: {alignItems: 'center', justifyContent: 'center'},
   status: {position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none'},
+  loading: {pointerEvents: 'none'},
   previewNotice: {...CONTENT_COLUMN_STYLE, position: 'absolute', top: SPACING.sm},
   unavailable: {alignItems: 'center', gap: SPACING.xs, maxWidth: 280},
 });
