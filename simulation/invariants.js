@@ -54,14 +54,15 @@ function checkFreeLimits({serverSnapshot, isPro}) {
 }
 
 /** Each value that nobody has seen and replaced is on the record or is superseded, and no other one is superseded. */
-function checkReviewableField(record, field, writtenValues) {
+function checkReviewableField(record, field, writtenValues, {hasUnpulledEdit}) {
   const supersededValues = (record.supersededValues ?? []).filter(item => item.field === field).map(item => item.value);
   for (const {value, isSeen, isReviewed} of writtenValues) {
     const isSuperseded = supersededValues.some(superseded => isEqual(superseded, value));
     const description = `${record.entity}.${field} ${JSON.stringify(value)}`;
     assert.ok(isSeen || isSuperseded || isEqual(record[field], value), `a value is lost: ${description}`);
     // Allergy details are superseded whenever there is doubt.
-    assert.ok(!isSuperseded || !isSeen || isReviewed || field === 'allergyDetails', `${description} is back`);
+    const mayBeSuperseded = !isSeen || isReviewed || hasUnpulledEdit || field === 'allergyDetails';
+    assert.ok(!isSuperseded || mayBeSuperseded, `${description} is superseded, although it was seen and replaced`);
   }
 }
 
@@ -80,8 +81,8 @@ function checkAllergyFlag(record, {values}) {
 }
 
 /** A move to a deleted client is ignored, and concurrent moves leave any of their clients. */
-function checkParent(outcome, record, {parentIds, movers}) {
-  const isContested = movers.size > 1 || parentIds.some(parentId => isDeleted(outcome, parentId));
+function checkParent(outcome, record, {parentIds, movers, mayLoseMove}) {
+  const isContested = movers.size > 1 || mayLoseMove || parentIds.some(parentId => isDeleted(outcome, parentId));
   const expectedIds = isContested ? parentIds : [parentIds.at(-1)];
   assert.ok(expectedIds.includes(record.setId ?? record.clientId), `a move of ${record.entity} ${record.id} is lost`);
 }
@@ -94,7 +95,7 @@ function checkNothingIsLost(outcome) {
     assert.ok(record, `${entity} ${id} is lost`);
     for (const [field, writtenValues] of Object.entries(groupBy(values, written => written.field))) {
       const checkField = REVIEWABLE_FIELDS[entity].includes(field) ? checkReviewableField : checkPlainField;
-      checkField(record, field, writtenValues);
+      checkField(record, field, writtenValues, entry);
     }
     checkAllergyFlag(record, entry);
     checkParent(outcome, record, entry);

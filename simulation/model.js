@@ -75,12 +75,23 @@ export function createModel() {
     entriesById.get(id).isDeleteRequested = true;
   }
 
+  /** A device that has not pulled its own edit cannot tell a restored server which value that edit replaced. */
+  function recordRestore(deviceSnapshot) {
+    for (const {id, entity, hasLocalEdit} of deviceSnapshot.values()) {
+      const entry = entriesById.get(id);
+      entry.hasUnpulledEdit ||= hasLocalEdit;
+      // The device that has the file uploads it again, for the client that it knows.
+      entry.mayLoseMove ||= entity === 'formPhoto';
+    }
+  }
+
   return {
     prepareCreate,
     prepareEdit,
     recordReview,
     recordMove,
     recordDelete,
+    recordRestore,
     findValue,
     getEntry: id => entriesById.get(id),
     /** In the order of creation. */

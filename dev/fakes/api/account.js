@@ -1,4 +1,5 @@
 import {LIMITS} from '../../../js/api/generated/constants';
+import {ENTITIES} from '../../../js/domain/entities';
 import {createEmitter} from '../../../js/utilities/createEmitter';
 import {createId} from '../../../js/utilities/createId';
 
@@ -66,8 +67,8 @@ export function createFakeAccount({subject, email}) {
     const revision = isHistoryLost ? 0 : parseInt(since ?? 0, 10);
     const newerRows = [...rows.values()].filter(row => row.revision > revision);
     const pageRows = newerRows.slice(0, LIMITS.syncPageItemCount);
-    const page = {clients: [], lashSets: [], photos: [], formPhotos: [], patchTests: [], savedMaps: []};
-    pageRows.forEach(({entity, record}) => page[`${entity}s`].push(record));
+    const page = Object.fromEntries(Object.values(ENTITIES).map(({pageProperty}) => [pageProperty, []]));
+    pageRows.forEach(({entity, record}) => page[ENTITIES[entity].pageProperty].push(record));
     const cursor = renewCursor(pageRows.at(-1)?.revision ?? revision);
     return {...page, cursor, hasMore: newerRows.length > pageRows.length, isHistoryLost};
   }

@@ -2,6 +2,7 @@
 // applies: the full rules exist only on the real server, and the simulation tests the app against those.
 import {isEqual, mapValues, omit, pick, pickBy} from 'es-toolkit';
 import {REVIEWABLE_FIELDS} from '../../../js/api/generated/constants';
+import {ENTITIES} from '../../../js/domain/entities';
 import {createId} from '../../../js/utilities/createId';
 
 const ALLERGY_FIELDS = ['hasAllergy', 'allergyDetails'];
@@ -45,7 +46,7 @@ function mergeUpdate(record, change) {
 
 function restoreRecord(account, {entity, entityId, payload}) {
   const record = account.getRecord(entityId);
-  if (!record && (entity === 'photo' || entity === 'formPhoto')) {
+  if (!record && ENTITIES[entity].isPhoto) {
     return 'record_not_found';
   }
   if (!record || payload.updatedAt > record.updatedAt) {

@@ -15,12 +15,14 @@
     <dt>Your clients</dt>
     <dd>
       What you enter or import: name, phone, email, social handle, allergies, patch tests, eye shape, lash condition,
-      preferences and notes.
+      preferences and notes. If you record a consultation: date of birth, health conditions, consent, and the photos of
+      signed forms that you attach. When two of your devices change the same text, both versions are kept until you
+      choose.
     </dd>
     <dt>Your sets</dt>
     <dd>
-      Dates, styles, lash maps, products, glue, duration, retention, humidity, notes and the photos that you attach. The
-      app removes a photo’s location before it leaves your phone.
+      Dates, styles, lash maps, lifts, tints, products, glue, duration, retention, humidity, reactions, notes and the
+      photos that you attach. The app removes a photo’s location before it leaves your phone.
     </dd>
     <dt>Your subscription</dt>
     <dd>
