@@ -31,7 +31,7 @@ export function TraysCard({map, style}) {
               {groupIndex === 0 ? name : ''}
             </Text>
             <Text color="onSurfaceVariant">{label}</Text>
-            <Text variant="bodyStrong" style={styles.lengths}>
+            <Text variant="bodyStrong" style={[styles.lengths, {minWidth}]}>
               {value}
             </Text>
           </View>
@@ -43,7 +43,7 @@ export function TraysCard({map, style}) {
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.xs},
-  // Lengths that do not fit beside their tray move under it.
+  // With large text the lengths move under their tray.
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs},
-  lengths: {flexGrow: 1, maxWidth: '100%', paddingLeft: SPACING.xs, textAlign: 'right'},
+  lengths: {flex: 1, paddingLeft: SPACING.xs, textAlign: 'right'},
 });

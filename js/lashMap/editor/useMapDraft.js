@@ -9,7 +9,7 @@ import {useAccount} from '../../context';
  *
  * @param {object} params The route params of the Map editor.
  * @param {import('../../Types').LashMap | null} params.map The map as it was opened.
- * @param {object} params.draftValues What the Set editor would pass to `store.saveDraftValues`.
+ * @param {Partial<import('../../Types').Draft>} params.draftValues What the Set editor would pass to `store.saveDraftValues`.
  * @param {import('../../Types').LashMap | null | undefined} editedMap Undefined while the map is unchanged.
  * @param {string} [mapName] The name of the preset or saved map that it started from.
  * @returns {{saveMap: () => Promise<boolean>, revertMap: () => Promise<boolean>}} Each shows any failure, and resolves
