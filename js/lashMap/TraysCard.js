@@ -5,8 +5,12 @@ import {strings} from '../strings';
 import {SPACING} from '../theme';
 import {listTrays} from './trays';
 
-// At the default text size, the width of the longest name, "Purple 10D".
-const NAME_WIDTH = 84;
+// `nameWidth` fits the longest name, "Purple 10D", at the default text size.
+const REGULAR_TEXT = {variant: 'body', strongVariant: 'bodyStrong', nameWidth: 84};
+const COMPACT_TEXT = {variant: 'caption', strongVariant: 'label', nameWidth: 72};
+
+// Below this window width, five lengths fit on one line only in the compact text.
+const MIN_REGULAR_WIDTH = 360;
 
 /**
  * Lists the lashes to lay out for a map. It renders nothing for a map that needs none.
@@ -14,7 +18,9 @@ const NAME_WIDTH = 84;
  * @param {{map: import('./zones').LashMap, style?: import('react-native').ViewStyle}} props
  */
 export function TraysCard({map, style}) {
-  const minWidth = NAME_WIDTH * useWindowDimensions().fontScale;
+  const {width, fontScale} = useWindowDimensions();
+  const {variant, strongVariant, nameWidth} = width < MIN_REGULAR_WIDTH ? COMPACT_TEXT : REGULAR_TEXT;
+  const minWidth = nameWidth * fontScale;
   const trays = listTrays(map);
   if (trays.length === 0) {
     return null;
@@ -27,11 +33,13 @@ export function TraysCard({map, style}) {
       {trays.flatMap(({name, groups}) =>
         groups.map(({label, value}, groupIndex) => (
           <View key={`${name} ${label}`} accessible style={styles.row}>
-            <Text variant="bodyStrong" style={{minWidth}}>
+            <Text variant={strongVariant} style={{minWidth}}>
               {groupIndex === 0 ? name : ''}
             </Text>
-            <Text color="onSurfaceVariant">{label}</Text>
-            <Text variant="bodyStrong" style={[styles.lengths, {minWidth}]}>
+            <Text variant={variant} color="onSurfaceVariant">
+              {label}
+            </Text>
+            <Text variant={strongVariant} style={[styles.lengths, {minWidth}]}>
               {value}
             </Text>
           </View>
