@@ -1,5 +1,6 @@
 import {createFreePlanSeedData, createStudioSeedData} from '../../dev/seed/seedData';
 import {captureScreen} from '../support/captureScreen';
+import {DEVICES, emulateDevice} from '../support/devices';
 import {expect, getButton, test} from '../support/fixtures';
 import {getTextField} from '../support/getTextField';
 
@@ -25,9 +26,15 @@ test('client detail', async ({page, signIn}) => {
 
 test('client timeline', async ({page, signIn}) => {
   await openStudioClient(page, signIn, 'Davina Cole');
-  await getButton(page, /^Last set/).hover();
-  await page.mouse.wheel(0, 300);
   await captureScreen(page, 'client-detail-timeline');
+});
+
+test('client detail on a tablet in landscape', async ({page, signIn}) => {
+  await openStudioClient(page, signIn, 'Mara Vint');
+  await emulateDevice(page, {...DEVICES.tablet, viewport: {width: 1180, height: 820}});
+  await expect(getButton(page, /^Copy phone/)).toBeVisible();
+  await expect(getButton(page, /^Last set/).locator('img')).toBeVisible();
+  await page.screenshot({path: 'build/screenshots/tablet-light/client-detail-landscape.png'});
 });
 
 test('client under 18', async ({page, signIn}) => {

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AllergyBanner} from '../../allergies/AllergyBanner';
 import {Screen, useIsTablet} from '../../components/Screen';
@@ -61,6 +61,8 @@ export function ClientDetailScreen({route}) {
   const records = useClientRecords(clientId);
   const isTablet = useIsTablet();
   const [isNameInHeader, setIsNameInHeader] = useState(false);
+  // The other layout starts at the top.
+  useEffect(() => setIsNameInHeader(false), [isTablet]);
   if (!client) {
     return <DeletedClientScreen />;
   }

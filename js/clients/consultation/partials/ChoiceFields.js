@@ -18,7 +18,6 @@ export function HealthConditionChips({control}) {
         <Chip
           key={condition}
           role="checkbox"
-          isCompact
           label={conditionLabel}
           isSelected={field.value.includes(condition)}
           onPress={() => field.onChange(xor(field.value, [condition]))}
@@ -38,7 +37,6 @@ export function OptionalChoiceField({control, name}) {
         {Object.entries(optionLabels).map(([option, optionLabel]) => (
           <Chip
             key={option}
-            isCompact
             label={optionLabel}
             isSelected={option === field.value}
             onPress={() => field.onChange(option === field.value ? null : option)}

@@ -15,14 +15,19 @@ function formatEyesAndLashes({eyeShape, lashCondition}) {
   ]);
 }
 
-function listLines(client) {
+function listItems(client) {
   const {fields, detail} = strings.clients;
   return [
-    {label: fields.preferences, text: client.preferences, collapsedLineCount: 2},
-    {label: fields.notes, text: client.notes, collapsedLineCount: 1},
-    {label: detail.health, text: client.healthDetails, collapsedLineCount: 1},
-    {label: detail.eyes, text: formatEyesAndLashes(client), collapsedLineCount: 1},
+    {label: fields.preferences, text: client.preferences},
+    {label: fields.notes, text: client.notes},
+    {label: detail.health, text: client.healthDetails},
+    {label: detail.eyes, text: formatEyesAndLashes(client)},
   ].filter(({text}) => text);
+}
+
+/** Leaves room for the last set under a full card. */
+function countCollapsedLines(index, itemCount) {
+  return index === 0 || itemCount <= 2 ? 2 : 1;
 }
 
 /**
@@ -32,16 +37,16 @@ function listLines(client) {
  */
 export function ClientNotesCard({client, isAlwaysExpanded = false}) {
   const [isExpanded, setIsExpanded] = useState(isAlwaysExpanded);
-  const lines = listLines(client);
-  if (lines.length === 0) {
+  const items = listItems(client);
+  if (items.length === 0) {
     return null;
   }
 
   const expansionProps = {'aria-expanded': isExpanded, onPress: () => setIsExpanded(!isExpanded)};
   return (
     <Card style={[styles.card, isExpanded && styles.expanded]} {...(!isAlwaysExpanded && expansionProps)}>
-      {lines.map(({label, text, collapsedLineCount}) => (
-        <Text key={label} numberOfLines={isExpanded ? undefined : collapsedLineCount}>
+      {items.map(({label, text}, index) => (
+        <Text key={label} numberOfLines={isExpanded ? undefined : countCollapsedLines(index, items.length)}>
           <Text variant="bodyStrong" color="onSurfaceVariant">
             {label}
           </Text>{' '}
