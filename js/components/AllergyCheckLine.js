@@ -1,4 +1,4 @@
-import {useAccount} from '../context';
+import {useAccount, useIsFirstSync} from '../context';
 import {isFlagged, listReactions} from '../domain/allergies';
 import {formatShortDate, getToday} from '../domain/dates';
 import {strings} from '../strings';
@@ -12,11 +12,12 @@ import {useToast} from './ToastProvider';
  *
  * @param {object} props
  * @param {import('../Types').Client} props.client
- * @param {ReturnType<import('../context').useClientRecords>} props.records Until they are read, a reaction may be
+ * @param {ReturnType<import('../context').useClientRecords>} props.records Until all are here, a reaction may be
  *   among them, so "No known allergies" is not claimed.
  */
 export function AllergyCheckLine({client, records}) {
   const {store} = useAccount();
+  const isHistoryKnown = !useIsFirstSync() && records.status === 'ready';
   const showToast = useToast();
   const {notChecked, confirm, formatChecked} = strings.sets.allergyCheck;
 
@@ -31,7 +32,7 @@ export function AllergyCheckLine({client, records}) {
   }
   if (client.allergyCheckedDate) {
     const text = formatChecked(formatShortDate(client.allergyCheckedDate, getToday()));
-    return records.status === 'ready' && <IconCaption icon="check-circle-outline" text={text} />;
+    return isHistoryKnown && <IconCaption icon="check-circle-outline" text={text} />;
   }
   return (
     <Notice

@@ -2,7 +2,12 @@ import {screen} from '@testing-library/react-native';
 import {pressButton, renderSignedOutApp} from '../../../dev/testing/renderApp';
 
 const NOTICE_TITLE = 'Part of your book is still to come';
-const MARA = {name: 'Mara Vint', lashSets: [{}], patchTests: [{date: '2025-09-14', result: 'reacted'}]};
+const MARA = {
+  name: 'Mara Vint',
+  allergyCheckedDate: '2025-09-01',
+  lashSets: [{}],
+  patchTests: [{date: '2025-09-14', result: 'reacted'}],
+};
 
 /** Delivers only the clients, and then loses the connection. A later request receives every record. */
 async function renderWithClientsOnly() {
@@ -34,6 +39,12 @@ test('Client detail does not claim that the client has no set', async () => {
   await openClientDetail();
 
   expect(screen.queryByText('No sets yet')).toBeNull();
+});
+
+test('Client detail does not claim "No known allergies" while a reaction may be missing', async () => {
+  await openClientDetail();
+
+  expect(screen.queryByText(/No known allergies/)).toBeNull();
 });
 
 test('Retry on Client detail loads her history', async () => {
