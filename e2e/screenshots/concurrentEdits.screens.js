@@ -39,14 +39,14 @@ test('allergy details', async ({page}) => {
   await captureScreen(page, 'superseded-allergy-dismiss');
 });
 
-test('long texts', async ({page}) => {
-  const texts = ['Wispy, and never over 14 mm. ', 'Likes a blanket and no small talk. '];
+test('long patch test notes', async ({page}) => {
+  const texts = ['Five lashes on each outer corner. ', 'No redness after 48 hours. '];
   await editConcurrently(pages, async (device, index) => {
-    await clickButtons(device, /^Mara Vint/, 'Edit client');
-    await getTextField(device, 'Preferences').fill(texts[index].repeat(17));
-    await saveForm(device, 'Save client');
+    await clickButtons(device, /^Mara Vint/, /^Patch test/, /^Passed/);
+    await getTextField(device, 'Notes').fill(texts[index].repeat(9));
+    await saveForm(device, 'Save patch test');
   });
-  await clickButtons(page, /^Mara Vint/);
+  await clickButtons(page, /^Mara Vint/, 'Review');
   await expect(getButton(page, 'Keep both')).toBeVisible();
   await captureScreen(page, 'superseded-long-text');
 
@@ -67,16 +67,6 @@ test('map', async ({page}) => {
 
   await clickButtons(page, 'Review');
   await captureScreen(page, 'superseded-map');
-});
-
-test('patch test', async ({page}) => {
-  await editConcurrently(pages, async (device, index) => {
-    await clickButtons(device, /^Mara Vint/, /^Patch test/, /^Passed/);
-    await getTextField(device, 'Notes').fill(['Five lashes on each outer corner', 'No redness after 48 hours'][index]);
-    await saveForm(device, 'Save patch test');
-  });
-  await clickButtons(page, /^Mara Vint/, 'Review');
-  await captureScreen(page, 'superseded-patch-test');
 });
 
 test('refused delete', async ({page}) => {

@@ -19,8 +19,9 @@ function Affix({text}) {
  * @param {string} [props.error]
  * @param {string} [props.prefix] Fixed text before the value, such as "@".
  * @param {string} [props.suffix] Fixed text after the value, such as a unit.
+ * @param {number} [props.maxHeight] Past this height a multiline field scrolls instead of growing.
  */
-export function TextField({label, error, prefix, suffix, style, onFocus, onBlur, ...inputProps}) {
+export function TextField({label, error, prefix, suffix, maxHeight, style, onFocus, onBlur, ...inputProps}) {
   const {colors} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const frameStyle = useInputFrameStyle({isFocused, hasError: Boolean(error)});
@@ -45,7 +46,7 @@ export function TextField({label, error, prefix, suffix, style, onFocus, onBlur,
           placeholderTextColor={colors.onSurfaceVariant}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          style={[styles.input, inputProps.multiline && styles.multiline, {color: colors.onSurface}]}
+          style={[styles.input, inputProps.multiline && styles.multiline, {maxHeight, color: colors.onSurface}]}
           {...inputProps}
         />
         {suffix && <Affix text={suffix} />}

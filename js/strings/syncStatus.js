@@ -51,7 +51,7 @@ export const syncStatus = {
   },
   formatMoment: (date, time) => (date ? `on ${date} at ${time}` : `today at ${time}`),
   formatLastSync: moment => `Last backed up ${moment}.`,
-  formatPartialSync: moment => `The rest was backed up ${moment}.`,
+  formatPartialSync: moment => `Backed up ${moment}, except what’s only on this phone.`,
   showDetails: 'Details',
   draft: {
     heading: 'Only on this phone',

@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
 import {Button} from '../components/Button';
 import {FormTextField} from '../components/FormTextField';
@@ -7,18 +8,34 @@ import {Text} from '../components/Text';
 import {createMaxLengthRule, normalizeText} from '../domain/text';
 import {strings} from '../strings';
 
+// The error and Save stay in view above the keyboard.
+const MAX_FIELD_HEIGHT = 160;
+
 const {combine} = strings.syncStatus.supersededValues;
 
 function CombineTextsForm({field, combinedText, errorMessage, onSave, onDismiss}) {
-  const {control, handleSubmit} = useForm({defaultValues: {text: combinedText}, mode: 'onChange'});
+  const {control, handleSubmit, trigger} = useForm({defaultValues: {text: combinedText}, mode: 'onChange'});
   const validate = {
     hasText: text => normalizeText(text) !== null || combine.emptyError,
     fits: createMaxLengthRule(field.maxLength),
   };
+
+  // The error says by how much the text is too long.
+  useEffect(() => {
+    trigger();
+  }, [trigger]);
+
   return (
     <>
       <Text color="onSurfaceVariant">{combine.formatMessage(field.maxLength)}</Text>
-      <FormTextField control={control} name="text" rules={{validate}} label={field.label} multiline />
+      <FormTextField
+        control={control}
+        name="text"
+        rules={{validate}}
+        label={field.label}
+        multiline
+        maxHeight={MAX_FIELD_HEIGHT}
+      />
       {errorMessage && <Notice message={errorMessage} />}
       <Button label={combine.save} onPress={handleSubmit(({text}) => onSave(normalizeText(text)))} />
       <Button label={combine.cancel} variant="tonal" onPress={onDismiss} />
