@@ -237,6 +237,19 @@ func TestResendDoesNotTurnOffAFlagWithNewDetails(t *testing.T) {
 	assert.Subset(t, f.pullClient(), newFlagged("Latex, tape"))
 }
 
+func TestResendDoesNotSupersedeATextThatAQueuedEditReplaced(t *testing.T) {
+	t.Parallel()
+	f := startWithBackup(t)
+	f.ApplyChanges(newClientEdit(f.clientID, "10:00", "notes", "Backup", "Lost"))
+	heldPage := f.restoreBackup()
+	f.ApplyChanges(newClientEdit(f.clientID, "11:00", "notes", "Lost", "Queued"))
+
+	f.resend(heldPage)
+
+	assert.Equal(t, "Queued", f.pullClient()["notes"])
+	assert.NotContains(t, f.pullClient(), "supersededValues")
+}
+
 func TestResendDoesNotBringBackAReviewedValue(t *testing.T) {
 	t.Parallel()
 	f := startWithBackup(t)

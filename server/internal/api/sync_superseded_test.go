@@ -71,6 +71,7 @@ func TestEditsOfNotes(t *testing.T) {
 		"a losing chain keeps its last":    {[]edit{{"10:05", "Old", "B"}, {"10:00", "Old", "A1"}, {"10:01", "A1", "A2"}}, "B", []any{"A2"}},
 		"a winning chain keeps the other":  {[]edit{{"10:05", "Old", "B"}, {"10:00", "Old", "A1"}, {"10:09", "A1", "A2"}}, "A2", []any{"B"}},
 		"a text that returns is not kept":  {[]edit{{"10:00", "Old", "A"}, {"10:01", "Old", "B"}, {"10:02", "B", "A"}}, "A", nil},
+		"a late text typed again is kept":  {[]edit{{"10:00", "Old", "A"}, {"10:05", "A", "B"}, {"10:02", "A", "Old"}}, "B", []any{"Old"}},
 		"a text typed again is superseded": {[]edit{{"10:00", "Old", "A"}, {"10:01", "A", "Old"}, {"10:02", "A", "B"}}, "B", []any{"Old"}},
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -77,13 +77,14 @@ func (s *Specification) HasSchema(schemaName string) bool {
 	return s.document.Components.Schemas[schemaName] != nil
 }
 
-// ListReviewableProperties returns the names of the properties with x-reviewable in the schema named schemaName.
+// ListReviewableProperties returns the sorted names of the properties with x-reviewable in the named schema.
 func (s *Specification) ListReviewableProperties(schemaName string) (propertyNames []string) {
 	for name, property := range s.getProperties(schemaName) {
 		if property.Value.Extensions["x-reviewable"] == true {
 			propertyNames = append(propertyNames, name)
 		}
 	}
+	slices.Sort(propertyNames)
 	return propertyNames
 }
 

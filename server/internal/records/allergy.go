@@ -27,8 +27,8 @@ func (r *Record) chooseAllergyWinner(change Change, edits map[string]FieldValue)
 // update. A record that is sent again is new only if its details are.
 func (r *Record) isNewAllergy(change Change, edits map[string]FieldValue) bool {
 	details, hasDetails := edits[allergyDetailsField]
-	hasNewDetails := hasDetails && details.Value != r.Fields.Get(allergyDetailsField) && !r.knowsValue(details)
-	return change.Operation == OperationUpdate || hasNewDetails
+	isKnown := details.Value == r.Fields.Get(allergyDetailsField) || r.isSuperseded(details.ID) || r.isResolved(details.ID)
+	return change.Operation == OperationUpdate || (hasDetails && !isKnown)
 }
 
 // mayClearAllergyFlag reports whether the change's author saw all that the flagged record says about the allergy.

@@ -31,11 +31,19 @@ func (r *Record) Merge(change Change, now time.Time) (*Record, error) {
 		merged.ParentID = change.ParentID
 	}
 
-	merged.SupersededValues = slices.DeleteFunc(merged.SupersededValues, func(superseded FieldValue) bool {
-		return superseded.Value == merged.Fields[superseded.Field]
-	})
-	merged.ResolvedValueIDs = merged.ResolvedValueIDs[max(0, len(merged.ResolvedValueIDs)-MaxResolvedValueCount):]
+	merged.pruneMergeState(change.Rules)
 	return merged, merged.checkSupersededBytes()
+}
+
+// pruneMergeState leaves each value either current, superseded or resolved, in that order of precedence.
+func (r *Record) pruneMergeState(rules FieldRules) {
+	currentIDs := map[string]bool{}
+	for _, name := range rules.ReviewableNames {
+		currentIDs[buildValueID(name, r.Fields.Get(name))] = true
+	}
+	r.SupersededValues = slices.DeleteFunc(r.SupersededValues, func(value FieldValue) bool { return currentIDs[value.ID] })
+	resolvedIDs := slices.DeleteFunc(r.ResolvedValueIDs, func(id string) bool { return currentIDs[id] || r.isSuperseded(id) })
+	r.ResolvedValueIDs = resolvedIDs[max(0, len(resolvedIDs)-MaxResolvedValueCount):]
 }
 
 func (r *Record) checkSupersededBytes() error {
@@ -61,18 +69,21 @@ const (
 	winnerIsRecord
 )
 
-// mergeReviews resolves the superseded values that the change reviews or replaces, and adds those that it restores.
+// mergeReviews resolves the values that the change reviews or replaces, and adds the superseded ones that it restores.
 func (r *Record) mergeReviews(change Change, edits map[string]FieldValue) {
 	for _, valueID := range change.ResolvedValueIDs {
 		r.resolveValue(valueID)
 	}
-	for _, name := range slices.Sorted(maps.Keys(edits)) {
-		if superseded, ok := r.findSupersededValue(name, change.PreviousValues[name]); ok {
-			r.resolveValue(superseded.ID)
+	for _, name := range change.Rules.ReviewableNames {
+		if _, isEdited := edits[name]; isEdited && !change.PreviousValues.Get(name).isEmpty() {
+			r.resolveValue(buildValueID(name, change.PreviousValues[name]))
 		}
 	}
 	for _, restored := range change.SupersededValues {
-		r.supersedeValue(newFieldValue(restored.Field, restored.Value, restored.UpdatedAt.Time))
+		restored.ID = buildValueID(restored.Field, restored.Value)
+		if !r.isResolved(restored.ID) {
+			r.supersedeValue(restored)
+		}
 	}
 }
 
@@ -95,9 +106,11 @@ func (r *Record) mergeEdit(change Change, edit FieldValue, fieldWinner winner) {
 	if !slices.Contains(change.Rules.ReviewableNames, edit.Field) || loser.Value.isEmpty() {
 		return
 	}
-	if fieldWinner == winnerIsChange && change.hasSeen(current) {
+	switch {
+	case fieldWinner == winnerIsChange && change.hasSeen(current):
 		r.resolveValue(loser.ID)
-	} else {
+	// In an update, a value that was resolved before may have been typed again.
+	case change.Operation == OperationUpdate || !r.isResolved(loser.ID):
 		r.supersedeValue(loser)
 	}
 }

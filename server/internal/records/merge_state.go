@@ -3,7 +3,6 @@ package records
 import (
 	"crypto/sha256"
 	"encoding/base64"
-	"fmt"
 	"slices"
 	"time"
 )
@@ -12,7 +11,7 @@ const valueIDBytes = 9
 
 // FieldValue is one value that a field has had.
 type FieldValue struct {
-	// ID derives from the other three, so a value has the same id before and after the database is restored.
+	// ID derives from Field and Value, so a value has the same id before and after the database is restored.
 	ID        string    `json:"id"`
 	Field     string    `json:"field"`
 	Value     Value     `json:"value"`
@@ -20,9 +19,12 @@ type FieldValue struct {
 }
 
 func newFieldValue(field string, value Value, updatedAt time.Time) FieldValue {
-	hash := sha256.Sum256(fmt.Appendf(nil, "%s %d %s", field, updatedAt.UnixMilli(), value))
-	id := base64.RawURLEncoding.EncodeToString(hash[:valueIDBytes])
-	return FieldValue{ID: id, Field: field, Value: value, UpdatedAt: Timestamp{updatedAt}}
+	return FieldValue{ID: buildValueID(field, value), Field: field, Value: value, UpdatedAt: Timestamp{updatedAt}}
+}
+
+func buildValueID(field string, value Value) string {
+	hash := sha256.Sum256([]byte(field + " " + string(value)))
+	return base64.RawURLEncoding.EncodeToString(hash[:valueIDBytes])
 }
 
 // MergeState is what a record remembers of its edits. It matches the schema of that name in openapi.yaml.
@@ -36,31 +38,24 @@ type MergeState struct {
 	ResolvedValueIDs []string `json:"resolvedValueIds,omitempty"`
 }
 
-// supersedeValue keeps a losing value, unless it is empty or known.
+// supersedeValue keeps a losing value, unless it is empty or is kept already.
 func (s *MergeState) supersedeValue(loser FieldValue) {
-	if !loser.Value.isEmpty() && !s.knowsValue(loser) {
+	if !loser.Value.isEmpty() && !s.isSuperseded(loser.ID) {
 		s.SupersededValues = append(s.SupersededValues, loser)
 	}
 }
 
-// knowsValue reports whether fieldValue is superseded or resolved.
-func (s *MergeState) knowsValue(fieldValue FieldValue) bool {
-	_, isSuperseded := s.findSupersededValue(fieldValue.Field, fieldValue.Value)
-	return isSuperseded || slices.Contains(s.ResolvedValueIDs, fieldValue.ID)
+func (s *MergeState) isSuperseded(valueID string) bool {
+	return slices.ContainsFunc(s.SupersededValues, func(superseded FieldValue) bool { return superseded.ID == valueID })
 }
 
-func (s *MergeState) findSupersededValue(field string, value Value) (FieldValue, bool) {
-	for _, superseded := range s.SupersededValues {
-		if superseded.Field == field && superseded.Value == value {
-			return superseded, true
-		}
-	}
-	return FieldValue{}, false
+func (s *MergeState) isResolved(valueID string) bool {
+	return slices.Contains(s.ResolvedValueIDs, valueID)
 }
 
 func (s *MergeState) resolveValue(valueID string) {
 	s.SupersededValues = slices.DeleteFunc(s.SupersededValues, func(value FieldValue) bool { return value.ID == valueID })
-	if !slices.Contains(s.ResolvedValueIDs, valueID) {
+	if !s.isResolved(valueID) {
 		s.ResolvedValueIDs = append(s.ResolvedValueIDs, valueID)
 	}
 }
