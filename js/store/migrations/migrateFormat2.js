@@ -59,25 +59,20 @@ async function readPendingPatchTests(jsonStorage, keys) {
   return [...resultsByClientId].filter(([, result]) => result === 'pending').map(([clientId]) => [clientId, true]);
 }
 
-/** Format 2 kept the uploads of a deleted client. */
-async function readUploads(jsonStorage, clients) {
-  const deletedIds = new Set(clients.filter(([, client]) => client.deletedAt).map(([id]) => id));
+async function readUploads(jsonStorage) {
   const rows = await readIndexedRows(jsonStorage, 'pendingUpload', 'pendingUploadIds');
   const photos = await jsonStorage.readValues(rows.map(([id]) => `photo:${id}`));
-  return rows
-    .map(([id, {setId, ...upload}], index) => [
-      id,
-      {...upload, entity: 'photo', parentId: setId, createdAt: photos[index].createdAt},
-    ])
-    .filter(([, upload]) => !deletedIds.has(upload.clientId));
+  return rows.map(([id, {setId, ...upload}], index) => [
+    id,
+    {...upload, entity: 'photo', parentId: setId, createdAt: photos[index].createdAt},
+  ]);
 }
 
 async function writeFormat3(jsonStorage, keys) {
   await writeEntries(jsonStorage, Object.entries(await readChildLists(jsonStorage, keys)));
 
-  const clients = await readIndexedRows(jsonStorage, 'client', 'clientIds');
   const pagesByTableName = {
-    client: chunk(clients, 20),
+    client: chunk(await readIndexedRows(jsonStorage, 'client', 'clientIds'), 20),
     summary: chunk(
       await readRows(
         jsonStorage,
@@ -87,7 +82,7 @@ async function writeFormat3(jsonStorage, keys) {
     ),
     pendingPatchTest: chunk(await readPendingPatchTests(jsonStorage, keys), 100),
     change: chunk(await readIndexedRows(jsonStorage, 'pendingChanges', 'pendingRecordIds'), 1),
-    upload: chunk(await readUploads(jsonStorage, clients), 20),
+    upload: chunk(await readUploads(jsonStorage), 20),
   };
   const pageCounts = {};
   for (const [tableName, pages] of Object.entries(pagesByTableName)) {

@@ -1,8 +1,9 @@
-import {omit, partition, pick} from 'es-toolkit';
+import {omit} from 'es-toolkit';
 import {getMetadata, updateMetadata} from '../metadata';
 import {readOwnerIds} from '../records/recordReads';
 import {putRecords} from '../records/recordWrites';
 import {CHANGE_TABLE} from '../schema';
+import {correctChanges} from './correctChanges';
 
 // Sending such a change again cannot succeed.
 const CORRECTABLE_ERROR_CODES = ['validation_failed', 'review_required'];
@@ -27,33 +28,6 @@ export function needsCorrection(transaction, recordId) {
 /** @returns {string|undefined} The client that `change` moves its record away from. */
 export function getMoveSourceId(change) {
   return change.previousValues?.clientId;
-}
-
-/**
- * Replaces `changes` with one that leads to `record`. It keeps the first sequence, so that a create still precedes the
- * creates of its children, and for each field what the author of its first change saw.
- */
-function coalesceChanges(changes, record) {
-  const payload = {};
-  const previousValues = {};
-  for (const change of changes) {
-    const fieldNames = Object.keys(change.payload).filter(fieldName => !(fieldName in payload));
-    fieldNames.forEach(fieldName => (payload[fieldName] = record[fieldName] ?? null));
-    Object.assign(previousValues, pick(change.previousValues ?? {}, fieldNames));
-  }
-  const reviewedValueIds = changes.flatMap(change => change.reviewedValueIds ?? []);
-  return {...changes.at(-1), sequence: changes[0].sequence, payload, previousValues, reviewedValueIds};
-}
-
-/** A rejected `restore` still goes first, with the corrected values. */
-function correctChanges(changes, record) {
-  const [restores, edits] = partition(changes, change => change.op === 'restore');
-  const correctRestore = restore => ({
-    ...restore,
-    payload: pick(record, Object.keys(restore.payload)),
-    error: undefined,
-  });
-  return [...restores.map(correctRestore), coalesceChanges(edits, record)];
 }
 
 /** Queues `change`, which has produced `record`. A correction, or a move, replaces the changes that were rejected. */

@@ -1,7 +1,7 @@
 import {ENTITIES} from '../../domain/entities';
 import {updateMetadata} from '../metadata';
 import {addNotice} from '../notices';
-import {readLiveRecord, readSubtree} from '../records/recordReads';
+import {readSubtree} from '../records/recordReads';
 import {putRecords} from '../records/recordWrites';
 import {getRecordChanges, setRecordChanges} from './changeQueue';
 import {enqueueUploads} from './uploadQueue';
@@ -28,14 +28,11 @@ async function undoDelete(transaction, change) {
   dequeueChange(transaction, change);
   await putRecords(transaction, entity, [record]);
   await addNotice(transaction, 'deleteRefused', entity, record);
-  const photoGroups = (await readSubtree(transaction, entity, [record])).filter(
-    group => ENTITIES[group.entity].isPhoto,
-  );
-  for (const group of photoGroups) {
-    for (const photo of group.records.filter(({uploadState}) => uploadState !== 'uploaded')) {
-      if (await readLiveRecord(transaction, group.entity, photo.id)) {
-        await enqueueUploads(transaction, group.entity, [photo]);
-      }
+  if (entity !== 'client') {
+    const groups = await readSubtree(transaction, entity, [record]);
+    for (const group of groups.filter(candidate => ENTITIES[candidate.entity].isPhoto)) {
+      const photos = group.records.filter(photo => !photo.deletedAt && photo.uploadState !== 'uploaded');
+      await enqueueUploads(transaction, group.entity, photos);
     }
   }
 }

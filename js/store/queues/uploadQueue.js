@@ -10,11 +10,10 @@ async function updatePhoto(transaction, {entity, photoId}, fields) {
 /** Stores `photos` as pending, and queues their uploads. */
 export async function enqueueUploads(transaction, entity, photos) {
   const uploadState = 'pending';
-  const changedPhotos = photos.filter(photo => photo.uploadState !== uploadState);
   await putRecords(
     transaction,
     entity,
-    changedPhotos.map(photo => ({...photo, url: null, uploadState})),
+    photos.map(photo => ({...photo, url: null, uploadState})),
   );
   for (const photo of photos) {
     const {id: photoId, position, fileName, createdAt} = photo;

@@ -131,7 +131,10 @@ export async function deleteRecord(transaction, {entity, id, now, deletePhotoFil
     payload: {updatedAt: getEditTimestamp(record, now)},
     unmodifiedSince: new Date(latestTime).toISOString(),
   });
-  records.forEach(deletedRecord => transaction.removeRow(UPLOAD_TABLE, deletedRecord.id));
+  // The uploads of a deleted client are only hidden, because another device may have moved their set to another client.
+  if (entity !== 'client') {
+    records.forEach(deletedRecord => transaction.removeRow(UPLOAD_TABLE, deletedRecord.id));
+  }
   if (hasDraftFor(transaction, id)) {
     await discardDraft(transaction, deletePhotoFiles);
   }

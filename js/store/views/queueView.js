@@ -4,6 +4,7 @@ import {CHANGE_TABLE, UPLOAD_TABLE} from '../schema';
 
 /** Synchronous reads of the change and upload queues, for the code that sends them. */
 export function createQueueView(database) {
+  const clients = database.getTable('client');
   const changeLists = database.getTable(CHANGE_TABLE);
   const uploads = database.getTable(UPLOAD_TABLE);
   const getChanges = recordId => changeLists.getRow(recordId) ?? [];
@@ -45,7 +46,7 @@ export function createQueueView(database) {
           ENTITIES[entity].isPhoto && op === 'delete' && lashSetId === parentId,
       ),
 
-    /** @returns {import('../../Types').PendingUpload[]} Oldest first, failed ones included. */
-    getPendingUploads: uploads.listRows,
+    /** @returns {import('../../Types').PendingUpload[]} Of live clients, oldest first, failed ones included. */
+    getPendingUploads: () => uploads.listRows().filter(upload => !clients.getRow(upload.clientId)?.deletedAt),
   };
 }

@@ -102,6 +102,23 @@ test('a correction carries what the rejected edit saw', async () => {
   ]);
 });
 
+test('a correction keeps a blocked text that a stale form replaced', async () => {
+  device.fakeApi.rejectChanges(change => change.payload.name === 'Invalid' && 'validation_failed');
+  await editClient({name: 'Invalid'});
+  await editClient({notes: 'Second note'});
+  await editClient({notes: 'From a stale form'}, {notes: 'First note'});
+  await device.setOnline(true);
+
+  await editClient({name: 'Mara Ross'});
+  await advanceTime();
+
+  expect(getClient()).toMatchObject({
+    name: 'Mara Ross',
+    notes: 'From a stale form',
+    supersededValues: [{value: 'Second note'}],
+  });
+});
+
 describe('before the server has answered', () => {
   test('the flag goes off for a user who saw the current details', async () => {
     await editClient({hasAllergy: false});

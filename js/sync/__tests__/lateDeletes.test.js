@@ -30,7 +30,7 @@ describe('when another device adds a set after an offline delete of its client',
     ]);
   });
 
-  test('the photo whose upload the delete had cancelled is uploaded', () => {
+  test('its pending photo is uploaded', () => {
     expect(device.fakeApi.listRecords('photo')).toHaveLength(1);
   });
 
@@ -59,6 +59,20 @@ test('a set that was deleted before its client stays deleted when the client ret
   await device.setOnline(true);
 
   expect((await device.store.readClientRecords(clientId)).lashSets).toMatchObject([{type: 'volume'}]);
+});
+
+test('a set whose delete is refused gets back the upload that the delete had cancelled', async () => {
+  const lashSet = await saveTestSet(device, clientId);
+  await advanceTime();
+  await device.setOnline(false);
+  await device.store.addPhotos('photo', lashSet.id, [device.createPhotoFile()]);
+  await device.store.deleteRecord('lashSet', lashSet.id);
+  await advanceTime(60000);
+  device.fakeApi.putRecord('lashSet', {id: lashSet.id, notes: 'From B'});
+
+  await device.setOnline(true);
+
+  expect(device.fakeApi.listRecords('photo')).toHaveLength(1);
 });
 
 test('a slow clock does not fail the delete of work that the device has seen', async () => {

@@ -67,6 +67,16 @@ test('the pending photo of a moved set outlives the delete of its old client', a
   expect(device.fakeApi.listRecords('client')).toMatchObject([{name: 'Noor Haddad'}]);
 });
 
+test('a pending photo is uploaded when another device has moved its set out of a client deleted here', async () => {
+  await device.store.addPhotos('photo', lashSet.id, [device.createPhotoFile()]);
+  await device.store.deleteRecord('client', mara.id);
+  device.fakeApi.putRecord('lashSet', {id: lashSet.id, clientId: noor.id});
+
+  await device.setOnline(true);
+
+  expect(device.fakeApi.listRecords('photo')).toHaveLength(2);
+});
+
 test('a form photo that moves before its upload arrives under its new client', async () => {
   const photoFile = device.createPhotoFile();
   await device.store.addPhotos('formPhoto', mara.id, [photoFile]);
