@@ -113,5 +113,8 @@ export const LAST_SET_NOTES = {
   'Grace Mensah': 'Lifted well. Same times again.',
 };
 
+/** The reaction to the last set of some clients, by name. */
+export const LAST_SET_REACTIONS = {'Tess Moreau': 'Puffy, itchy lids the next morning. Took the set off that day.'};
+
 /** The lift clients who also have a tint, by name. */
 export const TINT_SHADES = {'Inês Carvalho': 'Blue-black', 'Poppy Ellis': 'Brown'};

@@ -1,5 +1,5 @@
 import {LIMITS} from '../../js/api/generated/constants';
-import {CLIENT_DETAILS, CLIENT_HISTORIES, LAST_SET_NOTES, TINT_SHADES} from './clientProfiles';
+import {CLIENT_DETAILS, CLIENT_HISTORIES, LAST_SET_NOTES, LAST_SET_REACTIONS, TINT_SHADES} from './clientProfiles';
 import {createSampleMap} from './createSampleMap';
 import {getDateDaysAgo} from './getDateDaysAgo';
 
@@ -57,6 +57,7 @@ function createClient([name, lastSetAgeDays, setCount, styleName, type, presetKe
       styleName,
       type,
       notes: setIndex === 0 ? LAST_SET_NOTES[name] : undefined,
+      reactionDetails: setIndex === 0 ? LAST_SET_REACTIONS[name] : undefined,
       photoIndexes: selectPhotoIndexes(clientIndex, setIndex),
       ...(isLift
         ? createLiftFields({tintShade: TINT_SHADES[name], setIndex})
