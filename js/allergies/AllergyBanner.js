@@ -13,15 +13,22 @@ const MAX_LARGE_TEXT_LENGTH = 56;
 const MAX_COLLAPSED_LENGTH = 130;
 const COLLAPSED_PART_LENGTH = 55;
 
-/** Keeps both ends of `details`, because a new allergen is added at one of them. */
+function isLong(details) {
+  return details.length > MAX_COLLAPSED_LENGTH;
+}
+
+/** Keeps the whole words at both ends of long `details`, because a new allergen is added at one of them. */
 function collapseDetails(details) {
-  const characters = Array.from(details.replace(/\s*\n\s*/g, ' · '));
-  if (characters.length <= MAX_COLLAPSED_LENGTH) {
-    return characters.join('');
-  }
-  const start = characters.slice(0, COLLAPSED_PART_LENGTH).join('');
-  const end = characters.slice(-COLLAPSED_PART_LENGTH).join('');
-  return `${start} … ${end}`;
+  const characters = Array.from(details);
+  const start = characters
+    .slice(0, COLLAPSED_PART_LENGTH)
+    .join('')
+    .replace(/\s+\S*$/, '');
+  const end = characters
+    .slice(-COLLAPSED_PART_LENGTH)
+    .join('')
+    .replace(/^\S*\s+/, '');
+  return (isLong(details) ? `${start} … ${end}` : details).replace(/\s*\n\s*/g, ' · ');
 }
 
 /**
@@ -43,7 +50,7 @@ export function AllergyBanner({client}) {
     return null;
   }
 
-  const isExpandable = detailsList.some(details => details.length > MAX_COLLAPSED_LENGTH);
+  const isExpandable = detailsList.some(isLong);
   const isExpanded = fullText !== collapsedFullText;
   const Container = isExpandable ? Touchable : View;
   const containerProps = isExpandable

@@ -51,3 +51,11 @@ test('expands when the details change', () => {
 
   expect(screen.getByText(/Lanolin/)).toBeVisible();
 });
+
+test('hides no line of details that are too short to expand', () => {
+  const allergenNames = Array.from({length: 11}, (_, index) => `Allergen ${index}`);
+
+  renderBanner({allergyDetails: allergenNames.join('\n')});
+
+  expect(screen.getByText(allergenNames.join(' · '))).toBeVisible();
+});
