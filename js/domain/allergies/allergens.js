@@ -1,4 +1,4 @@
-import {isExtensionSet} from '../setSummary';
+import {isExtensionSet, isLift} from '../setSummary';
 import {includesName, parseProductText} from './words';
 
 /**
@@ -10,26 +10,30 @@ import {includesName, parseProductText} from './words';
  * @property {'treatment' | 'glue'} [placement] Where the Set editor shows the implied warning.
  */
 
-const isLift = lashSet => lashSet.type === 'lift';
-
 function hasTint({tint, styleName, products}) {
   return Boolean(tint) || [styleName, products].some(text => includesName(parseProductText(text), 'tint'));
 }
 
 function mayUseBlackGlue(lashSet) {
-  const glue = parseProductText(lashSet.glue);
-  return isExtensionSet(lashSet) && !glue.words.includes('clear') && !glue.words.includes('transparent');
+  const {words} = parseProductText(lashSet.glue);
+  const isCalledClear = words.includes('clear') || words.includes('transparent');
+  return isExtensionSet(lashSet) && (!isCalledClear || words.includes('black'));
 }
 
 /** @type {Allergen[]} */
 export const ALLERGENS = [
   {
     key: 'cyanoacrylate',
-    names: ['cyano', 'acrylat', 'acrylic', 'superglue', 'pmma'],
+    names: ['cyano', 'acrylat', 'acrilat', 'acrylic', 'superglue', 'pmma', 'hema', 'gelnail', 'gelpolish', 'biab'],
     isImpliedBy: isExtensionSet,
     placement: 'treatment',
   },
-  {key: 'glue', names: ['glue', 'lashglue', 'adhesive', 'kleber'], isImpliedBy: isExtensionSet, placement: 'treatment'},
+  {
+    key: 'glue',
+    names: ['glue', 'lashglue', 'adhesive', 'kleber', 'fume', 'extension'],
+    isImpliedBy: isExtensionSet,
+    placement: 'treatment',
+  },
   {key: 'carbonBlack', names: ['carbon', '77266', 'blackpigment'], isImpliedBy: mayUseBlackGlue, placement: 'glue'},
   {
     key: 'ppd',

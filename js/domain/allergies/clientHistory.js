@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import {orderBy} from 'es-toolkit';
+import {isLift} from '../setSummary';
 import {splitWords} from './words';
 
 /**
@@ -13,6 +14,8 @@ import {splitWords} from './words';
  */
 
 /** @typedef {Pick<import('../../Types').ClientRecords, 'lashSets' | 'patchTests'>} History Each newest first. */
+
+const joinLines = lines => lines.filter(Boolean).join('\n');
 
 const RETEST_INTERVAL_MONTHS = 6;
 const UNNAMED_GLUE_WORD_PATTERN = /^(glue|adhesive|\d*ml)$/;
@@ -47,23 +50,23 @@ export function listAllergyDetails(client) {
 export function listReactions({lashSets, patchTests}) {
   const testReactions = patchTests
     .filter(({result}) => result === 'reacted')
-    .map(({id, date, productName = null}) => ({
+    .map(({id, date, productName = null, notes}) => ({
       entity: 'patchTest',
       id,
       date,
       productName,
       details: null,
-      text: productName ?? '',
+      text: joinLines([productName, notes]),
     }));
   const setReactions = lashSets
     .filter(({reactionDetails}) => reactionDetails)
-    .map(({id, date, glue = null, products, tint, reactionDetails}) => ({
+    .map(({id, date, type, glue = null, products, tint, reactionDetails}) => ({
       entity: 'lashSet',
       id,
       date,
       productName: glue,
       details: reactionDetails,
-      text: [glue, products, tint && 'tint', reactionDetails].filter(Boolean).join('\n'),
+      text: joinLines([glue, products, isLift({type}) && 'lift', tint && 'tint', reactionDetails]),
     }));
   return orderBy([...testReactions, ...setReactions], ['date'], ['desc']);
 }

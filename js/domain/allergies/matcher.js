@@ -2,7 +2,7 @@
 import {difference} from 'es-toolkit';
 import {ALLERGENS, COMMON_WORDS} from './allergens';
 import {listAllergyDetails} from './clientHistory';
-import {createSearchableText, includesName, parseProductText, splitWords} from './words';
+import {createSearchableText, includesName, parseProductText, splitClauses} from './words';
 
 /**
  * @typedef {object} WarningSource One line of the allergy details, or one reaction.
@@ -26,13 +26,16 @@ function isDistinctive(word) {
   return word.length >= MIN_DISTINCTIVE_LENGTH && !COMMON_WORDS.has(word);
 }
 
+/** A name such as "S+" or "Clear" has no distinctive word, so each of its words matches. */
+function listMatchingWords(clauseWords) {
+  return clauseWords.some(isDistinctive) ? clauseWords.filter(isDistinctive) : clauseWords;
+}
+
 function parseSource(text) {
-  const searchableText = createSearchableText(splitWords(text));
+  const clauses = splitClauses(text);
+  const searchableText = createSearchableText(clauses.flat());
   const allergens = ALLERGENS.filter(({names}) => names.some(name => includesName(searchableText, name)));
-  const distinctiveWords = searchableText.words.filter(isDistinctive);
-  // A name such as "S+" or "Clear" has no distinctive word, so each of its words matches.
-  const ownWords = distinctiveWords.length > 0 ? distinctiveWords : searchableText.words;
-  const names = [...ownWords, ...allergens.flatMap(allergen => allergen.names)];
+  const names = [...clauses.flatMap(listMatchingWords), ...allergens.flatMap(allergen => allergen.names)];
   return {allergens, names: [...new Set(names)]};
 }
 

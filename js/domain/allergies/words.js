@@ -4,7 +4,7 @@ import {foldText} from '../text';
 
 const WORD_PATTERN = /[\d.]+%|[\p{L}\p{N}]+/gu;
 const PLURAL_SUFFIX_PATTERN = /(?<=[cs]h)es$|(?<=\w{3})s$/;
-const CLAUSE_SEPARATOR_PATTERN = /[,;\n]/;
+const CLAUSE_SEPARATOR_PATTERN = /[,;/(\n]|\.\s/;
 const NEGATING_WORDS = ['no', '0%'];
 
 /** A shorter name must be a whole word, so that "tape" is not found in "tapered". */
@@ -26,6 +26,14 @@ export function createSearchableText(words) {
   return {words, letters: words.join('')};
 }
 
+/**
+ * @param {string} text
+ * @returns {string[][]} The words of each clause or list item of `text`.
+ */
+export function splitClauses(text) {
+  return text.split(CLAUSE_SEPARATOR_PATTERN).map(splitWords);
+}
+
 function isNegated(words, wordIndex) {
   const previousWord = words[wordIndex - 1];
   return NEGATING_WORDS.includes(previousWord) || (words[wordIndex + 1] === 'free' && previousWord !== 'not');
@@ -36,7 +44,7 @@ function isNegated(words, wordIndex) {
  * @returns {SearchableText} Without the words that "-free", "no" or "0%" negates.
  */
 export function parseProductText(productText) {
-  const clauses = (productText ?? '').split(CLAUSE_SEPARATOR_PATTERN).map(splitWords);
+  const clauses = splitClauses(productText ?? '');
   return createSearchableText(clauses.flatMap(words => words.filter((_, wordIndex) => !isNegated(words, wordIndex))));
 }
 

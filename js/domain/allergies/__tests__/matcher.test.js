@@ -22,6 +22,10 @@ describe('an allergen that the treatment implies', () => {
     ['lash glue', {type: 'hybrid', glue: 'Lady Bond'}, 'glue'],
     ['Carbon black', {type: 'classic', glue: 'Onyx 7'}, 'carbonBlack'],
     ['Carbon black', {type: 'classic'}, 'carbonBlack'],
+    ['Carbon black', {type: 'classic', glue: 'Clear Hold, black on the corners'}, 'carbonBlack'],
+    ['Gel nails', {type: 'classic'}, 'cyanoacrylate'],
+    ['Sensitive to the fumes', {type: 'classic'}, 'glue'],
+    ['Reacted to extensions at another salon', {type: 'classic'}, 'glue'],
     ['PPD', {type: 'lift', tint: {shade: 'Blue-black'}}, 'ppd'],
     ['hair dye', {type: 'lift', tint: {}}, 'ppd'],
     ['PPD', {type: 'lift', styleName: 'Lift and tint'}, 'ppd'],
@@ -67,6 +71,9 @@ describe('an allergen that a product names', () => {
     ['Latex', '100% latex'],
     ['Tape', 'Tape, free sample'],
     ['Gel pads', 'Lint-free gel pads'],
+    ['Tape', 'Tape (free sample)'],
+    ['Latex', 'Primer: no. Latex tape'],
+    ['Latex, oils', 'Oil cleanser'],
   ])('quotes "%s" for the products "%s"', (allergyDetails, products) => {
     expect(listQuotedLines(allergyDetails, products)).toEqual([allergyDetails]);
   });
@@ -128,6 +135,24 @@ describe('a reaction', () => {
     const lashSets = [{glue: 'Onyx 7', reactionDetails: 'Swollen lids'}];
 
     expect(listReactionWarnings({lashSets}, {type: 'classic', glue: 'onyx'})).toMatchObject([{placement: 'glue'}]);
+  });
+
+  test('in a set warns of a glue whose name has no distinctive word', () => {
+    const lashSets = [{glue: 'S+', reactionDetails: 'Swollen the next morning'}];
+
+    expect(listReactionWarnings({lashSets}, {type: 'classic', glue: 'Sky S+'})).toMatchObject([{placement: 'glue'}]);
+  });
+
+  test('in a lift warns of the next lift', () => {
+    const lashSets = [{type: 'lift', reactionDetails: 'Swollen lids'}];
+
+    expect(listReactionWarnings({lashSets}, {type: 'lift'})).toMatchObject([{impliedAllergenKey: 'liftLotion'}]);
+  });
+
+  test('in a patch test warns of a product that only its notes name', () => {
+    const patchTests = [{result: 'reacted', notes: 'Onyx behind the ear'}];
+
+    expect(listReactionWarnings({patchTests}, {type: 'classic', glue: 'Onyx 7'})).toMatchObject([{placement: 'glue'}]);
   });
 
   test('raises one warning for a repeat of its set', () => {
