@@ -1,4 +1,5 @@
 import {SCHEMAS} from '../api/generated/constants';
+import {isLift} from '../domain/setSummary';
 import {countCodePoints, foldText} from '../domain/text';
 import {strings} from '../strings';
 
@@ -13,6 +14,18 @@ function includesItem(allergyDetails, item) {
       .map(part => part.trim())
       .join('\n');
   return `\n${normalizeItems(allergyDetails)}\n`.includes(`\n${normalizeItems(item)}\n`);
+}
+
+/**
+ * @param {import('../Types').LashSet} lashSet A set that the client reacted to.
+ * @returns {string | null} What the allergy warning names: the glue, or the treatment of a lift.
+ */
+export function getReactionProductName(lashSet) {
+  const {lift, liftAndTint} = strings.allergies.offer.treatmentNames;
+  if (isLift(lashSet)) {
+    return lashSet.tint ? liftAndTint : lift;
+  }
+  return lashSet.glue ?? null;
 }
 
 /**

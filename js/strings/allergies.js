@@ -29,7 +29,6 @@ export const allergies = {
   },
   reactionForm: {
     title: 'Reaction',
-    tint: 'tint',
     label: 'What happened?',
     placeholder: 'What she felt, when it started, and what you did',
     required: 'Say what happened',
@@ -47,6 +46,7 @@ export const allergies = {
   offer: {
     turnOn: {title: 'Turn on the allergy warning?', confirmLabel: 'Turn on warning'},
     extend: {title: 'Add this to the allergy warning?', confirmLabel: 'Add to warning'},
+    treatmentNames: {lift: 'lash lift', liftAndTint: 'lash lift and tint'},
     formatLine: productName => `Reacted to ${productName}`,
     formatMessage: (clientName, productName) =>
       productName

@@ -1,4 +1,4 @@
-import {getReactionFields} from '../getReactionFields';
+import {getReactionFields, getReactionProductName} from '../getReactionFields';
 
 test('flags an unflagged client with the product', () => {
   expect(getReactionFields({hasAllergy: false}, 'Ultra Bond')).toEqual({
@@ -31,4 +31,13 @@ test('leaves the details alone when the product does not fit', () => {
   expect(getReactionFields({hasAllergy: false, allergyDetails: 'a'.repeat(495)}, 'Ultra Bond')).toEqual({
     hasAllergy: true,
   });
+});
+
+test.each([
+  [{type: 'classic', glue: 'Onyx 7'}, 'Onyx 7'],
+  [{type: 'classic'}, null],
+  [{type: 'lift'}, 'lash lift'],
+  [{type: 'lift', tint: {}}, 'lash lift and tint'],
+])('the product of a reaction to %j is %j', (lashSet, expectedName) => {
+  expect(getReactionProductName(lashSet)).toBe(expectedName);
 });

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {getReactionProductName} from '../../allergies/getReactionFields';
 import {useAllergyPrompts} from '../../allergies/useAllergyPrompts';
 import {SCHEMAS} from '../../api/generated/constants';
 import {Button} from '../../components/Button';
@@ -34,7 +35,7 @@ const toFormValues = ({reactionDetails}) => ({reactionDetails: reactionDetails ?
 const toFields = ({reactionDetails}) => ({reactionDetails: normalizeText(reactionDetails)});
 
 function ReactionForm({lashSet}) {
-  const {clientId, date, glue, glueBatch, tint} = lashSet;
+  const {clientId, date, glue, glueBatch} = lashSet;
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const {offerAllergyFlag, offerWarningReview} = useAllergyPrompts();
@@ -48,7 +49,7 @@ function ReactionForm({lashSet}) {
 
   /** A new reaction continues to the other clients who had the same bottle. */
   async function closeAfterSave() {
-    await offerAllergyFlag(clientId, glue ?? (tint && formStrings.tint));
+    await offerAllergyFlag(clientId, getReactionProductName(lashSet));
     const query = glueBatch ?? glue;
     if (isNew && query) {
       navigation.replace('RecordSearch', {query});

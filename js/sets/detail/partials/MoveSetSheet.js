@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
+import {getReactionProductName} from '../../../allergies/getReactionFields';
 import {useAllergyPrompts} from '../../../allergies/useAllergyPrompts';
 import {useFreeLimits} from '../../../billing/useFreeLimits';
 import {ClientPickerSheet} from '../../../clients/ClientPickerSheet';
@@ -46,7 +47,7 @@ export function MoveSetSheet({isVisible, client, lashSet, onMoved, onDismiss}) {
     showToast(formatMoved(targetClient.name));
     onMoved();
     if (lashSet.reactionDetails) {
-      await offerAllergyFlag(targetClient.id, lashSet.glue);
+      await offerAllergyFlag(targetClient.id, getReactionProductName(lashSet));
       await offerWarningReview(client.id);
     }
   }
