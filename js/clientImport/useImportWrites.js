@@ -13,7 +13,9 @@ import {undoImport} from './undoImport';
  * @property {Error} [error]
  */
 
-/** @returns {{writeState: WriteState, saveEntries: (entries: object[]) => void, undoEntries: () => void}} */
+/** @typedef {import('./plan/convertContact').ImportEntry} ImportEntry */
+
+/** @returns {{writeState: WriteState, saveEntries: (entries: ImportEntry[]) => void, undoEntries: () => void}} */
 export function useImportWrites() {
   const {haptics} = usePlatform();
   const {store} = useAccount();

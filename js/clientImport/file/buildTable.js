@@ -27,16 +27,24 @@ function countFilledCells(cells) {
   return cells.filter(Boolean).length;
 }
 
+function hasContactValue(cells) {
+  return cells.some(cell => cell && !matchUsualTitle(cell) && matchValue(cell));
+}
+
 /** Returns the number of fields that the row at `rowIndex` names, or 0 when it cannot be the header. */
 function scoreHeader(grid, rowIndex) {
   const cells = grid[rowIndex];
-  if (cells.some(cell => !matchUsualTitle(cell) && matchValue(cell))) {
+  if (hasContactValue(cells)) {
     return 0;
   }
-  const fields = new Set(cells.map(matchUsualTitle).filter(Boolean));
-  // One title, such as "Notes", could be a value in a table without a header, unless no row before it is as wide.
-  const isWidestRow = grid.slice(0, rowIndex).every(row => countFilledCells(row) < countFilledCells(cells));
-  return fields.size > 1 || fields.has('name') || fields.has('firstName') || isWidestRow ? fields.size : 0;
+  const fields = new Set(cells.filter(Boolean).map(matchUsualTitle).filter(Boolean));
+  if (fields.has('name') || fields.has('firstName')) {
+    return fields.size;
+  }
+  // Titles such as "Allergy" and "Glue" could be values in a table without a header, whose earlier rows are clients.
+  const earlierRows = grid.slice(0, rowIndex);
+  const isWidestRow = earlierRows.every(row => countFilledCells(row) < countFilledCells(cells));
+  return (fields.size > 1 || isWidestRow) && !earlierRows.some(hasContactValue) ? fields.size : 0;
 }
 
 /**
@@ -56,7 +64,8 @@ function matchTitles(titles) {
     const previousField = fields.at(-1);
     fields.push(isFollowUpTitle(title) && FOLLOWED_FIELDS.includes(previousField) ? previousField : matchTitle(title));
   }
-  return fields;
+  // Only the app's own export has ids that identify a client later.
+  return titles.includes('has_allergy') ? fields : fields.map(field => (field === 'id' ? null : field));
 }
 
 function findLabelIndex(titles, title) {
@@ -73,7 +82,8 @@ function listColumns(titles, rows) {
   );
   const sampleCells = cellsByColumn.map(cells => cells[0] ?? '');
   const fields = titles.length > 0 ? matchTitles(titles) : matchUntitledColumns(sampleCells);
-  const columns = cellsByColumn.map((cells, index) => ({
+  const filledColumns = cellsByColumn.map((cells, index) => ({cells, index})).filter(({cells}) => cells.length > 0);
+  const columns = filledColumns.map(({cells, index}) => ({
     index,
     title: titles[index] ?? '',
     sampleCell: sampleCells[index],
@@ -82,7 +92,7 @@ function listColumns(titles, rows) {
     labelIndex: findLabelIndex(titles, titles[index] ?? ''),
     ...detectDateOrder(cells),
   }));
-  return columns.filter(({index, sampleCell}) => sampleCell && !columns.some(({labelIndex}) => labelIndex === index));
+  return columns.filter(({index}) => !columns.some(({labelIndex}) => labelIndex === index));
 }
 
 /**

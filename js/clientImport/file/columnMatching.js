@@ -5,11 +5,12 @@ import {foldText} from '../../domain/text';
 /** The usual column titles of each import field, in the form that `normalizeTitle` gives. */
 const TITLE_PATTERNS = {
   name: /^((full|display|contact|firstandlast)?names?|client|customer|nombre|nome|naam)$/,
-  firstName: /^(first|(first|given|fore)name|vorname|prenom|voornaam)$/,
-  middleName: /^(middle|additional)name$/,
-  lastName: /^(last|(last|family|sur)name|nachname|nom|apellidos?|apelido|sobrenome|cognome|achternaam)$/,
+  firstName: /^(first|(first|given|fore)name|(full)?namefirst(name)?|vorname|prenom|voornaam)$/,
+  middleName: /^((middle|additional)name|(full)?namemiddle(name)?)$/,
+  lastName:
+    /^(last|(last|family|sur)name|(full)?namelast(name)?|nachname|nom|apellidos?|apelido|sobrenome|cognome|achternaam)$/,
   phone: new RegExp(
-    '^((mobile|cell|home|work|business|other|primary|secondary|main|contact|day|night)?' +
+    '^((mobile|cell|home|work|business|other|primary|secondary|main|contact|best|bestcontact|day|night)?' +
       '(phone|telephone|tel|mobile|mob|cell|whatsapp|contact|number)(number|no)?' +
       '|telefoo?n[eo]?|handy|portable|movil|celular|telemovel)$',
   ),
@@ -55,14 +56,15 @@ const BOOKKEEPING_TITLE_PATTERNS = [
   /^(created|updated|added|creation)( at| on| date| source)?$/,
 ];
 
-const FOLLOW_UP_TITLE_PATTERN = /^(if (yes|so|you answered yes)\b|(please )?(give |provide )?details$|please specify$)/;
+const FOLLOW_UP_TITLE_PATTERN =
+  /^(if (yes|so|you answered yes)\b|(please )?(give |provide )?details$|please (specify|list|explain|describe)( them)?$)/;
 const DATE_PATTERN = /^(\d{4}([-./]\d\d?){2}|(\d\d?[-./]){2}\d{2,4})$/;
 
-/** For example, "Client’s full name" gives "fullname", and "E-mail 1 - Value" gives "email". */
+/** For example, "Client’s full name" gives "fullname", "Name (Last)" gives "namelast", and "E-mail 1 - Value" gives "email". */
 function normalizeTitle(title) {
   return foldText(title)
-    .replace(/\([^()]*\)|[^a-z]/g, '')
-    .replace(/^(client|customer)(?!number|s?$)(s(?=name|f|l|e|p|m))?|^(whatis)?your|value$/g, '');
+    .replace(/\((?!(first|middle|last)( name)?\))[^()]*\)|[^a-z]/g, '')
+    .replace(/^(client|customer)(?!number|s?$)(s(?=name|f|l|e|p|m))?|^(whatis|whats)?your|value$/g, '');
 }
 
 /**
@@ -96,7 +98,8 @@ export function isFollowUpTitle(title) {
 export function matchTitle(title) {
   const usualField = matchUsualTitle(title);
   const titleWords = joinTitleWords(title);
-  if (usualField) {
+  // "Notes (allergies)" is an allergy column.
+  if (usualField && usualField !== 'notes') {
     return usualField;
   }
   if (hasAllergyWord(title)) {

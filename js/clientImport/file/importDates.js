@@ -16,7 +16,7 @@ const DAY_AND_MONTH_NAME_PATTERN =
 const MONTH_NAME_AND_DAY_PATTERN =
   /^(?:[a-z]+,? )?([a-z]{3})[a-z]*[-. ]+(\d\d?)(?:st|nd|rd|th)?[-, ]+(\d{4}|\d\d)(?![\d:])/i;
 const DAY_COUNT_PATTERN = /^\d{5}(\.\d+)?$/;
-const TIME_PATTERN = /^(?:(?:T|,? (?:at )?)\d\d?[:.]?\d\d[\d:.]* ?(?:[ap]m)? ?(?:Z|UTC|[+-][\d:]+)?)?$/i;
+const TIME_PATTERN = /^(?:(?:T|,? (?:at |- )?)\d\d?[:.]?\d\d[\d:.]* ?(?:[ap]m)? ?(?:Z|UTC|GMT)?(?:[+-][\d:]+)?)?$/i;
 
 function getMonthNumber(monthName) {
   return MONTH_NAMES.indexOf(monthName.toLowerCase()) + 1;

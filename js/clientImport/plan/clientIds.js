@@ -1,5 +1,5 @@
-// An imported client cannot reuse her exported id: it may be that of a deleted client, which the server never restores.
-// Her new id keeps its second half instead, whose 62 random bits identify her in a later import on any device.
+// An imported client cannot reuse the exported id: it may be that of a deleted client, which the server never restores.
+// The new id keeps its second half instead, whose 62 random bits identify the client in a later import on any device.
 import {createId} from '../../utilities/createId';
 
 const RANDOM_UUID_PATTERN = /^[0-9a-f]{8}-[0-9a-f]{4}-4[0-9a-f]{3}-[0-9a-f]{4}-[0-9a-f]{12}$/i;

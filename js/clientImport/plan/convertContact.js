@@ -1,7 +1,7 @@
 import {groupBy} from 'es-toolkit';
 import {SCHEMAS} from '../../api/generated/constants';
 import {isAffirmativeAnswer, isNegativeAnswer} from '../../domain/allergies';
-import {countCodePoints, normalizeText} from '../../domain/text';
+import {countCodePoints, foldText, normalizeText} from '../../domain/text';
 import {strings} from '../../strings';
 import {parseDate} from '../file/importDates';
 import {readExportedId} from './clientIds';
@@ -65,13 +65,19 @@ const VALUE_PARSERS = {
 
 const listTexts = (cells = []) => cells.map(cell => cell.text);
 
+/** A value of a name column that the name does not contain is an extra value. */
 function readName({name, firstName, middleName, lastName}) {
-  const [[fullName = ''], firstNames, middleNames, lastNames] = [name, firstName, middleName, lastName].map(listTexts);
+  const [fullNames, firstNames, middleNames, lastNames] = [name, firstName, middleName, lastName].map(listTexts);
+  const [fullName = ''] = fullNames;
+  const isComplete = fullName.includes(' ') && [...firstNames, ...lastNames].every(part => fullName.includes(part));
   // Beside a last name column and no first name column, "Name" holds the first name.
-  const isComplete =
-    fullName !== '' && (firstNames.length > 0 || lastNames.every(part => fullName.includes(` ${part}`)));
-  const parts = isComplete ? [fullName] : [fullName, ...firstNames, ...middleNames, ...lastNames];
-  return parts.join(' ').replace(/[^\S ]+/g, ' ');
+  const givenNames = firstNames.length > 0 ? firstNames : [fullName];
+  const value = isComplete ? fullName : [...givenNames, ...middleNames, ...lastNames].join(' ');
+  const extraNames = [...fullNames, ...middleNames].filter(text => !foldText(value).includes(foldText(text)));
+  return {
+    value: value.replace(/[^\S ]+/g, ' '),
+    extraValues: extraNames.map(text => ({field: 'name', text, isValid: true})),
+  };
 }
 
 /** Each field takes its first valid cell, and a cell with another value is an extra value. */
@@ -117,22 +123,22 @@ export function convertContact({number, cells, errorCode}, today) {
   const cellsByField = groupBy(cells, cell => cell.field);
   const exportedId = readExportedId(listTexts(cellsByField.id));
   const isExported = exportedId !== null;
+  const name = readName(cellsByField);
   const [phone, email, handle] = CONTACT_FIELDS.map(field =>
     readContactField(field, listTexts(cellsByField[field]), isExported),
   );
   const singleValues = readSingleValues(cells, today);
   const {lastVisitDate, styleName, glue, ...clientValues} = singleValues.values;
-  const extraValues = [phone, email, handle, singleValues].flatMap(result => result.extraValues);
+  const extraValues = [name, phone, email, handle, singleValues].flatMap(result => result.extraValues);
   const allergy = isExported && cellsByField.hasAllergy ? readExportedAllergy(cells) : readAllergy(cells);
-  const undatedValues = lastVisitDate
-    ? []
-    : [
-        {field: 'styleName', text: styleName},
-        {field: 'glue', text: glue},
-      ];
+  const visitValues = [
+    {field: 'styleName', text: styleName},
+    {field: 'glue', text: glue},
+  ];
+  const undatedValues = lastVisitDate ? [] : visitValues.filter(({text}) => text);
 
   const fields = {
-    name: readName(cellsByField),
+    name: name.value,
     phone: phone.value,
     email: email.value,
     handle: handle.value,
@@ -142,7 +148,7 @@ export function convertContact({number, cells, errorCode}, today) {
     preferences: cellsByField.preferences?.map(formatLabeledText).join('\n'),
     // The extra values come first, so that truncation does not remove them.
     notes: [
-      ...[...extraValues, ...undatedValues.filter(({text}) => text)].map(formatFieldLine),
+      ...[...extraValues, ...undatedValues].map(formatFieldLine),
       ...(cellsByField.notes ?? []).map(formatLabeledText),
       ...allergy.noteLines,
     ].join('\n'),

@@ -1,19 +1,11 @@
+import {union} from 'es-toolkit';
 import {getSignificantDigits, isSamePhone} from '../../domain/contactFields';
 import {foldText} from '../../domain/text';
 
 /** @typedef {import('../../Types').Fields} Fields Of an existing client, or of an entry. */
 
 const PHONE_SUFFIX_LENGTH = 7;
-const COMPARED_FIELDS = [
-  'phone',
-  'email',
-  'handle',
-  'allergyDetails',
-  'preferences',
-  'notes',
-  'birthDate',
-  'healthDetails',
-];
+const COMPARED_FIELDS = ['allergyDetails', 'preferences', 'notes', 'birthDate', 'healthDetails', 'healthConditions'];
 
 function getNameKey({name}) {
   return foldText(name).replace(/\s+/g, ' ');
@@ -23,15 +15,19 @@ function getPhoneKey({phone}) {
   return phone && getSignificantDigits(phone).slice(-PHONE_SUFFIX_LENGTH);
 }
 
-/** Two clients that share a key have one name, and a contact or else every compared field in common. */
-function listPersonKeys(fields) {
+/**
+ * Two clients that share a key have one name and a contact in common. Without a contact, an entry shares a key with
+ * an entry of the same `cells`, or with an existing client of the same compared fields.
+ */
+function listPersonKeys(fields, cells) {
   const nameKey = getNameKey(fields);
   const contactKeys = [
     getPhoneKey(fields),
     fields.email?.toLowerCase(),
     fields.handle && `@${fields.handle.toLowerCase()}`,
   ].filter(Boolean);
-  const keys = contactKeys.length > 0 ? contactKeys : [COMPARED_FIELDS.map(field => fields[field] ?? '').join('\n')];
+  const keys =
+    contactKeys.length > 0 ? contactKeys : [JSON.stringify(cells ?? COMPARED_FIELDS.map(field => fields[field]))];
   return keys.map(key => `${nameKey}\n${key}`);
 }
 
@@ -53,15 +49,16 @@ export function createDuplicateIndex(initialClients) {
   const clientsByKey = new Map();
   const listClients = key => clientsByKey.get(key) ?? [];
 
-  function addClient(client) {
-    for (const key of [...listPersonKeys(client), getNameKey(client), getPhoneKey(client)].filter(Boolean)) {
+  /** `cells` is given for an entry. */
+  function addClient(client, cells) {
+    for (const key of [...listPersonKeys(client, cells), getNameKey(client), getPhoneKey(client)].filter(Boolean)) {
       clientsByKey.set(key, listClients(key)).get(key).push(client);
     }
   }
 
-  /** @returns {Fields | undefined} The first eligible client that is the same person as `fields`. */
-  function findDuplicate(fields, isEligible) {
-    return listPersonKeys(fields)
+  /** @returns {Fields | undefined} The first eligible client that is the same person as the entry. */
+  function findDuplicate({fields, cells}, isEligible) {
+    return union(listPersonKeys(fields), listPersonKeys(fields, cells))
       .map(key => listClients(key).find(client => isEligible(client) && isKeyConfirmed(key, fields, client)))
       .find(Boolean);
   }
@@ -78,6 +75,6 @@ export function createDuplicateIndex(initialClients) {
     return listClients(getNameKey(fields)).some(client => client !== fields);
   }
 
-  initialClients.forEach(addClient);
+  initialClients.forEach(client => addClient(client));
   return {addClient, findDuplicate, findSamePhone, hasSameName};
 }

@@ -68,7 +68,7 @@ export function createImportPlan(entries, {existingClients, separateNumbers, tod
     const {exportedId, fields, number} = entry;
     const original =
       findClientById(exportedId) ??
-      duplicateIndex.findDuplicate(fields, client => !exportedId || !identifiedClients.has(client));
+      duplicateIndex.findDuplicate(entry, client => !exportedId || !identifiedClients.has(client));
     const originalEntries = entriesByPerson.get(original);
     const isAdded = !original || separateNumbers.has(number);
 
@@ -85,7 +85,7 @@ export function createImportPlan(entries, {existingClients, separateNumbers, tod
     }
     if (isAdded) {
       entriesByPerson.set(fields, [entry]);
-      duplicateIndex.addClient(fields);
+      duplicateIndex.addClient(fields, entry.cells);
     } else {
       originalEntries?.push(entry);
     }

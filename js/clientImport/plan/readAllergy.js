@@ -1,5 +1,6 @@
+import {partition} from 'es-toolkit';
 import {SCHEMAS} from '../../api/generated/constants';
-import {findAllergyMention, isAffirmativeAnswer, isNegativeAnswer} from '../../domain/allergies';
+import {findAllergyMention, isAffirmativeAnswer, isFailedPatchTest, isNegativeAnswer} from '../../domain/allergies';
 import {joinTitleWords} from '../file/columnMatching';
 import {formatLabeledText} from './labeledText';
 
@@ -12,8 +13,10 @@ const GENERAL_TITLE_WORDS = new Set(
   ),
 );
 
+const ANSWER_FIELDS = ['allergies', 'hasAllergy', 'supersededAllergyDetails'];
+
 /** Their values are not prose: "latexfan@example.com" states no allergy. */
-const UNSEARCHED_FIELDS = ['allergies', 'email', 'handle', 'id'];
+const UNSEARCHED_FIELDS = [...ANSWER_FIELDS, 'email', 'handle', 'id'];
 
 function hasGeneralTitle({title}) {
   return (
@@ -22,6 +25,11 @@ function hasGeneralTitle({title}) {
       .split(' ')
       .every(word => GENERAL_TITLE_WORDS.has(word))
   );
+}
+
+/** An export's flag is off also for a client who was never asked. */
+function isGeneralNegative(cell) {
+  return cell.field === 'allergies' && hasGeneralTitle(cell);
 }
 
 function describeAnswer(cell) {
@@ -46,16 +54,18 @@ function quoteMention({text}) {
  *   `noteLines` keeps a "no" to one allergen, which does not mean that the client has no other.
  */
 export function readAllergy(cells) {
-  const answers = cells.filter(cell => cell.field === 'allergies');
-  const negativeAnswers = answers.filter(cell => isNegativeAnswer(cell.text));
+  const answers = cells.filter(cell => ANSWER_FIELDS.includes(cell.field));
+  const [negativeAnswers, otherAnswers] = partition(answers, cell => isNegativeAnswer(cell.text));
+  const otherCells = cells.filter(cell => !UNSEARCHED_FIELDS.includes(cell.field));
   const statements = [
-    ...answers.filter(cell => !negativeAnswers.includes(cell)).map(describeAnswer),
-    ...cells.filter(cell => !UNSEARCHED_FIELDS.includes(cell.field)).flatMap(quoteMention),
+    ...otherAnswers.map(describeAnswer),
+    ...otherCells.flatMap(quoteMention),
+    ...otherCells.map(formatLabeledText).filter(isFailedPatchTest),
   ];
   return {
     hasAllergy: statements.length > 0,
     allergyDetails: [...new Set(statements.filter(Boolean))].join('\n'),
-    hasNoKnownAllergies: statements.length === 0 && negativeAnswers.some(hasGeneralTitle),
+    hasNoKnownAllergies: statements.length === 0 && negativeAnswers.some(isGeneralNegative),
     noteLines: negativeAnswers.filter(cell => !hasGeneralTitle(cell)).map(formatLabeledText),
   };
 }

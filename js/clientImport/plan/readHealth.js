@@ -1,9 +1,12 @@
+import {partition} from 'es-toolkit';
 import {SCHEMAS} from '../../api/generated/constants';
 import {isAffirmativeAnswer} from '../../domain/allergies';
 import {joinTitleWords} from '../file/columnMatching';
 import {formatLabeledText} from './labeledText';
 
 const HEALTH_CONDITIONS = SCHEMAS.ClientFields.properties.healthConditions.items.enum;
+
+const splitList = cell => cell.text.split(/\W+/);
 
 /** "Yes" to "Do you wear contact lenses?" is that condition. "Yes" to "Any illness or medication?" may not be. */
 function findConfirmedCondition({title, text}) {
@@ -16,17 +19,18 @@ function findConfirmedCondition({title, text}) {
 /**
  * @param {import('../file/readImportFile').Cell[]} answerCells The medical columns.
  * @param {import('../file/readImportFile').Cell[]} exportedCells The list of conditions in the app's own export.
+ *   One with other text goes into the details.
  * @returns {{healthConditions: string[] | null, healthDetails: string}}
  */
 export function readHealth(answerCells = [], exportedCells = []) {
-  const namedConditions = [
-    ...answerCells.map(findConfirmedCondition),
-    ...exportedCells.flatMap(cell => cell.text.split(/\W+/)),
-  ];
+  const [listCells, textCells] = partition(exportedCells, cell =>
+    splitList(cell).every(condition => HEALTH_CONDITIONS.includes(condition)),
+  );
+  const namedConditions = [...answerCells.map(findConfirmedCondition), ...listCells.flatMap(splitList)];
   const healthConditions = HEALTH_CONDITIONS.filter(condition => namedConditions.includes(condition));
   return {
     healthConditions: healthConditions.length > 0 ? healthConditions : null,
-    healthDetails: answerCells
+    healthDetails: [...answerCells, ...textCells]
       .filter(cell => !findConfirmedCondition(cell))
       .map(formatLabeledText)
       .join('\n'),

@@ -1,22 +1,25 @@
 // Which imported text flags a client. Unclear text does: the preview shows it, with a switch that clears the flag.
 import {foldText} from '../text';
-import {splitWords} from './words';
 
-const toPhrase = text => splitWords(text).join(' ');
+/** A symbol or a final "?" stays in the phrase, so that "No?" is not a negative. */
+const SEPARATOR_PATTERN = /(?:[\s.,:!/()-]|\?(?!$))+/g;
+
+const toPhrase = text => foldText(text.trim()).replace(SEPARATOR_PATTERN, ' ').trim();
 const createPhraseSet = (...lines) => new Set(lines.flatMap(line => line.split(', ')).map(toPhrase));
 
-/** Each begins a word of the folded text. A trailing space ends the word, so that "Rashida" has no rash. */
-const ALLERGY_STEMS = [
-  ...['allerg', 'alerg', 'react', 'sensitiv', 'intoleran', 'anaphyla', 'latex'],
-  ...['swell', 'swollen', 'rash ', 'rashes', 'hives', 'itch', 'irritat', 'blister', 'puffy', 'redness', 'burning'],
-  ...['sting ', 'stings', 'stinging', 'stung'],
-].map(stem => ` ${stem}`);
+/** Each is tested on folded words. A short word must be whole, so that "Rashida" has no rash. */
+const ALLERGY_WORD_PATTERNS = [
+  /(?<!hypo ?)all?erg|allegi|sensitiv|intoleran|anaphyla|epi ?pen|latex|acrylat|\breact/,
+  /\b(swell|swollen|itch|irritat|inflam|blister|dermatitis|puffy|puffed|redness)/,
+  /\b(rash|rashes|hives|sore|burning|burned|burnt|sting|stings|stinging|stung)\b/,
+];
 
 const AFFIRMATIVE_ANSWERS = createPhraseSet('yes, y, true, 1, x, ja, oui, si, sim');
 const NEGATIVE_ANSWERS = createPhraseSet(
   'no, n, none, nil, nope, nothing, never, false, 0, n/a, na, nka, nkda, none known, not that I know of',
   'no allergy, no allergies, no known allergy, no known allergies, no allergies or sensitivities, not allergic',
-  'no reaction, no reaction to the patch test, never had a reaction, never had an allergic reaction',
+  'no reaction, no reactions, no sensitivities, no reaction to the patch test',
+  'never had a reaction, never had an allergic reaction',
   'allergy: no, allergy: none, allergies: no, allergies: none, allergies: n/a, allergies: none known',
   'nein, keine, non, aucune, ninguna, nao, nenhuma',
 );
@@ -29,8 +32,13 @@ const SENTENCE_PATTERN = /(?:[:?]\s*|[^.!;\n])+/g;
  * @returns {boolean} Whether `text` speaks of an allergy, a reaction, a symptom or latex.
  */
 export function hasAllergyWord(text) {
-  const spacedText = ` ${foldText(text).replace(/[^a-z]+/g, ' ')} `;
-  return ALLERGY_STEMS.some(stem => spacedText.includes(stem));
+  const words = foldText(text).replace(/[^a-z]+/g, ' ');
+  return ALLERGY_WORD_PATTERNS.some(pattern => pattern.test(words));
+}
+
+/** @param {string} labeledText A cell with its title, such as "Patch test: Failed". */
+export function isFailedPatchTest(labeledText) {
+  return /patch/i.test(labeledText) && /\bfail/i.test(labeledText);
 }
 
 /** @param {string} cell */

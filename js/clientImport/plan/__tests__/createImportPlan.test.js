@@ -35,6 +35,10 @@ test('rows with one name and different text are two clients', async () => {
   ]);
 });
 
+test('rows with one name and different visits are two clients', async () => {
+  expect(await listAddedClients('Name,Last visit\nSarah,2026-12-20\nSarah,2027-01-02')).toHaveLength(2);
+});
+
 test('a repeated row adds its allergy to that of the first', async () => {
   expect(await listAddedClients('Name,IG,Allergies\nMara,@m,Latex\nMara,@m,Tape')).toEqual([
     {name: 'Mara', handle: 'm', hasAllergy: true, allergyDetails: 'Latex\nTape'},

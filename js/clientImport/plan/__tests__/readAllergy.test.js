@@ -3,9 +3,12 @@ import {readAllergy} from '../readAllergy';
 const createAnswer = (text, title = '') => ({field: 'allergies', title, text});
 const createNote = text => ({field: 'notes', title: '', text});
 
-test.each(['Tape', 'No latex', 'None except latex', 'Not sure', '?'])('the allergy cell "%s" sets the flag', cell => {
-  expect(readAllergy([createAnswer(cell)])).toMatchObject({hasAllergy: true, allergyDetails: cell});
-});
+test.each(['Tape', 'No latex', 'None except latex', 'Not sure', '?', 'No?', 'no 🥜'])(
+  'the allergy cell "%s" sets the flag',
+  cell => {
+    expect(readAllergy([createAnswer(cell)])).toMatchObject({hasAllergy: true, allergyDetails: cell});
+  },
+);
 
 test('the allergy cell "Yes" sets the flag without details', () => {
   expect(readAllergy([createAnswer('Yes', 'Any allergies?')])).toMatchObject({hasAllergy: true, allergyDetails: ''});
@@ -28,6 +31,13 @@ test.each([
   'Allergies: No, only tape',
   'Alérgica al látex',
   'Got a rash last time',
+  'Lids inflamed',
+  'Contact dermatitis from tint',
+  'Sore after the last set',
+  'Cyanoacrylate!!',
+  'Hypersensitive to tape',
+  'Pflasterallergie',
+  'Failed her patch test',
   'Likes 0.07 fans. Allergic to:\n- latex\n- tape',
 ])('the note "%s" sets the flag, with its whole text', note => {
   expect(readAllergy([createNote(note)])).toMatchObject({hasAllergy: true, allergyDetails: note});
@@ -43,6 +53,7 @@ test.each([
   'Never had an allergic reaction',
   'No reaction to the patch test',
   'Prefers hypoallergenic tape',
+  'Failed to turn up',
   'Black glue, long-lasting',
   'Referred by Rashida Mitchell',
 ])('the note "%s" does not set the flag', note => {
