@@ -15,7 +15,7 @@ function renderRow({date, result, productName, notes}) {
 }
 
 /**
- * @param {object[]} patchTests
+ * @param {import('../Types').PatchTest[]} patchTests
  * @returns {import('./html').HtmlFragment}
  */
 export function renderPatchTests(patchTests) {

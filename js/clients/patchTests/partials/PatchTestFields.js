@@ -14,7 +14,7 @@ const RESULT_OPTIONS = properties.result.enum.map(result => ({value: result, lab
 const PRODUCT_NAME_RULES = {validate: createMaxLengthRule(properties.productName.maxLength)};
 const NOTES_RULES = {validate: createMaxLengthRule(properties.notes.maxLength)};
 
-/** @param {{control: object, setFocus: (fieldName: string) => void}} props */
+/** @param {{control: import('react-hook-form').Control, setFocus: (fieldName: string) => void}} props */
 export function PatchTestFields({control, setFocus}) {
   const dateField = useController({control, name: 'date'}).field;
   const resultField = useController({control, name: 'result'}).field;

@@ -16,7 +16,7 @@ const RESULT_TILES = {
 };
 const UNKNOWN_RESULT_TILE = {icon: 'test-tube', tone: 'neutral'};
 
-/** @param {{patchTest: object, onPress: () => void}} props */
+/** @param {{patchTest: import('../../../Types').PatchTest, onPress: () => void}} props */
 export function PatchTestRow({patchTest, onPress}) {
   const {date, result, productName, notes} = patchTest;
   return (
