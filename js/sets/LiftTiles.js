@@ -1,10 +1,10 @@
 import {isNotNil} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../components/Text';
-import {strings} from '../strings';
-import {RADII, SPACING, useTheme} from '../theme';
 import {formatTint} from '../domain/formatLift';
 import {LASH_SET_FIELDS} from '../domain/lashSetFields';
+import {strings} from '../strings';
+import {RADII, SPACING, useTheme} from '../theme';
 
 function formatMinutes(minutes) {
   return isNotNil(minutes) ? strings.sets.formatMinutes(minutes) : null;

@@ -5,6 +5,7 @@ import {ReactionBadge} from '../allergies/ReactionNotices';
 import {Card} from '../components/Card';
 import {Text} from '../components/Text';
 import {formatShortDate} from '../domain/dates';
+import {formatLift, formatTint} from '../domain/formatLift';
 import {getSetTitle, getVisitLabel} from '../domain/setSummary';
 import {areMapsEqual} from '../lashMap/compareMaps';
 import {formatMapSummary} from '../lashMap/formatMapSummary';
@@ -12,7 +13,6 @@ import {LashMapView} from '../lashMap/LashMapView';
 import {PhotoThumbnail} from '../photos/PhotoThumbnail';
 import {strings} from '../strings';
 import {SPACING} from '../theme';
-import {formatLift, formatTint} from '../domain/formatLift';
 import {joinDetails} from './joinDetails';
 
 const PHOTO_SIZE = 44;
@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
   },
   text: {flex: 1},
-  marks: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm},
+  marks: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, marginTop: 2},
   map: {width: '26%', maxWidth: 160},
 });

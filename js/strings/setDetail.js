@@ -33,7 +33,7 @@ export const setDetail = {
   },
   deleted: {
     title: 'This set is no longer here',
-    message: 'It was deleted, or moved to another client, on another device.',
+    message: 'It was deleted, or moved to another client.',
     action: 'Go back',
   },
 };

@@ -43,7 +43,7 @@ export function SetDetailScreen({navigation, route}) {
     navigation.goBack();
   }
 
-  // While the screen closes, it must not claim that another device deleted or moved the set.
+  // While the screen closes, it must not show the set as missing.
   if (isRemovedLocally) {
     return <Screen />;
   }

@@ -1,7 +1,7 @@
 import {pickBy} from 'es-toolkit';
 import {countDaysBetween} from '../../domain/dates';
-import {isExtensionSet, isLift, MAX_INFILL_AGE_DAYS} from '../../domain/setSummary';
 import {LASH_SET_FIELDS} from '../../domain/lashSetFields';
+import {isExtensionSet, isLift, MAX_INFILL_AGE_DAYS} from '../../domain/setSummary';
 
 /** @typedef {import('../../Types').LashSet} LashSet */
 

@@ -74,8 +74,8 @@ export function useSetDraft({form, getChanges, getDraftValues, hasUnsavedWork, h
 
   // Undoing a change, or opening the camera to no effect, leaves a draft that holds nothing.
   useEffect(() => {
-    return isDirty ? undefined : navigation.addListener('beforeRemove', discardDraft);
-  }, [navigation, isDirty, discardDraft]);
+    return isDirty ? undefined : navigation.addListener('beforeRemove', () => store.getDraft() && discardDraft());
+  }, [navigation, store, isDirty, discardDraft]);
 
   const skipDiscardConfirmation = useDiscardConfirmation({
     isDirty,

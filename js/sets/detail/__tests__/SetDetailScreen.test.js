@@ -106,6 +106,18 @@ test('the shared image has the trays, without the name or the notes', async () =
   expect(sheet.queryByText(/Mara|Sheds early/)).toBeNull();
 });
 
+test('the shared image carries the studio name', async () => {
+  await renderApp({clients: [{name: 'Mara Vint', lashSets: [LASH_SET]}]});
+  await pressButton('Settings');
+  await pressButton(/^Studio name/);
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Wren Lashes');
+  await pressButton('Save name');
+  await pressButton('Back');
+  await openLastSet();
+  await openShareSheet();
+  expect(within(screen.getByLabelText('Share map')).getByText('Wren Lashes')).toBeOnTheScreen();
+});
+
 test('a failed share is shown', async () => {
   const {platform} = await renderSetDetail();
   expectLoggedError('share map image');

@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   },
   paragraph: {width: '100%'},
   value: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%'},
-  valueText: {flexShrink: 1},
+  valueText: {flexShrink: 1, minWidth: 0},
 });

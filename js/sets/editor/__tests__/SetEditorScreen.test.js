@@ -353,6 +353,20 @@ describe('drafts', () => {
     expect(await screen.findByLabelText('Style name')).toHaveDisplayValue('');
   });
 
+  test('the draft of a set that another device moved can be continued', async () => {
+    const {fakeApi, fakeStorage, restartApp} = await openSavedSet();
+    await typeText('Notes', 'New note');
+    const {id: clientId} = fakeApi.listRecords('client').find(({name}) => name === 'Hana Sato');
+    await act(async () => fakeApi.putRecord('lashSet', {id: SET_ID, clientId, glue: 'Remote glue'}));
+    await waitFor(() => expect(JSON.stringify(fakeStorage.getEntries())).toContain('Remote glue'));
+    await restartApp();
+
+    await pressButton('Continue');
+    await pressButton('Save set');
+
+    await waitForSavedSets(fakeApi, [{clientId, notes: 'New note'}]);
+  });
+
   test('the draft of an edit keeps what another device changed', async () => {
     const {fakeApi, restartApp} = await openSavedSet();
     await typeText('Notes', 'New note');

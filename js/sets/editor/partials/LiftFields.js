@@ -10,10 +10,10 @@ import {Switch} from '../../../components/Switch';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/TextField';
 import {Touchable} from '../../../components/Touchable';
+import {LASH_SET_FIELDS} from '../../../domain/lashSetFields';
 import {createMaxLengthRule} from '../../../domain/text';
 import {strings} from '../../../strings';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../../theme';
-import {LASH_SET_FIELDS} from '../../../domain/lashSetFields';
 import {FieldRow} from './FieldRow';
 
 const LIFT_PROPERTIES = SCHEMAS.Lift.properties;
