@@ -79,6 +79,21 @@ test('draft and failing uploads', async ({page, signIn}) => {
   await captureScreen(page, 'sync-uploads-failing');
 });
 
+test('waiting form photo', async ({page, signIn}) => {
+  await signIn({clients: CLIENTS});
+  await setOffline(page, true);
+  const formButtonNames = [/Mara Vint/, /^(Consultation|Consent)/, 'Add a photo of a form', 'Take photo', 'Done'];
+  for (const buttonName of formButtonNames) {
+    await getButton(page, buttonName).click();
+  }
+  await expect(getButton(page, /^Photo 1 of 1/)).toBeVisible();
+  for (const buttonName of ['Close', 'Back', 'Backup: Offline']) {
+    await getButton(page, buttonName).click();
+  }
+  await expect(page.getByText('Form for Mara Vint')).toBeVisible();
+  await captureScreen(page, 'sync-form-photo');
+});
+
 test('import and export', async ({page, signIn}) => {
   await signIn();
   await getButton(page, 'Settings').click();

@@ -29,6 +29,16 @@ test('"Back up now" syncs although connectivity reports offline', async () => {
   expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
 });
 
+test('the Client list announces a failed sync', async () => {
+  expectLoggedError('sync records');
+  const {fakeApi, platform} = await renderApp();
+  failRequests(fakeApi, 'GET /sync');
+
+  await act(async () => platform.appState.setState('active'));
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^The backup server has a problem.*Last backed up today/);
+});
+
 test('shows a failed sync with the last success', async () => {
   const {fakeApi, platform} = await renderApp();
   expectLoggedError('sync records');
