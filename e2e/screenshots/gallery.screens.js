@@ -72,12 +72,9 @@ test('gallery', async ({page, signIn}) => {
   await captureScreen(page, 'gallery-no-match');
 });
 
-test("a client's gallery, offline and empty", async ({page, signIn}) => {
+test("a client's gallery offline", async ({page, signIn}) => {
   await signIn({
-    clients: [
-      {name: 'Hana Sato', lashSets: [createSet(3, [])]},
-      {name: 'Zoë Laurent', lashSets: [createSet(100, [0, 1, 2, 3])]},
-    ],
+    clients: [{name: 'Zoë Laurent', lashSets: [createSet(100, [0, 1, 2, 3])]}],
   });
   const thumbnailResponse = page.waitForResponse('**/photos/*?size=thumbnail');
   await getButton(page, /Zoë Laurent/).click();
@@ -85,9 +82,10 @@ test("a client's gallery, offline and empty", async ({page, signIn}) => {
   await setOffline(page, true);
   await getButton(page, 'Gallery').click();
   await captureScreen(page, 'gallery-client-offline');
+});
 
-  await page.reload();
-  await getButton(page, /Hana Sato/).click();
+test('empty gallery', async ({page, signIn}) => {
+  await signIn({clients: [{name: 'Hana Sato', lashSets: [createSet(3, [])]}]});
   await getButton(page, 'Gallery').click();
   await captureScreen(page, 'gallery-empty');
 });
@@ -95,6 +93,9 @@ test("a client's gallery, offline and empty", async ({page, signIn}) => {
 test('search over sets and notes', async ({page, signIn}) => {
   await enableStorageInterruptions(page);
   await signIn({clients: CLIENTS});
+  await page.getByRole('searchbox').fill('tess');
+  await captureScreen(page, 'client-list-record-search-row');
+
   const searchField = await openRecordSearch(page, 'L2611');
   await captureScreen(page, 'record-search');
 
