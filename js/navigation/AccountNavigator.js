@@ -39,10 +39,11 @@ function ScreenStack() {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator initialRouteName="ClientList" screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS}>
-      {ROUTES.map(({name, component, options}) => (
+      {ROUTES.map(({name, component, getId, options}) => (
         <Stack.Screen
           key={name}
           name={name}
+          getId={getId}
           component={component}
           options={isMotionReduced ? {...options, animation: 'none'} : options}
         />

@@ -28,7 +28,8 @@ const MODAL_OPTIONS = {animation: 'slide_from_bottom', gestureEnabled: false};
 export const ROUTES = [
   {name: 'ClientList', component: ClientListScreen},
   {name: 'ClientForm', component: ClientFormScreen, options: MODAL_OPTIONS},
-  {name: 'ClientDetail', component: ClientDetailScreen},
+  // A search result can put a second client above the first, and `popTo` must not take one page for the other.
+  {name: 'ClientDetail', component: ClientDetailScreen, getId: ({params}) => params.clientId},
   {name: 'Consultation', component: ConsultationScreen, options: MODAL_OPTIONS},
   {name: 'MergeClients', component: MergeClientsScreen, options: MODAL_OPTIONS},
   {name: 'PatchTests', component: PatchTestsScreen},

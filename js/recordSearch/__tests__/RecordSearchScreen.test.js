@@ -45,3 +45,20 @@ test('follows a change from another device', async () => {
   await act(async () => fakeApi.deleteRecord('lashSet', fakeApi.listRecords('lashSet')[0].id));
   expect(await screen.findByText('1 set · 1 client')).toBeOnTheScreen();
 });
+
+test("the results are still there after another client's set is edited", async () => {
+  await renderApp({clients: CLIENTS});
+  for (const name of [
+    /^Tess Moreau/,
+    /Last set/,
+    /L2611/,
+    /^Zoë Laurent, Archived/,
+    'Edit set',
+    'Save set',
+    'Back',
+    'Back',
+  ]) {
+    await pressButton(name);
+  }
+  expect(await screen.findByText('2 sets · 2 clients')).toBeOnTheScreen();
+});
