@@ -5,8 +5,17 @@ import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/TextField';
 import {useAnnouncement} from '../../../components/useAnnouncement';
 import {CLIENT_FIELDS, createClientFieldRules} from '../../../domain/clientFields';
+import {foldText} from '../../../domain/text';
 import {strings} from '../../../strings';
-import {appendAllergen, includesAllergen} from '../../allergyDetails';
+
+/** @returns {string} `allergyDetails` followed by `allergen`, with a comma unless it ends in punctuation. */
+function appendAllergen(allergyDetails, allergen) {
+  const trimmedDetails = allergyDetails.trim();
+  if (!trimmedDetails) {
+    return allergen;
+  }
+  return /[.,;:!?]$/.test(trimmedDetails) ? `${trimmedDetails} ${allergen}` : `${trimmedDetails}, ${allergen}`;
+}
 
 /**
  * While `hasAllergy` is on, it asks for missing details and offers the common allergens that are not named yet.
@@ -17,7 +26,8 @@ export function AllergyDetailsField({control, hasAllergy, onFocusChange}) {
   const rules = createClientFieldRules('allergyDetails');
   const {field, fieldState} = useController({control, name: 'allergyDetails', rules});
   const {allergy} = strings.clients;
-  const suggestedAllergens = allergy.commonAllergens.filter(allergen => !includesAllergen(field.value, allergen));
+  const foldedDetails = foldText(field.value);
+  const suggestedAllergens = allergy.commonAllergens.filter(allergen => !foldedDetails.includes(foldText(allergen)));
   const isPromptVisible = hasAllergy && field.value.trim() === '';
   useAnnouncement(isPromptVisible ? allergy.detailsPrompt : null);
 
