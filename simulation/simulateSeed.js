@@ -17,8 +17,8 @@ const DEVICE_COUNT = 3;
 const STEP_COUNT = 150;
 const HOUR_MS = 60 * 60 * 1000;
 const CLOCK_OFFSETS_MS = [0, -HOUR_MS, HOUR_MS, -72 * HOUR_MS, 80000 * HOUR_MS];
-// A round can reveal a rejection, the next sends its correction and the photos behind it, and the last spreads them.
-const RECOVERY_ROUND_COUNT = 5;
+// A round can reveal a rejection, and later ones send its correction, then the photos, moves and deletes behind it.
+const RECOVERY_ROUND_COUNT = 6;
 
 /** Syncs on a faulty network. While a response is in flight, the user may act or another device may sync. */
 async function syncWithFaults(simulation, device) {
@@ -72,13 +72,14 @@ const STEPS = expandWeights([
   {weight: 1, run: deliverLateRequests},
 ]);
 
-/** With the faults gone, each user follows the recovery actions that the app offers. Only a rejected move buys Pro. */
+/** With the faults gone, each user follows the recovery actions that the app offers. Only a blocked move buys Pro. */
 async function recoverDevices(simulation) {
   await deliverLateRequests(simulation);
   for (let roundIndex = 0; roundIndex < RECOVERY_ROUND_COUNT; roundIndex++) {
     for (const device of simulation.devices) {
       await correctInvalidRecords(simulation, device);
-      if (device.store.getPendingChanges().some(change => change.error && change.previousValues?.clientId)) {
+      // A move that outlasts two rounds is over a free limit, or waits for a client that is.
+      if (roundIndex > 1 && device.store.getPendingChanges().some(change => change.previousValues?.clientId)) {
         await device.upgradeToPro();
       }
       const failedUploads = device.store.getPendingUploads().filter(upload => upload.uploadState === 'failed');
