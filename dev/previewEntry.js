@@ -2,6 +2,7 @@
 import {AppRegistry} from 'react-native';
 import {App} from '../js/App';
 import {createPreviewPlatform} from './createPreviewPlatform';
+import {emulateFontScale} from './emulateFontScale';
 import {forwardBrowserEvents} from './forwardBrowserEvents';
 import {loadPreviewFonts} from './loadPreviewFonts';
 
@@ -16,8 +17,9 @@ function Root() {
   );
 }
 
-// End-to-end tests, and developers at the console, control the fakes through this global.
+// End-to-end tests, and developers at the console, control the fakes and the text size through these globals.
 window.platform = platform;
+window.emulateFontScale = emulateFontScale;
 
 forwardBrowserEvents(platform);
 AppRegistry.registerComponent('Preview', () => Root);
