@@ -51,9 +51,13 @@ function coalesceEdits(edits, record) {
  */
 export function correctChanges(changes, record) {
   const [restores, edits] = partition(changes, change => change.op === 'restore');
+  const editedFields = pick(
+    record,
+    edits.flatMap(edit => Object.keys(edit.payload)),
+  );
   const correctedRestores = restores.map(restore => ({
     ...restore,
-    payload: pick(record, Object.keys(restore.payload)),
+    payload: {...restore.payload, ...editedFields},
     error: undefined,
   }));
   return [...correctedRestores, ...coalesceEdits(edits, record)];

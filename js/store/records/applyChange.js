@@ -1,4 +1,5 @@
 // What a queued change does to a record on this device, until the server has merged it.
+import {pick} from 'es-toolkit';
 import isEqual from 'fast-deep-equal';
 
 /** A field whose value equals its previous value is no edit. */
@@ -36,6 +37,14 @@ function applyUpdate(record, change) {
   return 'hasAllergy' in change.payload ? keepUnseenAllergy(record, editedRecord, change) : editedRecord;
 }
 
+/** The server has yet to accept the fields that the restore holds in a newer version than `record`. */
+function applyRestore(record, {id, payload}) {
+  const newerNames = Object.keys(payload.fieldUpdatedAt ?? {}).filter(
+    name => payload.fieldUpdatedAt[name] > (record.fieldUpdatedAt?.[name] ?? ''),
+  );
+  return applyUpdate(record, {id, payload: pick(payload, [...newerNames, 'updatedAt'])});
+}
+
 /**
  * @param {import('../../Types').StoredRecord} record
  * @param {import('../../Types').PendingChange} change
@@ -46,7 +55,7 @@ export function applyChange(record, change) {
     return {...record, deletedAt: change.payload.updatedAt};
   }
   if (change.op === 'restore') {
-    return record;
+    return applyRestore(record, change);
   }
   const isCreate = 'createdAt' in change.payload;
   return isCreate ? {...record, ...change.payload, hasLocalEdit: true} : applyUpdate(record, change);

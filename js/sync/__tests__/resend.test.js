@@ -117,3 +117,26 @@ test('a lost record with an invalid edit returns once the edit is corrected', as
   );
   expect(device.store.hasUnsyncedItems()).toBe(false);
 });
+
+describe('when an invalid edit makes the server reject the restore of an allergy', () => {
+  const allergy = {hasAllergy: true, allergyDetails: 'Latex'};
+
+  beforeEach(async () => {
+    device.fakeApi.rejectChanges(change => change.payload.name === 'Invalid' && 'validation_failed');
+    await device.store.updateRecord('client', mara.id, allergy);
+    await restoreServer();
+    await device.store.updateRecord('client', mara.id, {name: 'Invalid'});
+    await device.setOnline(true);
+  });
+
+  test('the full pull leaves the allergy on this device', () => {
+    expect(device.store.getClient(mara.id)).toMatchObject(allergy);
+  });
+
+  test('the allergy reaches the server once the edit is corrected', async () => {
+    await device.store.updateRecord('client', mara.id, {name: 'Mara Ross'});
+    await advanceTime();
+
+    expect(device.fakeApi.listRecords('client')).toMatchObject([{name: 'Mara Ross', ...allergy}]);
+  });
+});
