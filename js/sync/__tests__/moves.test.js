@@ -108,6 +108,19 @@ test('a set that was moved to a client that another device deleted returns with 
   expect(await countPhotos(mara)).toBe(1);
 });
 
+test('a new set that its first client cannot take is created under the client that it was moved to', async () => {
+  device.fakeApi.rejectChanges(change => change.payload.clientId === mara.id && 'free_limit_exceeded');
+  const newSet = await saveTestSet(device, mara.id);
+  await device.store.moveRecord('lashSet', newSet.id, noor.id);
+  await device.setOnline(true);
+
+  await device.restartApp();
+  await advanceTime();
+
+  expect(device.fakeApi.listRecords('lashSet')).toMatchObject([{clientId: mara.id}, {clientId: noor.id}]);
+  expect(device.store.hasUnsyncedItems()).toBe(false);
+});
+
 describe('when the server rejects a move', () => {
   beforeEach(async () => {
     device.fakeApi.rejectChanges(change => change.payload.clientId === noor.id && 'free_limit_exceeded');
