@@ -11,7 +11,7 @@ import {createClients, createRecord, deleteRecord, moveRecord, updateRecord} fro
 import {addPhotos} from './records/photoEdits';
 import {applyPulledPage} from './records/pulledPage';
 import {readRecentValues} from './records/recentValues';
-import {readLiveRecord, readPhoto, readPhotos, readRecordsOfClients, readSavedMaps} from './records/recordReads';
+import {hasStoredPhoto, readLiveRecord, readPhotos, readRecordsOfClients, readSavedMaps} from './records/recordReads';
 import {enqueueRestore, readAllRecordIds, readRestoreChanges, startFullPull, uploadPhotoAgain} from './records/resend';
 import {saveLashSet} from './records/saveLashSet';
 import {discardPhoto} from './records/tombstones';
@@ -85,7 +85,7 @@ function createStore({database, getCurrentTime, deletePhotoFiles}) {
     readRecord: bindTransaction(readLiveRecord),
     readClientRecords: clientId => runTransaction(transaction => readRecordsOfClients(transaction, [clientId])),
     readRecordsOfClients: bindTransaction(readRecordsOfClients),
-    readPhoto: bindTransaction(readPhoto),
+    hasStoredPhoto: bindTransaction(hasStoredPhoto),
     readPhotos: bindTransaction(readPhotos),
     readSavedMaps: bindTransaction(readSavedMaps),
     readRecentValues: () => runTransaction(transaction => readRecentValues(transaction, listClientIdsByLastSet())),

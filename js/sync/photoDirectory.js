@@ -9,7 +9,7 @@ function listDraftPhotoIds(store) {
 /** Whether the draft, a set or a client's forms have the photo. */
 export async function hasPhoto(store, photoId) {
   // The draft is checked first: a save moves a photo from the draft to the records, and never back.
-  return listDraftPhotoIds(store).includes(photoId) || Boolean(await store.readPhoto(photoId));
+  return listDraftPhotoIds(store).includes(photoId) || store.hasStoredPhoto(photoId);
 }
 
 /**

@@ -101,9 +101,9 @@ export async function readPhotos(transaction, entity, parentId) {
   return (await readLiveChildren(transaction, entity, [parentId])).sort(compareByPosition);
 }
 
-/** Reads a live photo of either entity. */
-export async function readPhoto(transaction, id) {
-  return (await readLiveRecord(transaction, 'photo', id)) ?? readLiveRecord(transaction, 'formPhoto', id);
+/** Whether a photo of either entity is stored. A deleted one counts until its tombstone, as the delete may be refused. */
+export async function hasStoredPhoto(transaction, id) {
+  return Boolean((await transaction.readRow('photo', id)) ?? (await transaction.readRow('formPhoto', id)));
 }
 
 /** Reads the live saved maps, oldest first. */

@@ -75,6 +75,19 @@ test('a set whose delete is refused gets back the upload that the delete had can
   expect(device.fakeApi.listRecords('photo')).toHaveLength(1);
 });
 
+test('a pending photo keeps its file through a restart while the delete of its client is queued', async () => {
+  await device.setOnline(false);
+  await saveTestSet(device, clientId, {photoCount: 1});
+  await device.store.deleteRecord('client', clientId);
+  await device.restartApp();
+  await advanceTime(60000);
+  addSetOnOtherDevice();
+
+  await device.setOnline(true);
+
+  expect(device.fakeApi.listRecords('photo')).toHaveLength(1);
+});
+
 test('a slow clock does not fail the delete of work that the device has seen', async () => {
   addSetOnOtherDevice();
   await advanceTime();
