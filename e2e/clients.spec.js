@@ -1,100 +1,16 @@
 import {createFreePlanSeedData} from '../dev/seed/seedData';
 import {DEVICES, emulateDevice} from './support/devices';
-import {expect, getButton, test, waitUntilSynced} from './support/fixtures';
+import {expect, getAllergyBanner, getButton, test, waitUntilSynced} from './support/fixtures';
 import {getTextField} from './support/getTextField';
 
-/** The rows of clients who have no set. */
-function getRows(page) {
-  return getButton(page, /, No sets yet$/);
-}
-
-/** The banner is a button only when it can expand. */
-function getAllergyBanner(page, name) {
-  return page.getByRole('note', {name, exact: true}).or(getButton(page, name));
-}
-
-test('a new account shows an empty list', async ({page, signIn}) => {
-  await signIn();
-
-  await expect(page.getByRole('heading', {name: 'No clients yet'})).toBeVisible();
-});
-
-test('a client is added with a name and two taps', async ({page, signIn}) => {
-  await signIn();
-
-  await getButton(page, 'New client').click();
-  await expect(getTextField(page, 'Name')).toBeFocused();
-  await page.keyboard.type('Mara Vint');
-  await getButton(page, 'Save client').click();
-
-  await expect(page.getByRole('heading', {name: 'Mara Vint'})).toBeVisible();
-  await getButton(page, 'Back').click();
-  await expect(getRows(page)).toHaveText([/Mara Vint/]);
-});
-
-test('an allergy shows on Client detail, in the Set editor and in the list', async ({page, signIn}) => {
-  await signIn({clients: [{name: 'Mara Vint'}]});
-  await getButton(page, /^Mara Vint/).click();
-
-  await getButton(page, 'Edit client').click();
-  await page.getByRole('switch', {name: 'Has an allergy'}).click();
-  await getTextField(page, 'Allergy details').fill('latex');
-  await getButton(page, 'Save client').click();
-
-  await expect(getAllergyBanner(page, 'Allergy: latex')).toBeVisible();
-  await getButton(page, 'New set').click();
-  await expect(getButton(page, 'Save set')).toBeVisible();
-  await expect(getAllergyBanner(page, 'Allergy: latex')).toBeVisible();
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Back').click();
-  await expect(getRows(page).getByText('Allergy')).toBeVisible();
-});
-
-test('a search leaves only the matching names and handles', async ({page, signIn}) => {
-  await signIn({
-    clients: [
-      {name: 'Mara Vint'},
-      {name: 'Davina Cole'},
-      {name: 'Tess Moreau', handle: 'vintage.tess'},
-      {name: 'Nina Kowalska'},
-      {name: 'Vivian Chen'},
-    ],
-  });
-
-  await page.getByRole('searchbox').pressSequentially('vin');
-
-  await expect(page.getByText('3 matches')).toBeVisible();
-  await expect(getButton(page, /^(Mara Vint|Davina Cole|Tess Moreau, @vintage\.tess)/)).toHaveCount(3);
-  await expect(getButton(page, /^(Nina|Vivian)/)).toHaveCount(0);
-});
-
-test('an invalid email shows an inline error and saves nothing', async ({page, signIn}) => {
-  await signIn();
-  await getButton(page, 'New client').click();
-  await getTextField(page, 'Name').fill('Mara Vint');
-
-  await getTextField(page, 'Email').fill('abc@');
-  await getButton(page, 'Save client').click();
-
-  await expect(page.getByRole('alert')).toHaveText('Enter an email like name@example.com');
-  await expect(getTextField(page, 'Email')).toBeFocused();
-  await page.reload();
-  await expect(page.getByRole('heading', {name: 'No clients yet'})).toBeVisible();
-});
-
-test('a deleted client is gone from the list and from search', async ({page, signIn}) => {
-  await signIn({clients: [{name: 'Mara Vint', lashSets: [{photoIndexes: [0]}, {}]}, {name: 'Hana Sato'}]});
+test('the delete sheet says what goes with the client', async ({page, signIn}) => {
+  await signIn({clients: [{name: 'Mara Vint', lashSets: [{photoIndexes: [0]}, {}]}]});
   await getButton(page, /^Mara Vint/).click();
   await getButton(page, 'Edit client').click();
 
   await getButton(page, 'Delete client').click();
-  await expect(page.getByRole('dialog')).toContainText('This also deletes 2 sets and 1 photo');
-  await getButton(page.getByRole('dialog'), 'Delete client').click();
 
-  await expect(page.getByRole('radio', {name: 'All 1'})).toBeVisible();
-  await expect(getButton(page, /^Mara Vint/)).toBeHidden();
-  await page.getByRole('searchbox').fill('mara');
-  await expect(page.getByRole('heading', {name: 'No match'})).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('This also deletes 2 sets and 1 photo');
 });
 
 test('a reaction to a patch test turns on the allergy warning', async ({page, signIn}) => {

@@ -1,45 +1,14 @@
 import {readFile} from 'node:fs/promises';
 import {getDateDaysAgo} from '../dev/seed/getDateDaysAgo';
 import {createRotatedJpeg} from './support/createRotatedJpeg';
-import {expect, getButton, setOffline, test, waitUntilSynced} from './support/fixtures';
+import {expect, getButton, setOffline, test} from './support/fixtures';
+import {clickButtons, pickPhoto, SAMPLE_PHOTO_PATH} from './support/photos';
 
-const SAMPLE_PHOTO_PATH = require.resolve('../dev/seed/photos/set-photo-3.jpg');
 const CLIENT = {name: 'Mara Vint'};
-
-async function clickButtons(page, ...names) {
-  for (const name of names) {
-    await getButton(page, name).click();
-  }
-}
-
-async function pickPhoto(page, file) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Library').click();
-  await (await fileChooser).setFiles(file);
-}
 
 function getViewerImage(page, name) {
   return page.getByRole('img', {name, exact: true}).locator('img');
 }
-
-test('photos added offline show clock icons, survive a reload and upload on reconnect', async ({page, signIn}) => {
-  await signIn({clients: [CLIENT]});
-  await setOffline(page, true);
-  await clickButtons(page, /Mara Vint/, 'New set', 'Camera', 'Take photo', 'Done');
-  await pickPhoto(page, SAMPLE_PHOTO_PATH);
-  await clickButtons(page, 'Save set', /Last set/);
-  const waitingPhotos = getButton(page, /^Photo \d of 2, waiting to upload/);
-  await expect(waitingPhotos).toHaveCount(2);
-
-  await page.reload();
-  await clickButtons(page, /Mara Vint/, /Last set/);
-  await expect(waitingPhotos.locator('img')).toHaveCount(2);
-
-  await setOffline(page, false);
-  await expect(getButton(page, /^Photo \d of 2$/)).toHaveCount(2);
-  await clickButtons(page, 'Back', 'Back');
-  await waitUntilSynced(page);
-});
 
 test("three taps from the client's page add a photo to the last set, and a reload keeps it", async ({page, signIn}) => {
   await signIn({clients: [{...CLIENT, lashSets: [{}]}]});

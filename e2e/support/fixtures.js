@@ -16,6 +16,11 @@ export function getButton(page, name) {
   return page.getByRole('button', {name, exact: true});
 }
 
+/** The banner is a button only when it can expand. */
+export function getAllergyBanner(page, name) {
+  return page.getByRole('note', {name, exact: true}).or(getButton(page, name));
+}
+
 export async function openSignIn(page) {
   await emulateDevice(page, DEVICES.phone);
   await page.goto('/');
