@@ -28,7 +28,7 @@ function collapseDetails(details) {
     .slice(-COLLAPSED_PART_LENGTH)
     .join('')
     .replace(/^\S*\s+/, '');
-  return (isLong(details) ? `${start} … ${end}` : details).replace(/\s*\n\s*/g, ' · ');
+  return (isLong(details) ? `${start} … ${end}` : details).replace(/\.?\s*\n\s*/g, ' · ');
 }
 
 /**
@@ -44,14 +44,15 @@ export function AllergyBanner({client}) {
   const {showAll, showLess} = strings.allergies;
   const detailsList = listAllergyDetails(client);
   const fullText = detailsList.join('\n') || noDetails;
-  // A text that changes while the screen is open differs from `collapsedFullText`, so it shows whole.
+  // Null while the user has expanded the banner.
   const [collapsedFullText, setCollapsedFullText] = useState(fullText);
   if (!isFlagged(client)) {
     return null;
   }
 
   const isExpandable = detailsList.some(isLong);
-  const isExpanded = fullText !== collapsedFullText;
+  // An edit may be in the hidden middle, so it expands the banner. Appended text shows in the collapsed one.
+  const isExpanded = collapsedFullText === null || !fullText.startsWith(collapsedFullText);
   const Container = isExpandable ? Touchable : View;
   const containerProps = isExpandable
     ? {'aria-expanded': isExpanded, onPress: () => setCollapsedFullText(isExpanded ? fullText : null)}

@@ -59,3 +59,11 @@ test('hides no line of details that are too short to expand', () => {
 
   expect(screen.getByText(allergenNames.join(' · '))).toBeVisible();
 });
+
+test('stays collapsed when a line is appended, so that the line needs no scrolling', () => {
+  renderBanner({allergyDetails: LONG_DETAILS});
+
+  screen.rerender(createBanner({allergyDetails: `${LONG_DETAILS}\nReacted to Onyx 7`}));
+
+  expect(screen.getByText(/ … .*Reacted to Onyx 7$/)).toBeVisible();
+});
