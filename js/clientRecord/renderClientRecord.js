@@ -15,7 +15,7 @@ function renderFormPhotos(formPhotoUris) {
     ? null
     : html`
         <h2>${formPhotos}</h2>
-        ${missingCount > 0 ? html`<p class="secondary">${formatMissingPhotos(missingCount)}</p>` : null}
+        ${missingCount > 0 ? html`<p class="secondary caption">${formatMissingPhotos(missingCount)}</p>` : null}
         ${formPhotoUris.filter(Boolean).map(uri => html`<img src="${uri}" alt="" />`)}
       `;
 }

@@ -28,6 +28,7 @@ function renderLashSet(lashSet) {
       <header>
         <time>${formatLongDate(lashSet.date)}</time>
         <h3>${getSetTitle(lashSet)}</h3>
+        ${lashSet.reactionDetails && html`<span class="badge" data-result="reacted">${strings.allergies.reacted}</span>`}
         ${listFieldValues(lashSet, BADGE_FIELDS).map(({value}) => html`<span class="badge">${value}</span>`)}
       </header>
       ${isMapEmpty(lashSet.map) ? null : renderMapWithLengths(lashSet.map)}

@@ -18,6 +18,7 @@ const ELEMENT_RULES = `
   h4, dt, th, time, figcaption, text, .badge, .flagged p { font-family: ${SEMI_BOLD_FONTS}; font-weight: 600; }
   h1 { margin-top: 18pt; font-size: 28pt; }
   h2 { margin: 20pt 0 6pt; font-size: 15pt; break-after: avoid; }
+  .caption { margin-bottom: 6pt; break-after: avoid; }
   h3 { flex: 1; font-size: 13pt; }
   p, dd, td { white-space: pre-line; }
   footer { margin-top: 12pt; font-size: 8pt; }
@@ -29,11 +30,11 @@ const ELEMENT_RULES = `
 
   .allergy { margin: 12pt 0; padding: 9pt 12pt; border-radius: 9pt; background: ${colors.surfaceVariant}; }
   .flagged { border: 1.5pt solid; color: ${colors.allergy}; background: ${colors.errorContainer}; }
-  .flagged p { font-size: 11pt; }
+  .flagged p { margin-top: 3pt; font-size: 11pt; }
 
-  dl { display: flex; flex-wrap: wrap; row-gap: 8pt; margin-top: 8pt; }
-  dl > div { min-width: 16%; padding-right: 12pt; }
-  dl > div:first-child, body > dl > div { min-width: 30%; }
+  dl { display: grid; grid-template-columns: repeat(3, 1fr); gap: 8pt 12pt; margin-top: 8pt; }
+  article dl { grid-template-columns: repeat(5, 1fr); gap: 6pt 8pt; }
+  dl > .paragraph { grid-column: 1 / -1; }
   dt, th { font-size: 8pt; color: ${colors.onSurfaceVariant}; }
 
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
@@ -49,14 +50,15 @@ const ELEMENT_RULES = `
   article { margin-bottom: 8pt; padding: 10pt 12pt; break-inside: avoid; }
   article { border: 0.75pt solid ${colors.outlineVariant}; border-radius: 11pt; }
   time { margin-right: 4pt; color: ${colors.primary}; }
-  .map { display: flex; align-items: center; gap: 14pt; margin-top: 6pt; }
-  .map dl { flex: 1; flex-direction: column; margin: 0; }
-  .map dl > div { padding: 0; }
-  figure { position: relative; width: 75%; border-radius: 8pt; background: ${LIGHT_MAP_COLORS.background}; }
+  .map dl { grid-template-columns: repeat(4, 1fr); }
+  .map dl { padding-bottom: 8pt; border-bottom: 0.75pt solid ${colors.outlineVariant}; }
+  figure { position: relative; margin-top: 8pt; padding: 0 15%; }
+  figure { border-radius: 8pt; background: ${LIGHT_MAP_COLORS.background}; }
   figcaption { position: absolute; inset: auto 6pt 2pt; display: flex; justify-content: space-between; }
   figcaption { font-size: 7pt; color: ${LIGHT_MAP_COLORS.secondaryLabel}; }
   svg { display: block; }
   img { display: block; max-width: 100%; max-height: 680pt; margin: 0 auto 10pt; break-inside: avoid; }
+  img { border: 0.75pt solid ${colors.outlineVariant}; border-radius: 6pt; }
 `;
 
 /** Escapes every character, so that `text` can end neither the CSS string nor the style element. */

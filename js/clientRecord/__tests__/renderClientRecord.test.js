@@ -120,3 +120,9 @@ test('no field can add an element', () => {
   });
   expect(recordHtml).not.toContain('<script>');
 });
+
+test('marks a set that the client reacted to', () => {
+  const lashSets = [{...LASH_SET, reactionDetails: 'Swollen lids'}];
+
+  expect(renderRecordText({lashSets})).toContain('Hybrid set Reacted');
+});
