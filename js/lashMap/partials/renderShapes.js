@@ -8,10 +8,12 @@ const COMPONENTS_BY_ELEMENT = {g: G, path: Path, text: Text, defs: Defs, radialG
  * @param {import('../geometry/canvas').Shape[]} shapes
  */
 export function renderShapes(shapes) {
-  return shapes.map(({element, attributes, text, children}, shapeIndex) => {
+  return shapes.map(({element, attributes = {}, text, children}, shapeIndex) => {
     const Component = COMPONENTS_BY_ELEMENT[element];
+    // On iOS an element keeps a `transform` that is removed, so only a shape with the same attributes may reuse it.
+    const key = [shapeIndex, ...Object.keys(attributes)].join();
     return (
-      <Component key={shapeIndex} {...attributes}>
+      <Component key={key} {...attributes}>
         {children ? renderShapes(children) : text}
       </Component>
     );
