@@ -207,9 +207,31 @@ describe('freehand', () => {
     expect(screen.getByText('No room for more lines')).toBeOnTheScreen();
     expect(countStrokes()).toBe(100);
   });
+
+  test('copying an eye says when its strokes exceed the limit', async () => {
+    await openFreehand(51);
+    await tapControls(['Copy right eye to left eye']);
+    expect(screen.getByText('There wasn’t room to copy all the lines.')).toBeOnTheScreen();
+  });
 });
 
 describe('saved maps', () => {
+  test('with 200 maps, Save map is disabled and the limit is stated', async () => {
+    const savedMaps = Array.from({length: 200}, (_, index) => ({name: `Map ${index}`, map: SAVED_MAP.map}));
+    await openMapEditor({map: SAVED_MAP.map, savedMaps});
+    await pressButton('My maps');
+    expect(await screen.findByText('You can keep 200 maps. Delete one to save another.')).toBeOnTheScreen();
+    expect(screen.getByText('Save map')).toBeDisabled();
+  });
+
+  test('choosing a saved map says when its strokes exceed the limit', async () => {
+    const savedMap = {name: 'Soft fox', map: createMap({strokes: createStrokes(1, 3)})};
+    await openMapEditor({map: createMap({strokes: createStrokes(100)}), savedMaps: [savedMap]});
+    await pressButton('My maps');
+    await pressButton('Soft fox');
+    expect(screen.getByText('There wasn’t room for all of this map’s lines. Yours are kept.')).toBeOnTheScreen();
+  });
+
   test('a name that is already used is refused', async () => {
     await openMapEditor({map: SAVED_MAP.map, savedMaps: [SAVED_MAP]});
     await pressButton('My maps');
