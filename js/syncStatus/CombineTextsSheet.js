@@ -1,20 +1,21 @@
-import {useEffect} from 'react';
-import {useForm} from 'react-hook-form';
+import {useCallback, useEffect} from 'react';
 import {Button} from '../components/Button';
 import {FormTextField} from '../components/FormTextField';
 import {Notice} from '../components/Notice';
 import {Sheet} from '../components/Sheet';
 import {Text} from '../components/Text';
+import {useSyncedForm} from '../components/useSyncedForm';
 import {createMaxLengthRule, normalizeText} from '../domain/text';
 import {strings} from '../strings';
+import {combineTexts, getReviewedFields, REVIEW_FIELDS} from './supersededFields';
+import {useValueReview} from './useValueReview';
 
 // The error and Save stay in view above the keyboard.
 const MAX_FIELD_HEIGHT = 160;
 
 const {combine} = strings.syncStatus.supersededValues;
 
-function CombineTextsForm({field, combinedText, errorMessage, onSave, onDismiss}) {
-  const {control, handleSubmit, trigger} = useForm({defaultValues: {text: combinedText}, mode: 'onChange'});
+function CombinedTextField({form: {control, trigger}, fieldName, field}) {
   const validate = {
     hasText: text => normalizeText(text) !== null || combine.emptyError,
     fits: createMaxLengthRule(field.maxLength),
@@ -26,39 +27,52 @@ function CombineTextsForm({field, combinedText, errorMessage, onSave, onDismiss}
   }, [trigger]);
 
   return (
-    <>
-      <Text color="onSurfaceVariant">{combine.formatMessage(field.maxLength)}</Text>
-      <FormTextField
-        control={control}
-        name="text"
-        rules={{validate}}
-        label={field.label}
-        multiline
-        maxHeight={MAX_FIELD_HEIGHT}
-      />
-      {errorMessage && <Notice message={errorMessage} />}
-      <Button label={combine.save} onPress={handleSubmit(({text}) => onSave(normalizeText(text)))} />
-      <Button label={combine.cancel} variant="tonal" onPress={onDismiss} />
-    </>
+    <FormTextField
+      control={control}
+      name={fieldName}
+      rules={{validate}}
+      label={field.label}
+      multiline
+      maxHeight={MAX_FIELD_HEIGHT}
+    />
   );
 }
 
 /**
- * Lets the user shorten two texts that together exceed their field's limit. Both stay stored until `onSave`.
+ * Lets the user shorten two texts that together exceed their field's limit. Both stay stored until Save. The edited
+ * text lasts for as long as this component is mounted, also while the sheet is closed.
  *
  * @param {object} props
  * @param {boolean} props.isVisible
- * @param {import('./supersededFields').ReviewField} props.field
- * @param {string} props.combinedText
- * @param {string | null} props.errorMessage
- * @param {(text: string) => void} props.onSave
+ * @param {import('../Types').Entity} props.entity
+ * @param {import('../Types').StoredRecord} props.record The live record.
+ * @param {{id: string, field: string, value: string}} props.supersededValue
  * @param {() => void} props.onDismiss
  */
-export function CombineTextsSheet({isVisible, ...formProps}) {
+export function CombineTextsSheet({isVisible, entity, record, supersededValue, onDismiss}) {
+  const {id, field: fieldName, value} = supersededValue;
+  const field = REVIEW_FIELDS[entity][fieldName];
+  const toFormValues = useCallback(
+    fields => ({[fieldName]: combineTexts(fields[fieldName] ?? '', value)}),
+    [fieldName, value],
+  );
+  const {form, getChanges} = useSyncedForm({record, toFormValues, mode: 'onChange'});
+  const {saveReview, errorMessage} = useValueReview(entity, record.id, id);
+
+  async function saveText(formValues) {
+    const fields = getReviewedFields(fieldName, normalizeText(formValues[fieldName]));
+    if (await saveReview(fields, {...record, ...getChanges().previousValues})) {
+      onDismiss();
+    }
+  }
+
   return (
-    <Sheet isVisible={isVisible} title={combine.title} onDismiss={formProps.onDismiss}>
-      {/* The key restarts the form when a sync changes either text, which the save would otherwise overwrite. */}
-      <CombineTextsForm key={formProps.combinedText} {...formProps} />
+    <Sheet isVisible={isVisible} title={combine.title} onDismiss={onDismiss}>
+      <Text color="onSurfaceVariant">{combine.formatMessage(field.maxLength)}</Text>
+      <CombinedTextField form={form} fieldName={fieldName} field={field} />
+      {errorMessage && <Notice message={errorMessage} />}
+      <Button label={combine.save} onPress={form.handleSubmit(saveText)} />
+      <Button label={combine.cancel} variant="tonal" onPress={onDismiss} />
     </Sheet>
   );
 }

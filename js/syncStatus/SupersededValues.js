@@ -1,17 +1,13 @@
-import {mapValues} from 'es-toolkit';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../components/Button';
 import {Card} from '../components/Card';
 import {useConfirmation} from '../components/ConfirmationProvider';
 import {useDoubleTapGuard} from '../components/DoubleTapGuard';
-import {getSaveErrorMessage} from '../components/getSaveErrorMessage';
 import {Icon} from '../components/Icon';
 import {NoteQuote} from '../components/NoteQuote';
 import {Notice} from '../components/Notice';
 import {Text} from '../components/Text';
-import {useExclusiveAction} from '../components/useExclusiveAction';
-import {useAccount} from '../context';
 import {countCodePoints} from '../domain/text';
 import {formatLayerSummary, formatMapSummary} from '../lashMap/formatMapSummary';
 import {LashMapView} from '../lashMap/LashMapView';
@@ -20,6 +16,7 @@ import {SPACING, useTheme} from '../theme';
 import {CombineTextsSheet} from './CombineTextsSheet';
 import {formatMoment} from './describeSyncStatus';
 import {combineTexts, getReviewedFields, listSupersededValues, REVIEW_FIELDS} from './supersededFields';
+import {useValueReview} from './useValueReview';
 
 const reviewStrings = strings.syncStatus.supersededValues;
 
@@ -39,25 +36,13 @@ function Version({fieldName, field: {format = String}, label, value, color}) {
   );
 }
 
-function ValueReview({entity, record, recordName, supersededValue: {id, field: fieldName, value, updatedAt}}) {
-  const {store} = useAccount();
+function ValueReview({entity, record, recordName, supersededValue, onShorten}) {
+  const {id, field: fieldName, value, updatedAt} = supersededValue;
   const requestConfirmation = useConfirmation();
-  const {runExclusive} = useExclusiveAction();
-  const [errorMessage, setErrorMessage] = useState(null);
-  const [isShortening, setIsShortening] = useState(false);
+  const {saveReview, errorMessage} = useValueReview(entity, record.id, id);
   const field = REVIEW_FIELDS[entity][fieldName];
   const currentValue = record[fieldName];
   const combinedText = field.maxLength && currentValue ? combineTexts(currentValue, value) : null;
-
-  function saveReview(fields = {}) {
-    // What this render shows, so that a value that syncs in during a confirmation is not taken as seen.
-    const previousValues = mapValues(fields, (newValue, name) => record[name] ?? null);
-    return runExclusive(() =>
-      store
-        .reviewSupersededValue(entity, record.id, id, fields, previousValues)
-        .catch(error => setErrorMessage(getSaveErrorMessage(error))),
-    );
-  }
 
   async function confirmDiscard(discardedValue) {
     const isAllergyText = fieldName === 'allergyDetails' && discardedValue;
@@ -65,14 +50,15 @@ function ValueReview({entity, record, recordName, supersededValue: {id, field: f
   }
 
   function saveValue(newValue) {
-    return saveReview(getReviewedFields(fieldName, newValue));
+    // `record` is from the render that was tapped, so a value that syncs in during a confirmation is not taken as seen.
+    return saveReview(getReviewedFields(fieldName, newValue), record);
   }
 
   function keepBoth() {
     if (countCodePoints(combinedText) <= field.maxLength) {
       saveValue(combinedText);
     } else {
-      setIsShortening(true);
+      onShorten(supersededValue);
     }
   }
 
@@ -84,7 +70,7 @@ function ValueReview({entity, record, recordName, supersededValue: {id, field: f
 
   async function dismissValue() {
     if (await confirmDiscard(value)) {
-      await saveReview();
+      await saveReview({}, record);
     }
   }
 
@@ -111,23 +97,15 @@ function ValueReview({entity, record, recordName, supersededValue: {id, field: f
         />
         <Button isCompact variant="text" label={reviewStrings.dismiss} onPress={dismissValue} style={styles.action} />
       </View>
-      <CombineTextsSheet
-        isVisible={isShortening}
-        field={field}
-        combinedText={combinedText}
-        errorMessage={errorMessage}
-        onSave={saveValue}
-        onDismiss={() => setIsShortening(false)}
-      />
     </View>
   );
 }
 
-function ReviewCard({supersededValues, style, ...reviewProps}) {
+function ReviewCard({supersededValues, ...reviewProps}) {
   const {colors} = useTheme();
   const [supersededValue] = supersededValues;
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <View style={[styles.header, {backgroundColor: colors.warningContainer}]}>
         <Icon name="tablet-cellphone" size={20} color="warning" />
         <Text role="heading" variant="chip" color="warning" style={styles.title}>
@@ -150,10 +128,33 @@ function ReviewCard({supersededValues, style, ...reviewProps}) {
  * @param {{entity: import('../Types').Entity, record: import('../Types').StoredRecord, recordName?: string}} props
  *   `recordName` identifies the record on a screen that lists several.
  */
-export function SupersededValues(props) {
-  const supersededValues = listSupersededValues(props.entity, props.record);
+export function SupersededValues({entity, record, recordName}) {
+  const supersededValues = listSupersededValues(entity, record);
+  // The sheet is outside the card, so that its text survives a review on another device.
+  const [sheet, setSheet] = useState(null);
   useDoubleTapGuard(supersededValues.length);
-  return supersededValues.length > 0 ? <ReviewCard supersededValues={supersededValues} {...props} /> : null;
+  return (
+    <>
+      {supersededValues.length > 0 && (
+        <ReviewCard
+          entity={entity}
+          record={record}
+          recordName={recordName}
+          supersededValues={supersededValues}
+          onShorten={supersededValue => setSheet({supersededValue, isVisible: true})}
+        />
+      )}
+      {sheet && (
+        <CombineTextsSheet
+          key={sheet.supersededValue.id}
+          {...sheet}
+          entity={entity}
+          record={record}
+          onDismiss={() => setSheet({...sheet, isVisible: false})}
+        />
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {pressButton, renderApp} from '../../../dev/testing/renderApp';
 import {applyPreset} from '../../lashMap/presets';
 
@@ -39,6 +39,17 @@ describe('two texts that together exceed the limit', () => {
     await pressButton('Keep both');
   });
 
+  async function shortenText() {
+    fireEvent.changeText(await screen.findByDisplayValue(/^a+\sb+$/), 'Wispy and short');
+  }
+
+  /** Stores `fields` as another device would, and waits until the page behind the sheet shows them. */
+  async function syncClient(fields) {
+    const [{id}] = app.fakeApi.listRecords('client');
+    await act(async () => app.fakeApi.putRecord('client', {id, ...fields}));
+    await screen.findAllByText(/Long and dark/, {includeHiddenElements: true});
+  }
+
   test('are not saved', async () => {
     await pressButton('Save');
 
@@ -47,11 +58,48 @@ describe('two texts that together exceed the limit', () => {
   });
 
   test('are saved once shortened', async () => {
-    fireEvent.changeText(await screen.findByDisplayValue(/^a+\sb+$/), 'Wispy and short');
+    await shortenText();
 
     await pressButton('Save');
 
     expect(await waitForReviewedClient(app)).toMatchObject({preferences: 'Wispy and short'});
+  });
+
+  test('keep the edit when the sheet closes and opens again', async () => {
+    await shortenText();
+    await pressButton('Not now');
+    await waitFor(() => expect(screen.queryAllByText('Shorten to keep both').length).toBe(0));
+
+    await pressButton('Keep both');
+
+    expect(await screen.findByDisplayValue('Wispy and short')).toBeOnTheScreen();
+  });
+
+  test('keep the edit when another device ends the review', async () => {
+    await shortenText();
+
+    await syncClient({preferences: 'Long and dark', supersededValues: []});
+
+    expect(screen.getByDisplayValue('Wispy and short')).toBeOnTheScreen();
+  });
+
+  test('follow the sync until they are edited', async () => {
+    await syncClient({preferences: 'Long and dark'});
+
+    expect(await screen.findByDisplayValue(/^Long and dark\sb+$/)).toBeOnTheScreen();
+  });
+
+  test('supersede a text that synced in during the edit', async () => {
+    await shortenText();
+    await syncClient({preferences: 'Long and dark'});
+
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(app.fakeApi.listRecords('client')).toMatchObject([
+        {preferences: 'Wispy and short', supersededValues: [{value: 'Long and dark'}]},
+      ]),
+    );
   });
 });
 
