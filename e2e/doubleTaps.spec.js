@@ -60,6 +60,16 @@ for (const [reducedMotion, intervalMs] of [
       await expect(getButton(page, 'Save set')).toBeVisible();
     });
 
+    test('Keep editing does not press the Save set under its sheet', async ({page}) => {
+      await getButton(page, 'New set').click();
+      await page.getByRole('radio', {name: 'Mega'}).click();
+      await getButton(page, 'Close').click();
+
+      await doubleTap(getButton(page, 'Keep editing'), intervalMs);
+
+      await expect(getButton(page, 'Save set')).toBeVisible();
+    });
+
     test('Save patch test leaves the allergy offer open', async ({page}) => {
       await getButton(page, /patch test/i).click();
       await getButton(page, 'Add patch test').click();
