@@ -16,7 +16,7 @@ export const CURLS = SCHEMAS.LashMapZone.properties.curl.enum;
 export const ZONE_COUNT_PER_EYE = SCHEMAS.LashMapZone.properties.index.maximum;
 
 /** The optional properties of a map. Each applies to both eyes. */
-export const LAYER_KEYS = ['fanSize', 'spikes', 'classics', 'accent', 'bottom'];
+const LAYER_KEYS = ['fanSize', 'spikes', 'classics', 'accent', 'bottom'];
 
 /** @type {LashMap} */
 export const EMPTY_MAP = {presetKey: null, zones: [], strokes: []};

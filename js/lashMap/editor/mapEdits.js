@@ -1,4 +1,5 @@
 // Edits that replace a whole eye or the whole map. Each takes an EditorState and returns the next one.
+import {omit} from 'es-toolkit';
 import isEqual from 'fast-deep-equal';
 import {strings} from '../../strings';
 import {filterStrokesByEye, mirrorStroke} from '../geometry/strokeShapes';
@@ -18,8 +19,8 @@ export function listMissingStrokes(map, strokes) {
 }
 
 /**
- * Replaces the zones and layers, unless `savedMap` has no zones. Its strokes replace those of any other saved map,
- * and join the user's own within the limits.
+ * Replaces the zones and layers. Without zones, `savedMap` only adds its layers, except the fan size that it got from
+ * its set type. Its strokes replace those of any other saved map, and join the user's own within the limits.
  *
  * @param {import('./editorState').EditorState} state
  * @param {import('../../Types').SavedMap} savedMap
@@ -30,8 +31,12 @@ export function chooseSavedMap(state, {name, map: sourceMap}, savedMaps) {
     (strokes, savedMap) => listMissingStrokes(savedMap.map, strokes),
     state.map.strokes,
   );
-  const recipe = sourceMap.zones.length === 0 ? state.map : {presetKey: null, zones: sourceMap.zones};
-  const baseMap = {...recipe, ...pickLayers(sourceMap), strokes: ownStrokes};
+  const layers = pickLayers(sourceMap);
+  const recipe =
+    sourceMap.zones.length === 0
+      ? {...state.map, ...omit(layers, ['fanSize'])}
+      : {presetKey: null, zones: sourceMap.zones, ...layers};
+  const baseMap = {...recipe, strokes: ownStrokes};
   const map = listMissingStrokes(baseMap, sourceMap.strokes).reduce(addStroke, baseMap);
   return {...replaceMap(state, map), mapName: name};
 }

@@ -41,6 +41,16 @@ describe('a saved map', () => {
     expect(trySavedMaps(createState(), createSavedMap({strokes: [FIRST_STROKE]})).map.zones).toEqual(CAT_MAP.zones);
   });
 
+  test('without zones keeps the existing fan size', () => {
+    const savedMap = createSavedMap({strokes: [FIRST_STROKE], fanSize: 4});
+    expect(trySavedMaps(createState({fanSize: 10}), savedMap).map.fanSize).toBe(10);
+  });
+
+  test('without zones adds its other layers', () => {
+    const savedMap = createSavedMap({classics: {thicknessMm: 0.12}});
+    expect(trySavedMaps(createState(), savedMap).map.classics).toEqual({thicknessMm: 0.12});
+  });
+
   test('adds its strokes once when it is chosen twice', () => {
     const savedMap = createSavedMap({strokes: [FIRST_STROKE]});
     expect(trySavedMaps(createState(), savedMap, savedMap).map.strokes).toEqual([FIRST_STROKE]);
