@@ -78,7 +78,7 @@ test('lists an unfinished set with its photo', async () => {
   expect(screen.getByText('1 photo · Save it to back it up')).toBeOnTheScreen();
 });
 
-test('a client over the free limit shows the reason on her own screen', async () => {
+test('a client over the free limit shows the reason on Client detail', async () => {
   await renderWithRejectedClient('free_limit_exceeded');
 
   expect(screen.getByText('Over the free limit of 5 clients')).toBeOnTheScreen();
@@ -94,7 +94,7 @@ test('the recovery action of a client over the free limit opens the Paywall', as
   expect(await screen.findByRole('button', {name: /^Buy Pro/})).toBeOnTheScreen();
 });
 
-test('the recovery action of an invalid client opens her form', async () => {
+test('the recovery action of an invalid client opens the client form', async () => {
   await renderWithRejectedClient('validation_failed');
   await pressButton('Back');
   await pressButton('Backup: Needs attention');
