@@ -30,6 +30,17 @@ describe('Settings', () => {
 
     expect(platform.linking.openUrl).toHaveBeenCalledWith('https://api.example.com/privacy');
   });
+
+  test('says when no app opens a link', async () => {
+    const {platform} = await renderApp();
+    await pressButton('Settings');
+    platform.linking.openUrl.mockRejectedValueOnce(new Error('Unable to open URL'));
+    expectLoggedError('open url');
+
+    fireEvent.press(await screen.findByRole('link', {name: 'Privacy policy'}));
+
+    expect(await screen.findByText('This phone couldn’t open that link.')).toBeOnTheScreen();
+  });
 });
 
 describe('Sign out', () => {
