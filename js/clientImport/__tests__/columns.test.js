@@ -50,3 +50,9 @@ test('a row of values that look like titles is not the header of the clients bef
 test.each(['"Dec 20, 2026 - 10:00 AM"', '2026/12/20 10:15:00 AM GMT+1'])('%s is a last visit', async cell => {
   expect(await listAddedClients(`Name,Last Visited\nKim,${cell}`)).toMatchObject([{lashSet: {date: '2026-12-20'}}]);
 });
+
+test('the N of a vCard goes into the notes when its FN lacks a part', async () => {
+  expect(await listAddedClients('BEGIN:VCARD\nVERSION:3.0\nN:Bay;Kim;;;\nFN:Kim\nEND:VCARD')).toEqual([
+    {name: 'Kim', notes: 'Name: Kim Bay'},
+  ]);
+});

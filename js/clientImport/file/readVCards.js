@@ -73,18 +73,18 @@ function readCell({name: propertyName, property}, properties) {
   return {field: hasAllergyWord(title) ? 'allergies' : 'notes', title, text};
 }
 
-/** A card without FN is named after its N, or else after its company. */
+/** N is added when FN lacks a part of it. A card without either is named after its company. */
 function addMissingName(cells, properties) {
-  if (cells.some(cell => cell.field === 'name')) {
-    return cells;
-  }
+  const formattedName = cells.find(cell => cell.field === 'name')?.text ?? '';
   const structuredName = properties.find(({name}) => name === 'n')?.property;
   const [lastName, firstName, middleName] = structuredName ? decodeComponents(structuredName) : [];
-  const fullName = [firstName, middleName, lastName].filter(Boolean).join(' ');
-  if (fullName) {
-    return [{field: 'name', title: '', text: fullName}, ...cells];
+  const nameParts = [firstName, middleName, lastName].filter(Boolean);
+  if (nameParts.some(part => !formattedName.includes(part))) {
+    return [...cells, {field: 'name', title: '', text: nameParts.join(' ')}];
   }
-  return cells.map(cell => (cell.title === getPropertyTitle('org') ? {...cell, field: 'name', title: ''} : cell));
+  return formattedName
+    ? cells
+    : cells.map(cell => (cell.title === getPropertyTitle('org') ? {...cell, field: 'name', title: ''} : cell));
 }
 
 function readCard(cardBody, number) {
