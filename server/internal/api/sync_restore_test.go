@@ -4,6 +4,7 @@ import (
 	"maps"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -248,6 +249,20 @@ func TestResendDoesNotSupersedeATextThatAQueuedEditReplaced(t *testing.T) {
 
 	assert.Equal(t, "Queued", f.pullClient()["notes"])
 	assert.NotContains(t, f.pullClient(), "supersededValues")
+}
+
+func TestCreateThatIsRepeatedAfterAResendAltersNothing(t *testing.T) {
+	t.Parallel()
+	f := startWithBackup(t)
+	// Merged again, this create would be clamped to the server's clock and win.
+	create := apitest.NewClientCreate().WithPayload(apitest.Object{"createdAt": "2036-01-01T00:00:00.000Z", "updatedAt": "2036-01-01T00:00:00.000Z"})
+	f.ApplyChanges(create, newClientEdit(create.EntityID, "12:00", "name", "Mara Vint", "Mara Ross"))
+	f.resend(f.restoreBackup())
+	f.server.Clock.Advance(time.Minute)
+
+	f.ApplyChanges(create)
+
+	assert.Equal(t, "Mara Ross", f.PullRecords()[create.EntityID]["name"])
 }
 
 func TestResendDoesNotBringBackAReviewedValue(t *testing.T) {

@@ -38,6 +38,12 @@ type Change struct {
 	UnmodifiedSince *time.Time
 }
 
+// RepeatsCreate reports whether the change is the create that made the record. Its id no longer shows that once the
+// database has been restored, and another device has sent the record again.
+func (c Change) RepeatsCreate(metadata Metadata) bool {
+	return c.Operation == OperationCreate && c.CreatedAt.Equal(metadata.CreatedAt) && c.UpdatedAt.Equal(metadata.CreatedAt)
+}
+
 // hasSeen reports whether the change's author knew of the value that it replaces. An update that does not say is
 // trusted, except with allergy details.
 func (c Change) hasSeen(current FieldValue) bool {

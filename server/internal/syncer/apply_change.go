@@ -34,6 +34,8 @@ func (s *pushState) runOperation(change parsedChange) error {
 		return change.validationError
 	case exists && change.Operation == records.OperationDelete:
 		return s.deleteRecord(record, change.Change)
+	case exists && change.RepeatsCreate(record.Metadata):
+		return nil
 	case exists:
 		return s.mergeChange(record, change.Change)
 	case change.Operation == records.OperationDelete:
