@@ -47,6 +47,20 @@ export async function enqueueChange(transaction, record, change) {
   );
 }
 
+/** Makes the queued move of a pulled record start from the client that the server has it under. */
+export function updateMoveSource(transaction, {id, clientId}) {
+  const changes = getRecordChanges(transaction, id);
+  const firstMove = changes.find(getMoveSourceId);
+  if (firstMove) {
+    const updatedMove = {...firstMove, previousValues: {...firstMove.previousValues, clientId}};
+    setRecordChanges(
+      transaction,
+      id,
+      changes.map(change => (change === firstMove ? updatedMove : change)),
+    );
+  }
+}
+
 /** Returns a record whose move is queued to the client that it came from. Its other edits stay queued. */
 export async function undoQueuedMove(transaction, entity, id) {
   const changes = getRecordChanges(transaction, id);

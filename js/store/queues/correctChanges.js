@@ -1,6 +1,7 @@
 import {partition, pick} from 'es-toolkit';
 import isEqual from 'fast-deep-equal';
 import {REVIEWABLE_FIELDS} from '../../api/generated/constants';
+import {createId} from '../../utilities/createId';
 
 /** @typedef {import('../../Types').PendingChange} PendingChange */
 
@@ -33,6 +34,8 @@ function coalesceEdits(edits, record) {
   );
   const mergedEdit = {
     ...edits[mergedCount - 1],
+    // A running push may still hold an unmerged edit, and its result must not dequeue this one.
+    id: createId(),
     sequence,
     payload: {...payload, ...pick(record, plainNames)},
     previousValues,

@@ -1,7 +1,7 @@
 import {partition} from 'es-toolkit';
 import {ENTITIES, ENTITY_NAMES} from '../../domain/entities';
 import {getMetadata, updateMetadata} from '../metadata';
-import {getRecordChanges} from '../queues/changeQueue';
+import {getRecordChanges, updateMoveSource} from '../queues/changeQueue';
 import {TOMBSTONE_TABLE, UPLOAD_TABLE} from '../schema';
 import {applyChange} from './applyChange';
 import {listIds} from './recordReads';
@@ -23,6 +23,7 @@ async function storePulledPhotos(transaction, entity, photos) {
 function storePulledRecords(transaction, entity, pulledRecords) {
   const [tombstones, liveRecords] = partition(pulledRecords, record => record.deletedAt);
   tombstones.forEach(({id, deletedAt}) => transaction.setRow(TOMBSTONE_TABLE, id, {entity, id, deletedAt}));
+  liveRecords.forEach(record => updateMoveSource(transaction, record));
   const records = liveRecords.map(record => getRecordChanges(transaction, record.id).reduce(applyChange, record));
   return (ENTITIES[entity].isPhoto ? storePulledPhotos : putRecords)(transaction, entity, records);
 }

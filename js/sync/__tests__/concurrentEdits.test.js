@@ -119,6 +119,21 @@ test('a correction keeps a blocked text that a stale form replaced', async () =>
   });
 });
 
+test('a correction during a push loses none of the edits that it merges', async () => {
+  device.fakeApi.rejectChanges(change => change.payload.name === 'Invalid' && 'validation_failed');
+  await editClient({name: 'Invalid', notes: 'Second note'});
+  await editClient({phone: '07700 900142'});
+  await device.setOnline(true);
+  const deliverResponse = device.delayNextResponse('POST /sync');
+  device.account.syncEngine.requestSync();
+  await advanceTime();
+
+  await editClient({name: 'Mara Ross', notes: 'From a stale form'}, {notes: 'First note'});
+  await deliverResponse();
+
+  expect(getClient().supersededValues).toMatchObject([{value: 'Second note'}]);
+});
+
 describe('before the server has answered', () => {
   test('the flag goes off for a user who saw the current details', async () => {
     await editClient({hasAllergy: false});

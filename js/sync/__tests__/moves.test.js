@@ -149,6 +149,15 @@ describe('when the server rejects a move', () => {
     expect(device.fakeApi.listRecords('lashSet')).toHaveLength(1);
   });
 
+  test('the set outlives both clients if another device has moved it to a third', async () => {
+    const amara = device.fakeApi.putRecord('client', {name: 'Amara'});
+    device.fakeApi.putRecord('lashSet', {id: lashSet.id, clientId: amara.id});
+    [mara, noor].forEach(client => device.fakeApi.deleteRecord('client', client.id));
+    await advanceTime();
+
+    expect(await countPhotos(amara)).toBe(1);
+  });
+
   test('the tombstone of the new client returns the set to the old one', async () => {
     device.fakeApi.deleteRecord('client', noor.id);
     await advanceTime();
