@@ -1,4 +1,5 @@
 import {compact} from 'es-toolkit';
+import {ENTITIES} from '../../domain/entities';
 import {followMovedSet} from '../draft';
 import {CHANGE_TABLE, CHILDREN_TABLE, TOMBSTONE_TABLE, UPLOAD_TABLE} from '../schema';
 import {updateChildLists} from './childLists';
@@ -38,11 +39,15 @@ async function followMove(transaction, {id: movedId, clientId}) {
   followMovedSet(transaction, movedId, clientId);
 }
 
+/** A move is an edit, or the upload of a lost photo. Of any other record, the stored version need not be read. */
+function mayHaveMoved(entity, record) {
+  return record.updatedAt !== record.createdAt || ENTITIES[entity].isPhoto;
+}
+
 /** Adds or replaces `records` of one entity. */
 export async function putRecords(transaction, entity, records) {
-  // A record that was never edited has never had another parent, so its stored version need not be read.
-  const editedRecords = records.filter(record => record.updatedAt !== record.createdAt);
-  const storedRecords = compact(await transaction.readRows(entity, listIds(editedRecords)));
+  const movableRecords = records.filter(record => mayHaveMoved(entity, record));
+  const storedRecords = compact(await transaction.readRows(entity, listIds(movableRecords)));
   records.forEach(record => transaction.setRow(entity, record.id, record));
   await updateIndexes(transaction, entity, storedRecords.concat(records), records);
   for (const {id, clientId} of storedRecords) {

@@ -102,6 +102,19 @@ test('a lost photo whose file is not on this device is removed from its set', as
   expect(await device.store.readPhotos('photo', lashSet.id)).toEqual([]);
 });
 
+test('a form photo that another device uploads again under another client leaves its old client', async () => {
+  const noor = await device.store.createRecord('client', {name: 'Noor Haddad'});
+  const {id} = device.fakeApi.putRecord('formPhoto', {clientId: mara.id, position: 0});
+  await advanceTime();
+
+  // An upload gives a photo an updatedAt that equals its createdAt.
+  const [{createdAt}] = device.fakeApi.listRecords('formPhoto');
+  device.fakeApi.putRecord('formPhoto', {id, clientId: noor.id, updatedAt: createdAt});
+  await advanceTime();
+
+  expect(await device.store.readPhotos('formPhoto', mara.id)).toEqual([]);
+});
+
 test('a lost record with an invalid edit returns once the edit is corrected', async () => {
   device.fakeApi.rejectChanges(change => change.payload.name === 'Invalid' && 'validation_failed');
   const noor = await device.store.createRecord('client', {name: 'Noor Haddad', notes: 'Wispy'});
