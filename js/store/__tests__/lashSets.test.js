@@ -116,7 +116,7 @@ describe('recent values', () => {
     expect((await device.store.readRecentValues()).products).toEqual([]);
   });
 
-  test('come from the clients seen last in a large book', async () => {
+  test('come from the clients seen last in a large account', async () => {
     const createFields = (date, glue) => ({name: 'Noor', lashSet: {date, type: 'classic', glue}});
     const earlierClients = Array.from({length: 60}, () => createFields('2026-01-01', 'Clear Hold'));
 

@@ -21,7 +21,7 @@ test('clients fit with every text full of 4-byte characters, and two superseded 
   const supersededValues = REVIEWABLE_FIELDS.client.map(field => ({id: field, field, value: fields[field]}));
   const client = {...fields, ...TIMESTAMPS, supersededValues: [...supersededValues, ...supersededValues]};
 
-  // A page has a fixed number of clients, so a larger book adds pages and no larger value.
+  // A page has a fixed number of clients, so more clients add pages and no larger value.
   await storePage({clients: range(100).map(index => ({...client, id: `client-${index}`}))});
   await device.restartApp();
 
