@@ -69,9 +69,12 @@ export const photoFiles = {
     }
   },
 
+  /** Replaces a file of the same name, which `mv` does only on Android. */
   async moveTemporaryFile(temporaryUri, accountId, fileName) {
+    const path = getFilePath(accountId, fileName);
     await ensureDirectory(getDirectoryPath(accountId));
-    await fs.mv(convertUriToPath(temporaryUri), getFilePath(accountId, fileName));
+    await deletePathIfPresent(path);
+    await fs.mv(convertUriToPath(temporaryUri), path);
   },
 
   readBase64: uri => fs.readFile(convertUriToPath(uri), 'base64'),

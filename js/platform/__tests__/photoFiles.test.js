@@ -37,6 +37,12 @@ test('moves a file into a directory that already exists', async () => {
   expect(fs.mv).toHaveBeenCalledWith('/app/Caches/Image 1.jpg', '/app/Documents/photos/account/photo.jpg');
 });
 
+test('deletes a file of the same name before the move', async () => {
+  await photoFiles.moveTemporaryFile('file:///app/Caches/converted.jpg', 'account', 'photo.jpg');
+  expect(fs.unlink).toHaveBeenCalledWith('/app/Documents/photos/account/photo.jpg');
+  expect(fs.unlink.mock.invocationCallOrder[0]).toBeLessThan(fs.mv.mock.invocationCallOrder[0]);
+});
+
 test.each([
   ['a JPEG', '/9j/', true],
   ['an HTML page', 'PGh0', false],

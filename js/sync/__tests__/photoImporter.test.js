@@ -96,6 +96,14 @@ describe('importPhoto', () => {
       expect(device.platform.photoFiles.listUris()).toHaveLength(2);
     });
 
+    test('completes a photo that was converted and not yet saved', async () => {
+      stallOnce(device.store, 'addPhotos');
+      importImage({}, {type: 'photo', id: lashSet.id});
+      await restartApp();
+      expect(await device.store.readPhotos('photo', lashSet.id)).toHaveLength(1);
+      expect(device.platform.photoFiles.listUris()).toHaveLength(1);
+    });
+
     test('does not add a saved photo again', async () => {
       stallOnce(device.platform.photoFiles, 'deleteFiles');
       importImage({}, {type: 'photo', id: lashSet.id});
