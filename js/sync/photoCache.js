@@ -34,7 +34,7 @@ export function createPhotoCache({store, api, platform, config}) {
   async function runCycle() {
     if (isEvictionDue) {
       isEvictionDue = false;
-      await directory.evictFiles();
+      await directory.evictFiles().catch(error => platform.logger.logError('evict photos', error));
     }
     return prefetcher.prefetchPhotos();
   }

@@ -43,10 +43,20 @@ export function createPhotoDirectory({store, photoFiles, maxByteCount}) {
     await photoFiles.deleteFiles(accountId, fileNames);
   }
 
+  /** The file of such a photo is its only copy. */
+  function getUnsyncedPhotoIds() {
+    return new Set([...listDraftPhotoIds(store), ...store.getPendingUploads().map(upload => upload.photoId)]);
+  }
+
   /**
-   * Counts as an access, which delays the file's eviction. A file that is no JPEG is deleted and reported as missing:
-   * version 1.0 stored the sign-in pages of Wi-Fi networks as photos.
+   * Version 1.0 stored the sign-in pages of Wi-Fi networks as photos. An only copy is never checked, because
+   * `isJpegFile` also answers false when the storage is full.
    */
+  async function isInvalidDownload(fileName, uri) {
+    return !getUnsyncedPhotoIds().has(parsePhotoId(fileName)) && !(await photoFiles.isJpegFile(uri));
+  }
+
+  /** Counts as an access, which delays the file's eviction. An invalid download is deleted and reported as missing. */
   async function findFileUri(fileName) {
     accessTimesByFileName.set(fileName, Date.now());
     const uri = await photoFiles.findFileUri(accountId, fileName);
@@ -54,7 +64,7 @@ export function createPhotoDirectory({store, photoFiles, maxByteCount}) {
       verifiedUrisByFileName.delete(fileName);
       return null;
     }
-    if (!verifiedUrisByFileName.has(fileName) && !(await photoFiles.isJpegFile(uri))) {
+    if (!verifiedUrisByFileName.has(fileName) && (await isInvalidDownload(fileName, uri))) {
       await deleteFiles([fileName]);
       return null;
     }
@@ -79,10 +89,7 @@ export function createPhotoDirectory({store, photoFiles, maxByteCount}) {
   /** Deletes the least recently used files above the bound. A file that is not uploaded stays and does not count. */
   async function evictFiles() {
     const files = await listFiles();
-    const unsyncedIds = new Set([
-      ...listDraftPhotoIds(store),
-      ...store.getPendingUploads().map(upload => upload.photoId),
-    ]);
+    const unsyncedIds = getUnsyncedPhotoIds();
     const uploadedFiles = files
       .filter(file => !unsyncedIds.has(parsePhotoId(file.fileName)))
       .sort((left, right) => getAccessTime(right) - getAccessTime(left));

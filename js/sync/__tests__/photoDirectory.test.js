@@ -52,6 +52,13 @@ test('never evicts a file that is not uploaded', async () => {
   expect(await listFileNames()).toEqual([pendingFileName, draftFileName]);
 });
 
+test('keeps a file that is not uploaded when the JPEG check fails', async () => {
+  await device.setOnline(false);
+  const [fileName] = await savePhotoFiles(1);
+  jest.spyOn(device.platform.photoFiles, 'isJpegFile').mockResolvedValue(false);
+  expect(await createDirectory(1).findFileUri(fileName)).toContain(fileName);
+});
+
 test('a launch deletes only the files that no photo or draft names', async () => {
   const [savedFileName] = await savePhotoFiles(1);
   const draftFileName = await addDraftPhotoFile();
