@@ -15,6 +15,11 @@ export class ApiError extends Error {
   }
 }
 
+/** @param {Record<string, string>} headers Of a response, with lowercase names. */
+export function parseRetryAfterMs(headers) {
+  return 1000 * headers['retry-after'] || undefined;
+}
+
 /** Whether `error` means that the server did not respond. */
 export function isConnectionError(error) {
   return error?.code === 'network_error' || error?.code === 'timeout';

@@ -6,6 +6,25 @@ const DEFAULT_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60000;
 
 /**
+ * Repeats `sendRequest` while it rejects with status 429, so that the caller sees only a refusal that lasts.
+ *
+ * @template T
+ * @param {() => Promise<T>} sendRequest
+ * @returns {Promise<T>}
+ */
+export async function retryWhileBusy(sendRequest, retryCount = BUSY_RETRY_COUNT) {
+  try {
+    return await sendRequest();
+  } catch (error) {
+    if (error.status !== 429 || retryCount === 0) {
+      throw error;
+    }
+    await delay(Math.min(error.retryAfterMs ?? DEFAULT_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS));
+    return retryWhileBusy(sendRequest, retryCount - 1);
+  }
+}
+
+/**
  * Creates the client for one account's authenticated routes. Failures reject with an ApiError.
  *
  * @param {import('./tokenSession').TokenSessionOptions} options
@@ -17,17 +36,8 @@ export function createApi(options) {
     return runWithSessionToken(sessionToken => options.httpClient.sendRequest({...request, sessionToken}));
   }
 
-  /** Repeats a request that the server is too busy for. The caller sees only a refusal that lasts. */
-  async function sendWithRetries(request, retryCount = BUSY_RETRY_COUNT) {
-    try {
-      return await sendRequest(request);
-    } catch (error) {
-      if (error.status !== 429 || retryCount === 0) {
-        throw error;
-      }
-      await delay(Math.min(error.retryAfterMs ?? DEFAULT_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS));
-      return sendWithRetries(request, retryCount - 1);
-    }
+  function sendWithRetries(request) {
+    return retryWhileBusy(() => sendRequest(request));
   }
 
   return {

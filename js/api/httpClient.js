@@ -1,5 +1,5 @@
 import axios from 'axios';
-import {ApiError} from './ApiError';
+import {ApiError, parseRetryAfterMs} from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15000;
 
@@ -39,11 +39,10 @@ export function createHttpClient({apiUrl, httpTransport}) {
     }
     // A proxy's error page has no error object.
     const {code = 'internal_error', message = 'no error object in the body'} = data?.error ?? {};
-    const retryAfterMs = 1000 * headers['retry-after'] || undefined;
     throw new ApiError({
       status,
       code,
-      retryAfterMs,
+      retryAfterMs: parseRetryAfterMs(headers),
       message: `${request.method} ${request.url}: status ${status}: ${message}`,
     });
   }

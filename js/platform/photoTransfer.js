@@ -1,3 +1,4 @@
+import {mapKeys} from 'es-toolkit';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import uuid from 'react-native-uuid';
 import {convertPathToUri, convertUriToPath, deletePathIfPresent} from './filePaths';
@@ -14,7 +15,7 @@ import {convertPathToUri, convertUriToPath, deletePathIfPresent} from './filePat
 export const photoTransfer = {
   /**
    * @param {TransferRequest & {fields: Record<string, string>, fileUri: string}} request
-   * @returns {Promise<{status: number, body: string}>}
+   * @returns {Promise<{status: number, headers: Record<string, string>, body: string}>} Header names are lowercase.
    */
   async uploadFile({url, headers, fields, fileUri, signal, onProgress}) {
     const fileData = ReactNativeBlobUtil.wrap(convertUriToPath(fileUri));
@@ -24,7 +25,11 @@ export const photoTransfer = {
     ]).uploadProgress(onProgress);
     signal.addEventListener('abort', () => task.cancel());
     const response = await task;
-    return {status: response.info().status, body: await response.text()};
+    return {
+      status: response.info().status,
+      headers: mapKeys(response.info().headers ?? {}, (_value, name) => name.toLowerCase()),
+      body: await response.text(),
+    };
   },
 
   /**

@@ -49,7 +49,7 @@ export function createPhotoPrefetcher(store, loadPhoto) {
     }
   }
 
-  /** A photo that the server refuses stays queued. Rejects when the server does not respond. */
+  /** A photo that the server refuses stays queued. Rejects when the server does not respond or is busy. */
   async function prefetchPhoto(photoId) {
     const photo = await store.readRecord('photo', photoId);
     try {
@@ -58,7 +58,7 @@ export function createPhotoPrefetcher(store, loadPhoto) {
       }
       queuedPhotoIds.delete(photoId);
     } catch (error) {
-      if (!error.status) {
+      if (!error.status || error.status === 429) {
         throw error;
       }
     }

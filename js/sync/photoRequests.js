@@ -1,4 +1,5 @@
-import {ApiError} from '../api/ApiError';
+import {ApiError, parseRetryAfterMs} from '../api/ApiError';
+import {retryWhileBusy} from '../api/createApi';
 import {ENTITIES} from '../domain/entities';
 import {getPhotoFileName} from '../domain/photoFileNames';
 
@@ -39,6 +40,20 @@ async function runTransfer(transferFile, request, sessionToken) {
 export function createPhotoRequests({accountId, api, platform, config}) {
   const {photoFiles, photoTransfer} = platform;
 
+  async function sendUpload(request, sessionToken) {
+    const {status, headers, body} = await runTransfer(photoTransfer.uploadFile, request, sessionToken);
+    const result = parseBody(body);
+    if (status !== 200 || !result?.url) {
+      throw new ApiError({
+        status,
+        code: (status < 500 && result?.error?.code) || 'server_error',
+        retryAfterMs: parseRetryAfterMs(headers),
+        message: `upload photo ${request.fields.id}: status ${status}`,
+      });
+    }
+    return {storageKey: result.storageKey, url: result.url};
+  }
+
   /** @returns {Promise<{storageKey: string, url: string}>} */
   async function uploadPhoto({photoId, entity, parentId, position, fileName, createdAt}) {
     // Android would send a missing file as an empty part.
@@ -51,15 +66,7 @@ export function createPhotoRequests({accountId, api, platform, config}) {
       fields: {id: photoId, [ENTITIES[entity].parent.idField]: parentId, position: String(position), createdAt},
       fileUri,
     };
-    return api.runWithSessionToken(async sessionToken => {
-      const {status, body} = await runTransfer(photoTransfer.uploadFile, request, sessionToken);
-      const result = parseBody(body);
-      if (status !== 200 || !result?.url) {
-        const code = (status < 500 && result?.error?.code) || 'server_error';
-        throw new ApiError({status, code, message: `upload photo ${photoId}: status ${status}`});
-      }
-      return {storageKey: result.storageKey, url: result.url};
-    });
+    return retryWhileBusy(() => api.runWithSessionToken(sessionToken => sendUpload(request, sessionToken)));
   }
 
   /** Stores the photo in the account's directory. Only a complete JPEG ever arrives there. */

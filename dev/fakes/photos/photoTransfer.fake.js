@@ -15,8 +15,8 @@ export function createFakePhotoTransfer({httpTransport, readBlob, createTemporar
       Object.entries(fields).forEach(([name, value]) => form.append(name, value));
       form.append('file', await readBlob(fileUri), 'photo.jpg');
       const options = {headers, signal, responseType: 'text', onUploadProgress: onProgress};
-      const {status, data} = await httpClient.post(url, form, options);
-      return {status, body: data};
+      const response = await httpClient.post(url, form, options);
+      return {status: response.status, headers: response.headers, body: response.data};
     },
 
     async downloadFile({url, headers, signal, onProgress}) {

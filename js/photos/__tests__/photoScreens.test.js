@@ -71,7 +71,7 @@ describe('Photos card', () => {
 
   test('an upload that the server answers with 503 shows the reason and Retry', async () => {
     const {platform} = await openSet(0);
-    jest.spyOn(platform.photoTransfer, 'uploadFile').mockResolvedValue({status: 503, body: ''});
+    jest.spyOn(platform.photoTransfer, 'uploadFile').mockResolvedValue({status: 503, headers: {}, body: ''});
     for (const name of ['Add a photo', 'Take photo', 'Done', 'Edit set']) {
       await pressButton(name);
     }

@@ -15,7 +15,7 @@ function mockTask(response) {
   const task = new Promise((resolve, reject) => {
     cancel = () => reject(new Error('canceled'));
     if (response) {
-      resolve({info: () => ({status: response.status}), text: () => response.body});
+      resolve({info: () => ({status: response.status, headers: response.headers}), text: () => response.body});
     }
   });
   Object.assign(task, {cancel, progress: () => task, uploadProgress: () => task});
@@ -50,7 +50,15 @@ test('an upload sends the fields, then the file by its plain path', async () => 
 test('an upload resolves with an error status and its body', async () => {
   mockTask({status: 409, body: '{"error":{}}'});
 
-  expect(await photoTransfer.uploadFile(createRequest())).toEqual({status: 409, body: '{"error":{}}'});
+  expect(await photoTransfer.uploadFile(createRequest())).toMatchObject({status: 409, body: '{"error":{}}'});
+});
+
+test('an upload resolves with lowercase header names', async () => {
+  mockTask({status: 429, headers: {'Retry-After': '5'}});
+
+  const {headers} = await photoTransfer.uploadFile(createRequest());
+
+  expect(headers).toEqual({'retry-after': '5'});
 });
 
 test('a download resolves with the URI of its file', async () => {

@@ -194,6 +194,14 @@ describe('prefetch', () => {
     expect(listFileNames()).toEqual([`${photo.id}.jpg`]);
   });
 
+  test('pauses when the server answers 429', async () => {
+    const downloadFile = jest.spyOn(device.platform.photoTransfer, 'downloadFile').mockResolvedValue({status: 429});
+    await createRemotePhotos(RECENT_DATE);
+    await createRemotePhotos(RECENT_DATE);
+    await advanceTime(1000);
+    expect(downloadFile).toHaveBeenCalledTimes(1);
+  });
+
   test('continues with other clients when the server refuses a photo', async () => {
     const [refusedPhoto] = await createRemotePhotos(RECENT_DATE);
     const [otherPhoto] = await createRemotePhotos('2026-12-20');

@@ -146,6 +146,16 @@ describe('retries', () => {
     expect(await readUploadState(photo)).toBe('uploaded');
   });
 
+  test('a 429 is repeated after its Retry-After', async () => {
+    await savePhotos();
+    device.fakeApi.interceptNextRequest(UPLOAD_ROUTE, () => ({status: 429, headers: {'retry-after': '30'}, data: {}}));
+    await device.setOnline(true);
+    await advanceTime(29999);
+    expect(device.fakeApi.listRecords('photo')).toHaveLength(0);
+    await advanceTime(1);
+    expect(device.fakeApi.listRecords('photo')).toHaveLength(1);
+  });
+
   test('time offline uses no attempts', async () => {
     await savePhotos();
     failUploads(1, 503, 'service_unavailable');
@@ -176,7 +186,11 @@ describe('retries', () => {
 
   test('a 200 response that is not JSON leaves the photo pending', async () => {
     const [photo] = await savePhotos();
-    device.platform.photoTransfer.uploadFile = async () => ({status: 200, body: '<html>Wi-Fi login</html>'});
+    device.platform.photoTransfer.uploadFile = async () => ({
+      status: 200,
+      headers: {},
+      body: '<html>Wi-Fi login</html>',
+    });
     await device.setOnline(true);
     expect(await readUploadState(photo)).toBe('pending');
   });
