@@ -71,8 +71,8 @@ export function GalleryScreen({route}) {
   const {status, value: foundItems, retry} = useRecordScan(scan);
   const sortedItems = useMemo(() => sortItems(foundItems ?? []), [foundItems]);
   const items = useMemo(() => filterItems(sortedItems, filters), [sortedItems, filters]);
-  const isNarrowed = query !== '' || filters.type !== null || filters.isConsentRequired;
-  const hasNoPhotos = status === 'ready' && !isNarrowed && items.length === 0;
+  const isFiltered = query !== '' || filters.type !== null || filters.isConsentRequired;
+  const hasNoPhotos = status === 'ready' && !isFiltered && items.length === 0;
   const {gallery, title, formatPhotoCount, viewer} = strings.photos;
   useAutoClose(Boolean(clientId) && !client);
 

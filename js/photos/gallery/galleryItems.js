@@ -10,6 +10,9 @@ import {readBatches} from '../../recordSearch/scanRecords';
  * @property {boolean} hasPhotoConsent
  */
 
+// Each report is sorted and laid out anew, so a scan reports only until it has filled the first screens.
+const MAX_REPORTED_ITEM_COUNT = 1000;
+
 /** The items of a whole book stay in memory, so they leave out the maps and the notes. */
 function createItems({id, clientId, date, createdAt, type, styleName}, photos, client) {
   const lashSet = {id, clientId, date, createdAt, type, styleName};
@@ -28,15 +31,15 @@ function createItems({id, clientId, date, createdAt, type, styleName}, photos, c
 export function createGalleryScan(clientId, patterns) {
   return async (store, entries, {signal, onProgress}) => {
     const scannedEntries = entries.filter(({client, summary}) => summary && (!clientId || client.id === clientId));
-    let items = [];
+    const items = [];
     await readBatches(store, scannedEntries, {signal, includesPhotos: true}, ({lashSets, photosBySetId}) => {
       const foundItems = lashSets
         .filter(lashSet => photosBySetId.get(lashSet.id).length > 0 && isRecordMatch('lashSet', lashSet, patterns))
         .flatMap(lashSet => createItems(lashSet, photosBySetId.get(lashSet.id), store.getClient(lashSet.clientId)));
-      if (foundItems.length > 0) {
-        items = items.concat(foundItems);
-        onProgress(items);
+      if (foundItems.length > 0 && items.length < MAX_REPORTED_ITEM_COUNT) {
+        onProgress([...items, ...foundItems]);
       }
+      items.push(...foundItems);
     });
     return items;
   };
@@ -47,9 +50,7 @@ export function createGalleryScan(clientId, patterns) {
  * @returns {GalleryItem[]} Newest set first, and a set's photos in their own order.
  */
 export function sortItems(items) {
-  return [...items].sort((first, second) =>
-    first.lashSet === second.lashSet ? 0 : compareNewestFirst(first.lashSet, second.lashSet),
-  );
+  return [...items].sort((first, second) => compareNewestFirst(first.lashSet, second.lashSet));
 }
 
 /**
