@@ -6,15 +6,15 @@ import {SourceTile} from './partials/PhotoTiles';
 import {getPhotoLimit} from './usePhotoImport';
 
 /**
- * Opens the camera for a saved set or, without `lashSet`, for the forms of `clientId`. Each photo is saved as it is taken.
+ * Opens the camera for a saved set or, without `lashSetId`, for the forms of `clientId`. Each photo is saved as it is taken.
  *
- * @param {{lashSet?: {id: string, clientId: string}, clientId?: string, size: number}} props
+ * @param {{clientId: string, lashSetId?: string, size: number}} props
  */
-export function AddPhotoTile({lashSet, clientId = lashSet.clientId, size}) {
+export function AddPhotoTile({clientId, lashSetId, size}) {
   const navigation = useNavigation();
   const {store} = useAccount();
   const showToast = useToast();
-  const target = lashSet ? {type: 'photo', id: lashSet.id} : {type: 'formPhoto', id: clientId};
+  const target = lashSetId ? {type: 'photo', id: lashSetId} : {type: 'formPhoto', id: clientId};
 
   function openCamera(photos) {
     if (photos.length < getPhotoLimit(target.type)) {
@@ -27,7 +27,7 @@ export function AddPhotoTile({lashSet, clientId = lashSet.clientId, size}) {
   return (
     <SourceTile
       icon="camera-plus-outline"
-      label={lashSet ? strings.photos.addPhoto : strings.photos.forms.add}
+      label={lashSetId ? strings.photos.addPhoto : strings.photos.forms.add}
       isLabelHidden
       size={size}
       onPress={() =>

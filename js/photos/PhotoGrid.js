@@ -35,7 +35,7 @@ export function PhotoGrid({clientId, lashSetId, photos}) {
                 onPress={() => navigation.navigate('PhotoViewer', {clientId, lashSetId, photoId: photo.id})}
               />
             ))}
-            {hasRoom && <AddPhotoTile lashSet={lashSetId && {id: lashSetId}} clientId={clientId} size={tileSize} />}
+            {hasRoom && <AddPhotoTile clientId={clientId} lashSetId={lashSetId} size={tileSize} />}
           </>
         )}
       </TileGrid>

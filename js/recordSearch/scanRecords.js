@@ -18,7 +18,7 @@ import {isRecordMatch} from './matchRecords';
  * @property {number} clientCount The clients with any match.
  */
 
-export const MAX_MATCH_COUNT = 500;
+const MAX_MATCH_COUNT = 500;
 
 // A batch is parsed and searched in about one frame, and the keyboard is served while the next one is read.
 const BATCH_RECORD_COUNT = 100;

@@ -98,7 +98,7 @@ export function LastSetCard({client, records, today, onOpen}) {
         </Touchable>
         {/* Over the summary instead of inside it, because a screen reader cannot reach a button within a button. */}
         <View style={styles.addPhotoTile}>
-          <AddPhotoTile lashSet={lashSet} size={TILE_SIZE} />
+          <AddPhotoTile clientId={lashSet.clientId} lashSetId={lashSet.id} size={TILE_SIZE} />
         </View>
       </View>
       <SetWarnings client={client} records={records} lashSet={lashSet} />
