@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {ThemeProvider} from 'react-native-paper';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
@@ -14,9 +14,6 @@ import {MapDetailView} from '../../../lashMap/MapDetailView';
 import {TraysCard} from '../../../lashMap/TraysCard';
 import {strings} from '../../../strings';
 import {LIGHT_THEME, SPACING} from '../../../theme';
-
-// The height that the sheet needs for its text and buttons. A preview that does not fit in the rest scrolls.
-const RESERVED_HEIGHT = 280;
 
 /** Always in the light theme. It receives no text of the set, because even a style name can identify the client. */
 function SharedMapImage({ref, map, lashSetType}) {
@@ -49,7 +46,6 @@ function SharedMapImage({ref, map, lashSetType}) {
  */
 export function ShareMapSheet({isVisible, map, lashSetType, onDismiss}) {
   const {viewCapture, share, logger} = usePlatform();
-  const maxPreviewHeight = useWindowDimensions().height - RESERVED_HEIGHT;
   const imageRef = useRef(null);
   const [status, setStatus] = useState('idle');
   const {action, message, submit, fileName, failed} = strings.setDetail.share;
@@ -74,11 +70,6 @@ export function ShareMapSheet({isVisible, map, lashSetType, onDismiss}) {
   return (
     <Sheet isVisible={isVisible} title={action} onDismiss={closeSheet}>
       <Text color="onSurfaceVariant">{message}</Text>
-      <Card style={styles.preview}>
-        <ScrollView nestedScrollEnabled tabIndex={0} alwaysBounceVertical={false} style={{maxHeight: maxPreviewHeight}}>
-          <SharedMapImage ref={imageRef} map={map} lashSetType={lashSetType} />
-        </ScrollView>
-      </Card>
       {status === 'failed' && <Notice message={failed} />}
       <View style={styles.actions}>
         <Button variant="tonal" label={strings.common.cancel} onPress={closeSheet} style={styles.action} />
@@ -90,6 +81,10 @@ export function ShareMapSheet({isVisible, map, lashSetType, onDismiss}) {
           style={styles.action}
         />
       </View>
+      {/* Below the buttons, because it can be taller than the screen. */}
+      <Card style={styles.preview}>
+        <SharedMapImage ref={imageRef} map={map} lashSetType={lashSetType} />
+      </Card>
     </Sheet>
   );
 }
