@@ -46,9 +46,10 @@
  * @property {string} id Differs from that of every earlier draft, also of the same set.
  * @property {string} clientId
  * @property {string | null} lashSetId Null for a new set.
+ * @property {string} [repeatSetId] The set that a new set repeats.
  * @property {Fields} formValues As the form holds them. For a saved set, only the changed ones.
  * @property {Fields} [previousValues] What the form showed when the user first changed each field.
- * @property {string} [mapName] The name of the preset or saved map that the map started from.
+ * @property {string} [mapName] The name of the map's preset or saved map, until the form next writes its values.
  * @property {PhotoFile[]} addedPhotos
  * @property {string[]} removedPhotoIds
  */

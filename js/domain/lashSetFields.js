@@ -1,9 +1,8 @@
 import {mapValues} from 'es-toolkit';
 import {SCHEMAS} from '../api/generated/constants';
 import {formatLongDate} from './dates';
-import {getSetTypeLabel, getVisitTypeLabel, isExtensionSet, isLift} from './setSummary';
-
 import {formatLift, formatTint} from './formatLift';
+import {getSetTypeLabel, getVisitTypeLabel, isExtensionSet, isLift} from './setSummary';
 
 /**
  * @typedef {object} FieldDefinition

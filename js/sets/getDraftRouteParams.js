@@ -1,7 +1,7 @@
 /**
- * @param {{clientId: string, lashSetId: string | null}} draft
- * @returns {object} The params of the `SetEditor` route that continues `draft`.
+ * @param {import('../Types').Draft} draft
+ * @returns The params of the `SetEditor` route that continues `draft`.
  */
-export function getDraftRouteParams({clientId, lashSetId}) {
-  return {clientId, lashSetId, isDraftRestored: true};
+export function getDraftRouteParams({clientId, lashSetId, repeatSetId}) {
+  return {clientId, lashSetId, repeatSetId, isDraftRestored: true};
 }

@@ -26,11 +26,20 @@ export function hasDraftFor(source, recordId) {
   return draft?.clientId === recordId || draft?.lashSetId === recordId;
 }
 
-/** Starts the draft, or replaces its form values. */
-export async function saveDraftValues(transaction, {clientId, lashSetId, formValues, previousValues}) {
+/** Starts the draft, or replaces all of it but its id and its photos. */
+export async function saveDraftValues(transaction, {clientId, lashSetId, repeatSetId, formValues, previousValues}) {
   const owner = await requireLiveRecord(transaction, lashSetId ? 'lashSet' : 'client', lashSetId ?? clientId);
-  const storedDraft = getDraft(transaction) ?? {id: createId(), addedPhotos: [], removedPhotoIds: []};
-  const draft = {...storedDraft, clientId: owner.clientId ?? clientId, lashSetId, formValues, previousValues};
+  const {id = createId(), addedPhotos = [], removedPhotoIds = []} = getDraft(transaction) ?? {};
+  const draft = {
+    id,
+    clientId: owner.clientId ?? clientId,
+    lashSetId,
+    repeatSetId,
+    formValues,
+    previousValues,
+    addedPhotos,
+    removedPhotoIds,
+  };
   transaction.setValue(DRAFT_KEY, draft);
   return draft;
 }

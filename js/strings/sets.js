@@ -67,7 +67,8 @@ export const sets = {
       confirmLabel: 'Remove',
       cancelLabel: 'Keep map',
     },
-    droppedMap: 'Lifts and removals have no lash map, so saving removes the map from this set.',
+    formatDroppedFields: labels =>
+      `Saving removes the ${labels.join(' and ').toLowerCase()}, which this kind of visit doesn’t have.`,
     formatLastTime: age => `Last time · ${age}`,
     preferences: 'Preferences',
     formatThicknessOffer: (typeLabel, thickness) => `${typeLabel} sets usually take ${thickness} lashes.`,

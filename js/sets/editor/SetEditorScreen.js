@@ -48,7 +48,7 @@ export function SetEditorScreen({route}) {
   const [conflictingDraft, setConflictingDraft] = useState(() => (isDraftRestored ? null : store.getDraft()));
 
   if (client && baseSet && !conflictingDraft) {
-    return <SetForm client={client} records={records} baseSet={baseSet} isRepeat={Boolean(repeatSetId)} />;
+    return <SetForm client={client} records={records} baseSet={baseSet} repeatSetId={repeatSetId} />;
   }
   return (
     <EditorScreen client={client} isNew={!lashSetId}>

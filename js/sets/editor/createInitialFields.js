@@ -1,4 +1,4 @@
-import {pickBy} from 'es-toolkit';
+import {pick} from 'es-toolkit';
 import {countDaysBetween} from '../../domain/dates';
 import {LASH_SET_FIELDS} from '../../domain/lashSetFields';
 import {isExtensionSet, isLift, MAX_INFILL_AGE_DAYS} from '../../domain/setSummary';
@@ -35,11 +35,15 @@ export function createInitialFields({lashSets, repeatedSet, today}) {
   if (!repeatedSet) {
     return {date: today, type: lastSet?.type ?? 'classic', visitType: 'full'};
   }
-  const visitType = isInfill(lastSet, today) ? 'infill' : 'full';
+  const visit = {type: repeatedSet.type, visitType: isInfill(lastSet, today) ? 'infill' : 'full'};
+  const repeatedFields = Object.values(LASH_SET_FIELDS).filter(field => field.isRepeated && field.appliesTo(visit));
   return {
-    ...pickBy(repeatedSet, (_, fieldName) => LASH_SET_FIELDS[fieldName]?.isRepeated),
+    ...pick(
+      repeatedSet,
+      repeatedFields.map(field => field.name),
+    ),
+    ...visit,
     date: today,
-    visitType,
-    durationMin: findLastDuration(lashSets, {type: repeatedSet.type, visitType}),
+    durationMin: findLastDuration(lashSets, visit),
   };
 }

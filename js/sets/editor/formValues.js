@@ -1,4 +1,4 @@
-import {isNotNil, mapValues, pickBy} from 'es-toolkit';
+import {isNotNil, mapValues} from 'es-toolkit';
 import {getToday} from '../../domain/dates';
 import {LASH_SET_FIELDS} from '../../domain/lashSetFields';
 import {createMaxLengthRule, normalizeText} from '../../domain/text';
@@ -51,18 +51,25 @@ export function isFieldKept({name, appliesTo}, visit, savedSet) {
 }
 
 /**
+ * @param {FormValues} formValues
+ * @param {LashSet | null} savedSet
+ * @returns {import('../../domain/lashSetFields').FieldDefinition[]} The fields with a value that a save does not keep.
+ */
+export function listDroppedFields(formValues, savedSet) {
+  const lashSet = {...savedSet, ...mapValues(formValues, convertToField)};
+  return Object.values(LASH_SET_FIELDS).filter(
+    field => isNotNil(lashSet[field.name]) && !isFieldKept(field, lashSet, savedSet),
+  );
+}
+
+/**
  * @param {FormValues} formValues Valid values: all of them for a new set, and the changed ones for `savedSet`.
  * @param {LashSet | null} savedSet
  * @returns {Partial<LashSet>} The fields in their stored form, with null for each value that the set does not keep.
  */
 export function createFieldsToSave(formValues, savedSet) {
-  const fields = mapValues(formValues, convertToField);
-  const lashSet = {...savedSet, ...fields};
-  const droppedFields = pickBy(
-    LASH_SET_FIELDS,
-    field => isNotNil(lashSet[field.name]) && !isFieldKept(field, lashSet, savedSet),
-  );
-  return {...fields, ...mapValues(droppedFields, () => null)};
+  const droppedEntries = listDroppedFields(formValues, savedSet).map(({name}) => [name, null]);
+  return {...mapValues(formValues, convertToField), ...Object.fromEntries(droppedEntries)};
 }
 
 function createIntegerRule({minimum, maximum}) {

@@ -1,5 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useCallback, useEffect, useEffectEvent, useRef} from 'react';
 import {getSaveErrorMessage} from '../../components/getSaveErrorMessage';
 import {useToast} from '../../components/ToastProvider';
 import {useDiscardConfirmation} from '../../components/useDiscardConfirmation';
@@ -10,23 +10,21 @@ import {useDiscardDraft} from './useDiscardDraft';
 
 /** Takes the map that the Map editor wrote to the draft. Its name fills a style name that the user has not typed. */
 function useEditedMap({getValues, setValue}) {
-  const navigation = useNavigation();
   const {store} = useAccount();
   const filledNameRef = useRef('');
 
-  useEffect(() => {
-    return navigation.addListener('focus', () => {
+  useFocusEffect(
+    useCallback(() => {
       const {formValues, mapName} = store.getDraft() ?? {};
-      if (formValues?.map === undefined || areMapsEqual(formValues.map, getValues('map'))) {
-        return;
+      if (formValues?.map !== undefined && !areMapsEqual(formValues.map, getValues('map'))) {
+        setValue('map', formValues.map);
       }
-      setValue('map', formValues.map);
       if (mapName && ['', filledNameRef.current].includes(getValues('styleName').trim())) {
         filledNameRef.current = mapName;
         setValue('styleName', mapName);
       }
-    });
-  }, [navigation, store, getValues, setValue]);
+    }, [store, getValues, setValue]),
+  );
 }
 
 /**

@@ -14,8 +14,9 @@ import {useSetDraft} from './useSetDraft';
  * @param {string} options.clientId
  * @param {Partial<import('../../Types').LashSet>} options.baseSet The saved set, which untouched fields follow, or the
  *   initial fields of a new one. The store's draft, if any, is applied over it.
+ * @param {string} [options.repeatSetId]
  */
-export function useSetForm({clientId, baseSet}) {
+export function useSetForm({clientId, baseSet, repeatSetId}) {
   const navigation = useNavigation();
   const {store} = useAccount();
   const {checkSetLimit} = useFreeLimits();
@@ -32,7 +33,7 @@ export function useSetForm({clientId, baseSet}) {
 
   function getDraftValues() {
     if (!lashSetId) {
-      return {clientId, lashSetId, formValues: form.getValues()};
+      return {clientId, lashSetId, repeatSetId, formValues: form.getValues()};
     }
     const {changedValues, previousValues} = getChanges();
     // The Map editor changes the draft's map without this form, so the map that it replaces is always included.

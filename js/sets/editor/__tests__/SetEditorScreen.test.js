@@ -281,7 +281,7 @@ describe('drafts', () => {
   async function chooseCatPreset() {
     const app = await openNewSet();
     await pressButton('Edit map');
-    fireEvent.press(await screen.findByRole('radio', {name: 'Cat'}));
+    await selectRadio('Cat');
     await waitFor(() => expect(app.fakeStorage.getEntries().draft).toContain('"presetKey":"cat"'));
     return app;
   }

@@ -60,6 +60,12 @@ test('a repeat copies a lift and its tint', () => {
   expect(fields).toMatchObject({lift: {shieldSize: 'M1'}, tint: {shade: 'Brown'}});
 });
 
+test('a repeat leaves out the map that an earlier release stored on a lift', () => {
+  const repeatedSet = {...LAST_SET, type: 'lift'};
+
+  expect(createInitialFields({lashSets: [repeatedSet], repeatedSet, today: TODAY})).not.toHaveProperty('map');
+});
+
 describe('the duration of a repeat', () => {
   const FULL_SET = {date: '2027-01-15', type: 'volume', visitType: 'full', durationMin: 150};
   const INFILL = {date: '2026-12-20', type: 'volume', visitType: 'infill', durationMin: 70};

@@ -1,5 +1,6 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {waitFor} from '@testing-library/react-native';
 import {pressButton, renderApp} from '../../../../dev/testing/renderApp';
+import {selectRadio} from './editorSteps';
 
 let fakeApi;
 
@@ -8,7 +9,7 @@ beforeEach(async () => {
   await pressButton(/^Mara Vint/);
   await pressButton('New set');
   await pressButton('Edit map');
-  fireEvent.press(await screen.findByRole('radio', {name: 'Doll'}));
+  await selectRadio('Doll');
 });
 
 test('the Map editor’s result is saved with the set', async () => {

@@ -1,4 +1,4 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {getDateDaysAgo} from '../../../../dev/seed/getDateDaysAgo';
 import {pressButton} from '../../../../dev/testing/renderApp';
 import {applyPreset} from '../../../lashMap/presets';
@@ -37,13 +37,44 @@ describe('a lift', () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/20/);
   });
+});
 
-  test('says that the saved map will be removed', async () => {
-    await openSavedSet({map: CLASSIC_MAP});
+describe('a change of type', () => {
+  test('names the saved values that a save would remove', async () => {
+    await openSavedSet({map: CLASSIC_MAP, visitType: 'infill', retentionPercent: 60});
 
     await selectRadio('Lift');
 
-    expect(screen.getByText(/saving removes the map/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Saving removes the lash map and retention,/)).toBeOnTheScreen();
+  });
+
+  test('names a typed value that a save would remove', async () => {
+    await openNewSet();
+    await selectRadio('Infill');
+    await typeText('Retention', '60');
+
+    await selectRadio('Full set');
+
+    expect(screen.getByText(/^Saving removes the retention,/)).toBeOnTheScreen();
+  });
+
+  test('has no notice on an empty set', async () => {
+    await openNewSet();
+
+    await selectRadio('Lift');
+
+    expect(screen.queryByText(/^Saving removes/)).toBeNull();
+  });
+
+  test('lets the set be saved when it hides an invalid value', async () => {
+    const {fakeApi} = await openNewSet();
+    await selectRadio('Infill');
+    await typeText('Retention', '600');
+    await selectRadio('Full set');
+
+    await pressButton('Save set');
+
+    await waitForSavedSets(fakeApi, [{visitType: 'full', retentionPercent: null}]);
   });
 });
 
@@ -76,6 +107,30 @@ describe('the map', () => {
     expect(await screen.findByLabelText('Style name')).toHaveDisplayValue('Doll');
   });
 
+  test('gives its name to the style name of a draft that ended in the Map editor', async () => {
+    const {fakeStorage, restartApp} = await openNewSet();
+    await pressButton('Edit map');
+    await selectRadio('Cat');
+    await waitFor(() => expect(fakeStorage.getEntries().draft).toContain('"mapName":"Cat"'));
+
+    await restartApp();
+    await pressButton('Continue');
+
+    expect(await screen.findByLabelText('Style name')).toHaveDisplayValue('Cat');
+  });
+
+  test('leaves a style name that was emptied before a restart', async () => {
+    const {restartApp} = await openNewSet();
+    await choosePreset('Cat');
+    await screen.findByDisplayValue('Cat');
+    await typeText('Style name', '');
+
+    await restartApp();
+    await pressButton('Continue');
+
+    expect(await screen.findByLabelText('Style name')).toHaveDisplayValue('');
+  });
+
   test('leaves a typed style name', async () => {
     await openSavedSet();
 
@@ -89,6 +144,18 @@ describe('Repeat', () => {
   test('changes the duration with the visit type', async () => {
     await openClient({lashSets: [{...SAVED_SET, visitType: 'full', durationMin: 120}]});
     await pressButton('Repeat last set');
+
+    await selectRadio('Full set');
+
+    expect(screen.getByLabelText('Duration')).toHaveDisplayValue('120');
+  });
+
+  test('changes the duration of a restored draft too', async () => {
+    const {restartApp} = await openClient({lashSets: [{...SAVED_SET, visitType: 'full', durationMin: 120}]});
+    await pressButton('Repeat last set');
+    await typeText('Notes', 'New note');
+    await restartApp();
+    await pressButton('Continue');
 
     await selectRadio('Full set');
 

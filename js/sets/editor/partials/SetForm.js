@@ -13,7 +13,7 @@ import {SetPhotosField} from '../../../photos/SetPhotosField';
 import {strings} from '../../../strings';
 import {FirstSyncNotice} from '../../../syncStatus/FirstSyncProgress';
 import {useDeleteLashSet} from '../../useDeleteLashSet';
-import {isFieldKept} from '../formValues';
+import {isFieldKept, listDroppedFields} from '../formValues';
 import {useSetForm} from '../useSetForm';
 import {ClientReminders} from './ClientReminders';
 import {DetailFields, GlueFields} from './DetailFields';
@@ -34,14 +34,27 @@ function LiveWarning({Warning, control, lashSetId, ...warningProps}) {
   return <Warning lashSet={lashSet} {...warningProps} />;
 }
 
+/** Names the values that the selected type or visit type hides, and that a save therefore removes. */
+function DroppedFieldsNotice({control, savedSet}) {
+  // The visit type is left out, because every new set has one by default.
+  const labels = useWatch({
+    control,
+    compute: formValues =>
+      listDroppedFields(formValues, savedSet)
+        .filter(field => field.name !== 'visitType')
+        .map(field => field.label),
+  });
+  return labels.length > 0 && <Notice tone="warning" message={strings.sets.editor.formatDroppedFields(labels)} />;
+}
+
 /**
  * @param {object} props
  * @param {import('../../../Types').Client} props.client
  * @param {import('../../../Types').ClientRecords} props.records
  * @param {Partial<import('../../../Types').LashSet>} props.baseSet The saved set, or the initial fields of a new one.
- * @param {boolean} props.isRepeat
+ * @param {string} [props.repeatSetId] The set that a new set repeats.
  */
-export function SetForm({client, records, baseSet, isRepeat}) {
+export function SetForm({client, records, baseSet, repeatSetId}) {
   const {
     form,
     isImportingPhotos,
@@ -51,10 +64,7 @@ export function SetForm({client, records, baseSet, isRepeat}) {
     saveDraft,
     submitForm,
     closeEditor,
-  } = useSetForm({
-    clientId: client.id,
-    baseSet,
-  });
+  } = useSetForm({clientId: client.id, baseSet, repeatSetId});
   const recentValues = useRecentValues();
   const deleteLashSet = useDeleteLashSet();
   const {control} = form;
@@ -85,14 +95,11 @@ export function SetForm({client, records, baseSet, isRepeat}) {
         <FirstSyncNotice />
         <ClientReminders client={client} records={records} lastSet={savedSet ? null : records.lashSets[0]} />
         <StyleFields form={form} recentValues={recentValues} savedDate={savedSet?.date} />
-        <TypeFields form={form} earlierSets={isRepeat ? records.lashSets : null} />
+        <TypeFields form={form} earlierSets={repeatSetId ? records.lashSets : null} />
         <LiveWarning Warning={SetWarnings} placement="treatment" {...warningProps} />
+        <DroppedFieldsNotice control={control} savedSet={savedSet} />
         {isLift({type}) && <LiftFields control={control} />}
-        {isShown(LASH_SET_FIELDS.map) ? (
-          <MapCard control={control} getDraftValues={getDraftValues} />
-        ) : (
-          savedSet?.map && <Notice tone="warning" message={strings.sets.editor.droppedMap} />
-        )}
+        {isShown(LASH_SET_FIELDS.map) && <MapCard control={control} getDraftValues={getDraftValues} />}
         {!isLift({type}) && glueFields}
         <SetTextField control={control} name="notes" />
         <SetPhotosField savedPhotos={savedPhotos} ensureDraft={saveDraft} onImportingChange={setIsImportingPhotos} />
