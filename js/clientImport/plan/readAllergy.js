@@ -27,6 +27,11 @@ function hasGeneralTitle({title}) {
   );
 }
 
+/** Under a title such as "No allergies", "no" states one. */
+function isDenial({title, text}) {
+  return isNegativeAnswer(title) ? isAffirmativeAnswer(text) : isNegativeAnswer(text);
+}
+
 /** An export's flag is off also for a client who was never asked. */
 function isGeneralNegative(cell) {
   return cell.field === 'allergies' && hasGeneralTitle(cell);
@@ -55,7 +60,7 @@ function quoteMention({text}) {
  */
 export function readAllergy(cells) {
   const answers = cells.filter(cell => ANSWER_FIELDS.includes(cell.field));
-  const [negativeAnswers, otherAnswers] = partition(answers, cell => isNegativeAnswer(cell.text));
+  const [negativeAnswers, otherAnswers] = partition(answers, isDenial);
   const otherCells = cells.filter(cell => !UNSEARCHED_FIELDS.includes(cell.field));
   const statements = [
     ...otherAnswers.map(describeAnswer),

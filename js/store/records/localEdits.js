@@ -1,5 +1,5 @@
 // Each edit writes the record and queues its change in the same transaction. `now` is in Unix milliseconds.
-import {chunk, isUndefined, mapValues, omitBy} from 'es-toolkit';
+import {chunk, compact, isUndefined, mapValues, omitBy} from 'es-toolkit';
 import {ENTITIES, getParentReference} from '../../domain/entities';
 import {countRemainingSets} from '../../domain/freeLimits';
 import {createId} from '../../utilities/createId';
@@ -41,14 +41,28 @@ async function saveChange(transaction, entity, storedRecord, changeFields) {
   return record;
 }
 
-export async function createRecord(transaction, {entity, id = createId(), fields, now}) {
+/** The parents of the records must be live. An item of `fieldsList` may carry its `id`. */
+async function createRecords(transaction, entity, fieldsList, now) {
+  const createdAt = new Date(now).toISOString();
+  const changes = fieldsList.map(({id = createId(), ...fields}) => {
+    const payload = {...omitBy(fields, isUndefined), createdAt, updatedAt: createdAt};
+    return {id: createId(), entity, entityId: id, op: 'upsert', payload};
+  });
+  const records = changes.map(change => applyChange({id: change.entityId, deletedAt: null}, change));
+  await putRecords(transaction, entity, records);
+  for (const [index, change] of changes.entries()) {
+    await enqueueChange(transaction, records[index], change);
+  }
+  return records;
+}
+
+export async function createRecord(transaction, {entity, id, fields, now}) {
   const parent = getParentReference(entity, fields);
   if (parent) {
     await requireLiveRecord(transaction, parent.entity, parent.id);
   }
-  const createdAt = new Date(now).toISOString();
-  const payload = {...omitBy(fields, isUndefined), createdAt, updatedAt: createdAt};
-  return saveChange(transaction, entity, {id, deletedAt: null}, {op: 'upsert', payload});
+  const [record] = await createRecords(transaction, entity, [{...fields, id}], now);
+  return record;
 }
 
 /**
@@ -64,13 +78,13 @@ export async function createClients({database, getCurrentTime}, fieldsList, onPr
   for (const batch of chunk(fieldsList, IMPORT_BATCH_SIZE)) {
     await database.runTransaction(async transaction => {
       const now = getCurrentTime();
-      for (const {id, lashSet, ...fields} of batch) {
-        const client = await createRecord(transaction, {entity: 'client', id, fields, now});
-        clients.push(client);
-        if (lashSet) {
-          await createRecord(transaction, {entity: 'lashSet', fields: {...lashSet, clientId: client.id}, now});
-        }
-      }
+      const clientFieldsList = batch.map(fields => ({...fields, lashSet: undefined}));
+      const createdClients = await createRecords(transaction, 'client', clientFieldsList, now);
+      const setFieldsList = batch.map(
+        ({lashSet}, index) => lashSet && {...lashSet, clientId: createdClients[index].id},
+      );
+      await createRecords(transaction, 'lashSet', compact(setFieldsList), now);
+      clients.push(...createdClients);
     });
     onProgress?.(clients.length);
   }

@@ -60,6 +60,13 @@ test.each([
   expect(readAllergy([createNote(note)]).hasAllergy).toBe(false);
 });
 
+test.each([
+  ['FALSE', true],
+  ['TRUE', false],
+])('"%s" under the title "No allergies" gives the flag %s', (cell, expectedFlag) => {
+  expect(readAllergy([createAnswer(cell, 'No allergies')]).hasAllergy).toBe(expectedFlag);
+});
+
 test('a note sets the flag although the allergy cell says "none"', () => {
   expect(readAllergy([createAnswer('none'), createNote('Allergic to latex')])).toMatchObject({
     hasAllergy: true,
