@@ -61,6 +61,15 @@ test('a photo opens in the viewer, which leads to its set', async () => {
   expect(await screen.findByRole('button', {name: 'Edit set'})).toBeOnTheScreen();
 });
 
+test('the viewer closes when another device moves its set to another client', async () => {
+  const {fakeApi} = await openGallery();
+  await pressButton(/^Mara Vint, Wispy cat, 8 Jan/);
+  const lashSet = fakeApi.listRecords('lashSet').find(({styleName}) => styleName === 'Wispy cat');
+  const client = fakeApi.listRecords('client').find(({name}) => name === 'Hana Sato');
+  await act(async () => fakeApi.putRecord('lashSet', {id: lashSet.id, clientId: client.id}));
+  expect(await screen.findByRole('button', {name: 'Hana Sato, Wispy cat, 8 Jan 2025'})).toBeOnTheScreen();
+});
+
 test('a book without photos says where they come from', async () => {
   await openGallery([{name: 'Mara Vint'}]);
   expect(await screen.findByRole('heading', {name: 'No photos yet'})).toBeOnTheScreen();

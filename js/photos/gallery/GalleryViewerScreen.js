@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useAutoClose} from '../../components/useAutoClose';
-import {useClient} from '../../context';
+import {useClient, useClientRecords} from '../../context';
 import {formatLongDate} from '../../domain/dates';
 import {getSetTitle} from '../../domain/setSummary';
 import {joinDetails} from '../../sets/joinDetails';
@@ -18,7 +18,10 @@ export function GalleryViewerScreen({navigation, route}) {
   const {photo, lashSet} = items[selectedIndex];
   const {clientId} = lashSet;
   const client = useClient(clientId);
-  useAutoClose(!client);
+  const {status, photosBySetId} = useClientRecords(clientId);
+  // `items` is a copy. After a move on another device it would name the wrong client, whose consent Share checks.
+  const isCurrent = photosBySetId.get(lashSet.id)?.some(({id}) => id === photo.id);
+  useAutoClose(!client || (status === 'ready' && !isCurrent));
 
   return (
     <BlackScreen>
