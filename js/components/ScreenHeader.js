@@ -6,6 +6,9 @@ import {IconButton} from './IconButton';
 import {useColumnStyle} from './Screen';
 import {Text} from './Text';
 
+// As in the system's navigation bars, because the header never scrolls and its text has one line.
+const MAX_FONT_SCALE = 1.3;
+
 /**
  * @param {object} props
  * @param {boolean} [props.isModal] Shows Close and centers the title, instead of Back and a leading title.
@@ -27,12 +30,22 @@ export function ScreenHeader({isModal = false, title, subtitle, actions, childre
       <View style={styles.center}>
         {children}
         {title ? (
-          <Text role="heading" variant="rowTitle" numberOfLines={1} isCentered={isModal}>
+          <Text
+            role="heading"
+            variant="rowTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            isCentered={isModal}>
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} isCentered={isModal}>
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            isCentered={isModal}>
             {subtitle}
           </Text>
         ) : null}

@@ -26,7 +26,7 @@ export function GoogleButton({isLoading, onPress}) {
       onPress={onPress}
       style={[styles.button, {borderColor: colors.outline}]}>
       {isLoading ? <ActivityIndicator aria-hidden color={colors.primary} /> : <GoogleLogo />}
-      <Text variant="button" style={styles.label}>
+      <Text variant="button" maxFontSizeMultiplier={1.6} style={styles.label}>
         {strings.auth.signInWithGoogle}
       </Text>
     </Touchable>
@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     minHeight: 52,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADII.button,
   },

@@ -17,7 +17,7 @@ export function PaywallHero({limit = 'none', isCompact}) {
           <Logo size={84} />
         </View>
       )}
-      <Text role="heading" variant={isCompact ? 'headline' : 'screenTitle'} isCentered>
+      <Text role="heading" variant={isCompact ? 'headline' : 'screenTitle'} isCentered maxFontSizeMultiplier={1.5}>
         {title}
       </Text>
       <Text variant={isCompact ? 'caption' : 'input'} color="onSurfaceVariant" isCentered style={styles.message}>

@@ -21,7 +21,7 @@ function FeatureRow({feature, freeLimit}) {
     <>
       <Divider bold />
       <View accessible role="group" aria-label={paywall.formatComparison(feature, freeLimit)} style={styles.row}>
-        <Text variant="bodyStrong" style={styles.featureColumn}>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} style={styles.featureColumn}>
           {feature}
         </Text>
         <Cell color="onSurfaceVariant" style={styles.freeColumn}>
