@@ -52,6 +52,7 @@ test('gallery', async ({page, signIn}) => {
   await signIn({clients: CLIENTS});
   await getButton(page, 'Gallery').click();
   await expect(page.getByText('13 photos')).toBeVisible();
+  await expect(page.getByRole('button').locator('img')).toHaveCount(13);
   await captureScreen(page, 'gallery');
 
   await getButton(page, /^Tess Moreau, Kim K/)

@@ -45,8 +45,7 @@ test('camera and Photos card', async ({page, signIn}) => {
 
   await takePhotos(page, 2);
   await getButton(page, 'Done').click();
-  await page.getByRole('heading', {name: 'Photos'}).evaluate(heading => heading.scrollIntoView());
-  await captureScreen(page, 'photos-card');
+  await captureScreen(page, 'photos-card', getButton(page, 'Library'));
 
   await getButton(page, /^Photo 1 of 2/).click();
   await captureScreen(page, 'photos-card-sheet');
@@ -105,15 +104,14 @@ test('viewer and Compare', async ({page, signIn}) => {
 test('form photos', async ({page, signIn}) => {
   await openClient(page, signIn, []);
   await getButton(page, /Consultation/).click();
-  await getButton(page, 'Add a photo of a form').evaluate(tile => tile.scrollIntoView());
-  await captureScreen(page, 'form-photos-empty');
+  await captureScreen(page, 'form-photos-empty', getButton(page, 'Add a photo of a form'));
 
   await getButton(page, 'Add a photo of a form').click();
   await takePhotos(page, 2);
   await captureScreen(page, 'camera-form');
 
   await getButton(page, 'Done').click();
-  await captureScreen(page, 'form-photos');
+  await captureScreen(page, 'form-photos', getButton(page, 'Add a photo of a form'));
 
   await getButton(page, /^Photo 1 of 2/).click();
   await captureScreen(page, 'form-photo-viewer');
@@ -126,12 +124,10 @@ test('uploads that the server answers with 503', async ({page, signIn}) => {
   await getButton(page, 'Add a photo').click();
   await takePhotos(page, 2);
   await getButton(page, 'Done').click();
-  await getButton(page, 'Retry').evaluate(button => button.scrollIntoView({block: 'center'}));
-  await captureScreen(page, 'photo-grid-upload-failing');
+  await captureScreen(page, 'photo-grid-upload-failing', getButton(page, 'Retry'));
 
   await getButton(page, 'Edit set').click();
-  await getButton(page, 'Library').evaluate(tile => tile.scrollIntoView({block: 'center'}));
-  await captureScreen(page, 'photos-card-upload-failing');
+  await captureScreen(page, 'photos-card-upload-failing', getButton(page, 'Retry'));
 
   await page.evaluate(() => window.platform.photoLibrary.setPickPermission(false));
   await getButton(page, 'Library').click();

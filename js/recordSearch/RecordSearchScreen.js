@@ -48,7 +48,7 @@ const MatchList = memo(function MatchList({results, isScanning}) {
   return (
     <>
       <View style={styles.summary}>
-        <Text variant="label" color="onSurfaceVariant" style={styles.summaryText}>
+        <Text variant="label" color="onSurfaceVariant" maxFontSizeMultiplier={1.5} style={styles.summaryText}>
           {summary}
         </Text>
         {isScanning && <ActivityIndicator aria-label={strings.recordSearch.searching} color={colors.primary} />}

@@ -3,7 +3,7 @@ import {formatCount} from './formatCount';
 export const recordSearch = {
   title: 'Sets and notes',
   label: 'Search sets and notes',
-  placeholder: 'Style, glue, batch or a note',
+  placeholder: 'Style, batch or note',
   searching: 'Searching',
   readFailed: 'Couldn’t search your book',
   intro: {

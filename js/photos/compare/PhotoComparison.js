@@ -102,7 +102,7 @@ export function PhotoComparison({candidates, initialPhotoId}) {
           </View>
         </View>
       </View>
-      <Text variant="label" color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.5}>
+      <Text variant="label" color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.3}>
         {hint}
       </Text>
       <ThumbnailStrip

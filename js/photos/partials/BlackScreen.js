@@ -11,7 +11,7 @@ export function BlackScreen({children}) {
   return (
     <ThemeProvider theme={PHOTO_THEME}>
       <StatusBar barStyle="light-content" />
-      <Screen>
+      <Screen isWide>
         <View style={[styles.content, {paddingBottom}]}>{children}</View>
       </Screen>
     </ThemeProvider>

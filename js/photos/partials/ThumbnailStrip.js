@@ -54,7 +54,7 @@ export function ThumbnailStrip({label, items, thumbnailSize, selectedIndex, onSe
             variant="badge"
             color={isSelected ? 'primary' : 'onSurfaceVariant'}
             isCentered
-            maxFontSizeMultiplier={1.25}>
+            maxFontSizeMultiplier={1.1}>
             {item.caption}
           </Text>
         ) : null}

@@ -98,12 +98,16 @@ export function ShareButton({clientId, fileName, runWithImage, isDisabled}) {
   const {runExclusive, isRunning} = useExclusiveAction();
   const {viewer} = strings.photos;
 
+  function confirmWithoutConsent() {
+    return requestConfirmation({
+      ...viewer.formatConsentWarning(client.name),
+      icon: 'eye-off-outline',
+      isDestructive: true,
+    });
+  }
+
   async function shareImage() {
-    const isRefused = client?.hasPhotoConsent === false;
-    if (
-      isRefused &&
-      !(await requestConfirmation({...viewer.formatConsentWarning(client.name), icon: 'eye-off-outline'}))
-    ) {
+    if (client?.hasPhotoConsent === false && !(await confirmWithoutConsent())) {
       return;
     }
     try {

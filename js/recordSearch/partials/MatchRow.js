@@ -58,7 +58,7 @@ export const MatchRow = memo(function MatchRow({match: {entity, record, clientId
         <HighlightedText segments={segments} color="onSurfaceVariant" numberOfLines={3} style={styles.excerpt} />
       </View>
       {date && (
-        <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.5} style={styles.date}>
+        <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.15} style={styles.date}>
           {date}
         </Text>
       )}
