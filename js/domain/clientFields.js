@@ -25,6 +25,7 @@ const {fields: labels, errors, eyeShapes, lashConditions, healthConditions, phot
 
 const NAME_PATTERN = new RegExp(SCHEMAS.ClientFields.properties.name.pattern, 'u');
 const EARLIEST_DATE = '1900-01-01';
+const EXAMPLE_DATE = '1995-04-23';
 
 function createLengthRule(fieldName) {
   return createMaxLengthRule(SCHEMAS.ClientFields.properties[fieldName].maxLength);
@@ -43,7 +44,7 @@ function defineChoice(fieldName, optionLabels, overrides) {
 
 function validateDate(date) {
   if (parseTypedDate(date) === null || date < EARLIEST_DATE) {
-    return errors.invalidDate;
+    return errors.formatInvalidDate(formatTypedDate(EXAMPLE_DATE));
   }
   return date <= getToday() || errors.futureDate;
 }

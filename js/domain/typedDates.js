@@ -1,13 +1,23 @@
-// A date that is typed on a number pad: day, month and year.
+// A date that is typed on a number pad, with its day and month in the order of the device's region.
 import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat';
-import {strings} from '../strings';
 import {toCalendarDate} from './dates';
 
 dayjs.extend(customParseFormat);
 
-// The last two are for a pasted date.
-const ACCEPTED_TEMPLATES = ['DD/MM/YYYY', 'D/M/YYYY', 'D/MM/YYYY', 'DD/M/YYYY', 'D/MMM/YYYY', 'YYYY/MM/DD'];
+// A pasted date can also have one of these forms, which mean the same in every region.
+const UNAMBIGUOUS_TEMPLATES = ['DD/MMM/YYYY', 'MMM/DD/YYYY', 'YYYY/MM/DD'];
+
+/**
+ * @param {string} [locale] The default is the device's.
+ * @returns {'DD/MM/YYYY' | 'MM/DD/YYYY'}
+ */
+export function getDateTemplate(locale) {
+  const november22 = new Date(2000, 10, 22).toLocaleDateString(locale, {day: 'numeric', month: 'numeric'});
+  return november22.startsWith('11') ? 'MM/DD/YYYY' : 'DD/MM/YYYY';
+}
+
+export const DEVICE_DATE_TEMPLATE = getDateTemplate();
 
 /**
  * @param {string} text
@@ -18,15 +28,17 @@ export function insertDateSeparators(text) {
 }
 
 /**
- * @param {string} text
+ * @param {string} text Its day and month may lack a leading zero.
+ * @param {string} [template] A result of `getDateTemplate`.
  * @returns {import('./dates').CalendarDate | null} Null unless `text` is a whole date that exists.
  */
-export function parseTypedDate(text) {
-  const date = dayjs(text.trim().replace(/[\s.-]+/g, '/'), ACCEPTED_TEMPLATES, true);
+export function parseTypedDate(text, template = DEVICE_DATE_TEMPLATE) {
+  const parts = text.trim().split(/[\s,./-]+/);
+  const date = dayjs(parts.map(part => part.padStart(2, '0')).join('/'), [template, ...UNAMBIGUOUS_TEMPLATES], true);
   return date.isValid() ? toCalendarDate(date) : null;
 }
 
 /** @param {import('./dates').CalendarDate} date */
 export function formatTypedDate(date) {
-  return dayjs(date).format(strings.dates.typedDateTemplate);
+  return dayjs(date).format(DEVICE_DATE_TEMPLATE);
 }

@@ -118,7 +118,7 @@ export const clients = {
     invalidPhone: 'Enter 7 to 20 characters: digits, spaces, +, - or ( )',
     invalidEmail: 'Enter an email like name@example.com',
     notProfileLink: 'This link isn’t to a profile. Paste her profile’s link, or type her handle.',
-    invalidDate: 'Enter day, month and year, like 23/04/1995',
+    formatInvalidDate: exampleDate => `Enter a date like ${exampleDate}`,
     futureDate: 'This date is in the future',
     consentBeforeBirth: 'This is before her date of birth',
     formatTooLong: (maxLength, excessLength) =>

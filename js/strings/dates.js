@@ -6,6 +6,5 @@ export const dates = {
   formatMonthsAgo: monthCount => `${monthCount} mo ago`,
   formatYearsAgo: yearCount => `${yearCount} yr ago`,
   shortDateTemplate: 'D MMM',
-  typedDateTemplate: 'DD/MM/YYYY',
   longDateTemplate: 'D MMM YYYY',
 };

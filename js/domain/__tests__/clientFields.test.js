@@ -33,12 +33,14 @@ test.each([
   ['', '', true],
   ['11/09/2026', '03/04/1995', true],
   ['11/09/2026', '99', true],
-  ['11/09', '', 'Enter day, month and year, like 23/04/1995'],
-  ['11/09/1026', '', 'Enter day, month and year, like 23/04/1995'],
   ['11/09/2926', '', 'This date is in the future'],
   ['11/09/1994', '03/04/1995', 'This is before her date of birth'],
 ])('the consent date "%s" with the birth date "%s" gives %s', (consentDate, birthDate, expectedResult) => {
   expect(createClientFieldRules('consentDate').validate(consentDate, {birthDate})).toBe(expectedResult);
+});
+
+test.each(['11/09', '11/09/1026'])('the date "%s" is refused with an example', text => {
+  expect(createClientFieldRules('birthDate').validate(text, {})).toMatch(/^Enter a date like \S+1995$/);
 });
 
 test.each(['\u00A0', '\u200B', '\u3000', '\u3164'])('a name of only %j is refused', name => {

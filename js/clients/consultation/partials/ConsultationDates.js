@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
 import {formatLongDate, getToday} from '../../../domain/dates';
-import {formatTypedDate, insertDateSeparators, parseTypedDate} from '../../../domain/typedDates';
+import {DEVICE_DATE_TEMPLATE, formatTypedDate, insertDateSeparators, parseTypedDate} from '../../../domain/typedDates';
 import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
 import {ClientTextField} from '../../partials/ClientTextField';
@@ -23,7 +23,7 @@ function TypedDateField({control, name, client, hasTodayChip = false}) {
         inputMode="numeric"
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"
-        placeholder={strings.dates.typedDateTemplate}
+        placeholder={DEVICE_DATE_TEMPLATE}
         value={date && !isFocused ? formatLongDate(date) : field.value}
         onChangeText={text => field.onChange(insertDateSeparators(text))}
         onFocus={() => setIsFocused(true)}
