@@ -1,14 +1,19 @@
 import axios from 'axios';
+import {chunk} from 'es-toolkit';
 import {LIMITS} from '../../js/api/generated/constants';
 import {createId} from '../../js/utilities/createId';
 import {createDevIdToken} from '../createDevIdToken';
 import {flattenSeedData} from './flattenSeedData';
 
 async function pushRecords(httpClient, records) {
-  for (let startIndex = 0; startIndex < records.length; startIndex += LIMITS.syncPageItemCount) {
-    const changes = records
-      .slice(startIndex, startIndex + LIMITS.syncPageItemCount)
-      .map(({entity, id, fields}) => ({id: createId(), entity, entityId: id, op: 'upsert', payload: fields}));
+  for (const batch of chunk(records, LIMITS.syncPageItemCount)) {
+    const changes = batch.map(({entity, id, fields}) => ({
+      id: createId(),
+      entity,
+      entityId: id,
+      op: 'upsert',
+      payload: fields,
+    }));
     const {data} = await httpClient.post('/sync', {changes});
     const rejectedResult = data.results.find(result => result.status === 'rejected');
     if (rejectedResult) {

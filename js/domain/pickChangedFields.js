@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
 
 /**
- * @param {object} fields
- * @param {object} savedFields
- * @returns {object} The entries of `fields` that differ. Only these are saved, so other devices' edits survive.
+ * @param {import('../Types').Fields} fields
+ * @param {import('../Types').Fields} savedFields
+ * @returns {import('../Types').Fields} The entries of `fields` that differ. Only these are saved, so other devices' edits survive.
  */
 export function pickChangedFields(fields, savedFields) {
   return Object.fromEntries(

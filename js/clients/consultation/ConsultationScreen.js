@@ -5,6 +5,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollContent} from '../../components/ScrollContent';
 import {Text} from '../../components/Text';
+import {useClient} from '../../context';
 import {normalizeClientFields, toClientFormValues} from '../../domain/clientFields';
 import {FormPhotosCard} from '../../photos/FormPhotosCard';
 import {strings} from '../../strings';
@@ -12,7 +13,7 @@ import {SPACING} from '../../theme';
 import {ClientTextField} from '../partials/ClientTextField';
 import {DeletedClientScreen} from '../partials/DeletedClientScreen';
 import {SaveFooter} from '../partials/SaveFooter';
-import {useEditedClient} from '../useEditedClient';
+import {useLastKnownRecord} from '../useLastKnownRecord';
 import {useRecordForm} from '../useRecordForm';
 import {HealthConditionChips, OptionalChoiceField, PhotoConsentField} from './partials/ChoiceFields';
 import {ConsultationDates} from './partials/ConsultationDates';
@@ -70,7 +71,7 @@ function ConsultationForm({client}) {
 
 /** The health, consent and signed forms of the client `route.params.clientId`. All of it is optional. */
 export function ConsultationScreen({route}) {
-  const client = useEditedClient(route.params.clientId);
+  const client = useLastKnownRecord(useClient(route.params.clientId));
   return client ? <ConsultationForm client={client} /> : <DeletedClientScreen />;
 }
 

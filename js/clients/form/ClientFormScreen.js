@@ -2,12 +2,13 @@ import {useWatch} from 'react-hook-form';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollContent} from '../../components/ScrollContent';
+import {useClient} from '../../context';
 import {isLink} from '../../domain/socialProfiles';
 import {strings} from '../../strings';
 import {ClientTextField} from '../partials/ClientTextField';
 import {DeletedClientScreen} from '../partials/DeletedClientScreen';
 import {SaveFooter} from '../partials/SaveFooter';
-import {useEditedClient} from '../useEditedClient';
+import {useLastKnownRecord} from '../useLastKnownRecord';
 import {AllergyFields} from './partials/AllergyFields';
 import {DeleteClientButton} from './partials/DeleteClientButton';
 import {DuplicateHint} from './partials/DuplicateHint';
@@ -15,10 +16,7 @@ import {useClientForm} from './useClientForm';
 
 function ClientForm({client, initialValues}) {
   const {control, getValues, setFocus, writeError, saveClient, openDuplicate, deleteClient, archiveClient} =
-    useClientForm({
-      client,
-      initialValues,
-    });
+    useClientForm({client, initialValues});
   const isHandleLink = useWatch({control, name: 'handle', compute: isLink});
   const {form} = strings.clients;
   const isNew = !client;
@@ -66,6 +64,6 @@ function ClientForm({client, initialValues}) {
 /** Edit client with `route.params.clientId`, and otherwise Quick add, prefilled with `route.params.initialValues`. */
 export function ClientFormScreen({route}) {
   const {clientId, initialValues} = route.params ?? {};
-  const client = useEditedClient(clientId);
+  const client = useLastKnownRecord(useClient(clientId));
   return clientId && !client ? <DeletedClientScreen /> : <ClientForm client={client} initialValues={initialValues} />;
 }

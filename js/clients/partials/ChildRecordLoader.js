@@ -1,9 +1,9 @@
-import {useState} from 'react';
 import {LoadingState} from '../../components/LoadingState';
 import {Notice} from '../../components/Notice';
 import {ScrollContent} from '../../components/ScrollContent';
 import {useClientRecords} from '../../context';
 import {strings} from '../../strings';
+import {useLastKnownRecord} from '../useLastKnownRecord';
 import {ReadFailedNotice} from './ReadFailedNotice';
 
 /**
@@ -17,12 +17,7 @@ import {ReadFailedNotice} from './ReadFailedNotice';
  */
 export function ChildRecordLoader({clientId, listName, recordId, children}) {
   const {status, retry, ...records} = useClientRecords(clientId);
-  const liveRecord = records[listName].find(({id}) => id === recordId);
-  // The last version outlives a deletion, so the typed text stays on screen and Save reports it.
-  const [record, setRecord] = useState(liveRecord);
-  if (liveRecord && liveRecord !== record) {
-    setRecord(liveRecord);
-  }
+  const record = useLastKnownRecord(records[listName].find(({id}) => id === recordId));
 
   if (record) {
     return children(record);

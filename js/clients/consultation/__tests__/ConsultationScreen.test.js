@@ -1,6 +1,7 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {getDateDaysAgo} from '../../../../dev/seed/getDateDaysAgo';
 import {pressButton, renderApp} from '../../../../dev/testing/renderApp';
+import {expectServerClient, typeText} from '../../__tests__/formSteps';
 
 async function openConsultation(fields) {
   const app = await renderApp({clients: [{name: 'Mara Vint', ...fields}]});
@@ -9,16 +10,8 @@ async function openConsultation(fields) {
   return app;
 }
 
-function typeText(label, text) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
 function pressOption(role, name) {
   return act(async () => fireEvent.press(screen.getByRole(role, {name})));
-}
-
-function expectServerClient(fakeApi, expectedFields) {
-  return waitFor(() => expect(fakeApi.listRecords('client')).toMatchObject([expectedFields]));
 }
 
 // The dates are the same in the day-first and the month-first order, so the locale of the machine does not matter.

@@ -1,20 +1,13 @@
-import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {pressButton, renderApp} from '../../../../dev/testing/renderApp';
+import {expectServerClient, typeText} from '../../__tests__/formSteps';
 
 const CLIENT_ID = '00000000-0000-4000-8000-000000000001';
-
-function typeText(label, text) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 function toggleAllergyFlag() {
   return act(async () => {
     fireEvent.press(screen.getByRole('switch', {name: 'Has an allergy'}));
   });
-}
-
-function expectServerClient(fakeApi, expectedFields) {
-  return waitFor(() => expect(fakeApi.listRecords('client')).toMatchObject([expectedFields]));
 }
 
 async function openQuickAdd(seedData) {
