@@ -9,11 +9,11 @@ import {strings} from '../../strings';
 import {FirstSyncNotice} from '../../syncStatus/FirstSyncProgress';
 import {SyncFailureNotice} from '../../syncStatus/SyncStatusButton';
 import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
+import {SearchField} from '../search/SearchField';
 import {ClientListHeader} from './partials/ClientListHeader';
 import {ClientRows} from './partials/ClientRows';
 import {EmptyClientList} from './partials/EmptyClientList';
 import {NewClientButton} from './partials/NewClientButton';
-import {SearchField} from '../search/SearchField';
 import {useClientList} from './useClientList';
 
 function FilterChips({entriesByFilter, selectedFilterName, onSelect}) {
@@ -42,18 +42,9 @@ function MatchCount({matchCount}) {
 }
 
 export function ClientListScreen() {
-  const {
-    today,
-    hasClients,
-    query,
-    setQuery,
-    terms,
-    isSearching,
-    filterName,
-    setFilterName,
-    entriesByFilter,
-    visibleEntries,
-  } = useClientList();
+  const {today, hasClients, query, setQuery, terms, filterName, setFilterName, entriesByFilter, visibleEntries} =
+    useClientList();
+  const isSearching = terms.length > 0;
   const hasRows = visibleEntries.length > 0;
 
   return (

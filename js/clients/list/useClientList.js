@@ -33,25 +33,17 @@ export function useClientList() {
   // Not deferred: FlashList resizes its layouts during render, and throws when that render is interrupted.
   const trimmedQuery = query.trim();
   const terms = useMemo(() => parseQuery(trimmedQuery), [trimmedQuery]);
-  const isSearching = terms.length > 0;
   const entriesByFilter = useMemo(() => groupEntriesByFilter(entries, today), [entries, today]);
   const filterName = chosenFilterName in entriesByFilter ? chosenFilterName : 'all';
+  // An emptied filter loses its chip, and must not be selected again when the chip returns.
+  if (filterName !== chosenFilterName) {
+    setFilterName(filterName);
+  }
   const visibleEntries = useMemo(
-    () => (isSearching ? searchEntries(entries, terms) : entriesByFilter[filterName]),
-    [isSearching, searchEntries, entries, entriesByFilter, terms, filterName],
+    () => (terms.length > 0 ? searchEntries(entries, terms) : entriesByFilter[filterName]),
+    [searchEntries, entries, entriesByFilter, terms, filterName],
   );
 
   const hasClients = entries.length > 0;
-  return {
-    today,
-    hasClients,
-    query,
-    setQuery,
-    terms,
-    isSearching,
-    filterName,
-    setFilterName,
-    entriesByFilter,
-    visibleEntries,
-  };
+  return {today, hasClients, query, setQuery, terms, filterName, setFilterName, entriesByFilter, visibleEntries};
 }

@@ -64,6 +64,18 @@ describe('filters', () => {
   });
 });
 
+test('a filter that emptied is not selected when it holds a client again', async () => {
+  const {fakeApi} = await renderApp({clients: [MARA, {...DAVINA, isArchived: true}]});
+  const {id} = fakeApi.listRecords('client').find(client => client.isArchived);
+  selectFilter('Archived 1');
+  await act(async () => fakeApi.putRecord('client', {id, isArchived: false}));
+  await screen.findByRole('radio', {name: 'All 2'});
+
+  await act(async () => fakeApi.putRecord('client', {id, isArchived: true}));
+
+  expect(await screen.findByRole('radio', {name: 'All 1'})).toBeChecked();
+});
+
 test('a search finds an archived client, marked', async () => {
   await renderApp({clients: [MARA, {...DAVINA, isArchived: true}]});
   expect(queryRow('Davina Cole')).toBeNull();
