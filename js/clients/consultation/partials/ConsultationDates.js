@@ -3,6 +3,7 @@ import {useController} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
+import {useDoubleTapGuard} from '../../../components/DoubleTapGuard';
 import {formatLongDate, getToday} from '../../../domain/dates';
 import {DEVICE_DATE_TEMPLATE, formatTypedDate, insertDateSeparators, parseTypedDate} from '../../../domain/typedDates';
 import {strings} from '../../../strings';
@@ -14,6 +15,9 @@ function TypedDateField({control, name, client, hasTodayChip = false}) {
   const {field} = useController({control, name});
   const [isFocused, setIsFocused] = useState(false);
   const date = parseTypedDate(field.value);
+  const isTodayChipVisible = hasTodayChip && field.value === '';
+  // The photo consent takes the position of the chip.
+  useDoubleTapGuard(isTodayChipVisible);
   return (
     <View style={styles.field}>
       <ClientTextField
@@ -29,7 +33,7 @@ function TypedDateField({control, name, client, hasTodayChip = false}) {
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />
-      {hasTodayChip && field.value === '' && (
+      {isTodayChipVisible && (
         <ChipRow isWrapped>
           <Chip
             label={strings.clients.consultation.signedToday}

@@ -5,6 +5,7 @@ import {ReactionNotices} from '../../../allergies/ReactionNotices';
 import {AllergyCheckLine} from '../../../components/AllergyCheckLine';
 import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
+import {useDoubleTapGuard} from '../../../components/DoubleTapGuard';
 import {Notice} from '../../../components/Notice';
 import {useIsTablet} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
@@ -94,6 +95,8 @@ function ArchivedNotice({client}) {
 export function ClientProfile({client, records}) {
   const today = useToday();
   const isTablet = useIsTablet();
+  // "Mark as none known" takes the position of Restore.
+  useDoubleTapGuard(client.isArchived);
   return (
     <>
       <View>

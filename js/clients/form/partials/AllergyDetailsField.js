@@ -1,6 +1,7 @@
 import {useController} from 'react-hook-form';
 import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
+import {useDoubleTapGuard} from '../../../components/DoubleTapGuard';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/TextField';
 import {useAnnouncement} from '../../../components/useAnnouncement';
@@ -30,6 +31,8 @@ export function AllergyDetailsField({control, hasAllergy, onFocusChange}) {
   const suggestedAllergens = allergy.commonAllergens.filter(allergen => !foldedDetails.includes(foldText(allergen)));
   const isPromptVisible = hasAllergy && field.value.trim() === '';
   useAnnouncement(isPromptVisible ? allergy.detailsPrompt : null);
+  // The next allergen's chip takes the position of the one that was added.
+  useDoubleTapGuard(suggestedAllergens.length);
 
   return (
     <>
