@@ -29,9 +29,11 @@ const MATCHER_FACTORIES = {name: createNameMatcher, phone: createPhoneMatcher, e
  * @param {import('../clientIndex').ClientEntry[]} entries
  * @param {IdentifyingFieldName} fieldName
  * @param {string} text The field's text, as typed.
- * @returns {import('../../Types').Client | undefined} The first client with the same value in that field.
+ * @returns {import('../../Types').Client | undefined} A client with the same value in that field. An archived one is
+ *   the last choice, because a merge leaves the emptied duplicate archived.
  */
 export function findDuplicate(entries, fieldName, text) {
   const value = normalizeClientFields({[fieldName]: text})[fieldName];
-  return value === null ? undefined : entries.find(MATCHER_FACTORIES[fieldName](value))?.client;
+  const duplicates = value === null ? [] : entries.filter(MATCHER_FACTORIES[fieldName](value));
+  return (duplicates.find(({client}) => !client.isArchived) ?? duplicates[0])?.client;
 }

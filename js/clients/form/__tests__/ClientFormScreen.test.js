@@ -113,6 +113,20 @@ describe('Quick add', () => {
     expect(screen.getByText(expectedHint)).toBeVisible();
   });
 
+  test('points to a listed client before an archived one', async () => {
+    const email = 'mara@example.com';
+    await openQuickAdd({
+      clients: [
+        {name: 'Mara', email, isArchived: true},
+        {name: 'Mara Vint', email},
+      ],
+    });
+
+    await typeText('Email', email);
+
+    expect(screen.getByText('Mara Vint has this email too.')).toBeVisible();
+  });
+
   test('deleting a duplicate that was opened from the form returns to the list', async () => {
     await openQuickAdd({clients: [{name: 'Mara Vint'}]});
     await typeText('Name', 'Mara Vint');
