@@ -165,6 +165,7 @@ export const clients = {
     freeArchiveHint: 'Archiving hides her and keeps everything. She still counts toward your free clients.',
     formatTitle: clientName => `Delete ${clientName}?`,
     formatMessage: formatDeleteMessage,
+    uncountedMessage: 'This also deletes every set, photo and patch test from all your devices. It can’t be undone.',
   },
   gallery: 'Gallery',
   contact: {

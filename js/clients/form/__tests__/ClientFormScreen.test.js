@@ -358,6 +358,15 @@ describe('Edit client', () => {
     expect(await screen.findByText('Everyone is archived')).toBeVisible();
   });
 
+  test('the delete confirmation counts a set that arrives while it is open', async () => {
+    const {fakeApi} = await openEditClient();
+    await pressButton('Delete client');
+
+    await act(async () => fakeApi.putRecord('lashSet', {clientId: CLIENT_ID, date: '2026-01-05', type: 'classic'}));
+
+    expect(await screen.findByText(/^This also deletes 1 set /)).toBeOnTheScreen();
+  });
+
   test('the delete confirmation counts what is lost', async () => {
     await openEditClient({lashSets: [{photoIndexes: [0, 1]}, {photoIndexes: [2]}], patchTests: [{result: 'passed'}]});
 

@@ -2,8 +2,7 @@ import {useState} from 'react';
 import {Button} from '../../../components/Button';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
-import {useToast} from '../../../components/ToastProvider';
-import {useAccount, useUser} from '../../../context';
+import {useClientRecords, useIsFirstSync, useUser} from '../../../context';
 import {strings} from '../../../strings';
 
 function countRecords({lashSets, patchTests, photosBySetId, formPhotos}) {
@@ -20,22 +19,12 @@ function countRecords({lashSets, patchTests, photosBySetId, formPhotos}) {
  * @param {{client: import('../../../Types').Client, onDelete: () => void, onArchive: () => void}} props
  */
 export function DeleteClientButton({client, onDelete, onArchive}) {
-  const {store} = useAccount();
   const {isPro} = useUser();
-  const showToast = useToast();
-  const [message, setMessage] = useState(null);
+  const records = useClientRecords(client.id);
+  const isHistoryKnown = !useIsFirstSync() && records.status === 'ready';
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const {deletion, detail} = strings.clients;
-
-  async function openSheet() {
-    try {
-      setMessage(deletion.formatMessage(countRecords(await store.readClientRecords(client.id))));
-      setIsSheetVisible(true);
-    } catch {
-      // The store has logged the failure.
-      showToast(detail.readFailed);
-    }
-  }
+  const {deletion} = strings.clients;
+  const message = isHistoryKnown ? deletion.formatMessage(countRecords(records)) : deletion.uncountedMessage;
 
   function closeSheet() {
     setIsSheetVisible(false);
@@ -48,7 +37,12 @@ export function DeleteClientButton({client, onDelete, onArchive}) {
 
   return (
     <>
-      <Button label={deletion.action} icon="trash-can-outline" variant="destructiveText" onPress={openSheet} />
+      <Button
+        label={deletion.action}
+        icon="trash-can-outline"
+        variant="destructiveText"
+        onPress={() => setIsSheetVisible(true)}
+      />
       <Sheet
         isVisible={isSheetVisible}
         title={deletion.formatTitle(client.name)}
