@@ -129,6 +129,8 @@ export const clients = {
     detailsPrompt: 'Add details so you know what to avoid. You can still save without them.',
     commonAllergens: ['Latex', 'Cyanoacrylate', 'Carbon black', 'Formaldehyde', 'Gel pads', 'Tape'],
     formatAddAllergen: allergen => `Add ${allergen}`,
+    formatSuperseded: details =>
+      `Another device wrote “${details}”. The warning stays on until you review that on her page.`,
     turnOff: {
       title: 'Turn off the allergy warning?',
       message: 'The red warning will no longer show for this client. Any details you wrote are kept.',

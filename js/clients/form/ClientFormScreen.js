@@ -33,7 +33,7 @@ function ClientForm({client, initialValues}) {
           onSubmitEditing={() => setFocus('phone')}
         />
         {isNew && <DuplicateHint control={control} onOpen={openDuplicate} fieldName="name" />}
-        <AllergyFields control={control} getValues={getValues} />
+        <AllergyFields control={control} getValues={getValues} client={client} />
         <ClientTextField control={control} name="phone" inputMode="tel" onSubmitEditing={() => setFocus('email')} />
         {isNew && <DuplicateHint control={control} onOpen={openDuplicate} fieldName="phone" />}
         <ClientTextField

@@ -24,7 +24,7 @@ const UNNAMED_GLUE_WORD_PATTERN = /^(glue|adhesive|\d*ml)$/;
  * @param {import('../../Types').Client} client
  * @returns {string[]} The allergy details that another device wrote and that the user has not reviewed.
  */
-function listSupersededDetails({supersededValues}) {
+export function listSupersededDetails({supersededValues}) {
   return (supersededValues ?? [])
     .filter(({field, value}) => field === 'allergyDetails' && value)
     .map(({value}) => value);

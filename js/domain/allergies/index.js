@@ -1,4 +1,11 @@
-export {createFirstUseCheck, isFlagged, isRetestDue, listAllergyDetails, listReactions} from './clientHistory';
+export {
+  createFirstUseCheck,
+  isFlagged,
+  isRetestDue,
+  listAllergyDetails,
+  listReactions,
+  listSupersededDetails,
+} from './clientHistory';
 export {
   findAllergyMention,
   hasAllergyWord,

@@ -261,6 +261,20 @@ describe('allergy flag', () => {
     });
   });
 
+  test('cannot be turned off until superseded details are reviewed', async () => {
+    const supersededValue = {
+      id: CLIENT_ID,
+      field: 'allergyDetails',
+      value: 'Tape',
+      updatedAt: '2026-01-05T10:00:00.000Z',
+    };
+
+    await openEditClient({hasAllergy: true, allergyDetails: 'Latex', supersededValues: [supersededValue]});
+
+    expect(screen.getByRole('switch', {name: 'Has an allergy'})).toBeDisabled();
+    expect(screen.getByText(/^Another device wrote “Tape”/)).toBeVisible();
+  });
+
   test('turning it off does not restore an earlier "No known allergies"', async () => {
     await openEditClient({hasAllergy: true, allergyCheckedDate: '2026-01-05'});
     await toggleAllergyFlag();

@@ -7,20 +7,28 @@ import {Icon} from '../../../components/Icon';
 import {Switch} from '../../../components/Switch';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
+import {listSupersededDetails} from '../../../domain/allergies';
 import {CLIENT_FIELDS} from '../../../domain/clientFields';
 import {strings} from '../../../strings';
 import {SPACING, useTheme} from '../../../theme';
 import {AllergyDetailsField} from './AllergyDetailsField';
 
 /**
- * The allergy flag and its details. Details stay visible and editable after the flag is turned off.
+ * The allergy flag and its details. Details stay visible and editable after the flag is turned off. The flag cannot be
+ * turned off while `client` has superseded details, because they keep the warning on until they are reviewed.
  *
- * @param {Pick<import('react-hook-form').UseFormReturn, 'control' | 'getValues'>} props
+ * @param {object} props
+ * @param {import('react-hook-form').Control} props.control
+ * @param {import('react-hook-form').UseFormGetValues} props.getValues
+ * @param {import('../../../Types').Client} [props.client] The saved client.
  */
-export function AllergyFields({control, getValues}) {
+export function AllergyFields({control, getValues, client}) {
   const {colors} = useTheme();
   const requestConfirmation = useConfirmation();
-  const {value: hasAllergy, onChange: setHasAllergy} = useController({control, name: 'hasAllergy'}).field;
+  const {value: isFlagOn, onChange: setHasAllergy} = useController({control, name: 'hasAllergy'}).field;
+  const supersededDetails = client ? listSupersededDetails(client) : [];
+  const isLocked = supersededDetails.length > 0;
+  const hasAllergy = isFlagOn || isLocked;
   const allergyDetails = useWatch({control, name: 'allergyDetails'});
   const [isEditingDetails, setIsEditingDetails] = useState(false);
   const {allergy} = strings.clients;
@@ -41,7 +49,13 @@ export function AllergyFields({control, getValues}) {
   return (
     <Card
       style={[styles.card, hasAllergy && {backgroundColor: colors.errorContainer, borderColor: colors.errorContainer}]}>
-      <Touchable role="switch" aria-label={label} aria-checked={hasAllergy} onPress={toggleFlag} style={styles.toggle}>
+      <Touchable
+        role="switch"
+        aria-label={label}
+        aria-checked={hasAllergy}
+        disabled={isLocked}
+        onPress={toggleFlag}
+        style={styles.toggle}>
         <Icon name={hasAllergy ? 'alert' : 'alert-outline'} color={hasAllergy ? 'error' : 'onSurfaceVariant'} />
         <Text variant="rowTitle" style={styles.label}>
           {label}
@@ -51,6 +65,7 @@ export function AllergyFields({control, getValues}) {
       {(hasAllergy || allergyDetails !== '' || isEditingDetails) && (
         <View style={styles.details}>
           <AllergyDetailsField control={control} hasAllergy={hasAllergy} onFocusChange={setIsEditingDetails} />
+          {isLocked && <Text variant="caption">{allergy.formatSuperseded(supersededDetails.join(' · '))}</Text>}
         </View>
       )}
     </Card>
