@@ -1,13 +1,14 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
 /** @param {{icon: string, text: string, color?: string}} props `color` is a token of the theme. */
 export function IconCaption({icon, text, color = 'onSurfaceVariant'}) {
+  const {fontScale} = useWindowDimensions();
   return (
     <View style={styles.caption}>
-      <Icon name={icon} size={17} color={color} />
-      <Text variant="caption" color={color} numberOfLines={2} style={styles.text}>
+      <Icon name={icon} size={17 * fontScale} color={color} />
+      <Text variant="caption" color={color} numberOfLines={Math.round(2 * fontScale)} style={styles.text}>
         {text}
       </Text>
     </View>

@@ -1,13 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../theme';
 import {Icon} from './Icon';
+import {useIsLargeText} from './Screen';
 import {Text} from './Text';
 import {TONES} from './tones';
 import {Touchable} from './Touchable';
 import {useAnnouncement} from './useAnnouncement';
 
 /**
- * An inline message. Screen readers announce the error and warning tones.
+ * An inline message. Screen readers announce the error and warning tones. With large text, the action goes below it.
  *
  * @param {object} props
  * @param {string} props.message
@@ -19,12 +20,13 @@ import {useAnnouncement} from './useAnnouncement';
 export function Notice({message, title, icon = 'alert-circle-outline', tone = 'error', action, style}) {
   const {colors} = useTheme();
   const {background, foreground} = TONES[tone];
+  const isStacked = useIsLargeText() && Boolean(action);
   const isAlert = tone === 'error' || tone === 'warning';
   useAnnouncement(isAlert ? message : null);
   return (
-    <View style={[styles.notice, {backgroundColor: colors[background]}, style]}>
+    <View style={[styles.notice, isStacked && styles.stackedNotice, {backgroundColor: colors[background]}, style]}>
       <Icon name={icon} size={20} color={foreground} />
-      <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
+      <View accessible role={isAlert ? 'alert' : undefined} style={[styles.text, isStacked && styles.stackedText]}>
         {title && (
           <Text variant="chip" color={foreground}>
             {title}
@@ -35,7 +37,7 @@ export function Notice({message, title, icon = 'alert-circle-outline', tone = 'e
         </Text>
       </View>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+        <Touchable onPress={action.onPress} style={[styles.action, isStacked && styles.stackedAction]}>
           <Text variant="chip" color={tone === 'neutral' ? 'primary' : foreground} isCentered>
             {action.label}
           </Text>
@@ -63,4 +65,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.input,
   },
+  stackedNotice: {flexWrap: 'wrap', rowGap: 0, paddingBottom: SPACING.xs},
+  stackedText: {minWidth: '80%', paddingBottom: 0},
+  stackedAction: {maxWidth: '100%', marginLeft: 'auto'},
 });

@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_COLUMN_STYLE, SPACING, useTheme} from '../theme';
 
 const MIN_TABLET_WIDTH = 700;
+const MAX_REGULAR_FONT_SCALE = 1.3;
 const WIDE_COLUMN_STYLE = {width: '100%', paddingHorizontal: SPACING.xl};
 
 const ColumnStyleContext = createContext(CONTENT_COLUMN_STYLE);
@@ -36,6 +37,11 @@ export function useColumnStyle() {
 
 export function useIsTablet() {
   return useWindowDimensions().width >= MIN_TABLET_WIDTH;
+}
+
+/** Whether the user's text size is too large for text to share a row. */
+export function useIsLargeText() {
+  return useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
 }
 
 const styles = StyleSheet.create({

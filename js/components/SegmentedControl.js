@@ -1,5 +1,6 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING, useTheme} from '../theme';
+import {useIsLargeText} from './Screen';
 import {Text} from './Text';
 
 const TRACK_PADDING = 3;
@@ -11,9 +12,11 @@ const TRACK_PADDING = 3;
  * @param {{value: Value, label: string}[]} props.options
  * @param {Value | null} props.value
  * @param {(value: Value) => void} props.onChange
+ * @param {boolean} [props.canWrap] With large text, the options wrap onto more lines instead of shrinking their labels.
  */
-export function SegmentedControl({label, options, value, onChange, style}) {
+export function SegmentedControl({label, options, value, onChange, canWrap = false, style}) {
   const {colors} = useTheme();
+  const isWrapped = useIsLargeText() && canWrap;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, {backgroundColor: colors.surfaceVariant}, style]}>
       {options.map(option => {
@@ -24,7 +27,11 @@ export function SegmentedControl({label, options, value, onChange, style}) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={({pressed}) => [styles.touchTarget, pressed && styles.pressed]}>
+            style={({pressed}) => [
+              styles.touchTarget,
+              isWrapped ? styles.wrappedOption : styles.option,
+              pressed && styles.pressed,
+            ]}>
             <View
               style={[styles.segment, isSelected && {backgroundColor: colors.surfaceSelected, boxShadow: SHADOWS.low}]}>
               <Text
@@ -44,8 +51,10 @@ export function SegmentedControl({label, options, value, onChange, style}) {
 }
 
 const styles = StyleSheet.create({
-  track: {flexDirection: 'row', borderRadius: RADII.input + TRACK_PADDING},
-  touchTarget: {flex: 1, minHeight: MIN_TOUCH_SIZE, padding: TRACK_PADDING},
+  track: {flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.input + TRACK_PADDING},
+  touchTarget: {minHeight: MIN_TOUCH_SIZE, padding: TRACK_PADDING},
+  option: {flex: 1},
+  wrappedOption: {flexGrow: 1, minWidth: '48%'},
   pressed: {opacity: 0.6},
   segment: {flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.xs, borderRadius: RADII.input},
 });
