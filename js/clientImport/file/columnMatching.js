@@ -56,6 +56,7 @@ const BOOKKEEPING_TITLE_PATTERNS = [
   /^(created|updated|added|creation)( at| on| date| source)?$/,
 ];
 
+const STANDARD_LABELS = ['', 'mobile', 'cell', 'iphone', 'home', 'work', 'main', 'other', 'internet', 'icloud'];
 const FOLLOW_UP_TITLE_PATTERN =
   /^(if (yes|so|you answered yes)\b|(please )?(give |provide )?details$|please (specify|list|explain|describe)( them)?$)/;
 const DATE_PATTERN = /^(\d{4}([-./]\d\d?){2}|(\d\d?[-./]){2}\d{2,4})$/;
@@ -109,6 +110,16 @@ export function matchTitle(title) {
     return 'healthDetails';
   }
   return BOOKKEEPING_TITLE_PATTERNS.some(pattern => pattern.test(titleWords)) ? null : 'notes';
+}
+
+/**
+ * @param {string} label Of one phone or email, such as "* Mobile" or "Mum".
+ * @returns {boolean} Whether the user wrote `label`, so that it belongs in the notes.
+ */
+export function isCustomLabel(label) {
+  return !joinTitleWords(label)
+    .split(' ')
+    .every(word => STANDARD_LABELS.includes(word));
 }
 
 /**

@@ -1,5 +1,5 @@
 import {partition} from 'es-toolkit';
-import {isFollowUpTitle, matchTitle, matchUsualTitle} from './columnMatching';
+import {isCustomLabel, isFollowUpTitle, matchTitle, matchUsualTitle} from './columnMatching';
 
 const MOBILE_TITLE_PATTERN = /mob|cell/i;
 const SUMMARY_CELL_PATTERN = /^(grand |sub)?totals?( clients| customers)?([\s:]+\d.*|:)?$/i;
@@ -11,15 +11,21 @@ function describeColumn({title, field, dateOrder}) {
   return {field, title: isImplied ? '' : title, dateOrder};
 }
 
-/** @returns {(cells: string[]) => Omit<import('./readImportFile').Cell, 'text'>} */
-function createColumnDescriber(column) {
+/** @returns {(cells: string[]) => import('./readImportFile').Cell[]} Reads a row whose cell in `column` is filled. */
+function createColumnReader(column) {
   const description = describeColumn(column);
-  if (column.labelIndex === undefined || column.field !== 'notes') {
-    return () => description;
-  }
   return cells => {
-    const title = cells[column.labelIndex] || column.title;
-    return describeColumn({...column, title, field: matchTitle(title) === 'allergies' ? 'allergies' : 'notes'});
+    const cell = {...description, text: cells[column.index]};
+    const label = cells[column.labelIndex];
+    if (!label) {
+      return [cell];
+    }
+    const labeledField = matchTitle(label) === 'allergies' ? 'allergies' : 'notes';
+    const labeledCell = {...cell, ...describeColumn({title: label, field: labeledField})};
+    if (column.field === 'notes') {
+      return [labeledCell];
+    }
+    return isCustomLabel(label) ? [cell, labeledCell] : [cell];
   };
 }
 
@@ -31,13 +37,13 @@ export function readTableContacts({columns, rows}) {
   const matchedColumns = partition(columns, ({field, title}) => field === 'phone' && MOBILE_TITLE_PATTERN.test(title))
     .flat()
     .filter(column => column.field)
-    .map(column => ({index: column.index, describeCell: createColumnDescriber(column)}));
+    .map(column => ({index: column.index, readCells: createColumnReader(column)}));
 
   return rows.map(({number, cells}) => ({
     number,
     cells: matchedColumns
       .filter(({index}) => cells[index] && !BLANK_CELL_PATTERN.test(cells[index]))
-      .map(({index, describeCell}) => ({...describeCell(cells), text: cells[index]})),
+      .flatMap(({readCells}) => readCells(cells)),
     errorCode: SUMMARY_CELL_PATTERN.test(cells.find(Boolean)) ? 'summary_row' : undefined,
   }));
 }

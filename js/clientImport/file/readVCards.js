@@ -2,6 +2,7 @@ import {capitalize, lowerCase} from 'es-toolkit';
 import VCard from 'vcf';
 import {hasAllergyWord} from '../../domain/allergies';
 import {strings} from '../../strings';
+import {isCustomLabel} from './columnMatching';
 import {assertContactCount} from './ImportError';
 import {decodeComponents, decodeProperty, hasType} from './vCardProperties';
 
@@ -29,7 +30,10 @@ function getPriority(property) {
   return (isMobile ? 2 : 0) + (isPreferred ? 1 : 0);
 }
 
-/** Returns each property with its name, mobile and preferred ones first. vcf requires CRLF, and drops a line that continues a value without an indent. */
+/**
+ * Returns each property with its name, mobile and preferred ones first. vcf requires CRLF, and drops a line that
+ * continues a value without an indent.
+ */
 function parseCard(cardBody) {
   const endIndex = cardBody.search(CARD_END_PATTERN);
   if (endIndex < 0) {
@@ -56,21 +60,25 @@ function findGroupLabel({group}, properties) {
   return label && decodeProperty(label.property).replace(/^_\$!<|>!\$_$/g, '');
 }
 
-function readCell({name: propertyName, property}, properties) {
+function createLabeledCell(title, text) {
+  return {field: hasAllergyWord(title) ? 'allergies' : 'notes', title, text};
+}
+
+function readCells({name: propertyName, property}, properties) {
   const text = STRUCTURED_PROPERTY_NAMES.includes(propertyName)
     ? decodeComponents(property).filter(Boolean).join(', ')
     : decodeProperty(property).replace(/^(tel|x-apple):/i, '');
   if (hasType(property, 'instagram') || (propertyName === 'url' && /instagram\.com\//i.test(text))) {
-    return {field: 'handle', title: '', text: property.xUser ?? text};
+    return [{field: 'handle', title: '', text: property.xUser ?? text}];
   }
-  if (hasType(property, 'fax')) {
-    return {field: 'notes', title: getPropertyTitle('fax'), text};
+  const label = findGroupLabel(property, properties);
+  const field = FIELDS_BY_PROPERTY_NAME[propertyName];
+  const isFax = hasType(property, 'fax');
+  if (!field || isFax) {
+    return [createLabeledCell(label || getPropertyTitle(isFax ? 'fax' : propertyName), text)];
   }
-  if (propertyName in FIELDS_BY_PROPERTY_NAME) {
-    return {field: FIELDS_BY_PROPERTY_NAME[propertyName], title: '', text};
-  }
-  const title = findGroupLabel(property, properties) || getPropertyTitle(propertyName);
-  return {field: hasAllergyWord(title) ? 'allergies' : 'notes', title, text};
+  const cell = {field, title: '', text};
+  return label && isCustomLabel(label) ? [cell, createLabeledCell(label, text)] : [cell];
 }
 
 /** N is added when FN lacks a part of it. A card without either is named after its company. */
@@ -93,7 +101,7 @@ function readCard(cardBody, number) {
     const propertyNames = properties.map(({name}) => name);
     const cells = properties
       .filter(({name}) => !SYNTAX_PROPERTY_NAMES.includes(name) && !BOOKKEEPING_PROPERTY_NAMES.includes(name))
-      .map(property => readCell(property, properties))
+      .flatMap(property => readCells(property, properties))
       .filter(cell => cell.text);
     return {contact: {number, cells: addMissingName(cells, properties)}, propertyNames};
   } catch {

@@ -103,3 +103,9 @@ test('a last visit takes its type from the style', async () => {
     {name: 'Mara', lashSet: {date: '2026-12-20', type: 'hybrid', styleName: 'Wispy hybrid'}},
   ]);
 });
+
+test('notes the label that the user gave a phone', async () => {
+  expect(await listAddedClients('Name,Phone 1 - Label,Phone 1 - Value\nMara,Mum,555-0100')).toEqual([
+    {name: 'Mara', phone: '555-0100', notes: 'Mum: 555-0100'},
+  ]);
+});

@@ -65,3 +65,9 @@ test('names the properties that it leaves out', () => {
     'ID',
   ]);
 });
+
+test('notes the label that the user gave a phone', async () => {
+  const card = formatCard('3.0', 'FN:Mara', 'item1.TEL:555-0100', 'item1.X-ABLabel:Mum');
+
+  expect(await listAddedClients(card)).toEqual([{name: 'Mara', phone: '555-0100', notes: 'Mum: 555-0100'}]);
+});
