@@ -1,10 +1,11 @@
 import {StatusBar, StyleSheet, View} from 'react-native';
+import {ThemeProvider} from 'react-native-paper';
 import {Button} from '../components/Button';
 import {useDoubleTapGuard} from '../components/DoubleTapGuard';
 import {Logo} from '../components/Logo';
 import {Text} from '../components/Text';
 import {strings} from '../strings';
-import {SPACING, useTheme} from '../theme';
+import {LIGHT_THEME, SPACING, useTheme} from '../theme';
 import {useAppLock} from './useAppLock';
 
 /**
@@ -26,13 +27,16 @@ function LockCover({isLocked, onUnlock}) {
           <Text color="onBrandVariant" isCentered style={styles.message}>
             {strings.appLock.lockedMessage}
           </Text>
-          <Button
-            label={strings.appLock.unlock}
-            icon="lock-open-outline"
-            variant="tonal"
-            onPress={onUnlock}
-            style={styles.button}
-          />
+          {/* The dark theme's button has almost the cover's color. */}
+          <ThemeProvider theme={LIGHT_THEME}>
+            <Button
+              label={strings.appLock.unlock}
+              icon="lock-open-outline"
+              variant="tonal"
+              onPress={onUnlock}
+              style={styles.button}
+            />
+          </ThemeProvider>
         </>
       )}
     </View>
@@ -55,7 +59,7 @@ export function AppLockGate({children}) {
 
 const styles = StyleSheet.create({
   cover: {alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, padding: SPACING.xl},
-  message: {maxWidth: 260},
+  message: {maxWidth: 300},
   button: {minWidth: 200, marginTop: SPACING.xl},
   content: {flex: 1},
 });

@@ -6,6 +6,7 @@ import {Card} from '../components/Card';
 import {LegalLinks} from '../components/LegalLinks';
 import {ListCard} from '../components/ListCard';
 import {ListRow} from '../components/ListRow';
+import {useIsLargeText} from '../components/Screen';
 import {Text} from '../components/Text';
 import {useToast} from '../components/ToastProvider';
 import {useExclusiveAction} from '../components/useExclusiveAction';
@@ -23,7 +24,7 @@ function AccountCard() {
   return (
     <Card>
       <SummaryRow leading={<Avatar id={accountId} name={email} />} caption={strings.settings.signedInWithGoogle}>
-        <Text variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="rowTitle" numberOfLines={1} ellipsizeMode="middle" maxFontSizeMultiplier={1.3}>
           {email}
         </Text>
       </SummaryRow>
@@ -34,11 +35,13 @@ function AccountCard() {
 /** @param {{onPress: () => void}} props */
 function SyncStatusRow({onPress}) {
   const {icon, summary} = describeSyncStatus(useSyncStatus());
+  const isLargeText = useIsLargeText();
   return (
     <ListRow
       icon={icon}
       title={strings.syncStatus.title}
-      trailing={<Text color="onSurfaceVariant">{summary}</Text>}
+      description={isLargeText ? summary : undefined}
+      trailing={!isLargeText && <Text color="onSurfaceVariant">{summary}</Text>}
       hasChevron
       onPress={onPress}
     />

@@ -11,7 +11,7 @@ export const settings = {
   studioName: {
     title: 'Studio name',
     emptyDescription: 'Shown on what you share',
-    explanation: 'It appears on the client records and pictures that you share from this phone.',
+    explanation: 'It appears on the client records and lash maps that you share from this phone.',
     label: 'Name',
     save: 'Save name',
   },

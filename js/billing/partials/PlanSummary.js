@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {LIMITS} from '../../api/generated/constants';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
+import {useIsLargeText} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useClientCount, useUser} from '../../context';
 import {strings} from '../../strings';
@@ -15,7 +16,7 @@ const {plan, usage} = strings.billing;
 
 function PlanHeading({name, usageText, children}) {
   return (
-    <View style={styles.heading}>
+    <View style={useIsLargeText() ? styles.stackedHeading : styles.heading}>
       <View style={styles.title}>
         <Text role="heading" variant="cardTitle">
           {name}
@@ -68,6 +69,7 @@ export function PlanSummary() {
 const styles = StyleSheet.create({
   summary: {gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
   heading: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  title: {flex: 1},
+  stackedHeading: {alignItems: 'flex-start', gap: SPACING.sm},
+  title: {flexGrow: 1, flexShrink: 1},
   button: {paddingHorizontal: SPACING.lg},
 });

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {useIsLargeText} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {SPACING} from '../../theme';
 
@@ -10,9 +11,11 @@ import {SPACING} from '../../theme';
  * @param {import('react').ReactNode} props.leading
  * @param {import('react').ReactNode} props.children The title.
  * @param {string} props.caption
- * @param {import('react').ReactNode} [props.trailing]
+ * @param {{label: string, onPress: () => void}} [props.action] A text button, which moves under the caption with large text.
  */
-export function SummaryRow({leading, children, caption, trailing, style}) {
+export function SummaryRow({leading, children, caption, action, style}) {
+  const isLargeText = useIsLargeText();
+  const button = action && <Button variant="text" isCompact style={styles.action} {...action} />;
   return (
     <View style={[styles.row, style]}>
       {leading}
@@ -21,8 +24,9 @@ export function SummaryRow({leading, children, caption, trailing, style}) {
         <Text variant="caption" color="onSurfaceVariant">
           {caption}
         </Text>
+        {isLargeText && <View style={styles.row}>{button}</View>}
       </View>
-      {trailing}
+      {!isLargeText && button}
     </View>
   );
 }
@@ -30,11 +34,7 @@ export function SummaryRow({leading, children, caption, trailing, style}) {
 /** A row of a `ListCard` with one text button. `action` is its `label` and `onPress`. */
 export function ActionRow({leading, title, caption, action}) {
   return (
-    <SummaryRow
-      leading={leading}
-      caption={caption}
-      trailing={<Button variant="text" isCompact style={styles.action} {...action} />}
-      style={styles.actionRow}>
+    <SummaryRow leading={leading} caption={caption} action={action} style={styles.actionRow}>
       <Text variant="bodyStrong">{title}</Text>
     </SummaryRow>
   );
