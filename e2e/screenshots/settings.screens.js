@@ -1,6 +1,7 @@
 import {createFreePlanSeedData} from '../../dev/seed/seedData';
 import {captureScreen} from '../support/captureScreen';
 import {expect, failRequests, getButton, setOffline, test, waitUntilSynced} from '../support/fixtures';
+import {pickPhoto} from '../support/photos';
 
 const CLIENTS = createFreePlanSeedData().clients.slice(0, 4);
 
@@ -14,9 +15,7 @@ async function addClient(page, name) {
 async function startSetWithPhotos(page) {
   await getButton(page, /Mara Vint/).click();
   await getButton(page, 'Repeat last set').click();
-  const fileChooserEvent = page.waitForEvent('filechooser');
-  await getButton(page, 'Library').click();
-  await (await fileChooserEvent).setFiles(['dev/seed/photos/set-photo-1.jpg', 'dev/seed/photos/set-photo-2.jpg']);
+  await pickPhoto(page, ['dev/seed/photos/set-photo-1.jpg', 'dev/seed/photos/set-photo-2.jpg']);
   await expect(page.getByText('2 of 12')).toBeVisible();
 }
 

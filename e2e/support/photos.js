@@ -10,6 +10,8 @@ export async function clickButtons(page, ...names) {
 
 export async function pickPhoto(page, file) {
   const fileChooser = page.waitForEvent('filechooser');
+  // waitForEvent enables the interception asynchronously, and the browser cancels a chooser that opens before that.
+  await getButton(page, 'Library').hover();
   await getButton(page, 'Library').click();
   await (await fileChooser).setFiles(file);
 }
