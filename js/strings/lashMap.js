@@ -105,6 +105,7 @@ export const lashMap = {
   },
   savedMaps: {
     title: 'My maps',
+    showMore: 'Show more maps',
     emptyList: 'Save a map you use often, and it’s here for every client.',
     save: 'Save map',
     emptyMap: 'Enter lengths or draw first.',

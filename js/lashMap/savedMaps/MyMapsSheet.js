@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {LIMITS} from '../../api/generated/constants';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
+import {useIsLargeText} from '../../components/Screen';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/ToastProvider';
@@ -21,14 +22,21 @@ import {SavedMapMenu} from './SavedMapMenu';
 
 // A long list scrolls, so that "Save map" and the backdrop that closes the sheet stay in view.
 const MAX_LIST_HEIGHT_RATIO = 0.5;
+// Each row draws two eyes, and a virtualized list cannot be nested in the sheet's scroll view.
+const PAGE_SIZE = 20;
 
 const LABELS = strings.lashMap.savedMaps;
 
 function SavedMapRow({savedMap: {name, map}, onPress, onOptionsPress}) {
   const summary = compact([formatMapSummary(map), formatLayerSummary(map)]).join('\n');
+  const layoutStyle = useIsLargeText() ? styles.stack : styles.row;
   return (
     <View style={styles.row}>
-      <Touchable aria-label={name} accessibilityHint={summary} onPress={onPress} style={[styles.row, styles.rowButton]}>
+      <Touchable
+        aria-label={name}
+        accessibilityHint={summary}
+        onPress={onPress}
+        style={[layoutStyle, styles.rowButton]}>
         <View aria-hidden style={styles.thumbnail}>
           <LashMapView map={map} variant="thumbnail" />
         </View>
@@ -43,6 +51,30 @@ function SavedMapRow({savedMap: {name, map}, onPress, onOptionsPress}) {
       </Touchable>
       <IconButton icon="dots-vertical" label={LABELS.formatOptions(name)} onPress={onOptionsPress} />
     </View>
+  );
+}
+
+function SavedMapList({savedMaps, onPress, onOptionsPress}) {
+  const maxHeight = useWindowDimensions().height * MAX_LIST_HEIGHT_RATIO;
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  return (
+    <ScrollView
+      nestedScrollEnabled
+      alwaysBounceVertical={false}
+      style={[styles.list, {maxHeight}]}
+      contentContainerStyle={styles.listContent}>
+      {savedMaps.slice(0, rowCount).map(savedMap => (
+        <SavedMapRow
+          key={savedMap.id}
+          savedMap={savedMap}
+          onPress={() => onPress(savedMap)}
+          onOptionsPress={() => onOptionsPress(savedMap)}
+        />
+      ))}
+      {savedMaps.length > rowCount && (
+        <Button isCompact variant="text" label={LABELS.showMore} onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
+      )}
+    </ScrollView>
   );
 }
 
@@ -61,7 +93,6 @@ export function MyMapsSheet({isVisible, map, onSelect, onDismiss}) {
   const showToast = useToast();
   const [isNaming, setIsNaming] = useState(false);
   const [menu, setMenu] = useState(null);
-  const maxListHeight = useWindowDimensions().height * MAX_LIST_HEIGHT_RATIO;
   const isFull = savedMaps.length >= LIMITS.savedMapCount;
 
   function dismissAndRun(action) {
@@ -83,20 +114,11 @@ export function MyMapsSheet({isVisible, map, onSelect, onDismiss}) {
         {savedMaps.length === 0 ? (
           <Text color="onSurfaceVariant">{LABELS.emptyList}</Text>
         ) : (
-          <ScrollView
-            nestedScrollEnabled
-            alwaysBounceVertical={false}
-            style={[styles.list, {maxHeight: maxListHeight}]}
-            contentContainerStyle={styles.listContent}>
-            {savedMaps.map(savedMap => (
-              <SavedMapRow
-                key={savedMap.id}
-                savedMap={savedMap}
-                onPress={() => dismissAndRun(() => onSelect(savedMap, savedMaps))}
-                onOptionsPress={() => dismissAndRun(() => setMenu({savedMap, isVisible: true}))}
-              />
-            ))}
-          </ScrollView>
+          <SavedMapList
+            savedMaps={savedMaps}
+            onPress={savedMap => dismissAndRun(() => onSelect(savedMap, savedMaps))}
+            onOptionsPress={savedMap => dismissAndRun(() => setMenu({savedMap, isVisible: true}))}
+          />
         )}
         <Button
           variant="tonal"
@@ -125,9 +147,10 @@ export function MyMapsSheet({isVisible, map, onSelect, onDismiss}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
-  rowButton: {flex: 1, gap: SPACING.md, minHeight: 52, borderRadius: RADII.photo},
+  stack: {paddingVertical: SPACING.xs},
+  rowButton: {flex: 1, columnGap: SPACING.md, minHeight: 52, borderRadius: RADII.photo},
   thumbnail: {width: '38%', maxWidth: 180},
-  text: {flex: 1},
+  text: {flexShrink: 1},
   list: {marginRight: -SPACING.md},
   listContent: {gap: SPACING.sm},
 });

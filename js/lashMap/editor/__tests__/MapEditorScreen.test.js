@@ -224,6 +224,15 @@ describe('saved maps', () => {
     expect(screen.getByText('Save map')).toBeDisabled();
   });
 
+  test('the maps after the first 20 are listed on request', async () => {
+    const savedMaps = Array.from({length: 21}, (_, index) => ({name: `Map ${index}`, map: SAVED_MAP.map}));
+    await openMapEditor({savedMaps});
+    await pressButton('My maps');
+    expect(await screen.findAllByText(/^Map \d+$/)).toHaveLength(20);
+    await pressButton('Show more maps');
+    expect(screen.getAllByText(/^Map \d+$/)).toHaveLength(21);
+  });
+
   test('choosing a saved map says when its strokes exceed the limit', async () => {
     const savedMap = {name: 'Soft fox', map: createMap({strokes: createStrokes(1, 3)})};
     await openMapEditor({map: createMap({strokes: createStrokes(100)}), savedMaps: [savedMap]});
