@@ -11,9 +11,9 @@ const SELECTED_COLORS = {background: 'primary', foreground: 'onPrimary'};
  * A radio button when `isSelected` is given, and a plain button otherwise.
  *
  * @param {{label: string, icon?: string, isSelected?: boolean, isCompact?: boolean, tone?: import('./tones').Tone}} props
- *   Compact chips share the width of their row. Also takes the props of `Pressable`.
+ *   Compact chips share the width of their row. Also takes the props of `Pressable`, and `maxFontSizeMultiplier`.
  */
-export function Chip({label, icon, isSelected, isCompact, tone, ...pressableProps}) {
+export function Chip({label, icon, isSelected, isCompact, tone, maxFontSizeMultiplier, ...pressableProps}) {
   const {colors} = useTheme();
   const {background, foreground, border = background} = isSelected ? SELECTED_COLORS : (TONES[tone] ?? PLAIN_COLORS);
   const colorStyle = {backgroundColor: colors[background], borderColor: colors[border]};
@@ -26,7 +26,12 @@ export function Chip({label, icon, isSelected, isCompact, tone, ...pressableProp
       {...pressableProps}>
       <View style={[styles.chip, isCompact && styles.compactChip, colorStyle]}>
         {icon && <Icon name={icon} size={16} color={foreground} />}
-        <Text variant={isCompact ? 'label' : 'chip'} color={foreground} numberOfLines={1} style={styles.label}>
+        <Text
+          variant={isCompact ? 'label' : 'chip'}
+          color={foreground}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={styles.label}>
           {label}
         </Text>
       </View>

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
-import {FONT_FAMILIES, MIN_TOUCH_SIZE, RADII, useTheme} from '../theme';
+import {FONT_FAMILIES, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADII, useTheme} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {TONES} from './tones';
@@ -55,6 +55,7 @@ export const KeyTile = memo(function KeyTile({
             isCentered
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.label}>
             {label}
           </Text>

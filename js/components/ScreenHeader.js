@@ -1,13 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {strings} from '../strings';
-import {MIN_TOUCH_SIZE, SPACING} from '../theme';
+import {MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING} from '../theme';
 import {IconButton} from './IconButton';
 import {useColumnStyle} from './Screen';
 import {Text} from './Text';
-
-// As in the system's navigation bars, because the header never scrolls and its text has one line.
-const MAX_FONT_SCALE = 1.3;
 
 /**
  * @param {object} props
@@ -34,7 +31,7 @@ export function ScreenHeader({isModal = false, title, subtitle, actions, childre
             role="heading"
             variant="rowTitle"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             isCentered={isModal}>
             {title}
           </Text>
@@ -44,7 +41,7 @@ export function ScreenHeader({isModal = false, title, subtitle, actions, childre
             variant="caption"
             color="onSurfaceVariant"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             isCentered={isModal}>
             {subtitle}
           </Text>

@@ -4,6 +4,8 @@ import {useIsLargeText} from './Screen';
 import {Text} from './Text';
 
 const TRACK_PADDING = 3;
+// Three labels still fit on one line of a phone.
+const MAX_UNWRAPPED_FONT_SCALE = 1.5;
 
 /**
  * @template Value
@@ -39,6 +41,7 @@ export function SegmentedControl({label, options, value, onChange, canWrap = fal
                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
                 isCentered
                 numberOfLines={1}
+                maxFontSizeMultiplier={canWrap ? undefined : MAX_UNWRAPPED_FONT_SCALE}
                 adjustsFontSizeToFit>
                 {option.label}
               </Text>

@@ -6,6 +6,8 @@ import {Text} from './Text';
 
 const REPEAT_DELAY_MS = 400;
 const REPEAT_INTERVAL_MS = 140;
+// Two steppers still fit side by side on a phone.
+const MAX_FONT_SCALE = 1.5;
 
 /** Steps once for a tap, and repeatedly while it is held, until it is released or disabled. */
 function StepButton({icon, label, isDisabled, onStep}) {
@@ -85,10 +87,15 @@ export function Stepper({
   return (
     <View role="group" aria-label={label} style={[styles.stepper, style]}>
       <View accessible style={styles.text}>
-        <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.label}>
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.label}>
           {label}
         </Text>
-        <Text variant="button" numberOfLines={1} style={styles.value}>
+        <Text variant="button" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.value}>
           {value}
         </Text>
       </View>

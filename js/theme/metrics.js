@@ -4,6 +4,9 @@ export const RADII = {input: 12, photo: 12, button: 16, card: 18, sheet: 24, pil
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** The `maxFontSizeMultiplier` of text in a bar or a key, which can neither wrap nor scroll. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 export const MAX_CONTENT_WIDTH = 640;
 
 export const ANIMATION_DURATION_MS = 220;

@@ -1,7 +1,7 @@
 import {memo, useCallback, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/Button';
-import {Screen, useColumnStyle, useIsTablet} from '../../components/Screen';
+import {Screen, useColumnStyle, useIsLargeText, useIsTablet} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useDiscardConfirmation} from '../../components/useDiscardConfirmation';
@@ -25,27 +25,35 @@ const DEFAULT_STROKE_STYLE = {color: STROKE_COLORS.pink, width: STROKE_WIDTHS.me
 // Below this width the three modes need the padding of the buttons beside them.
 const MIN_PADDED_HEADER_WIDTH = 360;
 
+/** With large text the modes take a row of their own. */
 const EditorHeader = memo(({mode, onModeChange, onDone}) => {
   const isNarrow = useWindowDimensions().width < MIN_PADDED_HEADER_WIDTH;
+  const isLargeText = useIsLargeText();
+  const columnStyle = useColumnStyle();
+  const modeProps = {label: strings.lashMap.editor.mode, options: MODE_OPTIONS, value: mode, onChange: onModeChange};
+  const doneButton = (
+    <Button
+      isCompact
+      variant="text"
+      label={strings.common.done}
+      onPress={onDone}
+      style={isNarrow && styles.narrowButton}
+    />
+  );
+
+  if (isLargeText) {
+    return (
+      <>
+        <ScreenHeader isModal actions={doneButton} />
+        <View style={columnStyle}>
+          <SegmentedControl {...modeProps} />
+        </View>
+      </>
+    );
+  }
   return (
-    <ScreenHeader
-      isModal
-      actions={
-        <Button
-          isCompact
-          variant="text"
-          label={strings.common.done}
-          onPress={onDone}
-          style={isNarrow && styles.narrowButton}
-        />
-      }>
-      <SegmentedControl
-        label={strings.lashMap.editor.mode}
-        options={MODE_OPTIONS}
-        value={mode}
-        onChange={onModeChange}
-        style={isNarrow ? styles.narrowModeControl : styles.modeControl}
-      />
+    <ScreenHeader isModal actions={doneButton}>
+      <SegmentedControl {...modeProps} style={isNarrow ? styles.narrowModeControl : styles.modeControl} />
     </ScreenHeader>
   );
 });

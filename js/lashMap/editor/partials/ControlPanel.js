@@ -6,7 +6,15 @@ import {Text} from '../../../components/Text';
 import {useToastClearance} from '../../../components/ToastProvider';
 import {useBottomInset} from '../../../components/useBottomInset';
 import {strings} from '../../../strings';
-import {CONTENT_COLUMN_STYLE, MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING, useTheme} from '../../../theme';
+import {
+  CONTENT_COLUMN_STYLE,
+  MAX_BAR_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SHADOWS,
+  SPACING,
+  useTheme,
+} from '../../../theme';
 
 // The height of every mode's controls at the default text size, so that the eyes stay in place when the mode changes.
 const MIN_CONTENT_HEIGHT = 232;
@@ -43,7 +51,13 @@ export function ControlPanel({children}) {
 /** The heading of the control panel. It stays on one line with large text, to leave the height to the controls. */
 export function PanelTitle({style, children}) {
   return (
-    <Text role="heading" variant="cardTitle" numberOfLines={1} adjustsFontSizeToFit style={[styles.title, style]}>
+    <Text
+      role="heading"
+      variant="cardTitle"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      style={[styles.title, style]}>
       {children}
     </Text>
   );

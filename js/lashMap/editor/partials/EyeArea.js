@@ -12,8 +12,8 @@ import {EditableEye} from './EditableEye';
 
 const EYE_OPTIONS = EYES.map(eye => ({value: eye, label: strings.lashMap.eyeNames[eye]}));
 
-// An upright tablet shows the trays under the eyes, at a fixed height so that a new tray does not move them.
-const TRAYS_HEIGHT = 300;
+// An upright tablet shows the trays under the eyes. They fill the remaining height, so a new tray moves nothing.
+const MIN_TRAYS_HEIGHT = 300;
 
 const EyeSwitch = memo(({eye, applyEdit, onHeightChange}) => (
   <View style={styles.switch} onLayout={event => onHeightChange(event.nativeEvent.layout.height)}>
@@ -38,7 +38,7 @@ export function EyeArea({editor, ...eyeProps}) {
   const layout = areaSize && computeEyeLayout(areaSize, switchHeight);
   const isSingle = layout?.arrangement === 'single';
   const hasTrays =
-    layout?.arrangement === 'row' && areaSize.height - layout.eyeWidth / CELL_ASPECT_RATIO >= TRAYS_HEIGHT;
+    layout?.arrangement === 'row' && areaSize.height - layout.eyeWidth / CELL_ASPECT_RATIO >= MIN_TRAYS_HEIGHT;
   const selectedEye = editor.state.zoneId.eye;
 
   return (
@@ -67,7 +67,7 @@ export function EyeArea({editor, ...eyeProps}) {
 const styles = StyleSheet.create({
   area: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: EYE_GAP},
   switch: {alignSelf: 'stretch'},
-  trays: {flexGrow: 0, width: '60%', height: TRAYS_HEIGHT - EYE_GAP},
+  trays: {flex: 1, alignSelf: 'stretch'},
   eyes: {gap: EYE_GAP},
   row: {flexDirection: 'row'},
 });

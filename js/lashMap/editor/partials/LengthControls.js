@@ -7,7 +7,7 @@ import {IconButton} from '../../../components/IconButton';
 import {KeyRow, KeyTile} from '../../../components/KeyTile';
 import {useAnnouncement} from '../../../components/useAnnouncement';
 import {strings} from '../../../strings';
-import {SPACING} from '../../../theme';
+import {MAX_BAR_FONT_SCALE, SPACING} from '../../../theme';
 import {formatRange} from '../../formatMapSummary';
 import {findZone, formatThickness, listDistinctCurls, listDistinctValues} from '../../zones';
 import {canEnterLength, deleteLength, enterLength, listSelectedZoneIds, stepZones} from '../zoneEdits';
@@ -63,6 +63,7 @@ const ScopeChips = memo(({isLinked, isAllZones, applyEdit}) => {
         label={width / fontScale < MIN_FULL_LABEL_WIDTH ? LABELS.both : strings.lashMap.bothEyes}
         aria-label={strings.lashMap.bothEyes}
         isSelected={isLinked}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onPress={() => applyEdit(toggleLink)}
       />
       <Chip
@@ -70,6 +71,7 @@ const ScopeChips = memo(({isLinked, isAllZones, applyEdit}) => {
         label={LABELS.all}
         aria-label={LABELS.allZones}
         isSelected={isAllZones}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onPress={() => applyEdit(toggleAllZones)}
       />
     </View>

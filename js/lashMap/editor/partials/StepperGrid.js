@@ -1,12 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import {memo} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../../../components/Screen';
 import {Stepper} from '../../../components/Stepper';
 import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
-
-// With larger text, a label and its value need the whole width.
-const MAX_ROW_FONT_SCALE = 1.3;
 
 const PropertyStepper = memo(({property, applyEdit, stepState, ...stepperProps}) => (
   <Stepper
@@ -27,13 +25,13 @@ const PropertyStepper = memo(({property, applyEdit, stepState, ...stepperProps})
  * @param {Function} props.stepState Takes the editor's state, a property and a direction, and returns the next state.
  */
 export function StepperGrid({editor: {state, applyEdit}, values, labels, stepState}) {
-  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
+  const isLargeText = useIsLargeText();
   const properties = Object.keys(values);
   const canStep = (property, direction) => !isEqual(stepState(state, property, direction), state);
 
   function getStyle(property) {
-    if (isStacked) {
-      return styles.full;
+    if (isLargeText) {
+      return styles.largeText;
     }
     if (properties.length === 3) {
       return property === 'thicknessMm' ? styles.wideThird : styles.third;
@@ -62,7 +60,7 @@ export function StepperGrid({editor: {state, applyEdit}, values, labels, stepSta
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, columnGap: SPACING.md},
-  full: {flexBasis: '100%'},
+  largeText: {flexGrow: 1, flexBasis: 160},
   half: {flexGrow: 1, flexBasis: '40%'},
   third: {flexGrow: 1, flexBasis: 86},
   // "Thickness 0.05" is the longest text.
