@@ -103,11 +103,10 @@ test('set detail after a failed read', async ({page, signIn}) => {
   await captureScreen(page, 'set-detail-read-failed');
 });
 
-test('set detail on a tablet in landscape', async ({page, signIn}) => {
+test('a tablet in landscape shows both eyes and the trays without scrolling', async ({page, signIn}) => {
   await signIn({clients: [{...CLIENT, lashSets: [{...LASH_SET, photoIndexes: [0, 1]}]}]});
   await openLastSet(page, 'Mara Vint');
-  await emulateDevice(page, {...DEVICES.tablet, viewport: {width: 1180, height: 820}});
+  await emulateDevice(page, DEVICES.landscape);
   await expect(page.getByRole('img', {name: /^Left eye/})).toBeVisible();
   await expect(page.getByRole('heading', {name: 'Trays'})).toBeInViewport();
-  await page.screenshot({path: 'build/screenshots/tablet-light/set-detail-landscape.png'});
 });

@@ -107,6 +107,9 @@ test('repeated set', async ({page, signIn}) => {
   await getTextField(page, 'Duration').fill('750');
   await captureScreen(page, 'set-editor-warning', getTextField(page, 'Glue'));
 
+  await getRadio(page, 'Removal').click();
+  await captureScreen(page, 'set-editor-dropped-map', page.getByText(/^Saving removes/));
+
   await getButton(page, 'Close').click();
   await captureScreen(page, 'set-editor-discard');
 });

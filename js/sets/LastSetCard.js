@@ -5,6 +5,7 @@ import {SetWarnings} from '../allergies/SetWarnings';
 import {Badge} from '../components/Badge';
 import {Card} from '../components/Card';
 import {NoteQuote} from '../components/NoteQuote';
+import {useIsLargeText} from '../components/Screen';
 import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
 import {formatShortDate} from '../domain/dates';
@@ -22,6 +23,7 @@ const TILE_SIZE = 48;
 
 function Heading({lashSet, today}) {
   const {date, type, reactionDetails} = lashSet;
+  const isLargeText = useIsLargeText();
   const visitLabel = getVisitLabel(lashSet);
   return (
     <View>
@@ -29,7 +31,7 @@ function Heading({lashSet, today}) {
         {joinDetails([strings.sets.lastSet, formatSetAge(date, today), date < today && formatShortDate(date, today)])}
       </Text>
       <View style={styles.titleRow}>
-        <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
+        <Text variant="cardTitle" numberOfLines={2} style={isLargeText ? styles.fullWidthTitle : styles.title}>
           {getSetTitle(lashSet)}
         </Text>
         {reactionDetails && <ReactionBadge />}
@@ -114,6 +116,7 @@ const styles = StyleSheet.create({
   summaryButton: {gap: 6, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm},
   titleRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6},
   title: {flexGrow: 1, flexBasis: 110},
+  fullWidthTitle: {width: '100%'},
   footer: {
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ReactionBadge} from '../allergies/ReactionNotices';
 import {Card} from '../components/Card';
+import {useIsLargeText} from '../components/Screen';
 import {Text} from '../components/Text';
 import {formatShortDate} from '../domain/dates';
 import {formatLift, formatTint} from '../domain/formatLift';
@@ -29,6 +30,7 @@ const PHOTO_SIZE = 44;
  */
 export const SetTimelineRow = memo(function SetTimelineRow({lashSet, previousSet, photos, today, onOpen}) {
   const {date, map, lift, tint, retentionPercent, reactionDetails} = lashSet;
+  const isLargeText = useIsLargeText();
   const title = getSetTitle(lashSet);
   const recipe = lift ? formatLift(lift) : formatMapSummary(map);
   const isMapChanged = Boolean(map && previousSet?.map) && !areMapsEqual(map, previousSet.map);
@@ -39,8 +41,8 @@ export const SetTimelineRow = memo(function SetTimelineRow({lashSet, previousSet
     isNotNil(retentionPercent) && strings.sets.formatRetention(retentionPercent),
   ]);
   return (
-    <Card onPress={() => onOpen(lashSet.id)} style={styles.row}>
-      <View style={styles.text}>
+    <Card onPress={() => onOpen(lashSet.id)} style={[styles.row, isLargeText && styles.wrappedRow]}>
+      <View style={isLargeText ? styles.fullWidthText : styles.text}>
         <Text variant="caption" color="onSurfaceVariant">
           {caption}
         </Text>
@@ -78,7 +80,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     paddingRight: SPACING.md,
   },
+  wrappedRow: {flexWrap: 'wrap'},
   text: {flex: 1},
+  fullWidthText: {width: '100%'},
   marks: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, marginTop: 2},
   map: {width: '26%', maxWidth: 160},
 });

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
+import {useIsTablet} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {listFieldValues, listSectionFields} from '../../../domain/lashSetFields';
@@ -20,7 +21,8 @@ function DetailRow({field: {label, value, section, isMultiline}}) {
     accessibilityHint: strings.setDetail.searchHint,
     onPress: () => navigation.push('RecordSearch', {query: value}),
   };
-  const layoutStyle = isMultiline ? styles.paragraph : styles.line;
+  const isTablet = useIsTablet();
+  const layoutStyle = !isMultiline && [styles.line, isTablet && styles.halfWidth];
   return (
     <Container accessible style={[styles.row, layoutStyle, {borderColor: colors.outlineVariant}]} {...buttonProps}>
       <Text color="onSurfaceVariant">{label}</Text>
@@ -64,18 +66,11 @@ export function DetailsCard({lashSet}) {
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.sm, paddingBottom: SPACING.xs},
-  rows: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xxl},
-  row: {maxWidth: '100%', paddingVertical: SPACING.md, borderTopWidth: 1},
-  // A tablet fits several lines abreast. A value that is too long for its line moves under its label.
-  line: {
-    flexGrow: 1,
-    flexBasis: 300,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.lg,
-  },
-  paragraph: {width: '100%'},
+  rows: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between'},
+  row: {width: '100%', paddingVertical: SPACING.md, borderTopWidth: 1},
+  // A value that is too long for its line moves under its label.
+  line: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.lg},
+  halfWidth: {width: '48%'},
   value: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%'},
   valueText: {flexShrink: 1, minWidth: 0},
 });

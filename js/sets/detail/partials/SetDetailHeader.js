@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {MenuSheet} from '../../../components/MenuSheet';
 import {ScreenHeader} from '../../../components/ScreenHeader';
@@ -9,30 +9,36 @@ import {formatShortDate} from '../../../domain/dates';
 import {getSetTitle, getSetTypeLabel, getVisitLabel} from '../../../domain/setSummary';
 import {isMapEmpty} from '../../../lashMap/zones';
 import {strings} from '../../../strings';
-import {SPACING} from '../../../theme';
+import {MAX_BAR_FONT_SCALE, SPACING} from '../../../theme';
 import {joinDetails} from '../../joinDetails';
 import {useDeleteLashSet} from '../../useDeleteLashSet';
 import {MoveSetSheet} from './MoveSetSheet';
 import {ShareMapSheet} from './ShareMapSheet';
 
-/** The date and the type appear nowhere else on the screen, so they wrap where a long name is shortened. */
+// Below this width, at the default text size, the client's name takes a line of its own.
+const MIN_SINGLE_LINE_WIDTH = 380;
+
+const CAPTION_PROPS = {variant: 'caption', color: 'onSurfaceVariant', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE};
+
+/** The date and the type appear nowhere else on the screen, so only the client's name is shortened. */
 function Title({client, lashSet}) {
   const today = useToday();
+  const {width, fontScale} = useWindowDimensions();
+  const isSingleLine = width / fontScale >= MIN_SINGLE_LINE_WIDTH;
   const visit = strings.setDetail.formatVisit(getSetTypeLabel(lashSet.type), getVisitLabel(lashSet));
   return (
-    <>
-      <Text role="heading" variant="rowTitle" numberOfLines={2}>
+    <View style={styles.title}>
+      <Text role="heading" variant="rowTitle" numberOfLines={2} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {getSetTitle(lashSet)}
       </Text>
-      <View accessible style={styles.subtitle}>
-        <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.subtitlePart}>
-          {`${client.name} ·`}
+      <View accessible style={isSingleLine && styles.subtitleRow}>
+        <Text {...CAPTION_PROPS} numberOfLines={1} style={styles.clientName}>
+          {client.name}
         </Text>
-        <Text variant="caption" color="onSurfaceVariant" style={styles.subtitlePart}>
-          {joinDetails([formatShortDate(lashSet.date, today), visit])}
-        </Text>
+        {isSingleLine && <Text {...CAPTION_PROPS}>·</Text>}
+        <Text {...CAPTION_PROPS}>{joinDetails([formatShortDate(lashSet.date, today), visit])}</Text>
       </View>
-    </>
+    </View>
   );
 }
 
@@ -93,6 +99,7 @@ export function SetDetailHeader({client, lashSet, photoCount, onEdit, onRecordRe
 }
 
 const styles = StyleSheet.create({
-  subtitle: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, marginBottom: 2},
-  subtitlePart: {maxWidth: '100%'},
+  title: {paddingBottom: SPACING.xs},
+  subtitleRow: {flexDirection: 'row', gap: SPACING.xs},
+  clientName: {flexShrink: 1},
 });

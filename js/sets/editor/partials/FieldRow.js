@@ -1,7 +1,6 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../../../components/Screen';
 import {SPACING} from '../../../theme';
-
-const MAX_ROW_FONT_SCALE = 1.3;
 
 function getColumnStyle(widthRatio) {
   return widthRatio > 0 ? {flex: widthRatio} : styles.contentWidth;
@@ -13,7 +12,7 @@ function getColumnStyle(widthRatio) {
  * @param {{widthRatios: number[], children: import('react').ReactElement[]}} props A ratio of 0 fits the content.
  */
 export function FieldRow({widthRatios, children}) {
-  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
+  const isStacked = useIsLargeText();
   return (
     <View style={isStacked ? styles.stack : styles.row}>
       {children.map((field, fieldIndex) => (

@@ -11,7 +11,7 @@ import {LASH_SET_FIELDS} from '../../../domain/lashSetFields';
 import {formatLayerSummary, formatMapSummary} from '../../../lashMap/formatMapSummary';
 import {LashMapView} from '../../../lashMap/LashMapView';
 import {strings} from '../../../strings';
-import {MIN_TOUCH_SIZE, SPACING} from '../../../theme';
+import {MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING} from '../../../theme';
 import {joinDetails} from '../../joinDetails';
 
 /** Shows the form's map and opens the Map editor, which returns its result through the draft. */
@@ -38,11 +38,11 @@ export const MapCard = memo(({control, getDraftValues}) => {
     <View>
       <Card aria-label={editMap} accessibilityHint={summary} onPress={openMapEditor} style={styles.card}>
         <View style={[styles.header, map && styles.headerWithRemoval]}>
-          <Text variant="cardTitle" style={styles.title}>
+          <Text variant="cardTitle" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.title}>
             {LASH_SET_FIELDS.map.label}
           </Text>
           <Icon name="pencil-outline" size={18} color="primary" />
-          <Text variant="bodyStrong" color="primary">
+          <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {editMap}
           </Text>
         </View>

@@ -1,10 +1,12 @@
 import {useWatch} from 'react-hook-form';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {AllergyBanner} from '../../../allergies/AllergyBanner';
 import {FirstUseNotice, SetWarnings, SetWarningSummary} from '../../../allergies/SetWarnings';
 import {Button} from '../../../components/Button';
 import {Footer} from '../../../components/Footer';
 import {IconButton} from '../../../components/IconButton';
 import {Notice} from '../../../components/Notice';
+import {useIsLargeText} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
 import {useRecentValues} from '../../../context';
 import {LASH_SET_FIELDS} from '../../../domain/lashSetFields';
@@ -32,6 +34,13 @@ function LiveWarning({Warning, control, lashSetId, ...warningProps}) {
   });
   const lashSet = {id: lashSetId, type, visitType, styleName, glue, products, tint: isLift({type}) ? tint : null};
   return <Warning lashSet={lashSet} {...warningProps} />;
+}
+
+/** Hidden while the user types with large text, when it would cover the focused field. */
+function FooterWarning(warningProps) {
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const isLargeText = useIsLargeText();
+  return isKeyboardVisible && isLargeText ? null : <LiveWarning Warning={SetWarningSummary} {...warningProps} />;
 }
 
 /** Names the values that the selected type or visit type hides, and that a save therefore removes. */
@@ -110,7 +119,7 @@ export function SetForm({client, records, baseSet, repeatSetId}) {
       </ScrollContent>
       <Footer>
         {writeError && <Notice message={writeError} />}
-        <LiveWarning Warning={SetWarningSummary} {...warningProps} />
+        <FooterWarning {...warningProps} />
         <Button label={strings.sets.editor.save} isLoading={isImportingPhotos} onPress={submitForm} />
       </Footer>
     </EditorScreen>
