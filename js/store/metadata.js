@@ -7,6 +7,7 @@ const INITIAL_METADATA = {
   cursor: null,
   // A migration sets it when an earlier release skipped records that it did not know, and still advanced its cursor.
   isFullPullDue: false,
+  resendProgress: null,
   lastSyncAt: null,
   lastSequence: 0,
   preferences: {},

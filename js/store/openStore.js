@@ -127,6 +127,8 @@ function createStore({database, getCurrentTime, deletePhotoFiles}) {
 
     readAllRecordIds: () =>
       runTransaction(transaction => readAllRecordIds(transaction, database.getTable('client').listIds())),
+    getResendProgress: () => getMetadata(database).resendProgress,
+    saveResendProgress: resendProgress => runTransaction(transaction => updateMetadata(transaction, {resendProgress})),
     readRestoreChanges: bindTransaction(readRestoreChanges),
     enqueueRestore: bindTransaction(enqueueRestore),
     uploadPhotoAgain: bindTransaction(uploadPhotoAgain),

@@ -100,17 +100,28 @@ async function recoverPhoto({store, platform}, {entity, entityId}) {
 }
 
 /**
- * Sends every record again, for a server that has lost the history of the store's cursor. The cursor stays lost, so an
- * interrupted resend starts over.
+ * @returns {Promise<{cursor?: string, lastIds: Record<string, string>}>} The last id of each entity that an interrupted
+ *   resend has sent, unless the server has been restored again since `cursor`.
+ */
+async function findResendProgress({store, api}) {
+  const progress = store.getResendProgress();
+  return progress?.cursor && !(await api.pullPage(progress.cursor)).isHistoryLost ? progress : {lastIds: {}};
+}
+
+/**
+ * Sends every record again, in the order of their ids, for a server that has lost the history of the store's cursor. The
+ * cursor stays lost, so the next cycle resumes an interrupted resend.
  *
  * @param {Services} services
  */
 export async function resendRecords(services) {
   const {store, api} = services;
+  let {cursor, lastIds} = await findResendProgress(services);
 
   async function resendBatch(changes) {
-    const {results} = await api.pushChanges({changes, lostCursor: store.getCursor()});
-    for (const [index, {error}] of results.entries()) {
+    const response = await api.pushChanges({changes, lostCursor: store.getCursor()});
+    cursor = response.cursor;
+    for (const [index, {error}] of response.results.entries()) {
       if (error?.code === 'record_not_found' && ENTITIES[changes[index].entity].isPhoto) {
         await recoverPhoto(services, changes[index]);
       } else if (error) {
@@ -120,8 +131,11 @@ export async function resendRecords(services) {
   }
 
   for (const [entity, ids] of Object.entries(await store.readAllRecordIds())) {
-    for (const idBatch of chunk(ids, RESEND_READ_COUNT)) {
+    const remainingIds = ids.filter(id => id > (lastIds[entity] ?? '')).sort();
+    for (const idBatch of chunk(remainingIds, RESEND_READ_COUNT)) {
       await sendInBatches(await store.readRestoreChanges(entity, idBatch), resendBatch);
+      lastIds = {...lastIds, [entity]: idBatch.at(-1)};
+      await store.saveResendProgress({cursor, lastIds});
     }
   }
 }

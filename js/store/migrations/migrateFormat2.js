@@ -59,6 +59,26 @@ async function readPendingPatchTests(jsonStorage, keys) {
   return [...resultsByClientId].filter(([, result]) => result === 'pending').map(([clientId]) => [clientId, true]);
 }
 
+/**
+ * Format 2 does not say which fields were edited, and a restored server takes back only edited ones. An allergy counts as
+ * edited, because the worst outcome of that is a warning to review.
+ */
+async function readClients(jsonStorage) {
+  return (await readIndexedRows(jsonStorage, 'client', 'clientIds')).map(([id, client]) => {
+    const {hasAllergy, createdAt, updatedAt} = client;
+    const fieldUpdatedAt = {hasAllergy: updatedAt, allergyDetails: updatedAt};
+    return [id, hasAllergy && updatedAt !== createdAt ? {...client, fieldUpdatedAt} : client];
+  });
+}
+
+/** A delete of format 2 would take newer work from other devices. */
+async function readChanges(jsonStorage) {
+  const limitDelete = change =>
+    change.op === 'delete' ? {...change, unmodifiedSince: change.payload.updatedAt} : change;
+  const rows = await readIndexedRows(jsonStorage, 'pendingChanges', 'pendingRecordIds');
+  return rows.map(([id, changes]) => [id, changes.map(limitDelete)]);
+}
+
 async function readUploads(jsonStorage) {
   const rows = await readIndexedRows(jsonStorage, 'pendingUpload', 'pendingUploadIds');
   const photos = await jsonStorage.readValues(rows.map(([id]) => `photo:${id}`));
@@ -72,7 +92,7 @@ async function writeFormat3(jsonStorage, keys) {
   await writeEntries(jsonStorage, Object.entries(await readChildLists(jsonStorage, keys)));
 
   const pagesByTableName = {
-    client: chunk(await readIndexedRows(jsonStorage, 'client', 'clientIds'), 20),
+    client: chunk(await readClients(jsonStorage), 20),
     summary: chunk(
       await readRows(
         jsonStorage,
@@ -81,7 +101,7 @@ async function writeFormat3(jsonStorage, keys) {
       20,
     ),
     pendingPatchTest: chunk(await readPendingPatchTests(jsonStorage, keys), 100),
-    change: chunk(await readIndexedRows(jsonStorage, 'pendingChanges', 'pendingRecordIds'), 1),
+    change: chunk(await readChanges(jsonStorage), 1),
     upload: chunk(await readUploads(jsonStorage), 20),
   };
   const pageCounts = {};

@@ -14,17 +14,9 @@ function dequeueChange(transaction, {id, entityId}) {
   );
 }
 
-/** A rejected create blocks its record's move, so it is sent again under the client that the record has moved to. */
-function applyRejection(change, error) {
-  const {payload, clientId} = change;
-  const isChildCreate = 'createdAt' in payload && 'clientId' in payload;
-  return {...change, error, payload: isChildCreate ? {...payload, clientId} : payload};
-}
-
 function recordAttempt(transaction, {id, entityId}, error) {
-  const countAttempt = change => ({...(error ? applyRejection(change, error) : change), attempts: change.attempts + 1});
   const changes = getRecordChanges(transaction, entityId).map(change =>
-    change.id === id ? countAttempt(change) : change,
+    change.id === id ? {...change, attempts: change.attempts + 1, error: error ?? change.error} : change,
   );
   setRecordChanges(transaction, entityId, changes);
 }

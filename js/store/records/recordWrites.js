@@ -19,6 +19,16 @@ async function updateIndexes(transaction, entity, oldRecords, newRecords) {
   }
 }
 
+/**
+ * A create is sent under the new client, so that nothing that happens to the old one can take or block it. The move
+ * stays queued, in case the create has been applied and its response was lost.
+ */
+function assignChange(change, clientId) {
+  const {payload} = change;
+  const isChildCreate = 'createdAt' in payload && 'clientId' in payload;
+  return {...change, clientId, payload: isChildCreate ? {...payload, clientId} : payload};
+}
+
 /** The queued work of a moved record and of its photos, and its draft, belong to its new client. */
 async function followMove(transaction, {id: movedId, clientId}) {
   const childEntries = Object.values((await transaction.readRow(CHILDREN_TABLE, movedId)) ?? {}).flat();
@@ -29,7 +39,7 @@ async function followMove(transaction, {id: movedId, clientId}) {
       transaction.setRow(
         CHANGE_TABLE,
         id,
-        changes.map(change => ({...change, clientId})),
+        changes.map(change => assignChange(change, clientId)),
       );
     }
     if (upload) {

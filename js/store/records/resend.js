@@ -69,5 +69,5 @@ export async function uploadPhotoAgain(transaction, entity, photoId, fileName) {
 /** Makes the next pull return every record. The tombstones of an unfinished pull may be of a history that is lost. */
 export function startFullPull(transaction, tombstoneIds) {
   tombstoneIds.forEach(id => transaction.removeRow(TOMBSTONE_TABLE, id));
-  updateMetadata(transaction, {cursor: null, isFullPullDue: false});
+  updateMetadata(transaction, {cursor: null, isFullPullDue: false, resendProgress: null});
 }

@@ -77,6 +77,16 @@ test('a pending photo is uploaded when another device has moved its set out of a
   expect(device.fakeApi.listRecords('photo')).toHaveLength(2);
 });
 
+test('a new set that is moved offline outlives the delete of its first client on another device', async () => {
+  const newSet = await saveTestSet(device, noor.id);
+  await device.store.moveRecord('lashSet', newSet.id, mara.id);
+  device.fakeApi.deleteRecord('client', noor.id);
+
+  await device.setOnline(true);
+
+  expect(countSets()).toEqual([2, 0]);
+});
+
 test('a form photo that moves before its upload arrives under its new client', async () => {
   const photoFile = device.createPhotoFile();
   await device.store.addPhotos('formPhoto', mara.id, [photoFile]);

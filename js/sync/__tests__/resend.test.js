@@ -83,6 +83,38 @@ test('a resend that is interrupted is repeated after a restart', async () => {
   expect(countServerRecords()).toEqual([1, 1, 0, 0]);
 });
 
+describe('a resend that was interrupted after the clients', () => {
+  beforeEach(async () => {
+    await device.store.createRecord('client', {name: 'Noor Haddad'});
+    await saveTestSet(device, mara.id);
+    await restoreServer();
+    device.fakeApi.interceptNextRequest('POST /sync', respond => {
+      device.fakeApi.setReachable(false);
+      return respond();
+    });
+    await device.setOnline(true);
+    await device.setOnline(false);
+  });
+
+  test('resumes with the sets', async () => {
+    const requestCount = device.fakeApi.listRequests('POST /sync').length;
+
+    await device.setOnline(true);
+
+    expect(device.fakeApi.listRequests('POST /sync').slice(requestCount)).toMatchObject([
+      {body: {changes: [{entity: 'lashSet'}]}},
+    ]);
+  });
+
+  test('starts over if the server has been restored again', async () => {
+    device.fakeApi.restoreBackup(backup);
+
+    await device.setOnline(true);
+
+    expect(countServerRecords()).toEqual([2, 1, 0, 0]);
+  });
+});
+
 test('a lost photo is uploaded again from its file', async () => {
   await saveTestSet(device, mara.id, {photoCount: 1});
   await restoreServer();
