@@ -115,6 +115,17 @@ describe('a store of format 2', () => {
   });
 });
 
+test('the draft of a saved set remembers the values that it replaces', async () => {
+  const storage = await createReleasedStorage();
+  const {id, clientId} = Object.values(FORMAT_2).find(value => value.styleName === 'Natural' && value.id);
+  const draft = {...FORMAT_2.draft, clientId, lashSetId: id, formValues: {styleName: 'Doll'}};
+  await storage.createStorage(`account-${accountId}`).setMany({draft: JSON.stringify(draft)});
+
+  const store = await openStorage(storage);
+
+  expect(store.getDraft().previousValues).toEqual({styleName: 'Natural'});
+});
+
 /** The id that the migration gives the draft is random. */
 function getEntriesWithoutDraftId(storage) {
   const entries = storage.getEntries();

@@ -1,5 +1,5 @@
 // A migration spells out its keys and shapes, so that a later format cannot change what it writes.
-import {chunk, orderBy} from 'es-toolkit';
+import {chunk, mapValues, orderBy} from 'es-toolkit';
 import {createId} from '../../utilities/createId';
 
 const BATCH_SIZE = 100;
@@ -88,6 +88,13 @@ async function readUploads(jsonStorage) {
   ]);
 }
 
+/** The draft of a saved set gains `previousValues`, so that its save does not erase a value that a later sync brings. */
+async function convertDraft(jsonStorage, draft) {
+  const [lashSet] = draft.lashSetId ? await jsonStorage.readValues([`lashSet:${draft.lashSetId}`]) : [];
+  const previousValues = lashSet && mapValues(draft.formValues, (_, fieldName) => lashSet[fieldName] ?? null);
+  return {...draft, id: createId(), previousValues};
+}
+
 async function writeFormat3(jsonStorage, keys) {
   await writeEntries(jsonStorage, Object.entries(await readChildLists(jsonStorage, keys)));
 
@@ -119,7 +126,7 @@ async function writeFormat3(jsonStorage, keys) {
     Object.entries({
       pageCounts,
       metadata: {...metadata, isFullPullDue: true},
-      draft: draft && {...draft, id: createId()},
+      draft: draft && (await convertDraft(jsonStorage, draft)),
     }),
   );
 }
