@@ -36,7 +36,9 @@ function Title({client, lashSet}) {
           {client.name}
         </Text>
         {isSingleLine && <Text {...CAPTION_PROPS}>·</Text>}
-        <Text {...CAPTION_PROPS}>{joinDetails([formatShortDate(lashSet.date, today), visit])}</Text>
+        <Text {...CAPTION_PROPS} style={styles.visit}>
+          {joinDetails([formatShortDate(lashSet.date, today), visit])}
+        </Text>
       </View>
     </View>
   );
@@ -101,5 +103,6 @@ export function SetDetailHeader({client, lashSet, photoCount, onEdit, onRecordRe
 const styles = StyleSheet.create({
   title: {paddingBottom: SPACING.xs},
   subtitleRow: {flexDirection: 'row', gap: SPACING.xs},
+  visit: {flexShrink: 0},
   clientName: {flexShrink: 1},
 });

@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ThemeProvider} from 'react-native-paper';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
@@ -14,6 +14,8 @@ import {MapDetailView} from '../../../lashMap/MapDetailView';
 import {TraysCard} from '../../../lashMap/TraysCard';
 import {strings} from '../../../strings';
 import {LIGHT_THEME, SPACING} from '../../../theme';
+
+const MAX_IMAGE_WIDTH = 342;
 
 /** Always in the light theme. It receives no text of the set, because even a style name can identify the client. */
 function SharedMapImage({ref, map, lashSetType}) {
@@ -46,6 +48,8 @@ function SharedMapImage({ref, map, lashSetType}) {
  */
 export function ShareMapSheet({isVisible, map, lashSetType, onDismiss}) {
   const {viewCapture, share, logger} = usePlatform();
+  // Wider than the sheet's text on a narrow phone, so that each tray keeps one line.
+  const width = Math.min(MAX_IMAGE_WIDTH, useWindowDimensions().width - 2 * SPACING.sm);
   const imageRef = useRef(null);
   const [status, setStatus] = useState('idle');
   const {action, message, submit, fileName, failed} = strings.setDetail.share;
@@ -82,7 +86,7 @@ export function ShareMapSheet({isVisible, map, lashSetType, onDismiss}) {
         />
       </View>
       {/* Below the buttons, because it can be taller than the screen. */}
-      <Card style={styles.preview}>
+      <Card style={[styles.preview, {width}]}>
         <SharedMapImage ref={imageRef} map={map} lashSetType={lashSetType} />
       </Card>
     </Sheet>
@@ -90,7 +94,7 @@ export function ShareMapSheet({isVisible, map, lashSetType, onDismiss}) {
 }
 
 const styles = StyleSheet.create({
-  preview: {alignSelf: 'center', width: '100%', maxWidth: 360, paddingHorizontal: 0, paddingVertical: 0},
+  preview: {alignSelf: 'center', paddingHorizontal: 0, paddingVertical: 0},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   action: {flexGrow: 1},
   image: {gap: SPACING.sm, padding: SPACING.md, backgroundColor: LIGHT_THEME.colors.background},
