@@ -9,6 +9,8 @@ import {strings} from '../strings';
 import {RADII, SPACING, useTheme} from '../theme';
 
 const MAX_WINDOW_HEIGHT_RATIO = 0.4;
+// The banner stays on screen, so at twice the size it would leave little room for the content under it.
+const TEXT_PROPS = {color: 'onAllergy', maxFontSizeMultiplier: 1.5};
 const MAX_LARGE_TEXT_LENGTH = 56;
 const MAX_COLLAPSED_LENGTH = 130;
 const COLLAPSED_PART_LENGTH = 55;
@@ -64,19 +66,19 @@ export function AllergyBanner({client}) {
           <Icon name="alert" size={26} color="onAllergy" />
           <View style={styles.text}>
             <View style={styles.titleRow}>
-              <Text variant="label" color="onAllergy" style={styles.text}>
+              <Text variant="label" {...TEXT_PROPS} style={styles.text}>
                 {title}
               </Text>
               {isExpandable && (
                 <>
-                  <Text variant="label" color="onAllergy">
+                  <Text variant="label" {...TEXT_PROPS}>
                     {isExpanded ? showLess : showAll}
                   </Text>
                   <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="onAllergy" />
                 </>
               )}
             </View>
-            <Text variant={fullText.length > MAX_LARGE_TEXT_LENGTH ? 'bodyStrong' : 'rowTitle'} color="onAllergy">
+            <Text variant={fullText.length > MAX_LARGE_TEXT_LENGTH ? 'bodyStrong' : 'rowTitle'} {...TEXT_PROPS}>
               {isExpandable && isExpanded ? fullText : detailsList.map(collapseDetails).join('\n') || noDetails}
             </Text>
           </View>

@@ -36,12 +36,18 @@ function getChipProps(records, today) {
 /**
  * The client's latest patch test. It opens the history.
  *
- * @param {{clientId: string, records: History}} props
+ * @param {{clientId: string, records: History, isCompact?: boolean}} props
  */
-export function PatchTestChip({clientId, records}) {
+export function PatchTestChip({clientId, records, isCompact}) {
   const navigation = useNavigation();
   const today = useToday();
-  return <Chip {...getChipProps(records, today)} onPress={() => navigation.navigate('PatchTests', {clientId})} />;
+  return (
+    <Chip
+      {...getChipProps(records, today)}
+      isCompact={isCompact}
+      onPress={() => navigation.navigate('PatchTests', {clientId})}
+    />
+  );
 }
 
 /**

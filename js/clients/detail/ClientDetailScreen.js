@@ -15,11 +15,12 @@ import {SetTimeline} from './partials/SetTimeline';
 // Past this offset the name has scrolled out of view, and the header shows it.
 const NAME_SCROLL_OFFSET = 40;
 
-// In a shorter window, preferences would push the last set out of view.
+// In a shorter window, or with larger text, preferences would push the last set out of view.
 const MIN_NOTES_FIRST_HEIGHT = 700;
 
 function PhoneLayout({client, records, savedSetId, onScroll}) {
-  const areNotesFirst = useWindowDimensions().height >= MIN_NOTES_FIRST_HEIGHT || records.lashSets.length === 0;
+  const {height, fontScale} = useWindowDimensions();
+  const areNotesFirst = height / fontScale >= MIN_NOTES_FIRST_HEIGHT || records.lashSets.length === 0;
   const notesCard = <ClientNotesCard client={client} />;
   return (
     <SetTimeline

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {PatchTestChip} from '../../../allergies/PatchTestStatus';
 import {ReactionNotices} from '../../../allergies/ReactionNotices';
 import {AllergyCheckLine} from '../../../components/AllergyCheckLine';
@@ -7,7 +7,6 @@ import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
 import {useDoubleTapGuard} from '../../../components/DoubleTapGuard';
 import {Notice} from '../../../components/Notice';
-import {useIsTablet} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useToday} from '../../../components/useToday';
 import {useLastSetSummary} from '../../../context';
@@ -27,12 +26,16 @@ import {ContactActions} from './ContactActions';
 const MAX_NARROW_NAME_LENGTH = 22;
 const MAX_NARROW_WORD_LENGTH = 11;
 const MAX_NARROW_CAPTION_LENGTH = 24;
+const MIN_NAME_WIDTH = 140;
+
+const MIN_REGULAR_CHIPS_WINDOW_WIDTH = 360;
 
 function isLongName(name) {
   return name.length > MAX_NARROW_NAME_LENGTH || name.split(/[\s-]/).some(word => word.length > MAX_NARROW_WORD_LENGTH);
 }
 
 function ClientTitle({client, today}) {
+  const {fontScale} = useWindowDimensions();
   const setCount = useLastSetSummary(client.id)?.setCount;
   const captionText = joinDetails([
     setCount && strings.clients.detail.formatSetCount(setCount),
@@ -48,7 +51,7 @@ function ClientTitle({client, today}) {
   return (
     <View style={styles.title}>
       <View style={styles.titleRow}>
-        <View style={[styles.name, isNameLong && styles.longName]}>
+        <View style={[styles.name, {flexBasis: isNameLong ? '100%' : MIN_NAME_WIDTH * fontScale}]}>
           <Text role="heading" variant={isNameLong ? 'cardTitle' : 'headline'} numberOfLines={2}>
             {client.name}
           </Text>
@@ -61,11 +64,12 @@ function ClientTitle({client, today}) {
   );
 }
 
-function ConsultationChip({client, today}) {
+function ConsultationChip({client, today, isCompact}) {
   const navigation = useNavigation();
   const {title, formatConsent} = strings.clients.consultation;
   return (
     <Chip
+      isCompact={isCompact}
       icon={client.consentDate ? 'clipboard-check-outline' : 'clipboard-text-outline'}
       label={client.consentDate ? formatConsent(formatShortDate(client.consentDate, today)) : title}
       onPress={() => navigation.navigate('Consultation', {clientId: client.id})}
@@ -94,7 +98,7 @@ function ArchivedNotice({client}) {
  */
 export function ClientProfile({client, records}) {
   const today = useToday();
-  const isTablet = useIsTablet();
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_CHIPS_WINDOW_WIDTH;
   // "Mark as none known" takes the position of Restore.
   useDoubleTapGuard(client.isArchived);
   return (
@@ -102,9 +106,9 @@ export function ClientProfile({client, records}) {
       <View>
         <ClientTitle client={client} today={today} />
         <View style={styles.chips}>
-          <ChipRow isWrapped={isTablet}>
-            <ConsultationChip client={client} today={today} />
-            <PatchTestChip clientId={client.id} records={records} />
+          <ChipRow isWrapped>
+            <ConsultationChip client={client} today={today} isCompact={isCompact} />
+            <PatchTestChip clientId={client.id} records={records} isCompact={isCompact} />
           </ChipRow>
         </View>
       </View>
@@ -122,8 +126,7 @@ export function ClientProfile({client, records}) {
 const styles = StyleSheet.create({
   title: {gap: SPACING.xs},
   titleRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm},
-  name: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
-  longName: {flexBasis: '100%'},
+  name: {flexGrow: 1, flexShrink: 1},
   // A chip's touch target extends past its outline.
   chips: {marginTop: SPACING.xs, marginBottom: -SPACING.xs},
 });

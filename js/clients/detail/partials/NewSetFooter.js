@@ -13,7 +13,8 @@ export function NewSetFooter({clientId}) {
   const {openNewSetEditor} = useFreeLimits();
   const repeatSet = useRepeatSet(clientId);
   const summary = useLastSetSummary(clientId);
-  const buttonStyle = [styles.button, useIsTablet() && styles.tabletButton];
+  const isTablet = useIsTablet();
+  const buttonStyle = [styles.button, isTablet && styles.tabletButton];
   return (
     <Footer style={styles.buttons}>
       <Button
@@ -28,7 +29,7 @@ export function NewSetFooter({clientId}) {
           label={strings.clients.detail.repeatLastSet}
           icon="repeat"
           onPress={() => repeatSet(summary.lashSetId)}
-          style={[buttonStyle, styles.repeatButton]}
+          style={[buttonStyle, !isTablet && styles.repeatButton]}
         />
       )}
     </Footer>
@@ -39,5 +40,5 @@ const styles = StyleSheet.create({
   buttons: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm},
   button: {flexGrow: 1, paddingHorizontal: SPACING.sm},
   repeatButton: {flexGrow: 2},
-  tabletButton: {flexBasis: 192, maxWidth: 192},
+  tabletButton: {flexGrow: 0, minWidth: 220, paddingHorizontal: SPACING.lg},
 });
