@@ -55,7 +55,7 @@ test('client list and search', async ({page, signIn}) => {
   await captureScreen(page, 'client-list-infill-due');
 
   await page.getByRole('radio', {name: 'Lapsed'}).click();
-  await captureScreen(page, 'client-list-lapsed');
+  await captureScreen(page, 'client-list-lapsed', page.getByRole('radio', {name: 'Lapsed'}));
 
   await page.getByRole('searchbox').fill('vin');
   await captureScreen(page, 'client-search');
@@ -100,7 +100,7 @@ test('Quick add hints and errors', async ({page, signIn}) => {
   await getButton(page, 'Add Latex').click();
   await getTextField(page, 'Email').fill('abc@');
   await getButton(page, 'Save client').click();
-  await captureScreen(page, 'client-form-error');
+  await captureScreen(page, 'client-form-error', getTextField(page, 'Email'));
 
   await page.getByRole('switch', {name: 'Has an allergy'}).click();
   await captureScreen(page, 'client-form-allergy-off');

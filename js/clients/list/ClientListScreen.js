@@ -1,7 +1,8 @@
+import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../components/Chip';
 import {ChipRow} from '../../components/ChipRow';
-import {Screen} from '../../components/Screen';
+import {Screen, useIsTablet} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import {DraftNotice} from '../../sets/DraftNotice';
@@ -17,14 +18,23 @@ import {NewClientButton} from './partials/NewClientButton';
 import {useClientList} from './useClientList';
 
 function FilterChips({entriesByFilter, selectedFilterName, onSelect}) {
+  const isWrapped = useIsTablet();
+  const rowRef = useRef(null);
+
+  // The row is mounted again after a search, and would hide the filter that still narrows the list.
+  function scrollToChip({nativeEvent: {layout}}) {
+    rowRef.current.scrollTo({x: Math.max(layout.x - SPACING.xl, 0), animated: false});
+  }
+
   return (
-    <ChipRow role="radiogroup" aria-label={strings.clients.filters.label}>
+    <ChipRow ref={rowRef} isWrapped={isWrapped} role="radiogroup" aria-label={strings.clients.filters.label}>
       {Object.entries(entriesByFilter).map(([filterName, entries]) => (
         <Chip
           key={filterName}
           label={`${strings.clients.filters.names[filterName]} ${entries.length}`}
           isSelected={filterName === selectedFilterName}
           onPress={() => onSelect(filterName)}
+          onLayout={filterName === selectedFilterName && !isWrapped ? scrollToChip : undefined}
         />
       ))}
     </ChipRow>

@@ -1,5 +1,5 @@
 import {useRef} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, TextInput, useWindowDimensions, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {strings} from '../../strings';
@@ -7,11 +7,14 @@ import {RADII, SPACING, TEXT_VARIANTS, useTheme} from '../../theme';
 
 // Longer than any searchable field.
 const MAX_QUERY_LENGTH = 300;
+const MIN_FULL_PLACEHOLDER_WINDOW_WIDTH = 340;
 
 /** @param {{query: string, onChange: (query: string) => void}} props Also takes the props of `TextInput`. */
 export function SearchField({query, onChange, ...inputProps}) {
   const {colors} = useTheme();
   const inputRef = useRef(null);
+  const {width, fontScale} = useWindowDimensions();
+  const {label, placeholder, clear} = strings.clients.search;
 
   function clearQuery() {
     onChange('');
@@ -24,8 +27,8 @@ export function SearchField({query, onChange, ...inputProps}) {
       <TextInput
         ref={inputRef}
         role="searchbox"
-        aria-label={strings.clients.search.label}
-        placeholder={strings.clients.search.placeholder}
+        aria-label={label}
+        placeholder={width / fontScale < MIN_FULL_PLACEHOLDER_WINDOW_WIDTH ? label : placeholder}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         autoCapitalize="words"
@@ -38,14 +41,7 @@ export function SearchField({query, onChange, ...inputProps}) {
         style={[styles.input, {color: colors.onSurface}]}
         {...inputProps}
       />
-      {query !== '' && (
-        <IconButton
-          icon="close-circle"
-          label={strings.clients.search.clear}
-          color="onSurfaceVariant"
-          onPress={clearQuery}
-        />
-      )}
+      {query !== '' && <IconButton icon="close-circle" label={clear} color="onSurfaceVariant" onPress={clearQuery} />}
     </View>
   );
 }

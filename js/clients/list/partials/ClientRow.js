@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {Badge} from '../../../components/Badge';
+import {useIsLargeText} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {isFlagged} from '../../../domain/allergies';
 import {countDaysBetween, formatAge} from '../../../domain/dates';
@@ -10,8 +11,8 @@ import {joinDetails} from '../../../sets/joinDetails';
 import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
 import {highlightMatches} from '../../search/highlightMatches';
-import {CardSegment} from './CardSegment';
 import {HighlightedText} from '../../search/HighlightedText';
+import {CardSegment} from './CardSegment';
 
 function formatLastSet(summary, isFirstSync) {
   if (summary) {
@@ -46,6 +47,7 @@ export const ClientRow = memo(function ClientRow({
   onOpen,
 }) {
   const {client, summary} = entry;
+  const isLargeText = useIsLargeText();
   const {nameSegments, contactSegments} = highlightMatches(client, terms);
   const subtitleSegments = contactSegments ?? [{text: formatLastSet(summary, isFirstSync), isMatch: false}];
   const age = summary && (isAgeInDays ? formatDayCount : formatAge)(summary.lastSetAt, today);
@@ -66,7 +68,7 @@ export const ClientRow = memo(function ClientRow({
       isLast={isLast}
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => onOpen(client.id)}>
-      <Avatar id={client.id} name={client.name} />
+      {!isLargeText && <Avatar id={client.id} name={client.name} />}
       <View style={styles.text}>
         <HighlightedText segments={nameSegments} variant="rowTitle" numberOfLines={2} style={styles.name} />
         {hasAllergy && <Badge label={strings.common.allergy.title} tone="allergy" icon="alert" />}
@@ -74,7 +76,7 @@ export const ClientRow = memo(function ClientRow({
         <HighlightedText
           segments={subtitleSegments}
           color="onSurfaceVariant"
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 2 : 1}
           style={styles.subtitle}
         />
       </View>
