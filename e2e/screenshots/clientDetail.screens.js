@@ -60,5 +60,5 @@ test('first consultation', async ({page, signIn}) => {
 
   await getTextField(page, 'Date of birth').pressSequentially('31021995');
   await getButton(page, 'Save').click();
-  await captureScreen(page, 'consultation-error');
+  await captureScreen(page, 'consultation-error', page.getByText(/^Enter a date like/));
 });

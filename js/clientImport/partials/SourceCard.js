@@ -24,7 +24,7 @@ export function SourceCard({source, columns, onChangeFile, onMatchColumn}) {
           description={fileName}
           title={table ? formatRowCount(table.rows.length) : formatContactCount(contacts.length)}
           trailing={
-            <Text variant="bodyStrong" color="primary">
+            <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.3}>
               {change}
             </Text>
           }

@@ -54,7 +54,7 @@ export function PhotoConsentField({control}) {
   const options = [true, false, null].map(value => ({value, label: format(value)}));
   return (
     <Field label={label}>
-      <SegmentedControl label={label} options={options} value={field.value} onChange={field.onChange} />
+      <SegmentedControl canWrap label={label} options={options} value={field.value} onChange={field.onChange} />
     </Field>
   );
 }

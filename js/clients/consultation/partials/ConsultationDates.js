@@ -6,6 +6,7 @@ import {ChipRow} from '../../../components/ChipRow';
 import {useDoubleTapGuard} from '../../../components/DoubleTapGuard';
 import {formatLongDate, getToday} from '../../../domain/dates';
 import {DEVICE_DATE_TEMPLATE, formatTypedDate, insertDateSeparators, parseTypedDate} from '../../../domain/typedDates';
+import {FieldRow} from '../../../sets/editor/partials/FieldRow';
 import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
 import {ClientTextField} from '../../partials/ClientTextField';
@@ -48,14 +49,13 @@ function TypedDateField({control, name, client, hasTodayChip = false}) {
 /** @param {{control: import('react-hook-form').Control, client: import('../../../Types').Client}} props */
 export function ConsultationDates({control, client}) {
   return (
-    <View style={styles.row}>
+    <FieldRow widthRatios={[1, 1]}>
       <TypedDateField control={control} name="birthDate" client={client} />
       <TypedDateField control={control} name="consentDate" client={client} hasTodayChip />
-    </View>
+    </FieldRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: SPACING.sm},
-  field: {flex: 1, gap: SPACING.xs},
+  field: {gap: SPACING.xs},
 });

@@ -24,6 +24,7 @@ export function PatchTestFields({control, setFocus}) {
       <DateField label={fields.date} value={dateField.value} onChange={dateField.onChange} />
       <Field label={fields.result}>
         <SegmentedControl
+          canWrap
           label={fields.result}
           options={RESULT_OPTIONS}
           value={resultField.value}
