@@ -36,6 +36,10 @@ test.describe('two devices', () => {
     await expect(getButton(page, 'Keep both')).toBeVisible();
     await captureScreen(page, 'superseded-allergy');
 
+    await clickButtons(page, 'Edit client');
+    await captureScreen(page, 'superseded-allergy-form', page.getByText(/^Another device wrote/));
+    await clickButtons(page, 'Close');
+
     await clickButtons(page, 'Dismiss');
     await captureScreen(page, 'superseded-allergy-dismiss');
   });

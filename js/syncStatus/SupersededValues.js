@@ -20,18 +20,17 @@ import {useValueReview} from './useValueReview';
 
 const reviewStrings = strings.syncStatus.supersededValues;
 
+function formatMap(map) {
+  return [formatMapSummary(map) ?? reviewStrings.freehandOnly, formatLayerSummary(map)].filter(Boolean).join(' · ');
+}
+
 function Version({fieldName, field: {format = String}, label, value, color}) {
-  if (!value) {
-    return <NoteQuote label={label} text={reviewStrings.empty} color={color} />;
-  }
-  if (fieldName !== 'map') {
-    return <NoteQuote label={label} text={format(value)} color={color} />;
-  }
-  const summaries = [formatMapSummary(value) ?? reviewStrings.freehandOnly, formatLayerSummary(value)];
+  const isMap = fieldName === 'map' && Boolean(value);
+  const formatValue = isMap ? formatMap : format;
   return (
-    <View style={styles.map}>
-      <NoteQuote label={label} text={summaries.filter(Boolean).join(' · ')} color={color} />
-      <LashMapView map={value} variant="card" />
+    <View style={styles.version}>
+      <NoteQuote label={label} text={value ? formatValue(value) : reviewStrings.empty} color={color} />
+      {isMap && <LashMapView map={value} variant="card" />}
     </View>
   );
 }
@@ -78,13 +77,15 @@ function ValueReview({entity, record, recordName, supersededValue, onShorten}) {
   return (
     <View style={styles.review}>
       <Text variant="bodyStrong">{recordName ? `${field.label} · ${recordName}` : field.label}</Text>
-      <Version {...versionProps} label={reviewStrings.current} value={currentValue} color="onSurfaceVariant" />
-      <Version
-        {...versionProps}
-        label={reviewStrings.formatOther(formatMoment(updatedAt))}
-        value={value}
-        color="warning"
-      />
+      <View style={styles.versions}>
+        <Version {...versionProps} label={reviewStrings.current} value={currentValue} color="onSurfaceVariant" />
+        <Version
+          {...versionProps}
+          label={reviewStrings.formatOther(formatMoment(updatedAt))}
+          value={value}
+          color="warning"
+        />
+      </View>
       {errorMessage && <Notice message={errorMessage} />}
       <View style={styles.actions}>
         {combinedText && <Button isCompact label={reviewStrings.keepBoth} onPress={keepBoth} style={styles.action} />}
@@ -168,7 +169,9 @@ const styles = StyleSheet.create({
   },
   title: {flex: 1},
   review: {gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
-  map: {gap: SPACING.sm, maxWidth: 420},
+  // Side by side where two fit.
+  versions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
+  version: {flexGrow: 1, flexShrink: 1, flexBasis: 320, gap: SPACING.sm},
   actions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs},
   action: {flexGrow: 1},
 });
