@@ -117,6 +117,21 @@ test('pasted invisible characters and a name of 80 emoji save and sync', async (
   await expect(secondPage.getByText('Notes Wears glasses', {exact: true})).toBeVisible();
 });
 
+test('the selected filter is in view again after a search', async ({page, signIn}) => {
+  await signIn({
+    clients: [
+      {name: 'Hana Sato', patchTests: [{result: 'pending'}]},
+      {name: 'Mara Vint', isArchived: true},
+    ],
+  });
+  await page.getByRole('radio', {name: 'Archived'}).click();
+  await page.getByRole('searchbox').fill('hana');
+
+  await getButton(page, 'Clear search').click();
+
+  await expect(page.getByRole('radio', {name: 'Archived'})).toBeInViewport();
+});
+
 test('a double tap on Delete client leaves the confirmation open', async ({page, signIn}) => {
   await signIn({clients: [{name: 'Mara Vint'}]});
   await getButton(page, /Mara Vint/).click();

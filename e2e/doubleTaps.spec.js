@@ -1,5 +1,6 @@
 import {getDateDaysAgo} from '../dev/seed/getDateDaysAgo';
 import {expect, getButton, test} from './support/fixtures';
+import {getTextField} from './support/getTextField';
 import {getRadio, openNewMap, tapZone} from './support/lashMap';
 
 const MARA = {name: 'Mara Vint', lashSets: [{date: getDateDaysAgo(14), type: 'hybrid', photoIndexes: [0, 1]}]};
@@ -81,6 +82,26 @@ for (const [reducedMotion, intervalMs] of [
     });
   });
 }
+
+test('an allergen chip adds one allergen', async ({page, signIn}) => {
+  await signIn();
+  await getButton(page, 'Add client').click();
+  await page.getByRole('switch', {name: 'Has an allergy'}).click();
+
+  await doubleTap(getButton(page, 'Add Latex'), 150);
+
+  await expect(getTextField(page, 'Allergy details')).toHaveValue('Latex');
+});
+
+test('Restore does not mark a client as having no known allergies', async ({page, signIn}) => {
+  await signIn({clients: [{name: 'Mara Vint', isArchived: true}]});
+  await getButton(page, 'Show archived clients').click();
+  await getButton(page, /^Mara Vint/).click();
+
+  await doubleTap(getButton(page, 'Restore'), 150);
+
+  await expect(page.getByText('Allergies not checked')).toBeVisible();
+});
 
 test('a stepper takes both taps', async ({page, signIn}) => {
   await signIn({clients: [MARA]});
