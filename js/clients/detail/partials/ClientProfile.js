@@ -51,7 +51,7 @@ function ClientTitle({client, today}) {
   return (
     <View style={styles.title}>
       <View style={styles.titleRow}>
-        <View style={[styles.name, {flexBasis: isNameLong ? '100%' : MIN_NAME_WIDTH * fontScale}]}>
+        <View style={[styles.name, {flexBasis: MIN_NAME_WIDTH * fontScale}, isNameLong && styles.longName]}>
           <Text role="heading" variant={isNameLong ? 'cardTitle' : 'headline'} numberOfLines={2}>
             {client.name}
           </Text>
@@ -127,6 +127,7 @@ const styles = StyleSheet.create({
   title: {gap: SPACING.xs},
   titleRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm},
   name: {flexGrow: 1, flexShrink: 1},
+  longName: {flexBasis: '100%'},
   // A chip's touch target extends past its outline.
   chips: {marginTop: SPACING.xs, marginBottom: -SPACING.xs},
 });
