@@ -1,6 +1,7 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../theme';
 import {Icon} from './Icon';
+import {useIsLargeText} from './Screen';
 import {Text} from './Text';
 import {TONES} from './tones';
 
@@ -15,6 +16,7 @@ const SELECTED_COLORS = {background: 'primary', foreground: 'onPrimary'};
  */
 export function Chip({label, icon, isSelected, isCompact, tone, maxFontSizeMultiplier, ...pressableProps}) {
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
   const {background, foreground, border = background} = isSelected ? SELECTED_COLORS : (TONES[tone] ?? PLAIN_COLORS);
   const colorStyle = {backgroundColor: colors[background], borderColor: colors[border]};
   return (
@@ -22,7 +24,12 @@ export function Chip({label, icon, isSelected, isCompact, tone, maxFontSizeMulti
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-label={label}
       aria-checked={isSelected}
-      style={({pressed}) => [styles.touchTarget, isCompact && styles.compactTouchTarget, pressed && styles.pressed]}
+      style={({pressed}) => [
+        styles.touchTarget,
+        isLargeText && styles.largeTouchTarget,
+        isCompact && styles.compactTouchTarget,
+        pressed && styles.pressed,
+      ]}
       {...pressableProps}>
       <View style={[styles.chip, isCompact && styles.compactChip, colorStyle]}>
         {icon && <Icon name={icon} size={16} color={foreground} />}
@@ -41,6 +48,7 @@ export function Chip({label, icon, isSelected, isCompact, tone, maxFontSizeMulti
 
 const styles = StyleSheet.create({
   touchTarget: {maxWidth: 280, paddingVertical: SPACING.xs},
+  largeTouchTarget: {maxWidth: '100%'},
   compactTouchTarget: {flexGrow: 1, minWidth: MIN_TOUCH_SIZE},
   pressed: {opacity: 0.6},
   chip: {

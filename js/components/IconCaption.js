@@ -1,4 +1,5 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {TEXT_VARIANTS} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
@@ -7,7 +8,9 @@ export function IconCaption({icon, text, color = 'onSurfaceVariant'}) {
   const {fontScale} = useWindowDimensions();
   return (
     <View style={styles.caption}>
-      <Icon name={icon} size={17 * fontScale} color={color} />
+      <View style={[styles.icon, {height: TEXT_VARIANTS.caption.lineHeight * fontScale}]}>
+        <Icon name={icon} size={17} color={color} />
+      </View>
       <Text variant="caption" color={color} numberOfLines={Math.round(2 * fontScale)} style={styles.text}>
         {text}
       </Text>
@@ -17,5 +20,6 @@ export function IconCaption({icon, text, color = 'onSurfaceVariant'}) {
 
 const styles = StyleSheet.create({
   caption: {flexDirection: 'row', gap: 6},
+  icon: {justifyContent: 'center'},
   text: {flex: 1},
 });

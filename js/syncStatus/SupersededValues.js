@@ -24,13 +24,14 @@ function formatMap(map) {
   return [formatMapSummary(map) ?? reviewStrings.freehandOnly, formatLayerSummary(map)].filter(Boolean).join(' · ');
 }
 
-function Version({fieldName, field: {format = String}, label, value, color}) {
+function Version({fieldName, field: {format = String}, label, value, color, children}) {
   const isMap = fieldName === 'map' && Boolean(value);
   const formatValue = isMap ? formatMap : format;
   return (
     <View style={styles.version}>
       <NoteQuote label={label} text={value ? formatValue(value) : reviewStrings.empty} color={color} />
       {isMap && <LashMapView map={value} variant="card" />}
+      {children}
     </View>
   );
 }
@@ -83,20 +84,28 @@ function ValueReview({entity, record, recordName, supersededValue, onShorten}) {
           {...versionProps}
           label={reviewStrings.formatOther(formatMoment(updatedAt))}
           value={value}
-          color="warning"
-        />
-      </View>
-      {errorMessage && <Notice message={errorMessage} />}
-      <View style={styles.actions}>
-        {combinedText && <Button isCompact label={reviewStrings.keepBoth} onPress={keepBoth} style={styles.action} />}
-        <Button
-          isCompact
-          variant="tonal"
-          label={reviewStrings.use}
-          onPress={replaceCurrentValue}
-          style={styles.action}
-        />
-        <Button isCompact variant="text" label={reviewStrings.dismiss} onPress={dismissValue} style={styles.action} />
+          color="warning">
+          {errorMessage && <Notice message={errorMessage} />}
+          <View style={styles.actions}>
+            {combinedText && (
+              <Button isCompact label={reviewStrings.keepBoth} onPress={keepBoth} style={styles.action} />
+            )}
+            <Button
+              isCompact
+              variant="tonal"
+              label={reviewStrings.use}
+              onPress={replaceCurrentValue}
+              style={styles.action}
+            />
+            <Button
+              isCompact
+              variant="text"
+              label={reviewStrings.dismiss}
+              onPress={dismissValue}
+              style={styles.action}
+            />
+          </View>
+        </Version>
       </View>
     </View>
   );
@@ -169,9 +178,9 @@ const styles = StyleSheet.create({
   },
   title: {flex: 1},
   review: {gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
-  // Side by side where two fit.
+  // Side by side where two fit. The actions stay under the version that they apply to.
   versions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
-  version: {flexGrow: 1, flexShrink: 1, flexBasis: 320, gap: SPACING.sm},
+  version: {flexGrow: 1, flexShrink: 1, flexBasis: 320, gap: SPACING.md},
   actions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs},
   action: {flexGrow: 1},
 });

@@ -17,8 +17,12 @@ import {EmptyClientList} from './partials/EmptyClientList';
 import {NewClientButton} from './partials/NewClientButton';
 import {useClientList} from './useClientList';
 
+// More chips fit on one line of a tablet only when they are compact.
+const MAX_REGULAR_CHIP_COUNT = 5;
+
 function FilterChips({entriesByFilter, selectedFilterName, onSelect}) {
   const isWrapped = useIsTablet();
+  const isCompact = isWrapped && Object.keys(entriesByFilter).length > MAX_REGULAR_CHIP_COUNT;
   const rowRef = useRef(null);
 
   // The row is mounted again after a search, and would hide the filter that still narrows the list.
@@ -32,6 +36,7 @@ function FilterChips({entriesByFilter, selectedFilterName, onSelect}) {
         <Chip
           key={filterName}
           label={`${strings.clients.filters.names[filterName]} ${entries.length}`}
+          isCompact={isCompact}
           isSelected={filterName === selectedFilterName}
           onPress={() => onSelect(filterName)}
           onLayout={filterName === selectedFilterName && !isWrapped ? scrollToChip : undefined}
