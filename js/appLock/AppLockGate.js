@@ -59,7 +59,7 @@ export function AppLockGate({children}) {
 
 const styles = StyleSheet.create({
   cover: {alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, padding: SPACING.xl},
-  message: {maxWidth: 300},
+  message: {maxWidth: 260},
   button: {minWidth: 200, marginTop: SPACING.xl},
   content: {flex: 1},
 });

@@ -24,7 +24,7 @@ function AccountCard() {
   return (
     <Card>
       <SummaryRow leading={<Avatar id={accountId} name={email} />} caption={strings.settings.signedInWithGoogle}>
-        <Text variant="rowTitle" numberOfLines={1} ellipsizeMode="middle" maxFontSizeMultiplier={1.3}>
+        <Text variant="rowTitle" numberOfLines={1} ellipsizeMode="middle" maxFontSizeMultiplier={1.6}>
           {email}
         </Text>
       </SummaryRow>

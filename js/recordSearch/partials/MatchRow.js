@@ -6,6 +6,7 @@ import {CardSegment} from '../../clients/list/partials/CardSegment';
 import {HighlightedText} from '../../clients/search/HighlightedText';
 import {Avatar} from '../../components/Avatar';
 import {Badge} from '../../components/Badge';
+import {useIsLargeText} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useClient} from '../../context';
 import {formatShortDate} from '../../domain/dates';
@@ -26,6 +27,7 @@ const ROUTE_NAMES = {lashSet: 'SetDetail', patchTest: 'PatchTests', client: 'Cli
 export const MatchRow = memo(function MatchRow({match: {entity, record, clientId}, patterns, today, isFirst, isLast}) {
   const navigation = useNavigation();
   const client = useClient(clientId);
+  const isLargeText = useIsLargeText();
   // A deleted client leaves the results with the next scan.
   if (!client) {
     return null;
@@ -41,6 +43,11 @@ export const MatchRow = memo(function MatchRow({match: {entity, record, clientId
     date,
   ];
   const routeParams = entity === 'lashSet' ? {clientId, lashSetId: record.id} : {clientId};
+  const dateText = date && (
+    <Text variant="caption" color="onSurfaceVariant" style={!isLargeText && styles.trailingDate}>
+      {date}
+    </Text>
+  );
 
   return (
     <CardSegment
@@ -56,12 +63,9 @@ export const MatchRow = memo(function MatchRow({match: {entity, record, clientId
         {hasReacted && <ReactionBadge />}
         {client.isArchived && <Badge label={strings.clients.archive.badge} tone="neutral" />}
         <HighlightedText segments={segments} color="onSurfaceVariant" numberOfLines={3} style={styles.excerpt} />
+        {isLargeText && dateText}
       </View>
-      {date && (
-        <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.15} style={styles.date}>
-          {date}
-        </Text>
-      )}
+      {!isLargeText && dateText}
     </CardSegment>
   );
 });
@@ -70,5 +74,5 @@ const styles = StyleSheet.create({
   text: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: 2},
   name: {flexShrink: 1},
   excerpt: {width: '100%'},
-  date: {maxWidth: 56, textAlign: 'right'},
+  trailingDate: {maxWidth: 64, textAlign: 'right'},
 });
