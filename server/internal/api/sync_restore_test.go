@@ -379,3 +379,18 @@ func TestIDOfADeletedOrAnExistingAccountIsNotGivenAgain(t *testing.T) {
 	assert.NotEqual(t, anna.User.AccountID, signInWithKeptAccount(server, "anna", anna.User))
 	assert.NotEqual(t, bella.User.AccountID, signInWithKeptAccount(server, "cara", bella.User))
 }
+
+func TestLateCopyOfARestoreFromAFastClockAltersNothing(t *testing.T) {
+	t.Parallel()
+	f := startWithBackup(t)
+	const futureTimestamp = "2099-01-01T00:00:00.000Z"
+	restore := newRestore("client", f.pullClient()).WithPayload(apitest.Object{
+		"name": "Restored", "updatedAt": futureTimestamp, "fieldUpdatedAt": apitest.Object{"name": futureTimestamp},
+	})
+	f.ApplyChanges(restore)
+	f.ApplyChanges(apitest.NewUpdate("client", f.clientID, futureTimestamp, apitest.Object{"name": "Edited"}))
+
+	f.ApplyChanges(restore)
+
+	assert.Equal(t, "Edited", f.pullClient()["name"])
+}

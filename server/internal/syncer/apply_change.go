@@ -12,11 +12,11 @@ func (s *pushState) applyChange(change parsedChange) error {
 	if err := s.runOperation(change); err != nil {
 		return err
 	}
-	// A restore can be repeated safely, and a full pull follows it.
+	s.appliedChangeIDs[change.ID] = true
+	// A restore needs no new revision, because a full pull follows it.
 	if change.Operation == records.OperationRestore {
 		return nil
 	}
-	s.appliedChangeIDs[change.ID] = true
 	// A change that altered nothing gives its record a new revision too: the device shows its own edit until a pull
 	// replaces the record.
 	if record, ok := s.recordsByKey[change.Key]; ok {
