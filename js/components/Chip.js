@@ -36,7 +36,7 @@ export function Chip({label, icon, isSelected, isCompact, tone, maxFontSizeMulti
         <Text
           variant={isCompact ? 'label' : 'chip'}
           color={foreground}
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 2 : 1}
           maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={styles.label}>
           {label}
