@@ -18,7 +18,7 @@ export function DateOrderCard({column, onChange}) {
   return (
     <Card style={styles.card}>
       <Text variant="bodyStrong">{question}</Text>
-      <SegmentedControl canWrap label={question} options={options} value={column.dateOrder} onChange={onChange} />
+      <SegmentedControl label={question} options={options} value={column.dateOrder} onChange={onChange} />
       <Text variant="caption" color="onSurfaceVariant">
         {formatScope(getColumnTitle(column))}
       </Text>
