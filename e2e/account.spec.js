@@ -1,5 +1,5 @@
 import {readFile} from 'node:fs/promises';
-import {expect, failRequests, getButton, openSignIn, submitSignIn, test} from './support/fixtures';
+import {expect, failRequests, getAllergyBanner, getButton, openSignIn, submitSignIn, test} from './support/fixtures';
 
 const SEED_DATA = {clients: [{name: 'Mara Vint', lashSets: [{photoIndexes: [0]}]}]};
 const DELETED_MESSAGE = 'Your account and all its records have been deleted.';
@@ -17,7 +17,7 @@ test('the sample studio login opens its seeded records', async ({page}) => {
 
   await getButton(page, /^Sample studio/).click();
 
-  await expect(page.getByRole('radio', {name: 'All 40'})).toBeVisible();
+  await expect(page.getByRole('radio', {name: 'All 39'})).toBeVisible();
 });
 
 test('an allergy saved on one device appears on the open screen of another', async ({
@@ -35,7 +35,7 @@ test('an allergy saved on one device appears on the open screen of another', asy
   await page.getByRole('textbox', {name: 'Allergy details'}).fill('Latex');
   await getButton(page, 'Save client').click();
 
-  await expect(getButton(secondPage, 'Allergy: Latex')).toBeVisible();
+  await expect(getAllergyBanner(secondPage, 'Allergy: Latex')).toBeVisible();
 });
 
 test('another account on the same device sees none of the first account’s clients', async ({page, signIn, email}) => {

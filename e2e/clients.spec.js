@@ -60,7 +60,8 @@ test('a consultation reaches a second device', async ({page, signIn, openSecondD
   await getButton(page, /^Mara Vint/).click();
   await getButton(page, 'Consultation').click();
   await page.getByRole('checkbox', {name: 'Contact lenses'}).click();
-  await getTextField(page, 'Date of birth').pressSequentially('03041995');
+  // Playwright's default locale is en-US, which puts the month first.
+  await getTextField(page, 'Date of birth').pressSequentially('04031995');
   await getButton(page, 'Signed today').click();
   await getButton(page, 'Save').click();
   await getButton(page, 'Back').click();

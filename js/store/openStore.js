@@ -21,7 +21,7 @@ import {
   PENDING_PATCH_TEST_TABLE,
   SCHEMA,
   SUMMARY_TABLE,
-  TOMBSTONE_TABLE,
+  UNPULLED_PHOTO_TABLE,
   UPLOAD_TABLE,
 } from './schema';
 import {createClientView} from './views/clientView';
@@ -121,9 +121,9 @@ function createStore({database, getCurrentTime, deletePhotoFiles}) {
     getLastSequence: () => getMetadata(database).lastSequence,
     applyPushResults: (sentChanges, response) => applyPushResults(context, sentChanges, response),
     applyPulledPage: (page, pullState) => applyPulledPage(context, page, pullState),
+    getUnpulledPhotoIds: () => database.getTable(UNPULLED_PHOTO_TABLE).listIds(),
     isFullPullDue: () => getMetadata(database).isFullPullDue,
-    startFullPull: () =>
-      runTransaction(transaction => startFullPull(transaction, database.getTable(TOMBSTONE_TABLE).listIds())),
+    startFullPull: () => runTransaction(transaction => startFullPull(transaction, database)),
 
     readAllRecordIds: () =>
       runTransaction(transaction => readAllRecordIds(transaction, database.getTable('client').listIds())),

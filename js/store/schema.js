@@ -16,6 +16,8 @@ export const PENDING_PATCH_TEST_TABLE = 'pendingPatchTest';
 export const CHANGE_TABLE = 'change';
 /** By photo id: a PendingUpload. */
 export const UPLOAD_TABLE = 'upload';
+/** By photo id: true from the photo's upload until a pull returns it. */
+export const UNPULLED_PHOTO_TABLE = 'unpulledPhoto';
 /** By record id: a tombstone of the current pull. */
 export const TOMBSTONE_TABLE = 'tombstone';
 
@@ -33,6 +35,7 @@ export const SCHEMA = {
     [PENDING_PATCH_TEST_TABLE]: 100,
     [CHANGE_TABLE]: 1,
     [UPLOAD_TABLE]: 20,
+    [UNPULLED_PHOTO_TABLE]: 100,
     [TOMBSTONE_TABLE]: 100,
   },
 };

@@ -1,3 +1,4 @@
+import {intersection} from 'es-toolkit';
 import {ApiError} from '../api/ApiError';
 import {ENTITIES} from '../domain/entities';
 
@@ -15,6 +16,7 @@ function countLiveRecords(page) {
  * @param {(pulledRecordCount: number) => void} onProgress
  */
 export async function pullRecords({store, api}, onProgress) {
+  const uploadedPhotoIds = store.getUnpulledPhotoIds();
   let pulledRecordCount = 0;
 
   async function requestPage(cursor) {
@@ -38,5 +40,9 @@ export async function pullRecords({store, api}, onProgress) {
     pendingResponse = response.page.hasMore ? requestPage(response.page.cursor) : null;
     // A failed request is thrown in the next iteration, so that a cycle never ends while it is storing a page.
     await Promise.all([storePage(response), Promise.allSettled([pendingResponse])]);
+  }
+  // An upload returns no cursor, so only its absence from a later pull shows that a restore discarded it.
+  if (intersection(uploadedPhotoIds, store.getUnpulledPhotoIds()).length > 0) {
+    throw new ApiError({code: 'history_lost', message: 'GET /sync: the server lacks an uploaded photo'});
   }
 }

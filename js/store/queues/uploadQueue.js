@@ -1,7 +1,7 @@
 import {getParentReference} from '../../domain/entities';
 import {readOwnerIds} from '../records/recordReads';
 import {putRecords} from '../records/recordWrites';
-import {UPLOAD_TABLE} from '../schema';
+import {UNPULLED_PHOTO_TABLE, UPLOAD_TABLE} from '../schema';
 
 async function updatePhoto(transaction, {entity, photoId}, fields) {
   await putRecords(transaction, entity, [{...(await transaction.readRow(entity, photoId)), ...fields}]);
@@ -29,6 +29,7 @@ export async function completeUpload(transaction, photoId, {storageKey, url}) {
   const upload = transaction.getRow(UPLOAD_TABLE, photoId);
   if (upload) {
     transaction.removeRow(UPLOAD_TABLE, photoId);
+    transaction.setRow(UNPULLED_PHOTO_TABLE, photoId, true);
     await updatePhoto(transaction, upload, {storageKey, url, uploadState: 'uploaded'});
   }
 }

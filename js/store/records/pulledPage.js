@@ -2,7 +2,7 @@ import {partition} from 'es-toolkit';
 import {ENTITIES, ENTITY_NAMES} from '../../domain/entities';
 import {getMetadata, updateMetadata} from '../metadata';
 import {getRecordChanges, updateMoveSource} from '../queues/changeQueue';
-import {TOMBSTONE_TABLE, UPLOAD_TABLE} from '../schema';
+import {TOMBSTONE_TABLE, UNPULLED_PHOTO_TABLE, UPLOAD_TABLE} from '../schema';
 import {applyChange} from './applyChange';
 import {listIds} from './recordReads';
 import {putRecords} from './recordWrites';
@@ -17,7 +17,10 @@ async function storePulledPhotos(transaction, entity, photos) {
     fileName: storedPhotos[index]?.fileName,
   }));
   await putRecords(transaction, entity, uploadedPhotos);
-  photos.forEach(photo => transaction.removeRow(UPLOAD_TABLE, photo.id));
+  for (const {id} of photos) {
+    transaction.removeRow(UPLOAD_TABLE, id);
+    transaction.removeRow(UNPULLED_PHOTO_TABLE, id);
+  }
 }
 
 function storePulledRecords(transaction, entity, pulledRecords) {

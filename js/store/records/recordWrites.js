@@ -1,7 +1,7 @@
 import {compact} from 'es-toolkit';
 import {ENTITIES} from '../../domain/entities';
 import {followMovedSet} from '../draft';
-import {CHANGE_TABLE, CHILDREN_TABLE, TOMBSTONE_TABLE, UPLOAD_TABLE} from '../schema';
+import {CHANGE_TABLE, CHILDREN_TABLE, TOMBSTONE_TABLE, UNPULLED_PHOTO_TABLE, UPLOAD_TABLE} from '../schema';
 import {updateChildLists} from './childLists';
 import {listIds} from './recordReads';
 import {updatePendingPatchTests, updateSummaries} from './summaries';
@@ -71,7 +71,7 @@ export async function putRecords(transaction, entity, records) {
 /** Removes the records with `ids` and their queued work. Their children must be removed first. */
 export async function removeRecords(transaction, entity, ids) {
   const oldRecords = compact(await transaction.readRows(entity, ids));
-  for (const tableName of [entity, CHANGE_TABLE, UPLOAD_TABLE, TOMBSTONE_TABLE]) {
+  for (const tableName of [entity, CHANGE_TABLE, UPLOAD_TABLE, UNPULLED_PHOTO_TABLE, TOMBSTONE_TABLE]) {
     ids.forEach(id => transaction.removeRow(tableName, id));
   }
   await updateIndexes(transaction, entity, oldRecords, []);

@@ -6,7 +6,7 @@ import {createId} from '../../utilities/createId';
 import {updateMetadata} from '../metadata';
 import {getRecordChanges, setRecordChanges} from '../queues/changeQueue';
 import {enqueueUploads} from '../queues/uploadQueue';
-import {CHILDREN_TABLE, TOMBSTONE_TABLE, UPLOAD_TABLE} from '../schema';
+import {CHILDREN_TABLE, TOMBSTONE_TABLE, UNPULLED_PHOTO_TABLE, UPLOAD_TABLE} from '../schema';
 import {ACCOUNT_LIST_ID, getChildEntries} from './childLists';
 import {listIds, readLiveRecord, readOwnerIds} from './recordReads';
 
@@ -66,8 +66,13 @@ export async function uploadPhotoAgain(transaction, entity, photoId, fileName) {
   }
 }
 
-/** Makes the next pull return every record. The tombstones of an unfinished pull may be of a history that is lost. */
-export function startFullPull(transaction, tombstoneIds) {
-  tombstoneIds.forEach(id => transaction.removeRow(TOMBSTONE_TABLE, id));
+/** Makes the next pull return every record. What the last pull left open may be of a history that is lost. */
+export function startFullPull(transaction, database) {
+  for (const tableName of [TOMBSTONE_TABLE, UNPULLED_PHOTO_TABLE]) {
+    database
+      .getTable(tableName)
+      .listIds()
+      .forEach(id => transaction.removeRow(tableName, id));
+  }
   updateMetadata(transaction, {cursor: null, isFullPullDue: false, resendProgress: null});
 }

@@ -124,6 +124,22 @@ test('a lost photo is uploaded again from its file', async () => {
   expect(device.fakeApi.listRecords('photo')).toHaveLength(1);
 });
 
+test('an upload that the backup lacks is noticed although no pull followed it', async () => {
+  const lashSet = await saveTestSet(device, mara.id);
+  await advanceTime(1000);
+  backup = device.fakeApi.createBackup();
+  device.fakeApi.interceptNextRequest('POST /photos', respond => {
+    device.fakeApi.setReachable(false);
+    return respond();
+  });
+  await device.store.addPhotos('photo', lashSet.id, [await device.createPhotoFile()]);
+  await restoreServer();
+
+  await device.setOnline(true);
+
+  expect(device.fakeApi.listRecords('photo')).toHaveLength(1);
+});
+
 test('a lost photo whose file is not on this device is removed from its set', async () => {
   const lashSet = await saveTestSet(device, mara.id, {photoCount: 1});
   await restoreServer();
