@@ -91,7 +91,7 @@ test('after a failed batch, only the unsaved clients remain to import', async ()
 });
 
 test('an exported client who was imported and renamed is not added again', async () => {
-  const {fakeApi} = await openFile('id,name\n11111111-1111-4111-8111-111111111111,Anna');
+  const {fakeApi} = await openFile('id,name,has_allergy\n11111111-1111-4111-8111-111111111111,Anna,false');
   await pressButton('Import 1 client');
   await pressButton('See your clients');
   await waitForClientNames(fakeApi, ['Anna']);
