@@ -1,6 +1,6 @@
 import {createFreePlanSeedData} from '../dev/seed/seedData';
 import {DEVICES, emulateDevice} from './support/devices';
-import {expect, getAllergyBanner, getButton, test, waitUntilSynced} from './support/fixtures';
+import {expect, getAllergyBanner, getButton, setOffline, test, waitUntilSynced} from './support/fixtures';
 import {getTextField} from './support/getTextField';
 
 test('the delete sheet says what goes with the client', async ({page, signIn}) => {
@@ -142,4 +142,24 @@ test('a double tap on Delete client leaves the confirmation open', async ({page,
   await page.waitForTimeout(600);
 
   await expect(page.getByRole('dialog', {name: 'Delete Mara Vint?'})).toBeVisible();
+});
+
+test('a merge made offline reaches a second device', async ({page, signIn, openSecondDevice}) => {
+  const duplicate = {name: 'Mara V', hasAllergy: true, allergyDetails: 'Latex', lashSets: [{photoIndexes: [0]}]};
+  await signIn({clients: [duplicate, {name: 'Mara Vint', lashSets: [{}]}]});
+  await setOffline(page, true);
+  await getButton(page, /^Mara V,/).click();
+  await getButton(page, 'More').click();
+  await getButton(page, 'Merge into…').click();
+  await getButton(page, /^Mara Vint/).click();
+
+  await getButton(page, 'Merge clients').click();
+  await page.getByText('2 sets', {exact: true}).waitFor();
+  await getButton(page, 'Back').click();
+  await setOffline(page, false);
+  await waitUntilSynced(page);
+
+  const secondPage = await openSecondDevice();
+  await getButton(secondPage, /^Mara Vint, Allergy/).click();
+  await expect(secondPage.getByText('2 sets', {exact: true})).toBeVisible();
 });
