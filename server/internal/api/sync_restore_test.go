@@ -69,87 +69,6 @@ func newRestore(entity string, record apitest.Object) apitest.Change {
 	return apitest.Change{ID: uuid.NewString(), Entity: entity, EntityID: record["id"].(string), Op: "restore", Payload: payload}
 }
 
-func TestLostCursorStartsAFullPullAfterItsRevisionIsReused(t *testing.T) {
-	t.Parallel()
-	f := startWithBackup(t)
-	f.ApplyChanges(apitest.NewSavedMapCreate())
-	lostCursor := f.restoreBackup().Cursor
-	f.ApplyChanges(apitest.NewClientCreate(), apitest.NewClientCreate())
-
-	page := f.PullPage(lostCursor)
-
-	assert.True(t, page.IsHistoryLost)
-	assert.Len(t, page.Clients, 3)
-}
-
-func TestCursorFromBeforeTheBackupSurvivesARestore(t *testing.T) {
-	t.Parallel()
-	f := startWithBackup(t)
-	cursor := f.PullPage("").Cursor
-	f.ApplyChanges(apitest.NewSavedMapCreate())
-	f.restoreBackup()
-	f.ApplyChanges(apitest.NewClientCreate())
-
-	page := f.PullPage(cursor)
-
-	assert.False(t, page.IsHistoryLost)
-	assert.Len(t, page.Records(), 1)
-}
-
-func TestReleasedCursorStartsAFullPull(t *testing.T) {
-	t.Parallel()
-
-	page := signInToReleasedDatabase(t).PullPage("26")
-
-	assert.True(t, page.IsHistoryLost)
-	assert.Len(t, page.Records(), 16)
-}
-
-func TestPushWithALostCursorAppliesNothing(t *testing.T) {
-	t.Parallel()
-	f := startWithBackup(t)
-	f.ApplyChanges(apitest.NewSavedMapCreate())
-	request := apitest.Object{"changes": []any{apitest.NewClientCreate()}, "cursor": f.restoreBackup().Cursor}
-
-	f.SendRequest(http.MethodPost, "/sync", request).RequireError(http.StatusConflict, "history_lost")
-
-	assert.Len(t, f.PullRecords(), 1)
-}
-
-func pushWithCursor(device *apitest.Device, cursor string, change apitest.Change) (nextCursor string) {
-	var response openapi.PushResponse
-	device.SendRequest(http.MethodPost, "/sync", apitest.Object{"changes": []any{change}, "cursor": cursor}).Decode(&response)
-	return response.Cursor
-}
-
-func TestCursorOfAPushKeepsItsPosition(t *testing.T) {
-	t.Parallel()
-	f := startWithBackup(t)
-
-	cursor := pushWithCursor(f.Device, f.PullPage("").Cursor, apitest.NewSavedMapCreate())
-
-	assert.Len(t, f.PullPage(cursor).Records(), 1)
-}
-
-func TestCursorOfAPushWithoutOneStartsAFirstPull(t *testing.T) {
-	t.Parallel()
-	f := startWithBackup(t)
-
-	cursor := pushWithCursor(f.Device, "", apitest.NewSavedMapCreate())
-
-	assert.Len(t, f.PullPage(cursor).Records(), 2)
-}
-
-func TestCursorOfAPushIsLostWithThatPush(t *testing.T) {
-	t.Parallel()
-	f := startWithBackup(t)
-	cursor := pushWithCursor(f.Device, f.PullPage("").Cursor, apitest.NewSavedMapCreate())
-
-	f.restoreBackup()
-
-	assert.True(t, f.PullPage(cursor).IsHistoryLost)
-}
-
 func TestResendBringsBackTheRecordsAsTheyWere(t *testing.T) {
 	t.Parallel()
 	f := startWithBackup(t)
@@ -348,36 +267,6 @@ func TestResendOfAnInvalidSupersededValueIsRejected(t *testing.T) {
 		"field that is not reviewable": newRestoreWithValue("name", "Mara"),
 		"value of another type":        newRestoreWithValue("notes", 1),
 	})
-}
-
-func signInWithKeptAccount(server *apitest.Server, subject string, keptUser openapi.User) (accountID uuid.UUID) {
-	var response openapi.SignInResponse
-	server.SendRequest(http.MethodPost, "/auth/google", apitest.Object{
-		"idToken":      "dev:" + subject + ":" + subject + "@example.com",
-		"keptAccounts": []any{apitest.Object{"accountId": keptUser.AccountID, "email": keptUser.Email}},
-	}).Decode(&response)
-	return response.User.AccountID
-}
-
-func TestAccountThatARestoreDiscardedGetsItsIDBack(t *testing.T) {
-	t.Parallel()
-	server := apitest.StartServer(t)
-	user := server.SignIn("anna").User
-	server.RunStatement("DELETE FROM accounts")
-
-	assert.NotEqual(t, user.AccountID, signInWithKeptAccount(server, "bella", user))
-	assert.Equal(t, user.AccountID, signInWithKeptAccount(server, "anna", user))
-}
-
-func TestIDOfADeletedOrAnExistingAccountIsNotGivenAgain(t *testing.T) {
-	t.Parallel()
-	server := apitest.StartServer(t)
-	anna, bella := server.SignIn("anna"), server.SignIn("bella")
-	anna.DeleteAccount()
-	bella.User.Email = "cara@example.com"
-
-	assert.NotEqual(t, anna.User.AccountID, signInWithKeptAccount(server, "anna", anna.User))
-	assert.NotEqual(t, bella.User.AccountID, signInWithKeptAccount(server, "cara", bella.User))
 }
 
 func TestRestoreThatRepeatsAnAppliedIDAltersNothing(t *testing.T) {

@@ -27,6 +27,9 @@ func (s *pushState) applyChange(change parsedChange) error {
 
 func (s *pushState) runOperation(change parsedChange) error {
 	record, exists := s.recordsByKey[change.Key]
+	if change.Operation == records.OperationRestore && s.history.undatedRevision != nil {
+		change.Change = change.DateUndatedCopy(record, *s.history.undatedRevision)
+	}
 	switch {
 	case s.appliedChangeIDs[change.ID] || (exists && record.IsDeleted()):
 		return nil

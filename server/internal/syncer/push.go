@@ -47,12 +47,12 @@ func (s *Service) PushChanges(ctx context.Context, accountID uuid.UUID, request 
 		if result.Cursor, err = locateCursor(ctx, tx, request.Cursor); err != nil {
 			return err
 		}
-		isRestored, err := s.isLostCursor(ctx, tx, request.LostCursor)
+		history, err := s.describeLostCursor(ctx, tx, request.LostCursor)
 		if err != nil {
 			return err
 		}
 		for batch := range slices.Chunk(changes, batchChangeCount) {
-			batchResults, err := s.applyChanges(ctx, tx, batch, isRestored)
+			batchResults, err := s.applyChanges(ctx, tx, batch, history)
 			if err != nil {
 				return err
 			}
@@ -68,7 +68,7 @@ func (s *Service) PushChanges(ctx context.Context, accountID uuid.UUID, request 
 func (s *Service) DeleteRecord(ctx context.Context, accountID uuid.UUID, key records.Key) error {
 	change := parsedChange{Change: records.Change{ID: uuid.New(), Key: key, Operation: records.OperationDelete}}
 	return s.db.RunWithAccountLock(ctx, accountID, func(tx *postgres.AccountTransaction) error {
-		results, err := s.applyChanges(ctx, tx, []parsedChange{change}, false)
+		results, err := s.applyChanges(ctx, tx, []parsedChange{change}, lostHistory{})
 		if err != nil {
 			return err
 		}
@@ -90,21 +90,32 @@ func locateCursor(ctx context.Context, tx *postgres.AccountTransaction, text str
 	return *cursor, err
 }
 
-// isLostCursor reports whether text is a cursor that this server issued to the account and can no longer locate.
-func (s *Service) isLostCursor(ctx context.Context, tx *postgres.AccountTransaction, text string) (bool, error) {
+// lostHistory is what the lostCursor of a push says about its restore changes.
+type lostHistory struct {
+	// isSigned means that this server issued the cursor to the account, which exempts the changes from the free limits.
+	isSigned bool
+	// undatedRevision is the position of a cursor of release 1.0.0, and nil for any other.
+	undatedRevision *int64
+}
+
+// describeLostCursor returns the zero value if text is empty, or is a cursor that the database can locate.
+func (s *Service) describeLostCursor(ctx context.Context, tx *postgres.AccountTransaction, text string) (lostHistory, error) {
 	cursor, err := locateCursor(ctx, tx, text)
 	if !records.HasCode(err, records.CodeHistoryLost) {
-		return false, err
+		return lostHistory{}, err
 	}
-	return hmac.Equal([]byte(text), []byte(s.FormatCursor(tx.Account.ID, cursor))), nil
+	if cursor.RevisionToken == uuid.Nil {
+		return lostHistory{undatedRevision: &cursor.Revision}, nil
+	}
+	return lostHistory{isSigned: hmac.Equal([]byte(text), []byte(s.FormatCursor(tx.Account.ID, cursor)))}, nil
 }
 
 // applyChanges reads all that the changes can affect, applies them in memory, and writes the result, so the number of
-// round trips does not depend on the number of changes. isRestored exempts restore changes from the free limits.
+// round trips does not depend on the number of changes.
 func (s *Service) applyChanges(
-	ctx context.Context, tx *postgres.AccountTransaction, changes []parsedChange, isRestored bool,
+	ctx context.Context, tx *postgres.AccountTransaction, changes []parsedChange, history lostHistory,
 ) ([]ChangeResult, error) {
-	state := newPushState(tx.Account.IsPro, isRestored, records.TruncateTimestamp(s.now()))
+	state := newPushState(tx.Account.IsPro, history, records.TruncateTimestamp(s.now()))
 	if err := state.load(ctx, tx, changes); err != nil {
 		return nil, err
 	}

@@ -10,9 +10,9 @@ import (
 
 // pushState is the part of an account that a batch of changes reads and alters.
 type pushState struct {
-	isPro      bool
-	isRestored bool
-	now        time.Time
+	isPro   bool
+	history lostHistory
+	now     time.Time
 
 	// loadedRecords holds whole records for the keys that the changes name. For their descendants and siblings it holds
 	// metadata only, which is enough to count them or to turn them into tombstones.
@@ -26,10 +26,10 @@ type pushState struct {
 	dirtyKeys    map[records.Key]bool
 }
 
-func newPushState(isPro, isRestored bool, now time.Time) *pushState {
+func newPushState(isPro bool, history lostHistory, now time.Time) *pushState {
 	return &pushState{
 		isPro:            isPro,
-		isRestored:       isRestored,
+		history:          history,
 		now:              now,
 		recordsByKey:     map[records.Key]*records.Record{},
 		appliedChangeIDs: map[uuid.UUID]bool{},
@@ -39,7 +39,7 @@ func newPushState(isPro, isRestored bool, now time.Time) *pushState {
 
 // isFreePlan reports whether the free limits apply to change.
 func (s *pushState) isFreePlan(change records.Change) bool {
-	isExempt := s.isRestored && change.Operation == records.OperationRestore
+	isExempt := s.history.isSigned && change.Operation == records.OperationRestore
 	return !s.isPro && !isExempt
 }
 
