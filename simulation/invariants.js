@@ -81,8 +81,8 @@ function checkAllergyFlag(record, {values}) {
 }
 
 /** A move to a deleted client is ignored, and concurrent moves leave any of their clients. */
-function checkParent(outcome, record, {parentIds, movers, mayLoseMove}) {
-  const isContested = movers.size > 1 || mayLoseMove || parentIds.some(parentId => isDeleted(outcome, parentId));
+function checkParent(outcome, record, {parentIds, movers}) {
+  const isContested = movers.size > 1 || parentIds.some(parentId => isDeleted(outcome, parentId));
   const expectedIds = isContested ? parentIds : [parentIds.at(-1)];
   assert.ok(expectedIds.includes(record.setId ?? record.clientId), `a move of ${record.entity} ${record.id} is lost`);
 }

@@ -77,11 +77,8 @@ export function createModel() {
 
   /** A device that has not pulled its own edit cannot tell a restored server which value that edit replaced. */
   function recordRestore(deviceSnapshot) {
-    for (const {id, entity, hasLocalEdit} of deviceSnapshot.values()) {
-      const entry = entriesById.get(id);
-      entry.hasUnpulledEdit ||= hasLocalEdit;
-      // The device that has the file uploads it again, for the client that it knows.
-      entry.mayLoseMove ||= entity === 'formPhoto';
+    for (const {id, hasLocalEdit} of deviceSnapshot.values()) {
+      entriesById.get(id).hasUnpulledEdit ||= hasLocalEdit;
     }
   }
 

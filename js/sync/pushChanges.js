@@ -92,11 +92,19 @@ export function pushPendingChanges({store, api}, onRoomFreed) {
   return sendInBatches(store.getPendingChanges(), pushBatch, store.isChangeSendable);
 }
 
-/** A lost photo whose file is not on this device comes back with a pull, if another device uploads it. */
-async function recoverPhoto({store, platform}, {entity, entityId}) {
-  const fileName = getPhotoFileName(entityId, 'full');
-  const fileUri = await platform.photoFiles.findFileUri(store.getUser().accountId, fileName);
-  await (fileUri ? store.uploadPhotoAgain(entity, entityId, fileName) : store.discardPhoto(entity, entityId));
+/**
+ * A lost photo whose file is not on this device comes back with a pull, if another device uploads it. If the photo was
+ * moved, which that device may not know, its `restore` change stays queued until then.
+ */
+async function recoverPhoto({store, platform}, change, error) {
+  const fileName = getPhotoFileName(change.entityId, 'full');
+  if (await platform.photoFiles.findFileUri(store.getUser().accountId, fileName)) {
+    await store.uploadPhotoAgain(change, fileName);
+  } else if (change.payload.fieldUpdatedAt) {
+    await store.enqueueRestore(change, error);
+  } else {
+    await store.discardPhoto(change.entity, change.entityId);
+  }
 }
 
 /**
@@ -123,7 +131,7 @@ export async function resendRecords(services) {
     cursor = response.cursor;
     for (const [index, {error}] of response.results.entries()) {
       if (error?.code === 'record_not_found' && ENTITIES[changes[index].entity].isPhoto) {
-        await recoverPhoto(services, changes[index]);
+        await recoverPhoto(services, changes[index], error);
       } else if (error) {
         await store.enqueueRestore(changes[index], error);
       }

@@ -10,9 +10,10 @@ const {accountId} = FORMAT_2.metadata.user;
 const [MARA_ID, NOOR_ID, , ZOE_ID] = FORMAT_2['clientIds:0'];
 const EARLY_SET_CLIENT_ID = '0b0e7a52-6f0c-4c55-9d3e-3a1f2b4c5d6e';
 
-async function createReleasedStorage() {
+async function createReleasedStorage(replacedValues) {
+  const values = {...FORMAT_2, ...replacedValues};
   const storage = createFakeStorage();
-  await storage.createStorage(`account-${accountId}`).setMany(mapValues(FORMAT_2, value => JSON.stringify(value)));
+  await storage.createStorage(`account-${accountId}`).setMany(mapValues(values, value => JSON.stringify(value)));
   return storage;
 }
 
@@ -88,6 +89,12 @@ describe('a store of format 2', () => {
     });
   });
 
+  test('leaves the text of a queued edit out of a restore', async () => {
+    const [{payload}] = await store.readRestoreChanges('client', [MARA_ID]);
+
+    expect(payload).not.toHaveProperty('notes');
+  });
+
   test('has the rejection of a change', () => {
     expect(store.getRejection(ZOE_ID).code).toBe('free_limit_exceeded');
   });
@@ -115,15 +122,36 @@ describe('a store of format 2', () => {
   });
 });
 
-test('the draft of a saved set remembers the values that it replaces', async () => {
-  const storage = await createReleasedStorage();
-  const {id, clientId} = Object.values(FORMAT_2).find(value => value.styleName === 'Natural' && value.id);
-  const draft = {...FORMAT_2.draft, clientId, lashSetId: id, formValues: {styleName: 'Doll'}};
-  await storage.createStorage(`account-${accountId}`).setMany({draft: JSON.stringify(draft)});
+describe('the draft of a saved set', () => {
+  const lashSet = Object.values(FORMAT_2).find(value => value.styleName === 'Natural' && value.id);
 
-  const store = await openStorage(storage);
+  async function migrateDraft(setFields) {
+    const formValues = {styleName: 'Doll', notes: 'From the draft'};
+    const draft = {...FORMAT_2.draft, clientId: lashSet.clientId, lashSetId: lashSet.id, formValues};
+    const storage = await createReleasedStorage({draft, [`lashSet:${lashSet.id}`]: {...lashSet, ...setFields}});
+    return (await openStorage(storage)).getDraft();
+  }
 
-  expect(store.getDraft().previousValues).toEqual({styleName: 'Natural'});
+  test('remembers the values that it replaces', async () => {
+    const draft = await migrateDraft({notes: 'As created', updatedAt: lashSet.createdAt});
+
+    expect(draft.previousValues).toEqual({styleName: 'Natural', notes: 'As created'});
+  });
+
+  test('has not seen a text that may have arrived after it was started', async () => {
+    const draft = await migrateDraft({notes: 'From another device', updatedAt: '2027-01-11T10:00:00.000Z'});
+
+    expect(draft.previousValues.notes).toBeNull();
+  });
+});
+
+test('a client keeps the field timestamps that a newer server gave it', async () => {
+  const fieldUpdatedAt = {notes: '2027-01-10T10:00:24.000Z'};
+  const key = `client:${MARA_ID}`;
+
+  const store = await openStorage(await createReleasedStorage({[key]: {...FORMAT_2[key], fieldUpdatedAt}}));
+
+  expect(store.getClient(MARA_ID).fieldUpdatedAt).toEqual({notes: '2027-01-10T10:00:24.000Z'});
 });
 
 /** The id that the migration gives the draft is random. */

@@ -1,5 +1,5 @@
 // A migration spells out its keys and shapes, so that a later format cannot change what it writes.
-import {chunk, mapValues, orderBy} from 'es-toolkit';
+import {chunk, mapValues, omit, orderBy} from 'es-toolkit';
 import {createId} from '../../utilities/createId';
 
 const BATCH_SIZE = 100;
@@ -60,14 +60,14 @@ async function readPendingPatchTests(jsonStorage, keys) {
 }
 
 /**
- * Format 2 does not say which fields were edited, and a restored server takes back only edited ones. An allergy counts as
- * edited, because the worst outcome of that is a warning to review.
+ * Format 2 does not say which fields were edited, and a restored server keeps its own value when it cannot tell. An allergy
+ * always counts as edited, because the worst outcome of that is a warning to review.
  */
 async function readClients(jsonStorage) {
   return (await readIndexedRows(jsonStorage, 'client', 'clientIds')).map(([id, client]) => {
     const {hasAllergy, createdAt, updatedAt} = client;
     const fieldUpdatedAt = {hasAllergy: updatedAt, allergyDetails: updatedAt};
-    return [id, hasAllergy && updatedAt !== createdAt ? {...client, fieldUpdatedAt} : client];
+    return [id, hasAllergy && updatedAt !== createdAt ? {fieldUpdatedAt, ...client} : client];
   });
 }
 
@@ -88,10 +88,15 @@ async function readUploads(jsonStorage) {
   ]);
 }
 
-/** The draft of a saved set gains `previousValues`, so that its save does not erase a value that a later sync brings. */
+/**
+ * The draft of a saved set gains `previousValues`, so that its save erases nothing that the user did not see. An edit of the
+ * set may have arrived after the draft was started, so the texts and the map of an edited set count as unseen.
+ */
 async function convertDraft(jsonStorage, draft) {
   const [lashSet] = draft.lashSetId ? await jsonStorage.readValues([`lashSet:${draft.lashSetId}`]) : [];
-  const previousValues = lashSet && mapValues(draft.formValues, (_, fieldName) => lashSet[fieldName] ?? null);
+  const isEdited = lashSet && lashSet.updatedAt !== lashSet.createdAt;
+  const seenSet = isEdited ? omit(lashSet, ['products', 'notes', 'map']) : lashSet;
+  const previousValues = seenSet && mapValues(draft.formValues, (_, fieldName) => seenSet[fieldName] ?? null);
   return {...draft, id: createId(), previousValues};
 }
 

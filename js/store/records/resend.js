@@ -1,6 +1,6 @@
 // After the server's database is restored from a backup, the device sends every record that it holds again.
-import {compact, pick} from 'es-toolkit';
-import {SCHEMAS} from '../../api/generated/constants';
+import {compact, difference, intersection, pick} from 'es-toolkit';
+import {REVIEWABLE_FIELDS, SCHEMAS} from '../../api/generated/constants';
 import {ENTITIES, ENTITY_NAMES} from '../../domain/entities';
 import {createId} from '../../utilities/createId';
 import {updateMetadata} from '../metadata';
@@ -23,8 +23,22 @@ export async function readAllRecordIds(transaction, clientIds) {
   return idsByEntity;
 }
 
-function createRestoreChange(entity, record) {
-  const fieldNames = Object.keys(SCHEMAS[ENTITIES[entity].schemaName]?.properties ?? {});
+/**
+ * A text that a restore replaces is kept for review until the queued edit follows with its `previousValues`. An edit that
+ * was queued in format 2 has none, so the restore leaves its texts to that edit.
+ */
+function listOmittedFieldNames(entity, queuedChanges) {
+  const editedNames = queuedChanges
+    .filter(change => !change.previousValues)
+    .flatMap(({payload}) => Object.keys(payload));
+  return intersection(REVIEWABLE_FIELDS[entity], editedNames);
+}
+
+function createRestoreChange(entity, record, queuedChanges) {
+  const fieldNames = difference(
+    Object.keys(SCHEMAS[ENTITIES[entity].schemaName]?.properties ?? {}),
+    listOmittedFieldNames(entity, queuedChanges),
+  );
   // A photo has no `updatedAt` until it is pulled.
   const payload = {
     ...pick(record, [...fieldNames, ...STATE_PROPERTIES]),
@@ -39,10 +53,12 @@ export async function readRestoreChanges(transaction, entity, ids) {
     transaction.getRow(UPLOAD_TABLE, id) ||
     getRecordChanges(transaction, id).some(change => 'createdAt' in change.payload);
   const records = compact(await transaction.readRows(entity, ids));
-  return records.filter(record => !isQueued(record)).map(record => createRestoreChange(entity, record));
+  return records
+    .filter(record => !isQueued(record))
+    .map(record => createRestoreChange(entity, record, getRecordChanges(transaction, record.id)));
 }
 
-/** Queues a `restore` change that the server rejected, ahead of every other change. */
+/** Queues a `restore` change that the server rejected, ahead of every other change. With `error`, the user is told. */
 export async function enqueueRestore(transaction, change, error) {
   const {entity, entityId} = change;
   const record = await transaction.readRow(entity, entityId);
@@ -58,11 +74,14 @@ export async function enqueueRestore(transaction, change, error) {
   }
 }
 
-/** Queues the upload of a photo that the server has lost, from the file with `fileName`. */
-export async function uploadPhotoAgain(transaction, entity, photoId, fileName) {
-  const photo = await readLiveRecord(transaction, entity, photoId);
+/** Queues the upload of a photo that the server has lost. An upload carries no move, so its `restore` change follows it. */
+export async function uploadPhotoAgain(transaction, change, fileName) {
+  const photo = await readLiveRecord(transaction, change.entity, change.entityId);
   if (photo) {
-    await enqueueUploads(transaction, entity, [{...photo, fileName}]);
+    await enqueueUploads(transaction, change.entity, [{...photo, fileName}]);
+  }
+  if (photo?.fieldUpdatedAt) {
+    await enqueueRestore(transaction, change);
   }
 }
 
