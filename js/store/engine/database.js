@@ -5,9 +5,9 @@ import {createPagedTable} from './pagedTable';
 import {createTransaction, formatRowKey} from './transaction';
 
 const PAGE_COUNTS_KEY = 'pageCounts';
-// A batch of records writes at most 6 rows each, so a transaction stays under the limit of 999 keys.
+// A step writes at most 6 rows for each item of its batch, so a transaction stays under the limit of 999 keys.
 const BATCH_SIZE = 50;
-const MAX_ROW_COUNT_BEFORE_BATCH = 690;
+const MAX_ROW_COUNT_BEFORE_STEP = 690;
 
 /**
  * @typedef {object} Schema What is held in memory. Every other table has a key for each row and is read on demand.
@@ -17,6 +17,19 @@ const MAX_ROW_COUNT_BEFORE_BATCH = 690;
 
 /** @typedef {{values: Map<string, *>, pagedTables: Map<string, ReturnType<typeof createPagedTable>>}} Memory */
 /** @typedef {Awaited<ReturnType<typeof openDatabase>>} Database */
+/** @typedef {(transaction: import('./transaction').Transaction) => void|Promise<void>} Step */
+
+/**
+ * Divides the work on any number of `items` into steps for `runSteps`.
+ *
+ * @template T
+ * @param {T[]} items
+ * @param {(transaction: import('./transaction').Transaction, batch: T[]) => Promise<void>} processBatch
+ * @returns {Step[]}
+ */
+export function createBatchSteps(items, processBatch) {
+  return chunk(items, BATCH_SIZE).map(batch => transaction => processBatch(transaction, batch));
+}
 
 function formatPageKey(tableName, pageIndex) {
   return `${tableName}Page:${pageIndex}`;
@@ -99,18 +112,16 @@ export async function openDatabase(jsonStorage, schema) {
   }
 
   /**
-   * Processes any number of `items` in as few transactions as the key limit allows. Each batch is atomic.
+   * Runs `steps` in order, in as few transactions as the key limit allows. Each step is atomic.
    *
-   * @template T
-   * @param {T[]} items
-   * @param {(transaction: import('./transaction').Transaction, batch: T[]) => Promise<void>} processBatch
+   * @param {Step[]} steps
    */
-  async function runBatches(items, processBatch) {
-    const batches = chunk(items, BATCH_SIZE);
-    while (batches.length > 0) {
+  async function runSteps(steps) {
+    let stepIndex = 0;
+    while (stepIndex < steps.length) {
       await runTransaction(async transaction => {
-        while (batches.length > 0 && transaction.countWrittenRows() <= MAX_ROW_COUNT_BEFORE_BATCH) {
-          await processBatch(transaction, batches.shift());
+        while (stepIndex < steps.length && transaction.countWrittenRows() <= MAX_ROW_COUNT_BEFORE_STEP) {
+          await steps[stepIndex++](transaction);
         }
       });
     }
@@ -126,7 +137,8 @@ export async function openDatabase(jsonStorage, schema) {
     getValue: key => memory.values.get(key),
     getTable: tableName => memory.pagedTables.get(tableName),
     runTransaction,
-    runBatches,
+    runSteps,
+    runBatches: (items, processBatch) => runSteps(createBatchSteps(items, processBatch)),
     /** A listener receives the written rows, by table name and id. */
     subscribeToCommits: commitEmitter.subscribe,
     close,

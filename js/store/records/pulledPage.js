@@ -1,5 +1,6 @@
 import {partition} from 'es-toolkit';
 import {ENTITIES, ENTITY_NAMES} from '../../domain/entities';
+import {createBatchSteps} from '../engine/database';
 import {getMetadata, updateMetadata} from '../metadata';
 import {getRecordChanges, updateMoveSource} from '../queues/changeQueue';
 import {TOMBSTONE_TABLE, UNPULLED_PHOTO_TABLE, UPLOAD_TABLE} from '../schema';
@@ -44,7 +45,7 @@ async function applyStoredTombstones(context) {
 }
 
 /**
- * Stores one page of `GET /sync`. The cursor is written last, so an interrupted page is pulled again.
+ * Stores one page of `GET /sync`. The cursor is written after its records, so an interrupted page is pulled again.
  *
  * @param {import('../openStore').StoreContext} context
  * @param {import('../../Types').Schemas['PullResponse']} page
@@ -52,20 +53,22 @@ async function applyStoredTombstones(context) {
  *   since, the page's user is out of date and is ignored.
  */
 export async function applyPulledPage(context, page, {wasPro}) {
-  const {database, getCurrentTime} = context;
-  for (const entity of ENTITY_NAMES) {
-    const pulledRecords = page[ENTITIES[entity].pageProperty] ?? [];
-    await database.runBatches(pulledRecords, (transaction, batch) => storePulledRecords(transaction, entity, batch));
-  }
-  if (!page.hasMore) {
-    await applyStoredTombstones(context);
-  }
-  await database.runTransaction(transaction => {
+  function storeCursor(transaction) {
     const {user, lastSyncAt} = getMetadata(transaction);
     updateMetadata(transaction, {
       cursor: page.cursor,
       user: user.isPro === wasPro ? page.user : user,
-      lastSyncAt: page.hasMore ? lastSyncAt : new Date(getCurrentTime()).toISOString(),
+      lastSyncAt: page.hasMore ? lastSyncAt : new Date(context.getCurrentTime()).toISOString(),
     });
-  });
+  }
+
+  const recordSteps = ENTITY_NAMES.flatMap(entity =>
+    createBatchSteps(page[ENTITIES[entity].pageProperty] ?? [], (transaction, batch) =>
+      storePulledRecords(transaction, entity, batch),
+    ),
+  );
+  await context.database.runSteps([...recordSteps, storeCursor]);
+  if (!page.hasMore) {
+    await applyStoredTombstones(context);
+  }
 }

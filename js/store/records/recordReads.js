@@ -8,10 +8,14 @@ export function listIds(records) {
   return records.map(record => record.id);
 }
 
+function isLive(record) {
+  return record !== undefined && !record.deletedAt;
+}
+
 /** Returns undefined when the record or one of its ancestors is absent or deleted. */
 export async function readLiveRecord(transaction, entity, id) {
   const record = await transaction.readRow(entity, id);
-  if (!record || record.deletedAt) {
+  if (!isLive(record)) {
     return undefined;
   }
   const parent = getParentReference(entity, record);
@@ -45,7 +49,7 @@ export async function readChildren(transaction, entity, parentIds) {
 }
 
 export async function readLiveChildren(transaction, entity, parentIds) {
-  return (await readChildren(transaction, entity, parentIds)).filter(record => !record.deletedAt);
+  return (await readChildren(transaction, entity, parentIds)).filter(isLive);
 }
 
 /**
@@ -72,19 +76,20 @@ export function createEmptyClientRecords() {
  * @returns {Promise<import('../../Types').ClientRecords>} Without `includesPhotos`, it holds no photo of either kind.
  */
 export async function readRecordsOfClients(transaction, clientIds, {includesPhotos = true} = {}) {
-  const liveIds = listIds(
-    (await transaction.readRows('client', clientIds)).filter(client => client && !client.deletedAt),
-  );
+  const listChildIds = (entity, parentIds) =>
+    listIds(parentIds.flatMap(parentId => getLiveChildEntries(transaction, entity, parentId)));
+  const liveIds = clientIds.filter(id => isLive(transaction.getRow('client', id)));
   await transaction.loadRows({[CHILDREN_TABLE]: liveIds});
-  const listChildIds = entity => listIds(liveIds.flatMap(id => getLiveChildEntries(transaction, entity, id)));
+
   const ids = {
-    lashSet: listChildIds('lashSet'),
-    patchTest: listChildIds('patchTest'),
-    formPhoto: includesPhotos ? listChildIds('formPhoto') : [],
+    lashSet: listChildIds('lashSet', liveIds),
+    patchTest: listChildIds('patchTest', liveIds),
+    formPhoto: includesPhotos ? listChildIds('formPhoto', liveIds) : [],
   };
   const photoParentIds = includesPhotos ? ids.lashSet : [];
   await transaction.loadRows({...ids, [CHILDREN_TABLE]: photoParentIds});
-  const photos = await readLiveChildren(transaction, 'photo', photoParentIds);
+
+  const photos = await transaction.readRows('photo', listChildIds('photo', photoParentIds));
   const photosBySetId = new Map(ids.lashSet.map(id => [id, []]));
   photos.sort(compareByPosition).forEach(photo => photosBySetId.get(photo.setId).push(photo));
   const getRecords = entity => ids[entity].map(id => transaction.getRow(entity, id));

@@ -168,3 +168,20 @@ test('a page that was requested before a purchase does not undo Pro', async () =
 
   expect(device.store.getUser().isPro).toBe(true);
 });
+
+test('a small page is stored with its cursor in one write', async () => {
+  const device = await startTestDevice();
+  const interceptCall = jest.fn();
+  device.storage.interceptCalls(interceptCall);
+  const page = {
+    clients: [{id: CLIENT_ID, name: 'Mara Vint'}],
+    lashSets: [{id: '7c1f0f0e-54c5-4f4e-8a43-0d6d3b1a9e21', ...SET_FIELDS}],
+    user: device.store.getUser(),
+    cursor: '2',
+    hasMore: false,
+  };
+
+  await device.store.applyPulledPage(page, {wasPro: false});
+
+  expect(interceptCall.mock.calls.filter(([{method}]) => method === 'setMany')).toHaveLength(1);
+});
