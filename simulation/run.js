@@ -3,8 +3,8 @@
 // With `--restore`, those seeds restore the database from a backup.
 import {parseArgs} from 'node:util';
 import {partition, range} from 'es-toolkit';
+import {runWithBackups} from '../dev/testing/databaseBackups';
 import {startDevServer} from '../dev/testing/startDevServer';
-import {runWithBackups} from './databaseBackups';
 import {runWithDevices} from './devices';
 import {concurrentEditScenarios} from './scenarios/concurrentEdits';
 import {cursorScenarios} from './scenarios/cursor';
