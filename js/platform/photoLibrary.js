@@ -57,6 +57,23 @@ function getSelectionLimit(maxCount) {
   return Platform.OS === 'android' && Platform.Version < PHOTO_PICKER_API_LEVEL ? NO_SELECTION_LIMIT : maxCount;
 }
 
+let isLaunchPending = false;
+
+/**
+ * When Android destroys the activity under an open picker, that launch never settles, and the library resolves the next
+ * one as canceled without opening the picker.
+ */
+async function launchPicker(options) {
+  const isLibraryBlocked = isLaunchPending && Platform.OS === 'android';
+  isLaunchPending = true;
+  try {
+    const result = await launchImageLibraryAsync(options);
+    return isLibraryBlocked && result.canceled ? await launchImageLibraryAsync(options) : result;
+  } finally {
+    isLaunchPending = false;
+  }
+}
+
 export const photoLibrary = {
   /**
    * Opens the system picker, which asks for no permission. Rejects with the code 'permission_denied' when the system
@@ -68,7 +85,7 @@ export const photoLibrary = {
    */
   async pickPhotos(maxCount) {
     try {
-      const {canceled, assets} = await launchImageLibraryAsync({
+      const {canceled, assets} = await launchPicker({
         mediaTypes: ['images'],
         allowsMultipleSelection: maxCount > 1,
         selectionLimit: getSelectionLimit(maxCount),

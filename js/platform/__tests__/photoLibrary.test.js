@@ -34,6 +34,27 @@ test('pickPhotos returns no URIs when the user cancels', async () => {
   expect(await photoLibrary.pickPhotos(12)).toEqual([]);
 });
 
+describe('on Android', () => {
+  beforeEach(() => {
+    mockAndroid(33);
+    launchImageLibraryAsync.mockReset().mockResolvedValue({canceled: false, assets: [{uri: 'file:///1'}]});
+  });
+
+  test('pickPhotos opens the picker after a launch that never settled', async () => {
+    launchImageLibraryAsync.mockReturnValueOnce(new Promise(() => {})).mockResolvedValueOnce({canceled: true});
+    photoLibrary.pickPhotos(12);
+
+    expect(await photoLibrary.pickPhotos(12)).toEqual(['file:///1']);
+  });
+
+  test('pickPhotos accepts a cancel after a launch that failed', async () => {
+    launchImageLibraryAsync.mockRejectedValueOnce(new Error('No activity')).mockResolvedValueOnce({canceled: true});
+    await expect(photoLibrary.pickPhotos(12)).rejects.toThrow('No activity');
+
+    expect(await photoLibrary.pickPhotos(12)).toEqual([]);
+  });
+});
+
 test.each([
   {apiLevel: 32, expectedLimit: 0},
   {apiLevel: 33, expectedLimit: 5},

@@ -56,7 +56,7 @@
     android:usesCleartextTraffic="${usesCleartextTraffic}">
     <!--
       singleTop, because singleTask cancels a purchase when the user returns from a banking app.
-      configChanges lists every change, because the photo picker fails in a recreated activity (expo/expo#50386).
+      configChanges lists every change, because a recreated activity remounts the app and loses an open form.
     -->
     <activity
       android:name=".MainActivity"
