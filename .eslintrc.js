@@ -19,6 +19,11 @@ const NATIVE_LIBRARIES = {
   ],
   message: 'Only js/platform imports a native library.',
 };
+const STATUS_BAR = {
+  group: ['react-native'],
+  importNames: ['StatusBar'],
+  message: 'It logs an error on iOS, where the view controller owns the status bar. Call useLightStatusBar().',
+};
 const PLATFORM_ADAPTERS = {
   group: ['**/platform', '**/platform/*'],
   message: 'Only an entry point imports js/platform. Call usePlatform().',
@@ -76,7 +81,7 @@ module.exports = {
     {
       files: ['js/**'],
       excludedFiles: ['**/__tests__/**'],
-      rules: restrictImports(NATIVE_LIBRARIES, PLATFORM_ADAPTERS, DEV_TOOLING),
+      rules: restrictImports(NATIVE_LIBRARIES, STATUS_BAR, PLATFORM_ADAPTERS, DEV_TOOLING),
     },
     {
       files: ['js/{api,domain,store,sync}/**'],

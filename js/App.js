@@ -5,6 +5,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {trackSystemDialogs} from './appLock/trackSystemDialogs';
 import {createSessionManager} from './auth/sessionManager';
 import {DoubleTapGuard} from './components/DoubleTapGuard';
+import {StatusBarProvider} from './components/StatusBarProvider';
 import {AppProvider} from './context';
 import {SessionRouter} from './navigation/SessionRouter';
 import {ThemeProvider} from './theme';
@@ -33,7 +34,9 @@ export function App({platform, config, children}) {
           <AppProvider platform={trackedPlatform} config={config} sessionManager={sessionManager}>
             <DoubleTapGuard>
               <ThemeProvider>
-                <SessionRouter />
+                <StatusBarProvider>
+                  <SessionRouter />
+                </StatusBarProvider>
                 {children}
               </ThemeProvider>
             </DoubleTapGuard>

@@ -14,7 +14,7 @@ const HERMES_DIRECTORY_NAMES = {darwin: 'osx-bin', linux: 'linux64-bin', win32: 
 
 const PLATFORMS = [
   {name: 'android', expoName: 'android', localModuleNames: ['native-billing', 'recents-privacy']},
-  {name: 'ios', expoName: 'apple', localModuleNames: ['native-billing']},
+  {name: 'ios', expoName: 'apple', localModuleNames: ['native-billing', 'status-bar-style']},
 ];
 
 // These bundles are only inspected. Gradle and Xcode build the ones that ship, with the real settings.

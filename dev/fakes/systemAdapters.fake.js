@@ -3,6 +3,7 @@ import {createFakeBackButton} from './backButton.fake';
 import {createFakeConnectivity} from './connectivity.fake';
 import {fakeDatePicker} from './datePicker.fake';
 import {createFakeKeepAwake} from './keepAwake.fake';
+import {createFakeStatusBar} from './statusBar.fake';
 
 /** The fakes that the browser preview and Jest share. */
 export function createFakeSystemAdapters() {
@@ -16,5 +17,6 @@ export function createFakeSystemAdapters() {
     keepAwake: createFakeKeepAwake(),
     recentsPrivacy: {async setContentHidden() {}},
     splashScreen: {async hide() {}},
+    statusBar: createFakeStatusBar(),
   };
 }

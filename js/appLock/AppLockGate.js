@@ -1,8 +1,9 @@
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {ThemeProvider} from 'react-native-paper';
 import {Button} from '../components/Button';
 import {useDoubleTapGuard} from '../components/DoubleTapGuard';
 import {Logo} from '../components/Logo';
+import {useLightStatusBar} from '../components/StatusBarProvider';
 import {Text} from '../components/Text';
 import {strings} from '../strings';
 import {LIGHT_THEME, SPACING, useTheme} from '../theme';
@@ -15,9 +16,9 @@ import {useAppLock} from './useAppLock';
  */
 function LockCover({isLocked, onUnlock}) {
   const {colors} = useTheme();
+  useLightStatusBar();
   return (
     <View style={[StyleSheet.absoluteFill, styles.cover, {backgroundColor: colors.brand}]}>
-      <StatusBar barStyle="light-content" />
       <Logo size={120} />
       {isLocked && (
         <>

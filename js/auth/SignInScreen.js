@@ -1,11 +1,12 @@
 import {useState} from 'react';
-import {ScrollView, StatusBar, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {isConnectionError} from '../api/ApiError';
 import {LegalLinks} from '../components/LegalLinks';
 import {Logo} from '../components/Logo';
 import {Notice} from '../components/Notice';
 import {Screen} from '../components/Screen';
+import {useLightStatusBar} from '../components/StatusBarProvider';
 import {Text} from '../components/Text';
 import {usePlatform, useSession, useSessionManager} from '../context';
 import {strings} from '../strings';
@@ -47,10 +48,10 @@ export function SignInScreen() {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.sm);
   const {keptStores, signOutReason} = useSession();
   const {signIn, isSigningIn, errorMessage} = useSignIn();
+  useLightStatusBar();
 
   return (
     <Screen color="brand">
-      <StatusBar barStyle="light-content" />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
           <View style={styles.title}>

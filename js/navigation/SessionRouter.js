@@ -1,5 +1,4 @@
 import {useEffect} from 'react';
-import {StatusBar} from 'react-native';
 import {AppLockGate} from '../appLock/AppLockGate';
 import {SignInScreen} from '../auth/SignInScreen';
 import {Button} from '../components/Button';
@@ -10,7 +9,6 @@ import {OverlayHost} from '../components/OverlayHost';
 import {Screen} from '../components/Screen';
 import {AccountProvider, usePlatform, useSession, useSessionManager} from '../context';
 import {strings} from '../strings';
-import {useTheme} from '../theme';
 import {AccountNavigator} from './AccountNavigator';
 
 function StorageErrorScreen() {
@@ -74,7 +72,6 @@ function useDeletedAccountCheck(sessionStatus) {
 /** Shows the part of the app that matches the session's status. */
 export function SessionRouter() {
   const {logger, splashScreen} = usePlatform();
-  const {dark} = useTheme();
   const session = useSession();
   const isLoading = session.status === 'loading';
   useDeletedAccountCheck(session.status);
@@ -85,10 +82,5 @@ export function SessionRouter() {
     }
   }, [isLoading, splashScreen]);
 
-  return (
-    <>
-      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      <ErrorBoundary logger={logger}>{renderSession(session)}</ErrorBoundary>
-    </>
-  );
+  return <ErrorBoundary logger={logger}>{renderSession(session)}</ErrorBoundary>;
 }

@@ -16,6 +16,7 @@ import {photoAdapters} from './photoAdapters';
 import {recentsPrivacy} from './recentsPrivacy';
 import {share} from './share';
 import {splashScreen} from './splashScreen';
+import {statusBar} from './statusBar';
 import {createStorage} from './storage';
 import {tokenStorage} from './tokenStorage';
 import {viewCapture} from './viewCapture';
@@ -47,6 +48,7 @@ export function createDeviceAdapters({apiUrl}) {
     recentsPrivacy,
     share,
     splashScreen,
+    statusBar,
     tokenStorage,
     viewCapture,
   };

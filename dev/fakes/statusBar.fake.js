@@ -1,0 +1,9 @@
+export function createFakeStatusBar() {
+  let isLightContent = null;
+  return {
+    async setLightContent(isLight) {
+      isLightContent = isLight;
+    },
+    hasLightContent: () => isLightContent,
+  };
+}
