@@ -16,6 +16,7 @@ function clickLink(attributes) {
 export const browserAdapters = {
   clipboard: {copyText: text => navigator.clipboard.writeText(text)},
   createStorage: createAsyncStorage,
+  listDatabaseNames: async () => (await indexedDB.databases()).map(({name}) => name),
   tokenStorage,
   linking: {
     openUrl: async url => clickLink({href: url, target: '_blank'}),

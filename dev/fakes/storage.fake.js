@@ -81,6 +81,7 @@ export function createFakeStorage() {
 
   return {
     createStorage,
+    listDatabaseNames: async () => [...databases.keys()],
     interceptCalls,
     failReads,
     failNextRead: (skippedCallCount = 0) => failNextCall('getMany', skippedCallCount),

@@ -23,6 +23,7 @@ export function createTestDevice({httpTransport, createWebSocket, apiUrl, getCur
     createStorage: storage.createStorage,
     createWebSocket,
     httpTransport,
+    listDatabaseNames: storage.listDatabaseNames,
     logger: createFakeLogger(),
     share: {deleteSharedFiles: async () => {}},
     tokenStorage: createFakeTokenStorage(),

@@ -26,6 +26,7 @@ export function createTestPlatform({fakeApi, fakeStorage}) {
     googleSignIn: {requestIdToken: jest.fn().mockResolvedValue(TEST_ID_TOKEN)},
     httpTransport,
     linking: {openUrl: jest.fn().mockResolvedValue(), openSettings: jest.fn().mockResolvedValue()},
+    listDatabaseNames: fakeStorage.listDatabaseNames,
     logger: createFakeLogger(),
     pdfPrinter: createFakePdfPrinter(),
     share: {

@@ -4,17 +4,16 @@ import {exchangeIdToken, isAccountDeleted, revokeSession} from '../api/authReque
 import {createApi} from '../api/createApi';
 import {createHttpClient} from '../api/httpClient';
 import {deleteStore, openStore} from '../store/openStore';
-import {openSignedOutAccounts} from './signedOutAccounts';
+import {listKeptStores, readKeptStore} from './keptStores';
+import {getRetainedPreferences, openRetainedPreferences} from './retainedPreferences';
 import {startAccount} from './startAccount';
-
-/** @typedef {{accountId: string, email: string, hasUnsyncedWork: boolean}} KeptStore Left by an expired session. */
 
 /**
  * @typedef {object} Session
  * @property {'loading'|'signedOut'|'signedIn'|'storageFailed'} status
  * @property {import('./startAccount').Account|null} account
  * @property {'sessionExpired'|'sessionExpiredBeforeDeletion'|'accountDeleted'|null} signOutReason
- * @property {KeptStore[]} keptStores Empty unless `status` is 'signedOut'.
+ * @property {import('./keptStores').KeptStore[]} keptStores Empty unless `status` is 'signedOut'.
  * @property {Error|null} storageError Its `code` is `unsupported_format` when a newer release wrote the data.
  */
 
@@ -23,14 +22,6 @@ const INITIAL_SESSION = {status: 'loading', account: null, signOutReason: null, 
 
 // The keychain can be unavailable for a moment at launch.
 const TOKEN_READ_RETRY = {retries: 3, delay: 150};
-
-/** The preferences that outlast a sign-out. */
-const RETAINED_PREFERENCE_NAMES = ['isAppLockEnabled', 'studioName'];
-
-function getRetainedPreferences(store) {
-  const entries = RETAINED_PREFERENCE_NAMES.map(name => [name, store.getPreference(name)]);
-  return Object.fromEntries(entries.filter(([, value]) => value));
-}
 
 /**
  * Owns the session: which account is open, and what happens to its local data when the session ends.
@@ -41,12 +32,16 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
   const {logger, tokenStorage} = platform;
   const httpClient = createHttpClient({apiUrl: config.apiUrl, httpTransport: platform.httpTransport});
   const sessionStore = createStore(() => INITIAL_SESSION);
-  const signedOutAccounts = openSignedOutAccounts(platform);
+  const retainedPreferences = openRetainedPreferences(platform);
   let lastTransition = Promise.resolve();
   let currentTokens = null;
 
   function getAccount() {
     return sessionStore.getState().account;
+  }
+
+  function getOpenAccountId() {
+    return getAccount()?.store.getUser().accountId;
   }
 
   function setSession(fields) {
@@ -77,11 +72,10 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
   }
 
   async function showSignIn(signOutReason) {
-    setSession({status: 'signedOut', signOutReason, keptStores: await signedOutAccounts.listKeptStores()});
+    setSession({status: 'signedOut', signOutReason, keptStores: await listKeptStores({platform, getCurrentTime})});
   }
 
-  async function deleteLocalData(accountId) {
-    await deleteStore(platform, accountId);
+  async function deleteFiles(accountId) {
     await platform.photoFiles.deleteAccountFiles(accountId);
     await platform.share.deleteSharedFiles();
   }
@@ -93,15 +87,12 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
         return;
       }
       await account.stop();
-      const {store} = account;
-      const {accountId, email} = store.getUser();
-      const preferences = signOutReason === 'accountDeleted' ? {} : getRetainedPreferences(store);
-      if (signOutReason === 'sessionExpired') {
-        const hasUnsyncedWork = store.hasUnsyncedItems() || store.getDraft() !== null;
-        await signedOutAccounts.saveAccount(accountId, {preferences, keptStore: {email, hasUnsyncedWork}});
-      } else {
-        await signedOutAccounts.saveAccount(accountId, {preferences});
-        await deleteLocalData(accountId);
+      if (signOutReason !== 'sessionExpired') {
+        const accountId = getOpenAccountId();
+        const preferences = signOutReason === 'accountDeleted' ? {} : getRetainedPreferences(account.store);
+        await retainedPreferences.savePreferences(accountId, preferences);
+        await deleteStore(platform, accountId);
+        await deleteFiles(accountId);
       }
       await tokenStorage.clearTokens();
       await showSignIn(signOutReason);
@@ -123,7 +114,8 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
           return;
         }
         // On iOS the keychain outlives an uninstall.
-        await deleteLocalData(tokens.accountId);
+        await deleteStore(platform, tokens.accountId);
+        await deleteFiles(tokens.accountId);
         await tokenStorage.clearTokens();
       }
       await showSignIn(null);
@@ -139,11 +131,11 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
       await getAccount()?.stop();
       const store = await openStore({platform, accountId: user.accountId, getCurrentTime});
       await store.saveUser(user);
-      for (const [name, value] of Object.entries(await signedOutAccounts.readPreferences(user.accountId))) {
+      for (const [name, value] of Object.entries(await retainedPreferences.readPreferences(user.accountId))) {
         await store.savePreference(name, value);
       }
       await tokenStorage.saveTokens(tokens);
-      await signedOutAccounts.deleteAccount(user.accountId);
+      await retainedPreferences.deletePreferences(user.accountId);
       beginSession(store, tokens);
     });
   }
@@ -174,15 +166,21 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
     await endSession(account, 'accountDeleted');
   }
 
-  /** @param {'accountDeleted'|null} signOutReason */
+  /**
+   * The store goes last: after an interruption it is still listed, and can be removed again.
+   *
+   * @param {'accountDeleted'|null} signOutReason
+   */
   function deleteKeptStore(accountId, signOutReason) {
     return runTransition(async () => {
-      if (accountId === getAccount()?.store.getUser().accountId) {
+      const keptStore =
+        accountId !== getOpenAccountId() && (await readKeptStore({platform, accountId, getCurrentTime}));
+      if (!keptStore) {
         return;
       }
-      const preferences = signOutReason ? {} : await signedOutAccounts.readPreferences(accountId);
-      await deleteLocalData(accountId);
-      await signedOutAccounts.saveAccount(accountId, {preferences});
+      await retainedPreferences.savePreferences(accountId, signOutReason ? {} : keptStore.preferences);
+      await deleteFiles(accountId);
+      await deleteStore(platform, accountId);
       if (sessionStore.getState().status === 'signedOut') {
         await showSignIn(signOutReason);
       }
@@ -196,7 +194,10 @@ export function createSessionManager({platform, config, getCurrentTime = () => D
   /** Removes the kept store of each account that has since been deleted. Never rejects. */
   async function removeDeletedAccounts() {
     try {
-      for (const {accountId} of await signedOutAccounts.listKeptStores()) {
+      const keptStores = await runTransition(() =>
+        listKeptStores({platform, getCurrentTime, openAccountId: getOpenAccountId()}),
+      );
+      for (const {accountId} of keptStores) {
         if (await isAccountDeleted(httpClient, accountId)) {
           await deleteKeptStore(accountId, 'accountDeleted');
         }

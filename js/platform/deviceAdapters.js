@@ -17,7 +17,7 @@ import {recentsPrivacy} from './recentsPrivacy';
 import {share} from './share';
 import {splashScreen} from './splashScreen';
 import {statusBar} from './statusBar';
-import {createStorage} from './storage';
+import {createStorage, listDatabaseNames} from './storage';
 import {tokenStorage} from './tokenStorage';
 import {viewCapture} from './viewCapture';
 
@@ -43,6 +43,7 @@ export function createDeviceAdapters({apiUrl}) {
     httpTransport,
     keepAwake,
     linking,
+    listDatabaseNames,
     logger: createLogger(createStorage('errorLog')),
     pdfPrinter,
     recentsPrivacy,

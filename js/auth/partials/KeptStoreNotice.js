@@ -12,7 +12,7 @@ const keptStrings = strings.auth.keptStore;
 /**
  * Names the records that an expired session left on the device, and offers to remove them.
  *
- * @param {{keptStore: import('../sessionManager').KeptStore}} props
+ * @param {{keptStore: import('../keptStores').KeptStore}} props
  */
 export function KeptStoreNotice({keptStore: {accountId, email, hasUnsyncedWork}}) {
   const sessionManager = useSessionManager();

@@ -1,0 +1,55 @@
+import {openStore} from '../store/openStore';
+import {getRetainedPreferences} from './retainedPreferences';
+
+/**
+ * @typedef {object} KeptStore The store that an expired session left on the device.
+ * @property {string} accountId
+ * @property {string} email
+ * @property {boolean} hasUnsyncedWork
+ * @property {Record<string, *>} preferences Those that outlast the store.
+ */
+
+// Must match the database name in `openStore`.
+const DATABASE_NAME_PREFIX = 'account-';
+
+async function listStoreAccountIds(platform) {
+  const databaseNames = (await platform.listDatabaseNames()).filter(name => name.startsWith(DATABASE_NAME_PREFIX));
+  return databaseNames.map(name => name.slice(DATABASE_NAME_PREFIX.length));
+}
+
+/**
+ * @param {Parameters<typeof openStore>[0]} options The store must be closed.
+ * @returns {Promise<KeptStore|null>} Null for a deleted store, which leaves an empty database.
+ */
+export async function readKeptStore(options) {
+  const store = await openStore(options);
+  const user = store.getUser();
+  const keptStore = user && {
+    accountId: options.accountId,
+    email: user.email,
+    hasUnsyncedWork: store.hasUnsyncedItems() || store.getDraft() !== null,
+    preferences: getRetainedPreferences(store),
+  };
+  await store.close();
+  return keptStore;
+}
+
+/**
+ * Finds every store on the device except that of `openAccountId`. One that cannot be read is logged and left out, so
+ * that it does not block Sign-in.
+ *
+ * @param {{platform: import('../Types').Platform, getCurrentTime: () => number, openAccountId?: string}} options
+ * @returns {Promise<KeptStore[]>}
+ */
+export async function listKeptStores({platform, getCurrentTime, openAccountId}) {
+  const accountIds = (await listStoreAccountIds(platform)).filter(accountId => accountId !== openAccountId);
+  const keptStores = [];
+  for (const accountId of accountIds) {
+    try {
+      keptStores.push(await readKeptStore({platform, accountId, getCurrentTime}));
+    } catch (error) {
+      platform.logger.logError('read kept store', error);
+    }
+  }
+  return keptStores.filter(Boolean);
+}
