@@ -1,4 +1,4 @@
-import {openStore} from '../store/openStore';
+import {listStoreAccountIds, openStore} from '../store/openStore';
 import {getRetainedPreferences} from './retainedPreferences';
 
 /**
@@ -8,14 +8,6 @@ import {getRetainedPreferences} from './retainedPreferences';
  * @property {boolean} hasUnsyncedWork
  * @property {Record<string, *>} preferences Those that outlast the store.
  */
-
-// Must match the database name in `openStore`.
-const DATABASE_NAME_PREFIX = 'account-';
-
-async function listStoreAccountIds(platform) {
-  const databaseNames = (await platform.listDatabaseNames()).filter(name => name.startsWith(DATABASE_NAME_PREFIX));
-  return databaseNames.map(name => name.slice(DATABASE_NAME_PREFIX.length));
-}
 
 /**
  * @param {Parameters<typeof openStore>[0]} options The store must be closed.

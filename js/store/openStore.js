@@ -28,6 +28,8 @@ import {createClientView} from './views/clientView';
 import {createQueueView} from './views/queueView';
 import {createUnsyncedView} from './views/unsyncedView';
 
+const DATABASE_NAME_PREFIX = 'account-';
+
 /**
  * @typedef {object} StoreContext What an operation of several transactions needs.
  * @property {import('./engine/database').Database} database
@@ -136,7 +138,7 @@ function createStore({database, getCurrentTime, deletePhotoFiles}) {
 }
 
 function openStorage(platform, accountId) {
-  return platform.createStorage(`account-${accountId}`);
+  return platform.createStorage(DATABASE_NAME_PREFIX + accountId);
 }
 
 /**
@@ -161,4 +163,10 @@ export async function openStore({platform, accountId, getCurrentTime}) {
 /** Deletes every key of an account. Its store must be closed. */
 export function deleteStore(platform, accountId) {
   return openStorage(platform, accountId).clear();
+}
+
+/** @returns {Promise<string[]>} The accounts that have a store on this device, or had one that was deleted. */
+export async function listStoreAccountIds(platform) {
+  const databaseNames = (await platform.listDatabaseNames()).filter(name => name.startsWith(DATABASE_NAME_PREFIX));
+  return databaseNames.map(name => name.slice(DATABASE_NAME_PREFIX.length));
 }
