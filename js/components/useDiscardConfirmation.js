@@ -3,6 +3,20 @@ import {useCallback, useRef} from 'react';
 import {strings} from '../strings';
 import {useConfirmation} from './ConfirmationProvider';
 
+/** @returns {(message?: string) => Promise<boolean>} Asks whether to discard. `message` says what will be lost. */
+export function useDiscardRequest() {
+  const requestConfirmation = useConfirmation();
+  return (message = strings.common.discard.message) =>
+    requestConfirmation({
+      icon: 'pencil-off-outline',
+      title: strings.common.discard.title,
+      message,
+      confirmLabel: strings.common.discard.confirm,
+      cancelLabel: strings.common.discard.cancel,
+      isDestructive: true,
+    });
+}
+
 /**
  * Asks before a changed form is closed by its button, the back swipe or Android's back button.
  *
@@ -12,9 +26,9 @@ import {useConfirmation} from './ConfirmationProvider';
  * @param {() => Promise<void> | void} [options.onDiscard] Runs before the screen closes.
  * @returns {() => void} `skipDiscardConfirmation`, to call before navigating away after a save or a delete.
  */
-export function useDiscardConfirmation({isDirty, message = strings.common.discard.message, onDiscard}) {
+export function useDiscardConfirmation({isDirty, message, onDiscard}) {
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
+  const requestDiscard = useDiscardRequest();
   const isSkippedRef = useRef(false);
 
   usePreventRemove(isDirty, async ({data}) => {
@@ -22,15 +36,7 @@ export function useDiscardConfirmation({isDirty, message = strings.common.discar
       navigation.dispatch(data.action);
       return;
     }
-    const isConfirmed = await requestConfirmation({
-      icon: 'pencil-off-outline',
-      title: strings.common.discard.title,
-      message,
-      confirmLabel: strings.common.discard.confirm,
-      cancelLabel: strings.common.discard.cancel,
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await requestDiscard(message)) {
       await onDiscard?.();
       navigation.dispatch(data.action);
     }

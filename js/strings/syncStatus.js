@@ -136,7 +136,7 @@ export const syncStatus = {
         `Together they’re over the limit of ${formatCount(maxLength, 'character')}. Both versions stay as they are until you save.`,
       emptyError: 'Keep some of the text.',
       save: 'Save',
-      cancel: 'Not now',
+      discardMessage: 'Your shortened text won’t be saved. Both versions stay as they are.',
     },
   },
   notices: {

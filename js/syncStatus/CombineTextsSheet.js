@@ -1,9 +1,10 @@
-import {useCallback, useEffect} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {Button} from '../components/Button';
 import {FormTextField} from '../components/FormTextField';
 import {Notice} from '../components/Notice';
 import {Sheet} from '../components/Sheet';
 import {Text} from '../components/Text';
+import {useDiscardRequest} from '../components/useDiscardConfirmation';
 import {useSyncedForm} from '../components/useSyncedForm';
 import {createMaxLengthRule, normalizeText} from '../domain/text';
 import {strings} from '../strings';
@@ -39,40 +40,48 @@ function CombinedTextField({form: {control, trigger}, fieldName, field}) {
 }
 
 /**
- * Lets the user shorten two texts that together exceed their field's limit. Both stay stored until Save. The edited
- * text lasts for as long as this component is mounted, also while the sheet is closed.
+ * Lets the user shorten two texts that together exceed their field's limit. Both stay stored until Save. The sheet
+ * opens when this component mounts, and asks before it closes with an edited text.
  *
  * @param {object} props
- * @param {boolean} props.isVisible
  * @param {import('../Types').Entity} props.entity
  * @param {import('../Types').StoredRecord} props.record The live record.
  * @param {{id: string, field: string, value: string}} props.supersededValue
- * @param {() => void} props.onDismiss
  */
-export function CombineTextsSheet({isVisible, entity, record, supersededValue, onDismiss}) {
+export function CombineTextsSheet({entity, record, supersededValue}) {
   const {id, field: fieldName, value} = supersededValue;
   const field = REVIEW_FIELDS[entity][fieldName];
   const toFormValues = useCallback(
     fields => ({[fieldName]: combineTexts(fields[fieldName] ?? '', value)}),
     [fieldName, value],
   );
-  const {form, getChanges} = useSyncedForm({record, toFormValues, mode: 'onChange'});
+  const {form, getChanges, isDirty} = useSyncedForm({record, toFormValues, mode: 'onChange'});
   const {saveReview, errorMessage} = useValueReview(entity, record.id, id);
+  const requestDiscard = useDiscardRequest();
+  const [isVisible, setIsVisible] = useState(true);
 
   async function saveText(formValues) {
     const fields = getReviewedFields(fieldName, normalizeText(formValues[fieldName]));
     if (await saveReview(fields, {...record, ...getChanges().previousValues})) {
-      onDismiss();
+      setIsVisible(false);
+    }
+  }
+
+  async function closeSheet() {
+    // The confirmation is a sheet too, so this one closes first.
+    setIsVisible(false);
+    if (isDirty && !(await requestDiscard(combine.discardMessage))) {
+      setIsVisible(true);
     }
   }
 
   return (
-    <Sheet isVisible={isVisible} title={combine.title} onDismiss={onDismiss}>
+    <Sheet isVisible={isVisible} title={combine.title} onDismiss={closeSheet}>
       <Text color="onSurfaceVariant">{combine.formatMessage(field.maxLength)}</Text>
       <CombinedTextField form={form} fieldName={fieldName} field={field} />
       {errorMessage && <Notice message={errorMessage} />}
       <Button label={combine.save} onPress={form.handleSubmit(saveText)} />
-      <Button label={combine.cancel} variant="tonal" onPress={onDismiss} />
+      <Button label={strings.common.cancel} variant="tonal" onPress={closeSheet} />
     </Sheet>
   );
 }

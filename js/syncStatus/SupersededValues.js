@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../components/Button';
 import {Card} from '../components/Card';
@@ -13,7 +12,7 @@ import {formatLayerSummary, formatMapSummary} from '../lashMap/formatMapSummary'
 import {LashMapView} from '../lashMap/LashMapView';
 import {strings} from '../strings';
 import {SPACING, useTheme} from '../theme';
-import {CombineTextsSheet} from './CombineTextsSheet';
+import {CombineTextsProvider, useCombineTextsSheet} from './CombineTextsProvider';
 import {formatMoment} from './describeSyncStatus';
 import {combineTexts, getReviewedFields, listSupersededValues, REVIEW_FIELDS} from './supersededFields';
 import {useValueReview} from './useValueReview';
@@ -36,9 +35,10 @@ function Version({fieldName, field: {format = String}, label, value, color, chil
   );
 }
 
-function ValueReview({entity, record, recordName, supersededValue, onShorten}) {
+function ValueReview({entity, record, recordName, supersededValue}) {
   const {id, field: fieldName, value, updatedAt} = supersededValue;
   const requestConfirmation = useConfirmation();
+  const openCombineTextsSheet = useCombineTextsSheet();
   const {saveReview, errorMessage} = useValueReview(entity, record.id, id);
   const field = REVIEW_FIELDS[entity][fieldName];
   const currentValue = record[fieldName];
@@ -58,7 +58,7 @@ function ValueReview({entity, record, recordName, supersededValue, onShorten}) {
     if (countCodePoints(combinedText) <= field.maxLength) {
       saveValue(combinedText);
     } else {
-      onShorten(supersededValue);
+      openCombineTextsSheet(supersededValue);
     }
   }
 
@@ -111,9 +111,15 @@ function ValueReview({entity, record, recordName, supersededValue, onShorten}) {
   );
 }
 
-function ReviewCard({supersededValues, ...reviewProps}) {
+/** `SupersededValues` for a screen that has its own `CombineTextsProvider`. */
+export function SupersededValuesCard(props) {
   const {colors} = useTheme();
+  const supersededValues = listSupersededValues(props.entity, props.record);
   const [supersededValue] = supersededValues;
+  useDoubleTapGuard(supersededValues.length);
+  if (!supersededValue) {
+    return null;
+  }
   return (
     <Card style={styles.card}>
       <View style={[styles.header, {backgroundColor: colors.warningContainer}]}>
@@ -127,7 +133,7 @@ function ReviewCard({supersededValues, ...reviewProps}) {
           </Text>
         )}
       </View>
-      <ValueReview key={supersededValue.id} supersededValue={supersededValue} {...reviewProps} />
+      <ValueReview key={supersededValue.id} supersededValue={supersededValue} {...props} />
     </Card>
   );
 }
@@ -138,32 +144,11 @@ function ReviewCard({supersededValues, ...reviewProps}) {
  * @param {{entity: import('../Types').Entity, record: import('../Types').StoredRecord, recordName?: string}} props
  *   `recordName` identifies the record on a screen that lists several.
  */
-export function SupersededValues({entity, record, recordName}) {
-  const supersededValues = listSupersededValues(entity, record);
-  // The sheet is outside the card, so that its text survives a review on another device.
-  const [sheet, setSheet] = useState(null);
-  useDoubleTapGuard(supersededValues.length);
+export function SupersededValues(props) {
   return (
-    <>
-      {supersededValues.length > 0 && (
-        <ReviewCard
-          entity={entity}
-          record={record}
-          recordName={recordName}
-          supersededValues={supersededValues}
-          onShorten={supersededValue => setSheet({supersededValue, isVisible: true})}
-        />
-      )}
-      {sheet && (
-        <CombineTextsSheet
-          key={sheet.supersededValue.id}
-          {...sheet}
-          entity={entity}
-          record={record}
-          onDismiss={() => setSheet({...sheet, isVisible: false})}
-        />
-      )}
-    </>
+    <CombineTextsProvider entity={props.entity} record={props.record}>
+      <SupersededValuesCard {...props} />
+    </CombineTextsProvider>
   );
 }
 

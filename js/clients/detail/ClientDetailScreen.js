@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AllergyBanner} from '../../allergies/AllergyBanner';
 import {Screen, useIsTablet} from '../../components/Screen';
 import {useClient, useClientRecords} from '../../context';
+import {CombineTextsProvider} from '../../syncStatus/CombineTextsProvider';
 import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
 import {DeletedClientScreen} from '../partials/DeletedClientScreen';
 import {ClientDetailHeader} from './partials/ClientDetailHeader';
@@ -73,12 +74,15 @@ export function ClientDetailScreen({route}) {
     <Screen isWide={isTablet}>
       <ClientDetailHeader client={client} records={records} hasTitle={isNameInHeader} />
       <AllergyBanner client={client} />
-      <Layout
-        client={client}
-        records={records}
-        savedSetId={savedSetId}
-        onScroll={event => setIsNameInHeader(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
-      />
+      {/* Outside the layout, which a rotation can replace. */}
+      <CombineTextsProvider entity="client" record={client}>
+        <Layout
+          client={client}
+          records={records}
+          savedSetId={savedSetId}
+          onScroll={event => setIsNameInHeader(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
+        />
+      </CombineTextsProvider>
       <NewSetFooter clientId={clientId} />
     </Screen>
   );

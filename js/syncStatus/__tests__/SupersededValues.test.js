@@ -1,8 +1,10 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {pressButton, renderApp} from '../../../dev/testing/renderApp';
 import {applyPreset} from '../../lashMap/presets';
 
 const TITLE = 'Also written on another device';
+const INITIAL_WINDOW = Dimensions.get('window');
 
 /** Opens the page of a client that has `fields`, and one superseded `value` of `field`. */
 async function openClient(fields, field, value) {
@@ -12,6 +14,12 @@ async function openClient(fields, field, value) {
   await screen.findByText(TITLE);
   return app;
 }
+
+function resizeWindow(size) {
+  return act(async () => Dimensions.set({window: {...INITIAL_WINDOW, ...size}}));
+}
+
+afterEach(() => resizeWindow(INITIAL_WINDOW));
 
 async function waitForReviewedClient({fakeApi}) {
   await waitFor(() => expect(fakeApi.listRecords('client')[0].supersededValues ?? []).toEqual([]));
@@ -65,14 +73,39 @@ describe('two texts that together exceed the limit', () => {
     expect(await waitForReviewedClient(app)).toMatchObject({preferences: 'Wispy and short'});
   });
 
-  test('keep the edit when the sheet closes and opens again', async () => {
-    await shortenText();
-    await pressButton('Not now');
+  test('close without a question while they are not edited', async () => {
+    await pressButton('Cancel');
+
     await waitFor(() => expect(screen.queryAllByText('Shorten to keep both').length).toBe(0));
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
+  test('keep the edit when its discard is refused', async () => {
+    await shortenText();
+    await pressButton('Cancel');
+
+    await pressButton('Keep editing');
+
+    expect(await screen.findByDisplayValue('Wispy and short')).toBeOnTheScreen();
+  });
+
+  test('start again from both versions after a discard', async () => {
+    await shortenText();
+    await pressButton('Cancel');
+    await pressButton('Discard');
 
     await pressButton('Keep both');
 
-    expect(await screen.findByDisplayValue('Wispy and short')).toBeOnTheScreen();
+    expect(await screen.findByDisplayValue(/^a+\sb+$/)).toBeOnTheScreen();
+  });
+
+  test('keep the edit when a rotation changes the layout of the page', async () => {
+    await resizeWindow({width: 960, height: 600});
+    await shortenText();
+
+    await resizeWindow({width: 600, height: 960});
+
+    expect(screen.getByDisplayValue('Wispy and short')).toBeOnTheScreen();
   });
 
   test('keep the edit when another device ends the review', async () => {

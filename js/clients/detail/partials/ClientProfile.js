@@ -17,7 +17,7 @@ import {strings} from '../../../strings';
 import {FirstSyncNotice} from '../../../syncStatus/FirstSyncProgress';
 import {RejectionNotice} from '../../../syncStatus/RejectionNotice';
 import {SupersededRecordNotice} from '../../../syncStatus/SupersededRecordNotice';
-import {SupersededValues} from '../../../syncStatus/SupersededValues';
+import {SupersededValuesCard} from '../../../syncStatus/SupersededValues';
 import {SPACING} from '../../../theme';
 import {useArchiveToggle} from '../useArchiveToggle';
 import {ContactActions} from './ContactActions';
@@ -116,7 +116,7 @@ export function ClientProfile({client, records}) {
       {client.isArchived && <ArchivedNotice client={client} />}
       <ReactionNotices records={records} />
       <AllergyCheckLine client={client} records={records} />
-      <SupersededValues entity="client" record={client} />
+      <SupersededValuesCard entity="client" record={client} />
       <SupersededRecordNotice clientId={client.id} records={records} />
       <RejectionNotice recordId={client.id} />
     </>
