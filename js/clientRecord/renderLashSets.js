@@ -1,15 +1,14 @@
-import {partition} from 'es-toolkit';
+import {compact, partition} from 'es-toolkit';
 import {formatLongDate} from '../domain/dates';
-import {getSetTitle} from '../domain/setSummary';
+import {getSetTitle, getSetTypeLabel, getVisitLabel} from '../domain/setSummary';
 import {listTrays} from '../lashMap/trays';
 import {isMapEmpty} from '../lashMap/zones';
-import {LASH_SET_FIELDS, listFieldValues, listSectionFields} from '../domain/lashSetFields';
+import {listFieldValues, listSectionFields} from '../domain/lashSetFields';
 import {strings} from '../strings';
 import {html} from './html';
 import {renderFields} from './renderFields';
 import {renderMap} from './renderMap';
 
-const BADGE_FIELDS = [LASH_SET_FIELDS.type, LASH_SET_FIELDS.visitType];
 const [PARAGRAPH_FIELDS, LINE_FIELDS] = partition(
   listSectionFields('lift', 'glue', 'details', 'extras', 'notes', 'reaction'),
   field => field.isMultiline,
@@ -23,13 +22,14 @@ function renderMapWithLengths(map) {
 }
 
 function renderLashSet(lashSet) {
+  const badgeLabels = compact([getSetTypeLabel(lashSet.type), getVisitLabel(lashSet)]);
   return html`
     <article>
       <header>
         <time>${formatLongDate(lashSet.date)}</time>
         <h3>${getSetTitle(lashSet)}</h3>
         ${lashSet.reactionDetails && html`<span class="badge" data-result="reacted">${strings.allergies.reacted}</span>`}
-        ${listFieldValues(lashSet, BADGE_FIELDS).map(({value}) => html`<span class="badge">${value}</span>`)}
+        ${badgeLabels.map(label => html`<span class="badge">${label}</span>`)}
       </header>
       ${isMapEmpty(lashSet.map) ? null : renderMapWithLengths(lashSet.map)}
       ${[LINE_FIELDS, PARAGRAPH_FIELDS].map(fields => renderFields(listFieldValues(lashSet, fields)))}

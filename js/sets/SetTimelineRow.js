@@ -1,4 +1,4 @@
-import {isNotNil} from 'es-toolkit';
+import {compact, isNotNil} from 'es-toolkit';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ReactionBadge} from '../allergies/ReactionNotices';
@@ -32,7 +32,7 @@ export const SetTimelineRow = memo(function SetTimelineRow({lashSet, previousSet
   const {date, map, lift, tint, retentionPercent, reactionDetails} = lashSet;
   const isLargeText = useIsLargeText();
   const title = getSetTitle(lashSet);
-  const recipe = lift ? formatLift(lift) : formatMapSummary(map);
+  const recipe = compact([formatMapSummary(map), lift && formatLift(lift)]).join('\n');
   const isMapChanged = Boolean(map && previousSet?.map) && !areMapsEqual(map, previousSet.map);
   const caption = joinDetails([
     formatShortDate(date, today),

@@ -37,6 +37,7 @@ export const sets = {
     shadePlaceholder: 'Colour',
     tintTime: 'Time',
     tinted: 'Tinted',
+    remove: 'Remove lift',
     noValue: '–',
     formatShield: shieldSize => `Shield ${shieldSize}`,
     formatBothTimes: (liftingMin, settingMin) => `${liftingMin} + ${settingMin} min`,

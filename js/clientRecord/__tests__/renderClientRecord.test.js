@@ -126,3 +126,7 @@ test('marks a set that the client reacted to', () => {
 
   expect(renderRecordText({lashSets})).toContain('Hybrid set Reacted');
 });
+
+test('omits a visit type that a concurrent edit left on a lift', () => {
+  expect(renderRecordText({lashSets: [{...LASH_SET, type: 'lift', visitType: 'infill'}]})).not.toContain('Infill');
+});

@@ -26,6 +26,12 @@ test('shows a lift without the visit type that an earlier release stored', () =>
   expect(screen.getByText('Shield M1')).toBeOnTheScreen();
 });
 
+test('shows the figures of the map beside a lift that a concurrent edit left', () => {
+  renderRow({...CAT_SET, lift: {shieldSize: 'M1'}});
+
+  expect(screen.getByText('8–14 · C, CC · 0.15 Shield M1')).toBeOnTheScreen();
+});
+
 test('marks a reaction', () => {
   renderRow({...CAT_SET, reactionDetails: 'Red lids'});
 

@@ -43,8 +43,8 @@ function convertToField(formValue, fieldName) {
  * @param {import('../../domain/lashSetFields').FieldDefinition} field
  * @param {Pick<LashSet, 'type' | 'visitType'>} visit The values of the form.
  * @param {LashSet | null} savedSet
- * @returns {boolean} Whether `field` applies to `visit`, or `savedSet` already held it where it did not apply, as an
- *   earlier release allowed.
+ * @returns {boolean} Whether `field` applies to `visit`, or `savedSet` already held it where it did not apply, after
+ *   concurrent edits or from an earlier release. The editor shows every field that it keeps.
  */
 export function isFieldKept({name, appliesTo}, visit, savedSet) {
   return appliesTo(visit) || (isNotNil(savedSet?.[name]) && !appliesTo(savedSet));

@@ -134,6 +134,12 @@ test('shows the recipe of a lift', async () => {
   }
 });
 
+test('does not call a tint on an extension set a lift', async () => {
+  await renderSetDetail([{type: 'classic', tint: {shade: 'Brown'}}]);
+  expect(screen.getByText('Brown')).toBeOnTheScreen();
+  expect(screen.queryByText('Lift')).toBeNull();
+});
+
 test('warns about a product that names an allergen', async () => {
   await renderSetDetail([{products: 'Latex tape'}]);
   expect(screen.getByText('Check these products')).toBeOnTheScreen();

@@ -42,9 +42,11 @@ function useKeepAwake() {
 function LiftCard({lashSet: {lift, tint}}) {
   return (
     <Card style={styles.liftCard}>
-      <Text role="heading" variant="cardTitle">
-        {LASH_SET_FIELDS.lift.label}
-      </Text>
+      {lift && (
+        <Text role="heading" variant="cardTitle">
+          {LASH_SET_FIELDS.lift.label}
+        </Text>
+      )}
       <LiftTiles lift={lift} tint={tint} />
     </Card>
   );
@@ -126,7 +128,7 @@ export function SetDetailContent({client, records, lashSet, onRemoved}) {
 }
 
 const styles = StyleSheet.create({
-  liftCard: {gap: SPACING.sm, paddingBottom: SPACING.lg},
+  liftCard: {gap: SPACING.sm, paddingVertical: SPACING.lg},
   column: {gap: SPACING.md},
   tabletRow: {flexDirection: 'row'},
   tabletColumn: {flex: 1},

@@ -78,6 +78,66 @@ describe('a change of type', () => {
   });
 });
 
+describe('a value that a concurrent edit left on another kind of visit', () => {
+  const TINTED_SET = {type: 'classic', tint: {shade: 'Brown'}};
+
+  test('a tint can be edited', async () => {
+    const {fakeApi} = await openSavedSet(TINTED_SET);
+    await typeText('Shade', 'Black');
+
+    await pressButton('Save set');
+
+    await waitForSavedSets(fakeApi, [{type: 'classic', tint: {shade: 'Black'}}]);
+  });
+
+  test('a tint can be removed', async () => {
+    const {fakeApi} = await openSavedSet(TINTED_SET);
+    await fireEventAsync.press(await screen.findByRole('switch', {name: 'Tint'}));
+
+    await pressButton('Save set');
+
+    await waitForSavedSets(fakeApi, [{type: 'classic', tint: null}]);
+  });
+
+  test('a tint warns in the editor', async () => {
+    await openClient({hasAllergy: true, allergyDetails: 'PPD', lashSets: [{...SAVED_SET, ...TINTED_SET}]});
+    await pressButton(/Last set/);
+
+    await pressButton('Edit set');
+
+    await screen.findByRole('button', {name: 'Save set'});
+    expect(screen.getByRole('alert')).toHaveTextContent(/“PPD/);
+  });
+
+  test('a lift can be removed', async () => {
+    const {fakeApi} = await openSavedSet({type: 'classic', lift: {shieldSize: 'M', liftingDurationMin: 9}});
+    await pressButton('Remove lift');
+
+    await pressButton('Save set');
+
+    await waitForSavedSets(fakeApi, [{type: 'classic', lift: null}]);
+  });
+
+  test('a map on a lift can be removed', async () => {
+    const {fakeApi} = await openSavedSet({type: 'lift', map: CLASSIC_MAP});
+    await pressButton('Remove map');
+    await pressButton('Remove');
+
+    await pressButton('Save set');
+
+    await waitForSavedSets(fakeApi, [{type: 'lift', map: null}]);
+  });
+
+  test('retention on a full set can be removed', async () => {
+    const {fakeApi} = await openSavedSet({visitType: 'full', retentionPercent: 60});
+    await typeText('Retention', '');
+
+    await pressButton('Save set');
+
+    await waitForSavedSets(fakeApi, [{visitType: 'full', retentionPercent: null}]);
+  });
+});
+
 describe('the map', () => {
   test('takes the thickness of a new type in one tap', async () => {
     await openSavedSet({map: CLASSIC_MAP});

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {SCHEMAS} from '../../../api/generated/constants';
 import {Card} from '../../../components/Card';
 import {Field} from '../../../components/Field';
+import {IconButton} from '../../../components/IconButton';
 import {KeyRow, KeyTile} from '../../../components/KeyTile';
 import {Stepper} from '../../../components/Stepper';
 import {Switch} from '../../../components/Switch';
@@ -61,9 +62,9 @@ function DurationStepper({name, label = name, minutes = null, limits, onChange, 
   );
 }
 
-function LiftCard({control}) {
+export const LiftCard = memo(({control, isRemovable}) => {
   const {maxLength} = LIFT_PROPERTIES.shieldSize;
-  const {value, changeProperty, textFieldProps} = useObjectField({
+  const {value, changeValue, changeProperty, textFieldProps} = useObjectField({
     control,
     name: 'lift',
     textName: 'shieldSize',
@@ -72,7 +73,7 @@ function LiftCard({control}) {
   const shieldSize = value?.shieldSize;
   const [isTypingShield, setIsTypingShield] = useState(false);
   const isOtherShield = isTypingShield || (Boolean(shieldSize) && !SHIELD_SIZES.includes(shieldSize));
-  const {shield, otherShield, shieldPlaceholder, lifting, setting} = strings.sets.lift;
+  const {shield, otherShield, shieldPlaceholder, lifting, setting, remove} = strings.sets.lift;
 
   function selectShield(size) {
     setIsTypingShield(false);
@@ -126,11 +127,16 @@ function LiftCard({control}) {
         {renderStepper(lifting, 'liftingDurationMin')}
         {renderStepper(setting, 'settingDurationMin')}
       </FieldRow>
+      {isRemovable && value && (
+        <View style={styles.removeButton}>
+          <IconButton icon="close" label={remove} color="onSurfaceVariant" onPress={() => changeValue(null)} />
+        </View>
+      )}
     </Card>
   );
-}
+});
 
-function TintCard({control}) {
+export const TintCard = memo(({control}) => {
   const {maxLength} = TINT_PROPERTIES.shade;
   const {value, changeValue, changeProperty, textFieldProps} = useObjectField({
     control,
@@ -172,17 +178,11 @@ function TintCard({control}) {
       )}
     </Card>
   );
-}
-
-export const LiftFields = memo(({control}) => (
-  <>
-    <LiftCard control={control} />
-    <TintCard control={control} />
-  </>
-));
+});
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.sm},
+  removeButton: {position: 'absolute', top: 2, right: SPACING.xs},
   tintCard: {paddingVertical: SPACING.xs},
   switchRow: {
     flexDirection: 'row',

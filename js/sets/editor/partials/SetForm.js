@@ -20,19 +20,20 @@ import {useSetForm} from '../useSetForm';
 import {ClientReminders} from './ClientReminders';
 import {DetailFields, GlueFields} from './DetailFields';
 import {EditorScreen} from './EditorScreen';
-import {LiftFields} from './LiftFields';
+import {LiftCard, TintCard} from './LiftFields';
 import {MapCard} from './MapCard';
 import {SetTextField} from './SetTextField';
 import {StyleFields} from './StyleFields';
 import {TypeFields} from './TypeFields';
 
 /** Renders `Warning` for the values as they are typed, without rendering the rest of the form. */
-function LiveWarning({Warning, control, lashSetId, ...warningProps}) {
+function LiveWarning({Warning, control, savedSet, ...warningProps}) {
   const [type, visitType, styleName, glue, products, tint] = useWatch({
     control,
     name: ['type', 'visitType', 'styleName', 'glue', 'products', 'tint'],
   });
-  const lashSet = {id: lashSetId, type, visitType, styleName, glue, products, tint: isLift({type}) ? tint : null};
+  const keptTint = isFieldKept(LASH_SET_FIELDS.tint, {type, visitType}, savedSet) ? tint : null;
+  const lashSet = {id: savedSet?.id, type, visitType, styleName, glue, products, tint: keptTint};
   return <Warning lashSet={lashSet} {...warningProps} />;
 }
 
@@ -81,7 +82,7 @@ export function SetForm({client, records, baseSet, repeatSetId}) {
   const savedSet = baseSet.id ? baseSet : null;
   const savedPhotos = records.photosBySetId.get(baseSet.id) ?? [];
   const isShown = field => isFieldKept(field, {type, visitType}, savedSet);
-  const warningProps = {control, client, records, lashSetId: baseSet.id};
+  const warningProps = {control, client, records, savedSet};
 
   const deleteButton = savedSet && (
     <IconButton
@@ -107,7 +108,8 @@ export function SetForm({client, records, baseSet, repeatSetId}) {
         <TypeFields form={form} earlierSets={repeatSetId ? records.lashSets : null} />
         <LiveWarning Warning={SetWarnings} placement="treatment" {...warningProps} />
         <DroppedFieldsNotice control={control} savedSet={savedSet} />
-        {isLift({type}) && <LiftFields control={control} />}
+        {isShown(LASH_SET_FIELDS.lift) && <LiftCard control={control} isRemovable={!isLift({type})} />}
+        {isShown(LASH_SET_FIELDS.tint) && <TintCard control={control} />}
         {isShown(LASH_SET_FIELDS.map) && <MapCard control={control} getDraftValues={getDraftValues} />}
         {!isLift({type}) && glueFields}
         <SetTextField control={control} name="notes" />
