@@ -15,6 +15,7 @@ import {formatTypedDate, parseTypedDate} from './typedDates';
  * @property {(formValue: *) => *} [normalize] Converts a form value to its stored form.
  * @property {(storedValue: *, fields: import('../Types').Fields) => true | string} [validate] Checks a value other than
  *   null. `fields` are the other values of the form.
+ * @property {string} [dependentFieldName] A field whose `validate` reads this one, and runs again when it changes.
  * @property {string} [requiredError] The error of a blank value. Without it the field is optional.
  * @property {Record<string, string>} [optionLabels] The label of each value of an enumeration.
  * @property {(storedValue: *) => string} [format] For display. The default is the value itself.
@@ -49,16 +50,23 @@ function validateDate(date) {
   return date <= getToday() || errors.futureDate;
 }
 
+function isConsentBeforeBirth({birthDate, consentDate}) {
+  return [birthDate, consentDate].every(date => date && validateDate(date) === true) && consentDate < birthDate;
+}
+
+function validateBirthDate(birthDate, {consentDate}) {
+  return isConsentBeforeBirth({birthDate, consentDate}) ? errors.birthAfterConsent : validateDate(birthDate);
+}
+
 function validateConsentDate(consentDate, {birthDate}) {
-  const areDatesValid = [consentDate, birthDate].every(date => date !== null && validateDate(date) === true);
-  return areDatesValid && consentDate < birthDate ? errors.consentBeforeBirth : validateDate(consentDate);
+  return isConsentBeforeBirth({birthDate, consentDate}) ? errors.consentBeforeBirth : validateDate(consentDate);
 }
 
 /** Text that is no date stays as typed, and fails validation. */
 function defineDate(fieldName, overrides) {
   const normalize = text => parseTypedDate(text) ?? normalizeText(text);
   const conversions = {toFormValue: formatTypedDate, normalize, format: formatLongDate};
-  return {label: labels[fieldName], emptyValue: '', validate: validateDate, ...conversions, ...overrides};
+  return {label: labels[fieldName], emptyValue: '', printSection: 'consultation', ...conversions, ...overrides};
 }
 
 /** @type {Record<string, ClientFieldDefinition>} The fields that the user edits, in the order of the client record. */
@@ -96,8 +104,8 @@ export const CLIENT_FIELDS = {
     printSection: 'consultation',
   }),
   healthDetails: defineText('healthDetails', {printSection: 'consultation'}),
-  birthDate: defineDate('birthDate', {printSection: 'consultation'}),
-  consentDate: defineDate('consentDate', {validate: validateConsentDate, printSection: 'consultation'}),
+  birthDate: defineDate('birthDate', {validate: validateBirthDate, dependentFieldName: 'consentDate'}),
+  consentDate: defineDate('consentDate', {validate: validateConsentDate, dependentFieldName: 'birthDate'}),
   hasPhotoConsent: defineChoice('hasPhotoConsent', photoConsent, {printSection: 'consultation'}),
 };
 
@@ -125,8 +133,9 @@ export function toClientFormValues(client) {
  * @returns {import('react-hook-form').RegisterOptions} Rules for react-hook-form, which check the stored form.
  */
 export function createClientFieldRules(fieldName, savedClient) {
-  const {normalize, validate, requiredError} = CLIENT_FIELDS[fieldName];
+  const {normalize, validate, requiredError, dependentFieldName} = CLIENT_FIELDS[fieldName];
   return {
+    deps: dependentFieldName,
     validate(text, formValues) {
       const value = normalize(text);
       if (value === null) {

@@ -39,6 +39,20 @@ test.each([
   expect(createClientFieldRules('consentDate').validate(consentDate, {birthDate})).toBe(expectedResult);
 });
 
+describe('with a saved consent date', () => {
+  const savedClient = {birthDate: '2021-04-04', consentDate: '2020-09-09'};
+
+  test.each([
+    ['an earlier date of birth', '04/04/1995', true],
+    ['a later date of birth', '04/04/2025', 'This is after her consent was signed'],
+    ['the saved date of birth', '04/04/2021', true],
+  ])('%s (%s) gives %s', (_description, birthDate, expectedResult) => {
+    const {validate} = createClientFieldRules('birthDate', savedClient);
+
+    expect(validate(birthDate, {consentDate: '09/09/2020'})).toBe(expectedResult);
+  });
+});
+
 test.each(['11/09', '11/09/1026'])('the date "%s" is refused with an example', text => {
   expect(createClientFieldRules('birthDate').validate(text, {})).toMatch(/^Enter a date like \S+1995$/);
 });

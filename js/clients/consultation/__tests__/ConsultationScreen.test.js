@@ -71,3 +71,14 @@ test('a bad date shows an error and keeps the text', async () => {
   expect(screen.getByText(/^Enter a date like/)).toBeVisible();
   expect(screen.getByLabelText('Date of birth')).toHaveDisplayValue('31/02/1995');
 });
+
+test('correcting the consent date clears the error of a later date of birth', async () => {
+  await openConsultation({consentDate: '1990-09-09'});
+  await typeText('Date of birth', '04041995');
+  await pressButton('Save');
+  await screen.findByText('This is after her consent was signed');
+
+  await typeText('Consent signed', '09092020');
+
+  expect(screen.queryByText('This is after her consent was signed')).toBeNull();
+});
