@@ -133,6 +133,15 @@ test('the selected filter is in view again after a search', async ({page, signIn
   await expect(page.getByRole('radio', {name: 'Archived'})).toBeInViewport();
 });
 
+test('"Show archived clients" scrolls its filter into view', async ({page, signIn}) => {
+  await signIn({clients: [{name: 'Mara Vint', isArchived: true}]});
+  await emulateDevice(page, DEVICES.small);
+
+  await getButton(page, 'Show archived clients').click();
+
+  await expect(page.getByRole('radio', {name: 'Archived'})).toBeInViewport({ratio: 1});
+});
+
 test('a double tap on Delete client leaves the confirmation open', async ({page, signIn}) => {
   await signIn({clients: [{name: 'Mara Vint'}]});
   await getButton(page, /Mara Vint/).click();
