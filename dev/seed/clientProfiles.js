@@ -89,6 +89,7 @@ export const CLIENT_DETAILS = {
     consentDate: getDateDaysAgo(97),
     hasPhotoConsent: true,
     eyeShape: 'monolid',
+    formPhotoIndexes: [8, 9],
   },
   'Tess Moreau': {handle: 'vintage.tess'},
   'Ruby Walsh': {

@@ -8,4 +8,6 @@ export const SAMPLE_PHOTO_ASSETS = [
   require('./photos/set-photo-6.jpg'),
   require('./photos/set-photo-7.jpg'),
   require('./photos/set-photo-8.jpg'),
+  require('./photos/form-photo-1.jpg'),
+  require('./photos/form-photo-2.jpg'),
 ];

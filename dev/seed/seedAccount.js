@@ -42,13 +42,11 @@ export async function seedAccount({apiUrl, email, seedData, loadSamplePhoto}) {
   if (seedData.isPro) {
     await httpClient.post('/billing/verify', {billingProvider: 'app_store', receipt: `dev:active:${createId()}`});
   }
-  const {records, photos} = flattenSeedData(seedData);
+  const {records, photos, formPhotos} = flattenSeedData(seedData);
   await pushRecords(httpClient, records);
-  for (const {id, setId, position, photoIndex} of photos) {
+  for (const {photoIndex, ...fields} of [...photos, ...formPhotos]) {
     const formData = new FormData();
-    formData.append('id', id);
-    formData.append('setId', setId);
-    formData.append('position', String(position));
+    Object.entries(fields).forEach(([name, value]) => formData.append(name, String(value)));
     formData.append('file', await loadSamplePhoto(photoIndex));
     await httpClient.postForm('/photos', formData);
   }

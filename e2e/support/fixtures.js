@@ -6,9 +6,12 @@ import {seedAccount} from '../../dev/seed/seedAccount';
 import {DEVICES, emulateDevice} from './devices';
 
 const API_URL_PATTERN = '**/api/**';
+const SET_PHOTO_COUNT = 8;
 
 function loadSamplePhoto(photoIndex) {
-  return openAsBlob(require.resolve(`../../dev/seed/photos/set-photo-${photoIndex + 1}.jpg`), {type: 'image/jpeg'});
+  const formIndex = photoIndex - SET_PHOTO_COUNT;
+  const fileName = formIndex < 0 ? `set-photo-${photoIndex + 1}.jpg` : `form-photo-${formIndex + 1}.jpg`;
+  return openAsBlob(require.resolve(`../../dev/seed/photos/${fileName}`), {type: 'image/jpeg'});
 }
 
 /** @param {string | RegExp} name A string must equal the whole accessible name. */
