@@ -120,7 +120,7 @@ export const clients = {
     notProfileLink: 'This link isn’t to a profile. Paste her profile’s link, or type her handle.',
     formatInvalidDate: exampleDate => `Enter a date like ${exampleDate}`,
     futureDate: 'This date is in the future',
-    birthAfterConsent: 'This is after her consent was signed',
+    birthAfterConsent: 'This is after her consent date',
     consentBeforeBirth: 'This is before her date of birth',
     formatTooLong: (maxLength, excessLength) =>
       `Keep this to ${formatCount(maxLength, 'character')}. It’s ${excessLength} over.`,

@@ -44,7 +44,7 @@ describe('with a saved consent date', () => {
 
   test.each([
     ['an earlier date of birth', '04/04/1995', true],
-    ['a later date of birth', '04/04/2025', 'This is after her consent was signed'],
+    ['a later date of birth', '04/04/2025', 'This is after her consent date'],
     ['the saved date of birth', '04/04/2021', true],
   ])('%s (%s) gives %s', (_description, birthDate, expectedResult) => {
     const {validate} = createClientFieldRules('birthDate', savedClient);

@@ -76,9 +76,9 @@ test('correcting the consent date clears the error of a later date of birth', as
   await openConsultation({consentDate: '1990-09-09'});
   await typeText('Date of birth', '04041995');
   await pressButton('Save');
-  await screen.findByText('This is after her consent was signed');
+  await screen.findByText('This is after her consent date');
 
   await typeText('Consent signed', '09092020');
 
-  expect(screen.queryByText('This is after her consent was signed')).toBeNull();
+  expect(screen.queryByText('This is after her consent date')).toBeNull();
 });
