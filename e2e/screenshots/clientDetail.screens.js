@@ -42,6 +42,9 @@ test('archived client', async ({page, signIn}) => {
 
   await getButton(page, 'Clear search').click();
   await captureScreen(page, 'client-list-all-archived');
+
+  await getButton(page, 'Show archived clients').click();
+  await captureScreen(page, 'client-list-archived');
 });
 
 test('consultation', async ({page, signIn}) => {
@@ -50,6 +53,12 @@ test('consultation', async ({page, signIn}) => {
 
   await getButton(page, /^Consent/).click();
   await captureScreen(page, 'consultation');
+
+  const firstFormPhoto = getButton(page, /^Photo 1 of 2/);
+  await captureScreen(page, 'consultation-forms', firstFormPhoto);
+
+  await firstFormPhoto.click();
+  await captureScreen(page, 'consultation-form-viewer');
 });
 
 test('first consultation', async ({page, signIn}) => {
@@ -61,4 +70,8 @@ test('first consultation', async ({page, signIn}) => {
   await getTextField(page, 'Date of birth').pressSequentially('31021995');
   await getButton(page, 'Save').click();
   await captureScreen(page, 'consultation-error', page.getByText(/^Enter a date like/));
+
+  await getTextField(page, 'Date of birth').fill('04/04/1995');
+  await getTextField(page, 'Consent signed').fill('09/09/1990');
+  await captureScreen(page, 'consultation-date-order', page.getByText(/^This is after her consent date/));
 });

@@ -57,6 +57,10 @@ test.describe('two devices', () => {
 
     await clickButtons(page, 'Keep both');
     await captureScreen(page, 'superseded-shorten');
+
+    await getTextField(page, 'Notes').fill(texts.join(''));
+    await clickButtons(page, 'Cancel');
+    await captureScreen(page, 'superseded-shorten-discard');
   });
 
   test('map', async ({page}) => {

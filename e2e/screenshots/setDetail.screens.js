@@ -64,6 +64,23 @@ test('set detail with a reaction, and its move', async ({page, signIn}) => {
   await captureScreen(page, 'set-move-confirmation');
 });
 
+test('set detail with different eyes', async ({page, signIn}) => {
+  const zones = LASH_SET.map.zones.map(zone => (zone.eye === 'L' && zone.index === 8 ? {...zone, lengthMm: 10} : zone));
+  await signIn({clients: [{...CLIENT, lashSets: [{...LASH_SET, map: {...LASH_SET.map, zones}}]}]});
+  await openLastSet(page, 'Mara Vint');
+  await captureScreen(page, 'set-detail-different-eyes');
+});
+
+test('set with a lift and a tint from a concurrent edit', async ({page, signIn}) => {
+  const lashSet = {...LASH_SET, lift: {shieldSize: 'M', liftingDurationMin: 9}, tint: {shade: 'Brown', durationMin: 6}};
+  await signIn({clients: [{...CLIENT, allergyDetails: 'PPD', lashSets: [lashSet]}]});
+  await openLastSet(page, 'Mara Vint');
+  await captureScreen(page, 'set-detail-leftover-lift', page.getByRole('heading', {name: 'Lift'}));
+
+  await getButton(page, 'Edit set').click();
+  await captureScreen(page, 'set-editor-leftover-lift', page.getByRole('button', {name: 'Longer lifting time'}));
+});
+
 test('set detail without a map and with the longest text', async ({page, signIn}) => {
   const lashSet = {
     styleName: repeatText('Soft brown classic with longer outer corners', 80),

@@ -2,6 +2,9 @@ import {compact} from 'es-toolkit';
 import {strings} from '../strings';
 import {EMPTY_MAP, formatThickness, listDistinctCurls, listDistinctValues, pickLayers} from './zones';
 
+// Keeps a fan size, such as "4D", from wrapping onto a line of its own.
+const NO_BREAK_SEPARATOR = '\u00A0·\u00A0';
+
 /** @returns {string} The first and the last of `sortedValues`, such as "9–13", or the only one. */
 export function formatRange(sortedValues) {
   return sortedValues.length === 1 ? `${sortedValues[0]}` : `${sortedValues[0]}–${sortedValues.at(-1)}`;
@@ -15,12 +18,12 @@ export function formatMapSummary(map) {
   if (!map || map.zones.length === 0) {
     return null;
   }
-  return compact([
-    formatRange(listDistinctValues(map.zones, 'lengthMm')),
-    listDistinctCurls(map.zones).join(', '),
+  const thicknessAndFanSize = compact([
     formatRange(listDistinctValues(map.zones, 'thicknessMm').map(formatThickness)),
     map.fanSize && strings.lashMap.layers.formatFanSize(map.fanSize),
-  ]).join(' · ');
+  ]).join(NO_BREAK_SEPARATOR);
+  const lengths = formatRange(listDistinctValues(map.zones, 'lengthMm'));
+  return [lengths, listDistinctCurls(map.zones).join(', '), thicknessAndFanSize].join(' · ');
 }
 
 /** @returns {string} The name of the color of `accent`. A color from a newer release is shown as stored. */

@@ -23,7 +23,7 @@ test.each([
 });
 
 test('ends with the fan size', () => {
-  expect(formatMapSummary(createMap({zones: [createZone()], fanSize: 4}))).toBe('10 · C · 0.07 · 4D');
+  expect(formatMapSummary(createMap({zones: [createZone()], fanSize: 4}))).toBe('10 · C · 0.07\u00A0·\u00A04D');
 });
 
 test('the layer summary names the other layers', () => {

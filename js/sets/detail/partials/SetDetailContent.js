@@ -1,5 +1,5 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
-import {useCallback, useId} from 'react';
+import {useCallback, useId, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AllergyBanner} from '../../../allergies/AllergyBanner';
 import {SetWarnings} from '../../../allergies/SetWarnings';
@@ -24,7 +24,7 @@ import {SPACING} from '../../../theme';
 import {LiftTiles} from '../../LiftTiles';
 import {useRepeatSet} from '../../useRepeatSet';
 import {DetailsCard} from './DetailsCard';
-import {MapSection, NoMapCard} from './MapSection';
+import {NoMapCard, PhoneMapSection, TabletMapSection} from './MapSection';
 import {SetDetailHeader} from './SetDetailHeader';
 
 /** Keeps the display on while the calling screen is focused. */
@@ -63,6 +63,7 @@ export function SetDetailContent({client, records, lashSet, onRemoved}) {
   const navigation = useNavigation();
   const repeatSet = useRepeatSet(client.id);
   const isTablet = useIsTablet();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
   useKeepAwake();
 
   const {id, map, lift, tint, notes, reactionDetails} = lashSet;
@@ -75,6 +76,8 @@ export function SetDetailContent({client, records, lashSet, onRemoved}) {
   const note = notes && <NoteQuote label={strings.sets.nextTime} text={notes} />;
   const hasLift = Boolean(lift || tint);
   const isMapMissing = !hasMap && isExtensionSet(lashSet);
+  const hasTraysBesidePhotos = hasMap && isTablet;
+  const MapSection = isTablet ? TabletMapSection : PhoneMapSection;
   const columnStyle = [styles.column, isTablet && styles.tabletColumn];
 
   return (
@@ -88,7 +91,7 @@ export function SetDetailContent({client, records, lashSet, onRemoved}) {
         onRemoved={onRemoved}
       />
       <AllergyBanner client={client} />
-      <ScrollContent>
+      <ScrollContent onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}>
         {reactionDetails && (
           <Notice
             icon="alert"
@@ -100,12 +103,12 @@ export function SetDetailContent({client, records, lashSet, onRemoved}) {
         <SetWarnings client={client} records={records} lashSet={lashSet} />
         <SupersededValues entity="lashSet" record={lashSet} />
         <RejectionNotice recordId={id} />
-        {hasMap ? <MapSection map={map} note={note} /> : note}
+        {hasMap ? <MapSection map={map} note={note} viewportHeight={viewportHeight} /> : note}
         <View style={[styles.column, isTablet && styles.tabletRow]}>
-          {(hasLift || hasMap || isMapMissing) && (
+          {(hasLift || hasTraysBesidePhotos || isMapMissing) && (
             <View style={columnStyle}>
               {hasLift && <LiftCard lashSet={lashSet} />}
-              {hasMap && <TraysCard map={map} />}
+              {hasTraysBesidePhotos && <TraysCard map={map} />}
               {isMapMissing && <NoMapCard onAddMap={openSetEditor} />}
             </View>
           )}
