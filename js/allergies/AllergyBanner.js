@@ -6,11 +6,10 @@ import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
 import {isFlagged, listAllergyDetails} from '../domain/allergies';
 import {strings} from '../strings';
-import {RADII, SPACING, useTheme} from '../theme';
+import {MAX_PINNED_WARNING_FONT_SCALE, RADII, SPACING, useTheme} from '../theme';
 
 const MAX_WINDOW_HEIGHT_RATIO = 0.4;
-// The banner stays on screen, so at twice the size it would leave little room for the content under it.
-const TEXT_PROPS = {color: 'onAllergy', maxFontSizeMultiplier: 1.5};
+const TEXT_PROPS = {color: 'onAllergy', maxFontSizeMultiplier: MAX_PINNED_WARNING_FONT_SCALE};
 const MAX_LARGE_TEXT_LENGTH = 56;
 const MAX_COLLAPSED_LENGTH = 130;
 const COLLAPSED_PART_LENGTH = 55;

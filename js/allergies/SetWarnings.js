@@ -3,6 +3,7 @@ import {IconCaption} from '../components/IconCaption';
 import {Notice} from '../components/Notice';
 import {createFirstUseCheck, listReactions, listWarnings, listWarningSources} from '../domain/allergies';
 import {strings} from '../strings';
+import {MAX_PINNED_WARNING_FONT_SCALE} from '../theme';
 import {describeReaction} from './describeReaction';
 
 /**
@@ -56,7 +57,12 @@ export function SetWarnings({placement, ...props}) {
 export function SetWarningSummary(props) {
   const [warning] = useWarnings(props);
   return warning ? (
-    <IconCaption icon="alert" color="error" text={`${getTitle(warning)}. ${describeSource(warning.source)}`} />
+    <IconCaption
+      icon="alert"
+      color="error"
+      maxFontScale={MAX_PINNED_WARNING_FONT_SCALE}
+      text={`${getTitle(warning)}. ${describeSource(warning.source)}`}
+    />
   ) : null;
 }
 

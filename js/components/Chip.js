@@ -49,7 +49,7 @@ export function Chip({label, icon, isSelected, isCompact, tone, maxFontSizeMulti
 const styles = StyleSheet.create({
   touchTarget: {maxWidth: 280, paddingVertical: SPACING.xs},
   largeTouchTarget: {maxWidth: '100%'},
-  compactTouchTarget: {flexGrow: 1, minWidth: MIN_TOUCH_SIZE},
+  compactTouchTarget: {flexGrow: 1, minWidth: MIN_TOUCH_SIZE, maxWidth: '100%'},
   pressed: {opacity: 0.6},
   chip: {
     flexDirection: 'row',

@@ -4,9 +4,11 @@ import {SPACING} from '../theme';
 /**
  * One line of chips that scrolls into its parent's 16 pt side padding.
  *
- * @param {{isWrapped?: boolean}} props `isWrapped` wraps onto more lines instead. Also takes the props of `View`.
+ * @param {object} props Also takes the props of `View`.
+ * @param {boolean} [props.isWrapped] Wraps onto more lines instead.
+ * @param {boolean} [props.isCentered] Centers a line that needs no scrolling.
  */
-export function ChipRow({isWrapped, ...viewProps}) {
+export function ChipRow({isWrapped, isCentered, ...viewProps}) {
   if (isWrapped) {
     return <View style={styles.wrapped} {...viewProps} />;
   }
@@ -16,7 +18,7 @@ export function ChipRow({isWrapped, ...viewProps}) {
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isCentered && styles.centered]}
       {...viewProps}
     />
   );
@@ -26,4 +28,5 @@ const styles = StyleSheet.create({
   wrapped: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
   scrollView: {flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg},
   content: {gap: SPACING.sm, paddingHorizontal: SPACING.lg},
+  centered: {flexGrow: 1, justifyContent: 'center'},
 });

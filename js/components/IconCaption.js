@@ -3,15 +3,22 @@ import {TEXT_VARIANTS} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
-/** @param {{icon: string, text: string, color?: string}} props `color` is a token of the theme. */
-export function IconCaption({icon, text, color = 'onSurfaceVariant'}) {
-  const {fontScale} = useWindowDimensions();
+/**
+ * @param {{icon: string, text: string, color?: string, maxFontScale?: number}} props `color` is a token of the theme.
+ */
+export function IconCaption({icon, text, color = 'onSurfaceVariant', maxFontScale}) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale ?? Infinity);
   return (
     <View style={styles.caption}>
       <View style={[styles.icon, {height: TEXT_VARIANTS.caption.lineHeight * fontScale}]}>
         <Icon name={icon} size={17} color={color} />
       </View>
-      <Text variant="caption" color={color} numberOfLines={Math.round(2 * fontScale)} style={styles.text}>
+      <Text
+        variant="caption"
+        color={color}
+        numberOfLines={Math.round(2 * fontScale)}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.text}>
         {text}
       </Text>
     </View>

@@ -3,6 +3,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_COLUMN_STYLE, SPACING, useTheme} from '../theme';
 
+const MIN_REGULAR_PHONE_WIDTH = 360;
 const MIN_TABLET_WIDTH = 700;
 const MAX_REGULAR_FONT_SCALE = 1.3;
 const WIDE_COLUMN_STYLE = {width: '100%', paddingHorizontal: SPACING.xl};
@@ -33,6 +34,10 @@ export function Screen({color = 'background', isWide = false, children}) {
 /** @returns {import('react-native').ViewStyle} The width and side margins of the enclosing `Screen`'s content. */
 export function useColumnStyle() {
   return useContext(ColumnStyleContext);
+}
+
+export function useIsSmallPhone() {
+  return useWindowDimensions().width < MIN_REGULAR_PHONE_WIDTH;
 }
 
 export function useIsTablet() {

@@ -15,12 +15,17 @@ const MAX_UNWRAPPED_FONT_SCALE = 1.5;
  * @param {Value | null} props.value
  * @param {(value: Value) => void} props.onChange
  * @param {boolean} [props.canWrap] With large text, the options wrap onto more lines instead of shrinking their labels.
+ * @param {boolean} [props.isCompact] Gives a longer label more of the width, instead of an equal share.
  */
-export function SegmentedControl({label, options, value, onChange, canWrap = false, style}) {
+export function SegmentedControl({label, options, value, onChange, canWrap = false, isCompact = false, style}) {
   const {colors} = useTheme();
   const isWrapped = useIsLargeText() && canWrap;
+  const unwrappedStyle = isCompact ? styles.compactOption : styles.option;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, {backgroundColor: colors.surfaceVariant}, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isWrapped && styles.wrappedTrack, {backgroundColor: colors.surfaceVariant}, style]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -31,7 +36,7 @@ export function SegmentedControl({label, options, value, onChange, canWrap = fal
             onPress={() => onChange(option.value)}
             style={({pressed}) => [
               styles.touchTarget,
-              isWrapped ? styles.wrappedOption : styles.option,
+              isWrapped ? styles.wrappedOption : unwrappedStyle,
               pressed && styles.pressed,
             ]}>
             <View
@@ -54,9 +59,11 @@ export function SegmentedControl({label, options, value, onChange, canWrap = fal
 }
 
 const styles = StyleSheet.create({
-  track: {flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.input + TRACK_PADDING},
+  track: {flexDirection: 'row', borderRadius: RADII.input + TRACK_PADDING},
+  wrappedTrack: {flexWrap: 'wrap'},
   touchTarget: {minHeight: MIN_TOUCH_SIZE, padding: TRACK_PADDING},
   option: {flex: 1},
+  compactOption: {flexGrow: 1, flexShrink: 1},
   wrappedOption: {flexGrow: 1, minWidth: '48%'},
   pressed: {opacity: 0.6},
   segment: {flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.xs, borderRadius: RADII.input},

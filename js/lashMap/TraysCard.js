@@ -1,5 +1,6 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card} from '../components/Card';
+import {useIsSmallPhone} from '../components/Screen';
 import {Text} from '../components/Text';
 import {strings} from '../strings';
 import {SPACING} from '../theme';
@@ -9,24 +10,23 @@ import {listTrays} from './trays';
 const REGULAR_TEXT = {variant: 'body', strongVariant: 'bodyStrong', nameWidth: 84};
 const COMPACT_TEXT = {variant: 'caption', strongVariant: 'label', nameWidth: 72};
 
-// Below this window width, five lengths fit on one line only in the compact text.
-const MIN_REGULAR_WIDTH = 360;
-
 /**
  * Lists the lashes to lay out for a map. It renders nothing for a map that needs none.
  *
- * @param {{map: import('./zones').LashMap, style?: import('react-native').ViewStyle}} props
+ * @param {{map: import('./zones').LashMap}} props
  */
-export function TraysCard({map, style}) {
-  const {width, fontScale} = useWindowDimensions();
-  const {variant, strongVariant, nameWidth} = width < MIN_REGULAR_WIDTH ? COMPACT_TEXT : REGULAR_TEXT;
+export function TraysCard({map}) {
+  const {fontScale} = useWindowDimensions();
+  // On a small phone, five lengths fit on one line only in the compact text.
+  const isCompact = useIsSmallPhone();
+  const {variant, strongVariant, nameWidth} = isCompact ? COMPACT_TEXT : REGULAR_TEXT;
   const minWidth = nameWidth * fontScale;
   const trays = listTrays(map);
   if (trays.length === 0) {
     return null;
   }
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={isCompact ? styles.compactCard : styles.card}>
       <Text role="heading" variant="cardTitle">
         {strings.lashMap.trays}
       </Text>
@@ -51,6 +51,7 @@ export function TraysCard({map, style}) {
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.xs},
+  compactCard: {gap: 1, paddingVertical: SPACING.sm},
   // With large text the lengths move under their tray.
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs},
   lengths: {flex: 1, paddingLeft: SPACING.xs, textAlign: 'right'},

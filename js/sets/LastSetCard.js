@@ -5,7 +5,7 @@ import {SetWarnings} from '../allergies/SetWarnings';
 import {Badge} from '../components/Badge';
 import {Card} from '../components/Card';
 import {NoteQuote} from '../components/NoteQuote';
-import {useIsLargeText} from '../components/Screen';
+import {useIsLargeText, useIsSmallPhone} from '../components/Screen';
 import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
 import {formatShortDate} from '../domain/dates';
@@ -42,9 +42,20 @@ function Heading({lashSet, today}) {
   );
 }
 
-function Figures({lashSet}) {
-  const {map, glue, durationMin, retentionPercent} = lashSet;
+function MapSummary({lashSet}) {
+  const {map} = lashSet;
   const mapSummary = formatMapSummary(map);
+  if (!map && isExtensionSet(lashSet)) {
+    return (
+      <Text variant="bodyStrong" color="onSurfaceVariant">
+        {strings.sets.noMap}
+      </Text>
+    );
+  }
+  return mapSummary && <Text variant="bodyStrong">{mapSummary}</Text>;
+}
+
+function Details({lashSet: {map, glue, durationMin, retentionPercent}}) {
   const details = joinDetails([
     formatLayerSummary(map),
     glue,
@@ -52,19 +63,11 @@ function Figures({lashSet}) {
     isNotNil(retentionPercent) && strings.sets.formatRetention(retentionPercent),
   ]);
   return (
-    <View style={styles.figures}>
-      {!map && isExtensionSet(lashSet) && (
-        <Text variant="bodyStrong" color="onSurfaceVariant">
-          {strings.sets.noMap}
-        </Text>
-      )}
-      {mapSummary && <Text variant="bodyStrong">{mapSummary}</Text>}
-      {details !== '' && (
-        <Text variant="caption" color="onSurfaceVariant" numberOfLines={3}>
-          {details}
-        </Text>
-      )}
-    </View>
+    details !== '' && (
+      <Text variant="caption" color="onSurfaceVariant" numberOfLines={4}>
+        {details}
+      </Text>
+    )
   );
 }
 
@@ -81,6 +84,9 @@ export function LastSetCard({client, records, today, onOpen}) {
   const [lashSet] = records.lashSets;
   const {id, map, lift, tint, notes} = lashSet;
   const photos = records.photosBySetId.get(id);
+  const isLargeText = useIsLargeText();
+  // Beside the photos, the summary would wrap.
+  const isSummaryFullWidth = useIsSmallPhone() || isLargeText;
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
@@ -88,8 +94,12 @@ export function LastSetCard({client, records, today, onOpen}) {
           <Heading lashSet={lashSet} today={today} />
           {(lift || tint) && <LiftTiles lift={lift} tint={tint} />}
           {map && <LashMapView map={map} variant="card" />}
+          {isSummaryFullWidth && <MapSummary lashSet={lashSet} />}
           <View style={styles.footer}>
-            <Figures lashSet={lashSet} />
+            <View style={styles.figures}>
+              {!isSummaryFullWidth && <MapSummary lashSet={lashSet} />}
+              <Details lashSet={lashSet} />
+            </View>
             {photos.length > 0 && <PhotoThumbnail photo={photos[0]} size={TILE_SIZE} />}
             {photos.length > 1 && (
               <View style={styles.hiddenPhotoCount}>

@@ -26,7 +26,7 @@ export const sets = {
   mapChanged: 'Map changed',
   nextTime: 'For next time',
   formatRetention: percent => `${percent}%\u00A0kept`,
-  formatMinutes: minutes => `${minutes} min`,
+  formatMinutes: minutes => `${minutes}\u00A0min`,
   lift: {
     shield: 'Shield',
     otherShield: 'Other shield',

@@ -7,6 +7,9 @@ export const MIN_TOUCH_SIZE = 44;
 /** The `maxFontSizeMultiplier` of text in a bar or a key, which can neither wrap nor scroll. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
+/** The `maxFontSizeMultiplier` of a warning that stays on screen, and must leave room for the content. */
+export const MAX_PINNED_WARNING_FONT_SCALE = 1.5;
+
 export const MAX_CONTENT_WIDTH = 640;
 
 export const ANIMATION_DURATION_MS = 220;

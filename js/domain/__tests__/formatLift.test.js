@@ -10,7 +10,7 @@ test.each([
 });
 
 test.each([
-  [{shade: 'Blue-black', durationMin: 6}, 'Blue-black · 6 min'],
+  [{shade: 'Blue-black', durationMin: 6}, 'Blue-black · 6\u00A0min'],
   [{}, 'Tinted'],
 ])('the tint %j reads "%s"', (tint, expectedText) => {
   expect(formatTint(tint)).toBe(expectedText);

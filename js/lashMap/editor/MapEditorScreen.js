@@ -1,7 +1,7 @@
 import {memo, useCallback, useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
-import {Screen, useColumnStyle, useIsLargeText, useIsTablet} from '../../components/Screen';
+import {Screen, useColumnStyle, useIsLargeText, useIsSmallPhone, useIsTablet} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useDiscardConfirmation} from '../../components/useDiscardConfirmation';
@@ -22,12 +22,10 @@ import {useMapEditor} from './useMapEditor';
 const MODE_OPTIONS = Object.entries(strings.lashMap.editor.modes).map(([value, label]) => ({value, label}));
 const DEFAULT_STROKE_STYLE = {color: STROKE_COLORS.pink, width: STROKE_WIDTHS.medium};
 
-// Below this width the three modes need the padding of the buttons beside them.
-const MIN_PADDED_HEADER_WIDTH = 360;
-
 /** With large text the modes take a row of their own. */
 const EditorHeader = memo(({mode, onModeChange, onDone}) => {
-  const isNarrow = useWindowDimensions().width < MIN_PADDED_HEADER_WIDTH;
+  // On a small phone the three modes need the padding of the buttons beside them.
+  const isNarrow = useIsSmallPhone();
   const isLargeText = useIsLargeText();
   const columnStyle = useColumnStyle();
   const modeProps = {label: strings.lashMap.editor.mode, options: MODE_OPTIONS, value: mode, onChange: onModeChange};
@@ -53,7 +51,11 @@ const EditorHeader = memo(({mode, onModeChange, onDone}) => {
   }
   return (
     <ScreenHeader isModal actions={doneButton}>
-      <SegmentedControl {...modeProps} style={isNarrow ? styles.narrowModeControl : styles.modeControl} />
+      <SegmentedControl
+        {...modeProps}
+        isCompact={isNarrow}
+        style={isNarrow ? styles.narrowModeControl : styles.modeControl}
+      />
     </ScreenHeader>
   );
 });

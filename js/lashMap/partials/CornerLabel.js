@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
+import {useIsTablet} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {FONT_FAMILIES, SPACING} from '../../theme';
 import {useMapColors} from './useMapColors';
@@ -11,10 +12,11 @@ import {useMapColors} from './useMapColors';
  */
 export const CornerLabel = memo(({corner, text, isPrimary}) => {
   const {label, secondaryLabel} = useMapColors();
+  const isTablet = useIsTablet();
   return (
     <Text
       aria-hidden
-      variant="badge"
+      variant={isTablet ? 'chip' : 'badge'}
       allowFontScaling={false}
       style={[styles.label, styles[corner], {color: isPrimary ? label : secondaryLabel}]}>
       {text}

@@ -7,6 +7,7 @@ import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
 import {useDoubleTapGuard} from '../../../components/DoubleTapGuard';
 import {Notice} from '../../../components/Notice';
+import {useIsSmallPhone} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useToday} from '../../../components/useToday';
 import {useLastSetSummary} from '../../../context';
@@ -27,8 +28,6 @@ const MAX_NARROW_NAME_LENGTH = 22;
 const MAX_NARROW_WORD_LENGTH = 11;
 const MAX_NARROW_CAPTION_LENGTH = 24;
 const MIN_NAME_WIDTH = 140;
-
-const MIN_REGULAR_CHIPS_WINDOW_WIDTH = 360;
 
 function isLongName(name) {
   return name.length > MAX_NARROW_NAME_LENGTH || name.split(/[\s-]/).some(word => word.length > MAX_NARROW_WORD_LENGTH);
@@ -98,7 +97,7 @@ function ArchivedNotice({client}) {
  */
 export function ClientProfile({client, records}) {
   const today = useToday();
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_CHIPS_WINDOW_WIDTH;
+  const isCompact = useIsSmallPhone();
   // "Mark as none known" takes the position of Restore.
   useDoubleTapGuard(client.isArchived);
   return (

@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {Badge} from '../../../components/Badge';
-import {useIsLargeText} from '../../../components/Screen';
+import {useIsLargeText, useIsSmallPhone} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {isFlagged} from '../../../domain/allergies';
 import {countDaysBetween, formatAge} from '../../../domain/dates';
@@ -48,6 +48,7 @@ export const ClientRow = memo(function ClientRow({
 }) {
   const {client, summary} = entry;
   const isLargeText = useIsLargeText();
+  const isSmallPhone = useIsSmallPhone();
   const {nameSegments, contactSegments} = highlightMatches(client, terms);
   const subtitleSegments = contactSegments ?? [{text: formatLastSet(summary, isFirstSync), isMatch: false}];
   const age = summary && (isAgeInDays ? formatDayCount : formatAge)(summary.lastSetAt, today);
@@ -68,7 +69,7 @@ export const ClientRow = memo(function ClientRow({
       isLast={isLast}
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => onOpen(client.id)}>
-      {!isLargeText && <Avatar id={client.id} name={client.name} />}
+      {!isLargeText && !isSmallPhone && <Avatar id={client.id} name={client.name} />}
       <View style={styles.text}>
         <HighlightedText segments={nameSegments} variant="rowTitle" numberOfLines={2} style={styles.name} />
         {hasAllergy && <Badge label={strings.common.allergy.title} tone="allergy" icon="alert" />}

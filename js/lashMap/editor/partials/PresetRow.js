@@ -9,7 +9,7 @@ import {getEditedMap} from '../editorState';
 import {choosePreset, chooseSavedMap, listMissingStrokes} from '../mapEdits';
 
 const PresetChips = memo(({selectedKey, applyEdit, onMyMapsVisibleChange}) => (
-  <ChipRow>
+  <ChipRow isCentered>
     <Chip icon="bookmark-outline" label={strings.lashMap.savedMaps.title} onPress={() => onMyMapsVisibleChange(true)} />
     {PRESET_KEYS.map(presetKey => (
       <Chip
