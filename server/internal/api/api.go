@@ -66,7 +66,13 @@ func NewRouter(config Config, services Services) (http.Handler, error) {
 	}
 
 	router := chi.NewRouter()
-	router.Use(resolveClientAddress(config.TrustedProxyCount), h.logRequests, h.recoverPanics, setDefaultHeaders)
+	router.Use(
+		discardRefusedBodies,
+		resolveClientAddress(config.TrustedProxyCount),
+		h.logRequests,
+		h.recoverPanics,
+		setDefaultHeaders,
+	)
 	router.NotFound(h.rejectUnknownRoute)
 	router.MethodNotAllowed(h.rejectUnknownRoute)
 	for path, page := range services.PagesByPath {

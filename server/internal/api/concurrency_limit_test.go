@@ -18,8 +18,8 @@ import (
 	"lashfolio/server/internal/postgres/postgrestest"
 )
 
-// startStalledPost returns when the server waits for a body of byteCount bytes, which never arrives.
-func startStalledPost(t *testing.T, device *apitest.Device, path string, byteCount int) (abortPost func()) {
+// sendPostHeader announces a body of byteCount bytes, which never arrives, and returns the server's first line.
+func sendPostHeader(t *testing.T, device *apitest.Device, path string, byteCount int) (statusLine string, abortPost func()) {
 	t.Helper()
 	connection, err := new(net.Dialer).DialContext(t.Context(), "tcp", strings.TrimPrefix(device.URL, "http://"))
 	require.NoError(t, err)
@@ -28,8 +28,15 @@ func startStalledPost(t *testing.T, device *apitest.Device, path string, byteCou
 	_, err = fmt.Fprintf(connection, "POST %s HTTP/1.1\r\nHost: test\r\nAuthorization: Bearer %s\r\nContent-Length: %d\r\n"+
 		"Content-Type: multipart/form-data; boundary=b\r\nExpect: 100-continue\r\n\r\n", path, device.SessionToken, byteCount)
 	require.NoError(t, err)
-	statusLine, err := bufio.NewReader(connection).ReadString('\n')
+	statusLine, err = bufio.NewReader(connection).ReadString('\n')
 	require.NoError(t, err)
+	return statusLine, abortPost
+}
+
+// startStalledPost returns when the server waits for the body.
+func startStalledPost(t *testing.T, device *apitest.Device, path string, byteCount int) (abortPost func()) {
+	t.Helper()
+	statusLine, abortPost := sendPostHeader(t, device, path, byteCount)
 	require.Equal(t, "HTTP/1.1 100 Continue\r\n", statusLine)
 	return abortPost
 }

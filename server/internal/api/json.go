@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"io"
 	"net/http"
+	"strconv"
 
 	"lashfolio/server/internal/records"
 )
@@ -58,6 +59,8 @@ func (h *handler) writeJSON(w http.ResponseWriter, r *http.Request, status int, 
 
 func (h *handler) writeEncodedJSON(w http.ResponseWriter, r *http.Request, status int, body []byte) {
 	w.Header().Set("Content-Type", "application/json")
+	// With its length, a response is complete when it is flushed, before the handler returns.
+	w.Header().Set("Content-Length", strconv.Itoa(len(body)))
 	w.WriteHeader(status)
 	if _, err := w.Write(body); err != nil {
 		h.Logger.InfoContext(r.Context(), "response not delivered", "route", getRoutePattern(r), "error", err)
