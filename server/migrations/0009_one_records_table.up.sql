@@ -1,6 +1,9 @@
+-- Each write of the first release locks its account first. One that committed after the copy began would be lost.
+LOCK accounts;
+
 -- The records of every entity. openapi.yaml defines their fields, so a new field or entity needs no migration.
 CREATE TABLE records (
-    account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+    account_id uuid NOT NULL,
     entity text NOT NULL,
     id uuid NOT NULL,
     parent_id uuid,
@@ -11,7 +14,6 @@ CREATE TABLE records (
     -- json is read without conversion, unlike jsonb.
     fields json,
     merge_state json,
-    PRIMARY KEY (account_id, id, entity),
     -- A row with deleted_at is a tombstone, and holds no content.
     CHECK (num_nulls(fields, merge_state) = CASE WHEN deleted_at IS NULL THEN 0 ELSE 2 END)
 );
@@ -56,6 +58,11 @@ FROM (
 ) AS old_records;
 
 DROP TABLE photos, patch_tests, lash_sets, saved_maps, clients;
+
+-- Checking the keys during the INSERT, row by row, would add over a third to the time of this migration.
+ALTER TABLE records
+    ADD PRIMARY KEY (account_id, id, entity),
+    ADD FOREIGN KEY (account_id) REFERENCES accounts ON DELETE CASCADE;
 
 -- The condition on each index reserves it for its own query. Without statistics, the planner would also use it to
 -- find a record by id, and scan all rows of the account. Every revision is positive.

@@ -5,6 +5,7 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/golang-migrate/migrate/v4"
 	pgxmigrate "github.com/golang-migrate/migrate/v4/database/pgx/v5"
@@ -14,6 +15,9 @@ import (
 
 	"lashfolio/server/migrations"
 )
+
+// migrationLockTimeout lets a replica wait while another migrates a large database. The library's default is 15 seconds.
+const migrationLockTimeout = time.Hour
 
 // Migrate applies the migrations that the database lacks. It holds an advisory lock, so replicas may call it together.
 // Each migration commits with its version, so the next call completes one that was interrupted.
@@ -47,6 +51,7 @@ func applyMigrations(ctx context.Context, db *sql.DB) (err error) {
 	if err != nil {
 		return err
 	}
+	migrator.LockTimeout = migrationLockTimeout
 	if err := migrator.Up(); !errors.Is(err, migrate.ErrNoChange) {
 		return err
 	}

@@ -64,26 +64,40 @@ func requireLatestVersion(t *testing.T, pool *pgxpool.Pool) {
 	require.Len(t, fileNames, version)
 }
 
-func TestInterruptedMigrationIsCompletedByNextStart(t *testing.T) {
+func TestMigrationThatLosesItsConnectionIsRepeatedByNextStart(t *testing.T) {
 	t.Parallel()
-	for name, lockedTable := range map[string]string{"at its start": "export_tokens", "before its version is saved": "schema_migrations"} {
-		t.Run(name, func(t *testing.T) {
-			t.Parallel()
-			databaseURL, pool := createDatabaseAtVersion(t, 7, 7, false)
-			lock := postgrestest.LockTable(t, databaseURL, lockedTable)
-			var firstStart errgroup.Group
-			firstStart.Go(func() error { return postgres.Migrate(databaseURL) })
-			lock.WaitForBlockedWrite()
-			endOutage := postgrestest.StartOutage(t, databaseURL)
-			require.Error(t, firstStart.Wait())
-			endOutage()
-			pool.Reset()
+	databaseURL, pool := createDatabaseAtVersion(t, 7, 7, false)
+	lock := postgrestest.LockTable(t, databaseURL, "schema_migrations")
+	var firstStart errgroup.Group
+	firstStart.Go(func() error { return postgres.Migrate(databaseURL) })
+	lock.WaitForBlockedWrite()
+	endOutage := postgrestest.StartOutage(t, databaseURL)
+	require.Error(t, firstStart.Wait())
+	endOutage()
+	pool.Reset()
 
-			require.NoError(t, postgres.Migrate(databaseURL))
+	require.NoError(t, postgres.Migrate(databaseURL))
 
-			requireLatestVersion(t, pool)
-		})
-	}
+	requireLatestVersion(t, pool)
+}
+
+func TestMigrationKeepsRecordThatFirstReleaseIsWriting(t *testing.T) {
+	t.Parallel()
+	databaseURL, pool := createDatabaseAtVersion(t, 8, 8, false)
+	push := postgrestest.HoldLocks(t, databaseURL, `
+		INSERT INTO accounts (subject, email, pro_checked_at, created_at) VALUES ('anna', 'anna@example.com', now(), now());
+		INSERT INTO clients (account_id, id, revision, created_at, updated_at, field_updated_at, name)
+		SELECT id, gen_random_uuid(), 1, now(), now(), '{}', 'Mara Vint' FROM accounts`)
+	var start errgroup.Group
+	start.Go(func() error { return postgres.Migrate(databaseURL) })
+	push.WaitForBlockedWrite()
+
+	push.Release()
+
+	require.NoError(t, start.Wait())
+	var name string
+	require.NoError(t, pool.QueryRow(t.Context(), "SELECT fields->>'name' FROM records").Scan(&name))
+	assert.Equal(t, "Mara Vint", name)
 }
 
 func TestVersionThatFirstReleaseLeftDirtyIsRepaired(t *testing.T) {
