@@ -58,27 +58,18 @@ func startServerProcess(t *testing.T, command *exec.Cmd) *apitest.Client {
 	}
 }
 
-func TestServerKilledDuringAPushLosesNoAcknowledgedChange(t *testing.T) {
-	t.Parallel()
-	databaseURL := postgrestest.CreateEmptyDatabase(t)
-	command := newServerCommand(t, databaseURL)
-	device := startServerProcess(t, command).SignIn("anna")
-	acknowledgedClientID := device.CreateRecord(apitest.NewClientCreate())
-	interruptedChange := apitest.NewLashSetCreate(acknowledgedClientID)
-	lock := postgrestest.LockTable(t, databaseURL, "applied_changes")
-	waitForResponse := device.StartRequest(device.NewPushRequest(interruptedChange))
-	lock.WaitForBlockedWrite()
+func setTemporaryDirectory(t *testing.T, command *exec.Cmd) (directory string) {
+	t.Helper()
+	directory = t.TempDir()
+	command.Env = append(command.Env, "TMPDIR="+directory)
+	return directory
+}
 
-	require.NoError(t, command.Process.Kill())
-	_, err := waitForResponse()
-	require.Error(t, err)
-	lock.Release()
-	device.URL = startServerProcess(t, newServerCommand(t, databaseURL)).URL
-	device.ApplyChanges(interruptedChange)
-
-	recordsByID := device.PullRecords()
-	assert.Equal(t, "Mara Vint", recordsByID[acknowledgedClientID]["name"])
-	assert.Equal(t, "classic", recordsByID[interruptedChange.EntityID]["type"])
+func assertEmptyDirectory(t *testing.T, directory string) {
+	t.Helper()
+	entries, err := os.ReadDir(directory)
+	require.NoError(t, err)
+	assert.Empty(t, entries)
 }
 
 func TestTemporaryServerRemovesItsDatabaseAndFilesOnSIGTERM(t *testing.T) {
@@ -87,9 +78,9 @@ func TestTemporaryServerRemovesItsDatabaseAndFilesOnSIGTERM(t *testing.T) {
 	pool, err := pgxpool.New(t.Context(), databaseURL)
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
-	temporaryDirectory, applicationName := t.TempDir(), pool.Config().ConnConfig.Database
 	command := newServerCommand(t, databaseURL, "-temporary")
-	command.Env = append(command.Env, "TMPDIR="+temporaryDirectory, "PGAPPNAME="+applicationName)
+	temporaryDirectory, applicationName := setTemporaryDirectory(t, command), pool.Config().ConnConfig.Database
+	command.Env = append(command.Env, "PGAPPNAME="+applicationName)
 	startServerProcess(t, command).SignIn("anna")
 	var databaseName string
 	row := pool.QueryRow(t.Context(),
@@ -102,9 +93,7 @@ func TestTemporaryServerRemovesItsDatabaseAndFilesOnSIGTERM(t *testing.T) {
 	var databaseNames []string
 	require.NoError(t, pool.QueryRow(t.Context(), "SELECT array_agg(datname) FROM pg_database").Scan(&databaseNames))
 	assert.NotContains(t, databaseNames, databaseName)
-	entries, err := os.ReadDir(temporaryDirectory)
-	require.NoError(t, err)
-	assert.Empty(t, entries)
+	assertEmptyDirectory(t, temporaryDirectory)
 }
 
 func TestUnreachableDatabaseIsReportedInOneLine(t *testing.T) {

@@ -6,7 +6,6 @@ import (
 	"os"
 	"testing"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -48,15 +47,7 @@ func readJSONFile[T any](t *testing.T, path string) (value T) {
 // signInToReleasedDatabase migrates the released database, starts a server on it, and signs in to its one account.
 func signInToReleasedDatabase(t *testing.T) *apitest.Device {
 	t.Helper()
-	dump, err := os.ReadFile(releasedDatabasePath)
-	require.NoError(t, err)
-	databaseURL := postgrestest.CreateEmptyDatabase(t)
-	conn, err := pgx.Connect(t.Context(), databaseURL)
-	require.NoError(t, err)
-	_, err = conn.Exec(t.Context(), string(dump))
-	require.NoError(t, err)
-	require.NoError(t, conn.Close(t.Context()))
-
+	databaseURL := postgrestest.CreateDatabaseFromDump(t, releasedDatabasePath)
 	require.NoError(t, postgres.Migrate(databaseURL))
 	return apitest.StartServer(t, func(config *app.Config, _ *app.Dependencies) { config.Database.URL = databaseURL }).SignIn("anna")
 }

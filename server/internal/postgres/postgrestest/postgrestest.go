@@ -3,8 +3,10 @@ package postgrestest
 
 import (
 	"context"
+	"os"
 	"testing"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
 	"lashfolio/server/internal/postgres"
@@ -26,6 +28,20 @@ func CreateEmptyDatabase(tb testing.TB) string {
 	tb.Cleanup(func() {
 		require.NoError(tb, sharedPool.releaseDatabase(context.WithoutCancel(tb.Context()), databaseURL))
 	})
+	return databaseURL
+}
+
+// CreateDatabaseFromDump is CreateEmptyDatabase followed by the SQL statements in the file at dumpPath.
+func CreateDatabaseFromDump(tb testing.TB, dumpPath string) string {
+	tb.Helper()
+	dump, err := os.ReadFile(dumpPath)
+	require.NoError(tb, err)
+	databaseURL := CreateEmptyDatabase(tb)
+	conn, err := pgx.Connect(tb.Context(), databaseURL)
+	require.NoError(tb, err)
+	_, err = conn.Exec(tb.Context(), string(dump))
+	require.NoError(tb, err)
+	require.NoError(tb, conn.Close(tb.Context()))
 	return databaseURL
 }
 
