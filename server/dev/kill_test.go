@@ -39,7 +39,7 @@ func TestServerKilledDuringAMigrationCompletesItAtTheNextStart(t *testing.T) {
 	// Migration 0009 stops when it has copied the records and drops their former tables.
 	lock := postgrestest.LockTable(t, databaseURL, "clients")
 	command := newServerCommand(t, databaseURL)
-	require.NoError(t, command.Start())
+	startProcess(t, command)
 	lock.WaitForBlockedWrite()
 
 	killProcess(t, command)

@@ -8,7 +8,7 @@ import (
 	"syscall"
 	"testing"
 
-	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -18,6 +18,8 @@ import (
 
 // runMainVariable makes the test binary run main, so that a test has a server process to signal.
 const runMainVariable = "LASHFOLIO_TEST_RUN_MAIN"
+
+const serverURLLabel = "Lashfolio dev server:"
 
 func TestMain(m *testing.M) {
 	if os.Getenv(runMainVariable) != "" {
@@ -35,8 +37,7 @@ func newServerCommand(t *testing.T, databaseURL string, args ...string) *exec.Cm
 	return command
 }
 
-// startServerProcess returns a client for the URL that the server prints.
-func startServerProcess(t *testing.T, command *exec.Cmd) *apitest.Client {
+func startProcess(t *testing.T, command *exec.Cmd) (output *bufio.Reader) {
 	t.Helper()
 	stdout, err := command.StdoutPipe()
 	require.NoError(t, err)
@@ -47,15 +48,30 @@ func startServerProcess(t *testing.T, command *exec.Cmd) *apitest.Client {
 			assert.ErrorContains(t, command.Wait(), "killed")
 		}
 	})
+	return bufio.NewReader(stdout)
+}
 
-	reader := bufio.NewReader(stdout)
+// readPrintedValue returns the rest of the next line that starts with label.
+func readPrintedValue(t *testing.T, output *bufio.Reader, label string) string {
+	t.Helper()
 	for {
-		line, err := reader.ReadString('\n')
+		line, err := output.ReadString('\n')
 		require.NoError(t, err)
-		if serverURL, isURLLine := strings.CutPrefix(line, "Lashfolio dev server:"); isURLLine {
-			return apitest.NewClient(t, strings.TrimSpace(serverURL))
+		if value, hasLabel := strings.CutPrefix(line, label); hasLabel {
+			return strings.TrimSpace(value)
 		}
 	}
+}
+
+func startServerProcess(t *testing.T, command *exec.Cmd) *apitest.Client {
+	t.Helper()
+	return apitest.NewClient(t, readPrintedValue(t, startProcess(t, command), serverURLLabel))
+}
+
+func terminateProcess(t *testing.T, command *exec.Cmd) {
+	t.Helper()
+	require.NoError(t, command.Process.Signal(syscall.SIGTERM))
+	require.NoError(t, command.Wait())
 }
 
 func setTemporaryDirectory(t *testing.T, command *exec.Cmd) (directory string) {
@@ -72,27 +88,36 @@ func assertEmptyDirectory(t *testing.T, directory string) {
 	assert.Empty(t, entries)
 }
 
-func TestTemporaryServerRemovesItsDatabaseAndFilesOnSIGTERM(t *testing.T) {
-	t.Parallel()
-	databaseURL := postgrestest.CreateEmptyDatabase(t)
-	pool, err := pgxpool.New(t.Context(), databaseURL)
+func listDatabaseNames(t *testing.T) (databaseNames []string) {
+	t.Helper()
+	conn, err := pgx.Connect(t.Context(), postgrestest.CreateEmptyDatabase(t))
 	require.NoError(t, err)
-	t.Cleanup(pool.Close)
-	command := newServerCommand(t, databaseURL, "-temporary")
-	temporaryDirectory, applicationName := setTemporaryDirectory(t, command), pool.Config().ConnConfig.Database
-	command.Env = append(command.Env, "PGAPPNAME="+applicationName)
-	startServerProcess(t, command).SignIn("anna")
-	var databaseName string
-	row := pool.QueryRow(t.Context(),
-		"SELECT datname FROM pg_stat_activity WHERE application_name = $1 ORDER BY backend_start DESC", applicationName)
-	require.NoError(t, row.Scan(&databaseName))
+	require.NoError(t, conn.QueryRow(t.Context(), "SELECT array_agg(datname) FROM pg_database").Scan(&databaseNames))
+	require.NoError(t, conn.Close(t.Context()))
+	return databaseNames
+}
 
-	require.NoError(t, command.Process.Signal(syscall.SIGTERM))
-	require.NoError(t, command.Wait())
+func TestTemporaryServerDropsItsDatabaseOnSIGTERM(t *testing.T) {
+	t.Parallel()
+	command := newServerCommand(t, os.Getenv("DATABASE_URL"), "-temporary")
+	output := startProcess(t, command)
+	databaseName := readPrintedValue(t, output, "Temporary database:")
+	readPrintedValue(t, output, serverURLLabel)
+	require.Contains(t, listDatabaseNames(t), databaseName)
 
-	var databaseNames []string
-	require.NoError(t, pool.QueryRow(t.Context(), "SELECT array_agg(datname) FROM pg_database").Scan(&databaseNames))
-	assert.NotContains(t, databaseNames, databaseName)
+	terminateProcess(t, command)
+
+	assert.NotContains(t, listDatabaseNames(t), databaseName)
+}
+
+func TestTemporaryServerRemovesItsDataDirectoryOnSIGTERM(t *testing.T) {
+	t.Parallel()
+	command := newServerCommand(t, os.Getenv("DATABASE_URL"), "-temporary")
+	temporaryDirectory := setTemporaryDirectory(t, command)
+	startServerProcess(t, command)
+
+	terminateProcess(t, command)
+
 	assertEmptyDirectory(t, temporaryDirectory)
 }
 
