@@ -19,19 +19,20 @@ import (
 
 // snapshotFile is a temporary file that is written from the database.
 type snapshotFile struct {
-	name  string
-	write func(ctx context.Context, snapshot postgres.Snapshot, output io.Writer) error
+	name         string
+	writeContent func(ctx context.Context, snapshot postgres.Snapshot, output io.Writer) error
 }
 
 var (
 	recordFiles = []snapshotFile{
-		{name: "clients.csv", write: clientTable.writeCSV},
-		{name: "sets.csv", write: lashSetTable.writeCSV},
-		{name: "patch_tests.csv", write: patchTestTable.writeCSV},
-		{name: "records.json", write: writeRecordsJSON},
+		{name: "clients.csv", writeContent: clientTable.writeCSV},
+		{name: "sets.csv", writeContent: lashSetTable.writeCSV},
+		{name: "patch_tests.csv", writeContent: patchTestTable.writeCSV},
+		{name: "records.json", writeContent: writeRecordsJSON},
 	}
 	// photoListFile names the objects to download. It is not an entry of the ZIP.
-	photoListFile = snapshotFile{name: "photo_list.jsonl", write: writePhotoList}
+	photoListFile = snapshotFile{name: "photo_list.jsonl", writeContent: writePhotoList}
+	snapshotFiles = slices.Concat(recordFiles, []snapshotFile{photoListFile})
 )
 
 // archive is one export in progress. filesByName holds the content of each snapshotFile.
@@ -57,14 +58,14 @@ func (a *archive) writeZIP(ctx context.Context, output io.Writer) error {
 
 // saveSnapshot leaves each file open at its start.
 func (a *archive) saveSnapshot(ctx context.Context, snapshot postgres.Snapshot) error {
-	for _, file := range append(slices.Clone(recordFiles), photoListFile) {
+	for _, file := range snapshotFiles {
 		output, err := tempfile.Create()
 		if err != nil {
 			return err
 		}
 		a.filesByName[file.name] = output
 		buffer := bufio.NewWriter(output)
-		if err := errors.Join(file.write(ctx, snapshot, buffer), buffer.Flush()); err != nil {
+		if err := errors.Join(file.writeContent(ctx, snapshot, buffer), buffer.Flush()); err != nil {
 			return fmt.Errorf("write %s: %w", file.name, err)
 		}
 		if _, err := output.Seek(0, io.SeekStart); err != nil {

@@ -72,8 +72,8 @@ func (t table) writeCSV(ctx context.Context, snapshot postgres.Snapshot, output 
 }
 
 func formatCell(property string, record document) (string, error) {
-	if summarize, isSummary := summariesByProperty[property]; isSummary {
-		summary, err := summarize(record)
+	if formatSummary, isSummary := formattersByProperty[property]; isSummary {
+		summary, err := formatSummary(record)
 		return escapeCell(summary), err
 	}
 	var value any

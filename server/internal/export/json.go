@@ -20,11 +20,11 @@ func writeRecordsJSON(ctx context.Context, snapshot postgres.Snapshot, output io
 		"email":     snapshot.Account.Email,
 		"createdAt": records.FormatTimestamp(snapshot.Account.CreatedAt),
 	}
-	if err := writeValue(output, fmt.Sprintf(`{"formatVersion":%d,"account":`, formatVersion), account); err != nil {
+	if err := writeDocument(output, fmt.Sprintf(`{"formatVersion":%d,"account":`, formatVersion), account); err != nil {
 		return err
 	}
 	for _, definition := range records.Definitions {
-		if err := writeArrayMember(ctx, snapshot, definition.Entity, output); err != nil {
+		if err := writeEntityArray(ctx, snapshot, definition.Entity, output); err != nil {
 			return err
 		}
 	}
@@ -32,13 +32,13 @@ func writeRecordsJSON(ctx context.Context, snapshot postgres.Snapshot, output io
 	return err
 }
 
-func writeArrayMember(ctx context.Context, snapshot postgres.Snapshot, entity records.Entity, output io.Writer) error {
+func writeEntityArray(ctx context.Context, snapshot postgres.Snapshot, entity records.Entity, output io.Writer) error {
 	if _, err := fmt.Fprintf(output, ",\n%q:[", entity.PluralName()); err != nil {
 		return err
 	}
 	separator := "\n"
 	err := visitDocuments(ctx, snapshot, entity, func(record document) error {
-		err := writeValue(output, separator, record)
+		err := writeDocument(output, separator, record)
 		separator = ",\n"
 		return err
 	})
@@ -49,7 +49,7 @@ func writeArrayMember(ctx context.Context, snapshot postgres.Snapshot, entity re
 	return err
 }
 
-func writeValue(output io.Writer, prefix string, value document) error {
+func writeDocument(output io.Writer, prefix string, value document) error {
 	encoded, err := json.Marshal(value)
 	if err != nil {
 		return err

@@ -11,14 +11,16 @@ import (
 
 const partSeparator = " | "
 
-// summariesByProperty holds the CSV columns that put a structured value into words. records.json has the value itself.
-var summariesByProperty = map[string]func(document) (string, error){
-	"healthConditions":         newSummary("healthConditions", ", ", func(conditions []string) []string { return conditions }),
-	"supersededAllergyDetails": newSummary("supersededValues", "\n", listAllergyDetails),
-	"map":                      newSummary("map", partSeparator, formatZones),
-	"mapLayers":                newSummary("map", partSeparator, formatLayers),
-	"lift":                     newSummary("lift", partSeparator, formatLift),
-	"tint":                     newSummary("tint", partSeparator, formatTint),
+type summaryFormatter func(document) (string, error)
+
+// formattersByProperty holds the CSV columns that format a structured value as text. records.json has the value itself.
+var formattersByProperty = map[string]summaryFormatter{
+	"healthConditions":         newFormatter("healthConditions", ", ", func(conditions []string) []string { return conditions }),
+	"supersededAllergyDetails": newFormatter("supersededValues", "\n", listAllergyDetails),
+	"map":                      newFormatter("map", partSeparator, formatZones),
+	"mapLayers":                newFormatter("map", partSeparator, formatLayers),
+	"lift":                     newFormatter("lift", partSeparator, formatLift),
+	"tint":                     newFormatter("tint", partSeparator, formatTint),
 }
 
 // lashMapWithoutStrokes leaves the strokes encoded, because decoding them would take most of an export's time.
@@ -27,8 +29,8 @@ type lashMapWithoutStrokes struct {
 	Strokes json.RawMessage `json:"strokes"`
 }
 
-// newSummary returns a function that decodes a record's property, which may be absent, and joins its parts.
-func newSummary[T any](property, separator string, formatParts func(T) []string) func(document) (string, error) {
+// newFormatter returns a function that decodes a record's property, which may be absent, and joins its parts.
+func newFormatter[T any](property, separator string, formatParts func(T) []string) summaryFormatter {
 	return func(record document) (string, error) {
 		var value T
 		err := records.ConvertJSON(record[property], &value)
@@ -77,7 +79,7 @@ func formatLift(lift openapi.Lift) []string {
 	return appendIfSet(parts, "setting %d min", lift.SettingDurationMin)
 }
 
-// formatTint names a tint that has no details too, because a client can react to it.
+// formatTint returns "tinted" even for a tint without details, because a client can react to it.
 func formatTint(tint *openapi.Tint) []string {
 	if tint == nil {
 		return nil

@@ -12,10 +12,10 @@ import (
 	"lashfolio/server/internal/records"
 )
 
-// maxDecodingCount bounds the memory of all uploads, because one photo takes at most 20 MiB to decode.
-const maxDecodingCount = 4
+// maxConcurrentDecodeCount bounds the memory of all uploads, because one photo takes at most 20 MiB to decode.
+const maxConcurrentDecodeCount = 4
 
-// decoder validates JPEG files, maxDecodingCount at a time.
+// decoder validates JPEG files and makes their thumbnails, maxConcurrentDecodeCount at a time.
 type decoder struct {
 	semaphore *semaphore.Weighted
 }
@@ -26,13 +26,12 @@ type decodedPhoto struct {
 }
 
 func newDecoder() *decoder {
-	return &decoder{semaphore: semaphore.NewWeighted(maxDecodingCount)}
+	return &decoder{semaphore: semaphore.NewWeighted(maxConcurrentDecodeCount)}
 }
 
 // decodePhoto checks the header before it allocates any pixels.
 func (d *decoder) decodePhoto(ctx context.Context, file io.ReaderAt) (decodedPhoto, error) {
-	size, err := readJPEGSize(file)
-	if err != nil {
+	if err := validateJPEGHeader(file); err != nil {
 		return decodedPhoto{}, err
 	}
 	if err := d.semaphore.Acquire(ctx, 1); err != nil {
@@ -48,5 +47,5 @@ func (d *decoder) decodePhoto(ctx context.Context, file io.ReaderAt) (decodedPho
 	if err != nil {
 		return decodedPhoto{}, err
 	}
-	return decodedPhoto{size: size, thumbnail: thumbnail}, nil
+	return decodedPhoto{size: pixels.Bounds().Size(), thumbnail: thumbnail}, nil
 }
