@@ -41,6 +41,23 @@ func (v Value) isEmpty() bool {
 // Fields holds a record's values by their property names in openapi.yaml.
 type Fields map[string]Value
 
+// EncodeFields returns the properties of a JSON object that was decoded into an empty interface, or nil for any other value.
+func EncodeFields(decoded any) (Fields, error) {
+	object, isObject := decoded.(map[string]any)
+	if !isObject {
+		return nil, nil
+	}
+	fields := make(Fields, len(object))
+	for name, value := range object {
+		encoded, err := json.Marshal(value)
+		if err != nil {
+			return nil, err
+		}
+		fields[name] = Value(encoded)
+	}
+	return fields, nil
+}
+
 // Get returns the value of the named field, which is null if the field is absent.
 func (f Fields) Get(name string) Value {
 	return cmp.Or(f[name], nullValue)

@@ -2,6 +2,7 @@ package syncer
 
 import (
 	"encoding/json"
+	"errors"
 	"fmt"
 	"maps"
 	"time"
@@ -86,8 +87,8 @@ func (p *changeParser) parseChange(object map[string]any, change *records.Change
 	if err := p.specification.Validate("Change", object); err != nil {
 		return err
 	}
-	var sent envelope
-	if err := records.ConvertJSON(object, &sent); err != nil {
+	sent, err := decodeEnvelope(object)
+	if err != nil {
 		return err
 	}
 
@@ -115,6 +116,18 @@ func (p *changeParser) parseChange(object map[string]any, change *records.Change
 	}
 	change.ResolvedValueIDs = append(change.ResolvedValueIDs, sent.ReviewedValueIDs...)
 	return p.validateSupersededValues(*change)
+}
+
+// decodeEnvelope keeps the fields out of ConvertJSON, which would encode each of them twice.
+func decodeEnvelope(object map[string]any) (envelope, error) {
+	payload, payloadErr := records.EncodeFields(object["payload"])
+	previousValues, previousValuesErr := records.EncodeFields(object["previousValues"])
+	sent := envelope{Payload: payload, PreviousValues: previousValues}
+	header := maps.Clone(object)
+	delete(header, "payload")
+	delete(header, "previousValues")
+	headerErr := records.ConvertJSON(header, &sent)
+	return sent, errors.Join(payloadErr, previousValuesErr, headerErr)
 }
 
 // readPayload stores the timestamps, parent, merge state and fields of a valid payload in change.
