@@ -1,5 +1,6 @@
 import {setTimeout} from 'node:timers/promises';
 import {act, configure, fireEvent, renderAsync, screen} from '@testing-library/react-native';
+import {omit} from 'es-toolkit';
 import {App} from '../../js/App';
 import {createFakeApi} from '../fakes/api.fake';
 import {flattenSeedData} from '../seed/flattenSeedData';
@@ -14,11 +15,12 @@ configure({asyncUtilTimeout: 20000});
 async function seedFakeApi(fakeApi, idToken, seedData) {
   fakeApi.setPro(seedData.isPro ?? false);
   await fakeApi.httpTransport({method: 'post', url: '/auth/google', data: {idToken}});
-  const {records, photos} = flattenSeedData(seedData);
+  const {records, photos, formPhotos} = flattenSeedData(seedData);
   records.forEach(({entity, id, fields}) => fakeApi.putRecord(entity, {id, ...fields}));
-  photos.forEach(({id, setId, position}) =>
-    fakeApi.putRecord('photo', {id, setId, position, width: 1200, height: 1200, url: `/photos/${id}`}),
-  );
+  const putPhoto = (entity, photo) =>
+    fakeApi.putRecord(entity, {...omit(photo, ['photoIndex']), width: 1200, height: 1200, url: `/photos/${photo.id}`});
+  photos.forEach(photo => putPhoto('photo', photo));
+  formPhotos.forEach(photo => putPhoto('formPhoto', photo));
 }
 
 /**

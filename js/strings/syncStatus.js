@@ -108,6 +108,7 @@ export const syncStatus = {
     deleteLimit: 'Deleted on this phone, but your backup can’t record any more deletions like it',
     reviewRequired: 'Review what was also written on another device first',
     missingRecord: 'Your backup doesn’t have this record yet',
+    missingForm: 'Waiting for the device that took it. If that one is gone, delete the form.',
     unknown: 'Couldn’t back up',
   },
   recoveryActions: {edit: 'Edit', view: 'View', review: 'Review'},

@@ -56,7 +56,9 @@ export function describeRejection(item) {
     case 'parent_not_found':
       return {reason: reasons.parentNotSynced, recoveryAction: RETRY_ACTION};
     case 'record_not_found':
-      return {reason: reasons.missingRecord, recoveryAction: RETRY_ACTION};
+      return item.entity === 'formPhoto'
+        ? {reason: reasons.missingForm, recoveryAction: createOpenAction(recoveryActions.view, item)}
+        : {reason: reasons.missingRecord, recoveryAction: RETRY_ACTION};
     case 'photo_limit_exceeded':
     case 'record_limit_exceeded':
       return item.op === 'delete'

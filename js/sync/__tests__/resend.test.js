@@ -150,6 +150,30 @@ test('a lost photo whose file is not on this device is removed from its set', as
   expect(await device.store.readPhotos('photo', lashSet.id)).toEqual([]);
 });
 
+describe('a lost form photo that was moved, and whose file is not on this device', () => {
+  let photoId;
+
+  beforeEach(async () => {
+    const noor = await device.store.createRecord('client', {name: 'Noor Haddad'});
+    photoId = device.fakeApi.putRecord('formPhoto', {clientId: mara.id, position: 0}).id;
+    await advanceTime();
+    await device.store.moveRecord('formPhoto', photoId, noor.id);
+    await restoreServer();
+    await device.setOnline(true);
+  });
+
+  test('waits in the queue for another device’s upload', () => {
+    expect(device.store.getUnsyncedItems()).toMatchObject([{recordId: photoId, errorCode: 'record_not_found'}]);
+  });
+
+  test('leaves the queue when it is deleted', async () => {
+    await device.store.deleteRecord('formPhoto', photoId);
+    await advanceTime();
+
+    expect(device.store.hasUnsyncedItems()).toBe(false);
+  });
+});
+
 test('a form photo that another device uploads again under another client leaves its old client', async () => {
   const noor = await device.store.createRecord('client', {name: 'Noor Haddad'});
   const {id} = device.fakeApi.putRecord('formPhoto', {clientId: mara.id, position: 0});

@@ -4,6 +4,12 @@ test.each([
   ['savedMap', 'upsert', 'record_limit_exceeded', 'Over the limit of 200 saved maps. Delete one to make room.'],
   ['patchTest', 'upsert', 'record_limit_exceeded', 'This client has 200 patch tests already. Delete one to make room.'],
   ['formPhoto', 'upsert', 'photo_limit_exceeded', 'This client has 12 forms already. Delete one to make room.'],
+  [
+    'formPhoto',
+    'restore',
+    'record_not_found',
+    'Waiting for the device that took it. If that one is gone, delete the form.',
+  ],
   ['lashSet', 'upsert', 'free_limit_exceeded', 'Over the free limit of 10 sets'],
   ['client', 'upsert', 'review_required', 'Review what was also written on another device first'],
   ['photo', 'upload', 'internal_error', 'The server isn’t taking photos right now. Still saved on this phone.'],
