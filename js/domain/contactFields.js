@@ -6,7 +6,7 @@ const PHONE_PATTERN = new RegExp(CLIENT_PROPERTIES.phone.pattern);
 const EMAIL_PATTERN = new RegExp(CLIENT_PROPERTIES.email.pattern);
 
 const MIN_NATIONAL_DIGIT_COUNT = 7;
-const MAX_COUNTRY_CODE_LENGTH = 3;
+const COUNTRY_CODE_LENGTHS = [1, 2, 3];
 
 const PHONE_SEPARATOR_PATTERN = /[./\u00B7\u2010-\u2015\u2212\uFF0D-\uFF0F]/g;
 
@@ -49,14 +49,26 @@ export function getSignificantDigits(phone) {
 }
 
 /**
+ * @param {string} phone
+ * @returns {{digits: string, nationalForms: string[]}} The significant digits of `phone`, and what remains of them
+ *   without a country code of each possible length.
+ */
+export function parsePhone(phone) {
+  const digits = getSignificantDigits(phone);
+  const nationalForms = COUNTRY_CODE_LENGTHS.map(codeLength => digits.slice(codeLength));
+  return {digits, nationalForms: nationalForms.filter(form => form.length >= MIN_NATIONAL_DIGIT_COUNT)};
+}
+
+/**
  * @param {string} firstPhone
  * @param {string} secondPhone
  * @returns {boolean} Whether both are one number, ignoring spacing, a national zero and an omitted country code.
  */
 export function isSamePhone(firstPhone, secondPhone) {
-  const [shorterDigits, longerDigits] = [firstPhone, secondPhone]
-    .map(getSignificantDigits)
-    .sort((first, second) => first.length - second.length);
-  const maxPrefixLength = shorterDigits.length >= MIN_NATIONAL_DIGIT_COUNT ? MAX_COUNTRY_CODE_LENGTH : 0;
-  return longerDigits.endsWith(shorterDigits) && longerDigits.length - shorterDigits.length <= maxPrefixLength;
+  const [first, second] = [firstPhone, secondPhone].map(parsePhone);
+  return (
+    first.digits === second.digits ||
+    first.nationalForms.includes(second.digits) ||
+    second.nationalForms.includes(first.digits)
+  );
 }

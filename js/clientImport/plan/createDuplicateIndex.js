@@ -1,43 +1,40 @@
-import {union} from 'es-toolkit';
-import {getSignificantDigits, isSamePhone} from '../../domain/contactFields';
+import {parsePhone} from '../../domain/contactFields';
 import {foldText} from '../../domain/text';
 
 /** @typedef {import('../../Types').Fields} Fields Of an existing client, or of an entry. */
 
-const PHONE_SUFFIX_LENGTH = 7;
 const COMPARED_FIELDS = ['allergyDetails', 'preferences', 'notes', 'birthDate', 'healthDetails', 'healthConditions'];
 
 function getNameKey({name}) {
   return foldText(name).replace(/\s+/g, ' ');
 }
 
-function getPhoneKey({phone}) {
-  return phone && getSignificantDigits(phone).slice(-PHONE_SUFFIX_LENGTH);
+/** In a key, "*" stands for a country code. */
+function listStoredPhoneKeys({phone}) {
+  const {digits, nationalForms} = parsePhone(phone ?? '');
+  return digits ? [digits, ...nationalForms.map(form => `*${form}`)] : [];
 }
 
-/**
- * Two clients that share a key have one name and a contact in common. Without a contact, an entry shares a key with
- * an entry of the same `cells`, or with an existing client of the same compared fields.
- */
-function listPersonKeys(fields, cells) {
+/** These include a stored key of another number exactly when `isSamePhone` is true of the two. */
+function listLookupPhoneKeys({phone}) {
+  const {digits, nationalForms} = parsePhone(phone ?? '');
+  return digits ? [digits, `*${digits}`, ...nationalForms] : [];
+}
+
+function listComparedValues(fields) {
+  return COMPARED_FIELDS.map(field => fields[field]);
+}
+
+/** Two clients that share a key have one name and a contact in common, or no contact and one of their `contents`. */
+function listPersonKeys(fields, phoneKeys, contents) {
   const nameKey = getNameKey(fields);
   const contactKeys = [
-    getPhoneKey(fields),
+    ...phoneKeys,
     fields.email?.toLowerCase(),
     fields.handle && `@${fields.handle.toLowerCase()}`,
   ].filter(Boolean);
-  const keys =
-    contactKeys.length > 0 ? contactKeys : [JSON.stringify(cells ?? COMPARED_FIELDS.map(field => fields[field]))];
+  const keys = contactKeys.length > 0 ? contactKeys : contents.map(content => JSON.stringify(content));
   return keys.map(key => `${nameKey}\n${key}`);
-}
-
-function hasSamePhone(first, second) {
-  return Boolean(first.phone && second.phone) && isSamePhone(first.phone, second.phone);
-}
-
-/** A phone's key is only its end, so it also matches a number with another area code. */
-function isKeyConfirmed(key, first, second) {
-  return !key.endsWith(`\n${getPhoneKey(first)}`) || hasSamePhone(first, second);
 }
 
 /**
@@ -47,32 +44,39 @@ function isKeyConfirmed(key, first, second) {
  */
 export function createDuplicateIndex(initialClients) {
   const clientsByKey = new Map();
-  const listClients = key => clientsByKey.get(key) ?? [];
 
-  /** `cells` is given for an entry. */
-  function addClient(client, cells) {
-    for (const key of [...listPersonKeys(client, cells), getNameKey(client), getPhoneKey(client)].filter(Boolean)) {
-      clientsByKey.set(key, listClients(key)).get(key).push(client);
+  function findClient(keys, isEligible) {
+    return keys.map(key => clientsByKey.get(key)?.find(isEligible)).find(Boolean);
+  }
+
+  /** `content` is the cells of an entry, or the compared fields of an existing client. */
+  function addClient(client, content = listComparedValues(client)) {
+    const phoneKeys = listStoredPhoneKeys(client);
+    for (const key of [...listPersonKeys(client, phoneKeys, [content]), getNameKey(client), ...phoneKeys]) {
+      const clients = clientsByKey.get(key);
+      if (clients) {
+        clients.push(client);
+      } else {
+        clientsByKey.set(key, [client]);
+      }
     }
   }
 
   /** @returns {Fields | undefined} The first eligible client that is the same person as the entry. */
   function findDuplicate({fields, cells}, isEligible) {
-    return union(listPersonKeys(fields), listPersonKeys(fields, cells))
-      .map(key => listClients(key).find(client => isEligible(client) && isKeyConfirmed(key, fields, client)))
-      .find(Boolean);
+    const keys = listPersonKeys(fields, listLookupPhoneKeys(fields), [listComparedValues(fields), cells]);
+    return findClient(keys, isEligible);
   }
 
   /** @returns {Fields | undefined} A client with the phone of `fields`, under another name. */
   function findSamePhone(fields) {
-    return listClients(getPhoneKey(fields)).find(
-      client => client !== fields && getNameKey(client) !== getNameKey(fields) && hasSamePhone(client, fields),
-    );
+    const hasOtherName = client => client !== fields && getNameKey(client) !== getNameKey(fields);
+    return findClient(listLookupPhoneKeys(fields), hasOtherName);
   }
 
   /** @returns {boolean} Whether another client has the name of `fields`. */
   function hasSameName(fields) {
-    return listClients(getNameKey(fields)).some(client => client !== fields);
+    return Boolean(findClient([getNameKey(fields)], client => client !== fields));
   }
 
   initialClients.forEach(client => addClient(client));

@@ -16,12 +16,19 @@ test.each([
   ['only the name', 'Mara Vint,,'],
   ['another phone', 'Mara Vint,07700 900999,'],
   ['another area code', 'Mara Vint,01630 900142,'],
+  ['another country code', 'Mara Vint,+33 7700 900142,'],
   ['another email', 'Mara Vint,,vint@example.com'],
   ['another name', 'Tess Vint,07700 900142,mara@example.com'],
 ])('a row with %s is a new client', async (_description, row) => {
   const {additions} = await planImport(`Name,Phone,Email\n${row}`, [MARA]);
 
   expect(additions).toHaveLength(1);
+});
+
+test('a row with a country code is a duplicate of a client without one', async () => {
+  const {duplicates} = await planImport('Name,Phone\nMara Vint,+44 7700 900142', [{...MARA, phone: '07700 900142'}]);
+
+  expect(duplicates).toHaveLength(1);
 });
 
 test('identical rows are one client', async () => {
