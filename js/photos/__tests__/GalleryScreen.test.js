@@ -20,6 +20,11 @@ async function openGallery(clients = CLIENTS) {
   return app;
 }
 
+function scrollGridTo(y) {
+  const [tile] = screen.getAllByRole('button', {name: /, 8 \w+ 202/});
+  return act(async () => fireEvent.scroll(tile, {nativeEvent: {contentOffset: {x: 0, y}}}));
+}
+
 test('"OK to post" keeps only the clients who said yes', async () => {
   await openGallery();
   await screen.findByText('3 photos');
@@ -52,6 +57,14 @@ test('downloads only the thumbnails near the screen', async () => {
   await pressButton('Back');
   expect(downloadFile.mock.calls.length).toBeGreaterThan(0);
   expect(downloadFile.mock.calls.length).toBeLessThanOrEqual(100);
+});
+
+test('the older photos follow when the grid is scrolled to its end', async () => {
+  const recentSets = Array(50).fill({date: '2024-01-08', photoIndexes: Array(10).fill(0)});
+  await openGallery([{name: 'Mara Vint', lashSets: [...recentSets, {date: '2023-05-08', photoIndexes: [0]}]}]);
+  await screen.findByText('501 photos');
+  await scrollGridTo(16000);
+  expect(await screen.findByRole('button', {name: /8 May 2023/})).toBeOnTheScreen();
 });
 
 test('a photo opens in the viewer, which leads to its set', async () => {

@@ -1,5 +1,5 @@
 import {range} from 'es-toolkit';
-import {createGalleryScan, filterItems, listRows, sortItems} from '../gallery/galleryItems';
+import {countItems, createGalleryScan, filterItems, listNewestItems, listRows} from '../gallery/galleryItems';
 
 function createItems(date, photoIds, {type = 'classic', hasPhotoConsent = false} = {}) {
   const lashSet = {id: date, date, createdAt: date, type};
@@ -11,17 +11,30 @@ const listIds = items => items.map(item => item.photo.id);
 const JANUARY_ITEMS = createItems('2027-01-03', ['before', 'after', 'closeUp'], {hasPhotoConsent: true});
 const DECEMBER_ITEMS = createItems('2026-12-20', ['december'], {type: 'hybrid'});
 const ITEMS = [...JANUARY_ITEMS, ...DECEMBER_ITEMS];
+const ITEMS_BY_DATE = {'2026-12-20': DECEMBER_ITEMS, '2027-01-03': JANUARY_ITEMS};
+
+const listFilteredIds = filters => listIds(listNewestItems(filterItems(ITEMS_BY_DATE, filters), 10));
 
 test("sorts the newest set first, and keeps the order of a set's photos", () => {
-  expect(listIds(sortItems([...DECEMBER_ITEMS, ...JANUARY_ITEMS]))).toEqual(['before', 'after', 'closeUp', 'december']);
+  expect(listIds(listNewestItems(ITEMS_BY_DATE, 10))).toEqual(['before', 'after', 'closeUp', 'december']);
+});
+
+test("sorts a day's sets by when they were created", () => {
+  const createItem = (id, createdAt) => ({photo: {id}, lashSet: {id, date: '2027-01-03', createdAt}});
+  const dayItems = [createItem('morning', '2027-01-03T09:00:00Z'), createItem('evening', '2027-01-03T18:00:00Z')];
+  expect(listIds(listNewestItems({'2027-01-03': dayItems}, 10))).toEqual(['evening', 'morning']);
+});
+
+test('lists whole days, and no more of them than the count needs', () => {
+  expect(listIds(listNewestItems(ITEMS_BY_DATE, 2))).toEqual(['before', 'after', 'closeUp']);
 });
 
 test('filters by type', () => {
-  expect(listIds(filterItems(ITEMS, {type: 'hybrid', isConsentRequired: false}))).toEqual(['december']);
+  expect(listFilteredIds({type: 'hybrid', isConsentRequired: false})).toEqual(['december']);
 });
 
 test('filters by consent', () => {
-  expect(listIds(filterItems(ITEMS, {type: null, isConsentRequired: true}))).toEqual(['before', 'after', 'closeUp']);
+  expect(listFilteredIds({type: null, isConsentRequired: true})).toEqual(['before', 'after', 'closeUp']);
 });
 
 test('starts each month with its heading and a new row', () => {
@@ -34,20 +47,20 @@ describe('a scan of 2,400 photos in four batches', () => {
   const store = {
     getClient: id => ({id}),
     async readRecordsOfClients([clientId]) {
-      const lashSets = range(100).map(index => ({id: `${clientId}/${index}`, clientId}));
+      const lashSets = range(100).map(index => ({id: `${clientId}/${index}`, clientId, date: '2027-01-03'}));
       return {lashSets, photosBySetId: new Map(lashSets.map(({id}) => [id, Array(6).fill({})]))};
     },
   };
   const runScan = onProgress =>
     createGalleryScan(undefined, [])(store, entries, {signal: new AbortController().signal, onProgress});
 
-  test('stops reporting progress after 1,000', async () => {
+  test('reports the photos of each batch as it is read', async () => {
     const reportedCounts = [];
-    await runScan(items => reportedCounts.push(items.length));
-    expect(reportedCounts).toEqual([600, 1200]);
+    await runScan(itemsByDate => reportedCounts.push(countItems(itemsByDate)));
+    expect(reportedCounts).toEqual([600, 1200, 1800, 2400]);
   });
 
   test('resolves with all of them', async () => {
-    expect(await runScan(() => {})).toHaveLength(2400);
+    expect(countItems(await runScan(() => {}))).toBe(2400);
   });
 });

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import dayjs from 'dayjs';
-import {memo, useEffect, useMemo, useRef} from 'react';
+import {memo, useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useColumnStyle} from '../../components/Screen';
@@ -13,7 +13,7 @@ import {getSetTitle} from '../../domain/setSummary';
 import {strings} from '../../strings';
 import {SPACING} from '../../theme';
 import {PhotoThumbnail} from '../PhotoThumbnail';
-import {listRows} from './galleryItems';
+import {listNewestItems, listRows, PAGE_ITEM_COUNT} from './galleryItems';
 
 const TILE_GAP = SPACING.xs;
 const MIN_COLUMN_COUNT = 3;
@@ -31,20 +31,59 @@ function MonthHeading({month}) {
   );
 }
 
-function GalleryTile({item: {photo, lashSet}, size, onPress}) {
+const GalleryTile = memo(function GalleryTile({item, size, onOpen}) {
+  const {photo, lashSet} = item;
   const client = useClient(lashSet.clientId);
   const label = [client?.name, getSetTitle(lashSet), formatLongDate(lashSet.date)].join(', ');
-  return <PhotoThumbnail photo={photo} size={size} label={label} onPress={onPress} />;
+  return <PhotoThumbnail photo={photo} size={size} label={label} onPress={() => onOpen(item)} />;
+});
+
+/** The newest items, a page more whenever `showNextPage` is called. A change of `selectionKey` returns to one page. */
+function usePagedItems(itemsByDate, selectionKey) {
+  const [paging, setPaging] = useState({selectionKey, minCount: PAGE_ITEM_COUNT});
+  if (paging.selectionKey !== selectionKey) {
+    setPaging({selectionKey, minCount: PAGE_ITEM_COUNT});
+  }
+  const items = useMemo(() => listNewestItems(itemsByDate, paging.minCount), [itemsByDate, paging.minCount]);
+
+  function showNextPage() {
+    if (items.length >= paging.minCount) {
+      setPaging({selectionKey, minCount: items.length + PAGE_ITEM_COUNT});
+    }
+  }
+
+  return {items, showNextPage};
+}
+
+/** The returned function keeps its identity, so that a scan's progress renders only the tiles that it changes. */
+function useOpenViewer(itemsByDate, listedItems) {
+  const navigation = useNavigation();
+  const latestRef = useRef(null);
+  useLayoutEffect(() => {
+    latestRef.current = {itemsByDate, listedItems};
+  });
+
+  return useCallback(
+    item => {
+      const index = latestRef.current.listedItems.indexOf(item);
+      const start = Math.max(0, index - VIEWER_NEIGHBOR_COUNT);
+      const end = index + VIEWER_NEIGHBOR_COUNT + 1;
+      const items = listNewestItems(latestRef.current.itemsByDate, end).slice(start, end);
+      navigation.navigate('GalleryViewer', {items, initialIndex: index - start});
+    },
+    [navigation],
+  );
 }
 
 /**
  * Only the rows on and near the screen are mounted, and so only their thumbnails are loaded.
  *
- * @param {{items: import('./galleryItems').GalleryItem[], selectionKey: string}} props A change of `selectionKey`
- *   scrolls to the top.
+ * @param {{itemsByDate: import('./galleryItems').ItemsByDate, selectionKey: string}} props A change of
+ *   `selectionKey` scrolls to the top.
  */
-export const GalleryGrid = memo(function GalleryGrid({items, selectionKey}) {
-  const navigation = useNavigation();
+export const GalleryGrid = memo(function GalleryGrid({itemsByDate, selectionKey}) {
+  const {items, showNextPage} = usePagedItems(itemsByDate, selectionKey);
+  const openViewer = useOpenViewer(itemsByDate, items);
   const columnStyle = useColumnStyle();
   const {bottom, left, right} = useSafeAreaInsets();
   const listRef = useRef(null);
@@ -58,15 +97,6 @@ export const GalleryGrid = memo(function GalleryGrid({items, selectionKey}) {
     listRef.current.scrollToOffset({offset: 0, animated: false});
   }, [selectionKey]);
 
-  function openViewer(item) {
-    const index = items.indexOf(item);
-    const start = Math.max(0, index - VIEWER_NEIGHBOR_COUNT);
-    navigation.navigate('GalleryViewer', {
-      items: items.slice(start, index + VIEWER_NEIGHBOR_COUNT + 1),
-      initialIndex: index - start,
-    });
-  }
-
   function renderRow({item: row}) {
     if (row.month) {
       return <MonthHeading month={row.month} />;
@@ -75,7 +105,7 @@ export const GalleryGrid = memo(function GalleryGrid({items, selectionKey}) {
     return (
       <View style={styles.row}>
         {row.items.map((item, columnIndex) => (
-          <GalleryTile key={columnIndex} item={item} size={tileSize} onPress={() => openViewer(item)} />
+          <GalleryTile key={columnIndex} item={item} size={tileSize} onOpen={openViewer} />
         ))}
       </View>
     );
@@ -88,6 +118,8 @@ export const GalleryGrid = memo(function GalleryGrid({items, selectionKey}) {
       keyExtractor={row => row.key}
       getItemType={row => (row.month ? 'heading' : 'photos')}
       renderItem={renderRow}
+      onEndReached={showNextPage}
+      onEndReachedThreshold={3}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{disabled: true}}

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SCHEMAS} from '../../api/generated/constants';
 import {SearchField} from '../../clients/search/SearchField';
@@ -20,11 +20,17 @@ import {strings} from '../../strings';
 import {FirstSyncNotice, FirstSyncState} from '../../syncStatus/FirstSyncProgress';
 import {SPACING} from '../../theme';
 import {GalleryGrid} from './GalleryGrid';
-import {createGalleryScan, filterItems, sortItems} from './galleryItems';
+import {countItems, createGalleryScan, filterItems} from './galleryItems';
 
 const NO_FILTERS = {type: null, isConsentRequired: false};
 
-function GalleryControls({query, onQueryChange, filters, onFiltersChange, hasConsentFilter}) {
+const GalleryControls = memo(function GalleryControls({
+  query,
+  onQueryChange,
+  filters,
+  onFiltersChange,
+  hasConsentFilter,
+}) {
   const {gallery} = strings.photos;
   return (
     <View style={[useColumnStyle(), styles.controls]}>
@@ -57,7 +63,7 @@ function GalleryControls({query, onQueryChange, filters, onFiltersChange, hasCon
       </ChipRow>
     </View>
   );
-}
+});
 
 /** The photos of the sets of the route parameter `clientId`, or of every client without it. */
 export function GalleryScreen({route}) {
@@ -68,11 +74,11 @@ export function GalleryScreen({route}) {
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const scan = useMemo(() => createGalleryScan(clientId, parsePatterns(query)), [clientId, query]);
-  const {status, value: foundItems, retry} = useRecordScan(scan);
-  const sortedItems = useMemo(() => sortItems(foundItems ?? []), [foundItems]);
-  const items = useMemo(() => filterItems(sortedItems, filters), [sortedItems, filters]);
+  const {status, value: foundItemsByDate, retry} = useRecordScan(scan);
+  const itemsByDate = useMemo(() => filterItems(foundItemsByDate ?? {}, filters), [foundItemsByDate, filters]);
+  const itemCount = countItems(itemsByDate);
   const isFiltered = query !== '' || filters.type !== null || filters.isConsentRequired;
-  const hasNoPhotos = status === 'ready' && !isFiltered && items.length === 0;
+  const hasNoPhotos = status === 'ready' && !isFiltered && itemCount === 0;
   const {gallery, title, formatPhotoCount, viewer} = strings.photos;
   useAutoClose(Boolean(clientId) && !client);
 
@@ -85,8 +91,8 @@ export function GalleryScreen({route}) {
     if (status === 'failed') {
       return <ReadFailedState title={viewer.readFailed} onRetry={retry} />;
     }
-    if (items.length > 0) {
-      return <GalleryGrid items={items} selectionKey={JSON.stringify([query, filters])} />;
+    if (itemCount > 0) {
+      return <GalleryGrid itemsByDate={itemsByDate} selectionKey={JSON.stringify([query, filters])} />;
     }
     if (status === 'scanning') {
       return <LoadingState />;
@@ -108,7 +114,7 @@ export function GalleryScreen({route}) {
         title={title}
         subtitle={joinDetails([
           client?.name,
-          status === 'ready' && !hasNoPhotos && formatPhotoCount(items.length),
+          status === 'ready' && !hasNoPhotos && formatPhotoCount(itemCount),
           status === 'scanning' && gallery.loading,
         ])}
       />

@@ -1,4 +1,4 @@
-import {chunk, groupBy} from 'es-toolkit';
+import {chunk, groupBy, mapValues, sumBy} from 'es-toolkit';
 import {compareNewestFirst} from '../../domain/ordering';
 import {isRecordMatch} from '../../recordSearch/matchRecords';
 import {readBatches} from '../../recordSearch/scanRecords';
@@ -10,8 +10,10 @@ import {readBatches} from '../../recordSearch/scanRecords';
  * @property {boolean} hasPhotoConsent
  */
 
-// Each report is sorted and laid out anew, so a scan reports only until it has filled the first screens.
-const MAX_REPORTED_ITEM_COUNT = 1000;
+/** @typedef {Record<string, GalleryItem[]>} ItemsByDate A day's sets are in no order. Only those on show are sorted. */
+
+/** The grid lays out this many photos, and as many more whenever it is scrolled to its end. */
+export const PAGE_ITEM_COUNT = 500;
 
 /** The items of a whole book stay in memory, so they leave out the maps and the notes. */
 function createItems({id, clientId, date, createdAt, type, styleName}, photos, client) {
@@ -23,42 +25,62 @@ function createItems({id, clientId, date, createdAt, type, styleName}, photos, c
   }));
 }
 
+function addItems(itemsByDate, items) {
+  const addedItemsByDate = groupBy(items, item => item.lashSet.date);
+  const extendDay = (addedItems, date) => (itemsByDate[date] ?? []).concat(addedItems);
+  return {...itemsByDate, ...mapValues(addedItemsByDate, extendDay)};
+}
+
 /**
  * @param {string | undefined} clientId Undefined for every client.
  * @param {RegExp[]} patterns What a set must match. It can be empty.
- * @returns {import('../../recordSearch/scanRecords').Scan<GalleryItem[]>} The items are in no order.
+ * @returns {import('../../recordSearch/scanRecords').Scan<ItemsByDate>}
  */
 export function createGalleryScan(clientId, patterns) {
   return async (store, entries, {signal, onProgress}) => {
     const scannedEntries = entries.filter(({client, summary}) => summary && (!clientId || client.id === clientId));
-    const items = [];
+    let itemsByDate = {};
     await readBatches(store, scannedEntries, {signal, includesPhotos: true}, ({lashSets, photosBySetId}) => {
       const foundItems = lashSets
         .filter(lashSet => photosBySetId.get(lashSet.id).length > 0 && isRecordMatch('lashSet', lashSet, patterns))
         .flatMap(lashSet => createItems(lashSet, photosBySetId.get(lashSet.id), store.getClient(lashSet.clientId)));
-      if (foundItems.length > 0 && items.length < MAX_REPORTED_ITEM_COUNT) {
-        onProgress([...items, ...foundItems]);
+      if (foundItems.length > 0) {
+        itemsByDate = addItems(itemsByDate, foundItems);
+        onProgress(itemsByDate);
       }
-      items.push(...foundItems);
     });
-    return items;
+    return itemsByDate;
   };
 }
 
 /**
- * @param {GalleryItem[]} items
- * @returns {GalleryItem[]} Newest set first, and a set's photos in their own order.
+ * @param {ItemsByDate} itemsByDate
+ * @param {{type: string | null, isConsentRequired: boolean}} filters
+ * @returns {ItemsByDate}
  */
-export function sortItems(items) {
-  return [...items].sort((first, second) => compareNewestFirst(first.lashSet, second.lashSet));
+export function filterItems(itemsByDate, {type, isConsentRequired}) {
+  const isMatch = item => (!type || item.lashSet.type === type) && (!isConsentRequired || item.hasPhotoConsent);
+  return mapValues(itemsByDate, items => items.filter(isMatch));
+}
+
+/** @param {ItemsByDate} itemsByDate */
+export function countItems(itemsByDate) {
+  return sumBy(Object.values(itemsByDate), items => items.length);
 }
 
 /**
- * @param {GalleryItem[]} items
- * @param {{type: string | null, isConsentRequired: boolean}} filters
+ * @param {ItemsByDate} itemsByDate
+ * @param {number} minCount Whole days are listed until they hold this many items.
+ * @returns {GalleryItem[]} Newest set first, and a set's photos in their own order.
  */
-export function filterItems(items, {type, isConsentRequired}) {
-  return items.filter(item => (!type || item.lashSet.type === type) && (!isConsentRequired || item.hasPhotoConsent));
+export function listNewestItems(itemsByDate, minCount) {
+  const dates = Object.keys(itemsByDate).sort();
+  const items = [];
+  while (dates.length > 0 && items.length < minCount) {
+    const dayItems = [...itemsByDate[dates.pop()]];
+    items.push(...dayItems.sort((first, second) => compareNewestFirst(first.lashSet, second.lashSet)));
+  }
+  return items;
 }
 
 /**
