@@ -48,6 +48,11 @@ export function useUnsyncedItems() {
   return useCachedValue(store => store.getUnsyncedItems());
 }
 
+/** @returns {import('../Types').PendingUpload[]} */
+export function usePendingUploads() {
+  return useCachedValue(useShallow(store => store.getPendingUploads()));
+}
+
 /** @returns {import('../Types').SyncNotice[]} */
 export function useNotices() {
   return useCachedValue(store => store.getNotices());

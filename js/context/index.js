@@ -8,6 +8,7 @@ export {
   useIsFirstSync,
   useLastSetSummary,
   useNotices,
+  usePendingUploads,
   usePreference,
   useRejection,
   useSyncStatus,

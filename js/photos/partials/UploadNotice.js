@@ -1,5 +1,5 @@
 import {Notice} from '../../components/Notice';
-import {useUnsyncedItems} from '../../context';
+import {usePendingUploads} from '../../context';
 import {strings} from '../../strings';
 import {describeUploadError} from '../../syncStatus/describeSyncStatus';
 import {useUploadRetry} from '../../syncStatus/useUploadRetry';
@@ -11,8 +11,8 @@ import {useUploadRetry} from '../../syncStatus/useUploadRetry';
  */
 export function UploadNotice({photos, isPendingShown = false}) {
   const retryUpload = useUploadRetry();
-  const allUploads = useUnsyncedItems().filter(item => item.op === 'upload');
-  const uploads = allUploads.filter(upload => photos.some(photo => photo.id === upload.recordId));
+  const allUploads = usePendingUploads();
+  const uploads = allUploads.filter(upload => photos.some(photo => photo.id === upload.photoId));
   if (uploads.length === 0) {
     return null;
   }
@@ -20,19 +20,19 @@ export function UploadNotice({photos, isPendingShown = false}) {
   // Photos go one at a time, so the failure of another pending photo is also what delays these.
   const failure =
     uploads.find(upload => upload.errorCode) ??
-    allUploads.find(upload => upload.state === 'pending' && upload.errorCode);
+    allUploads.find(upload => upload.uploadState === 'pending' && upload.errorCode);
   if (!failure) {
     return isPendingShown && <Notice tone="neutral" icon="clock-outline" message={strings.photos.viewer.pending} />;
   }
-  const affectedUploads = uploads.filter(upload => upload.state === failure.state);
+  const affectedUploads = uploads.filter(upload => upload.uploadState === failure.uploadState);
   return (
     <Notice
-      tone={failure.state === 'pending' ? 'warning' : 'error'}
+      tone={failure.uploadState === 'pending' ? 'warning' : 'error'}
       title={strings.photos.formatUploadFailure(affectedUploads.length)}
       message={describeUploadError(failure)}
       action={{
         label: strings.common.retry,
-        onPress: () => affectedUploads.forEach(upload => retryUpload(upload.recordId)),
+        onPress: () => affectedUploads.forEach(upload => retryUpload(upload.photoId)),
       }}
     />
   );
