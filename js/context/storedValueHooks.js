@@ -1,13 +1,15 @@
 // Hooks for the values that are read from storage on demand.
 import {useCallback, useEffect, useMemo, useState} from 'react';
+import {shallow} from 'zustand/vanilla/shallow';
 import {createEmptyClientRecords} from '../store/records/recordReads';
 import {useAccount} from './AccountProvider';
+import {reuseClientRecords} from './reuseClientRecords';
 
 /**
  * @template T
  * @typedef {object} StoreQuery
  * @property {T} initialValue
- * @property {(store: import('../Types').Store) => Promise<T>} readValue
+ * @property {(store: import('../Types').Store, previousValue: T) => Promise<T>} readValue
  * @property {(event: import('../Types').StoreEvent, value: T) => boolean} isStale
  */
 
@@ -26,7 +28,8 @@ const RECENT_VALUES_QUERY = {
 function createClientRecordsQuery(clientId) {
   return {
     initialValue: createEmptyClientRecords(),
-    readValue: store => store.readClientRecords(clientId),
+    readValue: async (store, previousRecords) =>
+      reuseClientRecords(previousRecords, await store.readClientRecords(clientId)),
     isStale: ({changedClientIds, changedParentIds}, {lashSets}) =>
       changedClientIds.has(clientId) ||
       changedParentIds.has(clientId) ||
@@ -49,27 +52,33 @@ function useStoreQuery(query) {
 
   useEffect(() => {
     let isMounted = true;
+    let isReading = false;
     let value = query.initialValue;
 
-    // The store runs reads and writes in order, so `value` is current when the next event arrives.
     async function refreshValue() {
+      isReading = true;
       try {
-        value = await query.readValue(store);
+        value = await query.readValue(store, value);
         showResult({status: 'ready', value});
       } catch {
         // The store has logged the failure.
         showResult({status: 'failed'});
       }
+      isReading = false;
     }
 
     function showResult(fields) {
       if (isMounted) {
-        setResult(previous => ({...(previous?.query === query && previous), query, ...fields}));
+        setResult(previous => {
+          const next = {...(previous?.query === query && previous), query, ...fields};
+          return shallow(previous, next) ? previous : next;
+        });
       }
     }
 
     refreshValue();
-    const unsubscribe = store.subscribe(event => query.isStale(event, value) && refreshValue());
+    // The store runs reads and writes in order, so a pending read includes every write that is reported before it ends.
+    const unsubscribe = store.subscribe(event => !isReading && query.isStale(event, value) && refreshValue());
     return () => {
       isMounted = false;
       unsubscribe();

@@ -13,10 +13,10 @@ import {mergeFields} from './mergeFields';
 export async function mergeClients(store, {sourceId, targetId}) {
   await store.updateRecord('client', targetId, mergeFields(store.getClient(targetId), store.getClient(sourceId)));
   const {patchTests, lashSets, formPhotos} = await store.readClientRecords(sourceId);
-  for (const [entity, records] of Object.entries({patchTest: patchTests, lashSet: lashSets, formPhoto: formPhotos})) {
-    for (const {id} of records) {
-      await store.moveRecord(entity, id, targetId);
-    }
-  }
+  // The moves are requested together, so that an open screen reads the history again once, and not after each.
+  const moves = Object.entries({patchTest: patchTests, lashSet: lashSets, formPhoto: formPhotos}).flatMap(
+    ([entity, records]) => records.map(({id}) => store.moveRecord(entity, id, targetId)),
+  );
+  await Promise.all(moves);
   await store.updateRecord('client', sourceId, {isArchived: true});
 }

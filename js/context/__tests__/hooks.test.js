@@ -91,6 +91,40 @@ describe('useClientRecords', () => {
     expect(result.current.photosBySetId.get(lashSet.id)).toMatchObject([{uploadState: 'uploaded'}]);
   });
 
+  test('keeps its value when only the client is edited', async () => {
+    await saveTestSet(device, client.id, {photoCount: 1});
+    const {result} = await renderAccountHook(useClientRecords, client.id);
+    const previousRecords = result.current;
+
+    await runAndRender(() => device.store.updateRecord('client', client.id, {notes: 'Wispy'}));
+
+    expect(result.current).toBe(previousRecords);
+  });
+
+  test('keeps the object of an unchanged set when another is added', async () => {
+    await saveTestSet(device, client.id);
+    const {result} = await renderAccountHook(useClientRecords, client.id);
+    const [previousSet] = result.current.lashSets;
+
+    await runAndRender(() =>
+      device.store.createRecord('lashSet', {clientId: client.id, date: '2020-01-01', type: 'lift'}),
+    );
+
+    expect(result.current.lashSets).toHaveLength(2);
+    expect(result.current.lashSets[0]).toBe(previousSet);
+  });
+
+  test('reads once after writes that are requested together', async () => {
+    const {result} = await renderAccountHook(useClientRecords, client.id);
+    const readClientRecords = jest.spyOn(device.store, 'readClientRecords');
+    const createSet = date => device.store.createRecord('lashSet', {clientId: client.id, date, type: 'lift'});
+
+    await runAndRender(() => Promise.all(['2026-01-01', '2026-02-01', '2026-03-01'].map(createSet)));
+
+    expect(result.current.lashSets).toHaveLength(3);
+    expect(readClientRecords).toHaveBeenCalledTimes(1);
+  });
+
   test('never gives the previous client’s sets', async () => {
     await saveTestSet(device, client.id);
     const {result, rerender} = await renderAccountHook(useClientRecords, client.id);
