@@ -1,27 +1,33 @@
-import {isEqual} from 'es-toolkit';
+import {chunk, groupBy, isEqual} from 'es-toolkit';
 import {SCHEMAS} from '../api/generated/constants';
 
 /** @typedef {import('../Types').Fields & {id: string, lashSet?: import('../Types').Fields}} ImportedClient */
+
+const BATCH_SIZE = 100;
 
 function hasOnlyFields(record, importedFields, schema) {
   return Object.keys(schema.properties).every(name => isEqual(record[name] ?? null, importedFields[name] ?? null));
 }
 
-async function isUnchanged(store, {id, lashSet, ...fields}) {
-  const client = store.getClient(id);
-  if (!hasOnlyFields(client, fields, SCHEMAS.ClientFields) || store.getDraft()?.clientId === id) {
-    return false;
-  }
-  const {lashSets, patchTests, formPhotos, photosBySetId} = await store.readClientRecords(id);
-  const addedRecords = [
-    ...patchTests,
-    ...formPhotos,
-    ...[...photosBySetId.values()].flat(),
-    ...lashSets.slice(lashSet ? 1 : 0),
-  ];
-  return (
-    addedRecords.length === 0 && lashSets.every(storedSet => hasOnlyFields(storedSet, lashSet, SCHEMAS.LashSetFields))
-  );
+/** @returns {Promise<ImportedClient[]>} */
+async function findUnchangedClients(store, importedClients) {
+  const records = await store.readRecordsOfClients(importedClients.map(client => client.id));
+  const setsByClientId = groupBy(records.lashSets, lashSet => lashSet.clientId);
+  const setsWithPhotos = records.lashSets.filter(lashSet => records.photosBySetId.get(lashSet.id).length > 0);
+  const additions = [...records.patchTests, ...records.formPhotos, ...setsWithPhotos, store.getDraft()];
+  const extendedClientIds = new Set(additions.map(addition => addition?.clientId));
+
+  return importedClients.filter(({id, lashSet, ...fields}) => {
+    const client = store.getClient(id);
+    const storedSets = setsByClientId[id] ?? [];
+    return (
+      client &&
+      hasOnlyFields(client, fields, SCHEMAS.ClientFields) &&
+      !extendedClientIds.has(id) &&
+      storedSets.length <= (lashSet ? 1 : 0) &&
+      storedSets.every(storedSet => hasOnlyFields(storedSet, lashSet, SCHEMAS.LashSetFields))
+    );
+  });
 }
 
 /**
@@ -33,11 +39,13 @@ async function isUnchanged(store, {id, lashSet, ...fields}) {
  * @returns {Promise<number>} The number of clients that were kept.
  */
 export async function undoImport(store, importedClients, onProgress) {
-  for (const [clientIndex, importedClient] of importedClients.entries()) {
-    if (store.getClient(importedClient.id) && (await isUnchanged(store, importedClient))) {
-      await store.deleteRecord('client', importedClient.id);
-    }
-    onProgress(clientIndex + 1);
+  let checkedCount = 0;
+  for (const batch of chunk(importedClients, BATCH_SIZE)) {
+    const unchangedClients = await findUnchangedClients(store, batch);
+    // The deletes are requested together, so that no pulled change is stored between them, after its client's check.
+    await Promise.all(unchangedClients.map(({id}) => store.deleteRecord('client', id)));
+    checkedCount += batch.length;
+    onProgress(checkedCount);
   }
   return importedClients.filter(({id}) => store.getClient(id)).length;
 }
