@@ -1,7 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import dayjs from 'dayjs';
-import {memo, useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState} from 'react';
+import {memo, useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useColumnStyle} from '../../components/Screen';
@@ -13,13 +12,13 @@ import {getSetTitle} from '../../domain/setSummary';
 import {strings} from '../../strings';
 import {SPACING} from '../../theme';
 import {PhotoThumbnail} from '../PhotoThumbnail';
-import {listNewestItems, listRows, PAGE_ITEM_COUNT} from './galleryItems';
+import {listRows} from './galleryItems';
 
 const TILE_GAP = SPACING.xs;
 const MIN_COLUMN_COUNT = 3;
 const MAX_TILE_SIZE = 160;
-// The viewer swipes through this many photos on each side of the tapped one.
-const VIEWER_NEIGHBOR_COUNT = 250;
+// In screens.
+const END_REACHED_THRESHOLD = 3;
 
 function MonthHeading({month}) {
   const isWithinYear = dayjs(useToday()).startOf('month').diff(month, 'month') < 12;
@@ -38,52 +37,16 @@ const GalleryTile = memo(function GalleryTile({item, size, onOpen}) {
   return <PhotoThumbnail photo={photo} size={size} label={label} onPress={() => onOpen(item)} />;
 });
 
-/** The newest items, a page more whenever `showNextPage` is called. A change of `selectionKey` returns to one page. */
-function usePagedItems(itemsByDate, selectionKey) {
-  const [paging, setPaging] = useState({selectionKey, minCount: PAGE_ITEM_COUNT});
-  if (paging.selectionKey !== selectionKey) {
-    setPaging({selectionKey, minCount: PAGE_ITEM_COUNT});
-  }
-  const items = useMemo(() => listNewestItems(itemsByDate, paging.minCount), [itemsByDate, paging.minCount]);
-
-  function showNextPage() {
-    if (items.length >= paging.minCount) {
-      setPaging({selectionKey, minCount: items.length + PAGE_ITEM_COUNT});
-    }
-  }
-
-  return {items, showNextPage};
-}
-
-/** The returned function keeps its identity, so that a scan's progress renders only the tiles that it changes. */
-function useOpenViewer(itemsByDate, listedItems) {
-  const navigation = useNavigation();
-  const latestRef = useRef(null);
-  useLayoutEffect(() => {
-    latestRef.current = {itemsByDate, listedItems};
-  });
-
-  return useCallback(
-    item => {
-      const index = latestRef.current.listedItems.indexOf(item);
-      const start = Math.max(0, index - VIEWER_NEIGHBOR_COUNT);
-      const end = index + VIEWER_NEIGHBOR_COUNT + 1;
-      const items = listNewestItems(latestRef.current.itemsByDate, end).slice(start, end);
-      navigation.navigate('GalleryViewer', {items, initialIndex: index - start});
-    },
-    [navigation],
-  );
-}
-
 /**
  * Only the rows on and near the screen are mounted, and so only their thumbnails are loaded.
  *
- * @param {{itemsByDate: import('./galleryItems').ItemsByDate, selectionKey: string}} props A change of
- *   `selectionKey` scrolls to the top.
+ * @param {object} props
+ * @param {import('./galleryItems').GalleryItem[]} props.items
+ * @param {string} props.selectionKey A change scrolls to the top.
+ * @param {(item: import('./galleryItems').GalleryItem) => void} props.onOpen
+ * @param {() => void} props.onEndReached
  */
-export const GalleryGrid = memo(function GalleryGrid({itemsByDate, selectionKey}) {
-  const {items, showNextPage} = usePagedItems(itemsByDate, selectionKey);
-  const openViewer = useOpenViewer(itemsByDate, items);
+export const GalleryGrid = memo(function GalleryGrid({items, selectionKey, onOpen, onEndReached}) {
   const columnStyle = useColumnStyle();
   const {bottom, left, right} = useSafeAreaInsets();
   const listRef = useRef(null);
@@ -105,7 +68,7 @@ export const GalleryGrid = memo(function GalleryGrid({itemsByDate, selectionKey}
     return (
       <View style={styles.row}>
         {row.items.map((item, columnIndex) => (
-          <GalleryTile key={columnIndex} item={item} size={tileSize} onOpen={openViewer} />
+          <GalleryTile key={columnIndex} item={item} size={tileSize} onOpen={onOpen} />
         ))}
       </View>
     );
@@ -118,8 +81,8 @@ export const GalleryGrid = memo(function GalleryGrid({itemsByDate, selectionKey}
       keyExtractor={row => row.key}
       getItemType={row => (row.month ? 'heading' : 'photos')}
       renderItem={renderRow}
-      onEndReached={showNextPage}
-      onEndReachedThreshold={3}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={END_REACHED_THRESHOLD}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{disabled: true}}

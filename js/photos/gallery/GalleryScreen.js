@@ -19,8 +19,8 @@ import {joinDetails} from '../../sets/joinDetails';
 import {strings} from '../../strings';
 import {FirstSyncNotice, FirstSyncState} from '../../syncStatus/FirstSyncProgress';
 import {SPACING} from '../../theme';
-import {GalleryGrid} from './GalleryGrid';
 import {countItems, createGalleryScan, filterItems} from './galleryItems';
+import {PagedGallery} from './PagedGallery';
 
 const NO_FILTERS = {type: null, isConsentRequired: false};
 
@@ -92,7 +92,7 @@ export function GalleryScreen({route}) {
       return <ReadFailedState title={viewer.readFailed} onRetry={retry} />;
     }
     if (itemCount > 0) {
-      return <GalleryGrid itemsByDate={itemsByDate} selectionKey={JSON.stringify([query, filters])} />;
+      return <PagedGallery itemsByDate={itemsByDate} selectionKey={JSON.stringify([query, filters])} />;
     }
     if (status === 'scanning') {
       return <LoadingState />;

@@ -10,7 +10,7 @@ import {readBatches} from '../../recordSearch/scanRecords';
  * @property {boolean} hasPhotoConsent
  */
 
-/** @typedef {Record<string, GalleryItem[]>} ItemsByDate A day's sets are in no order. Only those on show are sorted. */
+/** @typedef {Record<string, GalleryItem[]>} ItemsByDate A day's sets are in no order. Only the days that are shown are sorted. */
 
 /** The grid lays out this many photos, and as many more whenever it is scrolled to its end. */
 export const PAGE_ITEM_COUNT = 500;
