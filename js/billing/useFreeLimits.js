@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
-import {useAccount, useClientCount, useUser} from '../context';
+import {useAccount, useRemainingClientCount} from '../context';
 import {countRemainingClients, countRemainingSets} from '../domain/freeLimits';
 
 function createLimitChecks(store, navigation) {
@@ -53,8 +53,7 @@ function createLimitChecks(store, navigation) {
 export function useFreeLimits() {
   const navigation = useNavigation();
   const {store} = useAccount();
-  const {isPro} = useUser();
-  const clientCount = useClientCount();
+  const remainingClientCount = useRemainingClientCount();
   const limitChecks = useMemo(() => createLimitChecks(store, navigation), [store, navigation]);
-  return {...limitChecks, remainingClientCount: countRemainingClients({isPro, clientCount})};
+  return {...limitChecks, remainingClientCount};
 }

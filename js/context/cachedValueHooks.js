@@ -1,8 +1,10 @@
 // Hooks for the values that are held in memory. Each renders again only when its own value changes.
+import {useNavigation} from '@react-navigation/native';
 import {pick} from 'es-toolkit';
 import {useCallback, useSyncExternalStore} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
+import {countRemainingClients} from '../domain/freeLimits';
 import {useAccount} from './AccountProvider';
 
 function useCachedValue(selectValue) {
@@ -21,6 +23,13 @@ export function useClient(clientId) {
 
 export function useClientCount() {
   return useCachedValue(store => store.getClientCount());
+}
+
+/** @returns {number} `Infinity` on Pro. */
+export function useRemainingClientCount() {
+  return useCachedValue(store =>
+    countRemainingClients({isPro: store.getUser().isPro, clientCount: store.getClientCount()}),
+  );
 }
 
 /** @returns {import('../Types').LastSetSummary|undefined} */
@@ -43,9 +52,25 @@ export function useRejection(recordId) {
   return useCachedValue(useShallow(store => store.getRejection(recordId)));
 }
 
-/** @returns {import('../Types').UnsyncedItem[]} */
+/**
+ * The whole queue is listed again after each write, so a covered screen waits until it is focused.
+ *
+ * @returns {import('../Types').UnsyncedItem[]}
+ */
 export function useUnsyncedItems() {
-  return useCachedValue(store => store.getUnsyncedItems());
+  const {store} = useAccount();
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    onChange => {
+      const unsubscribeFunctions = [
+        store.subscribe(() => navigation.isFocused() && onChange()),
+        navigation.addListener('focus', onChange),
+      ];
+      return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+    },
+    [store, navigation],
+  );
+  return useSyncExternalStore(subscribe, store.getUnsyncedItems);
 }
 
 /** @returns {import('../Types').PendingUpload[]} */

@@ -11,6 +11,7 @@ export {
   usePendingUploads,
   usePreference,
   useRejection,
+  useRemainingClientCount,
   useSyncStatus,
   useUnsyncedItems,
   useUser,

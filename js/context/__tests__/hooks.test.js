@@ -1,6 +1,16 @@
+import {NavigationContext} from '@react-navigation/native';
 import {act, renderHook} from '@testing-library/react-native';
 import {advanceTime, saveTestSet, startOfflineTestDevice} from '../../../dev/testing/startTestDevice';
-import {AccountProvider, useClient, useClientRecords, usePreference, useRejection, useSavedMaps} from '..';
+import {createEmitter} from '../../utilities/createEmitter';
+import {
+  AccountProvider,
+  useClient,
+  useClientRecords,
+  usePreference,
+  useRejection,
+  useSavedMaps,
+  useUnsyncedItems,
+} from '..';
 
 let device;
 let client;
@@ -68,6 +78,35 @@ test('useSavedMaps follows a new map', async () => {
   await runAndRender(() => device.store.createRecord('savedMap', {name: 'Fox', map: {zones: [], strokes: []}}));
 
   expect(result.current).toMatchObject([{name: 'Fox'}]);
+});
+
+describe('useUnsyncedItems on a covered screen', () => {
+  async function renderAndSave() {
+    const focusEmitter = createEmitter();
+    const navigation = {isFocused: () => false, addListener: (_type, listener) => focusEmitter.subscribe(listener)};
+    const wrapper = ({children}) => (
+      <NavigationContext value={navigation}>
+        <Wrapper>{children}</Wrapper>
+      </NavigationContext>
+    );
+    const {result} = renderHook(useUnsyncedItems, {wrapper});
+    await runAndRender(() => device.store.createRecord('client', {name: 'Noor Haddad'}));
+    return {result, focusEmitter};
+  }
+
+  test('does not follow a save', async () => {
+    const {result} = await renderAndSave();
+
+    expect(result.current).toHaveLength(1);
+  });
+
+  test('has the save once the screen is focused', async () => {
+    const {result, focusEmitter} = await renderAndSave();
+
+    act(() => focusEmitter.emit());
+
+    expect(result.current).toHaveLength(2);
+  });
 });
 
 describe('useClientRecords', () => {
