@@ -1,5 +1,6 @@
 import {chunk, groupBy, isEqual} from 'es-toolkit';
 import {SCHEMAS} from '../api/generated/constants';
+import {listIds} from '../store/records/recordReads';
 
 /** @typedef {import('../Types').Fields & {id: string, lashSet?: import('../Types').Fields}} ImportedClient */
 
@@ -9,9 +10,8 @@ function hasOnlyFields(record, importedFields, schema) {
   return Object.keys(schema.properties).every(name => isEqual(record[name] ?? null, importedFields[name] ?? null));
 }
 
-/** @returns {Promise<ImportedClient[]>} */
-async function findUnchangedClients(store, importedClients) {
-  const records = await store.readRecordsOfClients(importedClients.map(client => client.id));
+/** @param {import('../Types').ClientRecords} records Those of `importedClients`. */
+function findUnchangedClients(store, importedClients, records) {
   const setsByClientId = groupBy(records.lashSets, lashSet => lashSet.clientId);
   const setsWithPhotos = records.lashSets.filter(lashSet => records.photosBySetId.get(lashSet.id).length > 0);
   const additions = [...records.patchTests, ...records.formPhotos, ...setsWithPhotos, store.getDraft()];
@@ -41,9 +41,7 @@ async function findUnchangedClients(store, importedClients) {
 export async function undoImport(store, importedClients, onProgress) {
   let checkedCount = 0;
   for (const batch of chunk(importedClients, BATCH_SIZE)) {
-    const unchangedClients = await findUnchangedClients(store, batch);
-    // The deletes are requested together, so that no pulled change is stored between them, after its client's check.
-    await Promise.all(unchangedClients.map(({id}) => store.deleteRecord('client', id)));
+    await store.deleteSelectedClients(listIds(batch), records => listIds(findUnchangedClients(store, batch, records)));
     checkedCount += batch.length;
     onProgress(checkedCount);
   }

@@ -7,7 +7,14 @@ import {migrateStorage} from './migrations/migrateStorage';
 import {dismissNotices, getNotices} from './notices';
 import {applyPushResults} from './queues/pushResults';
 import {completeUpload, updateUpload} from './queues/uploadQueue';
-import {createClients, createRecord, deleteRecord, moveRecord, updateRecord} from './records/localEdits';
+import {
+  createClients,
+  createRecord,
+  deleteRecord,
+  deleteSelectedClients,
+  moveRecord,
+  updateRecord,
+} from './records/localEdits';
 import {addPhotos} from './records/photoEdits';
 import {applyPulledPage} from './records/pulledPage';
 import {readRecentValues} from './records/recentValues';
@@ -100,6 +107,8 @@ function createStore({database, getCurrentTime, deletePhotoFiles}) {
     moveRecord: (entity, id, clientId) => runEdit(moveRecord, {entity, id, clientId}),
     addPhotos: (entity, parentId, photoFiles) => runEdit(addPhotos, {entity, parentId, photoFiles}),
     deleteRecord: (entity, id) => runEdit(deleteRecord, {entity, id, deletePhotoFiles}),
+    deleteSelectedClients: (clientIds, selectIds) =>
+      runEdit(deleteSelectedClients, {clientIds, selectIds, deletePhotoFiles}),
     createClients: (fieldsList, onProgress) => createClients(context, fieldsList, onProgress),
     /** @param {import('./records/saveLashSet').LashSetEdit} edit */
     saveLashSet: edit => runEdit(saveLashSet, edit),

@@ -10,7 +10,7 @@ import {SUMMARY_TABLE, UPLOAD_TABLE} from '../schema';
 import {StoreError} from '../StoreError';
 import {applyChange} from './applyChange';
 import {requirePhotoRoom} from './photoEdits';
-import {readSubtree, requireLiveRecord} from './recordReads';
+import {readRecordsOfClients, readSubtree, requireLiveRecord} from './recordReads';
 import {putRecords} from './recordWrites';
 
 // A client with a set writes at most 6 keys, and a transaction at most 999.
@@ -151,5 +151,15 @@ export async function deleteRecord(transaction, {entity, id, now, deletePhotoFil
   }
   if (hasDraftFor(transaction, id)) {
     await discardDraft(transaction, deletePhotoFiles);
+  }
+}
+
+/**
+ * Deletes those of at most 100 `clientIds` that `selectIds` returns when it is given their records. No other write comes
+ * between that choice and the deletes.
+ */
+export async function deleteSelectedClients(transaction, {clientIds, selectIds, ...edit}) {
+  for (const id of selectIds(await readRecordsOfClients(transaction, clientIds))) {
+    await deleteRecord(transaction, {...edit, entity: 'client', id});
   }
 }

@@ -53,7 +53,7 @@ export function createUnsyncedView(database, subscribe) {
     }
   }
 
-  /** @returns {import('../../Types').UnsyncedItem[]} The same array until the store changes. */
+  /** @returns {import('../../Types').UnsyncedItem[]} The same array until a client or a queue changes. */
   function getUnsyncedItems() {
     memoizedItems ??= listRecordIds().map(getItem).filter(Boolean);
     return memoizedItems;
@@ -69,9 +69,11 @@ export function createUnsyncedView(database, subscribe) {
   }
 
   listRecordIds().forEach(indexRejection);
-  subscribe(event => {
-    memoizedItems = null;
-    event.changedQueueIds.forEach(indexRejection);
+  subscribe(({changedClientIds, changedQueueIds}) => {
+    if (changedClientIds.size + changedQueueIds.size > 0) {
+      memoizedItems = null;
+    }
+    changedQueueIds.forEach(indexRejection);
   });
 
   return {
