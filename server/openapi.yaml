@@ -817,7 +817,8 @@ components:
             The cursor that could not be located, in place of `cursor`, while a device sends a `restore` change for each
             record that the server had accepted. If the server issued it, those changes are exempt from the free limits.
             With a cursor of release 1.0.0, whose records have no `fieldUpdatedAt`, each field that differs from the
-            server's counts as edited at `updatedAt`, unless the server may have edited it after that cursor.
+            server's counts as edited at `updatedAt`, unless the server may have edited it after that cursor and nothing
+            shows a restore.
           x-go-type-skip-optional-pointer: true
 
     PushResponse:

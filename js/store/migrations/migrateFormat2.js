@@ -59,18 +59,6 @@ async function readPendingPatchTests(jsonStorage, keys) {
   return [...resultsByClientId].filter(([, result]) => result === 'pending').map(([clientId]) => [clientId, true]);
 }
 
-/**
- * Format 2 does not say which fields were edited, and a restored server keeps its own value when it cannot tell. An allergy
- * always counts as edited, because the worst outcome of that is a warning to review.
- */
-async function readClients(jsonStorage) {
-  return (await readIndexedRows(jsonStorage, 'client', 'clientIds')).map(([id, client]) => {
-    const {hasAllergy, createdAt, updatedAt} = client;
-    const fieldUpdatedAt = {hasAllergy: updatedAt, allergyDetails: updatedAt};
-    return [id, hasAllergy && updatedAt !== createdAt ? {fieldUpdatedAt, ...client} : client];
-  });
-}
-
 /** A delete of format 2 would take newer work from other devices. */
 async function readChanges(jsonStorage) {
   const limitDelete = change =>
@@ -104,7 +92,7 @@ async function writeFormat3(jsonStorage, keys) {
   await writeEntries(jsonStorage, Object.entries(await readChildLists(jsonStorage, keys)));
 
   const pagesByTableName = {
-    client: chunk(await readClients(jsonStorage), 20),
+    client: chunk(await readIndexedRows(jsonStorage, 'client', 'clientIds'), 20),
     summary: chunk(
       await readRows(
         jsonStorage,

@@ -20,6 +20,11 @@ func convertToReleasedPage(page apitest.Page) apitest.Page {
 	return page
 }
 
+// markUpgrade makes every revision so far one that release 1.0.0 wrote.
+func (f restoreFixture) markUpgrade() {
+	f.server.RunStatement(`UPDATE accounts SET last_undated_revision = revision`)
+}
+
 func TestUndatedCopyBringsBackALostEdit(t *testing.T) {
 	t.Parallel()
 	f := startWithBackup(t)
@@ -42,6 +47,32 @@ func TestUndatedCopyBringsBackALostEditBesideOneAfterTheRestore(t *testing.T) {
 	f.resend(heldPage)
 
 	assert.Subset(t, f.pullClient(), apitest.Object{"name": "Mara Ross", "notes": "Lost"})
+}
+
+func TestUndatedCopyBringsBackALostEditWhoseRevisionTheFirstReleaseReused(t *testing.T) {
+	t.Parallel()
+	f := startWithBackup(t)
+	f.ApplyChanges(newClientEdit(f.clientID, "10:00", "notes", "Backup", "Lost"))
+	heldPage := convertToReleasedPage(f.restoreBackup())
+	f.ApplyChanges(apitest.NewSavedMapCreate())
+	f.markUpgrade()
+
+	f.resend(heldPage)
+
+	assert.Equal(t, "Lost", f.pullClient()["notes"])
+}
+
+func TestUndatedCopyKeepsALostAllergyBesideOneAfterTheRestore(t *testing.T) {
+	t.Parallel()
+	f := startWithBackup(t)
+	f.markUpgrade()
+	f.ApplyChanges(newAllergyEdit(f.clientID, "10:00", newFlagged("Latex"), newFlagged("Tape")))
+	heldPage := convertToReleasedPage(f.restoreBackup())
+	f.ApplyChanges(apitest.NewSavedMapCreate(), newAllergyEdit(f.clientID, "11:00", newFlagged("Latex"), newFlagged("Gel pads")))
+
+	f.resend(heldPage)
+
+	assert.Equal(t, []any{"Tape"}, listSuperseded(f.pullClient(), "value"))
 }
 
 func TestNewerUndatedCopyWinsInEitherOrder(t *testing.T) {
@@ -72,6 +103,7 @@ func TestUndatedCopyLeavesAnOlderEditThatItsDeviceHasNotPulled(t *testing.T) {
 	f.ApplyChanges(newClientEdit(f.clientID, "11:00", "notes", "Backup", "Pulled"))
 	heldPage := convertToReleasedPage(f.PullPage(""))
 	f.ApplyChanges(newClientEdit(f.clientID, "10:00", "name", "Mara Vint", "Mara Ross"))
+	f.markUpgrade()
 
 	f.resend(heldPage)
 
@@ -90,5 +122,21 @@ func TestReleasedDeviceAltersNothingInTheReleasedDatabase(t *testing.T) {
 	outcomes := restoreFixture{Device: device}.resend(heldPage)
 
 	assert.Equal(t, []string{"applied"}, slices.Compact(outcomes))
+	assert.Empty(t, device.PullPage(cursor).Records())
+}
+
+func TestStaleReleasedDeviceAltersNoAllergyInTheReleasedDatabase(t *testing.T) {
+	t.Parallel()
+	device := signInToReleasedDatabase(t)
+	cursor := device.PullPage("").Cursor
+	// The database has an edit of this client's allergy details at 09:19.
+	staleClient := apitest.Object{
+		"id": "3705796b-d134-471a-8f8e-e33eff20d2fb", "name": "Zoë O’Connor", "hasAllergy": true, "allergyDetails": "Lanolin",
+		"createdAt": "2026-09-10T09:05:00.000Z", "updatedAt": "2026-09-10T09:30:00.000Z",
+	}
+
+	outcomes := restoreFixture{Device: device}.resend(apitest.Page{Cursor: "1", Clients: []apitest.Object{staleClient}})
+
+	assert.Equal(t, []string{"applied"}, outcomes)
 	assert.Empty(t, device.PullPage(cursor).Records())
 }

@@ -13,7 +13,7 @@ import (
 )
 
 const (
-	accountColumns        = `id, subject, email, is_pro, pro_checked_at, revision, revision_token, created_at`
+	accountColumns        = `id, subject, email, is_pro, pro_checked_at, revision, revision_token, last_undated_revision, created_at`
 	updateAccountRevision = `UPDATE accounts SET revision = $2, revision_token = $3 WHERE id = $1`
 )
 
@@ -78,7 +78,7 @@ func (q *Queries) lockAccount(ctx context.Context, accountID uuid.UUID) (records
 func scanAccount(row pgx.Row) (records.Account, error) {
 	var account records.Account
 	err := row.Scan(&account.ID, &account.Subject, &account.Email, &account.IsPro, &account.ProCheckedAt,
-		&account.Revision, &account.RevisionToken, &account.CreatedAt)
+		&account.Revision, &account.RevisionToken, &account.LastUndatedRevision, &account.CreatedAt)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return records.Account{}, records.Errorf(records.CodeUnauthenticated, "the account does not exist")
 	}

@@ -19,5 +19,7 @@ type Account struct {
 	// RevisionToken is random, and changes with Revision. It tells the revisions of a restored database from those
 	// that the restore discarded.
 	RevisionToken uuid.UUID
-	CreatedAt     time.Time
+	// LastUndatedRevision is the last Revision that release 1.0.0 wrote, or zero for a newer account.
+	LastUndatedRevision int64
+	CreatedAt           time.Time
 }

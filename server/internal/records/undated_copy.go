@@ -2,20 +2,26 @@ package records
 
 import "maps"
 
-// DateUndatedCopy completes the FieldUpdatedAt of a restore whose record was pulled from release 1.0.0, which did not say
-// when each field was edited. stored is nil if the server lacks the record, and pulledRevision is the position of the
-// device's cursor.
+// UndatedCursor is a cursor of release 1.0.0, whose records did not say when each field was edited.
+type UndatedCursor struct {
+	Revision int64
+	// IsLost is true if the database never reached Revision under that release, which proves that it was restored.
+	IsLost bool
+}
+
+// DateUndatedCopy completes the FieldUpdatedAt of a restore whose record was pulled with cursor. stored is nil if the
+// server lacks the record.
 //
-// A field that differs from the stored one counts as edited at the copy's UpdatedAt, unless the difference may be an
-// edit that the device has yet to pull.
-func (c Change) DateUndatedCopy(stored *Record, pulledRevision int64) Change {
+// A field that differs from the stored one counts as edited at the copy's UpdatedAt, unless the difference may only be
+// an edit that the device has yet to pull.
+func (c Change) DateUndatedCopy(stored *Record, cursor UndatedCursor) Change {
 	if stored == nil {
 		stored = &Record{}
 	}
 	timestamps := map[string]Timestamp{}
 	for name, value := range c.Fields {
 		_, isEditedOnServer := stored.FieldUpdatedAt[name]
-		mayBeUnpulled := isEditedOnServer && stored.Revision > pulledRevision
+		mayBeUnpulled := !cursor.IsLost && isEditedOnServer && stored.Revision > cursor.Revision
 		if value != stored.Fields.Get(name) && !mayBeUnpulled {
 			timestamps[name] = Timestamp{c.UpdatedAt}
 		}

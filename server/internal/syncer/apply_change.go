@@ -27,8 +27,8 @@ func (s *pushState) applyChange(change parsedChange) error {
 
 func (s *pushState) runOperation(change parsedChange) error {
 	record, exists := s.recordsByKey[change.Key]
-	if change.Operation == records.OperationRestore && s.history.undatedRevision != nil {
-		change.Change = change.DateUndatedCopy(record, *s.history.undatedRevision)
+	if change.Operation == records.OperationRestore && s.history.undatedCursor != nil {
+		change.Change = change.DateUndatedCopy(record, *s.history.undatedCursor)
 	}
 	switch {
 	case s.appliedChangeIDs[change.ID] || (exists && record.IsDeleted()):

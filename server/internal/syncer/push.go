@@ -94,8 +94,8 @@ func locateCursor(ctx context.Context, tx *postgres.AccountTransaction, text str
 type lostHistory struct {
 	// isSigned means that this server issued the cursor to the account, which exempts the changes from the free limits.
 	isSigned bool
-	// undatedRevision is the position of a cursor of release 1.0.0, and nil for any other.
-	undatedRevision *int64
+	// undatedCursor is nil unless release 1.0.0 issued the cursor.
+	undatedCursor *records.UndatedCursor
 }
 
 // describeLostCursor returns the zero value if text is empty, or is a cursor that the database can locate.
@@ -105,7 +105,8 @@ func (s *Service) describeLostCursor(ctx context.Context, tx *postgres.AccountTr
 		return lostHistory{}, err
 	}
 	if cursor.RevisionToken == uuid.Nil {
-		return lostHistory{undatedRevision: &cursor.Revision}, nil
+		isLost := cursor.Revision > tx.Account.LastUndatedRevision
+		return lostHistory{undatedCursor: &records.UndatedCursor{Revision: cursor.Revision, IsLost: isLost}}, nil
 	}
 	return lostHistory{isSigned: hmac.Equal([]byte(text), []byte(s.FormatCursor(tx.Account.ID, cursor)))}, nil
 }
