@@ -75,6 +75,19 @@ func TestUndatedCopyKeepsALostAllergyBesideOneAfterTheRestore(t *testing.T) {
 	assert.Equal(t, []any{"Tape"}, listSuperseded(f.pullClient(), "value"))
 }
 
+func TestUndatedCopyDoesNotClearAnAllergyFlagThatWasConfirmedAfterTheRestore(t *testing.T) {
+	t.Parallel()
+	f := startWithBackup(t)
+	f.ApplyChanges(newAllergyEdit(f.clientID, "10:00", newFlagged("Latex"), newUnflagged("Latex")))
+	f.ApplyChanges(newClientEdit(f.clientID, "12:00", "name", "Mara Vint", "Mara Ross"))
+	heldPage := convertToReleasedPage(f.restoreBackup())
+	f.ApplyChanges(newAllergyEdit(f.clientID, "11:00", newFlagged("Latex"), newFlagged("Latex")))
+
+	f.resend(heldPage)
+
+	assert.Equal(t, true, f.pullClient()["hasAllergy"])
+}
+
 func TestNewerUndatedCopyWinsInEitherOrder(t *testing.T) {
 	t.Parallel()
 	for _, order := range [][]int{{0, 1}, {1, 0}} {

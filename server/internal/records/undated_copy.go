@@ -13,7 +13,7 @@ type UndatedCursor struct {
 // server lacks the record.
 //
 // A field that differs from the stored one counts as edited at the copy's UpdatedAt, unless the difference may only be
-// an edit that the device has yet to pull.
+// an edit that the device has yet to pull. That time is a guess, so it never turns the allergy flag off.
 func (c Change) DateUndatedCopy(stored *Record, cursor UndatedCursor) Change {
 	if stored == nil {
 		stored = &Record{}
@@ -22,7 +22,8 @@ func (c Change) DateUndatedCopy(stored *Record, cursor UndatedCursor) Change {
 	for name, value := range c.Fields {
 		_, isEditedOnServer := stored.FieldUpdatedAt[name]
 		mayBeUnpulled := !cursor.IsLost && isEditedOnServer && stored.Revision > cursor.Revision
-		if value != stored.Fields.Get(name) && !mayBeUnpulled {
+		clearsAllergyFlag := name == allergyFlagField && value != trueValue
+		if value != stored.Fields.Get(name) && !mayBeUnpulled && !clearsAllergyFlag {
 			timestamps[name] = Timestamp{c.UpdatedAt}
 		}
 	}
