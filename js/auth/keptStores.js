@@ -27,16 +27,19 @@ export async function readKeptStore(options) {
 }
 
 /**
- * Finds every store on the device except that of `openAccountId`. One that cannot be read is logged and left out, so
- * that it does not block Sign-in.
+ * Finds every store on the device except that of `openAccountId`. What cannot be listed or read is logged and left
+ * out, so that it does not block Sign-in.
  *
  * @param {{platform: import('../Types').Platform, getCurrentTime: () => number, openAccountId?: string}} options
  * @returns {Promise<KeptStore[]>}
  */
 export async function listKeptStores({platform, getCurrentTime, openAccountId}) {
-  const accountIds = (await listStoreAccountIds(platform)).filter(accountId => accountId !== openAccountId);
+  const accountIds = await listStoreAccountIds(platform).catch(error => {
+    platform.logger.logError('list kept stores', error);
+    return [];
+  });
   const keptStores = [];
-  for (const accountId of accountIds) {
+  for (const accountId of accountIds.filter(id => id !== openAccountId)) {
     try {
       keptStores.push(await readKeptStore({platform, accountId, getCurrentTime}));
     } catch (error) {

@@ -50,6 +50,15 @@ test('a store that cannot be read does not block Sign-in', async () => {
   expect(getSession()).toMatchObject({status: 'signedOut', keptStores: []});
 });
 
+test('a database directory that cannot be listed does not block Sign-in', async () => {
+  expectLoggedError('list kept stores');
+  jest.spyOn(device.platform, 'listDatabaseNames').mockRejectedValue(new Error('EACCES'));
+
+  await device.restartApp();
+
+  expect(getSession()).toMatchObject({status: 'signedOut', keptStores: []});
+});
+
 describe('a store that the first release kept', () => {
   test('is listed with its email and its unsynced work', async () => {
     await launchWithReleasedStore();
