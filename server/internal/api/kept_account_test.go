@@ -26,17 +26,32 @@ func TestAccountThatARestoreDiscardedGetsItsIDBack(t *testing.T) {
 	user := server.SignIn("anna").User
 	server.RunStatement("DELETE FROM accounts")
 
-	assert.NotEqual(t, user.AccountID, signInWithKeptAccount(server, "bella", user))
 	assert.Equal(t, user.AccountID, signInWithKeptAccount(server, "anna", user))
 }
 
-func TestIDOfADeletedOrAnExistingAccountIsNotGivenAgain(t *testing.T) {
+func TestIDOfADiscardedAccountIsNotGivenToAnotherEmail(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
-	anna, bella := server.SignIn("anna"), server.SignIn("bella")
+	user := server.SignIn("anna").User
+	server.RunStatement("DELETE FROM accounts")
+
+	assert.NotEqual(t, user.AccountID, signInWithKeptAccount(server, "bella", user))
+}
+
+func TestIDOfADeletedAccountIsNotGivenAgain(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	anna := server.SignIn("anna")
 	anna.DeleteAccount()
-	bella.User.Email = "cara@example.com"
 
 	assert.NotEqual(t, anna.User.AccountID, signInWithKeptAccount(server, "anna", anna.User))
-	assert.NotEqual(t, bella.User.AccountID, signInWithKeptAccount(server, "cara", bella.User))
+}
+
+func TestIDOfAnExistingAccountIsNotGivenAgain(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	user := server.SignIn("bella").User
+	user.Email = "cara@example.com"
+
+	assert.NotEqual(t, user.AccountID, signInWithKeptAccount(server, "cara", user))
 }
