@@ -5,6 +5,7 @@ import {Easing, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useDoubleTapGuard} from '../components/DoubleTapGuard';
 import {OverlayHost} from '../components/OverlayHost';
+import {CombineTextsProvider} from '../syncStatus/CombineTextsProvider';
 import {SyncNoticeSheet} from '../syncStatus/SyncNoticeSheet';
 import {ANIMATION_DURATION_MS, useTheme} from '../theme';
 import {ROUTES} from './routes';
@@ -62,7 +63,9 @@ export function AccountNavigator() {
   return (
     <NavigationContainer theme={navigationTheme}>
       <OverlayHost>
-        <ScreenStack />
+        <CombineTextsProvider>
+          <ScreenStack />
+        </CombineTextsProvider>
         <SyncNoticeSheet />
       </OverlayHost>
     </NavigationContainer>

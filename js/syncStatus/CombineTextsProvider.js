@@ -1,27 +1,21 @@
-import {createContext, useContext, useState} from 'react';
+import {createContext, useCallback, useContext, useState} from 'react';
 import {CombineTextsSheet} from './CombineTextsSheet';
 
 const OpenSheetContext = createContext(null);
 
-/**
- * Holds the `CombineTextsSheet` of `record`, so that its text survives when `children` are replaced.
- *
- * @param {{entity: import('../Types').Entity, record: import('../Types').StoredRecord}} props
- */
-export function CombineTextsProvider({entity, record, children}) {
-  const [request, setRequest] = useState({openCount: 0, supersededValue: null});
-  const {openCount, supersededValue} = request;
+/** Holds `CombineTextsSheet` outside the screens, so that its text outlasts a rotation, a move and a delete. */
+export function CombineTextsProvider({children}) {
+  const [sheet, setSheet] = useState(null);
+  const openSheet = useCallback(props => setSheet(previousSheet => ({props, key: (previousSheet?.key ?? 0) + 1})), []);
   return (
-    <OpenSheetContext value={value => setRequest({openCount: openCount + 1, supersededValue: value})}>
+    <OpenSheetContext value={openSheet}>
       {children}
-      {supersededValue && (
-        <CombineTextsSheet key={openCount} entity={entity} record={record} supersededValue={supersededValue} />
-      )}
+      {sheet && <CombineTextsSheet key={sheet.key} {...sheet.props} />}
     </OpenSheetContext>
   );
 }
 
-/** @returns {(supersededValue: {id: string, field: string, value: string}) => void} Opens the sheet with both texts. */
+/** @returns {(props: import('react').ComponentProps<typeof CombineTextsSheet>) => void} Opens the sheet. */
 export function useCombineTextsSheet() {
   return useContext(OpenSheetContext);
 }

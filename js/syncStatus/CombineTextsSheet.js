@@ -6,6 +6,7 @@ import {Sheet} from '../components/Sheet';
 import {Text} from '../components/Text';
 import {useDiscardRequest} from '../components/useDiscardConfirmation';
 import {useSyncedForm} from '../components/useSyncedForm';
+import {useAccount} from '../context';
 import {createMaxLengthRule, normalizeText} from '../domain/text';
 import {strings} from '../strings';
 import {combineTexts, getReviewedFields, REVIEW_FIELDS} from './supersededFields';
@@ -15,6 +16,24 @@ import {useValueReview} from './useValueReview';
 const MAX_FIELD_HEIGHT = 160;
 
 const {combine} = strings.syncStatus.supersededValues;
+
+/** Follows `initialRecord` by its id while `isEnabled`. After a delete or a failed read, it keeps the last value. */
+function useLatestRecord(entity, initialRecord, isEnabled) {
+  const {store} = useAccount();
+  const [record, setRecord] = useState(initialRecord);
+
+  useEffect(() => {
+    async function refreshRecord() {
+      // The store logs a failed read.
+      const storedRecord = await store.readRecord(entity, initialRecord.id).catch(() => undefined);
+      setRecord(previousRecord => storedRecord ?? previousRecord);
+    }
+
+    return isEnabled ? store.subscribe(event => event.changedTableNames.has(entity) && refreshRecord()) : undefined;
+  }, [store, entity, initialRecord.id, isEnabled]);
+
+  return record;
+}
 
 function CombinedTextField({form: {control, trigger}, fieldName, field}) {
   const validate = {
@@ -45,12 +64,14 @@ function CombinedTextField({form: {control, trigger}, fieldName, field}) {
  *
  * @param {object} props
  * @param {import('../Types').Entity} props.entity
- * @param {import('../Types').StoredRecord} props.record The live record.
+ * @param {import('../Types').StoredRecord} props.initialRecord
  * @param {{id: string, field: string, value: string}} props.supersededValue
  */
-export function CombineTextsSheet({entity, record, supersededValue}) {
+export function CombineTextsSheet({entity, initialRecord, supersededValue}) {
   const {id, field: fieldName, value} = supersededValue;
   const field = REVIEW_FIELDS[entity][fieldName];
+  const [isVisible, setIsVisible] = useState(true);
+  const record = useLatestRecord(entity, initialRecord, isVisible);
   const toFormValues = useCallback(
     fields => ({[fieldName]: combineTexts(fields[fieldName] ?? '', value)}),
     [fieldName, value],
@@ -58,7 +79,6 @@ export function CombineTextsSheet({entity, record, supersededValue}) {
   const {form, getChanges, isDirty} = useSyncedForm({record, toFormValues, mode: 'onChange'});
   const {saveReview, errorMessage} = useValueReview(entity, record.id, id);
   const requestDiscard = useDiscardRequest();
-  const [isVisible, setIsVisible] = useState(true);
 
   async function saveText(formValues) {
     const fields = getReviewedFields(fieldName, normalizeText(formValues[fieldName]));

@@ -12,7 +12,7 @@ import {formatLayerSummary, formatMapSummary} from '../lashMap/formatMapSummary'
 import {LashMapView} from '../lashMap/LashMapView';
 import {strings} from '../strings';
 import {SPACING, useTheme} from '../theme';
-import {CombineTextsProvider, useCombineTextsSheet} from './CombineTextsProvider';
+import {useCombineTextsSheet} from './CombineTextsProvider';
 import {formatMoment} from './describeSyncStatus';
 import {combineTexts, getReviewedFields, listSupersededValues, REVIEW_FIELDS} from './supersededFields';
 import {useValueReview} from './useValueReview';
@@ -58,7 +58,7 @@ function ValueReview({entity, record, recordName, supersededValue}) {
     if (countCodePoints(combinedText) <= field.maxLength) {
       saveValue(combinedText);
     } else {
-      openCombineTextsSheet(supersededValue);
+      openCombineTextsSheet({entity, initialRecord: record, supersededValue});
     }
   }
 
@@ -111,8 +111,13 @@ function ValueReview({entity, record, recordName, supersededValue}) {
   );
 }
 
-/** `SupersededValues` for a screen that has its own `CombineTextsProvider`. */
-export function SupersededValuesCard(props) {
+/**
+ * Offers the values of `record` that lost to another device's edit, one at a time. Renders nothing without any.
+ *
+ * @param {{entity: import('../Types').Entity, record: import('../Types').StoredRecord, recordName?: string}} props
+ *   `recordName` identifies the record on a screen that lists several.
+ */
+export function SupersededValues(props) {
   const {colors} = useTheme();
   const supersededValues = listSupersededValues(props.entity, props.record);
   const [supersededValue] = supersededValues;
@@ -135,20 +140,6 @@ export function SupersededValuesCard(props) {
       </View>
       <ValueReview key={supersededValue.id} supersededValue={supersededValue} {...props} />
     </Card>
-  );
-}
-
-/**
- * Offers the values of `record` that lost to another device's edit, one at a time. Renders nothing without any.
- *
- * @param {{entity: import('../Types').Entity, record: import('../Types').StoredRecord, recordName?: string}} props
- *   `recordName` identifies the record on a screen that lists several.
- */
-export function SupersededValues(props) {
-  return (
-    <CombineTextsProvider entity={props.entity} record={props.record}>
-      <SupersededValuesCard {...props} />
-    </CombineTextsProvider>
   );
 }
 

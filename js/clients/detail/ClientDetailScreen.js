@@ -3,7 +3,6 @@ import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AllergyBanner} from '../../allergies/AllergyBanner';
 import {Screen, useIsTablet} from '../../components/Screen';
 import {useClient, useClientRecords} from '../../context';
-import {CombineTextsProvider} from '../../syncStatus/CombineTextsProvider';
 import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
 import {DeletedClientScreen} from '../partials/DeletedClientScreen';
 import {ClientDetailHeader} from './partials/ClientDetailHeader';
@@ -74,15 +73,12 @@ export function ClientDetailScreen({route}) {
     <Screen isWide={isTablet}>
       <ClientDetailHeader client={client} records={records} hasTitle={isNameInHeader} />
       <AllergyBanner client={client} />
-      {/* Outside the layout, which a rotation can replace. */}
-      <CombineTextsProvider entity="client" record={client}>
-        <Layout
-          client={client}
-          records={records}
-          savedSetId={savedSetId}
-          onScroll={event => setIsNameInHeader(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
-        />
-      </CombineTextsProvider>
+      <Layout
+        client={client}
+        records={records}
+        savedSetId={savedSetId}
+        onScroll={event => setIsNameInHeader(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
+      />
       <NewSetFooter clientId={clientId} />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import {pressButton, renderApp} from '../../../dev/testing/renderApp';
 import {applyPreset} from '../../lashMap/presets';
@@ -26,6 +26,10 @@ async function waitForReviewedClient({fakeApi}) {
   return fakeApi.listRecords('client')[0];
 }
 
+async function shortenText() {
+  await fireEventAsync.changeText(await screen.findByDisplayValue(/^a+\sb+$/), 'Wispy and short');
+}
+
 test.each([
   ['Keep both', 'Sleeps on her left\nPrefers mornings'],
   ['Use this one', 'Prefers mornings'],
@@ -46,10 +50,6 @@ describe('two texts that together exceed the limit', () => {
     app = await openClient({preferences: 'a'.repeat(600)}, 'preferences', 'b'.repeat(600));
     await pressButton('Keep both');
   });
-
-  async function shortenText() {
-    fireEvent.changeText(await screen.findByDisplayValue(/^a+\sb+$/), 'Wispy and short');
-  }
 
   /** Stores `fields` as another device would, and waits until the page behind the sheet shows them. */
   async function syncClient(fields) {
@@ -133,6 +133,47 @@ describe('two texts that together exceed the limit', () => {
         {preferences: 'Wispy and short', supersededValues: [{value: 'Long and dark'}]},
       ]),
     );
+  });
+});
+
+describe('a set’s notes that are being shortened', () => {
+  let fakeApi;
+  let lashSetId;
+
+  beforeEach(async () => {
+    const value = 'b'.repeat(1200);
+    const supersededValues = [{id: 'value-1', field: 'notes', value, updatedAt: '2027-01-03T09:30:00.000Z'}];
+    const lashSets = [{notes: 'a'.repeat(1200), supersededValues}];
+    ({fakeApi} = await renderApp({clients: [{name: 'Mara Vint', lashSets}, {name: 'Hana Sato'}]}));
+    lashSetId = fakeApi.listRecords('lashSet')[0].id;
+    for (const buttonName of [/^Mara Vint/, 'Review', 'Keep both']) {
+      await pressButton(buttonName);
+    }
+    await shortenText();
+  });
+
+  function waitForMissingSet() {
+    return screen.findByText('This set is no longer here', {includeHiddenElements: true});
+  }
+
+  test('are saved after another device moves the set', async () => {
+    const {id: clientId} = fakeApi.listRecords('client').find(({name}) => name === 'Hana Sato');
+    await act(async () => fakeApi.putRecord('lashSet', {id: lashSetId, clientId}));
+    await waitForMissingSet();
+
+    await pressButton('Save');
+
+    await waitFor(() => expect(fakeApi.listRecords('lashSet')).toMatchObject([{clientId, notes: 'Wispy and short'}]));
+  });
+
+  test('stay on screen with the reason after another device deletes the set', async () => {
+    await act(async () => fakeApi.deleteRecord('lashSet', lashSetId));
+    await waitForMissingSet();
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('This was deleted on another device, so it can’t be saved.')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Wispy and short')).toBeOnTheScreen();
   });
 });
 

@@ -18,7 +18,7 @@ import {strings} from '../../../strings';
 import {FirstSyncNotice} from '../../../syncStatus/FirstSyncProgress';
 import {RejectionNotice} from '../../../syncStatus/RejectionNotice';
 import {SupersededRecordNotice} from '../../../syncStatus/SupersededRecordNotice';
-import {SupersededValuesCard} from '../../../syncStatus/SupersededValues';
+import {SupersededValues} from '../../../syncStatus/SupersededValues';
 import {SPACING} from '../../../theme';
 import {useArchiveToggle} from '../useArchiveToggle';
 import {ContactActions} from './ContactActions';
@@ -115,7 +115,7 @@ export function ClientProfile({client, records}) {
       {client.isArchived && <ArchivedNotice client={client} />}
       <ReactionNotices records={records} />
       <AllergyCheckLine client={client} records={records} />
-      <SupersededValuesCard entity="client" record={client} />
+      <SupersededValues entity="client" record={client} />
       <SupersededRecordNotice clientId={client.id} records={records} />
       <RejectionNotice recordId={client.id} />
     </>
