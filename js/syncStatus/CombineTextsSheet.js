@@ -1,4 +1,5 @@
 import {useCallback, useEffect, useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {Button} from '../components/Button';
 import {FormTextField} from '../components/FormTextField';
 import {Notice} from '../components/Notice';
@@ -36,15 +37,16 @@ function useLatestRecord(entity, initialRecord, isEnabled) {
 }
 
 function CombinedTextField({form: {control, trigger}, fieldName, field}) {
+  const combinedText = useWatch({control, name: fieldName});
   const validate = {
     hasText: text => normalizeText(text) !== null || combine.emptyError,
     fits: createMaxLengthRule(field.maxLength),
   };
 
-  // The error says by how much the text is too long.
+  // The error says by how much the text is too long, whether it was typed or synced.
   useEffect(() => {
     trigger();
-  }, [trigger]);
+  }, [combinedText, trigger]);
 
   return (
     <FormTextField
@@ -76,7 +78,7 @@ export function CombineTextsSheet({entity, initialRecord, supersededValue}) {
     fields => ({[fieldName]: combineTexts(fields[fieldName] ?? '', value)}),
     [fieldName, value],
   );
-  const {form, getChanges, isDirty} = useSyncedForm({record, toFormValues, mode: 'onChange'});
+  const {form, getChanges, isDirty} = useSyncedForm({record, toFormValues});
   const {saveReview, errorMessage} = useValueReview(entity, record.id, id);
   const requestDiscard = useDiscardRequest();
 

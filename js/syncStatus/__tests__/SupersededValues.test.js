@@ -122,6 +122,14 @@ describe('two texts that together exceed the limit', () => {
     expect(await screen.findByDisplayValue(/^Long and dark\sb+$/)).toBeOnTheScreen();
   });
 
+  test('lose their error when the sync makes them fit', async () => {
+    await screen.findByText(/201 over/);
+
+    await syncClient({preferences: 'Long and dark'});
+
+    await waitFor(() => expect(screen.queryAllByText(/201 over/).length).toBe(0));
+  });
+
   test('supersede a text that synced in during the edit', async () => {
     await shortenText();
     await syncClient({preferences: 'Long and dark'});
