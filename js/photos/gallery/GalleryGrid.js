@@ -44,7 +44,7 @@ const GalleryTile = memo(function GalleryTile({item, size, onOpen}) {
  * @param {import('./galleryItems').GalleryItem[]} props.items
  * @param {string} props.selectionKey A change scrolls to the top.
  * @param {(item: import('./galleryItems').GalleryItem) => void} props.onOpen
- * @param {() => void} props.onEndReached
+ * @param {() => void} [props.onEndReached]
  */
 export const GalleryGrid = memo(function GalleryGrid({items, selectionKey, onOpen, onEndReached}) {
   const columnStyle = useColumnStyle();

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, useCallback, useLayoutEffect, useRef, useState} from 'react';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import {GalleryGrid} from './GalleryGrid';
 import {listNewestItems, PAGE_ITEM_COUNT} from './galleryItems';
@@ -7,53 +7,57 @@ import {listNewestItems, PAGE_ITEM_COUNT} from './galleryItems';
 // The viewer swipes through this many photos on each side of the tapped one.
 const VIEWER_NEIGHBOR_COUNT = 250;
 
-/** The newest items, with a page more after each `showNextPage`. A change of `selectionKey` returns to one page. */
-function usePagedItems(itemsByDate, selectionKey) {
-  const [paging, setPaging] = useState({selectionKey, minCount: PAGE_ITEM_COUNT});
-  if (paging.selectionKey !== selectionKey) {
-    setPaging({selectionKey, minCount: PAGE_ITEM_COUNT});
+/** A page count that returns to 1 when `selectionKey` changes. */
+function usePageCount(selectionKey) {
+  const [pageCount, setPageCount] = useState(1);
+  const [previousKey, setPreviousKey] = useState(selectionKey);
+  if (selectionKey !== previousKey) {
+    setPreviousKey(selectionKey);
+    setPageCount(1);
   }
-  const {minCount} = paging;
-  const selectItems = useShallow(foundItems => listNewestItems(foundItems, minCount));
-  const items = selectItems(itemsByDate);
-
-  const showNextPage = useCallback(() => {
-    if (items.length >= minCount) {
-      setPaging({selectionKey, minCount: items.length + PAGE_ITEM_COUNT});
-    }
-  }, [items, minCount, selectionKey]);
-
-  return {items, showNextPage};
+  return [pageCount, setPageCount];
 }
 
-/** The viewer continues past `shownItems`, which are the first of `itemsByDate`. */
-function useOpenViewer(itemsByDate, shownItems) {
-  const navigation = useNavigation();
-  const latestRef = useRef(null);
-  useLayoutEffect(() => {
-    latestRef.current = {itemsByDate, shownItems};
-  });
-
-  return useCallback(
-    item => {
-      const index = latestRef.current.shownItems.indexOf(item);
-      const start = Math.max(0, index - VIEWER_NEIGHBOR_COUNT);
-      const end = index + VIEWER_NEIGHBOR_COUNT + 1;
-      const items = listNewestItems(latestRef.current.itemsByDate, end).slice(start, end);
-      navigation.navigate('GalleryViewer', {items, initialIndex: index - start});
-    },
-    [navigation],
-  );
+/** `listNewestItems`, which returns the same array while a scan finds only older photos, so the grid does not render. */
+function useNewestItems(itemsByDate, minCount) {
+  const selectItems = useShallow(foundItems => listNewestItems(foundItems, minCount));
+  return selectItems(itemsByDate);
 }
 
 /**
- * Gives the grid the newest pages. Its props keep their identity while a scan finds only older photos.
+ * Gives the grid the newest photos, and a page more whenever it is scrolled to its end.
  *
  * @param {{itemsByDate: import('./galleryItems').ItemsByDate, selectionKey: string}} props `selectionKey` changes with
  *   the search and the filters.
  */
 export const PagedGallery = memo(function PagedGallery({itemsByDate, selectionKey}) {
-  const {items, showNextPage} = usePagedItems(itemsByDate, selectionKey);
-  const openViewer = useOpenViewer(itemsByDate, items);
-  return <GalleryGrid items={items} selectionKey={selectionKey} onOpen={openViewer} onEndReached={showNextPage} />;
+  const navigation = useNavigation();
+  const [pageCount, setPageCount] = usePageCount(selectionKey);
+  const maxShownCount = pageCount * PAGE_ITEM_COUNT;
+  // The viewer continues past the last photo of the grid.
+  const items = useNewestItems(itemsByDate, maxShownCount + VIEWER_NEIGHBOR_COUNT);
+  const shownItems = useMemo(() => items.slice(0, maxShownCount), [items, maxShownCount]);
+  const hasNextPage = items.length > maxShownCount;
+  const showNextPage = useCallback(() => setPageCount(pageCount + 1), [pageCount, setPageCount]);
+
+  const openViewer = useCallback(
+    item => {
+      const index = items.indexOf(item);
+      const start = Math.max(0, index - VIEWER_NEIGHBOR_COUNT);
+      navigation.navigate('GalleryViewer', {
+        items: items.slice(start, index + VIEWER_NEIGHBOR_COUNT + 1),
+        initialIndex: index - start,
+      });
+    },
+    [items, navigation],
+  );
+
+  return (
+    <GalleryGrid
+      items={shownItems}
+      selectionKey={selectionKey}
+      onOpen={openViewer}
+      onEndReached={hasNextPage ? showNextPage : undefined}
+    />
+  );
 });

@@ -10,12 +10,12 @@ import {readBatches} from '../../recordSearch/scanRecords';
  * @property {boolean} hasPhotoConsent
  */
 
-/** @typedef {Record<string, GalleryItem[]>} ItemsByDate A day's sets are in no order. Only the days that are shown are sorted. */
+/** @typedef {Record<string, GalleryItem[]>} ItemsByDate A day's sets are in no order. */
 
 /** The grid lays out this many photos, and as many more whenever it is scrolled to its end. */
 export const PAGE_ITEM_COUNT = 500;
 
-/** The items of a whole book stay in memory, so they leave out the maps and the notes. */
+/** The items of every client stay in memory, so they leave out the maps and the notes. */
 function createItems({id, clientId, date, createdAt, type, styleName}, photos, client) {
   const lashSet = {id, clientId, date, createdAt, type, styleName};
   return photos.map(photo => ({
