@@ -40,9 +40,10 @@ function useOrientation() {
  */
 export function PhoneMapSection({map, note, viewportHeight}) {
   const {isMirrored, controlProps} = useOrientation();
+  const isLargeText = useIsLargeText();
   const [bottomOffset, setBottomOffset] = useState(0);
   // With large text the trays alone would fill the screen.
-  const isReversed = !useIsLargeText() && bottomOffset > viewportHeight;
+  const isReversed = !isLargeText && bottomOffset > viewportHeight;
   return (
     <>
       {note}
