@@ -44,7 +44,7 @@ test('archived client', async ({page, signIn}) => {
   await captureScreen(page, 'client-list-all-archived');
 
   await getButton(page, 'Show archived clients').click();
-  await captureScreen(page, 'client-list-archived');
+  await captureScreen(page, 'client-list-archived', page.getByRole('radio', {name: 'Archived'}));
 });
 
 test('consultation', async ({page, signIn}) => {

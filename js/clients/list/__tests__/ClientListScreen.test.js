@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {RefreshControl} from 'react-native';
+import {RefreshControl, ScrollView} from 'react-native';
 import {getDateDaysAgo} from '../../../../dev/seed/getDateDaysAgo';
 import {pressButton, renderApp, renderSignedOutApp} from '../../../../dev/testing/renderApp';
 
@@ -74,6 +74,35 @@ test('a filter that emptied is not selected when it holds a client again', async
   await act(async () => fakeApi.putRecord('client', {id, isArchived: true}));
 
   expect(await screen.findByRole('radio', {name: 'All 1'})).toBeChecked();
+});
+
+describe('the row of filters on a phone', () => {
+  const {scrollTo} = ScrollView.prototype;
+
+  function fireChipLayout(name, x) {
+    fireEvent(screen.getByRole('radio', {name}), 'layout', {nativeEvent: {layout: {x, width: 100}}});
+  }
+
+  beforeEach(async () => {
+    await renderApp({clients: [MARA, {...DAVINA, isArchived: true}]});
+    fireChipLayout('Archived 1', 400);
+    scrollTo.mockClear();
+  });
+
+  test('scrolls to a chip when it is selected', () => {
+    selectFilter('Archived 1');
+
+    expect(scrollTo).toHaveBeenCalledWith({x: 126, animated: false});
+  });
+
+  test('does not scroll when the selected chip moves', () => {
+    selectFilter('Archived 1');
+    scrollTo.mockClear();
+
+    fireChipLayout('Archived 1', 410);
+
+    expect(scrollTo).not.toHaveBeenCalled();
+  });
 });
 
 test('a search finds an archived client, marked', async () => {

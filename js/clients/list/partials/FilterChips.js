@@ -9,7 +9,7 @@ import {MAX_CONTENT_WIDTH, SPACING} from '../../../theme';
 // More chips fit on one line of a tablet only when they are compact.
 const MAX_REGULAR_CHIP_COUNT = 5;
 
-/** One line of chips, which scrolls only as far as it must to show the selected one. */
+/** One line of chips, which scrolls only as far as it must to show a newly selected one. */
 function ScrollingChips({chips, selectedFilterName, ...rowProps}) {
   const rowWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const rowRef = useRef(null);
@@ -28,9 +28,11 @@ function ScrollingChips({chips, selectedFilterName, ...rowProps}) {
   useEffect(scrollToSelectedChip, [scrollToSelectedChip]);
 
   // The row is mounted again after a search, and has no layouts when the effect runs.
+  // Later layouts come from a changed count, and must not move the row.
   function handleChipLayout(filterName, layout) {
+    const isFirstLayout = !layoutsByFilterRef.current[filterName];
     layoutsByFilterRef.current[filterName] = layout;
-    if (filterName === selectedFilterName) {
+    if (isFirstLayout && filterName === selectedFilterName) {
       scrollToSelectedChip();
     }
   }
