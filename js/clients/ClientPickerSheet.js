@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Avatar} from '../components/Avatar';
-import {Badge} from '../components/Badge';
 import {ListRow} from '../components/ListRow';
 import {Sheet} from '../components/Sheet';
 import {Text} from '../components/Text';
@@ -9,9 +8,11 @@ import {formatAge, getToday} from '../domain/dates';
 import {joinDetails} from '../sets/joinDetails';
 import {strings} from '../strings';
 import {SPACING} from '../theme';
+import {ArchivedBadge} from './partials/ArchivedBadge';
 import {parseQuery} from './search/parseQuery';
 import {SearchField} from './search/SearchField';
 import {useClientIndex} from './useClientIndex';
+import {useIsAvatarVisible} from './useIsAvatarVisible';
 
 const MAX_ROW_COUNT = 20;
 // The search field stays where it is while the results shrink.
@@ -28,11 +29,12 @@ function describeEntry({client, summary}) {
 
 function ClientSearch({clientIndex, excludedClientId, onSelect}) {
   const minHeight = useWindowDimensions().height * MIN_WINDOW_HEIGHT_RATIO;
+  const isAvatarVisible = useIsAvatarVisible();
   const [query, setQuery] = useState('');
   const entries = clientIndex
     .searchEntries(clientIndex.getEntries(), parseQuery(query))
     .filter(({client}) => client.id !== excludedClientId);
-  const {picker, search, archive} = strings.clients;
+  const {picker, search} = strings.clients;
   const emptyMessage = query.trim() ? search.noMatchMessage : picker.noOtherClients;
 
   return (
@@ -44,8 +46,8 @@ function ClientSearch({clientIndex, excludedClientId, onSelect}) {
             key={entry.client.id}
             title={entry.client.name}
             description={describeEntry(entry)}
-            leading={<Avatar id={entry.client.id} name={entry.client.name} size={40} />}
-            trailing={entry.client.isArchived && <Badge label={archive.badge} tone="neutral" />}
+            leading={isAvatarVisible && <Avatar id={entry.client.id} name={entry.client.name} size={40} />}
+            trailing={entry.client.isArchived && <ArchivedBadge />}
             onPress={() => onSelect(entry.client)}
           />
         ))}

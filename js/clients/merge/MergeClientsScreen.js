@@ -11,7 +11,7 @@ import {ListRow} from '../../components/ListRow';
 import {LoadingState} from '../../components/LoadingState';
 import {Notice} from '../../components/Notice';
 import {ReadFailedState} from '../../components/ReadFailedState';
-import {Screen, useIsLargeText} from '../../components/Screen';
+import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollContent} from '../../components/ScrollContent';
 import {Text} from '../../components/Text';
@@ -24,6 +24,7 @@ import {strings} from '../../strings';
 import {FirstSyncState} from '../../syncStatus/FirstSyncProgress';
 import {SPACING} from '../../theme';
 import {DeletedClientScreen} from '../partials/DeletedClientScreen';
+import {useIsAvatarVisible} from '../useIsAvatarVisible';
 import {mergeClients} from './mergeClients';
 import {listOverlongTexts, mergeFields} from './mergeFields';
 
@@ -35,13 +36,13 @@ const ALLERGY_FIELD_NAMES = ['hasAllergy', 'allergyDetails'];
 /** Opens the client, where a text can be shortened or a photo deleted. */
 function ClientRow({client, records, badge}) {
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
+  const isAvatarVisible = useIsAvatarVisible();
   const description = [client.phone ?? client.email, mergeStrings.formatHistory(records)].filter(Boolean).join('\n');
   return (
     <ListRow
       title={client.name}
       description={description}
-      leading={!isLargeText && <Avatar id={client.id} name={client.name} size={40} />}
+      leading={isAvatarVisible && <Avatar id={client.id} name={client.name} size={40} />}
       trailing={<Badge {...badge} />}
       onPress={() => navigation.push('ClientDetail', {clientId: client.id})}
     />

@@ -1,17 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {ReactionBadge} from '../../allergies/ReactionNotices';
-import {CardSegment} from '../../clients/list/partials/CardSegment';
+import {ClientCardRow} from '../../clients/partials/ClientCardRow';
 import {HighlightedText} from '../../clients/search/HighlightedText';
-import {Avatar} from '../../components/Avatar';
-import {Badge} from '../../components/Badge';
 import {useIsLargeText} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useClient} from '../../context';
 import {formatShortDate} from '../../domain/dates';
 import {strings} from '../../strings';
-import {SPACING} from '../../theme';
 import {quoteMatches} from '../matchRecords';
 
 const ROUTE_NAMES = {lashSet: 'SetDetail', patchTest: 'PatchTests', client: 'ClientDetail'};
@@ -50,29 +47,24 @@ export const MatchRow = memo(function MatchRow({match: {entity, record, clientId
   );
 
   return (
-    <CardSegment
+    <ClientCardRow
+      client={client}
+      title={
+        <Text variant="rowTitle" numberOfLines={2}>
+          {client.name}
+        </Text>
+      }
+      badge={hasReacted && <ReactionBadge />}
+      subtitle={<HighlightedText segments={segments} color="onSurfaceVariant" numberOfLines={3} />}
+      trailing={dateText}
       isFirst={isFirst}
       isLast={isLast}
       aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => navigation.push(ROUTE_NAMES[entity], routeParams)}>
-      <Avatar id={clientId} name={client.name} />
-      <View style={styles.text}>
-        <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
-          {client.name}
-        </Text>
-        {hasReacted && <ReactionBadge />}
-        {client.isArchived && <Badge label={strings.clients.archive.badge} tone="neutral" />}
-        <HighlightedText segments={segments} color="onSurfaceVariant" numberOfLines={3} style={styles.excerpt} />
-        {isLargeText && dateText}
-      </View>
-      {!isLargeText && dateText}
-    </CardSegment>
+      onPress={() => navigation.push(ROUTE_NAMES[entity], routeParams)}
+    />
   );
 });
 
 const styles = StyleSheet.create({
-  text: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: 2},
-  name: {flexShrink: 1},
-  excerpt: {width: '100%'},
   trailingDate: {maxWidth: 64, textAlign: 'right'},
 });

@@ -1,18 +1,15 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Avatar} from '../../../components/Avatar';
 import {Badge} from '../../../components/Badge';
-import {useIsLargeText, useIsSmallPhone} from '../../../components/Screen';
+import {useIsLargeText} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {isFlagged} from '../../../domain/allergies';
 import {countDaysBetween, formatAge} from '../../../domain/dates';
 import {getSetTypeLabel, isInfillDue} from '../../../domain/setSummary';
 import {joinDetails} from '../../../sets/joinDetails';
 import {strings} from '../../../strings';
-import {SPACING} from '../../../theme';
+import {ClientCardRow} from '../../partials/ClientCardRow';
 import {highlightMatches} from '../../search/highlightMatches';
 import {HighlightedText} from '../../search/HighlightedText';
-import {CardSegment} from './CardSegment';
 
 function formatLastSet(summary, isFirstSync) {
   if (summary) {
@@ -48,7 +45,6 @@ export const ClientRow = memo(function ClientRow({
 }) {
   const {client, summary} = entry;
   const isLargeText = useIsLargeText();
-  const isSmallPhone = useIsSmallPhone();
   const {nameSegments, contactSegments} = highlightMatches(client, terms);
   const subtitleSegments = contactSegments ?? [{text: formatLastSet(summary, isFirstSync), isMatch: false}];
   const age = summary && (isAgeInDays ? formatDayCount : formatAge)(summary.lastSetAt, today);
@@ -62,37 +58,25 @@ export const ClientRow = memo(function ClientRow({
     age,
     isDue && strings.clients.list.infillDue,
   ];
+  const ageText = age && (
+    <Text variant="caption" color="onSurfaceVariant">
+      {age}
+    </Text>
+  );
 
   return (
-    <CardSegment
+    <ClientCardRow
+      client={client}
+      title={<HighlightedText segments={nameSegments} variant="rowTitle" numberOfLines={2} />}
+      badge={hasAllergy && <Badge label={strings.common.allergy.title} tone="allergy" icon="alert" />}
+      subtitle={
+        <HighlightedText segments={subtitleSegments} color="onSurfaceVariant" numberOfLines={isLargeText ? 2 : 1} />
+      }
+      trailing={isDue ? <Badge label={age} tone="warning" /> : ageText}
       isFirst={isFirst}
       isLast={isLast}
       aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => onOpen(client.id)}>
-      {!isLargeText && !isSmallPhone && <Avatar id={client.id} name={client.name} />}
-      <View style={styles.text}>
-        <HighlightedText segments={nameSegments} variant="rowTitle" numberOfLines={2} style={styles.name} />
-        {hasAllergy && <Badge label={strings.common.allergy.title} tone="allergy" icon="alert" />}
-        {client.isArchived && <Badge label={strings.clients.archive.badge} tone="neutral" icon="archive-outline" />}
-        <HighlightedText
-          segments={subtitleSegments}
-          color="onSurfaceVariant"
-          numberOfLines={isLargeText ? 2 : 1}
-          style={styles.subtitle}
-        />
-      </View>
-      {isDue && <Badge label={age} tone="warning" />}
-      {summary && !isDue && (
-        <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.5}>
-          {age}
-        </Text>
-      )}
-    </CardSegment>
+      onPress={() => onOpen(client.id)}
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  text: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, rowGap: 2},
-  name: {flexShrink: 1},
-  subtitle: {width: '100%'},
 });
