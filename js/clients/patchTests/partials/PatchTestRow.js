@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {IconTile} from '../../../components/IconTile';
+import {useIsLargeText} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {formatLongDate} from '../../../domain/dates';
@@ -19,14 +20,13 @@ const UNKNOWN_RESULT_TILE = {icon: 'test-tube', tone: 'neutral'};
 /** @param {{patchTest: import('../../../Types').PatchTest, onPress: () => void}} props */
 export function PatchTestRow({patchTest, onPress}) {
   const {date, result, productName, notes} = patchTest;
+  const isLargeText = useIsLargeText();
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <IconTile {...(RESULT_TILES[result] ?? UNKNOWN_RESULT_TILE)} />
+      {!isLargeText && <IconTile {...(RESULT_TILES[result] ?? UNKNOWN_RESULT_TILE)} />}
       <View style={styles.text}>
         <Text variant="rowTitle">{strings.clients.patchTests.results[result] ?? result}</Text>
-        <Text color="onSurfaceVariant" numberOfLines={2}>
-          {joinDetails([formatLongDate(date), productName])}
-        </Text>
+        <Text color="onSurfaceVariant">{joinDetails([formatLongDate(date), productName])}</Text>
         {notes ? (
           <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
             {notes}
