@@ -15,7 +15,6 @@ import {isMinor, listHealthLabels} from '../../../domain/consultation';
 import {formatShortDate} from '../../../domain/dates';
 import {joinDetails} from '../../../sets/joinDetails';
 import {strings} from '../../../strings';
-import {FirstSyncNotice} from '../../../syncStatus/FirstSyncProgress';
 import {RejectionNotice} from '../../../syncStatus/RejectionNotice';
 import {SupersededRecordNotice} from '../../../syncStatus/SupersededRecordNotice';
 import {SupersededValues} from '../../../syncStatus/SupersededValues';
@@ -23,10 +22,9 @@ import {SPACING} from '../../../theme';
 import {useArchiveToggle} from '../useArchiveToggle';
 import {ContactActions} from './ContactActions';
 
-// What fits beside the contact actions. A longer name or caption takes the whole width.
+// What fits beside the contact actions. A longer name takes the whole width.
 const MAX_NARROW_NAME_LENGTH = 22;
 const MAX_NARROW_WORD_LENGTH = 11;
-const MAX_NARROW_CAPTION_LENGTH = 24;
 const MIN_NAME_WIDTH = 140;
 
 function isLongName(name) {
@@ -38,27 +36,23 @@ function ClientTitle({client, today}) {
   const setCount = useLastSetSummary(client.id)?.setCount;
   const captionText = joinDetails([
     setCount && strings.clients.detail.formatSetCount(setCount),
-    ...listHealthLabels(client, today),
+    // No-break spaces keep each label on one line.
+    ...listHealthLabels(client, today).map(label => label.replaceAll(' ', '\u00A0')),
   ]);
   const isNameLong = isLongName(client.name);
-  const isCaptionWithName = isNameLong || captionText.length <= MAX_NARROW_CAPTION_LENGTH;
   const captionProps = isMinor(client, today)
     ? {variant: 'label', color: 'warning'}
     : {variant: 'caption', color: 'onSurfaceVariant'};
-  const caption = captionText !== '' && <Text {...captionProps}>{captionText}</Text>;
 
   return (
     <View style={styles.title}>
-      <View style={styles.titleRow}>
-        <View style={[styles.name, {flexBasis: MIN_NAME_WIDTH * fontScale}, isNameLong && styles.longName]}>
-          <Text role="heading" variant={isNameLong ? 'cardTitle' : 'headline'} numberOfLines={2}>
-            {client.name}
-          </Text>
-          {isCaptionWithName && caption}
-        </View>
-        <ContactActions client={client} />
+      <View style={[styles.name, {flexBasis: MIN_NAME_WIDTH * fontScale}, isNameLong && styles.longName]}>
+        <Text role="heading" variant={isNameLong ? 'cardTitle' : 'headline'} numberOfLines={2}>
+          {client.name}
+        </Text>
+        {captionText !== '' && <Text {...captionProps}>{captionText}</Text>}
       </View>
-      {!isCaptionWithName && caption}
+      <ContactActions client={client} />
     </View>
   );
 }
@@ -111,7 +105,6 @@ export function ClientProfile({client, records}) {
           </ChipRow>
         </View>
       </View>
-      <FirstSyncNotice />
       {client.isArchived && <ArchivedNotice client={client} />}
       <ReactionNotices records={records} />
       <AllergyCheckLine client={client} records={records} />
@@ -123,8 +116,7 @@ export function ClientProfile({client, records}) {
 }
 
 const styles = StyleSheet.create({
-  title: {gap: SPACING.xs},
-  titleRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm},
+  title: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm},
   name: {flexGrow: 1, flexShrink: 1},
   longName: {flexBasis: '100%'},
   // A chip's touch target extends past its outline.

@@ -7,6 +7,7 @@ import {useToday} from '../../../components/useToday';
 import {useIsFirstSync} from '../../../context';
 import {LastSetCard} from '../../../sets/LastSetCard';
 import {SetTimelineRow} from '../../../sets/SetTimelineRow';
+import {FirstSyncNotice} from '../../../syncStatus/FirstSyncProgress';
 import {SPACING} from '../../../theme';
 import {ReadFailedNotice} from '../../partials/ReadFailedNotice';
 import {LastSetSkeleton} from './LastSetSkeleton';
@@ -80,6 +81,7 @@ export function SetTimeline({client, records, savedSetId, columnStyle, beforeLas
       ListHeaderComponent={
         <View style={[columnStyle, styles.row, styles.header]}>
           {beforeLastSet}
+          <FirstSyncNotice />
           {status === 'loading' && !lastSet && <LastSetSkeleton />}
           {status === 'failed' && <ReadFailedNotice onRetry={retry} />}
           {status === 'ready' && !lastSet && !isFirstSync && <NoSetsCard />}
