@@ -19,7 +19,7 @@ export const allergies = {
     lashSet: (glue, date) => `Reacted to the set of ${date}${glue ? `, with ${glue}` : ''}`,
   },
   retestDue: 'Retest due',
-  retestMessage: 'No passed patch test and no set in the last 6 months.',
+  retestMessage: 'She hasn’t had a set or passed a patch test in six months.',
   patchTestChip: {
     none: 'Patch test',
     pending: () => 'Patch test pending',

@@ -29,7 +29,7 @@ export const clients = {
     clear: 'Clear search',
     formatMatchCount: matchCount => formatCount(matchCount, 'match', 'matches'),
     noMatchTitle: 'No match',
-    noMatchMessage: 'Nobody in your book matches that name, number or handle.',
+    noMatchMessage: 'Nobody in your book matches that name, phone, email or handle.',
     formatAdd: query => `Add “${query}”`,
   },
   filters: {

@@ -15,14 +15,14 @@ export const merge = {
       .filter(Boolean)
       .join(' · '),
   explanation:
-    'The duplicate’s sets, patch tests and form photos move over, and it goes to your archive. Nothing is deleted.',
+    'The duplicate’s sets, patch tests and form photos move over. The duplicate is archived, and nothing is deleted.',
   formatResultTitle: clientName => `What changes for ${clientName}`,
   formatTooLong: (label, excessLength) =>
     `${label} would be ${formatCount(excessLength, 'character')} too long together. Shorten one of them first.`,
   formatTooManyPhotos: (excessCount, maxCount) =>
     `A client can have ${maxCount} form photos. Delete ${formatCount(excessCount, 'photo')} first.`,
   formatUnfinishedSet: clientName => `Save or discard the unfinished set for ${clientName} first.`,
-  formatOverLimit: maxCount => `The free plan holds ${maxCount} sets a client, and together they have more.`,
+  formatOverLimit: maxCount => `Together they have over ${maxCount} sets, the free plan’s limit for one client.`,
   getPro: 'Get Pro to merge',
   confirm: 'Merge clients',
   unfinished: 'The merge isn’t finished, and nothing is lost',

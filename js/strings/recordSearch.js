@@ -13,7 +13,7 @@ export const recordSearch = {
   },
   noMatch: {
     title: 'Nothing found',
-    message: 'No set, patch test or note on this phone has all of these words. Try fewer words.',
+    message: 'No set, patch test or note on this phone matches. Check the spelling, or try fewer words.',
   },
   fieldLabels: {
     lashSet: {reactionDetails: 'Reaction', products: 'Products', notes: 'Set notes'},
