@@ -14,10 +14,19 @@ function hasTint({tint, styleName, products}) {
   return Boolean(tint) || [styleName, products].some(text => includesName(parseProductText(text), 'tint'));
 }
 
+// Concurrent edits can leave a lift or a map on a set of another type. Either one may be the treatment that was done.
+export function mayIncludeLift(lashSet) {
+  return isLift(lashSet) || Boolean(lashSet.lift);
+}
+
+function mayIncludeExtensions(lashSet) {
+  return isExtensionSet(lashSet) || Boolean(lashSet.map);
+}
+
 function mayUseBlackGlue(lashSet) {
   const {words} = parseProductText(lashSet.glue);
   const isCalledClear = words.includes('clear') || words.includes('transparent');
-  return isExtensionSet(lashSet) && (!isCalledClear || words.includes('black'));
+  return mayIncludeExtensions(lashSet) && (!isCalledClear || words.includes('black'));
 }
 
 /** @type {Allergen[]} */
@@ -25,13 +34,13 @@ export const ALLERGENS = [
   {
     key: 'cyanoacrylate',
     names: ['cyano', 'acrylat', 'acrilat', 'acrylic', 'superglue', 'pmma', 'hema', 'gelnail', 'gelpolish', 'biab'],
-    isImpliedBy: isExtensionSet,
+    isImpliedBy: mayIncludeExtensions,
     placement: 'treatment',
   },
   {
     key: 'glue',
     names: ['glue', 'lashglue', 'adhesive', 'kleber', 'fume', 'extension'],
-    isImpliedBy: isExtensionSet,
+    isImpliedBy: mayIncludeExtensions,
     placement: 'treatment',
   },
   {key: 'carbonBlack', names: ['carbon', '77266', 'blackpigment'], isImpliedBy: mayUseBlackGlue, placement: 'glue'},
@@ -44,10 +53,10 @@ export const ALLERGENS = [
   {
     key: 'liftLotion',
     names: ['thioglycol', 'cysteamine', 'perm', 'perming', 'lift', 'lifting', 'lashlift'],
-    isImpliedBy: isLift,
+    isImpliedBy: mayIncludeLift,
     placement: 'treatment',
   },
-  {key: 'silicone', names: ['silicon', 'dimethicone', 'siloxane'], isImpliedBy: isLift, placement: 'treatment'},
+  {key: 'silicone', names: ['silicon', 'dimethicone', 'siloxane'], isImpliedBy: mayIncludeLift, placement: 'treatment'},
   {key: 'latex', names: ['latex', 'rubber']},
   {key: 'formaldehyde', names: ['formaldehyd', 'formalin', 'methyleneglycol']},
   {key: 'pads', names: ['pad', 'gelpad', 'eyepad', 'gelpatch', 'eyepatch', 'hydrogel']},

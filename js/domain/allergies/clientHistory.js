@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import {orderBy} from 'es-toolkit';
-import {isLift} from '../setSummary';
+import {mayIncludeLift} from './allergens';
 import {splitWords} from './words';
 
 /**
@@ -60,13 +60,13 @@ export function listReactions({lashSets, patchTests}) {
     }));
   const setReactions = lashSets
     .filter(({reactionDetails}) => reactionDetails)
-    .map(({id, date, type, glue = null, products, tint, reactionDetails}) => ({
+    .map(({id, date, type, glue = null, products, lift, tint, reactionDetails}) => ({
       entity: 'lashSet',
       id,
       date,
       productName: glue,
       details: reactionDetails,
-      text: joinLines([glue, products, isLift({type}) && 'lift', tint && 'tint', reactionDetails]),
+      text: joinLines([glue, products, mayIncludeLift({type, lift}) && 'lift', tint && 'tint', reactionDetails]),
     }));
   return orderBy([...testReactions, ...setReactions], ['date'], ['desc']);
 }

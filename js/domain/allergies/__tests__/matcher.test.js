@@ -1,4 +1,5 @@
 import {listReactions, listWarnings, listWarningSources} from '..';
+import {applyPreset} from '../../../lashMap/presets';
 
 const REMOVAL = {type: 'classic', visitType: 'removal'};
 
@@ -41,6 +42,25 @@ describe('an allergen that the treatment implies', () => {
     ['PPD', {type: 'lift', styleName: 'Lift, no tint'}],
   ])('is silent about "%s" in %j', (allergyDetails, lashSet) => {
     expect(listDetailWarnings(allergyDetails, lashSet)).toEqual([]);
+  });
+
+  test.each([
+    ['Perm solution', 'liftLotion'],
+    ['Silicone', 'silicone'],
+  ])('warns of "%s" for a lift that was left on an extension set', (allergyDetails, expectedKey) => {
+    const lashSet = {type: 'classic', lift: {shieldSize: 'M'}};
+
+    expect(listDetailWarnings(allergyDetails, lashSet)).toMatchObject([{impliedAllergenKey: expectedKey}]);
+  });
+
+  test.each([
+    ['Cyanoacrylate', 'cyanoacrylate'],
+    ['lash glue', 'glue'],
+    ['Carbon black', 'carbonBlack'],
+  ])('warns of "%s" for a map that was left on a lift', (allergyDetails, expectedKey) => {
+    const lashSet = {type: 'lift', map: applyPreset(null, 'cat', 'classic')};
+
+    expect(listDetailWarnings(allergyDetails, lashSet)).toMatchObject([{impliedAllergenKey: expectedKey}]);
   });
 
   test('is not ruled out by a glue that claims to be free of it', () => {
@@ -145,6 +165,12 @@ describe('a reaction', () => {
 
   test('in a lift warns of the next lift', () => {
     const lashSets = [{type: 'lift', reactionDetails: 'Swollen lids'}];
+
+    expect(listReactionWarnings({lashSets}, {type: 'lift'})).toMatchObject([{impliedAllergenKey: 'liftLotion'}]);
+  });
+
+  test('in an extension set that also holds a lift warns of the next lift', () => {
+    const lashSets = [{type: 'classic', lift: {shieldSize: 'M'}, reactionDetails: 'Swollen lids'}];
 
     expect(listReactionWarnings({lashSets}, {type: 'lift'})).toMatchObject([{impliedAllergenKey: 'liftLotion'}]);
   });

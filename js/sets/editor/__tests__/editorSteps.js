@@ -24,8 +24,8 @@ export async function openNewSet(clientFields) {
   return app;
 }
 
-export async function openSavedSet(setFields) {
-  const app = await openClient({lashSets: [{...SAVED_SET, ...setFields}]});
+export async function openSavedSet(setFields, clientFields) {
+  const app = await openClient({...clientFields, lashSets: [{...SAVED_SET, ...setFields}]});
   await pressButton(/Last set/);
   await pressButton('Edit set');
   return app;

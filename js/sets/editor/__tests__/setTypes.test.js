@@ -58,6 +58,18 @@ describe('a change of type', () => {
     expect(screen.getByText(/^Saving removes the retention,/)).toBeOnTheScreen();
   });
 
+  test.each([
+    ['map', {type: 'classic', map: CLASSIC_MAP}, 'Cyanoacrylate', 'Lift'],
+    ['lift', {type: 'lift', lift: {shieldSize: 'M'}}, 'Silicone', 'Classic'],
+    ['tint', {type: 'lift', tint: {shade: 'Brown'}}, 'PPD', 'Classic'],
+  ])('does not warn of the %s that a save would remove', async (_fieldName, setFields, allergyDetails, typeLabel) => {
+    await openSavedSet(setFields, {hasAllergy: true, allergyDetails});
+
+    await selectRadio(typeLabel);
+
+    expect(screen.queryByText(/Her allergy details say/)).toBeNull();
+  });
+
   test('has no notice on an empty set', async () => {
     await openNewSet();
 
@@ -99,14 +111,23 @@ describe('a value that a concurrent edit left on another kind of visit', () => {
     await waitForSavedSets(fakeApi, [{type: 'classic', tint: null}]);
   });
 
-  test('a tint warns in the editor', async () => {
-    await openClient({hasAllergy: true, allergyDetails: 'PPD', lashSets: [{...SAVED_SET, ...TINTED_SET}]});
-    await pressButton(/Last set/);
-
-    await pressButton('Edit set');
+  test.each([
+    ['a tint', TINTED_SET, 'PPD', /Tints usually contain PPD/],
+    ['a lift', {type: 'classic', lift: {shieldSize: 'M'}}, 'Silicone', /Lift shields are usually silicone/],
+    ['a map on a lift', {type: 'lift', map: CLASSIC_MAP}, 'Cyanoacrylate', /Extension glues contain cyanoacrylate/],
+  ])('%s warns in the editor', async (_description, setFields, allergyDetails, expectedText) => {
+    await openSavedSet(setFields, {hasAllergy: true, allergyDetails});
 
     await screen.findByRole('button', {name: 'Save set'});
-    expect(screen.getByRole('alert')).toHaveTextContent(/“PPD/);
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
+  });
+
+  test('a lift stops warning when it is removed', async () => {
+    await openSavedSet({type: 'classic', lift: {shieldSize: 'M'}}, {hasAllergy: true, allergyDetails: 'Silicone'});
+
+    await pressButton('Remove lift');
+
+    expect(screen.queryByText(/Her allergy details say/)).toBeNull();
   });
 
   test('a lift can be removed', async () => {

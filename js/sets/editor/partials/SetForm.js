@@ -1,3 +1,4 @@
+import {zipObject} from 'es-toolkit';
 import {useWatch} from 'react-hook-form';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {AllergyBanner} from '../../../allergies/AllergyBanner';
@@ -15,7 +16,7 @@ import {SetPhotosField} from '../../../photos/SetPhotosField';
 import {strings} from '../../../strings';
 import {FirstSyncNotice} from '../../../syncStatus/FirstSyncProgress';
 import {useDeleteLashSet} from '../../useDeleteLashSet';
-import {isFieldKept, listDroppedFields} from '../formValues';
+import {createFieldsToSave, isFieldKept, listDroppedFields} from '../formValues';
 import {useSetForm} from '../useSetForm';
 import {ClientReminders} from './ClientReminders';
 import {DetailFields, GlueFields} from './DetailFields';
@@ -26,14 +27,12 @@ import {SetTextField} from './SetTextField';
 import {StyleFields} from './StyleFields';
 import {TypeFields} from './TypeFields';
 
-/** Renders `Warning` for the values as they are typed, without rendering the rest of the form. */
+const WARNING_FIELD_NAMES = ['type', 'visitType', 'styleName', 'glue', 'products', 'map', 'lift', 'tint'];
+
+/** Renders `Warning` for the values that a save would keep, as they are typed, without rendering the rest of the form. */
 function LiveWarning({Warning, control, savedSet, ...warningProps}) {
-  const [type, visitType, styleName, glue, products, tint] = useWatch({
-    control,
-    name: ['type', 'visitType', 'styleName', 'glue', 'products', 'tint'],
-  });
-  const keptTint = isFieldKept(LASH_SET_FIELDS.tint, {type, visitType}, savedSet) ? tint : null;
-  const lashSet = {id: savedSet?.id, type, visitType, styleName, glue, products, tint: keptTint};
+  const formValues = zipObject(WARNING_FIELD_NAMES, useWatch({control, name: WARNING_FIELD_NAMES}));
+  const lashSet = {id: savedSet?.id, ...createFieldsToSave(formValues, savedSet)};
   return <Warning lashSet={lashSet} {...warningProps} />;
 }
 
