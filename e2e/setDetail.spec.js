@@ -33,6 +33,15 @@ for (const [description, deviceName, setFields] of [
   });
 }
 
+test('a screen reader meets the trays first where they are above the map', async ({page, signIn}) => {
+  await signIn({clients: [{...CLIENT, lashSets: [{...LASH_SET, map: UNEQUAL_MAP}]}]});
+
+  await openLastSet(page, 'Mara Vint');
+
+  const traysHeading = page.getByRole('heading', {name: 'Trays'});
+  await expect(traysHeading.or(getRadio(page, 'From behind'))).toHaveText(['Trays', 'From behind']);
+});
+
 test('the map is above the trays where both fit', async ({page, signIn}) => {
   await signIn({clients: [{...CLIENT, lashSets: [LASH_SET]}]});
   await openLastSet(page, 'Mara Vint');

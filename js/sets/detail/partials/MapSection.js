@@ -1,5 +1,4 @@
-import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {getSaveErrorMessage} from '../../../components/getSaveErrorMessage';
@@ -8,11 +7,15 @@ import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Text} from '../../../components/Text';
 import {useToast} from '../../../components/ToastProvider';
 import {usePreference} from '../../../context';
+import {areEyesEqual} from '../../../lashMap/compareMaps';
 import {LashMapView} from '../../../lashMap/LashMapView';
 import {MapDetailView} from '../../../lashMap/MapDetailView';
 import {TraysCard} from '../../../lashMap/TraysCard';
 import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
+
+// Fits the allergy banner, a note, the orientation control, one eye and three trays.
+const MIN_MAP_FIRST_WINDOW_HEIGHT = 740;
 
 const ORIENTATION_OPTIONS = [
   {value: false, label: strings.setDetail.facingClient},
@@ -33,33 +36,31 @@ function useOrientation() {
 }
 
 /**
- * A direct child of the scroll view. Where it would end below the first screen, its order is reversed: the trays and
- * the lengths stay in view, and the screen's edge cuts off the lower lid and the orientation control.
+ * The trays come first where a short window, a second eye or the set's reaction would push them off the first screen.
+ * The order depends on no measurement, so it holds from the first frame and while other notices come and go.
  *
- * @param {{map: import('../../../Types').LashMap, note: import('react').ReactNode, viewportHeight: number}} props
+ * @param {{lashSet: import('../../../Types').LashSet, note: import('react').ReactNode}} props
  */
-export function PhoneMapSection({map, note, viewportHeight}) {
+export function PhoneMapSection({lashSet: {map, reactionDetails}, note}) {
   const {isMirrored, controlProps} = useOrientation();
   const isLargeText = useIsLargeText();
-  const [bottomOffset, setBottomOffset] = useState(0);
+  const isShortWindow = useWindowDimensions().height < MIN_MAP_FIRST_WINDOW_HEIGHT;
   // With large text the trays alone would fill the screen.
-  const isReversed = !isLargeText && bottomOffset > viewportHeight;
+  const areTraysFirst = !isLargeText && (isShortWindow || !areEyesEqual(map) || Boolean(reactionDetails));
+  const orientationControl = <SegmentedControl {...controlProps} />;
+  const traysCard = <TraysCard map={map} />;
   return (
     <>
       {note}
-      <View
-        style={[styles.recipe, isReversed && styles.reversedRecipe]}
-        onLayout={({nativeEvent: {layout}}) => setBottomOffset(layout.y + layout.height)}>
-        <SegmentedControl {...controlProps} />
-        <MapDetailView map={map} isMirrored={isMirrored} />
-        <TraysCard map={map} />
-      </View>
+      {areTraysFirst ? traysCard : orientationControl}
+      <MapDetailView map={map} isMirrored={isMirrored} />
+      {areTraysFirst ? orientationControl : traysCard}
     </>
   );
 }
 
-/** @param {{map: import('../../../Types').LashMap, note: import('react').ReactNode}} props */
-export function TabletMapSection({map, note}) {
+/** @param {{lashSet: import('../../../Types').LashSet, note: import('react').ReactNode}} props */
+export function TabletMapSection({lashSet: {map}, note}) {
   const {isMirrored, controlProps} = useOrientation();
   return (
     <>
@@ -91,8 +92,6 @@ export function NoMapCard({onAddMap}) {
 }
 
 const styles = StyleSheet.create({
-  recipe: {gap: SPACING.md},
-  reversedRecipe: {flexDirection: 'column-reverse'},
   tabletHeader: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   tabletNote: {flex: 1},
   tabletControl: {width: 320},

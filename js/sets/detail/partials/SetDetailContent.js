@@ -1,5 +1,5 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
-import {useCallback, useId, useState} from 'react';
+import {useCallback, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AllergyBanner} from '../../../allergies/AllergyBanner';
 import {SetWarnings} from '../../../allergies/SetWarnings';
@@ -63,7 +63,6 @@ export function SetDetailContent({client, records, lashSet, onRemoved}) {
   const navigation = useNavigation();
   const repeatSet = useRepeatSet(client.id);
   const isTablet = useIsTablet();
-  const [viewportHeight, setViewportHeight] = useState(Infinity);
   useKeepAwake();
 
   const {id, map, lift, tint, notes, reactionDetails} = lashSet;
@@ -91,7 +90,7 @@ export function SetDetailContent({client, records, lashSet, onRemoved}) {
         onRemoved={onRemoved}
       />
       <AllergyBanner client={client} />
-      <ScrollContent onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}>
+      <ScrollContent>
         {reactionDetails && (
           <Notice
             icon="alert"
@@ -103,7 +102,7 @@ export function SetDetailContent({client, records, lashSet, onRemoved}) {
         <SetWarnings client={client} records={records} lashSet={lashSet} />
         <SupersededValues entity="lashSet" record={lashSet} />
         <RejectionNotice recordId={id} />
-        {hasMap ? <MapSection map={map} note={note} viewportHeight={viewportHeight} /> : note}
+        {hasMap ? <MapSection lashSet={lashSet} note={note} /> : note}
         <View style={[styles.column, isTablet && styles.tabletRow]}>
           {(hasLift || hasTraysBesidePhotos || isMapMissing) && (
             <View style={columnStyle}>
