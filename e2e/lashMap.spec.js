@@ -47,6 +47,20 @@ test('a toast leaves the controls uncovered', async ({page, signIn}) => {
   expect(toastBox.y + toastBox.height).toBeLessThan(undoBox.y);
 });
 
+test('on an upright tablet the eyes do not move when a tray is added', async ({page, signIn}) => {
+  await signIn({clients: [CLIENT_WITH_MAP]});
+  await emulateDevice(page, DEVICES.tablet);
+  await openLastMap(page, 'Mara Vint');
+  await getRadio(page, 'Layers').click();
+  const leftEye = page.getByText('Left eye', {exact: true}).last();
+  const expectedBox = await leftEye.boundingBox();
+
+  await getSwitch(page, 'Spikes').click();
+
+  await expect(page.getByText('7 spikes', {exact: true})).toBeVisible();
+  expect(await leftEye.boundingBox()).toEqual(expectedBox);
+});
+
 test('at 320 × 568 a zone of the second eye is edited without scrolling', async ({page, signIn}) => {
   await signIn({clients: [CLIENT_WITH_MAP]});
   await emulateDevice(page, DEVICES.small);

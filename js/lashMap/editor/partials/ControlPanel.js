@@ -19,9 +19,9 @@ import {
 // The height of every mode's controls at the default text size, so that the eyes stay in place when the mode changes.
 const MIN_CONTENT_HEIGHT = 232;
 
-// An upright tablet has room for taller controls.
+// An upright tablet has room for taller controls, with square keys.
 const MIN_TALL_WINDOW_HEIGHT = 1000;
-const TALL_CONTENT_HEIGHT = 312;
+const TALL_CONTENT_HEIGHT = 340;
 
 const KEYPAD_MIN_WIDTH = 7 * MIN_TOUCH_SIZE - 2 * TILE_INSET;
 

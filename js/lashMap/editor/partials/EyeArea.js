@@ -12,8 +12,10 @@ import {EditableEye} from './EditableEye';
 
 const EYE_OPTIONS = EYES.map(eye => ({value: eye, label: strings.lashMap.eyeNames[eye]}));
 
-// An upright tablet shows the trays under the eyes. They fill the remaining height, so a new tray moves nothing.
-const MIN_TRAYS_HEIGHT = 300;
+// An upright tablet has this much height to spare, and shows the trays under the eyes.
+const MIN_SPARE_HEIGHT = 300;
+// The eyes are centered together with a card of three trays, whatever the map holds, so a new tray moves nothing.
+const TYPICAL_TRAYS_HEIGHT = 124;
 
 const EyeSwitch = memo(({eye, applyEdit, onHeightChange}) => (
   <View style={styles.switch} onLayout={event => onHeightChange(event.nativeEvent.layout.height)}>
@@ -38,7 +40,7 @@ export function EyeArea({editor, ...eyeProps}) {
   const layout = areaSize && computeEyeLayout(areaSize, switchHeight);
   const isSingle = layout?.arrangement === 'single';
   const hasTrays =
-    layout?.arrangement === 'row' && areaSize.height - layout.eyeWidth / CELL_ASPECT_RATIO >= MIN_TRAYS_HEIGHT;
+    layout?.arrangement === 'row' && areaSize.height - layout.eyeWidth / CELL_ASPECT_RATIO >= MIN_SPARE_HEIGHT;
   const selectedEye = editor.state.zoneId.eye;
 
   return (
@@ -48,6 +50,7 @@ export function EyeArea({editor, ...eyeProps}) {
       style={styles.area}
       onLayout={event => setAreaSize(event.nativeEvent.layout)}>
       {isSingle && <EyeSwitch eye={selectedEye} applyEdit={editor.applyEdit} onHeightChange={setSwitchHeight} />}
+      {hasTrays && <View style={styles.spacer} />}
       {layout && (
         <View style={[styles.eyes, layout.arrangement === 'row' && styles.row]}>
           {(isSingle ? [selectedEye] : EYES).map(eye => (
@@ -67,7 +70,8 @@ export function EyeArea({editor, ...eyeProps}) {
 const styles = StyleSheet.create({
   area: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: EYE_GAP},
   switch: {alignSelf: 'stretch'},
-  trays: {flex: 1, alignSelf: 'stretch'},
+  spacer: {flexGrow: 1},
+  trays: {flexGrow: 1, flexBasis: TYPICAL_TRAYS_HEIGHT, alignSelf: 'stretch'},
   eyes: {gap: EYE_GAP},
   row: {flexDirection: 'row'},
 });
