@@ -101,7 +101,7 @@ export const lashMap = {
     widths: {fine: 'Fine', medium: 'Medium', bold: 'Bold'},
     clear: 'Clear',
     limitTitle: 'No room for more lines',
-    limitMessage: 'What you see on the map is kept. Undo or clear to draw more.',
+    limitMessage: 'Undo or clear to draw more.',
   },
   savedMaps: {
     title: 'My maps',

@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
   narrowModeControl: {marginLeft: -SPACING.sm, marginRight: -SPACING.xs},
   modeControl: {alignSelf: 'center', width: '100%', maxWidth: 360},
   // The basis reserves room for one eye. With large text the panel shrinks and scrolls instead.
-  content: {flexGrow: 1, flexBasis: '44%', gap: SPACING.xs, paddingBottom: SPACING.sm},
+  content: {flexGrow: 1, flexBasis: '42%', gap: SPACING.xs, paddingBottom: SPACING.sm},
 });

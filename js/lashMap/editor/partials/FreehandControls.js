@@ -69,5 +69,5 @@ export function FreehandControls({editor, strokeStyle, onStrokeStyleChange}) {
 
 const styles = StyleSheet.create({
   controls: {flexGrow: 1, justifyContent: 'space-between', gap: SPACING.sm, paddingVertical: SPACING.xs},
-  notice: {flexGrow: 1},
+  notice: {marginVertical: 'auto'},
 });

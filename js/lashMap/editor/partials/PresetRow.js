@@ -3,6 +3,7 @@ import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
 import {useToast} from '../../../components/ToastProvider';
 import {strings} from '../../../strings';
+import {MAX_BAR_FONT_SCALE} from '../../../theme';
 import {PRESET_KEYS} from '../../presets';
 import {MyMapsSheet} from '../../savedMaps/MyMapsSheet';
 import {getEditedMap} from '../editorState';
@@ -10,12 +11,18 @@ import {choosePreset, chooseSavedMap, listMissingStrokes} from '../mapEdits';
 
 const PresetChips = memo(({selectedKey, applyEdit, onMyMapsVisibleChange}) => (
   <ChipRow isCentered>
-    <Chip icon="bookmark-outline" label={strings.lashMap.savedMaps.title} onPress={() => onMyMapsVisibleChange(true)} />
+    <Chip
+      icon="bookmark-outline"
+      label={strings.lashMap.savedMaps.title}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      onPress={() => onMyMapsVisibleChange(true)}
+    />
     {PRESET_KEYS.map(presetKey => (
       <Chip
         key={presetKey}
         label={strings.lashMap.presetNames[presetKey]}
         isSelected={presetKey === selectedKey}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onPress={() => applyEdit(state => choosePreset(state, presetKey))}
       />
     ))}
