@@ -8,7 +8,7 @@ export const setDetail = {
     pickerTitle: 'Move this set to…',
     formatTitle: clientName => `Move to ${clientName}?`,
     formatMessage: (date, clientName) =>
-      `The set of ${date} leaves ${clientName}’s history, with everything recorded on it and its photos.`,
+      `The set of ${date} leaves ${clientName}’s history. Its details and photos move with it.`,
     confirm: 'Move set',
     formatMoved: clientName => `Moved to ${clientName}`,
   },

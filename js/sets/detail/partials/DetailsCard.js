@@ -22,7 +22,7 @@ function DetailRow({field: {label, value, section, isMultiline}}) {
     onPress: () => navigation.push('RecordSearch', {query: value}),
   };
   const isTablet = useIsTablet();
-  const layoutStyle = !isMultiline && [styles.line, isTablet && styles.halfWidth];
+  const layoutStyle = !isMultiline && [styles.line, isTablet && styles.tabletRow];
   return (
     <Container accessible style={[styles.row, layoutStyle, {borderColor: colors.outlineVariant}]} {...buttonProps}>
       <Text color="onSurfaceVariant">{label}</Text>
@@ -66,11 +66,12 @@ export function DetailsCard({lashSet}) {
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.sm, paddingBottom: SPACING.xs},
-  rows: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between'},
+  rows: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl},
   row: {width: '100%', paddingVertical: SPACING.md, borderTopWidth: 1},
   // A value that is too long for its line moves under its label.
   line: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.lg},
-  halfWidth: {width: '48%'},
+  // Two rows share a line. An odd one fills its line, so that every divider spans the card.
+  tabletRow: {width: '40%', flexGrow: 1},
   value: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '100%'},
   valueText: {flexShrink: 1, minWidth: 0},
 });
