@@ -79,7 +79,7 @@ export function PaywallScreen({route}) {
         {isCompact && <SubscriptionTerms />}
       </ScrollContent>
       <Footer style={styles.footer}>
-        {outcome && !runningAction && <OutcomeNotice outcome={outcome} style={styles.notice} />}
+        {outcome && !runningAction && <OutcomeNotice isPinned outcome={outcome} style={styles.notice} />}
         <BuyButton product={product} outcome={outcome} runningAction={runningAction} onAction={runAction} />
         <Button
           isCompact

@@ -21,8 +21,19 @@ const VARIANT_COLORS = {
  * @param {boolean} [props.isCompact] 44 pt high instead of 52.
  * @param {boolean} [props.isLoading] Shows a spinner and ignores presses.
  * @param {boolean} [props.isDisabled]
+ * @param {number} [props.maxFontScale]
  */
-export function Button({label, variant = 'primary', icon, isCompact, isLoading, isDisabled, style, ...pressableProps}) {
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  isCompact,
+  isLoading,
+  isDisabled,
+  maxFontScale,
+  style,
+  ...pressableProps
+}) {
   const {colors} = useTheme();
   const {background, foreground} = VARIANT_COLORS[variant];
   return (
@@ -40,7 +51,7 @@ export function Button({label, variant = 'primary', icon, isCompact, isLoading, 
       {...pressableProps}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isLoading && <Icon name={icon} size={20} color={foreground} />}
-      <Text variant="button" color={foreground} isCentered style={styles.label}>
+      <Text variant="button" color={foreground} isCentered maxFontSizeMultiplier={maxFontScale} style={styles.label}>
         {label}
       </Text>
     </Touchable>

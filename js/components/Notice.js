@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../theme';
+import {MAX_PINNED_WARNING_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../theme';
 import {Icon} from './Icon';
 import {useIsLargeText} from './Screen';
 import {Text} from './Text';
@@ -16,11 +16,13 @@ import {useAnnouncement} from './useAnnouncement';
  * @param {string} [props.icon]
  * @param {import('./tones').Tone} [props.tone]
  * @param {{label: string, onPress: () => void}} [props.action]
+ * @param {boolean} [props.isPinned] Limits the font scale of a notice that does not scroll.
  */
-export function Notice({message, title, icon = 'alert-circle-outline', tone = 'error', action, style}) {
+export function Notice({message, title, icon = 'alert-circle-outline', tone = 'error', action, isPinned, style}) {
   const {colors} = useTheme();
   const {background, foreground} = TONES[tone];
   const isStacked = useIsLargeText() && Boolean(action);
+  const maxFontScale = isPinned ? MAX_PINNED_WARNING_FONT_SCALE : undefined;
   const isAlert = tone === 'error' || tone === 'warning';
   useAnnouncement(isAlert ? message : null);
   return (
@@ -28,17 +30,21 @@ export function Notice({message, title, icon = 'alert-circle-outline', tone = 'e
       <Icon name={icon} size={20} color={foreground} />
       <View accessible role={isAlert ? 'alert' : undefined} style={[styles.text, isStacked && styles.stackedText]}>
         {title && (
-          <Text variant="chip" color={foreground}>
+          <Text variant="chip" color={foreground} maxFontSizeMultiplier={maxFontScale}>
             {title}
           </Text>
         )}
-        <Text variant="caption" color={foreground}>
+        <Text variant="caption" color={foreground} maxFontSizeMultiplier={maxFontScale}>
           {message}
         </Text>
       </View>
       {action && (
         <Touchable onPress={action.onPress} style={[styles.action, isStacked && styles.stackedAction]}>
-          <Text variant="chip" color={tone === 'neutral' ? 'primary' : foreground} isCentered>
+          <Text
+            variant="chip"
+            color={tone === 'neutral' ? 'primary' : foreground}
+            isCentered
+            maxFontSizeMultiplier={maxFontScale}>
             {action.label}
           </Text>
         </Touchable>

@@ -17,13 +17,13 @@ const APPEARANCES = {
   invalidReceipt: {tone: 'error', icon: 'alert-circle-outline'},
 };
 
-/** @param {{outcome: keyof APPEARANCES, style?: object}} props */
-export function OutcomeNotice({outcome, style}) {
+/** @param {{outcome: keyof APPEARANCES, isPinned?: boolean, style?: object}} props */
+export function OutcomeNotice({outcome, isPinned, style}) {
   const {title, message} = strings.billing.outcomes[outcome];
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
   }, [title, message]);
 
-  return <Notice title={title} message={message} style={style} {...APPEARANCES[outcome]} />;
+  return <Notice title={title} message={message} isPinned={isPinned} style={style} {...APPEARANCES[outcome]} />;
 }

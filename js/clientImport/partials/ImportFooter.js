@@ -24,6 +24,7 @@ export function ImportFooter({additionCount, selection, writeState, isDateOrderM
     <Footer>
       {writeState.error && (
         <Notice
+          isPinned
           title={writeState.clients.length > 0 ? saving.formatPartialFailure(writeState.clients.length) : undefined}
           message={getSaveErrorMessage(writeState.error)}
         />

@@ -3,7 +3,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {strings} from '../../strings';
-import {CONTENT_COLUMN_STYLE, RADII, SPACING, useTheme} from '../../theme';
+import {CONTENT_COLUMN_STYLE, MAX_BAR_FONT_SCALE, RADII, SPACING, useTheme} from '../../theme';
 import {ImportingTile} from '../partials/PhotoTiles';
 import {PhotoThumbnail} from '../PhotoThumbnail';
 
@@ -50,6 +50,7 @@ export function ShutterBar({capture, isCameraRunning}) {
           label={strings.common.done}
           variant={lastPhoto ? 'primary' : 'tonal'}
           isCompact
+          maxFontScale={MAX_BAR_FONT_SCALE}
           isDisabled={isClosing}
           onPress={() => navigation.goBack()}
         />

@@ -4,7 +4,7 @@ import {Icon} from '../../components/Icon';
 import {Notice} from '../../components/Notice';
 import {Text} from '../../components/Text';
 import {strings} from '../../strings';
-import {CONTENT_COLUMN_STYLE, SPACING, useTheme} from '../../theme';
+import {CONTENT_COLUMN_STYLE, MAX_BAR_FONT_SCALE, SPACING, useTheme} from '../../theme';
 import {usePhotoUri} from '../usePhotoUri';
 
 export const MAX_ZOOM_SCALE = 4;
@@ -57,6 +57,7 @@ export function FullPhotoStatus({photo}) {
       {thumbnail.uri ? (
         <View style={styles.previewNotice}>
           <Notice
+            isPinned
             tone="neutral"
             icon="cloud-download-outline"
             title={strings.photos.viewer.previewOnly}
@@ -67,10 +68,10 @@ export function FullPhotoStatus({photo}) {
       ) : (
         <View style={styles.unavailable}>
           <Icon name={photo.url ? 'cloud-download-outline' : 'image-off-outline'} size={36} color="onSurfaceVariant" />
-          <Text color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.25}>
+          <Text color="onSurfaceVariant" isCentered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {full.failureMessage}
           </Text>
-          {retryAction && <Button variant="text" isCompact {...retryAction} />}
+          {retryAction && <Button variant="text" isCompact maxFontScale={MAX_BAR_FONT_SCALE} {...retryAction} />}
         </View>
       )}
     </View>

@@ -7,9 +7,10 @@ import {useUploadRetry} from '../../syncStatus/useUploadRetry';
 /**
  * Says why some of `photos` are not uploaded, with Retry, from the first failed attempt on.
  *
- * @param {{photos: {id: string}[], isPendingShown?: boolean}} props `isPendingShown` also explains a photo that only waits.
+ * @param {{photos: {id: string}[], isOverlay?: boolean}} props `isOverlay` is for a notice over a full-screen photo. It
+ *   also explains a pending upload, because that photo has no badge.
  */
-export function UploadNotice({photos, isPendingShown = false}) {
+export function UploadNotice({photos, isOverlay = false}) {
   const retryUpload = useUploadRetry();
   const allUploads = usePendingUploads();
   const uploads = allUploads.filter(upload => photos.some(photo => photo.id === upload.photoId));
@@ -22,11 +23,12 @@ export function UploadNotice({photos, isPendingShown = false}) {
     uploads.find(upload => upload.errorCode) ??
     allUploads.find(upload => upload.uploadState === 'pending' && upload.errorCode);
   if (!failure) {
-    return isPendingShown && <Notice tone="neutral" icon="clock-outline" message={strings.photos.viewer.pending} />;
+    return isOverlay && <Notice isPinned tone="neutral" icon="clock-outline" message={strings.photos.viewer.pending} />;
   }
   const affectedUploads = uploads.filter(upload => upload.uploadState === failure.uploadState);
   return (
     <Notice
+      isPinned={isOverlay}
       tone={failure.uploadState === 'pending' ? 'warning' : 'error'}
       title={strings.photos.formatUploadFailure(affectedUploads.length)}
       message={describeUploadError(failure)}

@@ -55,7 +55,7 @@ export function PhotoPager({items, selectedIndex, onSelect}) {
       />
       <FullPhotoStatus photo={items[selectedIndex].photo} />
       <View style={styles.notice}>
-        <UploadNotice photos={[items[selectedIndex].photo]} isPendingShown />
+        <UploadNotice photos={[items[selectedIndex].photo]} isOverlay />
       </View>
     </View>
   );
