@@ -13,6 +13,15 @@ const VARIANT_COLORS = {
   destructiveText: {foreground: 'error'},
 };
 
+/** A disabled button is gray instead of translucent, because its label may say what is missing. */
+function getButtonColors(variant, isDisabled) {
+  const variantColors = VARIANT_COLORS[variant];
+  if (!isDisabled) {
+    return variantColors;
+  }
+  return variantColors.background ? TONES.neutral : {foreground: 'outline'};
+}
+
 /**
  * @param {object} props Also takes the props of `Pressable`.
  * @param {string} props.label
@@ -35,19 +44,13 @@ export function Button({
   ...pressableProps
 }) {
   const {colors} = useTheme();
-  const {background, foreground} = VARIANT_COLORS[variant];
+  const {background, foreground} = getButtonColors(variant, isDisabled);
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      style={[
-        styles.button,
-        isCompact && styles.compact,
-        isDisabled && styles.disabled,
-        {backgroundColor: colors[background]},
-        style,
-      ]}
+      style={[styles.button, isCompact && styles.compact, {backgroundColor: colors[background]}, style]}
       {...pressableProps}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isLoading && <Icon name={icon} size={20} color={foreground} />}
@@ -70,6 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
   },
   compact: {minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.md},
-  disabled: {opacity: 0.45},
   label: {flexShrink: 1},
 });
