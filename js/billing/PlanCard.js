@@ -54,5 +54,5 @@ export function PlanCard() {
 }
 
 const styles = StyleSheet.create({
-  notice: {marginHorizontal: SPACING.md, marginBottom: SPACING.md},
+  notice: {marginHorizontal: SPACING.lg, marginBottom: SPACING.md},
 });

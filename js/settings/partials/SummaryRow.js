@@ -5,7 +5,7 @@ import {Text} from '../../components/Text';
 import {SPACING} from '../../theme';
 
 /**
- * An image beside a title and its caption.
+ * An image beside a title and its caption. With large text, the image is omitted.
  *
  * @param {object} props
  * @param {import('react').ReactNode} props.leading
@@ -18,7 +18,7 @@ export function SummaryRow({leading, children, caption, action, style}) {
   const button = action && <Button variant="text" isCompact style={styles.action} {...action} />;
   return (
     <View style={[styles.row, style]}>
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.text}>
         {children}
         <Text variant="caption" color="onSurfaceVariant">
