@@ -1,6 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SPACING} from '../theme';
-import {Icon} from './Icon';
+import {CaptionIcon} from './IconCaption';
 import {Text} from './Text';
 import {useAnnouncement} from './useAnnouncement';
 
@@ -10,6 +10,7 @@ import {useAnnouncement} from './useAnnouncement';
  * @param {{label: string, error?: string, style?: object, children: import('react').ReactNode}} props
  */
 export function Field({label, error, style, children}) {
+  const {fontScale} = useWindowDimensions();
   useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
@@ -19,7 +20,7 @@ export function Field({label, error, style, children}) {
       {children}
       {error ? (
         <View style={styles.error}>
-          <Icon name="alert-circle-outline" size={17} color="error" />
+          <CaptionIcon name="alert-circle-outline" color="error" fontScale={fontScale} />
           <Text role="alert" variant="caption" color="error" style={styles.errorText}>
             {error}
           </Text>

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   text: {flex: 1, paddingVertical: SPACING.sm},
   action: {
     justifyContent: 'center',
-    maxWidth: '60%',
+    maxWidth: '65%',
     minHeight: MIN_TOUCH_SIZE,
     marginRight: -SPACING.md,
     paddingHorizontal: SPACING.md,

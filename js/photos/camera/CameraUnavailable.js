@@ -31,7 +31,7 @@ export function CameraUnavailable({status, capture, onRetry}) {
       ) : (
         <EmptyState icon={ICONS[status]} {...camera[status]}>
           {status === 'denied' && <Button label={strings.photos.openSettings} onPress={() => linking.openSettings()} />}
-          {status === 'failed' && <Button label={strings.common.retry} onPress={onRetry} />}
+          {status === 'failed' && <Button label={strings.common.retry} icon="refresh" onPress={onRetry} />}
           <Button
             label={camera.library}
             variant={status === 'missing' ? 'primary' : 'text'}
