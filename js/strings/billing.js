@@ -49,7 +49,7 @@ export const billing = {
     unlimited: 'Unlimited',
     formatComparison: (feature, freeLimit) => `${feature}: ${freeLimit} on Free, unlimited on Pro`,
     guarantee: 'If you cancel, you keep every record.',
-    formatBuyLabel: displayPrice => `Buy Pro · ${displayPrice} a month`,
+    formatBuyLabel: displayPrice => `Buy Pro · ${displayPrice}\u00A0a\u00A0month`,
     loadingPrice: 'Checking the price…',
     buying: 'Confirming your purchase…',
     awaitingApproval: 'Waiting for approval',

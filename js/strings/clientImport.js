@@ -111,9 +111,9 @@ export const clientImport = {
   },
   columns: {
     title: 'Match columns',
-    message: 'Tap a column to choose where it goes. One without a field of its own goes into her notes.',
+    message: 'Tap a column to choose where it goes. Any without a match go into the client’s notes.',
     ignored: 'Leave out',
-    allMatched: 'Everything is imported',
+    allMatched: 'Nothing left out',
     formatIgnored: titles => `Left out: ${titles.join(', ')}`,
     formatUntitled: columnNumber => `Column ${columnNumber}`,
     missingName: 'Which column has the names? Choose it in Match columns.',

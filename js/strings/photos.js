@@ -115,7 +115,7 @@ export const photos = {
     },
     formatConsentWarning: clientName => ({
       title: 'Share anyway?',
-      message: `${clientName} asked you not to post their photos.`,
+      message: `${clientName} asked you not to post her photos.`,
       confirmLabel: 'Share anyway',
       cancelLabel: 'Don’t share',
     }),
@@ -133,7 +133,7 @@ export const photos = {
     monthTemplate: 'MMMM',
     monthWithYearTemplate: 'MMMM YYYY',
     openSet: 'Open set',
-    empty: {title: 'No photos yet', message: 'Photos that you add to a set gather here, month by month.'},
+    empty: {title: 'No photos yet', message: 'Add photos to a set, and they show here, month by month.'},
     noMatchTitle: 'No photos match',
     noMatchMessage: 'Try fewer words or another set type.',
     noConsentMessage: '“OK to post” shows only clients who said yes in their consultation.',
