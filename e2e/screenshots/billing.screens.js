@@ -6,8 +6,9 @@ import {failRequests, getButton, setOffline, test} from '../support/fixtures';
 const VERIFY_URL_PATTERN = '**/billing/verify';
 
 async function captureWithText(page, expectedText, screenName) {
-  await page.getByText(expectedText).last().waitFor();
-  await captureScreen(page, screenName);
+  const subject = page.getByText(expectedText).last();
+  await subject.waitFor();
+  await captureScreen(page, screenName, subject);
 }
 
 function rejectVerification(page, status, code) {

@@ -101,7 +101,7 @@ test('import and export', async ({page, signIn}) => {
 
   await setOffline(page, true);
   await getButton(page, 'Export everything').click();
-  await captureScreen(page, 'settings-export-offline');
+  await captureScreen(page, 'settings-export-offline', page.getByText('Couldn’t get your export'));
 });
 
 test('app lock', async ({page, signIn}) => {
@@ -162,7 +162,7 @@ test('slow uploads', async ({page, signIn}) => {
   await getButton(page, 'Back').click();
   await getButton(page, 'Import and export').click();
   await getButton(page, 'Export everything').click();
-  await captureScreen(page, 'settings-export-syncing');
+  await captureScreen(page, 'settings-export-syncing', getButton(page, /^Backing up/));
 });
 
 test('discarded work', async ({page, signIn, openSecondDevice}) => {
