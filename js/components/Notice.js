@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   text: {flex: 1, paddingVertical: SPACING.sm},
   action: {
     justifyContent: 'center',
-    maxWidth: '65%',
+    maxWidth: '63%',
     minHeight: MIN_TOUCH_SIZE,
     marginRight: -SPACING.md,
     paddingHorizontal: SPACING.md,
