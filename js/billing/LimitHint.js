@@ -60,9 +60,12 @@ export function SetLimitHint({clientId}) {
 const styles = StyleSheet.create({
   hint: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'center',
     alignSelf: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md,
