@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.input,
   },
-  stackedNotice: {flexWrap: 'wrap', rowGap: 0, paddingBottom: SPACING.xs},
-  stackedText: {minWidth: '80%', paddingBottom: 0},
+  stackedNotice: {flexWrap: 'wrap', rowGap: 0, paddingTop: SPACING.sm, paddingBottom: SPACING.xs},
+  stackedText: {minWidth: '80%', paddingVertical: 0},
   stackedAction: {maxWidth: '100%', marginLeft: 'auto'},
 });
