@@ -5,6 +5,6 @@ export const dates = {
   formatWeeksAgo: weekCount => `${weekCount} wk ago`,
   formatMonthsAgo: monthCount => `${monthCount} mo ago`,
   formatYearsAgo: yearCount => `${yearCount} yr ago`,
-  shortDateTemplate: 'D MMM',
+  shortDateTemplate: 'D\u00A0MMM',
   longDateTemplate: 'D MMM YYYY',
 };

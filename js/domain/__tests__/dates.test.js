@@ -62,7 +62,7 @@ test.each(['America/Los_Angeles', 'Pacific/Kiritimati'])('formatLongDate does no
 
 describe('formatShortDate', () => {
   test('omits the year of a recent date', () => {
-    expect(formatShortDate('2026-12-27', '2027-01-10')).toBe('27 Dec');
+    expect(formatShortDate('2026-12-27', '2027-01-10')).toBe('27\u00A0Dec');
   });
 
   test('includes the year of an older date', () => {

@@ -1,10 +1,10 @@
 import {formatLift, formatTint} from '../formatLift';
 
 test.each([
-  [{shieldSize: 'M1', liftingDurationMin: 9, settingDurationMin: 7}, 'Shield M1 · 9 + 7 min'],
+  [{shieldSize: 'M1', liftingDurationMin: 9, settingDurationMin: 7}, 'Shield M1 · 9 + 7\u00A0min'],
   [{shieldSize: 'L'}, 'Shield L'],
-  [{liftingDurationMin: 0, settingDurationMin: null}, 'Lifting 0 min'],
-  [{settingDurationMin: 7}, 'Setting 7 min'],
+  [{liftingDurationMin: 0, settingDurationMin: null}, 'Lifting 0\u00A0min'],
+  [{settingDurationMin: 7}, 'Setting 7\u00A0min'],
 ])('the lift %j reads "%s"', (lift, expectedText) => {
   expect(formatLift(lift)).toBe(expectedText);
 });

@@ -6,7 +6,7 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useDiscardConfirmation} from '../../components/useDiscardConfirmation';
 import {strings} from '../../strings';
-import {SPACING} from '../../theme';
+import {MAX_BAR_FONT_SCALE, SPACING} from '../../theme';
 import {STROKE_COLORS} from '../../theme/lashMapColors';
 import {getEditedMap} from './editorState';
 import {ControlPanel} from './partials/ControlPanel';
@@ -34,6 +34,7 @@ const EditorHeader = memo(({mode, onModeChange, onDone}) => {
       isCompact
       variant="text"
       label={strings.common.done}
+      maxFontScale={MAX_BAR_FONT_SCALE}
       onPress={onDone}
       style={isNarrow && styles.narrowButton}
     />
