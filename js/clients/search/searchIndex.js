@@ -48,17 +48,17 @@ export function createSearchIndex() {
    * @returns {SearchDocument}
    */
   function indexClient(client) {
-    const document = createDocument(client);
-    if (!indexedTexts.has(document.text)) {
-      indexedTexts.add(document.text);
-      fuse.add(document.text);
+    const searchDocument = createDocument(client);
+    if (!indexedTexts.has(searchDocument.text)) {
+      indexedTexts.add(searchDocument.text);
+      fuse.add(searchDocument.text);
     }
-    return document;
+    return searchDocument;
   }
 
   /**
    * @param {string[]} queryTerms A result of `parseQuery`.
-   * @returns {(document: SearchDocument) => boolean} Whether a result of `indexClient` contains every term.
+   * @returns {(searchDocument: SearchDocument) => boolean} Whether a result of `indexClient` contains every term.
    */
   function createMatcher(queryTerms) {
     const terms = queryTerms.map(replaceDoubleQuotes);
