@@ -92,6 +92,12 @@ describe('a store of format 2', () => {
     expect(payload).not.toHaveProperty('notes');
   });
 
+  test('dates the restore of a record with queued edits by the last sync', async () => {
+    const [{payload}] = await store.readRestoreChanges('client', [MARA_ID]);
+
+    expect(payload.updatedAt).toBe('2027-01-10T10:00:21.000Z');
+  });
+
   test('has the rejection of a change', () => {
     expect(store.getRejection(ZOE_ID).code).toBe('free_limit_exceeded');
   });

@@ -3,7 +3,7 @@ import {compact, difference, intersection, pick} from 'es-toolkit';
 import {REVIEWABLE_FIELDS, SCHEMAS} from '../../api/generated/constants';
 import {ENTITIES, ENTITY_NAMES} from '../../domain/entities';
 import {createId} from '../../utilities/createId';
-import {updateMetadata} from '../metadata';
+import {getMetadata, updateMetadata} from '../metadata';
 import {getRecordChanges, setRecordChanges} from '../queues/changeQueue';
 import {enqueueUploads} from '../queues/uploadQueue';
 import {CHILDREN_TABLE, TOMBSTONE_TABLE, UNPULLED_PHOTO_TABLE, UPLOAD_TABLE} from '../schema';
@@ -34,15 +34,28 @@ function listOmittedFieldNames(entity, queuedChanges) {
   return intersection(REVIEWABLE_FIELDS[entity], editedNames);
 }
 
-function createRestoreChange(entity, record, queuedChanges) {
+/**
+ * The server may date every field of a restore by its `updatedAt`. Queued edits have raised that of `record`, and follow
+ * with their own timestamps, so they must not make its other fields look newer than the last sync.
+ */
+function getRestoreTimestamp(record, queuedChanges, lastSyncAt) {
+  // A photo has no `updatedAt` until it is pulled.
+  const {createdAt, updatedAt = createdAt} = record;
+  if (queuedChanges.length === 0 || !lastSyncAt || lastSyncAt > updatedAt) {
+    return updatedAt;
+  }
+  return lastSyncAt > createdAt ? lastSyncAt : createdAt;
+}
+
+function createRestoreChange(transaction, entity, record) {
+  const queuedChanges = getRecordChanges(transaction, record.id);
   const fieldNames = difference(
     Object.keys(SCHEMAS[ENTITIES[entity].schemaName]?.properties ?? {}),
     listOmittedFieldNames(entity, queuedChanges),
   );
-  // A photo has no `updatedAt` until it is pulled.
   const payload = {
     ...pick(record, [...fieldNames, ...STATE_PROPERTIES]),
-    updatedAt: record.updatedAt ?? record.createdAt,
+    updatedAt: getRestoreTimestamp(record, queuedChanges, getMetadata(transaction).lastSyncAt),
   };
   return {id: createId(), entity, entityId: record.id, op: 'restore', payload};
 }
@@ -53,9 +66,7 @@ export async function readRestoreChanges(transaction, entity, ids) {
     transaction.getRow(UPLOAD_TABLE, id) ||
     getRecordChanges(transaction, id).some(change => 'createdAt' in change.payload);
   const records = compact(await transaction.readRows(entity, ids));
-  return records
-    .filter(record => !isQueued(record))
-    .map(record => createRestoreChange(entity, record, getRecordChanges(transaction, record.id)));
+  return records.filter(record => !isQueued(record)).map(record => createRestoreChange(transaction, entity, record));
 }
 
 /** Queues a `restore` change that the server rejected, ahead of every other change. With `error`, the user is told. */
