@@ -1,6 +1,9 @@
 package records
 
-import "maps"
+import (
+	"maps"
+	"slices"
+)
 
 // UndatedCursor is a cursor of release 1.0.0, whose records did not say when each field was edited.
 type UndatedCursor struct {
@@ -9,22 +12,30 @@ type UndatedCursor struct {
 	IsLost bool
 }
 
-// DateUndatedCopy completes the FieldUpdatedAt of a restore whose record was pulled with cursor. stored is nil if the
+// DateUndatedCopy completes the merge state of a restore whose record was pulled with cursor. stored is nil if the
 // server lacks the record.
 //
-// A field that differs from the stored one counts as edited at the copy's UpdatedAt, unless the difference may only be
-// an edit that the device has yet to pull. That time is a guess, so it never turns the allergy flag off.
+// A field that differs from the stored one counts as edited at the copy's UpdatedAt. That time is a guess, so it never
+// turns the allergy flag off. Where the difference may be an edit that the device has yet to pull, the stored value
+// stays, and a text of the copy that may be the newer one is superseded.
 func (c Change) DateUndatedCopy(stored *Record, cursor UndatedCursor) Change {
 	if stored == nil {
 		stored = &Record{}
 	}
 	timestamps := map[string]Timestamp{}
-	for name, value := range c.Fields {
-		_, isEditedOnServer := stored.FieldUpdatedAt[name]
+	for _, name := range slices.Sorted(maps.Keys(c.Fields)) {
+		value := c.Fields[name]
+		storedTimestamp, isEditedOnServer := stored.FieldUpdatedAt[name]
 		mayBeUnpulled := !cursor.IsLost && isEditedOnServer && stored.Revision > cursor.Revision
+		_, isDated := c.FieldUpdatedAt[name]
 		clearsAllergyFlag := name == allergyFlagField && value != trueValue
-		if value != stored.Fields.Get(name) && !mayBeUnpulled && !clearsAllergyFlag {
+		switch {
+		case isDated || value == stored.Fields.Get(name) || clearsAllergyFlag:
+			continue
+		case !mayBeUnpulled:
 			timestamps[name] = Timestamp{c.UpdatedAt}
+		case c.UpdatedAt.After(storedTimestamp.Time) && slices.Contains(c.Rules.ReviewableNames, name):
+			c.SupersededValues = append(c.SupersededValues, newFieldValue(name, value, c.UpdatedAt))
 		}
 	}
 	maps.Copy(timestamps, c.FieldUpdatedAt)
