@@ -13,7 +13,7 @@ export function createFakeLogger() {
     ...logger,
     logError(operation, error) {
       // The store logs each failure of its storage, and a test expects the ones that it injects.
-      const isInjected = operation === 'access storage' && error.cause.isInjected;
+      const isInjected = operation === 'access storage' && error.cause?.isInjected;
       if (!isConnectionError(error) && !isInjected) {
         loggedErrors.set(operation, error);
       }

@@ -18,6 +18,7 @@ export const common = {
   linkFailed: 'This phone couldn’t open that link.',
   readFailed: 'Nothing is lost. Try again in a moment.',
   saveFailed: 'Couldn’t save on this phone. Free up some storage and try again.',
+  backupNeeded: 'Too many changes to this are waiting to back up. Go online, then save again.',
   recordDeleted: 'This was deleted on another device, so it can’t be saved.',
   allergy: {
     title: 'Allergy',

@@ -1,6 +1,7 @@
 // The storage fake refuses what older Android refuses: more than 999 keys a call, or 2 MB a value.
 import {mapValues, range} from 'es-toolkit';
-import {startOfflineTestDevice} from '../../../dev/testing/startTestDevice';
+import {expectLoggedError} from '../../../dev/fakes/logger.fake';
+import {saveTestSet, startOfflineTestDevice} from '../../../dev/testing/startTestDevice';
 import {REVIEWABLE_FIELDS, SCHEMAS} from '../../api/generated/constants';
 
 const TIMESTAMPS = {createdAt: '2027-01-01T00:00:00.000Z', updatedAt: '2027-01-01T00:00:00.000Z', deletedAt: null};
@@ -44,4 +45,15 @@ test('a client fits with 600 sets, of which 100 have maps at the point limit', a
   await storePage({clients: [{...TIMESTAMPS, id: 'mara', name: 'Mara Vint'}], lashSets});
 
   expect((await device.store.readClientRecords('mara')).lashSets).toHaveLength(600);
+});
+
+test('the edit that overfills a record’s queue is refused as too large', async () => {
+  expectLoggedError('access storage');
+  const client = await device.store.createRecord('client', {name: 'Mara Vint'});
+  const {id} = await saveTestSet(device, client.id);
+  const createMap = index => ({zones: [], strokes: [{points: range(5000).map(() => [0.1234, 1000.5 + index])}]});
+
+  const edits = range(20).map(index => device.store.updateRecord('lashSet', id, {map: createMap(index)}));
+
+  await expect(Promise.all(edits)).rejects.toMatchObject({code: 'value_too_large'});
 });

@@ -11,7 +11,7 @@ const MAX_VALUE_LENGTH = 2000000;
 function encodeValue(key, value) {
   const text = JSON.stringify(value ?? null);
   if (text.length > MAX_VALUE_LENGTH) {
-    throw new Error(`the value of ${key} exceeds ${MAX_VALUE_LENGTH} characters`);
+    throw new StoreError('value_too_large', `the value of ${key} exceeds ${MAX_VALUE_LENGTH} characters`);
   }
   return text;
 }
@@ -21,7 +21,8 @@ export function createJsonStorage(storage, logger) {
   const nullKeys = new Set();
 
   function reportFailure(operation, cause) {
-    const error = new StoreError('storage_failed', `${operation}: ${cause.message}`, cause);
+    const error =
+      cause instanceof StoreError ? cause : new StoreError('storage_failed', `${operation}: ${cause.message}`, cause);
     logger.logError('access storage', error);
     return error;
   }
