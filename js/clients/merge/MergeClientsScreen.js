@@ -11,7 +11,7 @@ import {ListRow} from '../../components/ListRow';
 import {LoadingState} from '../../components/LoadingState';
 import {Notice} from '../../components/Notice';
 import {ReadFailedState} from '../../components/ReadFailedState';
-import {Screen} from '../../components/Screen';
+import {Screen, useIsLargeText} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollContent} from '../../components/ScrollContent';
 import {Text} from '../../components/Text';
@@ -37,13 +37,16 @@ const ALLERGY_FIELD_NAMES = ['hasAllergy', 'allergyDetails'];
 function ClientRow({client, records, badge}) {
   const navigation = useNavigation();
   const isAvatarVisible = useIsAvatarVisible();
-  const description = [client.phone ?? client.email, mergeStrings.formatHistory(records)].filter(Boolean).join('\n');
+  const isLargeText = useIsLargeText();
+  const description = [isLargeText && badge.label, client.phone ?? client.email, mergeStrings.formatHistory(records)]
+    .filter(Boolean)
+    .join('\n');
   return (
     <ListRow
       title={client.name}
       description={description}
       leading={isAvatarVisible && <Avatar id={client.id} name={client.name} size={40} />}
-      trailing={<Badge {...badge} />}
+      trailing={!isLargeText && <Badge {...badge} />}
       onPress={() => navigation.push('ClientDetail', {clientId: client.id})}
     />
   );
