@@ -53,7 +53,7 @@ export function useRejection(recordId) {
 }
 
 /**
- * The whole queue is listed again after each write, so a covered screen waits until it is focused.
+ * The whole queue is listed again after each edit, so a covered screen waits until it is focused.
  *
  * @returns {import('../Types').UnsyncedItem[]}
  */

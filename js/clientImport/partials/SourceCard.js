@@ -3,6 +3,7 @@ import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import {strings} from '../../strings';
+import {MAX_BAR_FONT_SCALE} from '../../theme';
 import {ColumnSheet, getColumnTitle} from './ColumnSheet';
 
 function describeOmissions(omittedTitles) {
@@ -24,7 +25,7 @@ export function SourceCard({source, columns, onChangeFile, onMatchColumn}) {
           description={fileName}
           title={table ? formatRowCount(table.rows.length) : formatContactCount(contacts.length)}
           trailing={
-            <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.3}>
+            <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {change}
             </Text>
           }

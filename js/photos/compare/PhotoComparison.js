@@ -4,7 +4,7 @@ import {Text} from '../../components/Text';
 import {usePlatform} from '../../context';
 import {formatLongDate} from '../../domain/dates';
 import {strings} from '../../strings';
-import {CONTENT_COLUMN_STYLE, RADII, SPACING, useTheme} from '../../theme';
+import {CONTENT_COLUMN_STYLE, MAX_BAR_FONT_SCALE, RADII, SPACING, useTheme} from '../../theme';
 import {ThumbnailStrip} from '../partials/ThumbnailStrip';
 import {SaveButton, ShareButton, Toolbar} from '../partials/Toolbar';
 import {usePhotoUri} from '../usePhotoUri';
@@ -102,7 +102,7 @@ export function PhotoComparison({candidates, initialPhotoId}) {
           </View>
         </View>
       </View>
-      <Text variant="label" color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.3}>
+      <Text variant="label" color="onSurfaceVariant" isCentered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {hint}
       </Text>
       <ThumbnailStrip
