@@ -53,6 +53,7 @@ export const sets = {
     confirm: 'Add another set',
   },
   allergyCheck: {
+    label: 'Last asked about allergies',
     notChecked: 'Allergies not checked',
     confirm: 'Mark as none known',
     formatChecked: date => `No known allergies · asked ${date}`,

@@ -10,7 +10,7 @@ import {useSyncedForm} from '../components/useSyncedForm';
 import {useAccount} from '../context';
 import {createMaxLengthRule, normalizeText} from '../domain/text';
 import {strings} from '../strings';
-import {combineTexts, getReviewedFields, REVIEW_FIELDS} from './supersededFields';
+import {combineTexts, getCombinedMaxLength, getReviewedFields, REVIEW_FIELDS} from './supersededFields';
 import {useValueReview} from './useValueReview';
 
 // The error and Save stay in view above the keyboard.
@@ -36,11 +36,11 @@ function useLatestRecord(entity, initialRecord, isEnabled) {
   return record;
 }
 
-function CombinedTextField({form: {control, trigger}, fieldName, field}) {
+function CombinedTextField({form: {control, trigger}, fieldName, label, maxLength}) {
   const combinedText = useWatch({control, name: fieldName});
   const validate = {
     hasText: text => normalizeText(text) !== null || combine.emptyError,
-    fits: createMaxLengthRule(field.maxLength),
+    fits: createMaxLengthRule(maxLength),
   };
 
   // The error says by how much the text is too long, whether it was typed or synced.
@@ -53,7 +53,7 @@ function CombinedTextField({form: {control, trigger}, fieldName, field}) {
       control={control}
       name={fieldName}
       rules={{validate}}
-      label={field.label}
+      label={label}
       multiline
       maxHeight={MAX_FIELD_HEIGHT}
     />
@@ -71,7 +71,8 @@ function CombinedTextField({form: {control, trigger}, fieldName, field}) {
  */
 export function CombineTextsSheet({entity, initialRecord, supersededValue}) {
   const {id, field: fieldName, value} = supersededValue;
-  const field = REVIEW_FIELDS[entity][fieldName];
+  const {label} = REVIEW_FIELDS[entity][fieldName];
+  const maxLength = getCombinedMaxLength(entity, fieldName);
   const [isVisible, setIsVisible] = useState(true);
   const record = useLatestRecord(entity, initialRecord, isVisible);
   const toFormValues = useCallback(
@@ -99,8 +100,8 @@ export function CombineTextsSheet({entity, initialRecord, supersededValue}) {
 
   return (
     <Sheet isVisible={isVisible} title={combine.title} onDismiss={closeSheet}>
-      <Text color="onSurfaceVariant">{combine.formatMessage(field.maxLength)}</Text>
-      <CombinedTextField form={form} fieldName={fieldName} field={field} />
+      <Text color="onSurfaceVariant">{combine.formatMessage(maxLength)}</Text>
+      <CombinedTextField form={form} fieldName={fieldName} label={label} maxLength={maxLength} />
       {errorMessage && <Notice message={errorMessage} />}
       <Button label={combine.save} onPress={form.handleSubmit(saveText)} />
       <Button label={strings.common.cancel} variant="tonal" onPress={closeSheet} />

@@ -1,3 +1,4 @@
+import {isNil} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../components/Button';
 import {Card} from '../components/Card';
@@ -14,7 +15,13 @@ import {strings} from '../strings';
 import {SPACING, useTheme} from '../theme';
 import {useCombineTextsSheet} from './CombineTextsProvider';
 import {formatMoment} from './describeSyncStatus';
-import {combineTexts, getReviewedFields, listSupersededValues, REVIEW_FIELDS} from './supersededFields';
+import {
+  combineTexts,
+  getCombinedMaxLength,
+  getReviewedFields,
+  listSupersededValues,
+  REVIEW_FIELDS,
+} from './supersededFields';
 import {useValueReview} from './useValueReview';
 
 const reviewStrings = strings.syncStatus.supersededValues;
@@ -28,7 +35,7 @@ function Version({fieldName, field: {format = String}, label, value, color, chil
   const formatValue = isMap ? formatMap : format;
   return (
     <View style={styles.version}>
-      <NoteQuote label={label} text={value ? formatValue(value) : reviewStrings.empty} color={color} />
+      <NoteQuote label={label} text={isNil(value) ? reviewStrings.empty : formatValue(value)} color={color} />
       {isMap && <LashMapView map={value} variant="card" />}
       {children}
     </View>
@@ -42,7 +49,8 @@ function ValueReview({entity, record, recordName, supersededValue}) {
   const {saveReview, errorMessage} = useValueReview(entity, record.id, id);
   const field = REVIEW_FIELDS[entity][fieldName];
   const currentValue = record[fieldName];
-  const combinedText = field.maxLength && currentValue ? combineTexts(currentValue, value) : null;
+  const maxLength = getCombinedMaxLength(entity, fieldName);
+  const combinedText = maxLength && currentValue ? combineTexts(currentValue, value) : null;
 
   async function confirmDiscard(discardedValue) {
     const isAllergyText = fieldName === 'allergyDetails' && discardedValue;
@@ -55,7 +63,7 @@ function ValueReview({entity, record, recordName, supersededValue}) {
   }
 
   function keepBoth() {
-    if (countCodePoints(combinedText) <= field.maxLength) {
+    if (countCodePoints(combinedText) <= maxLength) {
       saveValue(combinedText);
     } else {
       openCombineTextsSheet({entity, initialRecord: record, supersededValue});

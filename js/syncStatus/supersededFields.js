@@ -1,32 +1,30 @@
 import {mapValues} from 'es-toolkit';
-import {SCHEMAS} from '../api/generated/constants';
+import {REVIEWABLE_FIELDS, SCHEMAS} from '../api/generated/constants';
 import {CLIENT_FIELDS} from '../domain/clientFields';
+import {formatLongDate} from '../domain/dates';
+import {ENTITIES} from '../domain/entities';
 import {formatFieldValue, LASH_SET_FIELDS} from '../domain/lashSetFields';
 import {strings} from '../strings';
 
-/**
- * @typedef {object} ReviewField
- * @property {string} label
- * @property {(value: *) => string} [format] The default is the value itself.
- * @property {number} [maxLength] Present for text, which can be combined.
- */
+const {patchTests} = strings.clients;
 
-/** @type {Record<string, Record<string, ReviewField>>} By entity and field name. */
+/** @type {Record<string, Record<string, {label: string, format?: (value: *) => string}>>} By entity and field name. */
 export const REVIEW_FIELDS = {
-  client: mapValues(CLIENT_FIELDS, ({label, format}, fieldName) => ({
-    label,
-    format,
-    maxLength: SCHEMAS.ClientFields.properties[fieldName].maxLength,
-  })),
-  lashSet: mapValues(LASH_SET_FIELDS, field => ({...field, format: value => formatFieldValue(field, value)})),
+  client: {...CLIENT_FIELDS, allergyCheckedDate: {label: strings.sets.allergyCheck.label, format: formatLongDate}},
+  lashSet: mapValues(LASH_SET_FIELDS, field => ({label: field.label, format: value => formatFieldValue(field, value)})),
   patchTest: {
-    notes: {
-      label: strings.clients.patchTests.fields.notes,
-      maxLength: SCHEMAS.PatchTestFields.properties.notes.maxLength,
-    },
+    ...mapValues(patchTests.fields, label => ({label})),
+    date: {label: patchTests.fields.date, format: formatLongDate},
+    result: {label: patchTests.fields.result, format: result => patchTests.results[result]},
   },
-  savedMap: {map: {label: LASH_SET_FIELDS.map.label}},
+  savedMap: {name: {label: strings.lashMap.savedMaps.name}, map: {label: LASH_SET_FIELDS.map.label}},
 };
+
+/** @returns {number | undefined} Undefined unless `fieldName` is a free text, whose two versions can be combined. */
+export function getCombinedMaxLength(entity, fieldName) {
+  const {maxLength} = SCHEMAS[ENTITIES[entity].schemaName].properties[fieldName];
+  return REVIEWABLE_FIELDS[entity].includes(fieldName) ? maxLength : undefined;
+}
 
 /** Omits a field from a newer release, which stays on the record for a device that can show it. */
 export function listSupersededValues(entity, record) {

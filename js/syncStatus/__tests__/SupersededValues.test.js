@@ -185,6 +185,30 @@ describe('a set’s notes that are being shortened', () => {
   });
 });
 
+test('a short field can replace the current value', async () => {
+  const app = await openClient({phone: '07700 900123'}, 'phone', '07700 900456');
+
+  await pressButton('Use this one');
+
+  expect(await waitForReviewedClient(app)).toMatchObject({phone: '07700 900456'});
+});
+
+test('a short field cannot keep both values', async () => {
+  await openClient({phone: '07700 900123'}, 'phone', '07700 900456');
+
+  expect(screen.queryByRole('button', {name: 'Keep both'})).toBeNull();
+});
+
+test('a patch test’s other result is offered by its label', async () => {
+  const supersededValues = [{id: 'value-1', field: 'result', value: 'reacted', updatedAt: '2027-01-03T09:30:00.000Z'}];
+  await renderApp({clients: [{name: 'Mara Vint', patchTests: [{result: 'pending', supersededValues}]}]});
+  await pressButton(/^Mara Vint/);
+
+  await pressButton('Review');
+
+  expect(await screen.findByText('Reacted')).toBeOnTheScreen();
+});
+
 test('keeping superseded allergy details turns the flag on', async () => {
   const app = await openClient({hasAllergy: false, allergyDetails: 'Watery eyes'}, 'allergyDetails', 'Latex');
 

@@ -75,17 +75,71 @@ func TestUndatedCopyKeepsALostAllergyBesideOneAfterTheRestore(t *testing.T) {
 	assert.Equal(t, []any{"Tape"}, listSuperseded(f.pullClient(), "value"))
 }
 
+// resendAfterUnprovenRestore loses lostChange in a restore, which release 1.0.0 then writes past with laterChange.
+func (f restoreFixture) resendAfterUnprovenRestore(lostChange, laterChange apitest.Change) {
+	f.ApplyChanges(lostChange)
+	heldPage := convertToReleasedPage(f.restoreBackup())
+	f.ApplyChanges(apitest.NewSavedMapCreate(), laterChange)
+	f.markUpgrade()
+	f.resend(heldPage)
+}
+
 func TestUndatedCopyKeepsALostAllergyForReviewWhenNothingProvesTheRestore(t *testing.T) {
 	t.Parallel()
 	f := startWithBackup(t)
-	f.ApplyChanges(newAllergyEdit(f.clientID, "11:00", newFlagged("Latex"), newFlagged("Tape")))
-	heldPage := convertToReleasedPage(f.restoreBackup())
-	f.ApplyChanges(apitest.NewSavedMapCreate(), newAllergyEdit(f.clientID, "10:00", newFlagged("Latex"), newFlagged("Gel pads")))
-	f.markUpgrade()
 
-	f.resend(heldPage)
+	f.resendAfterUnprovenRestore(
+		newAllergyEdit(f.clientID, "11:00", newFlagged("Latex"), newFlagged("Tape")),
+		newAllergyEdit(f.clientID, "10:00", newFlagged("Latex"), newFlagged("Gel pads")))
 
 	assert.Equal(t, []any{"Tape"}, listSuperseded(f.pullClient(), "value"))
+}
+
+func TestUndatedCopyTurnsTheAllergyFlagOnWhenNothingProvesTheRestore(t *testing.T) {
+	t.Parallel()
+	f := startWithBackup(t)
+
+	f.resendAfterUnprovenRestore(
+		newAllergyEdit(f.clientID, "11:00", newFlagged("Latex"), newFlagged("Latex")),
+		newAllergyEdit(f.clientID, "10:00", newFlagged("Latex"), newUnflagged("Latex")))
+
+	assert.Equal(t, true, f.pullClient()["hasAllergy"])
+}
+
+// startWithSupersededName returns a client named "Mara Holt" whose name "Mara Ross" is superseded.
+func startWithSupersededName(t *testing.T) restoreFixture {
+	t.Helper()
+	f := startWithBackup(t)
+	f.resendAfterUnprovenRestore(
+		newClientEdit(f.clientID, "11:00", "name", "Mara Vint", "Mara Ross"),
+		newClientEdit(f.clientID, "10:00", "name", "Mara Vint", "Mara Holt"))
+	return f
+}
+
+func TestUndatedCopyKeepsALostShortFieldForReviewWhenNothingProvesTheRestore(t *testing.T) {
+	t.Parallel()
+	client := startWithSupersededName(t).pullClient()
+
+	assert.Equal(t, "Mara Holt", client["name"])
+	assert.Equal(t, []any{"Mara Ross"}, listSuperseded(client, "value"))
+}
+
+func TestSupersededShortFieldEndsWhenItsValueIsSaved(t *testing.T) {
+	t.Parallel()
+	f := startWithSupersededName(t)
+
+	f.ApplyChanges(newClientEdit(f.clientID, "12:00", "name", "Mara Holt", "Mara Ross"))
+
+	assert.NotContains(t, f.pullClient(), "supersededValues")
+}
+
+func TestSupersededShortFieldSurvivesAnotherRestore(t *testing.T) {
+	t.Parallel()
+	f := startWithSupersededName(t)
+
+	f.resend(f.restoreBackup())
+
+	assert.Equal(t, []any{"Mara Ross"}, listSuperseded(f.pullClient(), "value"))
 }
 
 func TestUndatedCopyDoesNotClearAnAllergyFlagThatWasConfirmedAfterTheRestore(t *testing.T) {

@@ -41,7 +41,9 @@ func (r *Record) pruneMergeState(rules FieldRules) {
 	for _, name := range rules.ReviewableNames {
 		currentIDs[buildValueID(name, r.Fields.Get(name))] = true
 	}
-	r.SupersededValues = slices.DeleteFunc(r.SupersededValues, func(value FieldValue) bool { return currentIDs[value.ID] })
+	r.SupersededValues = slices.DeleteFunc(r.SupersededValues, func(superseded FieldValue) bool {
+		return superseded.Value == r.Fields.Get(superseded.Field)
+	})
 	resolvedIDs := slices.DeleteFunc(r.ResolvedValueIDs, func(id string) bool { return currentIDs[id] || r.isSuperseded(id) })
 	r.ResolvedValueIDs = resolvedIDs[max(0, len(resolvedIDs)-MaxResolvedValueCount):]
 }

@@ -17,7 +17,7 @@ type UndatedCursor struct {
 //
 // A field that differs from the stored one counts as edited at the copy's UpdatedAt. That time is a guess, so it never
 // turns the allergy flag off. Where the difference may be an edit that the device has yet to pull, the stored value
-// stays, and a text of the copy that may be the newer one is superseded.
+// stays. A value of the copy that may be the newer one is then superseded, in any field, and such a flag is turned on.
 func (c Change) DateUndatedCopy(stored *Record, cursor UndatedCursor) Change {
 	if stored == nil {
 		stored = &Record{}
@@ -27,14 +27,17 @@ func (c Change) DateUndatedCopy(stored *Record, cursor UndatedCursor) Change {
 		value := c.Fields[name]
 		storedTimestamp, isEditedOnServer := stored.FieldUpdatedAt[name]
 		mayBeUnpulled := !cursor.IsLost && isEditedOnServer && stored.Revision > cursor.Revision
+		mayBeNewer := c.UpdatedAt.After(storedTimestamp.Time)
 		_, isDated := c.FieldUpdatedAt[name]
 		clearsAllergyFlag := name == allergyFlagField && value != trueValue
+		// Release 1.0.0 could not move a record.
+		isParentField := name == c.Key.Entity.Definition().ParentField
 		switch {
-		case isDated || value == stored.Fields.Get(name) || clearsAllergyFlag:
+		case isDated || value == stored.Fields.Get(name) || clearsAllergyFlag || isParentField:
 			continue
-		case !mayBeUnpulled:
+		case !mayBeUnpulled || (mayBeNewer && name == allergyFlagField):
 			timestamps[name] = Timestamp{c.UpdatedAt}
-		case c.UpdatedAt.After(storedTimestamp.Time) && slices.Contains(c.Rules.ReviewableNames, name):
+		case mayBeNewer:
 			c.SupersededValues = append(c.SupersededValues, newFieldValue(name, value, c.UpdatedAt))
 		}
 	}

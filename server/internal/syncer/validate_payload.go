@@ -36,16 +36,17 @@ func (p *changeParser) validatePayload(change records.Change, payload records.Fi
 
 // validateSupersededValues checks that each restored value is one that its field could hold.
 func (p *changeParser) validateSupersededValues(change records.Change) error {
+	schemaName := change.Key.Entity.SchemaName("Fields")
 	for index, superseded := range change.SupersededValues {
-		if !slices.Contains(change.Rules.ReviewableNames, superseded.Field) {
-			return fmt.Errorf("supersededValues[%d].field is not a reviewable field", index)
+		if !p.specification.HasSchema(schemaName) || !p.specification.HasProperty(schemaName, superseded.Field) {
+			return fmt.Errorf("supersededValues[%d].field is not a property of %s", index, schemaName)
 		}
 		fields := records.Fields{superseded.Field: superseded.Value}
 		var decodedFields any
 		if err := records.ConvertJSON(fields, &decodedFields); err != nil {
 			return err
 		}
-		if err := p.specification.Validate(change.Key.Entity.SchemaName("Fields"), decodedFields); err != nil {
+		if err := p.specification.Validate(schemaName, decodedFields); err != nil {
 			return fmt.Errorf("supersededValues[%d]: %w", index, err)
 		}
 		if err := validateFields(change.Key.Entity, fields, p.now()); err != nil {
