@@ -818,7 +818,7 @@ components:
             record that the server had accepted. If the server issued it, those changes are exempt from the free limits.
             With a cursor of release 1.0.0, whose records have no `fieldUpdatedAt`, each field that differs from the
             server's counts as edited at `updatedAt`, unless the server may have edited it after that cursor and nothing
-            shows a restore. A value that may be the newer one is then superseded, also in a field without `x-reviewable`.
+            shows a restore. A losing value that may be the newer one is superseded, also in a field without `x-reviewable`.
           x-go-type-skip-optional-pointer: true
 
     PushResponse:

@@ -80,10 +80,14 @@ describe('a store of format 2', () => {
     ]);
   });
 
-  test('leaves the dating of an allergy to the server', async () => {
+  test('dates only the fields of its queued edits in a restore', async () => {
     const [{payload}] = await store.readRestoreChanges('client', [MARA_ID]);
 
-    expect(payload).not.toHaveProperty('fieldUpdatedAt');
+    expect(payload.fieldUpdatedAt).toEqual({
+      hasAllergy: '2027-01-10T10:00:23.000Z',
+      allergyDetails: '2027-01-10T10:00:23.000Z',
+      notes: '2027-01-10T10:00:24.000Z',
+    });
   });
 
   test('leaves the text of a queued edit out of a restore', async () => {

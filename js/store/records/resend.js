@@ -7,10 +7,11 @@ import {getMetadata, updateMetadata} from '../metadata';
 import {getRecordChanges, setRecordChanges} from '../queues/changeQueue';
 import {enqueueUploads} from '../queues/uploadQueue';
 import {CHILDREN_TABLE, TOMBSTONE_TABLE, UNPULLED_PHOTO_TABLE, UPLOAD_TABLE} from '../schema';
+import {applyChange} from './applyChange';
 import {ACCOUNT_LIST_ID, getChildEntries} from './childLists';
 import {listIds, readLiveRecord, readOwnerIds} from './recordReads';
 
-const STATE_PROPERTIES = ['clientId', 'createdAt', 'fieldUpdatedAt', 'supersededValues', 'resolvedValueIds'];
+const STATE_PROPERTIES = ['clientId', 'createdAt', 'supersededValues', 'resolvedValueIds'];
 
 /** @returns {Promise<Record<import('../../Types').Entity, string[]>>} Parents first, deleted records included. */
 export async function readAllRecordIds(transaction, clientIds) {
@@ -55,6 +56,8 @@ function createRestoreChange(transaction, entity, record) {
   );
   const payload = {
     ...pick(record, [...fieldNames, ...STATE_PROPERTIES]),
+    // An edit that was queued in format 2 has left no timestamps on its record.
+    fieldUpdatedAt: queuedChanges.reduce(applyChange, record).fieldUpdatedAt,
     updatedAt: getRestoreTimestamp(record, queuedChanges, getMetadata(transaction).lastSyncAt),
   };
   return {id: createId(), entity, entityId: record.id, op: 'restore', payload};

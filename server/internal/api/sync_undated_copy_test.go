@@ -177,6 +177,19 @@ func TestNewerUndatedCopyWinsInEitherOrder(t *testing.T) {
 	}
 }
 
+func TestUndatedCopyKeepsTheShortFieldThatItsGuessedTimeReplaces(t *testing.T) {
+	t.Parallel()
+	f := startWithBackup(t)
+	f.ApplyChanges(newClientEdit(f.clientID, "11:00", "notes", "Backup", "Lost"))
+	heldPage := convertToReleasedPage(f.restoreBackup())
+	f.ApplyChanges(newClientEdit(f.clientID, "10:00", "handle", nil, "mara.lashes"))
+	heldPage.Clients[0]["handle"] = nil
+
+	f.resend(heldPage)
+
+	assert.Contains(t, listSuperseded(f.pullClient(), "value"), "mara.lashes")
+}
+
 func TestUndatedCopyLeavesAnOlderEditThatItsDeviceHasNotPulled(t *testing.T) {
 	t.Parallel()
 	f := startWithBackup(t)

@@ -15,33 +15,39 @@ type UndatedCursor struct {
 // DateUndatedCopy completes the merge state of a restore whose record was pulled with cursor. stored is nil if the
 // server lacks the record.
 //
-// A field that differs from the stored one counts as edited at the copy's UpdatedAt. That time is a guess, so it never
-// turns the allergy flag off. Where the difference may be an edit that the device has yet to pull, the stored value
-// stays. A value of the copy that may be the newer one is then superseded, in any field, and such a flag is turned on.
+// A field that differs from the stored one counts as edited at the copy's UpdatedAt. That time is a guess, so the value
+// that it decides against is superseded in any field, and it never turns the allergy flag off. Where the difference
+// may be an edit that the device has yet to pull, the stored value stays.
 func (c Change) DateUndatedCopy(stored *Record, cursor UndatedCursor) Change {
 	if stored == nil {
 		stored = &Record{}
 	}
 	timestamps := map[string]Timestamp{}
-	for _, name := range slices.Sorted(maps.Keys(c.Fields)) {
-		value := c.Fields[name]
+	for _, name := range c.listUndatedDifferences(stored) {
 		storedTimestamp, isEditedOnServer := stored.FieldUpdatedAt[name]
 		mayBeUnpulled := !cursor.IsLost && isEditedOnServer && stored.Revision > cursor.Revision
-		mayBeNewer := c.UpdatedAt.After(storedTimestamp.Time)
-		_, isDated := c.FieldUpdatedAt[name]
-		clearsAllergyFlag := name == allergyFlagField && value != trueValue
-		// Release 1.0.0 could not move a record.
-		isParentField := name == c.Key.Entity.Definition().ParentField
 		switch {
-		case isDated || value == stored.Fields.Get(name) || clearsAllergyFlag || isParentField:
-			continue
-		case !mayBeUnpulled || (mayBeNewer && name == allergyFlagField):
+		case mayBeUnpulled && !c.UpdatedAt.After(storedTimestamp.Time):
+			// The stored edit is newer than the whole copy, which needs no guess.
+		case name == allergyFlagField || !isEditedOnServer:
 			timestamps[name] = Timestamp{c.UpdatedAt}
-		case mayBeNewer:
-			c.SupersededValues = append(c.SupersededValues, newFieldValue(name, value, c.UpdatedAt))
+		case mayBeUnpulled:
+			c.SupersededValues = append(c.SupersededValues, newFieldValue(name, c.Fields[name], c.UpdatedAt))
+		default:
+			timestamps[name] = Timestamp{c.UpdatedAt}
+			c.Rules.ReviewableNames = slices.Concat(c.Rules.ReviewableNames, []string{name})
 		}
 	}
 	maps.Copy(timestamps, c.FieldUpdatedAt)
 	c.FieldUpdatedAt = timestamps
 	return c
+}
+
+// listUndatedDifferences omits an allergy flag that is off, and the parent, which release 1.0.0 could not change.
+func (c Change) listUndatedDifferences(stored *Record) []string {
+	return slices.DeleteFunc(slices.Sorted(maps.Keys(c.Fields)), func(name string) bool {
+		_, isDated := c.FieldUpdatedAt[name]
+		return isDated || c.Fields[name] == stored.Fields.Get(name) ||
+			(name == allergyFlagField && c.Fields[name] != trueValue) || name == c.Key.Entity.Definition().ParentField
+	})
 }
