@@ -1,15 +1,19 @@
 import {useEffect, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AllergyBanner} from '../../allergies/AllergyBanner';
+import {useFreeLimits} from '../../billing/useFreeLimits';
+import {Button} from '../../components/Button';
+import {Footer} from '../../components/Footer';
 import {Screen, useIsTablet} from '../../components/Screen';
-import {useClient, useClientRecords} from '../../context';
+import {useClient, useClientRecords, useLastSetSummary} from '../../context';
+import {useRepeatSet} from '../../sets/useRepeatSet';
+import {strings} from '../../strings';
 import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
 import {DeletedClientScreen} from '../partials/DeletedClientScreen';
 import {ClientDetailHeader} from './partials/ClientDetailHeader';
 import {ClientNotesCard} from './partials/ClientNotesCard';
 import {ClientProfile} from './partials/ClientProfile';
 import {ContactCard} from './partials/ContactDetails';
-import {NewSetFooter} from './partials/NewSetFooter';
 import {SetTimeline} from './partials/SetTimeline';
 
 // Past this offset the name has scrolled out of view, and the header shows it.
@@ -55,6 +59,34 @@ function TabletLayout({client, records, savedSetId, onScroll}) {
   );
 }
 
+/** @param {{clientId: string}} props */
+function NewSetFooter({clientId}) {
+  const {openNewSetEditor} = useFreeLimits();
+  const repeatSet = useRepeatSet(clientId);
+  const summary = useLastSetSummary(clientId);
+  const isTablet = useIsTablet();
+  const buttonStyle = [styles.button, isTablet && styles.tabletButton];
+  return (
+    <Footer style={styles.buttons}>
+      <Button
+        label={strings.clients.detail.newSet}
+        icon="plus"
+        variant={summary ? 'tonal' : 'primary'}
+        onPress={() => openNewSetEditor({clientId})}
+        style={buttonStyle}
+      />
+      {summary && (
+        <Button
+          label={strings.clients.detail.repeatLastSet}
+          icon="repeat"
+          onPress={() => repeatSet(summary.lashSetId)}
+          style={[buttonStyle, !isTablet && styles.repeatButton]}
+        />
+      )}
+    </Footer>
+  );
+}
+
 /** The page of `route.params.clientId`. It scrolls to `route.params.savedSetId`, the set that was just saved. */
 export function ClientDetailScreen({route}) {
   const {clientId, savedSetId} = route.params;
@@ -90,4 +122,8 @@ const styles = StyleSheet.create({
   profileContent: {gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.lg, paddingLeft: SPACING.xl},
   history: {flex: 1},
   historyColumn: {paddingHorizontal: SPACING.xl},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm},
+  button: {flexGrow: 1, paddingHorizontal: SPACING.sm},
+  repeatButton: {flexGrow: 2},
+  tabletButton: {flexGrow: 0, minWidth: 220, paddingHorizontal: SPACING.lg},
 });

@@ -20,7 +20,7 @@ import {SupersededRecordNotice} from '../../../syncStatus/SupersededRecordNotice
 import {SupersededValues} from '../../../syncStatus/SupersededValues';
 import {SPACING} from '../../../theme';
 import {useArchiveToggle} from '../useArchiveToggle';
-import {ContactActions} from './ContactActions';
+import {ContactActions} from './ContactDetails';
 
 // What fits beside the contact actions. A longer name takes the whole width.
 const MAX_NARROW_NAME_LENGTH = 22;

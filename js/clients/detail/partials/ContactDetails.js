@@ -1,11 +1,19 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../../components/Icon';
+import {IconButton} from '../../../components/IconButton';
 import {ListCard} from '../../../components/ListCard';
 import {ListRow} from '../../../components/ListRow';
 import {MenuSheet} from '../../../components/MenuSheet';
 import {useToast} from '../../../components/ToastProvider';
+import {useOpenUrl} from '../../../components/useOpenUrl';
 import {usePlatform} from '../../../context';
 import {listClientFields} from '../../../domain/clientFields';
 import {strings} from '../../../strings';
+import {SPACING, useTheme} from '../../../theme';
+import {getContactUrls} from '../contactUrls';
+
+const ACTION_ICONS = {call: 'phone-outline', text: 'message-outline', email: 'email-outline', profile: 'at'};
 
 /** @returns The `ListRow` props of each contact field of `client`, which a press copies. */
 function useContactRows(client) {
@@ -49,5 +57,42 @@ export function ContactCard({client}) {
         <ListRow key={row.description} {...row} />
       ))}
     </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', gap: SPACING.xs},
+  action: {borderRadius: 14},
+});
+
+/**
+ * A long press shows the numbers and addresses themselves.
+ *
+ * @param {{client: import('../../../Types').Client}} props
+ */
+export function ContactActions({client}) {
+  const {colors} = useTheme();
+  const openUrl = useOpenUrl();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const actions = Object.entries(getContactUrls(client));
+  if (actions.length === 0) {
+    return null;
+  }
+
+  return (
+    <View style={styles.actions}>
+      {actions.map(([actionName, url]) => (
+        <IconButton
+          key={actionName}
+          icon={ACTION_ICONS[actionName]}
+          label={strings.clients.contact.actions[actionName]}
+          color="onPrimaryContainer"
+          onPress={() => openUrl(url)}
+          onLongPress={() => setIsSheetVisible(true)}
+          style={[styles.action, {backgroundColor: colors.primaryContainer}]}
+        />
+      ))}
+      <ContactSheet client={client} isVisible={isSheetVisible} onDismiss={() => setIsSheetVisible(false)} />
+    </View>
   );
 }

@@ -3,17 +3,46 @@ import {FlashList} from '@shopify/flash-list';
 import {useCallback, useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SetLimitHint} from '../../../billing/LimitHint';
+import {Card} from '../../../components/Card';
+import {Text} from '../../../components/Text';
 import {useToday} from '../../../components/useToday';
 import {useIsFirstSync} from '../../../context';
+import {EyeIllustration} from '../../../lashMap/EyeIllustration';
 import {LastSetCard} from '../../../sets/LastSetCard';
 import {SetTimelineRow} from '../../../sets/SetTimelineRow';
+import {strings} from '../../../strings';
 import {FirstSyncNotice} from '../../../syncStatus/FirstSyncProgress';
-import {SPACING} from '../../../theme';
+import {RADII, SPACING, useTheme} from '../../../theme';
 import {ReadFailedNotice} from '../../partials/ReadFailedNotice';
-import {LastSetSkeleton} from './LastSetSkeleton';
-import {NoSetsCard} from './NoSetsCard';
 
 const CARD_GAP = 10;
+const SKELETON_BLOCK_NAMES = ['heading', 'title', 'map', 'summary'];
+
+/** The shape of the last set's card. The read takes a few frames, in which a spinner would only flicker. */
+function LastSetSkeleton() {
+  const {colors} = useTheme();
+  return (
+    <Card accessible role="progressbar" aria-label={strings.common.loading} style={styles.skeleton}>
+      {SKELETON_BLOCK_NAMES.map(blockName => (
+        <View key={blockName} style={[styles.block, styles[blockName], {backgroundColor: colors.surfaceVariant}]} />
+      ))}
+    </Card>
+  );
+}
+
+function NoSetsCard() {
+  return (
+    <Card style={styles.noSets}>
+      <EyeIllustration width={180} />
+      <Text role="heading" variant="cardTitle" isCentered>
+        {strings.clients.detail.noSetsTitle}
+      </Text>
+      <Text color="onSurfaceVariant" isCentered style={styles.noSetsMessage}>
+        {strings.clients.detail.noSetsMessage}
+      </Text>
+    </Card>
+  );
+}
 
 /** Keeps the set `savedSetId` in view. It reaches `lashSets` a moment after the editor closes. */
 function useScrollToSavedSet(listRef, lashSets, savedSetId) {
@@ -97,4 +126,12 @@ export function SetTimeline({client, records, savedSetId, columnStyle, beforeLas
 const styles = StyleSheet.create({
   row: {paddingBottom: CARD_GAP},
   header: {gap: CARD_GAP, paddingTop: SPACING.xs},
+  skeleton: {gap: SPACING.sm, height: 234, paddingVertical: SPACING.lg},
+  block: {borderRadius: RADII.photo},
+  heading: {width: '55%', height: 12},
+  title: {width: '35%', height: 20},
+  map: {flex: 1},
+  summary: {width: '50%', height: 16},
+  noSets: {alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xl},
+  noSetsMessage: {maxWidth: 280},
 });
