@@ -1,4 +1,6 @@
+import {useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
+import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollContent} from '../../components/ScrollContent';
@@ -8,11 +10,42 @@ import {strings} from '../../strings';
 import {ClientTextField} from '../partials/ClientTextField';
 import {DeletedClientScreen} from '../partials/DeletedClientScreen';
 import {SaveFooter} from '../partials/SaveFooter';
+import {useClientIndex} from '../useClientIndex';
 import {useLastKnownRecord} from '../useLastKnownRecord';
+import {findDuplicate} from './findDuplicate';
 import {AllergyFields} from './partials/AllergyFields';
 import {DeleteClientButton} from './partials/DeleteClientButton';
-import {DuplicateHint} from './partials/DuplicateHint';
 import {useClientForm} from './useClientForm';
+
+/**
+ * Points to a saved client with the same value in `fieldName`. It never blocks Save.
+ *
+ * @param {object} props
+ * @param {import('react-hook-form').Control} props.control
+ * @param {import('./findDuplicate').IdentifyingFieldName} props.fieldName
+ * @param {(clientId: string, fieldName: string) => void} props.onOpen
+ */
+function DuplicateHint({control, fieldName, onOpen}) {
+  const clientIndex = useClientIndex();
+  const text = useWatch({control, name: fieldName});
+  // Looked up only when the text changes, so that the client whom Save creates is not reported as a duplicate.
+  const duplicate = useMemo(
+    () => findDuplicate(clientIndex.getEntries(), fieldName, text),
+    [clientIndex, fieldName, text],
+  );
+  if (!duplicate) {
+    return null;
+  }
+  const {formatMessage, open} = strings.clients.duplicate;
+  return (
+    <Notice
+      tone="primary"
+      icon="account-multiple-outline"
+      message={formatMessage[fieldName](duplicate.name)}
+      action={{label: open, onPress: () => onOpen(duplicate.id, fieldName)}}
+    />
+  );
+}
 
 function ClientForm({client, initialValues}) {
   const {control, getValues, setFocus, writeError, saveClient, openDuplicate, deleteClient, archiveClient} =

@@ -15,23 +15,13 @@ export function useClientForm({client, initialValues}) {
   const {store} = useAccount();
   const {checkClientLimit} = useFreeLimits();
   const showToast = useToast();
-  const {
-    control,
-    handleSubmit,
-    getValues,
-    setFocus,
-    setValue,
-    getChanges,
-    skipDiscardConfirmation,
-    writeError,
-    saveChanges,
-    writeAndClose,
-  } = useRecordForm({
+  const form = useRecordForm({
     entity: 'client',
     record: client ?? initialValues ?? {},
     toFormValues: toClientFormValues,
     toFields: normalizeClientFields,
   });
+  const {handleSubmit, setValue, getChanges, skipDiscardConfirmation, saveChanges, writeAndClose} = form;
 
   // The user turned the flag off for the details on screen, so details that arrive later turn it on again.
   useEffect(() => {
@@ -88,10 +78,7 @@ export function useClientForm({client, initialValues}) {
   }
 
   return {
-    control,
-    getValues,
-    setFocus,
-    writeError,
+    ...form,
     openDuplicate,
     deleteClient,
     saveClient: handleSubmit(client ? updateClient : createClient),
