@@ -1,19 +1,46 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import {DraftNotice} from '../../sets/DraftNotice';
 import {strings} from '../../strings';
 import {FirstSyncNotice} from '../../syncStatus/FirstSyncProgress';
-import {SyncFailureNotice} from '../../syncStatus/SyncStatusButton';
+import {SyncFailureNotice, SyncStatusButton} from '../../syncStatus/SyncStatusButton';
 import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
 import {SearchField} from '../search/SearchField';
-import {ClientListHeader} from './partials/ClientListHeader';
 import {ClientRows} from './partials/ClientRows';
 import {EmptyClientList} from './partials/EmptyClientList';
 import {FilterChips} from './partials/FilterChips';
 import {NewClientButton} from './partials/NewClientButton';
 import {useClientList} from './useClientList';
+
+/** @param {{hasClients: boolean}} props */
+const ClientListHeader = memo(function ClientListHeader({hasClients}) {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4} style={styles.title}>
+        {strings.clients.list.title}
+      </Text>
+      <SyncStatusButton />
+      {hasClients && (
+        <IconButton
+          icon="image-multiple-outline"
+          label={strings.clients.gallery}
+          onPress={() => navigation.navigate('Gallery')}
+        />
+      )}
+      <IconButton
+        icon="cog-outline"
+        label={strings.clients.list.settings}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </View>
+  );
+});
 
 function MatchCount({matchCount}) {
   const message = strings.clients.search.formatMatchCount(matchCount);
@@ -67,4 +94,6 @@ export function ClientListScreen() {
 const styles = StyleSheet.create({
   controls: {...CONTENT_COLUMN_STYLE, gap: SPACING.sm, paddingBottom: SPACING.sm},
   matchCount: {marginTop: SPACING.sm},
+  header: {flexDirection: 'row', alignItems: 'center', minHeight: 60, marginRight: -10},
+  title: {flex: 1},
 });

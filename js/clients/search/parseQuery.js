@@ -1,3 +1,4 @@
+import {normalizeClientFields} from '../../domain/clientFields';
 import {normalizePhone} from '../../domain/contactFields';
 import {getUsername, isLink} from '../../domain/socialProfiles';
 import {foldText, normalizeText} from '../../domain/text';
@@ -6,11 +7,8 @@ import {getQueryDigits} from './phoneDigits';
 // The start of a handle or a phone number that has nothing else yet.
 const IGNORED_TERM_PATTERN = /^[@+(]*$/;
 
-/**
- * @param {string} text
- * @returns {boolean} Whether `text` has digits, and otherwise only the punctuation of a phone number.
- */
-export function isPartialPhone(text) {
+/** Whether `text` has digits, and otherwise only the punctuation of a phone number. */
+function isPartialPhone(text) {
   return /\d/.test(text) && /^[\d +()-]+$/.test(normalizePhone(text));
 }
 
@@ -54,4 +52,28 @@ export function parseQuery(query) {
   return joinPhoneGroups(words)
     .map(word => (isPartialPhone(word) ? getQueryDigits(word) : word))
     .filter(term => !IGNORED_TERM_PATTERN.test(term));
+}
+
+function inferFieldName(query) {
+  if (isPartialPhone(query)) {
+    return 'phone';
+  }
+  if (/\s/.test(query)) {
+    return 'name';
+  }
+  if (query.startsWith('@') || isLink(query)) {
+    return 'handle';
+  }
+  if (query.includes('@')) {
+    return 'email';
+  }
+  return /_|\w{2}\.\w/.test(query) ? 'handle' : 'name';
+}
+
+/**
+ * @param {string} query A search that found nobody.
+ * @returns {Partial<import('../../Types').Client>} The one field of a new client that `query` looks like.
+ */
+export function getPrefillFromQuery(query) {
+  return normalizeClientFields({[inferFieldName(query.trim())]: query});
 }

@@ -4,12 +4,29 @@ import {memo, useCallback, useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ClientLimitHint} from '../../../billing/LimitHint';
+import {ListCard} from '../../../components/ListCard';
+import {ListRow} from '../../../components/ListRow';
 import {useIsFirstSync} from '../../../context';
-import {RecordSearchRow} from '../../../recordSearch/RecordSearchRow';
+import {strings} from '../../../strings';
 import {CONTENT_COLUMN_STYLE, SPACING} from '../../../theme';
 import {ClientRow} from './ClientRow';
 import {NEW_CLIENT_BUTTON_CLEARANCE} from './NewClientButton';
 import {SyncRefreshControl} from './SyncRefreshControl';
+
+/** Continues the search for `query` in the sets and notes. */
+function RecordSearchRow({query}) {
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        icon="text-search"
+        title={strings.recordSearch.label}
+        hasChevron
+        onPress={() => navigation.navigate('RecordSearch', {query})}
+      />
+    </ListCard>
+  );
+}
 
 function ListFooter({query}) {
   const paddingBottom = useSafeAreaInsets().bottom + NEW_CLIENT_BUTTON_CLEARANCE;

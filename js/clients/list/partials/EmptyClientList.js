@@ -3,11 +3,11 @@ import {useWindowDimensions} from 'react-native';
 import {useFreeLimits} from '../../../billing/useFreeLimits';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
-import {FirstSyncState} from '../../../syncStatus/FirstSyncProgress';
 import {useIsFirstSync} from '../../../context';
 import {EyeIllustration} from '../../../lashMap/EyeIllustration';
 import {strings} from '../../../strings';
-import {getPrefillFromQuery} from '../../search/getPrefillFromQuery';
+import {FirstSyncState} from '../../../syncStatus/FirstSyncProgress';
+import {getPrefillFromQuery} from '../../search/parseQuery';
 import {SyncRefreshControl} from './SyncRefreshControl';
 
 const FILTER_ICONS = {all: 'archive-outline', infillDue: 'calendar-check-outline', allergies: 'alert-outline'};

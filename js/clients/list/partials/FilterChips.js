@@ -1,3 +1,4 @@
+import {clamp} from 'es-toolkit';
 import {useCallback, useEffect, useRef} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {Chip} from '../../../components/Chip';
@@ -21,7 +22,7 @@ function ScrollingChips({chips, selectedFilterName, ...rowProps}) {
     if (layout) {
       const minOffset = layout.x + layout.width + SPACING.lg - rowWidth;
       const maxOffset = layout.x - SPACING.lg;
-      rowRef.current.scrollTo({x: Math.min(Math.max(offsetRef.current, minOffset), maxOffset), animated: false});
+      rowRef.current.scrollTo({x: clamp(offsetRef.current, minOffset, maxOffset), animated: false});
     }
   }, [selectedFilterName, rowWidth]);
 

@@ -1,4 +1,4 @@
-import {getPrefillFromQuery} from '../getPrefillFromQuery';
+import {getPrefillFromQuery} from '../parseQuery';
 
 test.each([
   [' Noor Haddad ', {name: 'Noor Haddad'}],
