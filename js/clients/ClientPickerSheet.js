@@ -8,11 +8,10 @@ import {formatAge, getToday} from '../domain/dates';
 import {joinDetails} from '../sets/joinDetails';
 import {strings} from '../strings';
 import {SPACING} from '../theme';
-import {ArchivedBadge} from './partials/ArchivedBadge';
+import {ArchivedBadge, useIsAvatarVisible} from './partials/ClientCardRow';
 import {parseQuery} from './search/parseQuery';
 import {SearchField} from './search/SearchField';
 import {useClientIndex} from './useClientIndex';
-import {useIsAvatarVisible} from './useIsAvatarVisible';
 
 const MAX_ROW_COUNT = 20;
 // The search field stays where it is while the results shrink.

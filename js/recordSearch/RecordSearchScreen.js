@@ -1,23 +1,68 @@
+import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {memo, useEffect, useMemo, useRef, useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ClientCardRow} from '../clients/partials/ClientCardRow';
 import {SearchField} from '../clients/search/SearchField';
 import {EmptyState} from '../components/EmptyState';
 import {LoadingState} from '../components/LoadingState';
 import {ReadFailedState} from '../components/ReadFailedState';
-import {Screen} from '../components/Screen';
+import {Screen, useIsLargeText} from '../components/Screen';
 import {ScreenHeader} from '../components/ScreenHeader';
 import {Text} from '../components/Text';
 import {useAnnouncement} from '../components/useAnnouncement';
 import {useToday} from '../components/useToday';
+import {useClient} from '../context';
+import {formatShortDate} from '../domain/dates';
 import {strings} from '../strings';
 import {FirstSyncNotice} from '../syncStatus/FirstSyncProgress';
 import {CONTENT_COLUMN_STYLE, SPACING, useTheme} from '../theme';
-import {parsePatterns} from './matchRecords';
-import {MatchRow} from './partials/MatchRow';
+import {parsePatterns, quoteMatches} from './matchRecords';
 import {createSearchScan} from './scanRecords';
 import {useRecordScan} from './useRecordScan';
+
+const ROUTE_NAMES = {lashSet: 'SetDetail', patchTest: 'PatchTests', client: 'ClientDetail'};
+
+/**
+ * @param {object} props
+ * @param {import('./scanRecords').SearchResults['matches'][number]} props.match
+ * @param {RegExp[]} props.patterns
+ * @param {string} props.today
+ * @param {boolean} props.isFirst
+ * @param {boolean} props.isLast
+ */
+const MatchRow = memo(function MatchRow({match: {entity, record, clientId}, patterns, today, isFirst, isLast}) {
+  const navigation = useNavigation();
+  const client = useClient(clientId);
+  const isLargeText = useIsLargeText();
+  // A deleted client leaves the results with the next scan.
+  if (!client) {
+    return null;
+  }
+  const date = record.date && formatShortDate(record.date, today);
+  const hasReacted = Boolean(record.reactionDetails) || record.result === 'reacted';
+  const routeParams = entity === 'lashSet' ? {clientId, lashSetId: record.id} : {clientId};
+  const dateText = date && (
+    <Text variant="caption" color="onSurfaceVariant" style={!isLargeText && styles.trailingDate}>
+      {date}
+    </Text>
+  );
+
+  return (
+    <ClientCardRow
+      client={client}
+      warningLabel={hasReacted && strings.allergies.reacted}
+      subtitleSegments={quoteMatches(entity, record, patterns)}
+      subtitleLineCount={3}
+      trailing={dateText}
+      trailingLabels={[date]}
+      isFirst={isFirst}
+      isLast={isLast}
+      onPress={() => navigation.push(ROUTE_NAMES[entity], routeParams)}
+    />
+  );
+});
 
 /** @param {{results: import('./scanRecords').SearchResults, isScanning: boolean}} props */
 const MatchList = memo(function MatchList({results, isScanning}) {
@@ -122,4 +167,5 @@ const styles = StyleSheet.create({
   summary: {...CONTENT_COLUMN_STYLE, flexDirection: 'row', alignItems: 'center', minHeight: 36, marginTop: SPACING.sm},
   summaryText: {flex: 1},
   footer: {padding: SPACING.lg},
+  trailingDate: {maxWidth: 64, textAlign: 'right'},
 });

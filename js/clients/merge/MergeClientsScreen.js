@@ -23,8 +23,8 @@ import {countRemainingSets} from '../../domain/freeLimits';
 import {strings} from '../../strings';
 import {FirstSyncState} from '../../syncStatus/FirstSyncProgress';
 import {SPACING} from '../../theme';
+import {useIsAvatarVisible} from '../partials/ClientCardRow';
 import {DeletedClientScreen} from '../partials/DeletedClientScreen';
-import {useIsAvatarVisible} from '../useIsAvatarVisible';
 import {mergeClients} from './mergeClients';
 import {listOverlongTexts, mergeFields} from './mergeFields';
 

@@ -1,42 +1,102 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, Text as NestedText, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {Avatar} from '../../components/Avatar';
-import {useIsLargeText} from '../../components/Screen';
+import {Badge} from '../../components/Badge';
+import {useIsLargeText, useIsSmallPhone} from '../../components/Screen';
+import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {strings} from '../../strings';
 import {RADII, SPACING, useTheme} from '../../theme';
-import {useIsAvatarVisible} from '../useIsAvatarVisible';
-import {ArchivedBadge} from './ArchivedBadge';
+
+/** @typedef {import('../search/highlightMatches').TextSegment} TextSegment */
 
 const SIDE_PADDING = 14;
 
 const RowDivider = memo(() => <Divider bold style={styles.divider} />);
+
+/** Whether a client's row has room for an avatar beside its text. */
+export function useIsAvatarVisible() {
+  const isLargeText = useIsLargeText();
+  const isSmallPhone = useIsSmallPhone();
+  return !isLargeText && !isSmallPhone;
+}
+
+export function ArchivedBadge() {
+  return <Badge label={strings.clients.archive.badge} tone="neutral" icon="archive-outline" />;
+}
+
+/** @param {{segments: TextSegment[]}} props Also takes the props of `Text`. */
+function HighlightedText({segments, ...textProps}) {
+  const {colors} = useTheme();
+  const matchStyle = {color: colors.onPrimaryContainer, backgroundColor: colors.primaryContainer};
+  return (
+    <Text {...textProps}>
+      {segments.map(({text, isMatch}, segmentIndex) =>
+        isMatch ? (
+          <NestedText key={segmentIndex} style={matchStyle}>
+            {text}
+          </NestedText>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  );
+}
 
 /**
  * A client's row in a card that spans a virtualized list, as a button.
  *
  * @param {object} props Also takes the props of `Pressable`.
  * @param {import('../../Types').Client} props.client
- * @param {import('react').ReactNode} props.title
- * @param {import('react').ReactNode} props.badge Follows `title`.
- * @param {import('react').ReactNode} props.subtitle
- * @param {import('react').ReactNode} props.trailing Moves below `subtitle` with large text.
+ * @param {TextSegment[]} [props.nameSegments] The name without highlights by default.
+ * @param {string | false} props.warningLabel The text of a red badge after the name.
+ * @param {TextSegment[]} props.subtitleSegments
+ * @param {number} props.subtitleLineCount
+ * @param {import('react').ReactNode} props.trailing Moves below the subtitle with large text.
+ * @param {(string | false | undefined)[]} props.trailingLabels What a screen reader says for `trailing`.
  * @param {boolean} props.isFirst
  * @param {boolean} props.isLast
  */
-export function ClientCardRow({client, title, badge, subtitle, trailing, isFirst, isLast, ...pressableProps}) {
+export function ClientCardRow({
+  client,
+  nameSegments = [{text: client.name, isMatch: false}],
+  warningLabel,
+  subtitleSegments,
+  subtitleLineCount,
+  trailing,
+  trailingLabels,
+  isFirst,
+  isLast,
+  ...pressableProps
+}) {
   const {colors} = useTheme();
   const isLargeText = useIsLargeText();
   const isAvatarVisible = useIsAvatarVisible();
   const colorStyle = {backgroundColor: colors.surface, borderColor: colors.outlineVariant};
+  const labelParts = [
+    client.name,
+    warningLabel,
+    client.isArchived && strings.clients.archive.badge,
+    subtitleSegments.map(segment => segment.text).join(''),
+    ...trailingLabels,
+  ];
   return (
-    <Touchable style={[styles.row, isFirst && styles.first, isLast && styles.last, colorStyle]} {...pressableProps}>
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      style={[styles.row, isFirst && styles.first, isLast && styles.last, colorStyle]}
+      {...pressableProps}>
       {isAvatarVisible && <Avatar id={client.id} name={client.name} />}
       <View style={styles.text}>
-        <View style={styles.title}>{title}</View>
-        {badge}
+        <View style={styles.title}>
+          <HighlightedText segments={nameSegments} variant="rowTitle" numberOfLines={2} />
+        </View>
+        {warningLabel && <Badge label={warningLabel} tone="allergy" icon="alert" />}
         {client.isArchived && <ArchivedBadge />}
-        <View style={styles.subtitle}>{subtitle}</View>
+        <View style={styles.subtitle}>
+          <HighlightedText segments={subtitleSegments} color="onSurfaceVariant" numberOfLines={subtitleLineCount} />
+        </View>
         {isLargeText && trailing}
       </View>
       {!isLargeText && trailing}

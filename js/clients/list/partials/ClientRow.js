@@ -9,7 +9,6 @@ import {joinDetails} from '../../../sets/joinDetails';
 import {strings} from '../../../strings';
 import {ClientCardRow} from '../../partials/ClientCardRow';
 import {highlightMatches} from '../../search/highlightMatches';
-import {HighlightedText} from '../../search/HighlightedText';
 
 function formatLastSet(summary, isFirstSync) {
   if (summary) {
@@ -46,18 +45,8 @@ export const ClientRow = memo(function ClientRow({
   const {client, summary} = entry;
   const isLargeText = useIsLargeText();
   const {nameSegments, contactSegments} = highlightMatches(client, terms);
-  const subtitleSegments = contactSegments ?? [{text: formatLastSet(summary, isFirstSync), isMatch: false}];
   const age = summary && (isAgeInDays ? formatDayCount : formatAge)(summary.lastSetAt, today);
-  const hasAllergy = isFlagged(client);
   const isDue = !client.isArchived && isInfillDue(summary, today);
-  const labelParts = [
-    client.name,
-    hasAllergy && strings.common.allergy.title,
-    client.isArchived && strings.clients.archive.badge,
-    subtitleSegments.map(segment => segment.text).join(''),
-    age,
-    isDue && strings.clients.list.infillDue,
-  ];
   const ageText = age && (
     <Text variant="caption" color="onSurfaceVariant">
       {age}
@@ -67,15 +56,14 @@ export const ClientRow = memo(function ClientRow({
   return (
     <ClientCardRow
       client={client}
-      title={<HighlightedText segments={nameSegments} variant="rowTitle" numberOfLines={2} />}
-      badge={hasAllergy && <Badge label={strings.common.allergy.title} tone="allergy" icon="alert" />}
-      subtitle={
-        <HighlightedText segments={subtitleSegments} color="onSurfaceVariant" numberOfLines={isLargeText ? 2 : 1} />
-      }
+      nameSegments={nameSegments}
+      warningLabel={isFlagged(client) && strings.common.allergy.title}
+      subtitleSegments={contactSegments ?? [{text: formatLastSet(summary, isFirstSync), isMatch: false}]}
+      subtitleLineCount={isLargeText ? 2 : 1}
       trailing={isDue ? <Badge label={age} tone="warning" /> : ageText}
+      trailingLabels={[age, isDue && strings.clients.list.infillDue]}
       isFirst={isFirst}
       isLast={isLast}
-      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => onOpen(client.id)}
     />
   );
