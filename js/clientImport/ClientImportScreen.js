@@ -2,15 +2,18 @@ import {useState} from 'react';
 import {Button} from '../components/Button';
 import {EmptyState} from '../components/EmptyState';
 import {Footer} from '../components/Footer';
+import {ListCard} from '../components/ListCard';
+import {ListRow} from '../components/ListRow';
 import {LoadingState} from '../components/LoadingState';
 import {Screen} from '../components/Screen';
 import {ScreenHeader} from '../components/ScreenHeader';
+import {ScrollContent} from '../components/ScrollContent';
+import {Text} from '../components/Text';
 import {useAccount, useIsFirstSync, usePlatform} from '../context';
 import {strings} from '../strings';
 import {FirstSyncState} from '../syncStatus/FirstSyncProgress';
 import {ImportError, MAX_CLIENT_COUNT, MAX_FILE_SIZE_MB} from './file/ImportError';
 import {readImportFile} from './file/readImportFile';
-import {ImportIntro} from './partials/ImportIntro';
 import {ImportPreview} from './partials/ImportPreview';
 
 /** `status` is idle, reading, failed or ready. Cancelling the picker keeps the previous state. */
@@ -37,6 +40,24 @@ function useImportFile() {
   }
 
   return {...state, pickFile};
+}
+
+function ImportIntro() {
+  const {intro} = strings.clientImport;
+  return (
+    <ScrollContent>
+      <Text role="heading" variant="screenTitle">
+        {intro.title}
+      </Text>
+      <Text color="onSurfaceVariant">{intro.message}</Text>
+      <ListCard title={intro.sourcesTitle}>
+        <ListRow icon="storefront-outline" {...intro.bookingApp} />
+        <ListRow icon="contacts-outline" {...intro.contacts} />
+        <ListRow icon="table-large" {...intro.spreadsheet} />
+        <ListRow icon="folder-zip-outline" {...intro.ownExport} />
+      </ListCard>
+    </ScrollContent>
+  );
 }
 
 function FileError({error}) {

@@ -1,7 +1,11 @@
 import {xor} from 'es-toolkit';
 import {useEffect, useMemo, useState} from 'react';
+import {shallow} from 'zustand/vanilla/shallow';
+import {useFreeLimits} from '../billing/useFreeLimits';
+import {useToast} from '../components/ToastProvider';
 import {useToday} from '../components/useToday';
 import {useAccount} from '../context';
+import {strings} from '../strings';
 import {DATE_FIELDS} from './file/importDates';
 import {readTableContacts} from './file/readTableContacts';
 import {convertContact} from './plan/convertContact';
@@ -15,9 +19,7 @@ function useExistingClients(isPaused) {
   useEffect(() => {
     function refreshClients() {
       const liveClients = store.getClients();
-      const isUnchanged = previous =>
-        previous.length === liveClients.length && previous.every((client, index) => client === liveClients[index]);
-      setClients(previousClients => (isUnchanged(previousClients) ? previousClients : liveClients));
+      setClients(previousClients => (shallow(previousClients, liveClients) ? previousClients : liveClients));
     }
 
     if (isPaused) {
@@ -34,6 +36,37 @@ function useExistingClients(isPaused) {
 function useNumberSet() {
   const [numbers, setNumbers] = useState(new Set());
   return [numbers, number => setNumbers(new Set(xor([...numbers], [number])))];
+}
+
+/**
+ * The additions that will be saved. When they exceed the free limit, none is selected until the user picks.
+ *
+ * @param {import('./plan/convertContact').ImportEntry[]} additions
+ */
+function useEntrySelection(additions) {
+  const {remainingClientCount} = useFreeLimits();
+  const showToast = useToast();
+  const [choicesByNumber, setChoicesByNumber] = useState(new Map());
+  const isLimited = additions.length > remainingClientCount;
+
+  const selectedEntries = new Set(
+    additions.filter(entry => choicesByNumber.get(entry.number) ?? !isLimited).slice(0, remainingClientCount),
+  );
+
+  function toggleEntry(entry) {
+    const isSelected = selectedEntries.has(entry);
+    if (!isSelected && selectedEntries.size >= remainingClientCount) {
+      showToast(strings.clientImport.limit.formatRemaining(remainingClientCount));
+    } else {
+      setChoicesByNumber(new Map(choicesByNumber).set(entry.number, !isSelected));
+    }
+  }
+
+  function setAllSelected(isSelected) {
+    setChoicesByNumber(new Map(additions.map(entry => [entry.number, isSelected])));
+  }
+
+  return {selectedEntries, toggleEntry, setAllSelected, isLimited, remainingClientCount};
 }
 
 /**
@@ -57,6 +90,7 @@ export function useImportPlan({table, contacts}, {isPaused}) {
     () => createImportPlan(entries, {existingClients, separateNumbers, today}),
     [entries, existingClients, separateNumbers, today],
   );
+  const selection = useEntrySelection(plan.additions);
 
   function updateColumn(columnIndex, properties) {
     setColumns(columns.map(column => (column.index === columnIndex ? {...column, ...properties} : column)));
@@ -64,6 +98,7 @@ export function useImportPlan({table, contacts}, {isPaused}) {
 
   return {
     plan,
+    selection,
     columns,
     ambiguousColumns: columns.filter(column => DATE_FIELDS.includes(column.field) && column.ambiguousDate),
     updateColumn,

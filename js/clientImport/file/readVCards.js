@@ -1,13 +1,15 @@
+import {isomorphicEncode, TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import {capitalize, lowerCase} from 'es-toolkit';
+import quotedPrintable from 'quoted-printable';
 import VCard from 'vcf';
 import {hasAllergyWord} from '../../domain/allergies';
 import {strings} from '../../strings';
 import {isCustomLabel} from './columnMatching';
 import {assertContactCount} from './ImportError';
-import {decodeComponents, decodeProperty, hasType} from './vCardProperties';
 
 const CARD_START_PATTERN = /^[ \t\uFEFF]*BEGIN:VCARD[ \t]*$/im;
 const CARD_END_PATTERN = /^END:VCARD/im;
+const COMPONENT_PATTERN = /((?:\\.|[^;\\])*);/g;
 const MULTILINE_QUOTED_PRINTABLE_PATTERN = /^[^:\n]*QUOTED-PRINTABLE[^:\n]*:(?:.*=[ \t]*\n)+.*/gim;
 
 // Android also indents the next line when it breaks inside a UTF-8 character.
@@ -23,6 +25,43 @@ const STRUCTURED_PROPERTY_NAMES = ['org', 'adr'];
 /** They describe the card's other properties, or are read with them. */
 const SYNTAX_PROPERTY_NAMES = ['version', 'n', ...LABEL_PROPERTY_NAMES, 'xAbadr', 'xAbShowAs'];
 const BOOKKEEPING_PROPERTY_NAMES = ['photo', 'logo', 'sound', 'key', 'uid', 'xAbuid', 'rev', 'prodid'];
+
+/**
+ * @param {object} property A property parsed by vcf, which stores a parameter without a name as a type.
+ * @param {string} type In lowercase.
+ */
+function hasType(property, type) {
+  return [property.type].flat().includes(type);
+}
+
+function decodeTransferEncoding(property) {
+  const value = property.valueOf() ?? '';
+  const isQuotedPrintable = /quoted-printable/i.test(property.encoding) || hasType(property, 'quoted-printable');
+  return isQuotedPrintable
+    ? new TextDecoder(property.charset).decode(isomorphicEncode(quotedPrintable.decode(value)))
+    : value;
+}
+
+function unescapeText(text) {
+  return text.replace(/\\([n,;:\\])/gi, (_match, character) => (/n/i.test(character) ? '\n' : character)).trim();
+}
+
+/**
+ * @param {object} property A property parsed by vcf.
+ * @returns {string} Its text.
+ */
+function decodeProperty(property) {
+  return unescapeText(decodeTransferEncoding(property).replace(/\r\n/g, '\n'));
+}
+
+/**
+ * @param {object} property A structured property parsed by vcf, such as N.
+ * @returns {string[]} The text of each component.
+ */
+function decodeComponents(property) {
+  const matches = `${decodeTransferEncoding(property)};`.matchAll(COMPONENT_PATTERN);
+  return Array.from(matches, ([, component]) => unescapeText(component));
+}
 
 function getPriority(property) {
   const isMobile = hasType(property, 'cell') || hasType(property, 'iphone');

@@ -15,7 +15,7 @@ import {IMPORT_FIELDS} from '../file/columnMatching';
 
 const FIELD_OPTIONS = [null, ...IMPORT_FIELDS];
 
-/** @param {import('../file/parseTable').Column} column */
+/** @param {import('../file/buildTable').Column} column */
 export function getColumnTitle({title, index}) {
   return title || strings.clientImport.columns.formatUntitled(index + 1);
 }

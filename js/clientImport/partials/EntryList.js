@@ -2,15 +2,14 @@ import {FlashList} from '@shopify/flash-list';
 import {partition} from 'es-toolkit';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {ChipRow} from '../../components/ChipRow';
+import {Text} from '../../components/Text';
 import {strings} from '../../strings';
 import {CONTENT_COLUMN_STYLE, SPACING} from '../../theme';
 import {listAdditionWarnings} from '../listEntryRemarks';
 import {EntryRow} from './EntryRow';
-import {SelectionBar} from './SelectionBar';
-
-const SCROLL_ANCHORING = {disabled: true};
 
 /** Returns the non-empty lists of the preview. */
 function groupEntries({additions, duplicates, invalidEntries}) {
@@ -20,6 +19,28 @@ function groupEntries({additions, duplicates, invalidEntries}) {
     {key: 'duplicates', entries: partition(duplicates, entry => entry.duplicate.hasUnrecordedAllergy).flat()},
     {key: 'invalidEntries', entries: invalidEntries},
   ].filter(group => group.entries.length > 0);
+}
+
+function SelectionBar({selection, additionCount}) {
+  const {formatSummary, selectAll, deselectAll} = strings.clientImport.selection;
+  const selectedCount = selection.selectedEntries.size;
+  const isAllSelected = selectedCount === additionCount;
+  return (
+    <View style={styles.selectionBar}>
+      <Text variant="label" color="onSurfaceVariant" style={styles.selectionSummary}>
+        {formatSummary(selectedCount, additionCount)}
+      </Text>
+      {!selection.isLimited && (
+        <Button
+          label={isAllSelected ? deselectAll : selectAll}
+          variant="text"
+          isCompact
+          onPress={() => selection.setAllSelected(!isAllSelected)}
+          style={styles.selectionButton}
+        />
+      )}
+    </View>
+  );
 }
 
 /** The entries of `plan`, one group at a time, below `children`. */
@@ -66,7 +87,7 @@ export function EntryList({plan, selection, choices, isTable, children}) {
       renderItem={renderEntry}
       keyExtractor={entry => String(entry.number)}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maintainVisibleContentPosition={{disabled: true}}
     />
   );
 }
@@ -74,4 +95,7 @@ export function EntryList({plan, selection, choices, isTable, children}) {
 const styles = StyleSheet.create({
   header: {...CONTENT_COLUMN_STYLE, gap: SPACING.sm, paddingVertical: SPACING.sm},
   item: {...CONTENT_COLUMN_STYLE, paddingBottom: SPACING.sm},
+  selectionBar: {flexDirection: 'row', alignItems: 'center'},
+  selectionSummary: {flex: 1},
+  selectionButton: {marginVertical: -SPACING.sm, marginRight: -SPACING.md},
 });

@@ -1,10 +1,34 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {ProgressBar} from 'react-native-paper';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Footer} from '../../components/Footer';
 import {getSaveErrorMessage} from '../../components/getSaveErrorMessage';
 import {Notice} from '../../components/Notice';
+import {useToast} from '../../components/ToastProvider';
 import {strings} from '../../strings';
+import {RADII} from '../../theme';
+
+export function ImportProgress({status, doneCount, totalCount}) {
+  const showToast = useToast();
+  const {titles, formatProgress, inProgress} = strings.clientImport.saving;
+  const title = titles[status];
+
+  // A failure could not be shown once the screen is closed.
+  usePreventRemove(true, () => showToast(inProgress));
+
+  return (
+    <EmptyState
+      icon={status === 'saving' ? 'tray-arrow-down' : 'undo'}
+      title={title}
+      message={formatProgress(doneCount, totalCount)}>
+      <View style={styles.progressTrack}>
+        <ProgressBar aria-label={title} animatedValue={doneCount / totalCount} style={styles.progressBar} />
+      </View>
+    </EmptyState>
+  );
+}
 
 /** @param {{writeState: import('../useImportWrites').WriteState, onUndo: () => void}} props */
 export function ImportResult({writeState: {status, clients, keptCount, error}, onUndo}) {
@@ -34,3 +58,8 @@ export function ImportResult({writeState: {status, clients, keptCount, error}, o
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  progressTrack: {width: 240, height: 8},
+  progressBar: {height: 8, borderRadius: RADII.pill},
+});
