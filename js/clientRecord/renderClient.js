@@ -3,8 +3,7 @@ import {isFlagged, listAllergyDetails, listReactions} from '../domain/allergies'
 import {CLIENT_FIELDS, listClientFields} from '../domain/clientFields';
 import {formatLongDate} from '../domain/dates';
 import {strings} from '../strings';
-import {html} from './html';
-import {renderFields} from './renderFields';
+import {html, renderFields} from './html';
 
 function renderWarning(title, lines) {
   return html`

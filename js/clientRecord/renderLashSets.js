@@ -1,18 +1,42 @@
 import {compact, partition} from 'es-toolkit';
 import {formatLongDate} from '../domain/dates';
-import {getSetTitle, getSetTypeLabel, getVisitLabel} from '../domain/setSummary';
-import {listTrays} from '../lashMap/trays';
-import {isMapEmpty} from '../lashMap/zones';
 import {listFieldValues, listSectionFields} from '../domain/lashSetFields';
+import {getSetTitle, getSetTypeLabel, getVisitLabel} from '../domain/setSummary';
+import {getViewBox} from '../lashMap/geometry/canvas';
+import {createMapShapes} from '../lashMap/geometry/mapShapes';
+import {listTrays} from '../lashMap/trays';
+import {EYES, isMapEmpty} from '../lashMap/zones';
 import {strings} from '../strings';
-import {html} from './html';
-import {renderFields} from './renderFields';
-import {renderMap} from './renderMap';
+import {LIGHT_MAP_COLORS} from '../theme/lashMapColors';
+import {html, renderFields} from './html';
 
 const [PARAGRAPH_FIELDS, LINE_FIELDS] = partition(
   listSectionFields('lift', 'glue', 'details', 'extras', 'notes', 'reaction'),
   field => field.isMultiline,
 );
+
+function renderAttribute([name, value]) {
+  const hyphenatedName = name.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`);
+  return html` ${hyphenatedName}="${value}"`;
+}
+
+function renderShape({element, attributes, text, children = []}) {
+  return html`<${element} ${Object.entries(attributes).map(renderAttribute)}>${text}${children.map(renderShape)}</${element}>`;
+}
+
+/**
+ * @param {import('../lashMap/zones').LashMap} map
+ * @returns {import('./html').HtmlFragment} Both eyes as inline SVG, from the same shapes as the screens.
+ */
+function renderMap(map) {
+  const shapes = createMapShapes(map, {variant: 'detail', colors: LIGHT_MAP_COLORS});
+  return html`
+    <figure>
+      <svg viewBox="${getViewBox(EYES)}">${shapes.map(renderShape)}</svg>
+      <figcaption>${EYES.map(eye => html`<span>${strings.lashMap.eyeNames[eye]}</span>`)}</figcaption>
+    </figure>
+  `;
+}
 
 function renderMapWithLengths(map) {
   const trayFields = listTrays(map).flatMap(({name, groups}) =>

@@ -3,9 +3,19 @@ import {useExclusiveAction} from '../components/useExclusiveAction';
 import {useAccount, useIsFirstSync, usePlatform} from '../context';
 import {getToday} from '../domain/dates';
 import {strings} from '../strings';
-import {formatRecordFileName} from './formatRecordFileName';
 import {renderClientRecord} from './renderClientRecord';
 import {PAGE_LAYOUT} from './renderStyleSheet';
+
+const RESERVED_CHARACTER_PATTERN = /[\s/\\:*?"<>|#%]+/g;
+
+// At 4 bytes for each code point, the file name stays under the 255 bytes that file systems allow.
+const MAX_NAME_LENGTH = 50;
+
+/** @returns {string} The name of the PDF file, without the characters of `clientName` that are special in a path. */
+function formatRecordFileName(clientName) {
+  const codePoints = Array.from(clientName.replace(RESERVED_CHARACTER_PATTERN, ' '));
+  return strings.clientRecord.formatFileName(codePoints.slice(0, MAX_NAME_LENGTH).join('').trim());
+}
 
 /**
  * @param {string} clientId
