@@ -42,7 +42,7 @@ export function AllergyBanner({client}) {
   const columnStyle = useColumnStyle();
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
   const {title, noDetails} = strings.common.allergy;
-  const {showAll, showLess} = strings.allergies;
+  const {showAll, showLess} = strings.common;
   const detailsList = listAllergyDetails(client);
   const fullText = detailsList.join('\n') || noDetails;
   // Null while the user has expanded the banner.

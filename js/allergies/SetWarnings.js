@@ -1,3 +1,4 @@
+import {groupBy} from 'es-toolkit';
 import {useMemo} from 'react';
 import {IconCaption} from '../components/IconCaption';
 import {Notice} from '../components/Notice';
@@ -13,7 +14,7 @@ import {describeReaction} from './describeReaction';
  * @property {Partial<import('../Types').LashSet>} lashSet A saved set, or the editor's values with the set's `id`.
  */
 
-function describeSource({line, reaction}) {
+function describeSource({source: {line, reaction}}) {
   return reaction ? describeReaction(reaction) : strings.allergies.formatQuotedLine(line);
 }
 
@@ -43,10 +44,9 @@ function useWarnings({client, records, lashSet}) {
  */
 export function SetWarnings({placement, ...props}) {
   const warnings = useWarnings(props).filter(warning => !placement || warning.placement === placement);
-  return [...new Set(warnings.map(getTitle))].map(title => {
-    const sentences = warnings.filter(warning => getTitle(warning) === title).map(({source}) => describeSource(source));
-    return <Notice key={title} icon="alert" title={title} message={sentences.join('\n')} />;
-  });
+  return Object.entries(groupBy(warnings, getTitle)).map(([title, titleWarnings]) => (
+    <Notice key={title} icon="alert" title={title} message={titleWarnings.map(describeSource).join('\n')} />
+  ));
 }
 
 /**
@@ -61,7 +61,7 @@ export function SetWarningSummary(props) {
       icon="alert"
       color="error"
       maxFontScale={MAX_PINNED_WARNING_FONT_SCALE}
-      text={`${getTitle(warning)}. ${describeSource(warning.source)}`}
+      text={`${getTitle(warning)}. ${describeSource(warning)}`}
     />
   ) : null;
 }

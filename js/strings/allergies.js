@@ -1,6 +1,4 @@
 export const allergies = {
-  showAll: 'Show all',
-  showLess: 'Show less',
   warningTitles: {glue: 'Check this glue', products: 'Check these products'},
   implications: {
     cyanoacrylate: 'Extension glues contain cyanoacrylate, sensitive ones too',
