@@ -1,6 +1,7 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {usePlatform} from '../context';
 import {getSaveErrorMessage} from './getSaveErrorMessage';
+import {useExclusiveAction} from './useExclusiveAction';
 
 /**
  * The store write that ends a form. `runWrite` ignores a second call unless the first one failed, so that a double tap
@@ -14,26 +15,19 @@ import {getSaveErrorMessage} from './getSaveErrorMessage';
  */
 export function useSingleWrite() {
   const {haptics} = usePlatform();
-  const hasStartedWriteRef = useRef(false);
+  const {runExclusive, isLockedRef} = useExclusiveAction({isSingleUse: true});
   const [writeError, setWriteError] = useState(null);
 
   async function runWrite(writeRecord, onSuccess) {
-    if (hasStartedWriteRef.current) {
-      return;
+    const completedWrite = await runExclusive(async () => {
+      setWriteError(null);
+      return {result: await writeRecord()};
+    }).catch(error => setWriteError(getSaveErrorMessage(error)));
+    if (completedWrite) {
+      haptics.triggerSuccess();
+      await onSuccess(completedWrite.result);
     }
-    hasStartedWriteRef.current = true;
-    setWriteError(null);
-    let result;
-    try {
-      result = await writeRecord();
-    } catch (error) {
-      hasStartedWriteRef.current = false;
-      setWriteError(getSaveErrorMessage(error));
-      return;
-    }
-    haptics.triggerSuccess();
-    await onSuccess(result);
   }
 
-  return {runWrite, writeError, hasStartedWriteRef};
+  return {runWrite, writeError, hasStartedWriteRef: isLockedRef};
 }
