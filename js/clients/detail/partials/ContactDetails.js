@@ -60,11 +60,6 @@ export function ContactCard({client}) {
   );
 }
 
-const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', gap: SPACING.xs},
-  action: {borderRadius: 14},
-});
-
 /**
  * A long press shows the numbers and addresses themselves.
  *
@@ -96,3 +91,8 @@ export function ContactActions({client}) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', gap: SPACING.xs},
+  action: {borderRadius: 14},
+});

@@ -16,15 +16,16 @@ import {RADII, SPACING, useTheme} from '../../../theme';
 import {ReadFailedNotice} from '../../partials/ReadFailedNotice';
 
 const CARD_GAP = 10;
-const SKELETON_BLOCK_NAMES = ['heading', 'title', 'map', 'summary'];
+// The heading, the title, the map and the summary.
+const SKELETON_BLOCKS = [{width: '55%', height: 12}, {width: '35%', height: 20}, {flex: 1}, {width: '50%', height: 16}];
 
 /** The shape of the last set's card. The read takes a few frames, in which a spinner would only flicker. */
 function LastSetSkeleton() {
   const {colors} = useTheme();
   return (
     <Card accessible role="progressbar" aria-label={strings.common.loading} style={styles.skeleton}>
-      {SKELETON_BLOCK_NAMES.map(blockName => (
-        <View key={blockName} style={[styles.block, styles[blockName], {backgroundColor: colors.surfaceVariant}]} />
+      {SKELETON_BLOCKS.map((blockStyle, blockIndex) => (
+        <View key={blockIndex} style={[styles.skeletonBlock, blockStyle, {backgroundColor: colors.surfaceVariant}]} />
       ))}
     </Card>
   );
@@ -127,11 +128,7 @@ const styles = StyleSheet.create({
   row: {paddingBottom: CARD_GAP},
   header: {gap: CARD_GAP, paddingTop: SPACING.xs},
   skeleton: {gap: SPACING.sm, height: 234, paddingVertical: SPACING.lg},
-  block: {borderRadius: RADII.photo},
-  heading: {width: '55%', height: 12},
-  title: {width: '35%', height: 20},
-  map: {flex: 1},
-  summary: {width: '50%', height: 16},
+  skeletonBlock: {borderRadius: RADII.photo},
   noSets: {alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xl},
   noSetsMessage: {maxWidth: 280},
 });
