@@ -1,12 +1,19 @@
-import {useFocusEffect} from '@react-navigation/native';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
+import {Button} from '../../components/Button';
+import {useConfirmation} from '../../components/ConfirmationProvider';
+import {EmptyState} from '../../components/EmptyState';
+import {Footer} from '../../components/Footer';
+import {LoadingState} from '../../components/LoadingState';
+import {ReadFailedState} from '../../components/ReadFailedState';
 import {useAccount, useClient, useClientRecords} from '../../context';
 import {getToday} from '../../domain/dates';
+import {strings} from '../../strings';
+import {getDraftRouteParams} from '../getDraftRouteParams';
 import {createInitialFields} from './createInitialFields';
-import {DraftConflict} from './partials/DraftConflict';
 import {EditorScreen} from './partials/EditorScreen';
 import {SetForm} from './partials/SetForm';
-import {UnavailableState} from './partials/UnavailableState';
+import {useDiscardDraft} from './useSetDraft';
 
 /**
  * @returns {Partial<import('../../Types').LashSet> | null} The saved set, or the initial fields of a new one. It stays
@@ -33,6 +40,66 @@ function useBaseSet({status, lashSets}, {lashSetId, repeatSetId}) {
     }, [savedSet]),
   );
   return baseSet;
+}
+
+/** The store holds one draft, so an earlier one is continued or discarded before another set is edited. */
+function DraftConflict({draft, onDiscarded}) {
+  const navigation = useNavigation();
+  const client = useClient(draft.clientId);
+  const discardDraft = useDiscardDraft();
+  const requestConfirmation = useConfirmation();
+  const {title, formatMessage, continueDraft, discard, discardConfirmation} = strings.sets.draftConflict;
+
+  function openDraft() {
+    navigation.replace('SetEditor', getDraftRouteParams(draft));
+  }
+
+  async function handleDiscard() {
+    const isConfirmed = await requestConfirmation({
+      icon: 'trash-can-outline',
+      title: discardConfirmation.title,
+      message: discardConfirmation.formatMessage(client?.name, draft.addedPhotos.length),
+      confirmLabel: discardConfirmation.confirm,
+      cancelLabel: discardConfirmation.cancel,
+      isDestructive: true,
+    });
+    if (isConfirmed && (await discardDraft())) {
+      onDiscarded();
+    }
+  }
+
+  return (
+    <>
+      <EmptyState icon="pencil-outline" title={title} message={formatMessage(client?.name, draft.addedPhotos.length)} />
+      <Footer>
+        <Button label={discard} variant="destructiveText" onPress={handleDiscard} />
+        <Button label={continueDraft} onPress={openDraft} />
+      </Footer>
+    </>
+  );
+}
+
+/** @param {{status: 'loading' | 'failed' | 'deleted', onRetry: () => void}} props */
+function UnavailableState({status, onRetry}) {
+  const navigation = useNavigation();
+  const discardDraft = useDiscardDraft();
+
+  async function closeEditor() {
+    await discardDraft();
+    navigation.popToTop();
+  }
+
+  if (status === 'loading') {
+    return <LoadingState />;
+  }
+  if (status === 'failed') {
+    return <ReadFailedState title={strings.sets.editor.loadFailed.title} onRetry={onRetry} />;
+  }
+  return (
+    <EmptyState icon="trash-can-outline" tone="neutral" {...strings.sets.editor.deleted}>
+      <Button label={strings.sets.editor.backToClients} onPress={closeEditor} />
+    </EmptyState>
+  );
 }
 
 /**

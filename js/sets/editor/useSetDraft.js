@@ -6,7 +6,21 @@ import {useDiscardConfirmation} from '../../components/useDiscardConfirmation';
 import {useAccount, useDraftPhotos} from '../../context';
 import {areMapsEqual} from '../../lashMap/compareMaps';
 import {strings} from '../../strings';
-import {useDiscardDraft} from './useDiscardDraft';
+
+/** @returns {() => Promise<boolean>} Discards the draft and shows any failure. Resolves with whether it succeeded. */
+export function useDiscardDraft() {
+  const {store} = useAccount();
+  const showToast = useToast();
+  return useCallback(async () => {
+    try {
+      await store.discardDraft();
+      return true;
+    } catch (error) {
+      showToast(getSaveErrorMessage(error));
+      return false;
+    }
+  }, [store, showToast]);
+}
 
 /** Takes the map that the Map editor wrote to the draft. Its name fills a style name that the user has not typed. */
 function useEditedMap({getValues, setValue}) {

@@ -1,33 +1,55 @@
 import {zipObject} from 'es-toolkit';
+import {memo} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {AllergyBanner} from '../../../allergies/AllergyBanner';
+import {PatchTestLine} from '../../../allergies/PatchTestStatus';
+import {ReactionNotices} from '../../../allergies/ReactionNotices';
 import {FirstUseNotice, SetWarnings, SetWarningSummary} from '../../../allergies/SetWarnings';
+import {AllergyCheckLine} from '../../../components/AllergyCheckLine';
 import {Button} from '../../../components/Button';
 import {Footer} from '../../../components/Footer';
 import {IconButton} from '../../../components/IconButton';
+import {NoteQuote} from '../../../components/NoteQuote';
 import {Notice} from '../../../components/Notice';
 import {useIsLargeText} from '../../../components/Screen';
 import {ScrollContent} from '../../../components/ScrollContent';
+import {useToday} from '../../../components/useToday';
 import {useRecentValues} from '../../../context';
+import {listHealthLabels} from '../../../domain/consultation';
 import {LASH_SET_FIELDS} from '../../../domain/lashSetFields';
-import {isLift} from '../../../domain/setSummary';
+import {formatSetAge, isLift} from '../../../domain/setSummary';
 import {SetPhotosField} from '../../../photos/SetPhotosField';
 import {strings} from '../../../strings';
 import {FirstSyncNotice} from '../../../syncStatus/FirstSyncProgress';
+import {joinDetails} from '../../joinDetails';
 import {useDeleteLashSet} from '../../useDeleteLashSet';
 import {createFieldsToSave, isFieldKept, listDroppedFields} from '../formValues';
 import {useSetForm} from '../useSetForm';
-import {ClientReminders} from './ClientReminders';
-import {DetailFields, GlueFields} from './DetailFields';
 import {EditorScreen} from './EditorScreen';
 import {LiftCard, TintCard} from './LiftFields';
 import {MapCard} from './MapCard';
-import {SetTextField} from './SetTextField';
-import {StyleFields} from './StyleFields';
+import {DetailFields, GlueFields, SetTextField, StyleFields} from './SetTextFields';
 import {TypeFields} from './TypeFields';
 
 const WARNING_FIELD_NAMES = ['type', 'visitType', 'styleName', 'glue', 'products', 'map', 'lift', 'tint'];
+
+/** What to know before starting: safety first, then the note of `lastSet` and the client's preferences. */
+const ClientReminders = memo(({client, records, lastSet}) => {
+  const today = useToday();
+  const healthText = joinDetails(listHealthLabels(client, today));
+  const {formatLastTime, preferences} = strings.sets.editor;
+  return (
+    <>
+      <ReactionNotices records={records} />
+      <AllergyCheckLine client={client} records={records} />
+      {healthText !== '' && <Notice tone="neutral" icon="clipboard-pulse-outline" message={healthText} />}
+      <PatchTestLine records={records} />
+      {lastSet?.notes && <NoteQuote label={formatLastTime(formatSetAge(lastSet.date, today))} text={lastSet.notes} />}
+      {client.preferences && <NoteQuote label={preferences} text={client.preferences} />}
+    </>
+  );
+});
 
 /** Renders `Warning` for the values that a save would keep, as they are typed, without rendering the rest of the form. */
 function LiveWarning({Warning, control, savedSet, ...warningProps}) {

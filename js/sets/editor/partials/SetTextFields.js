@@ -1,20 +1,61 @@
 import {chunk, partition} from 'es-toolkit';
 import {Fragment, memo, useState} from 'react';
-import {useWatch} from 'react-hook-form';
+import {useController, useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
-import {listSectionFields} from '../../../domain/lashSetFields';
+import {DateField} from '../../../components/DateField';
+import {FormTextField} from '../../../components/FormTextField';
+import {LASH_SET_FIELDS, listSectionFields} from '../../../domain/lashSetFields';
 import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
+import {createDateRules, createFieldRules, isIntegerField} from '../formValues';
 import {FieldRow} from './FieldRow';
-import {SetTextField} from './SetTextField';
 import {Suggestions} from './Suggestions';
 
 const COLUMN_RATIOS = [1, 1];
 
+/** The text or integer field `name` of a set, as its definition describes it. Takes the props of `FormTextField`. */
+export function SetTextField({name, ...fieldProps}) {
+  const field = LASH_SET_FIELDS[name];
+  return (
+    <FormTextField
+      name={name}
+      label={field.label}
+      placeholder={field.placeholder}
+      suffix={field.unit}
+      multiline={field.isMultiline}
+      inputMode={isIntegerField(field) ? 'numeric' : 'text'}
+      enterKeyHint={field.isMultiline ? undefined : 'done'}
+      autoComplete="off"
+      rules={createFieldRules(name)}
+      {...field.inputProps}
+      {...fieldProps}
+    />
+  );
+}
+
 function getNextKeyProps(form, nextFieldName) {
   return {enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(nextFieldName)};
 }
+
+export const StyleFields = memo(({form, recentValues, savedDate}) => {
+  const {control} = form;
+  const {field, fieldState} = useController({control, name: 'date', rules: createDateRules(savedDate)});
+  return (
+    <>
+      <FieldRow widthRatios={[0, 1]}>
+        <DateField
+          label={LASH_SET_FIELDS.date.label}
+          value={field.value}
+          error={fieldState.error?.message}
+          onChange={field.onChange}
+        />
+        <SetTextField control={control} name="styleName" />
+      </FieldRow>
+      <Suggestions form={form} name="styleName" values={recentValues.styleName} />
+    </>
+  );
+});
 
 function BatchOffer({form, batchesByGlue}) {
   const glue = useWatch({control: form.control, name: 'glue'}).trim();
