@@ -1,5 +1,6 @@
 import {appState} from './appState';
 import {backButton} from './backButton';
+import {camera} from './camera';
 import {clipboard} from './clipboard';
 import {createConnectivity} from './connectivity';
 import {datePicker} from './datePicker';
@@ -7,12 +8,15 @@ import {deviceAuthentication} from './deviceAuthentication';
 import {deviceInfo} from './deviceInfo';
 import {documentPicker} from './documentPicker';
 import {haptics} from './haptics';
+import {imageConverter} from './imageConverter';
 import {keepAwake} from './keepAwake';
 import {linking} from './linking';
 import {createLogger} from './logger';
 import {createWebSocket, httpTransport} from './network';
 import {pdfPrinter} from './pdfPrinter';
-import {photoAdapters} from './photoAdapters';
+import {photoFiles} from './photoFiles';
+import {photoLibrary} from './photoLibrary';
+import {photoTransfer} from './photoTransfer';
 import {recentsPrivacy} from './recentsPrivacy';
 import {share} from './share';
 import {splashScreen} from './splashScreen';
@@ -28,9 +32,9 @@ import {viewCapture} from './viewCapture';
  */
 export function createDeviceAdapters({apiUrl}) {
   return {
-    ...photoAdapters,
     appState,
     backButton,
+    camera,
     clipboard,
     connectivity: createConnectivity(apiUrl),
     createStorage,
@@ -41,11 +45,15 @@ export function createDeviceAdapters({apiUrl}) {
     documentPicker,
     haptics,
     httpTransport,
+    imageConverter,
     keepAwake,
     linking,
     listDatabaseNames,
     logger: createLogger(createStorage('errorLog')),
     pdfPrinter,
+    photoFiles,
+    photoLibrary,
+    photoTransfer,
     recentsPrivacy,
     share,
     splashScreen,

@@ -6,8 +6,7 @@ import {fitContainer} from 'react-native-zoom-toolkit';
 import {strings} from '../../strings';
 import {RADII, SPACING, useTheme} from '../../theme';
 import {useLayoutSize} from '../useLayoutSize';
-import {FocusRing, OverlayLabel, ShutterFlash, ThirdsGrid} from './ViewfinderOverlays';
-import {ZoomPresets} from './ZoomPresets';
+import {FocusRing, OverlayLabel, ShutterFlash, ThirdsGrid, ZoomPresets} from './ViewfinderOverlays';
 
 /** Frames the preview in `children` at the photo's aspect ratio. A tap focuses and a pinch zooms. */
 export function Viewfinder({zoom, maxZoom, photoCount, hint, statusMessage, onZoomChange, onFocus, children}) {

@@ -2,9 +2,12 @@ import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {ReduceMotion, useAnimatedStyle, useSharedValue, withDelay, withTiming} from 'react-native-reanimated';
 import {Text} from '../../components/Text';
-import {ANIMATION_DURATION_MS, RADII, SHADOWS, SPACING, useTheme} from '../../theme';
+import {Touchable} from '../../components/Touchable';
+import {strings} from '../../strings';
+import {ANIMATION_DURATION_MS, MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING, useTheme} from '../../theme';
 import {PHOTO_COLORS} from '../../theme/photoColors';
 
+const ZOOM_PRESETS = [1, 2, 3];
 const RING_SIZE = 72;
 const RING_VISIBLE_MS = 1500;
 const TIMING = {duration: ANIMATION_DURATION_MS};
@@ -51,6 +54,36 @@ export function ShutterFlash() {
   return <Animated.View style={[StyleSheet.absoluteFill, {backgroundColor: colors.background}, animatedStyle]} />;
 }
 
+/** One-handed zoom. The highest preset at or below `zoom` is selected, and shows the exact value. */
+export function ZoomPresets({zoom, maxZoom, onChange}) {
+  const {colors} = useTheme();
+  const presets = ZOOM_PRESETS.filter(preset => preset <= maxZoom);
+  const selectedPreset = presets.findLast(preset => preset <= zoom);
+
+  if (presets.length < 2) {
+    return null;
+  }
+  return (
+    <View role="radiogroup" aria-label={strings.photos.camera.zoom} style={styles.presets}>
+      {presets.map(preset => {
+        const isSelected = preset === selectedPreset;
+        return (
+          <Touchable
+            key={preset}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(preset)}
+            style={[styles.preset, isSelected && {backgroundColor: colors.primary}]}>
+            <Text variant="chip" color={isSelected ? 'onPrimary' : 'onSurface'} maxFontSizeMultiplier={1.2}>
+              {strings.photos.camera.formatZoom(isSelected ? zoom : preset)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
 /** A short message that floats at the top of a photo. */
 export function OverlayLabel({text}) {
   return (
@@ -63,6 +96,22 @@ export function OverlayLabel({text}) {
 }
 
 const styles = StyleSheet.create({
+  presets: {
+    position: 'absolute',
+    bottom: SPACING.md,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    padding: 3,
+    borderRadius: RADII.pill,
+    backgroundColor: PHOTO_COLORS.scrim,
+  },
+  preset: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: RADII.pill,
+  },
   label: {
     position: 'absolute',
     top: SPACING.md,
