@@ -4,6 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../components/Button';
 import {Footer} from '../components/Footer';
 import {LegalLinks} from '../components/LegalLinks';
+import {Logo} from '../components/Logo';
 import {Screen} from '../components/Screen';
 import {ScreenHeader} from '../components/ScreenHeader';
 import {ScrollContent} from '../components/ScrollContent';
@@ -11,10 +12,8 @@ import {Text} from '../components/Text';
 import {useToast} from '../components/ToastProvider';
 import {usePlatform, useUser} from '../context';
 import {strings} from '../strings';
-import {SPACING} from '../theme';
-import {BuyButton} from './partials/BuyButton';
+import {SPACING, useTheme} from '../theme';
 import {OutcomeNotice} from './partials/OutcomeNotice';
-import {PaywallHero} from './partials/PaywallHero';
 import {PlanComparison} from './partials/PlanComparison';
 import {usePaywallState} from './usePaywallState';
 
@@ -22,6 +21,8 @@ import {usePaywallState} from './usePaywallState';
 const MIN_FULL_LAYOUT_HEIGHT = 740;
 const TOP_ALIGNED_LAYOUT_HEIGHT = 844;
 const MAX_COLUMN_WIDTH = 480;
+
+const {paywall} = strings.billing;
 
 /**
  * Leaves the Paywall once the account has Pro, whether from a purchase, a late approval or another device.
@@ -48,11 +49,68 @@ function useCloseOnActivation(nextRoute) {
   }, [haptics, isPro, navigation, nextRoute, showToast]);
 }
 
+/** @param {{limit?: 'clients' | 'sets', isCompact: boolean}} props `isCompact` omits the logo on a short screen. */
+function PaywallHero({limit = 'none', isCompact}) {
+  const {colors} = useTheme();
+  const {title, reason} = paywall.headings[limit];
+  return (
+    <View style={styles.hero}>
+      {!isCompact && (
+        <View style={[styles.logoTile, {backgroundColor: colors.brand}]}>
+          <Logo size={84} />
+        </View>
+      )}
+      <Text role="heading" variant={isCompact ? 'headline' : 'screenTitle'} isCentered maxFontSizeMultiplier={1.5}>
+        {title}
+      </Text>
+      <Text variant={isCompact ? 'caption' : 'input'} color="onSurfaceVariant" isCentered style={styles.message}>
+        {reason} {paywall.benefit}
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * The Paywall's main button. After an unverified payment it repeats the verification, not the payment.
+ *
+ * @param {object} props
+ * @param {import('./usePaywallState').ProductState} props.product
+ * @param {import('./purchases').PurchaseOutcome} [props.outcome]
+ * @param {'buy' | 'restore' | 'verify' | null} props.runningAction
+ * @param {(actionName: 'buy' | 'verify') => void} props.onAction
+ */
+function BuyButton({product, outcome, runningAction, onAction}) {
+  const isRestoring = runningAction === 'restore';
+
+  if (runningAction && !isRestoring) {
+    return <Button label={paywall.buying} isLoading />;
+  }
+  if (outcome === 'pending') {
+    return <Button label={paywall.awaitingApproval} isDisabled />;
+  }
+  if (outcome === 'unverified') {
+    return <Button label={paywall.retryVerification} isDisabled={isRestoring} onPress={() => onAction('verify')} />;
+  }
+  if (product.isLoading) {
+    return <Button label={paywall.loadingPrice} isLoading />;
+  }
+  if (!product.displayPrice) {
+    return <Button label={strings.common.retry} icon="refresh" onPress={product.reloadProduct} />;
+  }
+  return (
+    <Button
+      label={paywall.formatBuyLabel(product.displayPrice)}
+      isDisabled={isRestoring}
+      onPress={() => onAction('buy')}
+    />
+  );
+}
+
 function SubscriptionTerms() {
   return (
     <View>
       <Text variant="caption" color="onSurfaceVariant" isCentered>
-        {strings.billing.paywall.renewalTerms}
+        {paywall.renewalTerms}
       </Text>
       <LegalLinks />
     </View>
@@ -96,6 +154,9 @@ export function PaywallScreen({route}) {
 }
 
 const styles = StyleSheet.create({
+  hero: {alignItems: 'center', gap: SPACING.md},
+  logoTile: {marginBottom: SPACING.xs, padding: SPACING.sm, borderRadius: 28},
+  message: {maxWidth: 330},
   content: {gap: SPACING.lg, maxWidth: MAX_COLUMN_WIDTH},
   footer: {gap: SPACING.xs, maxWidth: MAX_COLUMN_WIDTH},
   notice: {marginBottom: SPACING.sm},

@@ -1,3 +1,4 @@
+import {groupBy} from 'es-toolkit';
 import {useState} from 'react';
 import {Avatar} from '../../components/Avatar';
 import {Icon} from '../../components/Icon';
@@ -10,6 +11,8 @@ import {PhotoThumbnail} from '../../photos/PhotoThumbnail';
 import {strings} from '../../strings';
 import {useRecovery} from '../../syncStatus/useRecovery';
 import {ActionRow} from './SummaryRow';
+
+/** @typedef {import('../../Types').UnsyncedItem & {recordIds: string[]}} ItemGroup */
 
 // An import can leave thousands of items in the queue.
 const MAX_ROW_COUNT = 30;
@@ -24,6 +27,24 @@ const ENTITY_ICONS = {
   formPhoto: 'file-document-outline',
   photo: 'image-multiple-outline',
 };
+
+function getGroupKey({entity, recordId, op, state, clientId}) {
+  return op === 'upload' && state === 'pending' ? `${entity}:${clientId}` : recordId;
+}
+
+/**
+ * Merges the pending uploads of each client into one item, which has the first `errorCode` among them. A rejected
+ * upload stays separate, for its recovery action.
+ *
+ * @param {import('../../Types').UnsyncedItem[]} items
+ * @returns {ItemGroup[]}
+ */
+export function groupUnsyncedItems(items) {
+  return Object.values(groupBy(items, getGroupKey)).map(group => ({
+    ...(group.find(item => item.errorCode) ?? group[0]),
+    recordIds: group.map(item => item.recordId),
+  }));
+}
 
 function getItemTitle({entity, op, clientName, recordIds}) {
   return op === 'delete'
@@ -91,7 +112,7 @@ function UnsyncedItemRow({item}) {
   return item.entity === 'savedMap' ? <RejectedSavedMapRow item={item} /> : <RejectedItemRow item={item} />;
 }
 
-/** @param {{title: string, items: import('../groupUnsyncedItems').ItemGroup[]}} props */
+/** @param {{title: string, items: ItemGroup[]}} props */
 export function UnsyncedItemList({title, items}) {
   if (items.length === 0) {
     return null;
