@@ -17,16 +17,8 @@ export function useDeleteLashSet() {
   const {offerWarningReview} = useAllergyPrompts();
 
   return async function deleteLashSet(lashSet, photoCount, onDeleted) {
-    const {title, formatMessage, confirm, cancel} = strings.sets.deletion;
-    const isConfirmed = await requestConfirmation({
-      icon: 'trash-can-outline',
-      title,
-      message: formatMessage(formatLongDate(lashSet.date), photoCount),
-      confirmLabel: confirm,
-      cancelLabel: cancel,
-      isDestructive: true,
-    });
-    if (!isConfirmed) {
+    const texts = strings.sets.formatDeleteConfirmation(formatLongDate(lashSet.date), photoCount);
+    if (!(await requestConfirmation({...texts, icon: 'trash-can-outline', isDestructive: true}))) {
       return;
     }
     try {

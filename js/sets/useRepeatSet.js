@@ -15,9 +15,8 @@ export function useRepeatSet(clientId) {
   const requestConfirmation = useConfirmation();
 
   function confirmSecondSet() {
-    const {title, formatMessage, confirm} = strings.sets.repeatToday;
-    const message = formatMessage(store.getClient(clientId).name);
-    return requestConfirmation({icon: 'repeat', title, message, confirmLabel: confirm});
+    const texts = strings.sets.formatRepeatConfirmation(store.getClient(clientId).name);
+    return requestConfirmation({...texts, icon: 'repeat'});
   }
 
   return async function repeatSet(lashSetId) {

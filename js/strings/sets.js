@@ -46,12 +46,11 @@ export const sets = {
     formatDecrease: name => `Shorter ${name.toLowerCase()} time`,
     formatIncrease: name => `Longer ${name.toLowerCase()} time`,
   },
-  repeatToday: {
+  formatRepeatConfirmation: clientName => ({
     title: 'Add a second set today?',
-    formatMessage: clientName =>
-      `${clientName} already has a set today. To change that one, open it and tap Edit instead.`,
-    confirm: 'Add another set',
-  },
+    message: `${clientName} already has a set today. To change that one, open it and tap Edit instead.`,
+    confirmLabel: 'Add another set',
+  }),
   allergyCheck: {
     label: 'Last asked about allergies',
     notChecked: 'Allergies not checked',
@@ -83,7 +82,7 @@ export const sets = {
       photoCount > 0
         ? `What you changed here won’t be saved, and the ${formatCount(photoCount, 'photo')} you added will be deleted.`
         : 'What you changed in this set won’t be saved.',
-    loadFailed: {title: 'Couldn’t open this set'},
+    loadFailed: 'Couldn’t open this set',
     deleted: {title: 'No longer in your book', message: 'This set or its client was deleted on another device.'},
     backToClients: 'Back to clients',
   },
@@ -100,24 +99,24 @@ export const sets = {
     },
     continueDraft: 'Continue that set',
     discard: 'Discard it',
-    discardConfirmation: {
-      title: 'Discard the unfinished set?',
-      formatMessage: (clientName = 'that client', photoCount) => {
-        const photos = photoCount > 0 ? `, and the ${formatCount(photoCount, 'photo')} you added will be deleted` : '';
-        return `What you entered for ${clientName} and haven’t saved will be lost${photos}. It can’t be undone.`;
-      },
-      confirm: 'Discard set',
-      cancel: 'Keep it',
+    formatConfirmation: (clientName = 'that client', photoCount) => {
+      const photos = photoCount > 0 ? `, and the ${formatCount(photoCount, 'photo')} you added will be deleted` : '';
+      return {
+        title: 'Discard the unfinished set?',
+        message: `What you entered for ${clientName} and haven’t saved will be lost${photos}. It can’t be undone.`,
+        confirmLabel: 'Discard set',
+        cancelLabel: 'Keep it',
+      };
     },
   },
-  deletion: {
-    title: 'Delete this set?',
-    formatMessage: (date, photoCount) => {
-      const photos = photoCount > 0 ? ` and its ${formatCount(photoCount, 'photo')}` : '';
-      return `This deletes the set of ${date}${photos} from all your devices. It can’t be undone.`;
-    },
-    confirm: 'Delete set',
-    cancel: 'Keep set',
+  formatDeleteConfirmation: (date, photoCount) => {
+    const photos = photoCount > 0 ? ` and its ${formatCount(photoCount, 'photo')}` : '';
+    return {
+      title: 'Delete this set?',
+      message: `This deletes the set of ${date}${photos} from all your devices. It can’t be undone.`,
+      confirmLabel: 'Delete set',
+      cancelLabel: 'Keep set',
+    };
   },
   draft: {
     title: 'Unfinished set',

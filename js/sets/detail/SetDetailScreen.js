@@ -17,7 +17,7 @@ function MissingSetState({status, onRetry, onBack}) {
     <>
       <ScreenHeader />
       {status === 'loading' && <LoadingState />}
-      {status === 'failed' && <ReadFailedState title={strings.sets.editor.loadFailed.title} onRetry={onRetry} />}
+      {status === 'failed' && <ReadFailedState title={strings.sets.editor.loadFailed} onRetry={onRetry} />}
       {status === 'ready' && (
         <EmptyState icon="trash-can-outline" tone="neutral" title={deleted.title} message={deleted.message}>
           <Button label={deleted.action} onPress={onBack} />

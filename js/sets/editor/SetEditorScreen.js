@@ -48,21 +48,15 @@ function DraftConflict({draft, onDiscarded}) {
   const client = useClient(draft.clientId);
   const discardDraft = useDiscardDraft();
   const requestConfirmation = useConfirmation();
-  const {title, formatMessage, continueDraft, discard, discardConfirmation} = strings.sets.draftConflict;
+  const {title, formatMessage, continueDraft, discard, formatConfirmation} = strings.sets.draftConflict;
 
   function openDraft() {
     navigation.replace('SetEditor', getDraftRouteParams(draft));
   }
 
   async function handleDiscard() {
-    const isConfirmed = await requestConfirmation({
-      icon: 'trash-can-outline',
-      title: discardConfirmation.title,
-      message: discardConfirmation.formatMessage(client?.name, draft.addedPhotos.length),
-      confirmLabel: discardConfirmation.confirm,
-      cancelLabel: discardConfirmation.cancel,
-      isDestructive: true,
-    });
+    const texts = formatConfirmation(client?.name, draft.addedPhotos.length);
+    const isConfirmed = await requestConfirmation({...texts, icon: 'trash-can-outline', isDestructive: true});
     if (isConfirmed && (await discardDraft())) {
       onDiscarded();
     }
@@ -79,7 +73,7 @@ function DraftConflict({draft, onDiscarded}) {
   );
 }
 
-/** @param {{status: 'loading' | 'failed' | 'deleted', onRetry: () => void}} props */
+/** Shown without a form: the records are loading, their read failed, or the set or its client has been deleted. */
 function UnavailableState({status, onRetry}) {
   const navigation = useNavigation();
   const discardDraft = useDiscardDraft();
@@ -93,7 +87,7 @@ function UnavailableState({status, onRetry}) {
     return <LoadingState />;
   }
   if (status === 'failed') {
-    return <ReadFailedState title={strings.sets.editor.loadFailed.title} onRetry={onRetry} />;
+    return <ReadFailedState title={strings.sets.editor.loadFailed} onRetry={onRetry} />;
   }
   return (
     <EmptyState icon="trash-can-outline" tone="neutral" {...strings.sets.editor.deleted}>
@@ -122,7 +116,7 @@ export function SetEditorScreen({route}) {
       {conflictingDraft ? (
         <DraftConflict draft={conflictingDraft} onDiscarded={() => setConflictingDraft(null)} />
       ) : (
-        <UnavailableState status={records.status === 'ready' ? 'deleted' : records.status} onRetry={records.retry} />
+        <UnavailableState status={records.status} onRetry={records.retry} />
       )}
     </EditorScreen>
   );

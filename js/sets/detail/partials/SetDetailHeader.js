@@ -49,7 +49,6 @@ export function SetDetailHeader({client, lashSet, photoCount, onEdit, onRecordRe
   const deleteLashSet = useDeleteLashSet();
   const hasMap = !isMapEmpty(lashSet.map);
   const closeSheet = () => setVisibleSheet(null);
-
   const handleDelete = () => deleteLashSet(lashSet, photoCount, onRemoved);
 
   const {share, reaction, move} = strings.setDetail;

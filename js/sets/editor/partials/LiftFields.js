@@ -17,26 +17,33 @@ import {strings} from '../../../strings';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../../theme';
 import {FieldRow} from './FieldRow';
 
-const LIFT_PROPERTIES = SCHEMAS.Lift.properties;
-const TINT_PROPERTIES = SCHEMAS.Tint.properties;
 const SHIELD_SIZES = ['S', 'M', 'M1', 'M2', 'L'];
 // The first step of an empty duration goes here, near the times that manufacturers give.
 const FIRST_DURATION_MIN = 6;
 
-/** The controller of the object field `name`, whose property `textName` is typed text. */
-function useObjectField({control, name, textName, maxLength}) {
-  const validate = value => createMaxLengthRule(maxLength)(value?.[textName]);
+/** The controller of the object field `name`, whose properties are the typed text `textName` and durations. */
+function useObjectField({control, name, schema, textName}) {
+  const validate = value => createMaxLengthRule(schema.properties[textName].maxLength)(value?.[textName]);
   const {field, fieldState} = useController({control, name, rules: {validate}});
   const changeProperty = (propertyName, value) => field.onChange({...field.value, [propertyName]: value});
-  const textFieldProps = {
-    ref: field.ref,
-    value: field.value?.[textName] ?? '',
-    error: fieldState.error?.message,
-    autoComplete: 'off',
-    enterKeyHint: 'done',
-    onChangeText: text => changeProperty(textName, text),
+  return {
+    value: field.value,
+    changeValue: field.onChange,
+    changeProperty,
+    textFieldProps: {
+      ref: field.ref,
+      value: field.value?.[textName] ?? '',
+      error: fieldState.error?.message,
+      autoComplete: 'off',
+      enterKeyHint: 'done',
+      onChangeText: text => changeProperty(textName, text),
+    },
+    getStepperProps: propertyName => ({
+      minutes: field.value?.[propertyName],
+      limits: schema.properties[propertyName],
+      onChange: minutes => changeProperty(propertyName, minutes),
+    }),
   };
-  return {value: field.value, changeValue: field.onChange, changeProperty, textFieldProps};
 }
 
 /** A step below `limits.minimum` empties the duration. */
@@ -63,32 +70,15 @@ function DurationStepper({name, label = name, minutes = null, limits, onChange, 
 }
 
 export const LiftCard = memo(({control, isRemovable}) => {
-  const {maxLength} = LIFT_PROPERTIES.shieldSize;
-  const {value, changeValue, changeProperty, textFieldProps} = useObjectField({
-    control,
-    name: 'lift',
-    textName: 'shieldSize',
-    maxLength,
-  });
-  const shieldSize = value?.shieldSize;
+  const lift = useObjectField({control, name: 'lift', schema: SCHEMAS.Lift, textName: 'shieldSize'});
+  const shieldSize = lift.value?.shieldSize;
   const [isTypingShield, setIsTypingShield] = useState(false);
   const isOtherShield = isTypingShield || (Boolean(shieldSize) && !SHIELD_SIZES.includes(shieldSize));
   const {shield, otherShield, shieldPlaceholder, lifting, setting, remove} = strings.sets.lift;
 
   function selectShield(size) {
     setIsTypingShield(false);
-    changeProperty('shieldSize', size === shieldSize ? null : size);
-  }
-
-  function renderStepper(name, propertyName) {
-    return (
-      <DurationStepper
-        name={name}
-        minutes={value?.[propertyName]}
-        limits={LIFT_PROPERTIES[propertyName]}
-        onChange={minutes => changeProperty(propertyName, minutes)}
-      />
-    );
+    lift.changeProperty('shieldSize', size === shieldSize ? null : size);
   }
 
   return (
@@ -120,16 +110,16 @@ export const LiftCard = memo(({control, isRemovable}) => {
           placeholder={shieldPlaceholder}
           autoFocus={isTypingShield}
           onFocus={() => setIsTypingShield(true)}
-          {...textFieldProps}
+          {...lift.textFieldProps}
         />
       )}
       <FieldRow widthRatios={[1, 1]}>
-        {renderStepper(lifting, 'liftingDurationMin')}
-        {renderStepper(setting, 'settingDurationMin')}
+        <DurationStepper name={lifting} {...lift.getStepperProps('liftingDurationMin')} />
+        <DurationStepper name={setting} {...lift.getStepperProps('settingDurationMin')} />
       </FieldRow>
-      {isRemovable && value && (
+      {isRemovable && lift.value && (
         <View style={styles.removeButton}>
-          <IconButton icon="close" label={remove} color="onSurfaceVariant" onPress={() => changeValue(null)} />
+          <IconButton icon="close" label={remove} color="onSurfaceVariant" onPress={() => lift.changeValue(null)} />
         </View>
       )}
     </Card>
@@ -137,22 +127,16 @@ export const LiftCard = memo(({control, isRemovable}) => {
 });
 
 export const TintCard = memo(({control}) => {
-  const {maxLength} = TINT_PROPERTIES.shade;
-  const {value, changeValue, changeProperty, textFieldProps} = useObjectField({
-    control,
-    name: 'tint',
-    textName: 'shade',
-    maxLength,
-  });
+  const tint = useObjectField({control, name: 'tint', schema: SCHEMAS.Tint, textName: 'shade'});
   // Restored when the switch is turned on again.
   const [previousTint, setPreviousTint] = useState(null);
   const {label} = LASH_SET_FIELDS.tint;
   const {shade, shadePlaceholder, tintTime} = strings.sets.lift;
-  const isOn = value !== null;
+  const isOn = tint.value !== null;
 
   function toggleTint() {
-    setPreviousTint(value);
-    changeValue(isOn ? null : (previousTint ?? {}));
+    setPreviousTint(tint.value);
+    tint.changeValue(isOn ? null : (previousTint ?? {}));
   }
 
   return (
@@ -164,14 +148,12 @@ export const TintCard = memo(({control}) => {
       {isOn && (
         <View style={styles.tintFields}>
           <FieldRow widthRatios={[1, 1]}>
-            <TextField label={shade} placeholder={shadePlaceholder} {...textFieldProps} />
+            <TextField label={shade} placeholder={shadePlaceholder} {...tint.textFieldProps} />
             <DurationStepper
               name={label}
               label={tintTime}
-              minutes={value.durationMin}
-              limits={TINT_PROPERTIES.durationMin}
-              onChange={minutes => changeProperty('durationMin', minutes)}
               style={styles.tintStepper}
+              {...tint.getStepperProps('durationMin')}
             />
           </FieldRow>
         </View>
