@@ -1,5 +1,4 @@
 import {useCallback, useEffect, useState} from 'react';
-import {isConnectionError} from '../api/ApiError';
 import {useAccount, usePlatform} from '../context';
 import {strings} from '../strings';
 import {getBackoffDelayMs} from '../sync/backoff';
@@ -38,10 +37,7 @@ export function usePhotoUri({id, url}, variant) {
         const loadedUri = await photoCache.loadPhotoUri({id, url}, variant, controller.signal);
         return loadedUri ? {id, uri: loadedUri} : {id, failureMessage: strings.photos.uploadErrors.file_missing};
       } catch (error) {
-        // Offline, the retries of one gallery screen would displace every other entry of the log.
-        if (!isConnectionError(error)) {
-          logger.logError('load photo', error);
-        }
+        logger.logError('load photo', error);
         return {id, failureMessage: describeDownloadError(error)};
       }
     }

@@ -13,11 +13,7 @@ import {getDefaultPair, replaceInPair} from './comparison';
 
 function createStripItem({photo, lashSet, photoIndex}) {
   const date = formatLongDate(lashSet.date);
-  return {
-    photo,
-    label: strings.photos.compare.formatCandidate(date, photoIndex + 1),
-    caption: date,
-  };
+  return {photo, label: strings.photos.compare.formatCandidate(date, photoIndex + 1), caption: date};
 }
 
 /** Saves or shares the view of `imageRef`, once the full files of both photos are in it. */
