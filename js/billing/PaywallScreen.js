@@ -76,7 +76,7 @@ function PaywallHero({limit = 'none', isCompact}) {
  * @param {object} props
  * @param {import('./usePaywallState').ProductState} props.product
  * @param {import('./purchases').PurchaseOutcome} [props.outcome]
- * @param {'buy' | 'restore' | 'verify' | null} props.runningAction
+ * @param {import('./purchaseHooks').ActionName | null} props.runningAction
  * @param {(actionName: 'buy' | 'verify') => void} props.onAction
  */
 function BuyButton({product, outcome, runningAction, onAction}) {

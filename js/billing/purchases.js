@@ -35,13 +35,6 @@ function applyTimeout(promise, timeoutMs) {
   });
 }
 
-function reportBillingError({logger}, error) {
-  if (error.code !== 'canceled') {
-    logger.logError('buy or restore', error);
-  }
-  return OUTCOMES_BY_BILLING_ERROR[error.code] ?? 'failed';
-}
-
 async function verifyStatus({billing, api, store, logger}, {state, billingProvider, receipt}) {
   if (state !== 'purchased') {
     return state === 'pending' ? 'pending' : 'notSubscribed';
@@ -55,6 +48,18 @@ async function verifyStatus({billing, api, store, logger}, {state, billingProvid
   } catch (error) {
     logger.logError('verify purchase', error);
     return OUTCOMES_BY_API_ERROR[error.code] ?? 'unverified';
+  }
+}
+
+/** Verifies the status with which a prompt of the app store ends. */
+async function verifyPrompt(services, prompt) {
+  try {
+    return await verifyStatus(services, await applyTimeout(prompt, PROMPT_TIMEOUT_MS));
+  } catch (error) {
+    if (error.code !== 'canceled') {
+      services.logger.logError('buy or restore', error);
+    }
+    return OUTCOMES_BY_BILLING_ERROR[error.code] ?? 'failed';
   }
 }
 
@@ -82,10 +87,7 @@ export function loadProduct({billing, logger}) {
  */
 export async function buyPro(services) {
   const {accountId} = services.store.getUser();
-  const outcome = await applyTimeout(services.billing.purchase(accountId), PROMPT_TIMEOUT_MS).then(
-    status => verifyStatus(services, status),
-    error => reportBillingError(services, error),
-  );
+  const outcome = await verifyPrompt(services, services.billing.purchase(accountId));
   return outcome === 'notSubscribed' ? 'failed' : outcome;
 }
 
@@ -96,10 +98,7 @@ export async function buyPro(services) {
  * @returns {Promise<PurchaseOutcome>} Never rejects.
  */
 export function restorePro(services) {
-  return applyTimeout(services.billing.restore(), PROMPT_TIMEOUT_MS).then(
-    status => verifyStatus(services, status),
-    error => reportBillingError(services, error),
-  );
+  return verifyPrompt(services, services.billing.restore());
 }
 
 /**

@@ -1,6 +1,5 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {Notice} from '../../components/Notice';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {strings} from '../../strings';
 
 const APPEARANCES = {
@@ -20,10 +19,6 @@ const APPEARANCES = {
 /** @param {{outcome: keyof APPEARANCES, isPinned?: boolean, style?: object}} props */
 export function OutcomeNotice({outcome, isPinned, style}) {
   const {title, message} = strings.billing.outcomes[outcome];
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
-
+  useAnnouncement(`${title}. ${message}`);
   return <Notice title={title} message={message} isPinned={isPinned} style={style} {...APPEARANCES[outcome]} />;
 }
