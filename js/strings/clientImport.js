@@ -2,6 +2,12 @@ import {formatCount} from './formatCount';
 
 const formatClientCount = clientCount => formatCount(clientCount, 'client');
 
+/** "Title: text", or `text` alone when `title` is empty. */
+function formatLabeledText({title, text}) {
+  const label = /[?:]$/.test(title) ? title : `${title}:`;
+  return title ? `${label} ${text}` : text;
+}
+
 export const clientImport = {
   title: 'Import clients',
   chooseFile: 'Choose a file',
@@ -95,7 +101,7 @@ export const clientImport = {
     rev: 'Time of last edit',
     prodid: 'Exporting app',
   },
-  formatLabeledNote: (label, text) => (/[?:]$/.test(label) ? `${label} ${text}` : `${label}: ${text}`),
+  formatLabeledText,
   dateOrder: {
     formatQuestion: date => `Which day is ${date}?`,
     formatScope: title => `Every date under “${title}” is read the same way.`,

@@ -5,7 +5,6 @@ import {countCodePoints, foldText, normalizeText} from '../../domain/text';
 import {strings} from '../../strings';
 import {parseDate} from '../file/importDates';
 import {readExportedId} from './clientIds';
-import {formatLabeledText} from './labeledText';
 import {readAllergy, readExportedAllergy} from './readAllergy';
 import {readContactField} from './readContactField';
 import {readHealth} from './readHealth';
@@ -23,6 +22,8 @@ import {readHealth} from './readHealth';
  * @property {string[]} truncatedFields
  * @property {'missing_name' | 'invalid_card' | 'summary_row' | null} errorCode Why it cannot be imported.
  */
+
+const {formatLabeledText} = strings.clientImport;
 
 const CLIENT_PROPERTIES = SCHEMAS.ClientFields.properties;
 const SET_PROPERTIES = SCHEMAS.LashSetFields.properties;

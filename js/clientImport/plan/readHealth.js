@@ -1,8 +1,10 @@
 import {partition} from 'es-toolkit';
 import {SCHEMAS} from '../../api/generated/constants';
 import {isAffirmativeAnswer} from '../../domain/allergies';
+import {strings} from '../../strings';
 import {joinTitleWords} from '../file/columnMatching';
-import {formatLabeledText} from './labeledText';
+
+const {formatLabeledText} = strings.clientImport;
 
 const HEALTH_CONDITIONS = SCHEMAS.ClientFields.properties.healthConditions.items.enum;
 
