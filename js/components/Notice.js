@@ -12,13 +12,23 @@ import {useAnnouncement} from './useAnnouncement';
  *
  * @param {object} props
  * @param {string} props.message
+ * @param {string} [props.messageLabel] The accessibility label of `message`, when it differs.
  * @param {string} [props.title]
  * @param {string} [props.icon]
  * @param {import('./tones').Tone} [props.tone]
  * @param {{label: string, onPress: () => void}} [props.action]
  * @param {boolean} [props.isPinned] Limits the font scale of a notice that does not scroll.
  */
-export function Notice({message, title, icon = 'alert-circle-outline', tone = 'error', action, isPinned, style}) {
+export function Notice({
+  message,
+  messageLabel,
+  title,
+  icon = 'alert-circle-outline',
+  tone = 'error',
+  action,
+  isPinned,
+  style,
+}) {
   const {colors} = useTheme();
   const {background, foreground} = TONES[tone];
   const isStacked = useIsLargeText() && Boolean(action);
@@ -34,7 +44,7 @@ export function Notice({message, title, icon = 'alert-circle-outline', tone = 'e
             {title}
           </Text>
         )}
-        <Text variant="caption" color={foreground} maxFontSizeMultiplier={maxFontScale}>
+        <Text aria-label={messageLabel} variant="caption" color={foreground} maxFontSizeMultiplier={maxFontScale}>
           {message}
         </Text>
       </View>

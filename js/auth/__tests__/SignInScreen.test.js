@@ -39,6 +39,18 @@ async function renderExpiredSession() {
   return app;
 }
 
+test('the address of the kept records can wrap before "@" and "."', async () => {
+  await renderExpiredSession();
+
+  expect(screen.getByText('technician\u200B@example\u200B.com')).toBeVisible();
+});
+
+test('screen readers get the plain address of the kept records', async () => {
+  await renderExpiredSession();
+
+  expect(screen.getByLabelText('technician@example.com')).toBeVisible();
+});
+
 test('Remove deletes the kept records', async () => {
   const {fakeStorage} = await renderExpiredSession();
 

@@ -9,6 +9,11 @@ import {strings} from '../../strings';
 
 const keptStrings = strings.auth.keptStore;
 
+/** @returns {string} `email` with a zero-width space before each "@" and ".", so that a line breaks there. */
+function insertBreakOpportunities(email) {
+  return email.replace(/[@.]/g, '\u200B$&');
+}
+
 /**
  * Names the records that an expired session left on the device, and offers to remove them.
  *
@@ -17,6 +22,7 @@ const keptStrings = strings.auth.keptStore;
 export function KeptStoreNotice({keptStore: {accountId, email, hasUnsyncedWork}}) {
   const sessionManager = useSessionManager();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const wrappableEmail = insertBreakOpportunities(email);
   const closeSheet = () => setIsSheetVisible(false);
   const removeStore = () => sessionManager.removeKeptStore(accountId);
   return (
@@ -25,7 +31,8 @@ export function KeptStoreNotice({keptStore: {accountId, email, hasUnsyncedWork}}
         tone="neutral"
         icon="book-lock-outline"
         title={keptStrings.title}
-        message={email}
+        message={wrappableEmail}
+        messageLabel={email}
         action={{label: keptStrings.remove, onPress: () => setIsSheetVisible(true)}}
       />
       <Sheet
@@ -34,7 +41,9 @@ export function KeptStoreNotice({keptStore: {accountId, email, hasUnsyncedWork}}
         icon="cellphone-remove"
         tone="error"
         onDismiss={closeSheet}>
-        <Text color="onSurfaceVariant">{keptStrings.formatMessage(email)}</Text>
+        <Text aria-label={keptStrings.formatMessage(email)} color="onSurfaceVariant">
+          {keptStrings.formatMessage(wrappableEmail)}
+        </Text>
         {hasUnsyncedWork ? (
           <>
             <Notice tone="warning" icon="cloud-off-outline" message={keptStrings.unsyncedWarning} />
