@@ -5,6 +5,8 @@ import {Text} from './Text';
 import {TONES} from './tones';
 import {Touchable} from './Touchable';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const VARIANT_COLORS = {
   primary: {background: 'primary', foreground: 'onPrimary'},
   tonal: TONES.primary,
@@ -53,8 +55,14 @@ export function Button({
       style={[styles.button, isCompact && styles.compact, {backgroundColor: colors[background]}, style]}
       {...pressableProps}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={foreground} />}
       <Text variant="button" color={foreground} isCentered maxFontSizeMultiplier={maxFontScale} style={styles.label}>
+        {/* A text that wraps takes the full width, so only an icon inside it stays next to its first word. */}
+        {icon && !isLoading && (
+          <>
+            <Icon allowFontScaling name={icon} size={18} color={foreground} />
+            {NO_BREAK_SPACE}
+          </>
+        )}
         {label}
       </Text>
     </Touchable>
