@@ -58,8 +58,8 @@ export function TextField({label, error, prefix, suffix, maxHeight, style, onFoc
 const styles = StyleSheet.create({
   input: {
     flex: 1,
+    alignSelf: 'stretch',
     minWidth: 0,
-    minHeight: 46,
     paddingHorizontal: 0,
     paddingVertical: SPACING.md,
     fontFamily: TEXT_VARIANTS.input.fontFamily,

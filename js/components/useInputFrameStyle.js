@@ -1,13 +1,17 @@
-import {StyleSheet} from 'react-native';
-import {RADII, SPACING, useTheme} from '../theme';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {RADII, SPACING, TEXT_VARIANTS, useTheme} from '../theme';
+
+const BORDER_WIDTH = 1;
 
 /**
  * @param {{isFocused: boolean, hasError: boolean}} state
- * @returns {object[]} The style of the outlined box around an input.
+ * @returns {object[]} The style of the outlined box around an input. It is one line high at the user's text size.
  */
 export function useInputFrameStyle({isFocused, hasError}) {
   const {colors} = useTheme();
-  const frameStyle = [styles.frame, {backgroundColor: colors.surface, borderColor: colors.outline}];
+  const lineHeight = TEXT_VARIANTS.input.lineHeight * Math.max(useWindowDimensions().fontScale, 1);
+  const minHeight = lineHeight + 2 * (SPACING.md + BORDER_WIDTH);
+  const frameStyle = [styles.frame, {minHeight, backgroundColor: colors.surface, borderColor: colors.outline}];
   if (!isFocused && !hasError) {
     return frameStyle;
   }
@@ -21,9 +25,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    minHeight: 48,
     paddingHorizontal: SPACING.md,
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     borderRadius: RADII.input,
   },
 });
