@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -46,9 +46,7 @@ function ConsultationForm({client}) {
       <ScreenHeader isModal title={consultation.title} subtitle={client.name} />
       <ScrollContent>
         <Section title={consultation.health}>
-          <View style={styles.conditions}>
-            <HealthConditionChips control={control} />
-          </View>
+          <HealthConditionChips control={control} />
           <ClientTextField
             control={control}
             name="healthDetails"
@@ -77,6 +75,4 @@ export function ConsultationScreen({route}) {
 
 const styles = StyleSheet.create({
   section: {gap: SPACING.sm, paddingBottom: SPACING.lg},
-  // The last three chips then share a line on most phones.
-  conditions: {marginRight: -SPACING.sm},
 });
