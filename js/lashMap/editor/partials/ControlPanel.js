@@ -2,6 +2,7 @@ import {memo, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {TILE_INSET} from '../../../components/KeyTile';
+import {useIsLargeText} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useToastClearance} from '../../../components/ToastProvider';
 import {useBottomInset} from '../../../components/useBottomInset';
@@ -16,23 +17,24 @@ import {
   useTheme,
 } from '../../../theme';
 
-// The height of every mode's controls at the default text size, so that the eyes stay in place when the mode changes.
-const MIN_CONTENT_HEIGHT = 232;
-
-// An upright tablet has room for taller controls, with square keys.
+// Each fits the Lengths controls. Large text puts their steppers in two rows, and a tall window has square keys.
+const CONTENT_HEIGHTS = {regular: 232, largeText: 324, tall: 350};
 const MIN_TALL_WINDOW_HEIGHT = 1000;
-const TALL_CONTENT_HEIGHT = 340;
 
 const KEYPAD_MIN_WIDTH = 7 * MIN_TOUCH_SIZE - 2 * TILE_INSET;
 
-/** The panel at the bottom of the Map editor. It scrolls only when large text makes it taller than its space. */
+/**
+ * The panel at the bottom of the Map editor. Its height does not depend on `children`, so that the eyes keep their
+ * size and position in every mode. Taller controls scroll.
+ */
 export function ControlPanel({children}) {
   const {colors} = useTheme();
   const paddingBottom = useBottomInset(0);
   const windowSize = useWindowDimensions();
   const isTall = windowSize.height >= MIN_TALL_WINDOW_HEIGHT;
+  const textHeight = useIsLargeText() ? CONTENT_HEIGHTS.largeText : CONTENT_HEIGHTS.regular;
   const paddingHorizontal = Math.min(SPACING.lg, (windowSize.width - KEYPAD_MIN_WIDTH) / 2);
-  const [height, setHeight] = useState(MIN_CONTENT_HEIGHT);
+  const [height, setHeight] = useState(CONTENT_HEIGHTS.regular);
   useToastClearance(height - paddingBottom);
   return (
     <View
@@ -41,7 +43,8 @@ export function ControlPanel({children}) {
       <ScrollView
         persistentScrollbar
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, isTall && styles.tallContent, {paddingHorizontal}]}>
+        style={{height: isTall ? CONTENT_HEIGHTS.tall : textHeight}}
+        contentContainerStyle={[styles.content, {paddingHorizontal}, isTall && styles.tallContent]}>
         {children}
       </ScrollView>
     </View>
@@ -83,8 +86,8 @@ export function PanelHeader({editor, children}) {
 
 const styles = StyleSheet.create({
   panel: {flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet, boxShadow: SHADOWS.high},
-  content: {...CONTENT_COLUMN_STYLE, minHeight: MIN_CONTENT_HEIGHT, paddingVertical: 5},
-  tallContent: {minHeight: TALL_CONTENT_HEIGHT, gap: SPACING.xs, paddingVertical: SPACING.lg},
+  content: {...CONTENT_COLUMN_STYLE, flexGrow: 1, paddingVertical: 5},
+  tallContent: {maxWidth: 840, gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg},
   title: {flexShrink: 1},
   header: {flexDirection: 'row', alignItems: 'center', gap: TILE_INSET, minHeight: 46, marginRight: -TILE_INSET},
   headerContent: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
