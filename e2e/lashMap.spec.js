@@ -61,6 +61,31 @@ test('on an upright tablet the eyes do not move when a tray is added', async ({p
   expect(await leftEye.boundingBox()).toEqual(expectedBox);
 });
 
+test('on an upright tablet a preset tile fills the zones', async ({page, signIn}) => {
+  await signIn({clients: [NEW_CLIENT]});
+  await emulateDevice(page, DEVICES.tablet);
+  await openNewMap(page, 'Mara Vint');
+
+  await getRadio(page, 'Cat').click();
+
+  await expect(getRadio(page, 'Cat')).toBeChecked();
+  expect(await readLengths(page, 'Left eye')).toEqual([8, 9, 10, 11, 12, 13, 14, 12]);
+});
+
+test('with large text the eye area keeps its size when the mode changes', async ({page, signIn}) => {
+  await signIn({clients: [CLIENT_WITH_MAP]});
+  await openLastMap(page, 'Mara Vint');
+  await page.evaluate(() => window.emulateFontScale(2));
+  await expect(getRadio(page, 'Left eye')).toBeVisible();
+  const eyeArea = page.getByRole('group', {name: 'Lash map', exact: true});
+  const expectedBox = await eyeArea.boundingBox();
+
+  await getRadio(page, 'Freehand').click();
+
+  await expect(getButton(page, 'Clear')).toBeVisible();
+  expect(await eyeArea.boundingBox()).toEqual(expectedBox);
+});
+
 test('at 320 × 568 a zone of the second eye is edited without scrolling', async ({page, signIn}) => {
   await signIn({clients: [CLIENT_WITH_MAP]});
   await emulateDevice(page, DEVICES.small);

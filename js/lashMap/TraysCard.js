@@ -11,25 +11,32 @@ const REGULAR_TEXT = {variant: 'body', strongVariant: 'bodyStrong', nameWidth: 8
 const COMPACT_TEXT = {variant: 'caption', strongVariant: 'label', nameWidth: 72};
 
 /**
- * Lists the lashes to lay out for a map. It renders nothing for a map that needs none.
+ * Lists the lashes to lay out for a map.
  *
- * @param {{map: import('./zones').LashMap}} props
+ * @param {object} props
+ * @param {import('./zones').LashMap} props.map
+ * @param {boolean} [props.isPanel] Fills the parent's height. Without it, a map that needs no trays renders nothing.
  */
-export function TraysCard({map}) {
+export function TraysCard({map, isPanel = false}) {
   const {fontScale} = useWindowDimensions();
   // On a small phone, five lengths fit on one line only in the compact text.
   const isCompact = useIsSmallPhone();
   const {variant, strongVariant, nameWidth} = isCompact ? COMPACT_TEXT : REGULAR_TEXT;
   const minWidth = nameWidth * fontScale;
   const trays = listTrays(map);
-  if (trays.length === 0) {
+  if (trays.length === 0 && !isPanel) {
     return null;
   }
   return (
-    <Card style={isCompact ? styles.compactCard : styles.card}>
+    <Card style={[isCompact ? styles.compactCard : styles.card, isPanel && styles.panel]}>
       <Text role="heading" variant="cardTitle">
         {strings.lashMap.trays}
       </Text>
+      {trays.length === 0 && (
+        <Text color="onSurfaceVariant" isCentered style={styles.emptyText}>
+          {strings.lashMap.emptyTrays}
+        </Text>
+      )}
       {trays.flatMap(({name, groups}) =>
         groups.map(({label, value}, groupIndex) => (
           <View key={`${name} ${label}`} accessible style={styles.row}>
@@ -52,6 +59,8 @@ export function TraysCard({map}) {
 const styles = StyleSheet.create({
   card: {gap: SPACING.xs},
   compactCard: {gap: 1, paddingVertical: SPACING.sm},
+  panel: {flexGrow: 1},
+  emptyText: {marginVertical: 'auto', paddingBottom: SPACING.xl},
   // With large text the lengths move under their tray.
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs},
   lengths: {flex: 1, paddingLeft: SPACING.xs, textAlign: 'right'},

@@ -31,6 +31,7 @@ export const lashMap = {
   describeSection: section => `${describeIndexes(section)}, ${section.zone ? describeValues(section.zone) : 'empty'}`,
   describeEmptyZone: ({eye, index}) => `${EYE_NAMES[eye]}, zone ${index}, empty`,
   trays: 'Trays',
+  emptyTrays: 'The lashes to lay out appear here as you map.',
   layers: {
     formatFanSize: fanSize => (fanSize ? `${fanSize}D` : '1:1'),
     formatFans: fanSize => `${fanSize}D fans`,

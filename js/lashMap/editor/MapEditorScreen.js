@@ -14,7 +14,7 @@ import {EyeArea} from './partials/EyeArea';
 import {FreehandControls} from './partials/FreehandControls';
 import {LayerControls} from './partials/LayerControls';
 import {LengthControls} from './partials/LengthControls';
-import {PresetRow} from './partials/PresetRow';
+import {PresetPicker} from './partials/PresetPicker';
 import {STROKE_WIDTHS} from './strokeEdits';
 import {useMapDraft} from './useMapDraft';
 import {useMapEditor} from './useMapEditor';
@@ -89,7 +89,7 @@ export function MapEditorScreen({navigation, route}) {
     <Screen isWide={useIsTablet()}>
       <EditorHeader mode={mode} onModeChange={setMode} onDone={submitMap} />
       <Content>
-        <PresetRow editor={editor} />
+        <PresetPicker editor={editor} />
         <EyeArea editor={editor} mode={mode} strokeStyle={strokeStyle} />
       </Content>
       <ControlPanel>

@@ -12,10 +12,8 @@ import {EditableEye} from './EditableEye';
 
 const EYE_OPTIONS = EYES.map(eye => ({value: eye, label: strings.lashMap.eyeNames[eye]}));
 
-// An upright tablet has this much height to spare, and shows the trays under the eyes.
-const MIN_SPARE_HEIGHT = 300;
-// The eyes are centered together with a card of three trays, whatever the map holds, so a new tray moves nothing.
-const TYPICAL_TRAYS_HEIGHT = 124;
+// The height of a card of three trays. With less to spare under the eyes, the trays are left out.
+const MIN_TRAYS_HEIGHT = 132;
 
 const EyeSwitch = memo(({eye, applyEdit, onHeightChange}) => (
   <View style={styles.switch} onLayout={event => onHeightChange(event.nativeEvent.layout.height)}>
@@ -40,7 +38,7 @@ export function EyeArea({editor, ...eyeProps}) {
   const layout = areaSize && computeEyeLayout(areaSize, switchHeight);
   const isSingle = layout?.arrangement === 'single';
   const hasTrays =
-    layout?.arrangement === 'row' && areaSize.height - layout.eyeWidth / CELL_ASPECT_RATIO >= MIN_SPARE_HEIGHT;
+    layout?.arrangement === 'row' && areaSize.height - layout.eyeWidth / CELL_ASPECT_RATIO >= MIN_TRAYS_HEIGHT;
   const selectedEye = editor.state.zoneId.eye;
 
   return (
@@ -50,7 +48,6 @@ export function EyeArea({editor, ...eyeProps}) {
       style={styles.area}
       onLayout={event => setAreaSize(event.nativeEvent.layout)}>
       {isSingle && <EyeSwitch eye={selectedEye} applyEdit={editor.applyEdit} onHeightChange={setSwitchHeight} />}
-      {hasTrays && <View style={styles.spacer} />}
       {layout && (
         <View style={[styles.eyes, layout.arrangement === 'row' && styles.row]}>
           {(isSingle ? [selectedEye] : EYES).map(eye => (
@@ -59,8 +56,8 @@ export function EyeArea({editor, ...eyeProps}) {
         </View>
       )}
       {hasTrays && (
-        <ScrollView alwaysBounceVertical={false} style={styles.trays}>
-          <TraysCard map={editor.state.map} />
+        <ScrollView alwaysBounceVertical={false} style={styles.trays} contentContainerStyle={styles.traysContent}>
+          <TraysCard isPanel map={editor.state.map} />
         </ScrollView>
       )}
     </View>
@@ -70,8 +67,8 @@ export function EyeArea({editor, ...eyeProps}) {
 const styles = StyleSheet.create({
   area: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: EYE_GAP},
   switch: {alignSelf: 'stretch'},
-  spacer: {flexGrow: 1},
-  trays: {flexGrow: 1, flexBasis: TYPICAL_TRAYS_HEIGHT, alignSelf: 'stretch'},
+  trays: {flex: 1, alignSelf: 'stretch'},
+  traysContent: {flexGrow: 1},
   eyes: {gap: EYE_GAP},
   row: {flexDirection: 'row'},
 });

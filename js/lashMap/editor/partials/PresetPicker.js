@@ -1,0 +1,122 @@
+import {memo, useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {Chip} from '../../../components/Chip';
+import {ChipRow} from '../../../components/ChipRow';
+import {IconTile} from '../../../components/IconTile';
+import {useIsTablet} from '../../../components/Screen';
+import {Text} from '../../../components/Text';
+import {useToast} from '../../../components/ToastProvider';
+import {strings} from '../../../strings';
+import {MAX_BAR_FONT_SCALE, SPACING, useTheme} from '../../../theme';
+import {LashMapView} from '../../LashMapView';
+import {applyPreset, PRESET_KEYS} from '../../presets';
+import {MyMapsSheet} from '../../savedMaps/MyMapsSheet';
+import {getEditedMap} from '../editorState';
+import {choosePreset, chooseSavedMap, listMissingStrokes} from '../mapEdits';
+
+// A tablet window that is this many times as high as it is wide has room for the tiles above the eyes.
+const MIN_TILES_HEIGHT_RATIO = 1.3;
+
+const PRESET_MAPS = Object.fromEntries(
+  PRESET_KEYS.map(presetKey => [presetKey, applyPreset(null, presetKey, 'classic')]),
+);
+
+/** A picture above a label. Like a `Chip`, it is a radio button when `isSelected` is given. */
+function Tile({label, isSelected, onPress, children}) {
+  const {colors} = useTheme();
+  return (
+    <Card
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.tile, isSelected && {backgroundColor: colors.primary, borderColor: colors.primary}]}>
+      <View aria-hidden style={styles.picture}>
+        {children}
+      </View>
+      <Text
+        variant="chip"
+        color={isSelected ? 'onPrimary' : 'onSurface'}
+        isCentered
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+const PresetTiles = memo(({selectedKey, applyEdit, onMyMapsVisibleChange}) => (
+  <View style={styles.tiles}>
+    <Tile label={strings.lashMap.savedMaps.title} onPress={() => onMyMapsVisibleChange(true)}>
+      <IconTile icon="bookmark-outline" />
+    </Tile>
+    {PRESET_KEYS.map(presetKey => (
+      <Tile
+        key={presetKey}
+        label={strings.lashMap.presetNames[presetKey]}
+        isSelected={presetKey === selectedKey}
+        onPress={() => applyEdit(state => choosePreset(state, presetKey))}>
+        <LashMapView map={PRESET_MAPS[presetKey]} variant="thumbnail" />
+      </Tile>
+    ))}
+  </View>
+));
+
+const PresetChips = memo(({selectedKey, applyEdit, onMyMapsVisibleChange}) => (
+  <ChipRow isCentered>
+    <Chip
+      icon="bookmark-outline"
+      label={strings.lashMap.savedMaps.title}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      onPress={() => onMyMapsVisibleChange(true)}
+    />
+    {PRESET_KEYS.map(presetKey => (
+      <Chip
+        key={presetKey}
+        label={strings.lashMap.presetNames[presetKey]}
+        isSelected={presetKey === selectedKey}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        onPress={() => applyEdit(state => choosePreset(state, presetKey))}
+      />
+    ))}
+  </ChipRow>
+));
+
+/**
+ * "My maps" and the presets, as one scrolling row of chips, or as tiles with pictures on an upright tablet.
+ *
+ * @param {{editor: import('../useMapEditor').MapEditor}} props
+ */
+export function PresetPicker({editor: {state, applyEdit}}) {
+  const showToast = useToast();
+  const [isMyMapsVisible, setIsMyMapsVisible] = useState(false);
+  const {width, height} = useWindowDimensions();
+  const Choices = useIsTablet() && height / width >= MIN_TILES_HEIGHT_RATIO ? PresetTiles : PresetChips;
+
+  function selectSavedMap(savedMap, savedMaps) {
+    const nextState = chooseSavedMap(state, savedMap, savedMaps);
+    applyEdit(() => nextState);
+    if (listMissingStrokes(nextState.map, savedMap.map.strokes).length > 0) {
+      showToast(strings.lashMap.savedMaps.strokeLimit);
+    }
+  }
+
+  return (
+    <>
+      <Choices selectedKey={state.map.presetKey} applyEdit={applyEdit} onMyMapsVisibleChange={setIsMyMapsVisible} />
+      <MyMapsSheet
+        isVisible={isMyMapsVisible}
+        map={getEditedMap(state)}
+        onSelect={selectSavedMap}
+        onDismiss={() => setIsMyMapsVisible(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.md},
+  tile: {flexGrow: 1, flexBasis: '30%', gap: SPACING.xs, paddingHorizontal: 6, paddingVertical: 6},
+  picture: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
+});
