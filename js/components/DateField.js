@@ -6,12 +6,11 @@ import {formatLongDate, toCalendarDate} from '../domain/dates';
 import {strings} from '../strings';
 import {SPACING, useTheme} from '../theme';
 import {Button} from './Button';
-import {Field} from './Field';
+import {Field, useInputFrameStyle} from './Field';
 import {Icon} from './Icon';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
-import {useInputFrameStyle} from './useInputFrameStyle';
 import {useToday} from './useToday';
 
 /**

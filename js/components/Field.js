@@ -1,8 +1,10 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {SPACING} from '../theme';
+import {RADII, SPACING, TEXT_VARIANTS, useTheme} from '../theme';
 import {CaptionIcon} from './IconCaption';
 import {Text} from './Text';
 import {useAnnouncement} from './useAnnouncement';
+
+const BORDER_WIDTH = 1;
 
 /**
  * Puts a label above a form control and its error below it.
@@ -30,8 +32,33 @@ export function Field({label, error, style, children}) {
   );
 }
 
+/**
+ * @param {{isFocused: boolean, hasError: boolean}} state
+ * @returns {object[]} The style of the outlined box around an input. It is one line high at the user's text size.
+ */
+export function useInputFrameStyle({isFocused, hasError}) {
+  const {colors} = useTheme();
+  const lineHeight = TEXT_VARIANTS.input.lineHeight * Math.max(useWindowDimensions().fontScale, 1);
+  const minHeight = lineHeight + 2 * (SPACING.md + BORDER_WIDTH);
+  const frameStyle = [styles.frame, {minHeight, backgroundColor: colors.surface, borderColor: colors.outline}];
+  if (!isFocused && !hasError) {
+    return frameStyle;
+  }
+  // The inset shadow thickens the border without moving the text.
+  const borderColor = hasError ? colors.error : colors.primary;
+  return [frameStyle, {borderColor, boxShadow: `inset 0 0 0 1px ${borderColor}`}];
+}
+
 const styles = StyleSheet.create({
   field: {gap: 6},
   error: {flexDirection: 'row', gap: SPACING.xs},
   errorText: {flex: 1},
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    borderWidth: BORDER_WIDTH,
+    borderRadius: RADII.input,
+  },
 });

@@ -2,8 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {SPACING, useTheme} from '../theme';
 import {useDoubleTapGuard} from './DoubleTapGuard';
-import {useColumnStyle, useIsSmallPhone} from './Screen';
-import {useBottomInset} from './useBottomInset';
+import {useBottomInset, useColumnStyle, useIsSmallPhone} from './Screen';
 
 /** Holds a screen's main actions within thumb reach, above the keyboard. `style` applies to the column of children. */
 export function Footer({style, children}) {

@@ -1,6 +1,6 @@
 import {Portal} from 'react-native-paper';
 import {ConfirmationProvider} from './ConfirmationProvider';
-import {SheetBackground} from './SheetBackground';
+import {SheetBackground} from './Sheet';
 import {ToastProvider} from './ToastProvider';
 
 /** Renders the sheets and toasts of `children` above them. */

@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_COLUMN_STYLE, SPACING, useTheme} from '../theme';
 
@@ -34,6 +34,17 @@ export function Screen({color = 'background', isWide = false, children}) {
 /** @returns {import('react-native').ViewStyle} The width and side margins of the enclosing `Screen`'s content. */
 export function useColumnStyle() {
   return useContext(ColumnStyleContext);
+}
+
+/**
+ * The iOS inset includes a margin above the home indicator, while Android's navigation bar fills its inset.
+ *
+ * @param {number} contentPadding The bottom padding of a panel's content.
+ * @returns {number} The space that a panel at the bottom of the screen adds below that padding.
+ */
+export function useBottomInset(contentPadding) {
+  const {bottom} = useSafeAreaInsets();
+  return Platform.OS === 'android' ? bottom : Math.max(bottom - contentPadding, 0);
 }
 
 export function useIsSmallPhone() {

@@ -1,5 +1,5 @@
-import {useEffect, useState} from 'react';
-import {Keyboard, ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {createContext, useContext, useEffect, useState} from 'react';
+import {Keyboard, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useReanimatedKeyboardAnimation} from 'react-native-keyboard-controller';
 import {Modal, Portal} from 'react-native-paper';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
@@ -7,11 +7,41 @@ import {strings} from '../strings';
 import {ANIMATION_DURATION_MS, MAX_CONTENT_WIDTH, RADII, SPACING, useTheme} from '../theme';
 import {useDoubleTapGuard} from './DoubleTapGuard';
 import {IconTile} from './IconTile';
-import {useHiddenBackground} from './SheetBackground';
+import {useBottomInset} from './Screen';
 import {Text} from './Text';
-import {useBottomInset} from './useBottomInset';
 
 const SLIDE_DISTANCE = 120;
+
+const SetOpenSheetCountContext = createContext(() => {});
+
+/** Hides `children` from VoiceOver and TalkBack while one of their sheets is open, which Paper's `Modal` does not. */
+export function SheetBackground({children}) {
+  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const isHidden = openSheetCount > 0;
+  useDoubleTapGuard(openSheetCount);
+  return (
+    <SetOpenSheetCountContext value={setOpenSheetCount}>
+      <View
+        accessibilityElementsHidden={isHidden}
+        importantForAccessibility={isHidden ? 'no-hide-descendants' : 'auto'}
+        collapsable={false}
+        style={styles.background}>
+        {children}
+      </View>
+    </SetOpenSheetCountContext>
+  );
+}
+
+/** @param {boolean} isSheetOpen Hides the enclosing `SheetBackground` while it is true. */
+function useHiddenBackground(isSheetOpen) {
+  const setOpenSheetCount = useContext(SetOpenSheetCountContext);
+  useEffect(() => {
+    if (isSheetOpen) {
+      setOpenSheetCount(count => count + 1);
+      return () => setOpenSheetCount(count => count - 1);
+    }
+  }, [isSheetOpen, setOpenSheetCount]);
+}
 
 function SheetPanel({isVisible, title, icon, tone, children}) {
   const {colors} = useTheme();
@@ -92,6 +122,7 @@ export function Sheet({isVisible, onDismiss, ...panelProps}) {
 }
 
 const styles = StyleSheet.create({
+  background: {flex: 1},
   modal: {justifyContent: 'flex-end', marginBottom: 0},
   container: {alignSelf: 'center', flexShrink: 1, shadowOpacity: 0},
   panel: {flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet},

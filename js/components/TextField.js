@@ -1,9 +1,8 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {SPACING, TEXT_VARIANTS, useTheme} from '../theme';
-import {Field} from './Field';
+import {Field, useInputFrameStyle} from './Field';
 import {Text} from './Text';
-import {useInputFrameStyle} from './useInputFrameStyle';
 
 function Affix({text}) {
   return (

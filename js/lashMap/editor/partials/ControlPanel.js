@@ -2,10 +2,9 @@ import {memo, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {TILE_INSET} from '../../../components/KeyTile';
-import {useIsLargeText} from '../../../components/Screen';
+import {useBottomInset, useIsLargeText} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useToastClearance} from '../../../components/ToastProvider';
-import {useBottomInset} from '../../../components/useBottomInset';
 import {strings} from '../../../strings';
 import {
   CONTENT_COLUMN_STYLE,
