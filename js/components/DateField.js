@@ -22,7 +22,7 @@ import {useToday} from './useToday';
  * @param {(date: string) => void} props.onChange
  * @param {string} [props.error]
  */
-export function DateField({label, value, onChange, error, style}) {
+export function DateField({label, value, onChange, error}) {
   const {Picker, isDialog} = usePlatform().datePicker;
   const {colors} = useTheme();
   const today = useToday();
@@ -53,7 +53,7 @@ export function DateField({label, value, onChange, error, style}) {
   );
 
   return (
-    <Field label={label} error={error} style={style}>
+    <Field label={label} error={error}>
       <Touchable aria-label={`${label}: ${formattedValue}`} onPress={() => setIsOpen(true)} style={frameStyle}>
         <Icon name="calendar-blank-outline" size={20} color="onSurfaceVariant" />
         <Text variant="input" style={styles.value}>

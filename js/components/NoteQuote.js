@@ -15,22 +15,20 @@ const MAX_SHORT_TEXT_LENGTH = 100;
  * @param {string} props.label
  * @param {string} props.text
  * @param {string} [props.color] The color token of the bar and the label.
- * @param {boolean} [props.isExpandable] False inside a button, where a long text stays collapsed.
  */
-export function NoteQuote({label, text, color = 'primary', isExpandable = true, style}) {
+export function NoteQuote({label, text, color = 'primary'}) {
   const {colors} = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const isLong = text.length > MAX_SHORT_TEXT_LENGTH || text.split('\n').length > COLLAPSED_LINE_COUNT;
-  const isButton = isLong && isExpandable;
-  const Container = isButton ? Touchable : View;
-  const buttonProps = isButton ? {'aria-expanded': isExpanded, onPress: () => setIsExpanded(!isExpanded)} : {};
+  const Container = isLong ? Touchable : View;
+  const buttonProps = isLong ? {'aria-expanded': isExpanded, onPress: () => setIsExpanded(!isExpanded)} : {};
   return (
-    <Container style={[styles.quote, {borderColor: colors[color]}, style]} {...buttonProps}>
+    <Container style={[styles.quote, {borderColor: colors[color]}]} {...buttonProps}>
       <View style={styles.header}>
         <Text variant="label" color={color} style={styles.label}>
           {label}
         </Text>
-        {isButton && (
+        {isLong && (
           <Text variant="label" color="onSurfaceVariant">
             {isExpanded ? strings.common.showLess : strings.common.showAll}
           </Text>

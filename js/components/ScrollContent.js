@@ -1,4 +1,4 @@
-import {createContext, useContext, useImperativeHandle, useRef} from 'react';
+import {createContext, useContext, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -11,11 +11,10 @@ const FOCUSED_FIELD_OFFSET = 148;
 const ScrollViewRefContext = createContext(null);
 
 /** A screen's scrolling column, which keeps the focused field above the keyboard. Takes the props of `ScrollView`. */
-export function ScrollContent({ref, contentContainerStyle, ...scrollViewProps}) {
+export function ScrollContent({contentContainerStyle, ...scrollViewProps}) {
   const {bottom} = useSafeAreaInsets();
   const columnStyle = useColumnStyle();
   const scrollViewRef = useRef(null);
-  useImperativeHandle(ref, () => scrollViewRef.current);
   return (
     <ScrollViewRefContext value={scrollViewRef}>
       <KeyboardAwareScrollView

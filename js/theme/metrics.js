@@ -1,4 +1,4 @@
-export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
+export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
 
 export const RADII = {input: 12, photo: 12, button: 16, card: 18, sheet: 24, pill: 999};
 
