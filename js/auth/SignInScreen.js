@@ -2,6 +2,8 @@ import {useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {isConnectionError} from '../api/ApiError';
+import {Badge} from '../components/Badge';
+import {Card} from '../components/Card';
 import {LegalLinks} from '../components/LegalLinks';
 import {Logo} from '../components/Logo';
 import {Notice} from '../components/Notice';
@@ -9,13 +11,18 @@ import {Screen} from '../components/Screen';
 import {useLightStatusBar} from '../components/StatusBarProvider';
 import {Text} from '../components/Text';
 import {usePlatform, useSession, useSessionManager} from '../context';
+import {getSetTypeLabel} from '../domain/setSummary';
+import {formatMapSummary} from '../lashMap/formatMapSummary';
+import {LashMapView} from '../lashMap/LashMapView';
+import {applyPreset} from '../lashMap/presets';
 import {strings} from '../strings';
-import {CONTENT_COLUMN_STYLE, RADII, SPACING, useTheme} from '../theme';
+import {CONTENT_COLUMN_STYLE, RADII, SHADOWS, SPACING, useTheme} from '../theme';
 import {GoogleButton} from './partials/GoogleButton';
 import {KeptStoreNotice} from './partials/KeptStoreNotice';
-import {SampleSetCard} from './partials/SampleSetCard';
 
 const MIN_HEIGHT_FOR_ILLUSTRATION = 740;
+const SAMPLE_SET_TYPE = 'hybrid';
+const SAMPLE_MAP = applyPreset(null, 'cat', SAMPLE_SET_TYPE);
 
 function useSignIn() {
   const {googleSignIn, logger} = usePlatform();
@@ -40,6 +47,23 @@ function useSignIn() {
   }
 
   return {signIn, isSigningIn, errorMessage};
+}
+
+function SampleSetCard() {
+  return (
+    <Card aria-hidden style={styles.sampleCard}>
+      <View style={styles.sampleHeader}>
+        <Text variant="cardTitle" allowFontScaling={false}>
+          {strings.auth.sampleStyleName}
+        </Text>
+        <Badge label={getSetTypeLabel(SAMPLE_SET_TYPE)} />
+      </View>
+      <LashMapView map={SAMPLE_MAP} variant="card" />
+      <Text variant="caption" color="onSurfaceVariant" allowFontScaling={false}>
+        {formatMapSummary(SAMPLE_MAP)}
+      </Text>
+    </Card>
+  );
 }
 
 export function SignInScreen() {
@@ -90,6 +114,8 @@ const styles = StyleSheet.create({
   content: {flexGrow: 1},
   introduction: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 40, padding: SPACING.xl},
   title: {alignItems: 'center', gap: SPACING.xs},
+  sampleCard: {gap: SPACING.sm, width: '100%', maxWidth: 440, boxShadow: SHADOWS.high, transform: [{rotate: '-3deg'}]},
+  sampleHeader: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
   panel: {
     ...CONTENT_COLUMN_STYLE,
     gap: SPACING.lg,
