@@ -1,8 +1,8 @@
 import Svg from 'react-native-svg';
+import {useMapColors} from '../theme';
 import {CELL_ASPECT_RATIO, getViewBox} from './geometry/canvas';
 import {createEyeShape} from './geometry/eyeShapes';
 import {renderShapes} from './partials/renderShapes';
-import {useMapColors} from './partials/useMapColors';
 import {applyPreset} from './presets';
 
 const ILLUSTRATION_MAP = {

@@ -3,13 +3,12 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {strings} from '../strings';
-import {RADII} from '../theme';
+import {RADII, useMapColors} from '../theme';
 import {formatLayerSummary, formatMapSummary} from './formatMapSummary';
 import {CANVAS_HEIGHT, CANVAS_WIDTH, getViewBox} from './geometry/canvas';
 import {createMapShapes} from './geometry/mapShapes';
 import {CornerLabel} from './partials/CornerLabel';
 import {renderShapes} from './partials/renderShapes';
-import {useMapColors} from './partials/useMapColors';
 import {EMPTY_MAP, EYES} from './zones';
 
 /**

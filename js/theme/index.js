@@ -10,5 +10,5 @@ export {
   RADII,
   SPACING,
 } from './metrics';
-export {DARK_THEME, LIGHT_THEME, ThemeProvider} from './themes';
+export {DARK_THEME, LIGHT_THEME, ThemeProvider, useMapColors} from './themes';
 export {FONT_FAMILIES, TEXT_VARIANTS} from './typography';

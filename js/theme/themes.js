@@ -1,6 +1,7 @@
 import {useColorScheme} from 'react-native';
-import {configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider} from 'react-native-paper';
+import {configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider, useTheme} from 'react-native-paper';
 import {DARK_COLORS, FIXED_COLORS, LIGHT_COLORS} from './colors';
+import {DARK_MAP_COLORS, LIGHT_MAP_COLORS} from './lashMapColors';
 import {FONT_FAMILIES, TEXT_VARIANTS} from './typography';
 
 const FONTS = {
@@ -52,4 +53,9 @@ export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
 export function ThemeProvider({children}) {
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   return <PaperProvider theme={theme}>{children}</PaperProvider>;
+}
+
+/** @returns {import('./lashMapColors').MapColors} */
+export function useMapColors() {
+  return useTheme().dark ? DARK_MAP_COLORS : LIGHT_MAP_COLORS;
 }

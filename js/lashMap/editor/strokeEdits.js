@@ -3,13 +3,22 @@ import isEqual from 'fast-deep-equal';
 import simplify from 'simplify-js';
 import {LIMITS, SCHEMAS} from '../../api/generated/constants';
 import {CANVAS_HEIGHT, CANVAS_WIDTH, CELL_WIDTH, getCellLeft} from '../geometry/canvas';
-import {COORDINATE_DECIMAL_COUNT} from '../geometry/strokeShapes';
+import {COORDINATE_DECIMAL_COUNT, createStrokePath} from '../geometry/strokeShapes';
 
 /** @typedef {{color: string, width: number}} StrokeStyle `width` is in canvas units. */
+
+/**
+ * @typedef {object} LiveStroke The stroke under the finger. A move changes only its tail, whatever its length.
+ * @property {import('../geometry/canvas').Point[]} settledPoints
+ * @property {string} settledPath SVG path data up to the first tail point.
+ * @property {import('../geometry/canvas').Point[]} tailPoints
+ * @property {string} tailPath
+ */
 
 export const STROKE_WIDTHS = {fine: 2, medium: 3, bold: 6};
 
 const MAX_STROKE_COUNT = SCHEMAS.LashMap.properties.strokes.maxItems;
+const MAX_TAIL_POINT_COUNT = 48;
 
 // In canvas units, well under the finest stroke width.
 const SIMPLIFY_TOLERANCE = 0.5;
@@ -24,6 +33,31 @@ export function clampToCell({x, y}, eye) {
     x: clamp(x, cellLeft + CELL_MARGIN, cellLeft + CELL_WIDTH - CELL_MARGIN),
     y: clamp(y, CELL_MARGIN, CANVAS_HEIGHT - CELL_MARGIN),
   };
+}
+
+function createTail(tailPoints) {
+  return {tailPoints, tailPath: createStrokePath(tailPoints)};
+}
+
+/** @returns {LiveStroke} */
+export function startLiveStroke(point) {
+  return {settledPoints: [], settledPath: '', ...createTail([point])};
+}
+
+/** @returns {LiveStroke} */
+export function extendLiveStroke({settledPoints, settledPath, tailPoints}, point) {
+  if (tailPoints.length < MAX_TAIL_POINT_COUNT) {
+    return {settledPoints, settledPath, ...createTail([...tailPoints, point])};
+  }
+  return {
+    settledPoints: [...settledPoints, ...tailPoints],
+    settledPath: settledPath + createStrokePath([...tailPoints, point]),
+    ...createTail([point]),
+  };
+}
+
+export function listLiveStrokePoints({settledPoints, tailPoints}) {
+  return [...settledPoints, ...tailPoints];
 }
 
 /** Removes touch jitter by averaging each point with its neighbors. The ends stay where they are. */

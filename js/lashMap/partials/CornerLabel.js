@@ -2,8 +2,7 @@ import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useIsTablet} from '../../components/Screen';
 import {Text} from '../../components/Text';
-import {FONT_FAMILIES, SPACING} from '../../theme';
-import {useMapColors} from './useMapColors';
+import {FONT_FAMILIES, SPACING, useMapColors} from '../../theme';
 
 /**
  * A caption in a corner of a map drawing. Like the drawing, it does not grow with the system's text size.

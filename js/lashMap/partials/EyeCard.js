@@ -3,7 +3,7 @@ import {memo, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {G} from 'react-native-svg';
 import {strings} from '../../strings';
-import {RADII, useTheme} from '../../theme';
+import {RADII, useMapColors, useTheme} from '../../theme';
 import {CELL_ASPECT_RATIO, getViewBox} from '../geometry/canvas';
 import {createEyeShape} from '../geometry/eyeShapes';
 import {createLabelShapes} from '../geometry/labelShapes';
@@ -11,7 +11,6 @@ import {createStrokeShape, filterStrokesByEye, getStrokeTransform} from '../geom
 import {pickLayers} from '../zones';
 import {CornerLabel} from './CornerLabel';
 import {renderShapes} from './renderShapes';
-import {useMapColors} from './useMapColors';
 
 // Each part is memoized by value, so that an edit computes only the geometry that it changed.
 const EyePart = memo(({recipe, eye, options}) => renderShapes([createEyeShape(recipe, eye, options)]), isEqual);

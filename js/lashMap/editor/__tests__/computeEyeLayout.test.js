@@ -1,4 +1,4 @@
-import {computeEyeLayout} from '../computeEyeLayout';
+import {computeEyeLayout} from '../partials/EyeArea';
 
 const SWITCH_HEIGHT = 44;
 

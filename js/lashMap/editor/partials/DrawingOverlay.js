@@ -1,12 +1,11 @@
 import {memo, useRef, useState} from 'react';
 import Svg from 'react-native-svg';
 import {strings} from '../../../strings';
+import {useMapColors} from '../../../theme';
 import {getViewBox} from '../../geometry/canvas';
 import {createLineShape} from '../../geometry/strokeShapes';
 import {renderShapes} from '../../partials/renderShapes';
-import {useMapColors} from '../../partials/useMapColors';
-import {extendLiveStroke, listLiveStrokePoints, startLiveStroke} from '../liveStroke';
-import {clampToCell, createStroke} from '../strokeEdits';
+import {clampToCell, createStroke, extendLiveStroke, listLiveStrokePoints, startLiveStroke} from '../strokeEdits';
 import {TouchSurface} from './TouchSurface';
 
 const StrokeSegment = memo(({path, strokeStyle}) => {
