@@ -1,4 +1,4 @@
-import {pickBy} from 'es-toolkit';
+import {pickBy, range, uniq} from 'es-toolkit';
 import {SCHEMAS} from '../api/generated/constants';
 import {strings} from '../strings';
 
@@ -15,6 +15,8 @@ export const CURLS = SCHEMAS.LashMapZone.properties.curl.enum;
 
 export const ZONE_COUNT_PER_EYE = SCHEMAS.LashMapZone.properties.index.maximum;
 
+export const ZONE_INDEXES = range(1, ZONE_COUNT_PER_EYE + 1);
+
 /** The optional properties of a map. Each applies to both eyes. */
 const LAYER_KEYS = ['fanSize', 'spikes', 'classics', 'accent', 'bottom'];
 
@@ -26,7 +28,7 @@ export const EMPTY_MAP = {presetKey: null, zones: [], strokes: []};
  * @returns {ZoneId[]} The zones of each eye, from the inner corner to the outer.
  */
 export function listZoneIds(eyes) {
-  return eyes.flatMap(eye => Array.from({length: ZONE_COUNT_PER_EYE}, (_, offset) => ({eye, index: offset + 1})));
+  return eyes.flatMap(eye => ZONE_INDEXES.map(index => ({eye, index})));
 }
 
 export function isSameZone(firstZoneId, secondZoneId) {
@@ -74,13 +76,12 @@ export function formatThickness(thicknessMm) {
  * @returns {number[]} The distinct values of `property`, ascending.
  */
 export function listDistinctValues(zones, property) {
-  return [...new Set(zones.map(zone => zone[property]))].sort((first, second) => first - second);
+  return uniq(zones.map(zone => zone[property])).sort((first, second) => first - second);
 }
 
 /** @returns {string[]} The distinct curls of `zones`, in the order of `CURLS`. */
 export function listDistinctCurls(zones) {
-  const curls = [...new Set(zones.map(zone => zone.curl))];
-  return curls.sort((first, second) => CURLS.indexOf(first) - CURLS.indexOf(second));
+  return uniq(zones.map(zone => zone.curl)).sort((first, second) => CURLS.indexOf(first) - CURLS.indexOf(second));
 }
 
 /**

@@ -1,4 +1,4 @@
-import {clamp, round} from 'es-toolkit';
+import {clamp, round, sumBy} from 'es-toolkit';
 import isEqual from 'fast-deep-equal';
 import simplify from 'simplify-js';
 import {LIMITS, SCHEMAS} from '../../api/generated/constants';
@@ -87,7 +87,7 @@ export function createStroke(canvasPoints, {color, width}) {
 }
 
 function countRemainingPoints({strokes}) {
-  return strokes.reduce((remainingCount, stroke) => remainingCount - stroke.points.length, LIMITS.mapPointCount);
+  return LIMITS.mapPointCount - sumBy(strokes, stroke => stroke.points.length);
 }
 
 /** @returns {boolean} False once `map` has reached the stroke limit or the point limit. */

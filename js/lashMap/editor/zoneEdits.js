@@ -1,12 +1,11 @@
 // Each exported edit takes an EditorState and returns the next one.
-import {range} from 'es-toolkit';
+import {sortBy} from 'es-toolkit';
 import {SCHEMAS} from '../../api/generated/constants';
 import {getDefaultThickness} from '../presets';
-import {findZone, ZONE_COUNT_PER_EYE} from '../zones';
+import {findZone, ZONE_COUNT_PER_EYE, ZONE_INDEXES} from '../zones';
 import {DEFAULT_CURL, listSelectedEyes, replaceMap} from './editorState';
 import {stepValue} from './valueSteps';
 
-const ZONE_INDEXES = range(1, ZONE_COUNT_PER_EYE + 1);
 const DEFAULT_LENGTH_MM = 10;
 
 /** @returns {number} The offset of the entered length that the zone at `index` takes. */
@@ -60,10 +59,8 @@ function changeEntry(state, changes) {
 
 /** An empty zone takes the values of the nearest filled zone of its eye, and of the inner one when two are as near. */
 function getFilledZone({map, lashSetType}, {eye, index}) {
-  const getDistance = zone => Math.abs(zone.index - index);
-  const [nearestZone] = map.zones
-    .filter(zone => zone.eye === eye)
-    .sort((first, second) => getDistance(first) - getDistance(second) || first.index - second.index);
+  const eyeZones = map.zones.filter(zone => zone.eye === eye);
+  const [nearestZone] = sortBy(eyeZones, [zone => Math.abs(zone.index - index), 'index']);
   const defaultValues = {
     lengthMm: DEFAULT_LENGTH_MM,
     curl: DEFAULT_CURL,

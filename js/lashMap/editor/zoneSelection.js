@@ -1,3 +1,4 @@
+import {minBy} from 'es-toolkit';
 import {convertCanvasToCell, getLashLinePosition, getRay, getRayPoint} from '../geometry/canvas';
 import {EYES, isSameZone, listZoneIds} from '../zones';
 
@@ -53,7 +54,6 @@ function measureDistanceToRay(point, ray) {
  */
 export function findNearestZoneId(canvasPoint, eye) {
   const cellPoint = convertCanvasToCell(canvasPoint, eye);
-  const zoneIds = listZoneIds([eye]);
-  const distances = zoneIds.map(({index}) => measureDistanceToRay(cellPoint, getRay(getLashLinePosition(index, 0.5))));
-  return zoneIds[distances.indexOf(Math.min(...distances))];
+  const getDistance = ({index}) => measureDistanceToRay(cellPoint, getRay(getLashLinePosition(index, 0.5)));
+  return minBy(listZoneIds([eye]), getDistance);
 }

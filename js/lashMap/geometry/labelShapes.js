@@ -1,3 +1,4 @@
+import {sumBy} from 'es-toolkit';
 import {FONT_FAMILIES} from '../../theme/typography';
 import {formatThickness, listDistinctValues} from '../zones';
 import {convertCellToCanvas, getRay, getRayPoint} from './canvas';
@@ -52,7 +53,7 @@ function createLines({lengthMm, curl, thicknessMm}, {fontSizes, hasThickness, co
 }
 
 function measureHeight(lines) {
-  return lines.reduce((height, line) => height + line.fontSize * CAP_HEIGHT_RATIO, 0) + (lines.length - 1) * LINE_GAP;
+  return sumBy(lines, line => line.fontSize * CAP_HEIGHT_RATIO) + (lines.length - 1) * LINE_GAP;
 }
 
 function stackLines(lines, center, slant) {

@@ -4,7 +4,7 @@ import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {useToast} from '../../../components/ToastProvider';
 import {strings} from '../../../strings';
-import {RADII, SHADOWS, SPACING, useTheme} from '../../../theme';
+import {MAX_BAR_FONT_SCALE, RADII, SHADOWS, SPACING, useTheme} from '../../../theme';
 import {areEyeStrokesEqual, areEyeZonesEqual} from '../../compareMaps';
 import {filterStrokesByEye} from '../../geometry/strokeShapes';
 import {EyeCard} from '../../partials/EyeCard';
@@ -21,7 +21,7 @@ function EmptyMapHint() {
     <Text
       variant="label"
       isCentered
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       style={[styles.hint, {backgroundColor: colors.surfaceSelected}]}>
       {strings.lashMap.editor.emptyHint}
     </Text>

@@ -1,3 +1,4 @@
+import {uniq} from 'es-toolkit';
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {KeyRow, KeyTile} from '../../../components/KeyTile';
@@ -26,7 +27,7 @@ const VALUE_FORMATTERS = {
     formatThickness(thicknessMm),
   ],
   classics: ({thicknessMm}) => [formatThickness(thicknessMm)],
-  accent: accent => [getAccentName(accent), formatRange([...new Set([accent.startIndex, accent.endIndex])])],
+  accent: accent => [getAccentName(accent), formatRange(uniq([accent.startIndex, accent.endIndex]))],
   bottom: ({lengthMm, curl, thicknessMm}) => [
     strings.lashMap.formatMillimeters(lengthMm),
     curl,
