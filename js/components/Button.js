@@ -1,4 +1,4 @@
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {ActivityIndicator, Text as NativeText, StyleSheet} from 'react-native';
 import {MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -63,7 +63,7 @@ export function Button({
             {NO_BREAK_SPACE}
           </>
         )}
-        {label}
+        <NativeText>{label}</NativeText>
       </Text>
     </Touchable>
   );
