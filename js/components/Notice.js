@@ -1,3 +1,4 @@
+import {compact} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 import {MAX_PINNED_WARNING_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../theme';
 import {Icon} from './Icon';
@@ -8,7 +9,7 @@ import {Touchable} from './Touchable';
 import {useAnnouncement} from './useAnnouncement';
 
 /**
- * An inline message. Screen readers announce the error and warning tones. With large text, the action goes below it.
+ * An inline message. With large text, the action goes below it.
  *
  * @param {object} props
  * @param {string} props.message
@@ -18,6 +19,7 @@ import {useAnnouncement} from './useAnnouncement';
  * @param {import('./tones').Tone} [props.tone]
  * @param {{label: string, onPress: () => void}} [props.action]
  * @param {boolean} [props.isPinned] Limits the font scale of a notice that does not scroll.
+ * @param {boolean} [props.isAnnounced] Whether a screen reader speaks it. By default, the error and warning tones are.
  */
 export function Notice({
   message,
@@ -27,18 +29,18 @@ export function Notice({
   tone = 'error',
   action,
   isPinned,
+  isAnnounced = tone === 'error' || tone === 'warning',
   style,
 }) {
   const {colors} = useTheme();
   const {background, foreground} = TONES[tone];
   const isStacked = useIsLargeText() && Boolean(action);
   const maxFontScale = isPinned ? MAX_PINNED_WARNING_FONT_SCALE : undefined;
-  const isAlert = tone === 'error' || tone === 'warning';
-  useAnnouncement(isAlert ? message : null);
+  useAnnouncement(isAnnounced ? compact([title, message]).join('. ') : null);
   return (
     <View style={[styles.notice, isStacked && styles.stackedNotice, {backgroundColor: colors[background]}, style]}>
       <Icon name={icon} size={20} color={foreground} />
-      <View accessible role={isAlert ? 'alert' : undefined} style={[styles.text, isStacked && styles.stackedText]}>
+      <View accessible role={isAnnounced ? 'alert' : undefined} style={[styles.text, isStacked && styles.stackedText]}>
         {title && (
           <Text variant="chip" color={foreground} maxFontSizeMultiplier={maxFontScale}>
             {title}

@@ -1,5 +1,4 @@
 import {Notice} from '../../components/Notice';
-import {useAnnouncement} from '../../components/useAnnouncement';
 import {strings} from '../../strings';
 
 const APPEARANCES = {
@@ -19,6 +18,7 @@ const APPEARANCES = {
 /** @param {{outcome: keyof APPEARANCES, isPinned?: boolean, style?: object}} props */
 export function OutcomeNotice({outcome, isPinned, style}) {
   const {title, message} = strings.billing.outcomes[outcome];
-  useAnnouncement(`${title}. ${message}`);
-  return <Notice title={title} message={message} isPinned={isPinned} style={style} {...APPEARANCES[outcome]} />;
+  return (
+    <Notice isAnnounced title={title} message={message} isPinned={isPinned} style={style} {...APPEARANCES[outcome]} />
+  );
 }

@@ -60,6 +60,12 @@ describe('announcements', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Couldn’t save.');
   });
 
+  test('a notice announces its title with its message, once', () => {
+    renderWithTheme(<Notice title="Payment failed" message="You weren’t charged." />);
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Payment failed. You weren’t charged.']]);
+  });
+
   test('a neutral notice announces nothing', () => {
     renderWithTheme(<Notice tone="neutral" message="Allergies not checked" />);
 
