@@ -651,6 +651,13 @@ components:
           type: object
           description: When each field was last edited, unless that is `createdAt`. A device adds its own edits.
           additionalProperties: {$ref: '#/components/schemas/Timestamp'}
+        guessedFieldNames:
+          type: array
+          description: |
+            The fields that a device sent again from release 1.0.0, whose `fieldUpdatedAt` may be later than their edit.
+            An edit that loses to one is superseded, also without `x-reviewable`.
+          maxItems: 100
+          items: {type: string, maxLength: 64}
         resolvedValueIds:
           description: The last `resolvedValueCount` values that a user saw and then replaced or reviewed.
           allOf: [$ref: '#/components/schemas/ValueIds']
@@ -818,7 +825,7 @@ components:
             record that the server had accepted. If the server issued it, those changes are exempt from the free limits.
             With a cursor of release 1.0.0, whose records have no `fieldUpdatedAt`, each field that differs from the
             server's counts as edited at `updatedAt`, unless the server may have edited it after that cursor and nothing
-            shows a restore. A losing value that may be the newer one is superseded, also in a field without `x-reviewable`.
+            shows a restore. A value that may be the newer one is then superseded, also in a field without `x-reviewable`.
           x-go-type-skip-optional-pointer: true
 
     PushResponse:

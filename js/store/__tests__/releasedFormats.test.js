@@ -84,7 +84,6 @@ describe('a store of format 2', () => {
     const [{payload}] = await store.readRestoreChanges('client', [MARA_ID]);
 
     expect(payload.fieldUpdatedAt).toEqual({
-      hasAllergy: '2027-01-10T10:00:23.000Z',
       allergyDetails: '2027-01-10T10:00:23.000Z',
       notes: '2027-01-10T10:00:24.000Z',
     });

@@ -1,5 +1,5 @@
 // After the server's database is restored from a backup, the device sends every record that it holds again.
-import {compact, difference, intersection, pick} from 'es-toolkit';
+import {compact, difference, intersection, omit, pick} from 'es-toolkit';
 import {REVIEWABLE_FIELDS, SCHEMAS} from '../../api/generated/constants';
 import {ENTITIES, ENTITY_NAMES} from '../../domain/entities';
 import {createId} from '../../utilities/createId';
@@ -11,7 +11,7 @@ import {applyChange} from './applyChange';
 import {ACCOUNT_LIST_ID, getChildEntries} from './childLists';
 import {listIds, readLiveRecord, readOwnerIds} from './recordReads';
 
-const STATE_PROPERTIES = ['clientId', 'createdAt', 'supersededValues', 'resolvedValueIds'];
+const STATE_PROPERTIES = ['clientId', 'createdAt', 'guessedFieldNames', 'supersededValues', 'resolvedValueIds'];
 
 /** @returns {Promise<Record<import('../../Types').Entity, string[]>>} Parents first, deleted records included. */
 export async function readAllRecordIds(transaction, clientIds) {
@@ -48,6 +48,15 @@ function getRestoreTimestamp(record, queuedChanges, lastSyncAt) {
   return lastSyncAt > createdAt ? lastSyncAt : createdAt;
 }
 
+/**
+ * An edit that was queued in format 2 has left no timestamps on `record`. A queued edit that turns the allergy flag on
+ * always wins, and would take the timestamp of a later edit that turns it off, so that flag is left to the queue.
+ */
+function getFieldTimestamps(record, queuedChanges) {
+  const {fieldUpdatedAt} = queuedChanges.reduce(applyChange, record);
+  return queuedChanges.some(({payload}) => payload.hasAllergy) ? omit(fieldUpdatedAt, ['hasAllergy']) : fieldUpdatedAt;
+}
+
 function createRestoreChange(transaction, entity, record) {
   const queuedChanges = getRecordChanges(transaction, record.id);
   const fieldNames = difference(
@@ -56,8 +65,7 @@ function createRestoreChange(transaction, entity, record) {
   );
   const payload = {
     ...pick(record, [...fieldNames, ...STATE_PROPERTIES]),
-    // An edit that was queued in format 2 has left no timestamps on its record.
-    fieldUpdatedAt: queuedChanges.reduce(applyChange, record).fieldUpdatedAt,
+    fieldUpdatedAt: getFieldTimestamps(record, queuedChanges),
     updatedAt: getRestoreTimestamp(record, queuedChanges, getMetadata(transaction).lastSyncAt),
   };
   return {id: createId(), entity, entityId: record.id, op: 'restore', payload};

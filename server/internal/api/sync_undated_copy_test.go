@@ -190,6 +190,53 @@ func TestUndatedCopyKeepsTheShortFieldThatItsGuessedTimeReplaces(t *testing.T) {
 	assert.Contains(t, listSuperseded(f.pullClient(), "value"), "mara.lashes")
 }
 
+func TestStaleUndatedCopyErasesNoLostEditInEitherOrder(t *testing.T) {
+	t.Parallel()
+	for _, order := range [][]int{{0, 1}, {1, 0}} {
+		f := startWithBackup(t)
+		f.ApplyChanges(newClientEdit(f.clientID, "09:30", "name", "Mara Vint", "First"))
+		stalePage := convertToReleasedPage(f.PullPage(""))
+		stalePage.Clients[0]["updatedAt"] = formatTime("11:00")
+		f.ApplyChanges(newClientEdit(f.clientID, "10:00", "name", "First", "Second"))
+		heldPages := []apitest.Page{stalePage, convertToReleasedPage(f.restoreBackup())}
+		f.ApplyChanges(apitest.NewSavedMapCreate(), apitest.NewSavedMapCreate())
+		f.markUpgrade()
+
+		f.resend(heldPages[order[0]])
+		f.resend(heldPages[order[1]])
+
+		client := f.pullClient()
+		assert.ElementsMatch(t, []any{"First", "Second"}, append(listSuperseded(client, "value"), client["name"]), order)
+	}
+}
+
+// startWithGuessedName returns a client whose name "Mara Ross" has the guessed timestamp 11:00.
+func startWithGuessedName(t *testing.T) restoreFixture {
+	t.Helper()
+	f := startWithBackup(t)
+	f.ApplyChanges(newClientEdit(f.clientID, "11:00", "name", "Mara Vint", "Mara Ross"))
+	f.resend(convertToReleasedPage(f.restoreBackup()))
+	return f
+}
+
+func TestEditThatLosesToAGuessedTimestampIsSuperseded(t *testing.T) {
+	t.Parallel()
+	f := startWithGuessedName(t)
+
+	f.ApplyChanges(newClientEdit(f.clientID, "10:00", "name", "Mara Vint", "Mara Holt"))
+
+	assert.Equal(t, []any{"Mara Holt"}, listSuperseded(f.pullClient(), "value"))
+}
+
+func TestNewerEditEndsAGuessedTimestamp(t *testing.T) {
+	t.Parallel()
+	f := startWithGuessedName(t)
+
+	f.ApplyChanges(newClientEdit(f.clientID, "12:00", "name", "Mara Ross", "Mara Holt"))
+
+	assert.NotContains(t, f.pullClient(), "guessedFieldNames")
+}
+
 func TestUndatedCopyLeavesAnOlderEditThatItsDeviceHasNotPulled(t *testing.T) {
 	t.Parallel()
 	f := startWithBackup(t)

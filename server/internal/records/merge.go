@@ -104,8 +104,12 @@ func (r *Record) mergeEdit(change Change, edit FieldValue, fieldWinner winner) {
 		loser = current
 		// Each value of a field is newer than the one before, so that a restore can tell which came last.
 		r.setField(edit.Field, edit.Value, maxTime(edit.UpdatedAt.Time, current.UpdatedAt.Add(time.Millisecond)))
+		r.setGuessed(edit.Field, change.isGuessed(edit.Field))
 	}
-	if !slices.Contains(change.Rules.ReviewableNames, edit.Field) || loser.Value.isEmpty() {
+	// An edit that loses to a guessed timestamp may be the newer one, so it is kept in any field.
+	mayBeNewer := r.isGuessed(edit.Field) && loser.UpdatedAt.After(r.CreatedAt)
+	isReviewable := mayBeNewer || slices.Contains(change.Rules.ReviewableNames, edit.Field)
+	if !isReviewable || loser.Value.isEmpty() {
 		return
 	}
 	switch {

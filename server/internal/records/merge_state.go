@@ -31,11 +31,24 @@ func buildValueID(field string, value Value) string {
 type MergeState struct {
 	// FieldUpdatedAt holds the timestamp of the change that last won each field, unless it is the record's CreatedAt.
 	FieldUpdatedAt map[string]Timestamp `json:"fieldUpdatedAt,omitempty"`
+	// GuessedFieldNames lists the fields whose FieldUpdatedAt may be later than their edit.
+	GuessedFieldNames []string `json:"guessedFieldNames,omitempty"`
 	// SupersededValues holds the values that lost to an edit whose author had not seen them.
 	SupersededValues []FieldValue `json:"supersededValues,omitempty"`
 	// ResolvedValueIDs holds the ids of the latest values that a user saw and then replaced or reviewed. Such a value
 	// is not superseded when a device sends it again.
 	ResolvedValueIDs []string `json:"resolvedValueIds,omitempty"`
+}
+
+func (s *MergeState) isGuessed(fieldName string) bool {
+	return slices.Contains(s.GuessedFieldNames, fieldName)
+}
+
+func (s *MergeState) setGuessed(fieldName string, isGuessed bool) {
+	s.GuessedFieldNames = slices.DeleteFunc(s.GuessedFieldNames, func(name string) bool { return name == fieldName })
+	if isGuessed {
+		s.GuessedFieldNames = append(s.GuessedFieldNames, fieldName)
+	}
 }
 
 // supersedeValue keeps a losing value, unless it is empty or is kept already.

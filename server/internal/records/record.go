@@ -66,6 +66,7 @@ func NewRecord(change Change, now time.Time) (*Record, error) {
 	for name, value := range change.Fields {
 		if editedAt, isEdited := change.FieldUpdatedAt[name]; isEdited {
 			record.setField(name, value, minTime(editedAt.Time, now))
+			record.setGuessed(name, change.isGuessed(name))
 		} else {
 			record.setField(name, value, updatedAt)
 		}
@@ -119,6 +120,7 @@ func (r *Record) clone() *Record {
 	clone := newEmptyRecord(r.Metadata)
 	maps.Copy(clone.Fields, r.Fields)
 	maps.Copy(clone.FieldUpdatedAt, r.FieldUpdatedAt)
+	clone.GuessedFieldNames = slices.Clone(r.GuessedFieldNames)
 	clone.SupersededValues = slices.Clone(r.SupersededValues)
 	clone.ResolvedValueIDs = slices.Clone(r.ResolvedValueIDs)
 	return clone

@@ -15,9 +15,8 @@ type UndatedCursor struct {
 // DateUndatedCopy completes the merge state of a restore whose record was pulled with cursor. stored is nil if the
 // server lacks the record.
 //
-// A field that differs from the stored one counts as edited at the copy's UpdatedAt. That time is a guess, so the value
-// that it decides against is superseded in any field, and it never turns the allergy flag off. Where the difference
-// may be an edit that the device has yet to pull, the stored value stays.
+// A field that differs from the stored one counts as edited at the copy's UpdatedAt, which is a guess. Where the
+// difference may be an edit that the device has yet to pull, the stored value stays.
 func (c Change) DateUndatedCopy(stored *Record, cursor UndatedCursor) Change {
 	if stored == nil {
 		stored = &Record{}
@@ -25,17 +24,18 @@ func (c Change) DateUndatedCopy(stored *Record, cursor UndatedCursor) Change {
 	timestamps := map[string]Timestamp{}
 	for _, name := range c.listUndatedDifferences(stored) {
 		storedTimestamp, isEditedOnServer := stored.FieldUpdatedAt[name]
-		mayBeUnpulled := !cursor.IsLost && isEditedOnServer && stored.Revision > cursor.Revision
+		isRestoreProven := cursor.IsLost || stored.isGuessed(name)
+		mayBeUnpulled := !isRestoreProven && isEditedOnServer && stored.Revision > cursor.Revision
 		switch {
 		case mayBeUnpulled && !c.UpdatedAt.After(storedTimestamp.Time):
-			// The stored edit is newer than the whole copy, which needs no guess.
-		case name == allergyFlagField || !isEditedOnServer:
+			// The stored edit is newer than the whole copy.
+		case name == allergyFlagField:
 			timestamps[name] = Timestamp{c.UpdatedAt}
 		case mayBeUnpulled:
 			c.SupersededValues = append(c.SupersededValues, newFieldValue(name, c.Fields[name], c.UpdatedAt))
 		default:
 			timestamps[name] = Timestamp{c.UpdatedAt}
-			c.Rules.ReviewableNames = slices.Concat(c.Rules.ReviewableNames, []string{name})
+			c.setGuessed(name, true)
 		}
 	}
 	maps.Copy(timestamps, c.FieldUpdatedAt)
