@@ -45,17 +45,17 @@ function appendTexts(text, additions) {
   }, text);
 }
 
-function listSourceTexts(source, fieldName) {
+function listSourceValues(source, fieldName) {
   const supersededValues = (source.supersededValues ?? []).filter(({field}) => field === fieldName);
   return [source[fieldName], ...supersededValues.map(({value}) => value)];
 }
 
-function listConflictLines(target, source) {
-  return SINGLE_FIELD_NAMES.filter(
-    name => target[name] && source[name] && !isSameValue(name, target[name], source[name]),
-  ).map(name => {
+function listConflictLines(mergedFields, source) {
+  return SINGLE_FIELD_NAMES.flatMap(name => {
     const {label, format = String} = CLIENT_FIELDS[name];
-    return `${label}: ${format(source[name])}`;
+    return listSourceValues(source, name)
+      .filter(value => value && !isSameValue(name, mergedFields[name], value))
+      .map(value => `${label}: ${format(value)}`);
   });
 }
 
@@ -67,10 +67,10 @@ function listConflictLines(target, source) {
 export function mergeFields(target, source) {
   const fields = Object.fromEntries([
     ...SINGLE_FIELD_NAMES.map(name => [name, target[name] ?? source[name]]),
-    ...TEXT_FIELD_NAMES.map(name => [name, appendTexts(target[name], listSourceTexts(source, name))]),
+    ...TEXT_FIELD_NAMES.map(name => [name, appendTexts(target[name], listSourceValues(source, name))]),
     ...Object.entries(COMBINERS).map(([name, combineValues]) => [name, combineValues(target, source)]),
   ]);
-  fields.notes = appendTexts(fields.notes, listConflictLines(target, source));
+  fields.notes = appendTexts(fields.notes, listConflictLines(fields, source));
   return pickBy(fields, (value, name) => !isEqual(value ?? null, target[name] ?? null));
 }
 

@@ -31,6 +31,13 @@ test('flags the client with the details that the duplicate still had to review',
   });
 });
 
+test('puts a phone that the duplicate still had to review into the notes', () => {
+  expect(mergeWith({}, {phone: '555-0100', supersededValues: [{field: 'phone', value: '555-0101'}]})).toEqual({
+    phone: '555-0100',
+    notes: 'Phone: 555-0101',
+  });
+});
+
 test('puts another name and phone into the notes', () => {
   expect(mergeWith({phone: '555-0100'}, {name: 'Mara Berg', phone: '555-0101'})).toEqual({
     notes: 'Name: Mara Berg\nPhone: 555-0101',
