@@ -1,41 +1,50 @@
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useState} from 'react';
+
+/** The lock against a repeated tap. It is not state, which changes only on the next render, possibly after that tap. */
+export function useActionLock() {
+  const [lock] = useState(() => {
+    let isHeld = false;
+    return {
+      isHeld: () => isHeld,
+      /** @returns {boolean} False when the lock is already held. */
+      acquire() {
+        const wasFree = !isHeld;
+        isHeld = true;
+        return wasFree;
+      },
+      release() {
+        isHeld = false;
+      },
+    };
+  });
+  return lock;
+}
 
 /**
  * Runs one asynchronous action at a time, so that a repeated tap starts no second one.
  *
- * @param {{isSingleUse?: boolean}} [options] `isSingleUse` is for the action that closes a form: a success keeps the
- *   lock, and `isRunning` is not updated, so that the form does not render again.
- * @returns {{
- *   runExclusive: <T>(action: () => Promise<T>) => Promise<T | undefined>,
- *   isRunning: boolean,
- *   isLockedRef: {current: boolean},
- * }} `runExclusive` settles like `action`. While `isLockedRef` is true, it skips `action` and resolves with undefined.
+ * @returns {{runExclusive: <T>(action: () => Promise<T>) => Promise<T | undefined>, isRunning: boolean}} `runExclusive`
+ *   settles like `action`. While an earlier action is running, it skips `action` and resolves with undefined.
  */
-export function useExclusiveAction({isSingleUse = false} = {}) {
+export function useExclusiveAction() {
+  const lock = useActionLock();
   const [isRunning, setIsRunning] = useState(false);
-  // State changes only on the next render, which can come after the second tap.
-  const isLockedRef = useRef(false);
 
   const runExclusive = useCallback(
     async action => {
-      if (isLockedRef.current) {
+      if (!lock.acquire()) {
         return undefined;
       }
-      isLockedRef.current = true;
-      setIsRunning(!isSingleUse);
+      setIsRunning(true);
       try {
-        const result = await action();
-        isLockedRef.current = isSingleUse;
-        return result;
-      } catch (error) {
-        isLockedRef.current = false;
-        throw error;
+        return await action();
       } finally {
+        lock.release();
         setIsRunning(false);
       }
     },
-    [isSingleUse],
+    [lock],
   );
 
-  return {runExclusive, isRunning, isLockedRef};
+  return {runExclusive, isRunning};
 }

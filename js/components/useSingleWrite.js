@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {usePlatform} from '../context';
 import {getSaveErrorMessage} from './getSaveErrorMessage';
-import {useExclusiveAction} from './useExclusiveAction';
+import {useActionLock} from './useExclusiveAction';
 
 /**
  * The store write that ends a form. `runWrite` ignores a second call unless the first one failed, so that a double tap
@@ -10,24 +10,30 @@ import {useExclusiveAction} from './useExclusiveAction';
  * @returns {{
  *   runWrite: (writeRecord: () => Promise<*>, onSuccess: (result: *) => void) => Promise<void>,
  *   writeError: string | null,
- *   hasStartedWriteRef: {current: boolean},
+ *   hasStartedWrite: () => boolean,
  * }}
  */
 export function useSingleWrite() {
   const {haptics} = usePlatform();
-  const {runExclusive, isLockedRef} = useExclusiveAction({isSingleUse: true});
+  const lock = useActionLock();
   const [writeError, setWriteError] = useState(null);
 
   async function runWrite(writeRecord, onSuccess) {
-    const completedWrite = await runExclusive(async () => {
-      setWriteError(null);
-      return {result: await writeRecord()};
-    }).catch(error => setWriteError(getSaveErrorMessage(error)));
-    if (completedWrite) {
-      haptics.triggerSuccess();
-      await onSuccess(completedWrite.result);
+    if (!lock.acquire()) {
+      return;
     }
+    setWriteError(null);
+    let result;
+    try {
+      result = await writeRecord();
+    } catch (error) {
+      lock.release();
+      setWriteError(getSaveErrorMessage(error));
+      return;
+    }
+    haptics.triggerSuccess();
+    await onSuccess(result);
   }
 
-  return {runWrite, writeError, hasStartedWriteRef: isLockedRef};
+  return {runWrite, writeError, hasStartedWrite: lock.isHeld};
 }

@@ -49,11 +49,11 @@ function useEditedMap({getValues, setValue}) {
  * @param {() => import('../../components/useSyncedForm').FormChanges} options.getChanges
  * @param {() => Partial<import('../../Types').Draft>} options.getDraftValues
  * @param {boolean} options.hasUnsavedWork Apart from the draft's photos.
- * @param {{current: boolean}} options.hasStartedWriteRef While true, no draft is written: it would outlive the save.
+ * @param {() => boolean} options.hasStartedWrite While true, no draft is written: it would outlive the save.
  * @returns {{saveDraft: () => Promise<boolean>, skipDiscardConfirmation: () => void}} `saveDraft` shows any failure,
  *   and resolves with whether the draft is stored.
  */
-export function useSetDraft({form, getChanges, getDraftValues, hasUnsavedWork, hasStartedWriteRef}) {
+export function useSetDraft({form, getChanges, getDraftValues, hasUnsavedWork, hasStartedWrite}) {
   const navigation = useNavigation();
   const {store} = useAccount();
   const showToast = useToast();
@@ -63,7 +63,7 @@ export function useSetDraft({form, getChanges, getDraftValues, hasUnsavedWork, h
   useEditedMap(form);
 
   async function saveDraft() {
-    if (hasStartedWriteRef.current) {
+    if (hasStartedWrite()) {
       return false;
     }
     try {

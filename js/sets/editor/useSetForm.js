@@ -28,7 +28,7 @@ export function useSetForm({clientId, baseSet, repeatSetId}) {
     mode: 'onChange',
   });
   const [isImportingPhotos, setIsImportingPhotos] = useState(false);
-  const {runWrite, writeError, hasStartedWriteRef} = useSingleWrite();
+  const {runWrite, writeError, hasStartedWrite} = useSingleWrite();
   const lashSetId = baseSet.id ?? null;
 
   function getDraftValues() {
@@ -50,7 +50,7 @@ export function useSetForm({clientId, baseSet, repeatSetId}) {
     getChanges,
     getDraftValues,
     hasUnsavedWork: isDirty || restoredDraft !== null || isImportingPhotos,
-    hasStartedWriteRef,
+    hasStartedWrite,
   });
 
   /** @param {import('../../Types').LashSet} [savedSet] Client detail scrolls to it. */
@@ -68,7 +68,7 @@ export function useSetForm({clientId, baseSet, repeatSetId}) {
 
   async function handleValidSubmit() {
     // A second tap skips the limit check, which would count the set that the first tap saved.
-    if (lashSetId || hasStartedWriteRef.current || checkSetLimit(clientId)) {
+    if (lashSetId || hasStartedWrite() || checkSetLimit(clientId)) {
       await runWrite(saveLashSet, closeEditor);
     }
   }

@@ -28,7 +28,7 @@ import {strings} from '../../../strings';
 export function MoveSetSheet({isVisible, client, lashSet, onMoved, onDismiss}) {
   const {store} = useAccount();
   const {checkSetLimit} = useFreeLimits();
-  const {runWrite, writeError, hasStartedWriteRef} = useSingleWrite();
+  const {runWrite, writeError, hasStartedWrite} = useSingleWrite();
   const {offerAllergyFlag, offerWarningReview} = useAllergyPrompts();
   const isFocused = useIsFocused();
   const showToast = useToast();
@@ -53,7 +53,7 @@ export function MoveSetSheet({isVisible, client, lashSet, onMoved, onDismiss}) {
   }
 
   async function moveSet() {
-    if (!hasStartedWriteRef.current && checkSetLimit(targetClient.id)) {
+    if (!hasStartedWrite() && checkSetLimit(targetClient.id)) {
       await runWrite(() => store.moveRecord('lashSet', lashSet.id, targetClient.id), handleMoved);
     }
   }
