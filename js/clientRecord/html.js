@@ -2,9 +2,6 @@ import escapeHtml from 'escape-html';
 
 /** @typedef {{markup: string}} HtmlFragment Markup that is already escaped. */
 
-/** A longer value takes the whole row. */
-const MAX_COLUMN_TEXT_LENGTH = 26;
-
 function renderValue(value) {
   if (Array.isArray(value)) {
     return value.map(renderValue).join('');
@@ -20,22 +17,4 @@ function renderValue(value) {
  */
 export function html(literals, ...values) {
   return {markup: literals.map((literal, index) => literal + renderValue(values[index])).join('')};
-}
-
-/**
- * @param {{label: string, value: string | null | undefined}[]} fields Those without a value are omitted.
- * @returns {HtmlFragment | null} A grid of labeled values.
- */
-export function renderFields(fields) {
-  const items = fields
-    .filter(({value}) => value)
-    .map(
-      ({label, value}) => html`
-        <div class="${value.length > MAX_COLUMN_TEXT_LENGTH ? 'paragraph' : null}">
-          <dt>${label}</dt>
-          <dd>${value}</dd>
-        </div>
-      `,
-    );
-  return items.length === 0 ? null : html`<dl>${items}</dl>`;
 }

@@ -3,7 +3,8 @@ import {isFlagged, listAllergyDetails, listReactions} from '../domain/allergies'
 import {CLIENT_FIELDS, listClientFields} from '../domain/clientFields';
 import {formatLongDate} from '../domain/dates';
 import {strings} from '../strings';
-import {html, renderFields} from './html';
+import {html} from './html';
+import {renderFields} from './renderFields';
 
 function renderWarning(title, lines) {
   return html`

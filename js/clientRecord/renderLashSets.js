@@ -8,7 +8,8 @@ import {listTrays} from '../lashMap/trays';
 import {EYES, isMapEmpty} from '../lashMap/zones';
 import {strings} from '../strings';
 import {LIGHT_MAP_COLORS} from '../theme/lashMapColors';
-import {html, renderFields} from './html';
+import {html} from './html';
+import {renderFields} from './renderFields';
 
 const [PARAGRAPH_FIELDS, LINE_FIELDS] = partition(
   listSectionFields('lift', 'glue', 'details', 'extras', 'notes', 'reaction'),

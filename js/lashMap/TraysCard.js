@@ -15,7 +15,7 @@ const COMPACT_TEXT = {variant: 'caption', strongVariant: 'label', nameWidth: 72}
  *
  * @param {object} props
  * @param {import('./zones').LashMap} props.map
- * @param {boolean} [props.isPanel] Fills the parent's height. Without it, a map that needs no trays renders nothing.
+ * @param {boolean} [props.isPanel] Fills the parent's height, with an empty state when `map` needs no trays.
  */
 export function TraysCard({map, isPanel = false}) {
   const {fontScale} = useWindowDimensions();

@@ -12,9 +12,10 @@ import {useClient, useDraft, useSyncStatus, useUnsyncedItems} from '../context';
 import {getDraftRouteParams} from '../sets/getDraftRouteParams';
 import {strings} from '../strings';
 import {describeSyncStatus} from '../syncStatus/describeSyncStatus';
+import {groupUnsyncedItems} from './groupUnsyncedItems';
 import {SettingsLayout} from './partials/SettingsLayout';
 import {ActionRow, SummaryRow} from './partials/SummaryRow';
-import {groupUnsyncedItems, UnsyncedItemList} from './partials/UnsyncedItemList';
+import {UnsyncedItemList} from './partials/UnsyncedItemList';
 import {useAccountSync} from './useAccountSync';
 
 function SyncStateCard() {

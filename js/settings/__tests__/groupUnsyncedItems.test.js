@@ -1,4 +1,4 @@
-import {groupUnsyncedItems} from '../partials/UnsyncedItemList';
+import {groupUnsyncedItems} from '../groupUnsyncedItems';
 
 function createUpload(recordId, fields) {
   return {entity: 'photo', op: 'upload', state: 'pending', clientId: 'client-1', recordId, ...fields};

@@ -1,4 +1,3 @@
-import {groupBy} from 'es-toolkit';
 import {useState} from 'react';
 import {Avatar} from '../../components/Avatar';
 import {Icon} from '../../components/Icon';
@@ -11,8 +10,6 @@ import {PhotoThumbnail} from '../../photos/PhotoThumbnail';
 import {strings} from '../../strings';
 import {useRecovery} from '../../syncStatus/useRecovery';
 import {ActionRow} from './SummaryRow';
-
-/** @typedef {import('../../Types').UnsyncedItem & {recordIds: string[]}} ItemGroup */
 
 // An import can leave thousands of items in the queue.
 const MAX_ROW_COUNT = 30;
@@ -27,24 +24,6 @@ const ENTITY_ICONS = {
   formPhoto: 'file-document-outline',
   photo: 'image-multiple-outline',
 };
-
-function getGroupKey({entity, recordId, op, state, clientId}) {
-  return op === 'upload' && state === 'pending' ? `${entity}:${clientId}` : recordId;
-}
-
-/**
- * Merges the pending uploads of each client into one item, which has the first `errorCode` among them. A rejected
- * upload stays separate, for its recovery action.
- *
- * @param {import('../../Types').UnsyncedItem[]} items
- * @returns {ItemGroup[]}
- */
-export function groupUnsyncedItems(items) {
-  return Object.values(groupBy(items, getGroupKey)).map(group => ({
-    ...(group.find(item => item.errorCode) ?? group[0]),
-    recordIds: group.map(item => item.recordId),
-  }));
-}
 
 function getItemTitle({entity, op, clientName, recordIds}) {
   return op === 'delete'
@@ -112,7 +91,7 @@ function UnsyncedItemRow({item}) {
   return item.entity === 'savedMap' ? <RejectedSavedMapRow item={item} /> : <RejectedItemRow item={item} />;
 }
 
-/** @param {{title: string, items: ItemGroup[]}} props */
+/** @param {{title: string, items: import('../groupUnsyncedItems').ItemGroup[]}} props */
 export function UnsyncedItemList({title, items}) {
   if (items.length === 0) {
     return null;

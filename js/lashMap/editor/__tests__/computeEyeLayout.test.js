@@ -1,4 +1,4 @@
-import {computeEyeLayout} from '../partials/EyeArea';
+import {computeEyeLayout} from '../computeEyeLayout';
 
 const SWITCH_HEIGHT = 44;
 

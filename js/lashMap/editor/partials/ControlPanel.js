@@ -19,6 +19,7 @@ import {
 // Each fits the Lengths controls. Large text puts their steppers in two rows, and a tall window has square keys.
 const CONTENT_HEIGHTS = {regular: 232, largeText: 324, tall: 350};
 const MIN_TALL_WINDOW_HEIGHT = 1000;
+const MAX_TALL_CONTENT_WIDTH = 840;
 
 const KEYPAD_MIN_WIDTH = 7 * MIN_TOUCH_SIZE - 2 * TILE_INSET;
 
@@ -31,7 +32,7 @@ export function ControlPanel({children}) {
   const paddingBottom = useBottomInset(0);
   const windowSize = useWindowDimensions();
   const isTall = windowSize.height >= MIN_TALL_WINDOW_HEIGHT;
-  const textHeight = useIsLargeText() ? CONTENT_HEIGHTS.largeText : CONTENT_HEIGHTS.regular;
+  const compactHeight = useIsLargeText() ? CONTENT_HEIGHTS.largeText : CONTENT_HEIGHTS.regular;
   const paddingHorizontal = Math.min(SPACING.lg, (windowSize.width - KEYPAD_MIN_WIDTH) / 2);
   const [height, setHeight] = useState(CONTENT_HEIGHTS.regular);
   useToastClearance(height - paddingBottom);
@@ -42,7 +43,7 @@ export function ControlPanel({children}) {
       <ScrollView
         persistentScrollbar
         alwaysBounceVertical={false}
-        style={{height: isTall ? CONTENT_HEIGHTS.tall : textHeight}}
+        style={{height: isTall ? CONTENT_HEIGHTS.tall : compactHeight}}
         contentContainerStyle={[styles.content, {paddingHorizontal}, isTall && styles.tallContent]}>
         {children}
       </ScrollView>
@@ -86,7 +87,12 @@ export function PanelHeader({editor, children}) {
 const styles = StyleSheet.create({
   panel: {flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet, boxShadow: SHADOWS.high},
   content: {...CONTENT_COLUMN_STYLE, flexGrow: 1, paddingVertical: 5},
-  tallContent: {maxWidth: 840, gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg},
+  tallContent: {
+    maxWidth: MAX_TALL_CONTENT_WIDTH,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.lg,
+  },
   title: {flexShrink: 1},
   header: {flexDirection: 'row', alignItems: 'center', gap: TILE_INSET, minHeight: 46, marginRight: -TILE_INSET},
   headerContent: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},

@@ -2,38 +2,18 @@ import {memo, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {strings} from '../../../strings';
-import {MIN_TOUCH_SIZE, SPACING} from '../../../theme';
+import {MIN_TOUCH_SIZE} from '../../../theme';
 import {CELL_ASPECT_RATIO} from '../../geometry/canvas';
 import {TraysCard} from '../../TraysCard';
 import {EYES} from '../../zones';
+import {computeEyeLayout, EYE_GAP} from '../computeEyeLayout';
 import {selectEye} from '../zoneSelection';
 import {EditableEye} from './EditableEye';
 
 const EYE_OPTIONS = EYES.map(eye => ({value: eye, label: strings.lashMap.eyeNames[eye]}));
 
-const EYE_GAP = SPACING.sm;
-
-// Below this width the zones of two eyes are too narrow to tap and their labels too small to read.
-const MIN_PAIRED_EYE_WIDTH = 288;
-
 // The height of a card of three trays. With less to spare under the eyes, the trays are left out.
 const MIN_TRAYS_HEIGHT = 132;
-
-/**
- * @param {{width: number, height: number}} areaSize
- * @param {number} switchHeight The height of the eye switch, which is shown above a single eye.
- * @returns {{arrangement: 'row' | 'column' | 'single', eyeWidth: number}} The first of these arrangements that fits
- *   without scrolling, and the width of each eye in it.
- */
-export function computeEyeLayout({width, height}, switchHeight) {
-  const fitEye = (maxWidth, maxHeight) => Math.floor(Math.min(maxWidth, maxHeight * CELL_ASPECT_RATIO));
-  const pairedLayouts = [
-    {arrangement: 'row', eyeWidth: fitEye((width - EYE_GAP) / 2, height)},
-    {arrangement: 'column', eyeWidth: fitEye(width, (height - EYE_GAP) / 2)},
-  ];
-  const singleLayout = {arrangement: 'single', eyeWidth: fitEye(width, height - EYE_GAP - switchHeight)};
-  return pairedLayouts.find(layout => layout.eyeWidth >= MIN_PAIRED_EYE_WIDTH) ?? singleLayout;
-}
 
 const EyeSwitch = memo(({eye, applyEdit, onHeightChange}) => (
   <View style={styles.switch} onLayout={event => onHeightChange(event.nativeEvent.layout.height)}>

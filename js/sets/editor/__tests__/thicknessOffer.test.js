@@ -1,4 +1,4 @@
-import {applyThickness, findThicknessOffer} from '../partials/TypeFields';
+import {applyThickness, findThicknessOffer} from '../thicknessOffer';
 
 function createMap(...thicknessesMm) {
   return {zones: thicknessesMm.map(thicknessMm => ({thicknessMm})), strokes: []};

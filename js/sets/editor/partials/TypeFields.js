@@ -6,34 +6,15 @@ import {Notice} from '../../../components/Notice';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {LASH_SET_FIELDS} from '../../../domain/lashSetFields';
 import {getSetTypeLabel, getVisitTypeLabel, isExtensionSet, isLift} from '../../../domain/setSummary';
-import {getDefaultThickness} from '../../../lashMap/presets';
 import {formatThickness} from '../../../lashMap/zones';
 import {strings} from '../../../strings';
 import {SPACING} from '../../../theme';
 import {findLastDuration} from '../createInitialFields';
-
-/** @typedef {import('../../../Types').LashMap} LashMap */
+import {applyThickness, findThicknessOffer} from '../thicknessOffer';
 
 // Below this width, at the default text size, the types take two even rows.
 const MIN_SINGLE_ROW_WIDTH = 380;
 const VISIT_TYPE_OPTIONS = LASH_SET_FIELDS.visitType.enum.map(value => ({value, label: getVisitTypeLabel(value)}));
-
-/**
- * @param {{map: LashMap | null, type: string, previousTypes: string[]}} options `previousTypes` are the types that the
- *   open editor had before `type`.
- * @returns {number | null} The usual thickness of `type`, while every zone still has that of a previous type.
- */
-export function findThicknessOffer({map, type, previousTypes}) {
-  const [thicknessMm, ...otherThicknesses] = new Set(map?.zones.map(zone => zone.thicknessMm));
-  const hasOldDefault = otherThicknesses.length === 0 && previousTypes.map(getDefaultThickness).includes(thicknessMm);
-  const offeredMm = getDefaultThickness(type);
-  return hasOldDefault && offeredMm !== thicknessMm && type !== 'other' ? offeredMm : null;
-}
-
-/** @returns {LashMap} `map` with `thicknessMm` in every zone. */
-export function applyThickness(map, thicknessMm) {
-  return {...map, zones: map.zones.map(zone => ({...zone, thicknessMm}))};
-}
 
 function ThicknessOffer({form, type, previousTypes}) {
   const map = useWatch({control: form.control, name: 'map'});
