@@ -1,11 +1,10 @@
-import {ActivityIndicator, Text as NativeText, StyleSheet} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {MIN_TOUCH_SIZE, RADII, SPACING, useTheme} from '../theme';
 import {Icon} from './Icon';
+import {useIsLargeText} from './Screen';
 import {Text} from './Text';
 import {TONES} from './tones';
 import {Touchable} from './Touchable';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 const VARIANT_COLORS = {
   primary: {background: 'primary', foreground: 'onPrimary'},
@@ -46,24 +45,25 @@ export function Button({
   ...pressableProps
 }) {
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
   const {background, foreground} = getButtonColors(variant, isDisabled);
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      style={[styles.button, isCompact && styles.compact, {backgroundColor: colors[background]}, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        isLargeText && styles.wrapping,
+        {backgroundColor: colors[background]},
+        style,
+      ]}
       {...pressableProps}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {icon && !isLoading && <Icon name={icon} size={20} color={foreground} />}
       <Text variant="button" color={foreground} isCentered maxFontSizeMultiplier={maxFontScale} style={styles.label}>
-        {/* A text that wraps takes the full width, so only an icon inside it stays next to its first word. */}
-        {icon && !isLoading && (
-          <>
-            <Icon allowFontScaling name={icon} size={18} color={foreground} />
-            {NO_BREAK_SPACE}
-          </>
-        )}
-        <NativeText>{label}</NativeText>
+        {label}
       </Text>
     </Touchable>
   );
@@ -74,12 +74,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     minHeight: 52,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.button,
   },
   compact: {minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.md},
+  // With large text, a label that needs the whole width goes below its icon or spinner.
+  wrapping: {flexWrap: 'wrap', alignContent: 'center'},
   label: {flexShrink: 1},
 });

@@ -9,17 +9,8 @@ import {useTheme} from '../theme';
  * @param {string} props.name A Material Design icon name.
  * @param {number} [props.size]
  * @param {string} [props.color] A color token of the theme.
- * @param {boolean} [props.allowFontScaling] Grows with the user's text size, for an icon inside a `Text`.
  */
-export const Icon = memo(function Icon({name, size = 22, color = 'onSurface', allowFontScaling = false}) {
+export const Icon = memo(function Icon({name, size = 22, color = 'onSurface'}) {
   const {colors} = useTheme();
-  return (
-    <MaterialDesignIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={colors[color]}
-      allowFontScaling={allowFontScaling}
-    />
-  );
+  return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
 });
