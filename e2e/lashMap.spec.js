@@ -36,6 +36,15 @@ test('ten steps 200 ms apart survive a reload, except at most the last', async (
   await expect(getRadio(page, /^Left eye, zone 1, (12.5|13) mm/)).toBeVisible();
 });
 
+test('a reopened map shows its preset on a small phone', async ({page, signIn}) => {
+  await signIn({clients: [{name: 'Mara Vint', lashSets: [{map: applyPreset(null, 'open_eye', 'classic')}]}]});
+  await emulateDevice(page, DEVICES.small);
+
+  await openLastMap(page, 'Mara Vint');
+
+  await expect(getRadio(page, 'Open eye')).toBeInViewport({ratio: 1});
+});
+
 test('a toast leaves the controls uncovered', async ({page, signIn}) => {
   await signIn({clients: [CLIENT_WITH_MAP]});
   await openLastMap(page, 'Mara Vint');

@@ -47,16 +47,16 @@ export function Chip({label, icon, isSelected, isCompact, tone, maxFontSizeMulti
 }
 
 const styles = StyleSheet.create({
-  touchTarget: {maxWidth: 280, paddingVertical: SPACING.xs},
+  touchTarget: {minWidth: MIN_TOUCH_SIZE, maxWidth: 280, paddingVertical: SPACING.xs},
   largeTouchTarget: {maxWidth: '100%'},
-  compactTouchTarget: {flexGrow: 1, minWidth: MIN_TOUCH_SIZE, maxWidth: '100%'},
+  compactTouchTarget: {flexGrow: 1, maxWidth: '100%'},
   pressed: {opacity: 0.6},
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
     minHeight: 36,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.md,
     borderWidth: 1,
     borderRadius: RADII.pill,
   },

@@ -1,5 +1,8 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {SPACING} from '../theme';
+import {clamp} from 'es-toolkit';
+import {useCallback, useEffect, useRef} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {MAX_CONTENT_WIDTH, SPACING} from '../theme';
+import {Chip} from './Chip';
 
 /**
  * One line of chips that scrolls into its parent's 16 pt side padding.
@@ -21,6 +24,51 @@ export function ChipRow({isWrapped, isCentered, ...viewProps}) {
       contentContainerStyle={[styles.content, isCentered && styles.centered]}
       {...viewProps}
     />
+  );
+}
+
+/**
+ * A `ChipRow` across the content column, which scrolls only as far as it must to show a newly selected chip.
+ *
+ * @param {{chips: {id: string, isSelected?: boolean}[]}} props Each of `chips` also takes the props of `Chip`.
+ */
+export function ScrollingChips({chips, ...rowProps}) {
+  const rowWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const rowRef = useRef(null);
+  const offsetRef = useRef(0);
+  const layoutsByIdRef = useRef({});
+  const selectedId = chips.find(chip => chip.isSelected)?.id;
+
+  const scrollToSelectedChip = useCallback(() => {
+    const layout = layoutsByIdRef.current[selectedId];
+    if (layout) {
+      const minOffset = layout.x + layout.width + SPACING.lg - rowWidth;
+      const maxOffset = layout.x - SPACING.lg;
+      rowRef.current.scrollTo({x: clamp(offsetRef.current, minOffset, maxOffset), animated: false});
+    }
+  }, [selectedId, rowWidth]);
+
+  useEffect(scrollToSelectedChip, [scrollToSelectedChip]);
+
+  // A new row has no layouts when the effect runs. Later layouts come from a changed label, and must not move the row.
+  function handleChipLayout(id, layout) {
+    const isFirstLayout = !layoutsByIdRef.current[id];
+    layoutsByIdRef.current[id] = layout;
+    if (isFirstLayout && id === selectedId) {
+      scrollToSelectedChip();
+    }
+  }
+
+  function handleScroll({nativeEvent}) {
+    offsetRef.current = nativeEvent.contentOffset.x;
+  }
+
+  return (
+    <ChipRow ref={rowRef} scrollEventThrottle={16} onScroll={handleScroll} {...rowProps}>
+      {chips.map(({id, ...chipProps}) => (
+        <Chip key={id} onLayout={event => handleChipLayout(id, event.nativeEvent.layout)} {...chipProps} />
+      ))}
+    </ChipRow>
   );
 }
 

@@ -1,8 +1,7 @@
 import {memo, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card} from '../../../components/Card';
-import {Chip} from '../../../components/Chip';
-import {ChipRow} from '../../../components/ChipRow';
+import {ScrollingChips} from '../../../components/ChipRow';
 import {IconTile} from '../../../components/IconTile';
 import {useIsTablet} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
@@ -63,25 +62,22 @@ const PresetTiles = memo(({selectedKey, applyEdit, onMyMapsVisibleChange}) => (
   </View>
 ));
 
-const PresetChips = memo(({selectedKey, applyEdit, onMyMapsVisibleChange}) => (
-  <ChipRow isCentered>
-    <Chip
-      icon="bookmark-outline"
-      label={strings.lashMap.savedMaps.title}
-      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      onPress={() => onMyMapsVisibleChange(true)}
-    />
-    {PRESET_KEYS.map(presetKey => (
-      <Chip
-        key={presetKey}
-        label={strings.lashMap.presetNames[presetKey]}
-        isSelected={presetKey === selectedKey}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        onPress={() => applyEdit(state => choosePreset(state, presetKey))}
-      />
-    ))}
-  </ChipRow>
-));
+const PresetChips = memo(({selectedKey, applyEdit, onMyMapsVisibleChange}) => {
+  const myMapsChip = {
+    id: 'myMaps',
+    icon: 'bookmark-outline',
+    label: strings.lashMap.savedMaps.title,
+    onPress: () => onMyMapsVisibleChange(true),
+  };
+  const presetChips = PRESET_KEYS.map(presetKey => ({
+    id: presetKey,
+    label: strings.lashMap.presetNames[presetKey],
+    isSelected: presetKey === selectedKey,
+    onPress: () => applyEdit(state => choosePreset(state, presetKey)),
+  }));
+  const chips = [myMapsChip, ...presetChips].map(chip => ({...chip, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE}));
+  return <ScrollingChips isCentered chips={chips} />;
+});
 
 /**
  * "My maps" and the presets, as one scrolling row of chips, or as tiles with pictures on an upright tablet.
