@@ -72,6 +72,8 @@ export function SignInScreen() {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.sm);
   const {keptStores, signOutReason} = useSession();
   const {signIn, isSigningIn, errorMessage} = useSignIn();
+  const isTall = height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION;
+  const hasKeptStores = keptStores.length > 0;
   useLightStatusBar();
 
   return (
@@ -79,7 +81,7 @@ export function SignInScreen() {
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
           <View style={styles.title}>
-            <Logo size={96} />
+            {(isTall || !hasKeptStores) && <Logo size={96} />}
             <Text role="heading" variant="display" color="onBrand" maxFontSizeMultiplier={1.2}>
               {strings.common.appName}
             </Text>
@@ -87,7 +89,7 @@ export function SignInScreen() {
               {strings.auth.tagline}
             </Text>
           </View>
-          {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && keptStores.length === 0 && <SampleSetCard />}
+          {isTall && !hasKeptStores && <SampleSetCard />}
         </View>
         <View style={[styles.panel, {paddingBottom, backgroundColor: colors.surface}]}>
           {errorMessage && <Notice message={errorMessage} action={{label: strings.common.retry, onPress: signIn}} />}

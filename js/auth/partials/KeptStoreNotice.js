@@ -9,9 +9,9 @@ import {strings} from '../../strings';
 
 const keptStrings = strings.auth.keptStore;
 
-/** @returns {string} `email` with a zero-width space before each "@" and ".", so that a line breaks there. */
+/** @returns {string} `email` with a zero-width space before its "@" and each "." of its local part. */
 function insertBreakOpportunities(email) {
-  return email.replace(/[@.]/g, '\u200B$&');
+  return email.replace(/@|\.(?=.*@)/g, '\u200B$&');
 }
 
 /**
