@@ -40,7 +40,10 @@ export async function captureScreen(page, screenName, subject) {
     await emulateDevice(page, DEVICES[deviceName]);
     await page.evaluate(scale => window.emulateFontScale(scale), fontScale);
     await page.waitForTimeout(LAYOUT_SETTLE_MS);
-    await subject?.evaluate(element => element.scrollIntoView({block: 'center'}));
+    if (subject) {
+      await subject.evaluate(element => element.scrollIntoView({block: 'center'}));
+      await page.waitForTimeout(LAYOUT_SETTLE_MS);
+    }
     await page.screenshot({path: `${OUTPUT_DIRECTORY}/${name}/${screenName}.png`});
     if (deviceName === 'phone' && fontScale === 1) {
       await checkAccessibility(page, `${screenName} (${colorScheme})`);
