@@ -43,10 +43,10 @@ export function TraysCard({map, isPanel = false}) {
             <Text variant={strongVariant} style={{minWidth}}>
               {groupIndex === 0 ? name : ''}
             </Text>
-            <Text variant={variant} color="onSurfaceVariant">
+            <Text variant={variant} color="onSurfaceVariant" style={isPanel && {minWidth}}>
               {label}
             </Text>
-            <Text variant={strongVariant} style={[styles.lengths, {minWidth}]}>
+            <Text variant={strongVariant} style={[styles.lengths, isPanel && styles.panelLengths, {minWidth}]}>
               {value}
             </Text>
           </View>
@@ -64,4 +64,6 @@ const styles = StyleSheet.create({
   // With large text the lengths move under their tray.
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs},
   lengths: {flex: 1, paddingLeft: SPACING.xs, textAlign: 'right'},
+  // A panel is too wide for the eye to follow a row to its far edge.
+  panelLengths: {textAlign: 'left'},
 });

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {Screen} from '../../components/Screen';
+import {Screen, useIsTablet} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {strings} from '../../strings';
 
@@ -10,7 +10,7 @@ export function DeletedClientScreen() {
   const navigation = useNavigation();
   const {title, message, action} = strings.clients.deleted;
   return (
-    <Screen>
+    <Screen isWide={useIsTablet()}>
       <ScreenHeader />
       <EmptyState icon="account-off-outline" tone="neutral" title={title} message={message}>
         <Button label={action} onPress={() => navigation.popTo('ClientList')} />
