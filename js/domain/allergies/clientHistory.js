@@ -43,21 +43,24 @@ export function listAllergyDetails(client) {
   return isFlagged(client) ? [client.allergyDetails, ...listSupersededDetails(client)].filter(Boolean) : [];
 }
 
+/** A superseded result counts until the user has reviewed it. */
+function mayHaveReacted({result, supersededValues}) {
+  return result === 'reacted' || supersededValues?.some(({field, value}) => field === 'result' && value === 'reacted');
+}
+
 /**
  * @param {History} history
  * @returns {Reaction[]} Newest first. A later pass ends none of them.
  */
 export function listReactions({lashSets, patchTests}) {
-  const testReactions = patchTests
-    .filter(({result}) => result === 'reacted')
-    .map(({id, date, productName = null, notes}) => ({
-      entity: 'patchTest',
-      id,
-      date,
-      productName,
-      details: null,
-      text: joinLines([productName, notes]),
-    }));
+  const testReactions = patchTests.filter(mayHaveReacted).map(({id, date, productName = null, notes}) => ({
+    entity: 'patchTest',
+    id,
+    date,
+    productName,
+    details: null,
+    text: joinLines([productName, notes]),
+  }));
   const setReactions = lashSets
     .filter(({reactionDetails}) => reactionDetails)
     .map(({id, date, type, glue = null, products, lift, tint, reactionDetails}) => ({

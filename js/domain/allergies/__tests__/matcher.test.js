@@ -193,3 +193,10 @@ describe('a reaction', () => {
     expect(listReactionWarnings({patchTests}, {type: 'classic', glue: 'Onyx 7'})).toEqual([]);
   });
 });
+
+test('a patch test warns while its result "reacted" is superseded', () => {
+  const supersededValues = [{field: 'result', value: 'reacted'}];
+  const patchTests = [{id: 'test-1', result: 'passed', productName: 'Lady Bond', supersededValues}];
+
+  expect(listReactionWarnings({patchTests}, {type: 'classic', glue: 'Lady Bond'})).toHaveLength(1);
+});
