@@ -45,38 +45,37 @@ function Tile({label, isSelected, onPress, children}) {
   );
 }
 
-const PresetTiles = memo(({selectedKey, applyEdit, onMyMapsVisibleChange}) => (
-  <View style={styles.tiles}>
-    <Tile label={strings.lashMap.savedMaps.title} onPress={() => onMyMapsVisibleChange(true)}>
-      <IconTile icon="bookmark-outline" />
-    </Tile>
-    {PRESET_KEYS.map(presetKey => (
-      <Tile
-        key={presetKey}
-        label={strings.lashMap.presetNames[presetKey]}
-        isSelected={presetKey === selectedKey}
-        onPress={() => applyEdit(state => choosePreset(state, presetKey))}>
-        <LashMapView map={PRESET_MAPS[presetKey]} variant="thumbnail" />
-      </Tile>
-    ))}
-  </View>
-));
+const PresetChoices = memo(({selectedKey, applyEdit, onMyMapsVisibleChange}) => {
+  const {width, height} = useWindowDimensions();
+  const hasTiles = useIsTablet() && height / width >= MIN_TILES_HEIGHT_RATIO;
+  const choices = [
+    {
+      id: 'myMaps',
+      icon: 'bookmark-outline',
+      label: strings.lashMap.savedMaps.title,
+      onPress: () => onMyMapsVisibleChange(true),
+    },
+    ...PRESET_KEYS.map(presetKey => ({
+      id: presetKey,
+      label: strings.lashMap.presetNames[presetKey],
+      isSelected: presetKey === selectedKey,
+      onPress: () => applyEdit(state => choosePreset(state, presetKey)),
+    })),
+  ];
 
-const PresetChips = memo(({selectedKey, applyEdit, onMyMapsVisibleChange}) => {
-  const myMapsChip = {
-    id: 'myMaps',
-    icon: 'bookmark-outline',
-    label: strings.lashMap.savedMaps.title,
-    onPress: () => onMyMapsVisibleChange(true),
-  };
-  const presetChips = PRESET_KEYS.map(presetKey => ({
-    id: presetKey,
-    label: strings.lashMap.presetNames[presetKey],
-    isSelected: presetKey === selectedKey,
-    onPress: () => applyEdit(state => choosePreset(state, presetKey)),
-  }));
-  const chips = [myMapsChip, ...presetChips].map(chip => ({...chip, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE}));
-  return <ScrollingChips isCentered chips={chips} />;
+  if (!hasTiles) {
+    const chips = choices.map(choice => ({...choice, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE}));
+    return <ScrollingChips isCentered chips={chips} />;
+  }
+  return (
+    <View style={styles.tiles}>
+      {choices.map(({id, icon, ...tileProps}) => (
+        <Tile key={id} {...tileProps}>
+          {icon ? <IconTile icon={icon} /> : <LashMapView map={PRESET_MAPS[id]} variant="thumbnail" />}
+        </Tile>
+      ))}
+    </View>
+  );
 });
 
 /**
@@ -87,8 +86,6 @@ const PresetChips = memo(({selectedKey, applyEdit, onMyMapsVisibleChange}) => {
 export function PresetPicker({editor: {state, applyEdit}}) {
   const showToast = useToast();
   const [isMyMapsVisible, setIsMyMapsVisible] = useState(false);
-  const {width, height} = useWindowDimensions();
-  const Choices = useIsTablet() && height / width >= MIN_TILES_HEIGHT_RATIO ? PresetTiles : PresetChips;
 
   function selectSavedMap(savedMap, savedMaps) {
     const nextState = chooseSavedMap(state, savedMap, savedMaps);
@@ -100,7 +97,11 @@ export function PresetPicker({editor: {state, applyEdit}}) {
 
   return (
     <>
-      <Choices selectedKey={state.map.presetKey} applyEdit={applyEdit} onMyMapsVisibleChange={setIsMyMapsVisible} />
+      <PresetChoices
+        selectedKey={state.map.presetKey}
+        applyEdit={applyEdit}
+        onMyMapsVisibleChange={setIsMyMapsVisible}
+      />
       <MyMapsSheet
         isVisible={isMyMapsVisible}
         map={getEditedMap(state)}
