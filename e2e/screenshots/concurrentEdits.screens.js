@@ -22,6 +22,10 @@ async function saveForm(page, buttonName) {
   await expect(getButton(page, buttonName)).toBeHidden();
 }
 
+function createValues(field, value) {
+  return [{id: field, field, value, updatedAt: new Date().toISOString()}];
+}
+
 test.describe('two devices', () => {
   let pages;
 
@@ -93,7 +97,6 @@ test.describe('two devices', () => {
 });
 
 test('lift and saved map', async ({page, signIn}) => {
-  const createValues = (field, value) => [{id: field, field, value, updatedAt: new Date().toISOString()}];
   await page.route('**/api/sync*', async route => {
     const syncPage = await (await route.fetch()).json();
     for (const lashSet of syncPage.lashSets) {
@@ -116,4 +119,23 @@ test('lift and saved map', async ({page, signIn}) => {
   await getRadio(page, 'Classic').click();
   await clickButtons(page, 'Edit map', 'My maps');
   await captureScreen(page, 'superseded-saved-map');
+});
+
+test('short fields', async ({page, signIn}) => {
+  await page.route('**/api/sync*', async route => {
+    const syncPage = await (await route.fetch()).json();
+    for (const client of syncPage.clients) {
+      client.supersededValues = createValues('phone', '07700 900456');
+    }
+    for (const patchTest of syncPage.patchTests) {
+      patchTest.supersededValues = createValues('result', 'reacted');
+    }
+    await route.fulfill({json: syncPage});
+  });
+  await signIn({clients: [{...MARA, phone: '07700 900123'}]});
+  await clickButtons(page, /^Mara Vint/);
+  await captureScreen(page, 'superseded-phone');
+
+  await clickButtons(page, 'Review');
+  await captureScreen(page, 'superseded-patch-test-result');
 });
