@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   // With large text the lengths move under their tray.
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs},
   lengths: {flex: 1, paddingLeft: SPACING.xs, textAlign: 'right'},
-  // A panel is too wide for the eye to follow a row to its far edge.
+  // With `isPanel`, right-aligned lengths would be up to 600 pt from their label.
   panelLengths: {textAlign: 'left'},
 });

@@ -9,7 +9,7 @@ import {strings} from '../../strings';
 
 const keptStrings = strings.auth.keptStore;
 
-/** @returns {string} `email` with a zero-width space before its "@" and each "." of its local part. */
+/** Lets a line break before the "@" of `email` and each "." of its local part, by inserting zero-width spaces. */
 function insertBreakOpportunities(email) {
   return email.replace(/@|\.(?=.*@)/g, '\u200B$&');
 }
