@@ -12,7 +12,7 @@ import {Text} from '../components/Text';
 import {useToast} from '../components/ToastProvider';
 import {usePlatform, useUser} from '../context';
 import {strings} from '../strings';
-import {SPACING, useTheme} from '../theme';
+import {MAX_PINNED_WARNING_FONT_SCALE, SPACING, useTheme} from '../theme';
 import {OutcomeNotice} from './partials/OutcomeNotice';
 import {PlanComparison} from './partials/PlanComparison';
 import {usePaywallState} from './usePaywallState';
@@ -70,6 +70,11 @@ function PaywallHero({limit = 'none', isCompact}) {
   );
 }
 
+/** Has the font scale limit of the footer's notice, at which the price fits on one line. */
+function FooterButton(props) {
+  return <Button maxFontScale={MAX_PINNED_WARNING_FONT_SCALE} {...props} />;
+}
+
 /**
  * The Paywall's main button. After an unverified payment it repeats the verification, not the payment.
  *
@@ -83,22 +88,24 @@ function BuyButton({product, outcome, runningAction, onAction}) {
   const isRestoring = runningAction === 'restore';
 
   if (runningAction && !isRestoring) {
-    return <Button label={paywall.buying} isLoading />;
+    return <FooterButton label={paywall.buying} isLoading />;
   }
   if (outcome === 'pending') {
-    return <Button label={paywall.awaitingApproval} isDisabled />;
+    return <FooterButton label={paywall.awaitingApproval} isDisabled />;
   }
   if (outcome === 'unverified') {
-    return <Button label={paywall.retryVerification} isDisabled={isRestoring} onPress={() => onAction('verify')} />;
+    return (
+      <FooterButton label={paywall.retryVerification} isDisabled={isRestoring} onPress={() => onAction('verify')} />
+    );
   }
   if (product.isLoading) {
-    return <Button label={paywall.loadingPrice} isLoading />;
+    return <FooterButton label={paywall.loadingPrice} isLoading />;
   }
   if (!product.displayPrice) {
-    return <Button label={strings.common.retry} icon="refresh" onPress={product.reloadProduct} />;
+    return <FooterButton label={strings.common.retry} icon="refresh" onPress={product.reloadProduct} />;
   }
   return (
-    <Button
+    <FooterButton
       label={paywall.formatBuyLabel(product.displayPrice)}
       isDisabled={isRestoring}
       onPress={() => onAction('buy')}
@@ -139,7 +146,7 @@ export function PaywallScreen({route}) {
       <Footer style={styles.footer}>
         {outcome && !runningAction && <OutcomeNotice isPinned outcome={outcome} style={styles.notice} />}
         <BuyButton product={product} outcome={outcome} runningAction={runningAction} onAction={runAction} />
-        <Button
+        <FooterButton
           isCompact
           variant="text"
           label={strings.billing.restore}
