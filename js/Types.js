@@ -126,6 +126,8 @@
 /** @typedef {Awaited<ReturnType<typeof import('./store/openStore').openStore>>} Store */
 /** @typedef {ReturnType<typeof import('./api/createApi').createApi>} Api */
 /** @typedef {{apiUrl: string}} Config */
+/** @typedef {Record<string, *>} RouteParams */
+/** @typedef {import('react-native').StyleProp<import('react-native').ViewStyle>} Style */
 
 /**
  * @typedef {ReturnType<typeof import('./platform/deviceAdapters').createDeviceAdapters> & {

@@ -24,10 +24,12 @@ const MAX_COLUMN_WIDTH = 480;
 
 const {paywall} = strings.billing;
 
+/** @typedef {{name: string, params?: import('../Types').RouteParams}} BlockedRoute */
+
 /**
  * Leaves the Paywall once the account has Pro, whether from a purchase, a late approval or another device.
  *
- * @param {{name: string, params?: object}} [nextRoute] The blocked route. Without one the Paywall only closes.
+ * @param {BlockedRoute} [nextRoute] Without one the Paywall only closes.
  */
 function useCloseOnActivation(nextRoute) {
   const navigation = useNavigation();
@@ -124,7 +126,7 @@ function SubscriptionTerms() {
   );
 }
 
-/** @param {{route: {params?: {limit?: 'clients' | 'sets', nextRoute?: {name: string, params?: object}}}}} props */
+/** @param {{route: {params?: {limit?: 'clients' | 'sets', nextRoute?: BlockedRoute}}}} props */
 export function PaywallScreen({route}) {
   const {limit, nextRoute} = route.params ?? {};
   const {height, fontScale} = useWindowDimensions();

@@ -43,7 +43,7 @@ function createLimitChecks(store, navigation) {
  * return false.
  *
  * @returns {{
- *   openNewClientForm: (initialValues?: object) => void,
+ *   openNewClientForm: (initialValues?: import('../Types').Fields) => void,
  *   openNewSetEditor: (params: {clientId: string, repeatSetId?: string}) => void,
  *   checkClientLimit: () => boolean,
  *   checkSetLimit: (clientId: string) => boolean,

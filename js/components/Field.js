@@ -9,7 +9,7 @@ const BORDER_WIDTH = 1;
 /**
  * Puts a label above a form control and its error below it.
  *
- * @param {{label: string, error?: string, style?: object, children: import('react').ReactNode}} props
+ * @param {{label: string, error?: string, style?: import('../Types').Style, children: import('react').ReactNode}} props
  */
 export function Field({label, error, style, children}) {
   const {fontScale} = useWindowDimensions();
@@ -34,7 +34,7 @@ export function Field({label, error, style, children}) {
 
 /**
  * @param {{isFocused: boolean, hasError: boolean}} state
- * @returns {object[]} The style of the outlined box around an input. It is one line high at the user's text size.
+ * @returns {import('../Types').Style} The outlined box around an input. It is one line high at the user's text size.
  */
 export function useInputFrameStyle({isFocused, hasError}) {
   const {colors} = useTheme();

@@ -6,7 +6,8 @@ import {TextField} from './TextField';
 /**
  * A `TextField` bound to react-hook-form. A failed submit focuses the first invalid one, which scrolls to it.
  *
- * @param {{control: object, name: string, rules?: object}} props Also takes the props of `TextField`.
+ * @param {Pick<import('react-hook-form').UseControllerProps, 'control' | 'name' | 'rules'>} props Also takes the props
+ *   of `TextField`.
  */
 export function FormTextField({control, name, rules, onBlur, ...textFieldProps}) {
   const {field, fieldState} = useController({control, name, rules});

@@ -8,7 +8,7 @@ import {convertPathToUri} from './filePaths';
  * @property {boolean} hasTorch
  * @property {number} maxZoom Relative to the main lens, like every zoom that this adapter takes.
  * @property {number} mainLensZoom The native zoom of the main lens.
- * @property {object} nativeDevice
+ * @property {import('react-native-vision-camera').CameraDevice} nativeDevice
  */
 
 // A virtual device that includes the ultra-wide lens lets an iPhone switch to macro when the main lens cannot focus.

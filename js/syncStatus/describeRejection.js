@@ -35,8 +35,10 @@ function createViewPhotoAction({recordId, clientId, lashSetId}) {
 
 /**
  * @param {import('../Types').UnsyncedItem} item An item with an `errorCode`.
- * @returns {{reason: string, recoveryAction: {label: string, routeName?: string, params?: object}}} An action without
- *   a route is a retry.
+ * @returns {{
+ *   reason: string,
+ *   recoveryAction: {label: string, routeName?: string, params?: import('../Types').RouteParams},
+ * }} An action without a route is a retry.
  */
 export function describeRejection(item) {
   if (item.op === 'upload') {

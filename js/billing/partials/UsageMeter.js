@@ -4,7 +4,7 @@ import {RADII, SPACING, useTheme} from '../../theme';
 /**
  * A decorative bar with `limitCount` segments, of which the first `usedCount` are filled.
  *
- * @param {{usedCount: number, limitCount: number, style?: object}} props
+ * @param {{usedCount: number, limitCount: number, style?: import('../../Types').Style}} props
  */
 export function UsageMeter({usedCount, limitCount, style}) {
   const {colors} = useTheme();

@@ -27,7 +27,7 @@ const SYNTAX_PROPERTY_NAMES = ['version', 'n', ...LABEL_PROPERTY_NAMES, 'xAbadr'
 const BOOKKEEPING_PROPERTY_NAMES = ['photo', 'logo', 'sound', 'key', 'uid', 'xAbuid', 'rev', 'prodid'];
 
 /**
- * @param {object} property A property parsed by vcf, which stores a parameter without a name as a type.
+ * @param {VCard.Property} property vcf stores a parameter without a name as a type.
  * @param {string} type In lowercase.
  */
 function hasType(property, type) {
@@ -47,7 +47,7 @@ function unescapeText(text) {
 }
 
 /**
- * @param {object} property A property parsed by vcf.
+ * @param {VCard.Property} property
  * @returns {string} Its text.
  */
 function decodeProperty(property) {
@@ -55,7 +55,7 @@ function decodeProperty(property) {
 }
 
 /**
- * @param {object} property A structured property parsed by vcf, such as N.
+ * @param {VCard.Property} property A structured property, such as N.
  * @returns {string[]} The text of each component.
  */
 function decodeComponents(property) {

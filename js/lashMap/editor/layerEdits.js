@@ -38,7 +38,8 @@ function findCommonCurl(zones) {
 /**
  * @param {import('./editorState').EditorState} state
  * @param {SwitchedLayerKey | 'fanSize'} layerKey
- * @param {object | number | null} layer Null turns the layer off, which leaves no property in the map.
+ * @param {import('../../Types').LashMap[SwitchedLayerKey | 'fanSize'] | null} layer Null turns the layer off, which
+ *   leaves no property in the map.
  */
 export function setLayer(state, layerKey, layer) {
   return {...state, map: layer ? {...state.map, [layerKey]: layer} : omit(state.map, [layerKey])};
