@@ -25,7 +25,7 @@ export function createHttpClient({apiUrl, httpTransport}) {
   }
 
   /**
-   * @param {Pick<import('axios').AxiosRequestConfig, 'method' | 'url' | 'params' | 'data'> & {sessionToken?: string}} request
+   * @param {import('axios').AxiosRequestConfig & {sessionToken?: string}} request
    * @returns {Promise<*>} The body of a 200 or 204 response. Any other outcome rejects with an ApiError.
    */
   async function sendRequest(request) {

@@ -14,7 +14,7 @@ function stepThickness(thicknessMm, direction) {
 
 /**
  * @param {Record<string, number | string>} values A zone or a layer.
- * @param {{properties: Record<string, {minimum?: number, maximum?: number}>}} schema The API's schema of `values`.
+ * @param {{properties: Record<string, {minimum?: number, maximum?: number, multipleOf?: number}>}} schema Of `values`.
  * @param {string} property
  * @param {1 | -1} direction
  * @returns {number | string} The next value of `property`, or the same one at its limit.
