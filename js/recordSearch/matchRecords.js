@@ -1,4 +1,4 @@
-import {escapeRegExp} from 'es-toolkit';
+import {escapeRegExp, mapValues} from 'es-toolkit';
 import {highlightText} from '../clients/search/highlightMatches';
 import {foldSearchText} from '../clients/search/parseQuery';
 import {foldText, normalizeText} from '../domain/text';
@@ -6,12 +6,9 @@ import {strings} from '../strings';
 
 /** @typedef {'client' | 'lashSet' | 'patchTest'} SearchedEntity */
 
-/** The searched fields of each entity, in the order in which a result quotes them. */
-const SEARCHED_FIELDS = {
-  lashSet: ['glue', 'glueBatch', 'styleName', 'reactionDetails', 'products', 'notes'],
-  patchTest: ['productName', 'notes'],
-  client: ['preferences', 'notes', 'healthDetails', 'allergyDetails'],
-};
+const {searchedFieldLabels, formatBottle} = strings.recordSearch;
+
+const SEARCHED_FIELDS = mapValues(searchedFieldLabels, labels => Object.keys(labels));
 
 // In characters: the context before a match that is far into a text, and the length of the whole excerpt.
 const EXCERPT_LEAD_LENGTH = 12;
@@ -54,11 +51,10 @@ export function isRecordMatch(entity, record, patterns) {
 
 /** The searched fields as lines. A batch shares the line of its glue, since together they name a bottle. */
 function listLines(entity, record) {
-  const {fieldLabels, formatBottle} = strings.recordSearch;
   const texts = {...record, glue: formatBottle(record.glue, record.glueBatch), glueBatch: null};
   return SEARCHED_FIELDS[entity]
     .filter(name => texts[name])
-    .map(name => ({label: fieldLabels[entity][name], text: texts[name].replace(/\s+/g, ' ')}));
+    .map(name => ({label: searchedFieldLabels[entity][name], text: texts[name].replace(/\s+/g, ' ')}));
 }
 
 function cutExcerpt(text, matchOffset) {

@@ -15,8 +15,16 @@ export const recordSearch = {
     title: 'Nothing found',
     message: 'No set, patch test or note on this phone matches. Check the spelling, or try fewer words.',
   },
-  fieldLabels: {
-    lashSet: {reactionDetails: 'Reaction', products: 'Products', notes: 'Set notes'},
+  // Exactly these fields are searched, and a result quotes them in this order. A null label is omitted.
+  searchedFieldLabels: {
+    lashSet: {
+      glue: null,
+      glueBatch: null,
+      styleName: null,
+      reactionDetails: 'Reaction',
+      products: 'Products',
+      notes: 'Set notes',
+    },
     patchTest: {productName: 'Patch test', notes: 'Patch test notes'},
     client: {preferences: 'Preferences', notes: 'Notes', healthDetails: 'Health', allergyDetails: 'Allergy details'},
   },
