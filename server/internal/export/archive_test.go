@@ -3,6 +3,7 @@ package export_test
 import (
 	"archive/zip"
 	"bytes"
+	"encoding/csv"
 	"encoding/json"
 	"io"
 	"io/fs"
@@ -62,6 +63,21 @@ func decodeRecords(t *testing.T, files map[string]string) recordsFile {
 	return decoded
 }
 
+// decodeFilledCells returns the non-empty cells of the only record in csvText, by header.
+func decodeFilledCells(t *testing.T, csvText string) map[string]string {
+	t.Helper()
+	rows, err := csv.NewReader(strings.NewReader(strings.TrimPrefix(csvText, "\uFEFF"))).ReadAll()
+	require.NoError(t, err)
+	require.Len(t, rows, 2)
+	cells := map[string]string{}
+	for columnIndex, header := range rows[0] {
+		if cell := rows[1][columnIndex]; cell != "" {
+			cells[header] = cell
+		}
+	}
+	return cells
+}
+
 func TestEmptyAccountExportsFourFiles(t *testing.T) {
 	t.Parallel()
 	anna := apitest.StartServer(t).SignIn("anna")
@@ -101,7 +117,10 @@ func TestClientsCSVLeavesAbsentFieldsEmpty(t *testing.T) {
 	anna := apitest.StartServer(t).SignIn("anna")
 	clientID := anna.CreateRecord(apitest.NewClientCreate())
 
-	assert.Contains(t, downloadFiles(t, anna)["clients.csv"], clientID+",Mara Vint,,,,false,,,,,,,"+timestampCells+",,,,,,,\r\n")
+	assert.Equal(t, map[string]string{
+		"id": clientID, "name": "Mara Vint", "has_allergy": "false",
+		"created_at": "2026-09-14T09:00:00.000Z", "updated_at": "2026-09-14T09:00:00.000Z",
+	}, decodeFilledCells(t, downloadFiles(t, anna)["clients.csv"]))
 }
 
 func TestClientsCSVIsSortedByName(t *testing.T) {
@@ -211,7 +230,7 @@ func TestSupersededAllergyDetailsAreExported(t *testing.T) {
 
 	files := downloadFiles(t, anna)
 
-	assert.Contains(t, files["clients.csv"], ",Latex\r\n")
+	assert.Equal(t, "Latex", decodeFilledCells(t, files["clients.csv"])["superseded_allergy_details"])
 	assert.Equal(t, anna.PullRecords()[clientID]["supersededValues"], decodeRecords(t, files).Clients[0]["supersededValues"])
 }
 
