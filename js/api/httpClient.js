@@ -25,7 +25,7 @@ export function createHttpClient({apiUrl, httpTransport}) {
   }
 
   /**
-   * @param {import('axios').AxiosRequestConfig & {sessionToken?: string}} request
+   * @param {{method: string, url: string, params?: Record<string, *>, data?: *, sessionToken?: string}} request
    * @returns {Promise<*>} The body of a 200 or 204 response. Any other outcome rejects with an ApiError.
    */
   async function sendRequest(request) {

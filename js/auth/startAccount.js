@@ -7,7 +7,7 @@ import {createSyncEngine} from '../sync/syncEngine';
 /**
  * @typedef {object} Account The services of the signed-in account.
  * @property {import('../Types').Store} store
- * @property {import('../api/createApi').Api} api
+ * @property {import('../Types').Api} api
  * @property {ReturnType<typeof createSyncEngine>} syncEngine
  * @property {ReturnType<typeof createPhotoImporter>} photoImporter
  * @property {ReturnType<typeof createPhotoUploader>} photoUploader

@@ -15,7 +15,7 @@ const APPEARANCES = {
   invalidReceipt: {tone: 'error', icon: 'alert-circle-outline'},
 };
 
-/** @param {{outcome: keyof APPEARANCES, isPinned?: boolean, style?: import('../../Types').Style}} props */
+/** @param {{outcome: keyof typeof APPEARANCES, isPinned?: boolean, style?: import('../../Types').Style}} props */
 export function OutcomeNotice({outcome, isPinned, style}) {
   const {title, message} = strings.billing.outcomes[outcome];
   return (

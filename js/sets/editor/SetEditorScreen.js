@@ -98,6 +98,7 @@ function UnavailableState({status, onRetry}) {
 
 /**
  * @param {object} props
+ * @param {object} props.route
  * @param {{clientId: string, lashSetId?: string, repeatSetId?: string, isDraftRestored?: boolean}} props.route.params
  */
 export function SetEditorScreen({route}) {

@@ -84,7 +84,7 @@ function AllergyDetailsField({control, hasAllergy, onFocusChange}) {
  *
  * @param {object} props
  * @param {import('react-hook-form').Control} props.control
- * @param {import('react-hook-form').UseFormGetValues} props.getValues
+ * @param {import('react-hook-form').UseFormGetValues<import('../../../Types').Fields>} props.getValues
  * @param {import('../../../Types').Client} [props.client] The saved client.
  */
 export function AllergyFields({control, getValues, client}) {
