@@ -160,6 +160,23 @@ describe('the photos of a set', () => {
     ]);
   });
 
+  test('are read with their client without a key of their own', async () => {
+    const keyLists = [];
+    device.storage.interceptCalls(({keys}) => keyLists.push(keys));
+
+    await device.store.readClientRecords(clientId);
+
+    expect(keyLists).toEqual([[`children:${clientId}`], [`lashSet:${lashSetId}`, `children:${lashSetId}`]]);
+  });
+
+  test('show their latest upload state when read with their client', async () => {
+    await device.store.completeUpload(photos[0].id, {storageKey: 'key', url: '/photos/1'});
+
+    const {photosBySetId} = await device.store.readClientRecords(clientId);
+
+    expect(photosBySetId.get(lashSetId)).toMatchObject([{uploadState: 'uploaded'}, {uploadState: 'pending'}]);
+  });
+
   test('keep their positions when one is replaced', async () => {
     const edit = {addedPhotos: [device.createPhotoFile()], removedPhotoIds: [photos[0].id]};
 

@@ -38,9 +38,9 @@ async function readChildLists(jsonStorage, keys) {
       BATCH_SIZE,
     )) {
       for (const [id, record] of await readRows(jsonStorage, batch)) {
-        const {date, createdAt, deletedAt} = record;
+        const entry = {id, date: record.date, createdAt: record.createdAt, deletedAt: record.deletedAt ?? undefined};
         const childList = (childLists[`children:${idField ? record[idField] : 'account'}`] ??= {});
-        (childList[entity] ??= []).push({id, date, createdAt, isDeleted: deletedAt ? true : undefined});
+        (childList[entity] ??= []).push(entity === 'photo' ? record : entry);
       }
     }
   }

@@ -1,19 +1,21 @@
 import {groupBy} from 'es-toolkit';
-import {getParentReference} from '../../domain/entities';
+import {ENTITIES, getParentReference} from '../../domain/entities';
 import {CHILDREN_TABLE} from '../schema';
 
 /** The id under which the records without a parent, such as saved maps, are listed. */
 export const ACCOUNT_LIST_ID = 'account';
 
-/** @typedef {{id: string, date?: string, createdAt: string, isDeleted?: true}} ChildEntry */
+/** @typedef {{id: string, date?: string, createdAt: string, deletedAt?: string}} ChildEntry */
 /** @typedef {Record<import('../../Types').Entity, ChildEntry[]>} ChildList Enough to count and order a parent's children. */
 
 function getListId(entity, record) {
   return getParentReference(entity, record)?.id ?? ACCOUNT_LIST_ID;
 }
 
-function createEntry({id, date, createdAt, deletedAt}) {
-  return {id, date, createdAt, isDeleted: deletedAt ? true : undefined};
+/** A photo's record is small and a parent has few, so its entry is the whole record, which saves reading its key. */
+function createEntry(entity, record) {
+  const {id, date, createdAt, deletedAt} = record;
+  return ENTITIES[entity].isPhoto ? record : {id, date, createdAt, deletedAt: deletedAt ?? undefined};
 }
 
 /**
@@ -26,7 +28,7 @@ export function getChildEntries(transaction, entity, parentId) {
 }
 
 export function getLiveChildEntries(transaction, entity, parentId) {
-  return getChildEntries(transaction, entity, parentId).filter(entry => !entry.isDeleted);
+  return getChildEntries(transaction, entity, parentId).filter(entry => !entry.deletedAt);
 }
 
 /**
@@ -43,7 +45,8 @@ export async function updateChildLists(transaction, entity, oldRecords, newRecor
   const lists = await transaction.readRows(CHILDREN_TABLE, listIds);
   listIds.forEach((listId, index) => {
     const keptEntries = getChildEntries(transaction, entity, listId).filter(entry => !oldIds.has(entry.id));
-    const list = {...lists[index], [entity]: keptEntries.concat(newRecordsByListId[listId]?.map(createEntry) ?? [])};
+    const newEntries = newRecordsByListId[listId]?.map(record => createEntry(entity, record)) ?? [];
+    const list = {...lists[index], [entity]: keptEntries.concat(newEntries)};
     const isEmpty = Object.values(list).every(entries => entries.length === 0);
     transaction.setRow(CHILDREN_TABLE, listId, isEmpty ? undefined : list);
   });

@@ -1,4 +1,4 @@
-import {getParentReference, listChildEntities} from '../../domain/entities';
+import {ENTITIES, getParentReference, listChildEntities} from '../../domain/entities';
 import {compareByCreation, compareByPosition, compareNewestFirst} from '../../domain/ordering';
 import {CHILDREN_TABLE} from '../schema';
 import {StoreError} from '../StoreError';
@@ -45,7 +45,7 @@ export async function readOwnerIds(transaction, entity, record) {
 export async function readChildren(transaction, entity, parentIds) {
   await transaction.loadRows({[CHILDREN_TABLE]: parentIds});
   const entries = parentIds.flatMap(parentId => getChildEntries(transaction, entity, parentId));
-  return transaction.readRows(entity, listIds(entries));
+  return ENTITIES[entity].isPhoto ? entries : transaction.readRows(entity, listIds(entries));
 }
 
 export async function readLiveChildren(transaction, entity, parentIds) {
@@ -71,33 +71,26 @@ export function createEmptyClientRecords() {
 }
 
 /**
- * Reads the live records of the live clients among `clientIds`, in three storage calls for up to 500 records.
+ * Reads the live records of the live clients among `clientIds`, in two storage calls for up to 250 sets.
  *
- * @returns {Promise<import('../../Types').ClientRecords>} Without `includesPhotos`, it holds no photo of either kind.
+ * @returns {Promise<import('../../Types').ClientRecords>} Without `includesPhotos`, its `photosBySetId` is empty.
  */
 export async function readRecordsOfClients(transaction, clientIds, {includesPhotos = true} = {}) {
-  const listChildIds = (entity, parentIds) =>
-    listIds(parentIds.flatMap(parentId => getLiveChildEntries(transaction, entity, parentId)));
   const liveIds = clientIds.filter(id => isLive(transaction.getRow('client', id)));
   await transaction.loadRows({[CHILDREN_TABLE]: liveIds});
 
-  const ids = {
-    lashSet: listChildIds('lashSet', liveIds),
-    patchTest: listChildIds('patchTest', liveIds),
-    formPhoto: includesPhotos ? listChildIds('formPhoto', liveIds) : [],
-  };
+  const listEntries = entity => liveIds.flatMap(id => getLiveChildEntries(transaction, entity, id));
+  const ids = {lashSet: listIds(listEntries('lashSet')), patchTest: listIds(listEntries('patchTest'))};
   const photoParentIds = includesPhotos ? ids.lashSet : [];
   await transaction.loadRows({...ids, [CHILDREN_TABLE]: photoParentIds});
 
-  const photos = await transaction.readRows('photo', listChildIds('photo', photoParentIds));
-  const photosBySetId = new Map(ids.lashSet.map(id => [id, []]));
-  photos.sort(compareByPosition).forEach(photo => photosBySetId.get(photo.setId).push(photo));
   const getRecords = entity => ids[entity].map(id => transaction.getRow(entity, id));
+  const getPhotos = setId => getLiveChildEntries(transaction, 'photo', setId).sort(compareByPosition);
   return {
     lashSets: getRecords('lashSet').sort(compareNewestFirst),
     patchTests: getRecords('patchTest').sort(compareNewestFirst),
-    formPhotos: getRecords('formPhoto').sort(compareByPosition),
-    photosBySetId,
+    formPhotos: listEntries('formPhoto').sort(compareByPosition),
+    photosBySetId: new Map(photoParentIds.map(setId => [setId, getPhotos(setId)])),
   };
 }
 
