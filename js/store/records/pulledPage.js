@@ -5,18 +5,12 @@ import {getMetadata, updateMetadata} from '../metadata';
 import {getRecordChanges, updateMoveSource} from '../queues/changeQueue';
 import {TOMBSTONE_TABLE, UNPULLED_PHOTO_TABLE, UPLOAD_TABLE} from '../schema';
 import {applyChange} from './applyChange';
-import {listIds} from './recordReads';
 import {putRecords} from './recordWrites';
 import {applyTombstones} from './tombstones';
 
-/** A pulled photo is uploaded, even if the response to its upload was lost. Its file name exists only locally. */
+/** A pulled photo is uploaded, even if the response to its upload was lost. */
 async function storePulledPhotos(transaction, entity, photos) {
-  const storedPhotos = await transaction.readRows(entity, listIds(photos));
-  const uploadedPhotos = photos.map((photo, index) => ({
-    ...photo,
-    uploadState: 'uploaded',
-    fileName: storedPhotos[index]?.fileName,
-  }));
+  const uploadedPhotos = photos.map(photo => ({...photo, uploadState: 'uploaded'}));
   await putRecords(transaction, entity, uploadedPhotos);
   for (const {id} of photos) {
     transaction.removeRow(UPLOAD_TABLE, id);

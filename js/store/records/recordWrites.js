@@ -49,9 +49,9 @@ async function followMove(transaction, {id: movedId, clientId}) {
   followMovedSet(transaction, movedId, clientId);
 }
 
-/** A move is an edit, or the upload of a lost photo. Of any other record, the stored version need not be read. */
+/** A client's child moves by an edit, or by the upload of a lost form photo. No other stored version need be read. */
 function mayHaveMoved(entity, record) {
-  return record.updatedAt !== record.createdAt || ENTITIES[entity].isPhoto;
+  return 'clientId' in record && (record.updatedAt !== record.createdAt || ENTITIES[entity].isPhoto);
 }
 
 /** Adds or replaces `records` of one entity. */
