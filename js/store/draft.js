@@ -1,4 +1,5 @@
-// The store holds one draft. Only these functions change it.
+// The store holds one draft. Only these functions change it. An ended draft is stored as null, because removing its key
+// would cost every save a second write.
 import {createId} from '../utilities/createId';
 import {requireLiveRecord} from './records/recordReads';
 import {DRAFT_KEY} from './schema';
@@ -85,12 +86,12 @@ export function followMovedSet(transaction, lashSetId, clientId) {
 export function completeDraft(transaction, {clientId, lashSetId}) {
   const draft = getDraft(transaction);
   if (draft && (lashSetId ? draft.lashSetId === lashSetId : !draft.lashSetId && draft.clientId === clientId)) {
-    transaction.setValue(DRAFT_KEY, undefined);
+    transaction.setValue(DRAFT_KEY, null);
   }
 }
 
 /** Files go first, because after an interruption only the draft names them. */
 export async function discardDraft(transaction, deletePhotoFiles) {
   await deletePhotoFiles(getDraft(transaction)?.addedPhotos ?? []);
-  transaction.setValue(DRAFT_KEY, undefined);
+  transaction.setValue(DRAFT_KEY, null);
 }

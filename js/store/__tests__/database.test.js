@@ -55,6 +55,18 @@ test('a failed write leaves the table unchanged', async () => {
   expect(database.getTable('letter').listIds()).toEqual(['a', 'b', 'c', 'd', 'e']);
 });
 
+test('a row stays removed when the removal of its key fails after the write', async () => {
+  storage.interceptCalls(({method}) => {
+    if (method === 'removeMany') {
+      throw new Error('injected failure');
+    }
+  });
+
+  await removeLetters('c', 'd');
+
+  expect((await reopenDatabase()).getTable('letter').listRows()).toEqual(['A', 'B', 'E']);
+});
+
 test('batches that write 6 rows an item stay within the key limit', async () => {
   await database.runBatches(range(0, 6000, 6), async (transaction, batch) =>
     batch.flatMap(first => range(first, first + 6)).forEach(id => transaction.setRow('number', id, id)),

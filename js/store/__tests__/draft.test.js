@@ -22,20 +22,16 @@ test('a draft survives a restart', async () => {
 test('saving its set clears the draft', async () => {
   await device.store.saveLashSet({...draft, fields: SET_FIELDS});
 
-  expect(device.storage.getEntries()).not.toHaveProperty('draft');
+  expect(device.storage.getEntries().draft).toBe('null');
 });
 
-test('the draft stays cleared when the removal of its key fails after the save', async () => {
-  device.storage.interceptCalls(({method}) => {
-    if (method === 'removeMany') {
-      throw new Error('injected failure');
-    }
-  });
+test('saving its set takes one write', async () => {
+  const methods = [];
+  device.storage.interceptCalls(({method}) => methods.push(method));
+
   await device.store.saveLashSet({...draft, fields: SET_FIELDS});
 
-  await device.restartApp();
-
-  expect(device.store.getDraft()).toBeNull();
+  expect(methods.filter(method => method !== 'getMany')).toEqual(['setMany']);
 });
 
 test('a failed save keeps the draft', async () => {

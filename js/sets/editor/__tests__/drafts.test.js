@@ -26,7 +26,7 @@ test('a change that was undone leaves no draft', async () => {
 
   await pressButton('Close');
 
-  await waitFor(() => expect(fakeStorage.getEntries()).not.toHaveProperty('draft'));
+  await waitFor(() => expect(fakeStorage.getEntries().draft).toBe('null'));
 });
 
 async function chooseCatPreset() {
@@ -52,7 +52,7 @@ test('a discarded map leaves no draft', async () => {
   await pressButton('Close');
   await pressButton('Discard');
 
-  await waitFor(() => expect(fakeStorage.getEntries()).not.toHaveProperty('draft'));
+  await waitFor(() => expect(fakeStorage.getEntries().draft).toBe('null'));
 });
 
 test('closing a restored draft asks before discarding it', async () => {
