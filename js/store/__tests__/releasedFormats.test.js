@@ -53,6 +53,16 @@ describe('a store of format 2', () => {
     expect(photosBySetId.get(lashSets[0].id)).toMatchObject([{uploadState: 'uploaded'}]);
   });
 
+  test('has the photos of its sets whole', async () => {
+    const releasedPhotos = Object.keys(FORMAT_2)
+      .filter(key => key.startsWith('photo:'))
+      .map(key => FORMAT_2[key]);
+
+    const {photosBySetId} = await store.readRecordsOfClients([MARA_ID, NOOR_ID, ZOE_ID]);
+
+    expect(new Set([...photosBySetId.values()].flat())).toEqual(new Set(releasedPhotos));
+  });
+
   test('knows whose patch test is pending', () => {
     expect([MARA_ID, NOOR_ID].map(store.hasPendingPatchTest)).toEqual([false, true]);
   });
