@@ -15,7 +15,7 @@
 /** @typedef {Schemas['PatchTest'] & LocalFields} PatchTest */
 /** @typedef {Schemas['SavedMap'] & LocalFields} SavedMap */
 /** @typedef {Schemas['LashMap']} LashMap */
-/** @typedef {Schemas['Photo'] & {fileName?: string}} Photo `url` is null until the photo is uploaded. */
+/** @typedef {Schemas['Photo'] & {fileName?: string}} Photo Until its upload it has a `fileName` and a null `url`. */
 /** @typedef {Schemas['FormPhoto'] & {fileName?: string}} FormPhoto */
 /** @typedef {Client | LashSet | PatchTest | Photo | FormPhoto | SavedMap} StoredRecord */
 

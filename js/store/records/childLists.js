@@ -5,14 +5,17 @@ import {CHILDREN_TABLE} from '../schema';
 /** The id under which the records without a parent, such as saved maps, are listed. */
 export const ACCOUNT_LIST_ID = 'account';
 
-/** @typedef {{id: string, date?: string, createdAt: string, deletedAt?: string}} ChildEntry */
-/** @typedef {Record<import('../../Types').Entity, ChildEntry[]>} ChildList Enough to count and order a parent's children. */
+/**
+ * @typedef {{id: string, date?: string, createdAt: string, deletedAt?: string}} ChildEntry Enough to count and order a
+ *   parent's children. The entry of a photo or a form photo is its whole record.
+ */
+/** @typedef {Record<import('../../Types').Entity, ChildEntry[]>} ChildList */
 
 function getListId(entity, record) {
   return getParentReference(entity, record)?.id ?? ACCOUNT_LIST_ID;
 }
 
-/** A photo's record is small and a parent has few, so its entry is the whole record, which saves reading its key. */
+/** A photo's `record` is small and a parent has few, so copying it costs less than reading its key. */
 function createEntry(entity, record) {
   const {id, date, createdAt, deletedAt} = record;
   return ENTITIES[entity].isPhoto ? record : {id, date, createdAt, deletedAt: deletedAt ?? undefined};

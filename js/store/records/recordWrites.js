@@ -49,7 +49,10 @@ async function followMove(transaction, {id: movedId, clientId}) {
   followMovedSet(transaction, movedId, clientId);
 }
 
-/** A client's child moves by an edit, or by the upload of a lost form photo. No other stored version need be read. */
+/**
+ * Whether the stored version of `record` may have another `clientId`, and so must be read. That field changes by an
+ * edit, or when a lost form photo is uploaded again.
+ */
 function mayHaveMoved(entity, record) {
   return 'clientId' in record && (record.updatedAt !== record.createdAt || ENTITIES[entity].isPhoto);
 }
